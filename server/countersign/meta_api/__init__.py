@@ -1,0 +1,1 @@
+"""Client for Meta's Marketing API. It has no database access."""

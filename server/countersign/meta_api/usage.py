@@ -1,0 +1,50 @@
+"""Quota usage, as reported in the response headers."""
+
+import json
+import logging
+from collections.abc import Mapping
+from dataclasses import dataclass
+from typing import Any
+
+logger = logging.getLogger(__name__)
+
+_FLAT_HEADERS = ("X-Ad-Account-Usage", "X-FB-Ads-Insights-Throttle", "X-App-Usage")
+_BUSINESS_HEADER = "X-Business-Use-Case-Usage"
+_PERCENT_KEYS = ("call_count", "total_cputime", "total_time", "acc_id_util_pct", "app_id_util_pct")
+
+
+@dataclass(frozen=True)
+class GraphUsage:
+    """`percent` is the highest usage among the quotas; `wait_seconds` is the longest time until one resets."""
+
+    percent: float
+    wait_seconds: int
+    access_tier: str | None
+
+
+def parse_usage(headers: Mapping[str, str]) -> GraphUsage | None:
+    """Return None if the headers are absent or malformed: they are advisory and must not fail a request."""
+    try:
+        quotas = _parse_quotas(headers)
+        if not quotas:
+            return None
+        return GraphUsage(
+            percent=max(float(quota.get(key, 0)) for quota in quotas for key in _PERCENT_KEYS),
+            wait_seconds=max(_get_wait_seconds(quota) for quota in quotas),
+            access_tier=next(filter(None, (quota.get("ads_api_access_tier") for quota in quotas)), None),
+        )
+    except (AttributeError, TypeError, ValueError):
+        logger.warning("Ignored a malformed Graph API usage header")
+        return None
+
+
+def _parse_quotas(headers: Mapping[str, str]) -> list[dict[str, Any]]:
+    quotas = [json.loads(headers[name]) for name in _FLAT_HEADERS if name in headers]
+    for use_cases in json.loads(headers.get(_BUSINESS_HEADER, "{}")).values():
+        quotas.extend(use_cases)
+    return quotas
+
+
+def _get_wait_seconds(quota: Mapping[str, Any]) -> int:
+    regain_access_minutes = int(quota.get("estimated_time_to_regain_access", 0))
+    return max(regain_access_minutes * 60, int(quota.get("reset_time_duration", 0)))
