@@ -1,0 +1,85 @@
+const expoConfig = require("eslint-config-expo/flat");
+const i18next = require("eslint-plugin-i18next");
+const { defineConfig, globalIgnores } = require("eslint/config");
+const { readdirSync } = require("node:fs");
+
+const PRODUCTION_FILES = ["index.ts", "app/**/*.{ts,tsx}", "src/**/*.{ts,tsx}"];
+
+const domainComponentDirectories = readdirSync("src/components")
+  .filter((name) => name !== "ui")
+  .map((name) => `src/components/${name}`);
+
+/** A module may import from its own layer and from the layers after it. */
+const LAYERS = [
+  ["dev", "test"],
+  ["index.ts", "app"],
+  domainComponentDirectories,
+  ["src/components/ui"],
+  ["src/hooks"],
+  ["src/services"],
+  ["src/stores"],
+  ["src/device"],
+  ["src/constants", "src/locales", "src/utils", "src/types"],
+];
+
+/** Each of these entry points adds its whole library to the bundle. */
+const BARREL_IMPORTS = [
+  { name: "lucide-react-native", message: "Import lucide-react-native/icons/<name>.", allowTypeImports: true },
+  { name: "date-fns", message: "Import date-fns/<function>.", allowTypeImports: true },
+  { name: "date-fns/locale", message: "Import date-fns/locale/<code>.", allowTypeImports: true },
+  { name: "@expo-google-fonts/inter", message: "Import @expo-google-fonts/inter/<weight>." },
+];
+
+const NATIVE_ONLY_IMPORTS = [
+  "@notifee/react-native",
+  "@sentry/react-native",
+  "expo-background-task",
+  "expo-haptics",
+  "expo-local-authentication",
+  "expo-secure-store",
+  "expo-task-manager",
+].map((name) => ({ name, message: "Use DeviceServices; only src/device imports this module." }));
+
+module.exports = defineConfig([
+  globalIgnores(["server", "ios", "android", "**/dist", "**/.cache", "**/.expo", "src/types/api.d.ts"]),
+  expoConfig,
+  {
+    // tsc reports these without parsing every dependency again.
+    rules: {
+      "import/export": "off",
+      "import/named": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/ban-ts-comment": "error", "@typescript-eslint/no-explicit-any": "error" },
+  },
+  {
+    files: ["**/*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    files: PRODUCTION_FILES,
+    plugins: { i18next },
+    rules: {
+      "i18next/no-literal-string": ["error", { mode: "jsx-text-only" }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: "src", from: LAYERS[0] },
+            ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+          ],
+        },
+      ],
+      "no-restricted-imports": ["error", { paths: [...BARREL_IMPORTS, ...NATIVE_ONLY_IMPORTS] }],
+    },
+  },
+  {
+    files: ["src/device/**"],
+    rules: { "no-restricted-imports": ["error", { paths: BARREL_IMPORTS }] },
+  },
+]);

@@ -1,0 +1,26 @@
+export type DeviceCheckResult = "success" | "cancelled" | "lockout" | "no_passcode" | "failed";
+
+export interface DeviceCheckPrompt {
+  message: string;
+  cancelLabel: string;
+}
+
+export type HapticKind = "success" | "warning" | "error" | "selection";
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The native capabilities and build settings that an entry point passes to the root component. */
+export interface DeviceServices {
+  apiUrl: string;
+  deviceName: string;
+  platform: "ios" | "android";
+  secureStorage: SecureStorage;
+  /** Shows the system's biometric prompt, which falls back to the device passcode. */
+  authenticate(prompt: DeviceCheckPrompt): Promise<DeviceCheckResult>;
+  playHaptic(kind: HapticKind): void;
+  reportError(error: unknown): void;
+}

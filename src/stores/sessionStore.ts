@@ -1,0 +1,48 @@
+import { create } from "zustand";
+
+export interface SessionUser {
+  id: string;
+  email: string;
+}
+
+export interface SessionState {
+  accessToken: string | null;
+  user: SessionUser | null;
+  orgId: string | null;
+}
+
+const SIGNED_OUT_STATE: SessionState = { accessToken: null, user: null, orgId: null };
+
+export const useSessionStore = create<SessionState>(() => SIGNED_OUT_STATE);
+
+export function startSession({ accessToken, user }: { accessToken: string; user: SessionUser }): void {
+  useSessionStore.setState({ accessToken, user, orgId: null });
+}
+
+/** Signs out on this device. The route guard opens sign-in, and the user's cached data is deleted. */
+export function endSession(): void {
+  useSessionStore.setState(SIGNED_OUT_STATE);
+}
+
+/** Sets the current organization. With orgId=null, the route guard opens the scope picker. */
+export function selectOrganization(orgId: string | null): void {
+  useSessionStore.setState({ orgId });
+}
+
+export function updateSessionUser(user: SessionUser): void {
+  useSessionStore.setState((state) => (state.user?.id === user.id ? { user } : state));
+}
+
+/** Returns the current organization's id. Only for routes that RootNavigator guards with an organization. */
+export function useOrgId(): string {
+  const orgId = useSessionStore((state) => state.orgId);
+  if (!orgId) throw new Error("useOrgId was called with orgId=null; guard this route in RootNavigator");
+  return orgId;
+}
+
+/** Returns the signed-in user. Only for routes that RootNavigator guards with a session. */
+export function useCurrentUser(): SessionUser {
+  const user = useSessionStore((state) => state.user);
+  if (!user) throw new Error("useCurrentUser was called with user=null; guard this route in RootNavigator");
+  return user;
+}
