@@ -1,0 +1,1 @@
+"""Countersign server: API, worker and web console."""

@@ -1,0 +1,1 @@
+"""Business manager connections and their ad accounts."""

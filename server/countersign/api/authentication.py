@@ -1,0 +1,42 @@
+"""Flask-JWT-Extended callbacks, and the identity of the current request."""
+
+from typing import Any
+from uuid import UUID
+
+from flask import Flask, Response
+from flask_jwt_extended import JWTManager, get_current_user
+
+from countersign.api.error_handlers import create_error_response
+from countersign.auth.models import DeviceSession, User
+from countersign.auth.sessions import resume_device_session
+from countersign.organizations.access import get_membership
+from countersign.organizations.models import Membership
+
+
+def init_authentication(app: Flask) -> None:
+    jwt = JWTManager(app)
+    jwt.user_lookup_loader(load_device_session)
+    jwt.user_lookup_error_loader(refuse_token)
+    jwt.unauthorized_loader(refuse_token)
+    jwt.invalid_token_loader(refuse_token)
+
+
+def load_device_session(_header: dict[str, Any], claims: dict[str, Any]) -> DeviceSession | None:
+    return resume_device_session(UUID(claims["sub"]))
+
+
+def refuse_token(*_cause: object) -> Response:
+    return create_error_response(401, "unauthorized", "The access token is missing, expired or revoked")
+
+
+def get_request_session() -> DeviceSession:
+    device_session: DeviceSession = get_current_user()
+    return device_session
+
+
+def get_request_user() -> User:
+    return get_request_session().user
+
+
+def get_request_membership(org_id: UUID) -> Membership:
+    return get_membership(get_request_user().id, org_id)

@@ -1,0 +1,48 @@
+"""Conversion of exceptions to the JSON error body."""
+
+from typing import Any
+
+from flask import Flask, Response, jsonify
+from werkzeug.exceptions import HTTPException, UnprocessableEntity
+
+from countersign.api.schemas.base import convert_to_camel_case
+from countersign.core.errors import ApiError
+
+HTTP_ERROR_CODES = {
+    400: "bad_request",
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "request_too_large",
+    429: "rate_limited",
+    500: "server_error",
+}
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(UnprocessableEntity, handle_validation_error)
+    app.register_error_handler(HTTPException, handle_http_error)
+
+
+def create_error_response(status_code: int, code: str, message: str, **details: Any) -> Response:
+    camel_case_details = {convert_to_camel_case(name): value for name, value in details.items()}
+    response = jsonify(code=code, message=message, details=camel_case_details)
+    response.status_code = status_code
+    return response
+
+
+def handle_api_error(error: ApiError) -> Response:
+    return create_error_response(error.status_code, error.code, error.message, **error.details)
+
+
+def handle_validation_error(error: UnprocessableEntity) -> Response:
+    """Report the messages per field. webargs attaches them as data, grouped by request location."""
+    [field_messages] = error.data["messages"].values()  # type: ignore[attr-defined]
+    return create_error_response(422, "validation_failed", f"Invalid fields: {field_messages}", fields=field_messages)
+
+
+def handle_http_error(error: HTTPException) -> Response:
+    status_code = error.code or 500
+    response = create_error_response(status_code, HTTP_ERROR_CODES.get(status_code, "bad_request"), str(error))
+    response.headers.extend([(name, value) for name, value in error.get_headers() if name != "Content-Type"])
+    return response

@@ -1,0 +1,34 @@
+"""Registration of the API's blueprints and its OpenAPI description."""
+
+from flask import Flask
+from flask_smorest import Api, Blueprint
+
+from countersign.api.authentication import init_authentication
+from countersign.api.error_handlers import register_error_handlers
+from countersign.api.json_provider import OrjsonProvider
+from countersign.api.schemas.base import ErrorSchema
+
+BLUEPRINTS: list[Blueprint] = []
+
+
+class CountersignApi(Api):
+    ERROR_SCHEMA = ErrorSchema
+
+
+def init_api(app: Flask) -> None:
+    app.json = OrjsonProvider(app)
+    api = CountersignApi(
+        app,
+        spec_kwargs={
+            "title": "Countersign API",
+            "version": "1",
+            "openapi_version": "3.1.0",
+            "security": [{"bearer": []}],
+        },
+    )
+    api.spec.components.security_scheme("bearer", {"type": "http", "scheme": "bearer"})
+    init_authentication(app)
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    app.extensions["api"] = api

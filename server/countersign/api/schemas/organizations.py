@@ -1,0 +1,17 @@
+from marshmallow import fields
+
+from countersign.api.schemas.base import ResponseSchema, UserReferenceSchema
+from countersign.organizations.models import Permission, Role
+
+
+class OrganizationSchema(ResponseSchema):
+    """An organization as one member sees it. Dumps a Membership."""
+
+    id = fields.UUID(attribute="org_id")
+    name = fields.String(attribute="organization.name")
+    write_stopped = fields.Boolean(attribute="organization.write_stopped")
+    stopped_by = fields.Nested(UserReferenceSchema, attribute="organization.stopped_by", allow_none=True)
+    stopped_at = fields.DateTime(attribute="organization.stopped_at", allow_none=True)
+    role = fields.Enum(Role, by_value=True)
+    perms = fields.List(fields.Enum(Permission, by_value=True), attribute="permissions")
+    scope_account_ids = fields.List(fields.UUID(), allow_none=True)

@@ -1,0 +1,41 @@
+"""Application factory."""
+
+import logging
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+
+from countersign.api.registry import init_api
+from countersign.core.adapters import Adapters
+from countersign.core.database import db
+from countersign.core.runtime import init_runtime
+from countersign.core.settings import Settings
+from countersign.core.tasks import init_celery
+from countersign.schedule import register_periodic_tasks
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+
+def create_app(settings: Settings, adapters: Adapters) -> Flask:
+    app = Flask("countersign", static_folder=None)
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.database_url.get_secret_value(),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC"},
+        },
+    )
+    # httpx logs request URLs at INFO, and Meta takes appsecret_proof as a query parameter.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
+
+    init_runtime(app, settings, adapters)
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    register_periodic_tasks(init_celery(app, settings))
+    init_api(app)
+    return app

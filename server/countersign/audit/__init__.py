@@ -1,0 +1,1 @@
+"""Append-only record of every stored state change."""

@@ -1,0 +1,35 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from countersign.audit.models import AuditEvent
+from countersign.core.database import JsonObject, db
+from countersign.core.runtime import get_now
+
+
+def record_audit_event(
+    kind: str,
+    *,
+    subject_id: UUID,
+    actor_id: UUID | None,
+    org_id: UUID | None = None,
+    ad_account_id: UUID | None = None,
+    details: JsonObject | None = None,
+) -> None:
+    """Add an event to the caller's transaction. kind is "<subject type>.<verb>"; details name users only by id."""
+    db.session.add(
+        AuditEvent(
+            kind=kind,
+            subject_id=subject_id,
+            actor_id=actor_id,
+            org_id=org_id,
+            ad_account_id=ad_account_id,
+            details=details or {},
+            created_at=get_now(),
+        )
+    )
+
+
+def list_subject_events(subject_id: UUID) -> Sequence[AuditEvent]:
+    return db.session.scalars(select(AuditEvent).filter_by(subject_id=subject_id).order_by(AuditEvent.id)).all()

@@ -1,0 +1,42 @@
+"""Device sessions. An access token names one session and is valid for as long as that session is active."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from flask_jwt_extended import create_access_token
+
+from countersign.audit.events import record_audit_event
+from countersign.auth.models import DeviceSession, User
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+
+IDLE_TIMEOUT = timedelta(days=30)
+# Limits the last_seen_at updates to one write per session and interval.
+LAST_SEEN_RESOLUTION = timedelta(minutes=5)
+
+
+def create_device_session(user: User, device_name: str, platform: str) -> DeviceSession:
+    now = get_now()
+    device_session = DeviceSession(
+        id=uuid4(), user=user, device_name=device_name, platform=platform, created_at=now, last_seen_at=now
+    )
+    db.session.add(device_session)
+    record_audit_event("session.created", subject_id=device_session.id, actor_id=user.id)
+    db.session.commit()
+    return device_session
+
+
+def create_session_token(device_session: DeviceSession) -> str:
+    return create_access_token(identity=str(device_session.id), expires_delta=False)
+
+
+def resume_device_session(session_id: UUID) -> DeviceSession | None:
+    """Return the session and record its use, or None if it is unknown, revoked or idle for IDLE_TIMEOUT."""
+    now = get_now()
+    device_session = db.session.get(DeviceSession, session_id)
+    if device_session is None or device_session.revoked_at or now - device_session.last_seen_at > IDLE_TIMEOUT:
+        return None
+    if now - device_session.last_seen_at > LAST_SEEN_RESOLUTION:
+        device_session.last_seen_at = now
+        db.session.commit()
+    return device_session

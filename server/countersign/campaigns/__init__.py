@@ -1,0 +1,1 @@
+"""Cache of the campaigns, ad sets and ads in Meta."""

@@ -1,0 +1,71 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.core.database import Base, UuidPrimaryKey
+
+
+class ObjectStatus(StrEnum):
+    """The statuses that Meta documents. The columns are text, so that a new value does not fail a sync."""
+
+    ACTIVE = "ACTIVE"
+    PAUSED = "PAUSED"
+    ARCHIVED = "ARCHIVED"
+    DELETED = "DELETED"
+
+
+EDITABLE_STATUSES = (ObjectStatus.ACTIVE, ObjectStatus.PAUSED)
+
+
+class CachedObject(Base):
+    __abstract__ = True
+
+    id: Mapped[UuidPrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), index=True)
+    external_id: Mapped[str]
+    name: Mapped[str]
+    status: Mapped[str]
+    effective_status: Mapped[str]
+    # When the read that gave these values started. Only a later read may replace them.
+    synced_at: Mapped[datetime]
+
+
+class BudgetedObject(CachedObject):
+    __abstract__ = True
+
+    daily_budget_minor: Mapped[int | None]
+    lifetime_budget_minor: Mapped[int | None]
+    platform_updated_at: Mapped[datetime]
+
+
+class Campaign(BudgetedObject):
+    __tablename__ = "campaigns"
+    __table_args__ = (UniqueConstraint("org_id", "external_id"),)
+
+    objective: Mapped[str | None]
+    spend_cap_minor: Mapped[int | None]
+    stop_at: Mapped[datetime | None]
+
+    account: Mapped[AdAccount] = relationship()
+    ad_sets: Mapped[list["AdSet"]] = relationship(order_by="AdSet.name", viewonly=True)
+
+
+class AdSet(BudgetedObject):
+    __tablename__ = "ad_sets"
+    __table_args__ = (UniqueConstraint("org_id", "external_id"),)
+
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), index=True)
+    end_at: Mapped[datetime | None]
+
+
+class Ad(CachedObject):
+    __tablename__ = "ads"
+    __table_args__ = (UniqueConstraint("org_id", "external_id"),)
+
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), index=True)
+    ad_set_id: Mapped[UUID] = mapped_column(ForeignKey("ad_sets.id", ondelete="CASCADE"), index=True)

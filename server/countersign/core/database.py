@@ -1,0 +1,47 @@
+"""SQLAlchemy base class, column types and the request-scoped session."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import BigInteger, ColumnElement, DateTime, Enum, MetaData, Text, Uuid, any_, literal
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
+
+JsonObject = dict[str, Any]
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        int: BigInteger,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, native_enum=False, length=40, values_callable=lambda enum: [*map(str, enum)]),
+        JsonObject: JSONB(none_as_null=True),
+        list[JsonObject]: JSONB(none_as_null=True),
+        list[str]: ARRAY(Text),
+        list[UUID]: ARRAY(Uuid),
+    }
+
+
+# With expire_on_commit, reading an attribute after a commit would hold a connection during a request to Meta.
+# A query that locks a row must therefore pass populate_existing to replace the values that the session holds.
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def build_id_filter(column: QueryableAttribute[Any], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    """Match column against one array parameter, so that the statement text is the same for any number of ids."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -1,0 +1,44 @@
+"""Server settings, read from environment variables with the upper-case field names."""
+
+from cryptography.fernet import Fernet, MultiFernet
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: SecretStr
+    redis_url: SecretStr
+    secret_key: SecretStr = Field(min_length=32)
+    # Comma-separated Fernet keys. The first key encrypts; every key decrypts.
+    token_encryption_keys: SecretStr
+    public_url: str
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_use_tls: bool = True
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+    meta_base_url: str = "https://graph.facebook.com"
+    meta_api_version: str = "v27.0"
+    # An apply makes up to three reads and one write, and must answer within the app's 15 s timeout.
+    meta_read_timeout_seconds: float = 3
+    meta_write_timeout_seconds: float = 5
+    meta_sync_timeout_seconds: float = 60
+
+    @field_validator("token_encryption_keys")
+    @classmethod
+    def validate_encryption_keys(cls, keys: SecretStr) -> SecretStr:
+        create_cipher(keys)
+        return keys
+
+    @property
+    def meta_api_url(self) -> str:
+        return f"{self.meta_base_url.rstrip('/')}/{self.meta_api_version}"
+
+
+def create_cipher(keys: SecretStr) -> MultiFernet:
+    return MultiFernet([Fernet(key.strip()) for key in keys.get_secret_value().split(",")])

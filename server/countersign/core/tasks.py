@@ -1,0 +1,39 @@
+"""Celery set-up. Redis can redeliver or lose a task, so tasks are idempotent and periodic tasks find due work."""
+
+import logging
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+from kombu.exceptions import OperationalError
+
+from countersign.core.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+
+def init_celery(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its type stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, broker=settings.redis_url.get_secret_value(), task_cls=AppContextTask)
+    celery.conf.update(
+        task_ignore_result=True,
+        task_acks_late=True,
+        task_publish_retry=False,
+        worker_prefetch_multiplier=1,
+        broker_connection_max_retries=None,
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery
+    return celery
+
+
+def enqueue_task(task: "Task[..., Any]", *args: str | int | bool) -> None:
+    """Queue task after the caller's commit. A broker outage only delays the work until a periodic task finds it."""
+    try:
+        task.delay(*args)
+    except OperationalError:
+        logger.warning("Broker is unreachable: task=%s was not queued", task.name)

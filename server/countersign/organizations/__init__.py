@@ -1,0 +1,1 @@
+"""Organizations, memberships, permissions and the emergency stop."""

@@ -1,0 +1,104 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.auth.models import User
+from countersign.campaigns.models import AdSet, Campaign
+from countersign.core.database import Base, JsonObject, UuidPrimaryKey
+
+
+class ProposalType(StrEnum):
+    PAUSE = "pause"
+    RESUME = "resume"
+    SET_DAILY_BUDGET = "set_daily_budget"
+
+
+class ProposalSource(StrEnum):
+    USER = "user"
+    ASSISTANT = "assistant"
+
+
+class ProposalState(StrEnum):
+    WAITING = "waiting"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
+    APPLYING = "applying"
+    APPLIED = "applied"
+    FAILED = "failed"
+    EXPIRED = "expired"
+    OUT_OF_DATE = "out_of_date"
+
+
+class FailureCode(StrEnum):
+    PLATFORM_ERROR = "platform_error"
+    OUTCOME_UNKNOWN = "outcome_unknown"
+
+
+OPEN_STATES = (ProposalState.WAITING, ProposalState.APPROVED)
+# Queries use these predicates verbatim: the planner cannot match a partial index against bound parameters.
+IS_OPEN = text("state IN ('waiting', 'approved')")
+IS_DECIDED = text("state NOT IN ('waiting', 'approved')")
+IS_APPLYING = text("state = 'applying'")
+APPLYING_CAMPAIGN_INDEX = "uq_proposals_applying_campaign"
+
+
+class Proposal(Base):
+    """A trigger makes the target, the change, the baseline, the proposer and the expiry immutable."""
+
+    __tablename__ = "proposals"
+    __table_args__ = (
+        Index("ix_proposals_open", "org_id", "state", "expires_at", "id", postgresql_where=IS_OPEN),
+        Index("ix_proposals_open_expiry", "expires_at", postgresql_where=IS_OPEN),
+        Index("ix_proposals_decided", "org_id", "state_changed_at", "id", postgresql_where=IS_DECIDED),
+        Index("ix_proposals_campaign", "campaign_id", "state_changed_at"),
+        # Serializes applies per Meta campaign, across processes and organizations.
+        Index(APPLYING_CAMPAIGN_INDEX, "campaign_external_id", unique=True, postgresql_where=IS_APPLYING),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"))
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id"))
+    campaign_external_id: Mapped[str]
+    ad_set_id: Mapped[UUID | None] = mapped_column(ForeignKey("ad_sets.id"))
+
+    type: Mapped[ProposalType]
+    # Each is {"status": ...} or {"daily_budget_minor": ...}.
+    before: Mapped[JsonObject]
+    after: Mapped[JsonObject]
+    reason: Mapped[str]
+    proposed_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    source: Mapped[ProposalSource]
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+    baseline: Mapped[JsonObject]
+    baseline_read_at: Mapped[datetime]
+    baseline_differences: Mapped[list[JsonObject]] = mapped_column(default=list)
+
+    state: Mapped[ProposalState]
+    state_changed_at: Mapped[datetime]
+    decided_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    decided_at: Mapped[datetime | None]
+    decision_note: Mapped[str | None]
+
+    applied_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Changes with each move to applying, so that a stalled process cannot continue an attempt that was released.
+    apply_attempt_id: Mapped[UUID | None]
+    # Set once, by the only process that may send the write.
+    write_started_at: Mapped[datetime | None]
+    applied_at: Mapped[datetime | None]
+    failure_code: Mapped[FailureCode | None]
+    failure_message: Mapped[str | None]
+
+    account: Mapped[AdAccount] = relationship()
+    campaign: Mapped[Campaign] = relationship()
+    ad_set: Mapped[AdSet | None] = relationship()
+    proposed_by: Mapped[User] = relationship(foreign_keys=[proposed_by_id])
+    decided_by: Mapped[User | None] = relationship(foreign_keys=[decided_by_id])
+    applied_by: Mapped[User | None] = relationship(foreign_keys=[applied_by_id])

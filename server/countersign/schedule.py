@@ -1,0 +1,15 @@
+"""Periodic tasks. Each finds its due work in PostgreSQL, so a missed run only delays that work."""
+
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+
+PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = []
+
+
+def register_periodic_tasks(celery: Celery) -> None:
+    celery.conf.beat_schedule = {
+        task.name: {"task": task.name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+        for task, interval in PERIODIC_TASKS
+    }

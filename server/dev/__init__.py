@@ -1,0 +1,1 @@
+"""Development tooling. The production entries never import it."""

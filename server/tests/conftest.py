@@ -1,0 +1,91 @@
+import flask_migrate
+import pytest
+from sqlalchemy import text
+
+from countersign.app import create_app
+from countersign.audit.models import AuditEvent
+from countersign.core.adapters import Adapters
+from countersign.core.database import Base, db
+from dev.environment import create_dev_settings, create_temporary_database
+from tests.fakes.clock import FakeClock
+from tests.fakes.mailer import CollectingMailer
+from tests.support.api_client import ApiClient
+from tests.support.factories import create_member, create_organization
+
+
+@pytest.fixture(scope="session")
+def adapters():
+    return Adapters(mailer=CollectingMailer(), clock=FakeClock())
+
+
+@pytest.fixture(scope="session")
+def migrated_app(adapters):
+    with create_temporary_database() as database_url:
+        app = create_app(create_dev_settings(database_url=database_url, redis_url="memory://"), adapters)
+        app.testing = True
+        app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
+        with app.app_context():
+            flask_migrate.upgrade()
+        yield app
+
+
+@pytest.fixture
+def app(migrated_app, adapters):
+    """The application with an empty database and reset fakes. Its context is active during the test."""
+    adapters.mailer.reset()
+    adapters.clock.reset()
+    with migrated_app.app_context():
+        delete_all_rows()
+        yield migrated_app
+
+
+def delete_all_rows():
+    db.session.execute(text(f"TRUNCATE {AuditEvent.__tablename__}"))
+    for table in reversed(Base.metadata.sorted_tables):
+        db.session.execute(table.delete())
+    db.session.commit()
+
+
+@pytest.fixture
+def clock(app, adapters):
+    return adapters.clock
+
+
+@pytest.fixture
+def mailer(app, adapters):
+    return adapters.mailer
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+def organization(app):
+    return create_organization()
+
+
+@pytest.fixture
+def owner(organization):
+    return create_member(organization, "owner")
+
+
+@pytest.fixture
+def admin(organization):
+    return create_member(organization, "admin")
+
+
+@pytest.fixture
+def approver(organization):
+    return create_member(organization, "approver")
+
+
+@pytest.fixture
+def applier(organization):
+    return create_member(organization, "applier")
+
+
+@pytest.fixture
+def member(organization):
+    return create_member(organization, "member")
