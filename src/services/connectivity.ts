@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 
 import { selectIsOffline, useConnectivityStore } from "@/stores/connectivityStore";
 
@@ -19,22 +19,19 @@ export function startConnectivityMonitor(): () => void {
   async function probeServer(): Promise<void> {
     if (isProbing) return;
     isProbing = true;
-    const isServerReachable = await apiClient.get("/health", { timeout: PROBE_TIMEOUT_MS }).then(
-      () => true,
-      (error: unknown) => !isTransportError(error),
-    );
+    await apiClient.get("/health", { timeout: PROBE_TIMEOUT_MS }).catch((error: unknown) => {
+      useConnectivityStore.setState({ isServerReachable: !isTransportError(error) });
+    });
     isProbing = false;
-    useConnectivityStore.setState({ isServerReachable });
   }
 
-  function probeUnreachableServer(): void {
-    const { isDeviceOnline, isServerReachable } = useConnectivityStore.getState();
-    if (isDeviceOnline && !isServerReachable) void probeServer();
+  function probeWhileOffline(): void {
+    if (focusManager.isFocused() && selectIsOffline(useConnectivityStore.getState())) void probeServer();
   }
 
   const interceptorId = apiClient.interceptors.response.use(
     (response) => {
-      useConnectivityStore.setState({ isServerReachable: true });
+      useConnectivityStore.setState({ isDeviceOnline: true, isServerReachable: true });
       return response;
     },
     (error: unknown) => {
@@ -50,9 +47,9 @@ export function startConnectivityMonitor(): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => {
     useConnectivityStore.setState({ isDeviceOnline: isConnected !== false });
-    probeUnreachableServer();
+    if (isConnected) probeWhileOffline();
   });
-  const probeTimer = setInterval(probeUnreachableServer, PROBE_INTERVAL_MS);
+  const probeTimer = setInterval(probeWhileOffline, PROBE_INTERVAL_MS);
 
   return () => {
     clearInterval(probeTimer);

@@ -1,0 +1,3 @@
+import { defineRoute } from "../route";
+
+export const routes = [defineRoute("get", "/health", () => ({ status: "ok" }))];

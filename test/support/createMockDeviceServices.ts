@@ -1,0 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { DeviceServices } from "@/device/DeviceServices";
+
+/** Every device check succeeds unless a test calls authenticate.mockResolvedValue. */
+export function createMockDeviceServices() {
+  return jest.mocked<DeviceServices>({
+    apiUrl: "https://countersign.test",
+    deviceName: "Test phone",
+    platform: process.env.EXPO_OS === "android" ? "android" : "ios",
+    secureStorage: AsyncStorage,
+    authenticate: jest.fn().mockResolvedValue("success"),
+    playHaptic: jest.fn(),
+    reportError: jest.fn(),
+  });
+}

@@ -1,0 +1,42 @@
+import "@/locales/i18n";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { apiClient } from "@/services/apiClient";
+import { queryClient } from "@/services/queryClient";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { resetStores } from "./zustandMock";
+
+jest.mock("zustand", () => jest.requireActual("./zustandMock").zustandMock);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+
+// FlashList's own jestSetup makes the component undefined in version 2.0.2, so only its measurements are replaced.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
+}));
+
+apiClient.defaults.adapter = fakeServer.adapter;
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  resetStores();
+  fakeServer.reset();
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  queryClient.clear();
+  jest.clearAllTimers();
+  expect(fakeServer.handlerErrors).toEqual([]);
+});
