@@ -7,7 +7,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ["<rootDir>/test", "<rootDir>/src", "<rootDir>/app"],
+    roots: ["<rootDir>/test", "<rootDir>/src"],
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["<rootDir>/test/support/removeIntlApis.ts"],
