@@ -1,0 +1,86 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../constants/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useTheme } from '../../hooks/useTheme';
+import { ActionFooter } from './ActionFooter';
+import { PageBackground } from './PageBackground';
+import { ScreenBannerContext } from './ScreenBannerContext';
+
+type ScreenProps = {
+  /** A `PageHeader`. It stays fixed. */
+  header?: ReactNode;
+  /** Fixed controls under the header and banners, such as tabs and a search field. */
+  toolbar?: ReactNode;
+  /** Fixed actions at the bottom. */
+  footer?: ReactNode;
+  /** Set to false when the child is a list, and give it `SCREEN_CONTENT_PADDING`. */
+  isScrollable?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+};
+
+export const SCREEN_CONTENT_PADDING = {
+  paddingHorizontal: spacing.lg,
+  paddingTop: spacing.xs,
+  paddingBottom: spacing.xxxl,
+} as const;
+
+export function Screen({
+  header,
+  toolbar,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  children,
+}: ScreenProps) {
+  const { colors, tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  const banners = use(ScreenBannerContext);
+  const refreshProps = usePullToRefresh(onRefresh);
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+      <PageBackground />
+      {/* Android is edge-to-edge and does not resize the window, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        {header}
+        {banners}
+        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: spacing.xxxl + contentInset }]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  {...refreshProps}
+                  tintColor={tones.primary.solid}
+                  colors={[tones.primary.solid]}
+                  progressBackgroundColor={colors.elevated}
+                />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
+        )}
+        {!!footer && <ActionFooter bottomInset={bottomInset}>{footer}</ActionFooter>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { ...SCREEN_CONTENT_PADDING, flexGrow: 1, gap: spacing.lg },
+});

@@ -1,0 +1,48 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+export type SectionHeadingProps = {
+  title: string;
+  /** `group` is the small uppercase label above a group of settings or a day's rows. */
+  variant?: 'section' | 'group';
+  action?: { label: string; onPress: () => void };
+};
+
+export function SectionHeading({ title, variant = 'section', action }: SectionHeadingProps) {
+  const { tones } = useTheme();
+  const isGroup = variant === 'group';
+  return (
+    <Row style={styles.heading}>
+      <AppText
+        role="heading"
+        variant={isGroup ? 'overline' : 'heading'}
+        color={isGroup ? 'secondary' : 'default'}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action && (
+        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="captionStrong" color="primary" style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+          <Icon icon={ChevronRight} size={16} color={tones.primary.icon} isDirectional />
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
+  action: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', marginVertical: -10 },
+  actionLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,118 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { ActionFooter } from './ActionFooter';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { SheetContext } from './SheetContext';
+
+type SheetProps = {
+  title: string;
+  subtitle?: string;
+  /** Called by the close button, the backdrop, a swipe and Android back. Unmount the sheet in it. */
+  onClose: () => void;
+  /** Disable the swipe, so that `onClose` can ask before it discards typed text. */
+  hasUnsavedInput?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+const MAX_HEIGHT_FRACTION = 0.88;
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`.
+ * `children` render in a portal, outside any context that the screen provides.
+ */
+export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useAndroidBack(onClose);
+  useEffect(() => {
+    isMountedRef.current = true;
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  // The modal also reports the end of the closing animation that follows an unmount.
+  function handleDismiss() {
+    if (isMountedRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={title}
+      stackBehavior="push"
+      topInset={insets.top}
+      maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
+      enablePanDownToClose={!hasUnsavedInput}
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      backdropComponent={({ style }) => (
+        <Pressable aria-hidden onPress={onClose} style={[style, styles.backdrop]} />
+      )}
+    >
+      <SheetContext value>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: footer ? footerHeight : insets.bottom }}
+        >
+          <Column gap="lg" onAccessibilityEscape={onClose} style={styles.content}>
+            <Row>
+              <Column gap="xxs" isFlexible>
+                <AppText variant="subtitle" role="heading">
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText variant="caption" color="secondary">
+                    {subtitle}
+                  </AppText>
+                )}
+              </Column>
+              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            </Row>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+        {/* The sheet takes its height from the scroll content, so the footer covers its padding. */}
+        {!!footer && (
+          <ActionFooter
+            bottomInset={insets.bottom}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={{ marginTop: -footerHeight }}
+          >
+            {footer}
+          </ActionFooter>
+        )}
+      </SheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: { borderRadius: radii.hero, backgroundColor: colors.surface },
+  handle: { width: 42, height: 4, backgroundColor: colors.border },
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+}));

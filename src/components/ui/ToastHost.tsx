@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { radii, shadows, spacing } from '../../constants/theme';
+import { Notice } from './Notice';
+import type { ToastTone } from './showToast';
+
+function renderToast(tone: ToastTone, { text1, text2, isVisible }: ToastConfigParams<unknown>) {
+  // The library keeps a hidden toast mounted, where a screen reader would still find it.
+  if (!isVisible) return null;
+  return (
+    <View style={styles.toast}>
+      <Notice tone={tone} title={text1} message={text2} isAnnounced />
+    </View>
+  );
+}
+
+const TOAST_CONFIG: Pick<ToastConfig, ToastTone> = {
+  success: (params) => renderToast('success', params),
+  info: (params) => renderToast('info', params),
+  warning: (params) => renderToast('warning', params),
+  danger: (params) => renderToast('danger', params),
+};
+
+export function ToastHost() {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.field,
+    boxShadow: shadows.toast,
+  },
+});
