@@ -1,8 +1,8 @@
-import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "expo-router";
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
-import type { Theme } from './theme';
-import { fontFamilies } from './typography';
+import type { Theme } from "./theme";
+import { fontFamilies } from "./typography";
 
 export function buildPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;

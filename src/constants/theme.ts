@@ -9,7 +9,7 @@ import {
   lightTones,
   type Tone,
   type ToneColors,
-} from './colors';
+} from "./colors";
 
 export type { Tone };
 
@@ -23,12 +23,12 @@ export const DIAGONAL_GRADIENT = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } } 
 
 /** Values for the `boxShadow` style. */
 export const shadows = {
-  card: '0 2px 6px rgba(0, 0, 0, 0.06)',
-  floating: '0 4px 12px rgba(0, 0, 0, 0.08)',
-  raised: '0 8px 20px rgba(0, 0, 0, 0.12)',
-  toast: '0 6px 16px rgba(0, 0, 0, 0.18)',
-  action: '0 6px 16px rgba(79, 70, 229, 0.28)',
-  bottomBar: '0 -4px 12px rgba(0, 0, 0, 0.06)',
+  card: "0 2px 6px rgba(0, 0, 0, 0.06)",
+  floating: "0 4px 12px rgba(0, 0, 0, 0.08)",
+  raised: "0 8px 20px rgba(0, 0, 0, 0.12)",
+  toast: "0 6px 16px rgba(0, 0, 0, 0.18)",
+  action: "0 6px 16px rgba(79, 70, 229, 0.28)",
+  bottomBar: "0 -4px 12px rgba(0, 0, 0, 0.06)",
 } as const;
 
 export type Theme = {

@@ -1,11 +1,11 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle } from "react-native";
 
 export const fontFamilies = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  extrabold: 'Inter_800ExtraBold',
+  regular: "Inter_400Regular",
+  medium: "Inter_500Medium",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+  extrabold: "Inter_800ExtraBold",
 } as const;
 
 const { regular, medium, semibold, bold, extrabold } = fontFamilies;
@@ -34,14 +34,14 @@ export const typography = {
     fontSize: 12,
     lineHeight: 16,
     letterSpacing: 0.4,
-    textTransform: 'uppercase',
+    textTransform: "uppercase",
   },
   overline: {
     fontFamily: bold,
     fontSize: 11,
     lineHeight: 15,
     letterSpacing: 0.5,
-    textTransform: 'uppercase',
+    textTransform: "uppercase",
   },
   micro: { fontFamily: bold, fontSize: 11, lineHeight: 15 },
   tab: { fontFamily: semibold, fontSize: 10.5, lineHeight: 14 },

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
 
 /** Have the screen reader speak `message` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {

@@ -1,5 +1,5 @@
-import { createContext, use, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { createContext, use, useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 
 export const ReducedMotionContext = createContext(false);
 
@@ -14,7 +14,7 @@ export function useReducedMotionSetting(): boolean {
     void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
       if (isEnabled) setIsReduced(true);
     });
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener("reduceMotionChanged", setIsReduced);
     return () => subscription.remove();
   }, []);
   return isReduced;

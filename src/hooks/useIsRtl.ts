@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from "react-i18next";
 
 export function useIsRtl(): boolean {
-  return useTranslation().i18n.dir() === 'rtl';
+  return useTranslation().i18n.dir() === "rtl";
 }

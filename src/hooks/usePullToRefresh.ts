@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState } from "react";
 
 type PullToRefresh = { refreshing: boolean; onRefresh: () => void };
 

@@ -1,7 +1,7 @@
-import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, use } from "react";
+import { StyleSheet } from "react-native";
 
-import { darkTheme, lightTheme, type Theme } from '../constants/theme';
+import { darkTheme, lightTheme, type Theme } from "@/constants/theme";
 
 export const ThemeContext = createContext<Theme>(lightTheme);
 

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+export type ThemePreference = "system" | "light" | "dark";
 
 type ThemeState = {
   preference: ThemePreference;
@@ -10,8 +10,8 @@ type ThemeState = {
 };
 
 export const useThemeStore = create<ThemeState>()(
-  persist(
-    (set) => ({ preference: 'system', setPreference: (preference) => set({ preference }) }),
-    { name: 'theme-preference', storage: createJSONStorage(() => AsyncStorage) },
-  ),
+  persist((set) => ({ preference: "system", setPreference: (preference) => set({ preference }) }), {
+    name: "theme-preference",
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
 );

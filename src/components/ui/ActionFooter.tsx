@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
 
-import { spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
 
-type ActionFooterProps = Pick<ViewProps, 'onLayout' | 'style'> & {
+type ActionFooterProps = Pick<ViewProps, "onLayout" | "style"> & {
   bottomInset: number;
   children: ReactNode;
 };

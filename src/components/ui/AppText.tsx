@@ -1,10 +1,10 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from "react-native";
 
-import type { Theme, Tone } from '../../constants/theme';
-import { MAX_FONT_SCALE, type TextVariant, typography } from '../../constants/typography';
-import { useTheme } from '../../hooks/useTheme';
+import type { Theme, Tone } from "@/constants/theme";
+import { MAX_FONT_SCALE, type TextVariant, typography } from "@/constants/typography";
+import { useTheme } from "@/hooks/useTheme";
 
-export type TextColor = 'default' | 'secondary' | 'onGradient' | 'onGradientSecondary' | Tone;
+export type TextColor = "default" | "secondary" | "onGradient" | "onGradientSecondary" | Tone;
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -18,12 +18,12 @@ const LARGE_FONT_SIZE = 22;
 
 function getTextColor({ colors, tones, isDark }: Theme, color: TextColor): string {
   switch (color) {
-    case 'default':
+    case "default":
       return colors.text;
-    case 'secondary':
+    case "secondary":
       return colors.textSecondary;
-    case 'onGradient':
-    case 'onGradientSecondary':
+    case "onGradient":
+    case "onGradientSecondary":
       return colors[color];
     default:
       return isDark ? tones[color].solid : tones[color].onTint;
@@ -31,8 +31,8 @@ function getTextColor({ colors, tones, isDark }: Theme, color: TextColor): strin
 }
 
 export function AppText({
-  variant = 'body',
-  color = 'default',
+  variant = "body",
+  color = "default",
   isCentered,
   isTabular,
   style,
@@ -56,6 +56,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
-  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] },
 });

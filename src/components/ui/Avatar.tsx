@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from "react-native";
 
-import { radii } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { radii } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
 
-const TEXT_VARIANTS = { 24: 'tab', 32: 'footnoteStrong', 44: 'value', 56: 'subtitle' } as const;
+const TEXT_VARIANTS = { 24: "tab", 32: "footnoteStrong", 44: "value", 56: "subtitle" } as const;
 
 type AvatarProps = { name: string; size?: keyof typeof TEXT_VARIANTS; isOnGradient?: boolean };
 
@@ -13,7 +13,7 @@ function getInitials(name: string): string {
     .trim()
     .split(/\s+/)
     .map(([firstCharacter]) => firstCharacter);
-  return [initials[0], initials.slice(1).pop()].join('').toUpperCase();
+  return [initials[0], initials.slice(1).pop()].join("").toUpperCase();
 }
 
 export function Avatar({ name, size = 32, isOnGradient }: AvatarProps) {
@@ -30,5 +30,5 @@ export function Avatar({ name, size = 32, isOnGradient }: AvatarProps) {
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  avatar: { alignItems: "center", justifyContent: "center", borderRadius: radii.pill },
 });

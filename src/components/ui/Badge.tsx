@@ -1,27 +1,27 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from "react-native";
 
-import { radii, spacing, type Tone } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon, type IconComponent } from './Icon';
+import { radii, spacing, type Tone } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { Icon, type IconComponent } from "./Icon";
 
 type BadgeProps = {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
-  size?: 'small' | 'medium';
+  size?: "small" | "medium";
   isSolid?: boolean;
 };
 
 /** A status pill. Place it in a `Row`, so that it keeps its own width. */
-export function Badge({ label, tone = 'neutral', icon, size = 'small', isSolid }: BadgeProps) {
+export function Badge({ label, tone = "neutral", icon, size = "small", isSolid }: BadgeProps) {
   const { solid, onSolid, tint, onTint } = useTheme().tones[tone];
   const color = isSolid ? onSolid : onTint;
-  const isSmall = size === 'small';
+  const isSmall = size === "small";
   return (
     <View style={[styles.badge, styles[size], { backgroundColor: isSolid ? solid : tint }]}>
       {icon && <Icon icon={icon} size={isSmall ? 12 : 14} color={color} />}
-      <AppText variant={isSmall ? 'micro' : 'footnoteStrong'} style={[styles.label, { color }]}>
+      <AppText variant={isSmall ? "micro" : "footnoteStrong"} style={[styles.label, { color }]}>
         {label}
       </AppText>
     </View>
@@ -30,10 +30,10 @@ export function Badge({ label, tone = 'neutral', icon, size = 'small', isSolid }
 
 const styles = StyleSheet.create({
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: "row",
+    alignItems: "center",
     gap: spacing.xs,
-    maxWidth: '100%',
+    maxWidth: "100%",
     borderRadius: radii.pill,
   },
   small: { paddingHorizontal: spacing.sm, paddingVertical: 3 },

@@ -1,13 +1,13 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
 
-import { radii, spacing, type Tone } from '../../constants/theme';
-import { MAX_FONT_SCALE } from '../../constants/typography';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon, type IconComponent } from './Icon';
-import { joinLabels } from './joinLabels';
-import { Touchable } from './Touchable';
+import { radii, spacing, type Tone } from "@/constants/theme";
+import { MAX_FONT_SCALE } from "@/constants/typography";
+import { useTheme } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { Icon, type IconComponent } from "./Icon";
+import { joinLabels } from "./joinLabels";
+import { Touchable } from "./Touchable";
 
 type BannerProps = {
   tone: Tone;
@@ -54,8 +54,8 @@ export function Banner({ tone, icon, message, detail, onPress }: BannerProps) {
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: "row",
+    alignItems: "center",
     gap: spacing.md,
     marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,

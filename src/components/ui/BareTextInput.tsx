@@ -1,11 +1,11 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type Ref, use } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { type Ref, use } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { MIN_TOUCH_TARGET } from '../../constants/theme';
-import { MAX_FONT_SCALE, typography } from '../../constants/typography';
-import { useTheme } from '../../hooks/useTheme';
-import { SheetContext } from './SheetContext';
+import { MIN_TOUCH_TARGET } from "@/constants/theme";
+import { MAX_FONT_SCALE, typography } from "@/constants/typography";
+import { useTheme } from "@/hooks/useTheme";
+import { SheetContext } from "./SheetContext";
 
 export type BareTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -21,7 +21,7 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps) {
     <Input
       placeholderTextColor={colors.placeholder}
       cursorColor={tones.primary.solid}
-      keyboardAppearance={isDark ? 'dark' : 'light'}
+      keyboardAppearance={isDark ? "dark" : "light"}
       maxFontSizeMultiplier={MAX_FONT_SCALE.default}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
     padding: 0,
-    outlineStyle: 'solid',
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
 });

@@ -1,21 +1,14 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { LinearGradient } from "expo-linear-gradient";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
 
-import { DIAGONAL_GRADIENT, radii, shadows, spacing, type Theme } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon, type IconComponent } from './Icon';
-import { Touchable } from './Touchable';
+import { DIAGONAL_GRADIENT, radii, shadows, spacing, type Theme } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { Icon, type IconComponent } from "./Icon";
+import { Touchable } from "./Touchable";
 
-export type ButtonVariant =
-  | 'primary'
-  | 'secondary'
-  | 'outline'
-  | 'text'
-  | 'danger'
-  | 'dangerOutline'
-  | 'success';
+export type ButtonVariant = "primary" | "secondary" | "outline" | "text" | "danger" | "dangerOutline" | "success";
 
 type ButtonProps = {
   label: string;
@@ -31,28 +24,25 @@ type ButtonProps = {
 };
 
 const SIZES = {
-  small: { minHeight: 36, paddingHorizontal: spacing.md, iconSize: 16, text: 'captionStrong' },
-  medium: { minHeight: 48, paddingHorizontal: spacing.lg, iconSize: 18, text: 'bodyStrong' },
-  large: { minHeight: 54, paddingHorizontal: spacing.xl, iconSize: 20, text: 'button' },
+  small: { minHeight: 36, paddingHorizontal: spacing.md, iconSize: 16, text: "captionStrong" },
+  medium: { minHeight: 48, paddingHorizontal: spacing.lg, iconSize: 18, text: "bodyStrong" },
+  large: { minHeight: 54, paddingHorizontal: spacing.xl, iconSize: 20, text: "button" },
 } as const;
 
-function getAppearance(
-  { colors, tones }: Theme,
-  variant: ButtonVariant,
-): ViewStyle & { color: string } {
+function getAppearance({ colors, tones }: Theme, variant: ButtonVariant): ViewStyle & { color: string } {
   switch (variant) {
-    case 'primary':
+    case "primary":
       return { color: colors.onGradient, boxShadow: shadows.action };
-    case 'secondary':
+    case "secondary":
       return { color: colors.text, backgroundColor: tones.neutral.tint };
-    case 'outline':
+    case "outline":
       return { color: tones.primary.solid, borderColor: tones.primary.solid, borderWidth: 1.5 };
-    case 'dangerOutline':
+    case "dangerOutline":
       return { color: tones.danger.solid, borderColor: tones.danger.solid, borderWidth: 1.5 };
-    case 'text':
+    case "text":
       return { color: tones.primary.solid };
-    case 'danger':
-    case 'success':
+    case "danger":
+    case "success":
       return { color: tones[variant].onSolid, backgroundColor: tones[variant].solid };
   }
 }
@@ -60,8 +50,8 @@ function getAppearance(
 export function Button({
   label,
   onPress,
-  variant = 'primary',
-  size = 'medium',
+  variant = "primary",
+  size = "medium",
   icon,
   accessibilityLabel = label,
   isLoading = false,
@@ -81,12 +71,8 @@ export function Button({
       style={[isDisabled && styles.disabled, style]}
     >
       <View style={[styles.pill, dimensions, appearance]}>
-        {variant === 'primary' && (
-          <LinearGradient
-            colors={theme.gradients.action}
-            {...DIAGONAL_GRADIENT}
-            style={styles.gradient}
-          />
+        {variant === "primary" && (
+          <LinearGradient colors={theme.gradients.action} {...DIAGONAL_GRADIENT} style={styles.gradient} />
         )}
         {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={color} />}
         {!isLoading && icon && <Icon icon={icon} size={iconSize} color={color} />}
@@ -100,9 +86,9 @@ export function Button({
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
     gap: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from "react";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import { radii, shadows, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { Touchable } from './Touchable';
+import { radii, shadows, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { Touchable } from "./Touchable";
 
 type PressProps =
-  | { onPress: () => void; accessibilityLabel: string }
-  | { onPress?: undefined; accessibilityLabel?: undefined };
+  { onPress: () => void; accessibilityLabel: string } | { onPress?: undefined; accessibilityLabel?: undefined };
 
 type CardProps = PressProps & { style?: StyleProp<ViewStyle>; children: ReactNode };
 
@@ -23,7 +22,7 @@ export function Card({ onPress, accessibilityLabel, style, children }: CardProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    justifyContent: 'flex-start',
+    justifyContent: "flex-start",
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,

@@ -1,16 +1,16 @@
-import { View } from 'react-native';
+import { View } from "react-native";
 
-import { radii, spacing } from '../../constants/theme';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon, type IconComponent } from './Icon';
-import { Touchable } from './Touchable';
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles, useTheme } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { Icon, type IconComponent } from "./Icon";
+import { Touchable } from "./Touchable";
 
 type ChipProps = {
   label: string;
   onPress: () => void;
   /** `radio` is one of a set, `checkbox` toggles, and `button` opens a picker. */
-  role?: 'radio' | 'checkbox' | 'button';
+  role?: "radio" | "checkbox" | "button";
   isSelected?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
@@ -20,7 +20,7 @@ type ChipProps = {
 export function Chip({
   label,
   onPress,
-  role = 'radio',
+  role = "radio",
   isSelected = false,
   icon,
   trailingIcon,
@@ -33,7 +33,7 @@ export function Chip({
     <Touchable
       role={role}
       label={accessibilityLabel}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      aria-checked={role === "button" ? undefined : isSelected}
       feedback="scale"
       onPress={() => onPress()}
     >
@@ -50,9 +50,9 @@ export function Chip({
 
 const useStyles = createThemedStyles(({ tones }) => ({
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
     gap: 6,
     minHeight: 38,
     maxWidth: 280,

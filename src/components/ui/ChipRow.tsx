@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
-import { type Role, ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode } from "react";
+import { type Role, ScrollView, StyleSheet } from "react-native";
 
-import { spacing } from '../../constants/theme';
+import { spacing } from "@/constants/theme";
 
 type ChipRowProps = { label: string; role?: Role; children: ReactNode };
 
 /** A horizontally scrolling row that extends over the screen's gutter. */
-export function ChipRow({ label, role = 'radiogroup', children }: ChipRowProps) {
+export function ChipRow({ label, role = "radiogroup", children }: ChipRowProps) {
   return (
     <ScrollView
       horizontal

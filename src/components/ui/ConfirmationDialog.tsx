@@ -1,15 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, ScrollView } from "react-native";
+import { Modal, Portal } from "react-native-paper";
 
-import { radii, shadows, spacing, type Tone } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Column } from './Column';
-import type { IconComponent } from './Icon';
-import { TintedIcon } from './TintedIcon';
+import { radii, shadows, spacing, type Tone } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Column } from "./Column";
+import type { IconComponent } from "./Icon";
+import { TintedIcon } from "./TintedIcon";
 
 type ConfirmationDialogProps = {
   icon: IconComponent;
@@ -29,7 +29,7 @@ type ConfirmationDialogProps = {
 /** Open while it is mounted: `{isConfirming && <ConfirmationDialog … />}`. */
 export function ConfirmationDialog({
   icon,
-  tone = 'primary',
+  tone = "primary",
   title,
   message,
   confirmLabel,
@@ -48,16 +48,11 @@ export function ConfirmationDialog({
         visible
         dismissable={!isPending}
         onDismiss={onCancel}
-        overlayAccessibilityLabel={t('common.close')}
+        overlayAccessibilityLabel={t("common.close")}
         style={styles.overlay}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          bounces={false}
-          contentContainerStyle={styles.content}
-        >
+        <ScrollView role="alertdialog" aria-label={title} bounces={false} contentContainerStyle={styles.content}>
           <Column align="center">
             <TintedIcon icon={icon} tone={tone} size={64} shape="circle" />
             <AppText variant="subtitle" role="heading" isCentered style={styles.title}>
@@ -71,12 +66,12 @@ export function ConfirmationDialog({
           <Column>
             <Button
               label={confirmLabel}
-              variant={tone === 'danger' || tone === 'success' ? tone : 'primary'}
+              variant={tone === "danger" || tone === "success" ? tone : "primary"}
               isLoading={isPending}
               onPress={onConfirm}
             />
             <Button
-              label={cancelLabel ?? t('common.cancel')}
+              label={cancelLabel ?? t("common.cancel")}
               variant="secondary"
               isDisabled={isPending}
               onPress={onCancel}
@@ -89,11 +84,11 @@ export function ConfirmationDialog({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { alignItems: 'center', padding: spacing.xl },
+  overlay: { alignItems: "center", padding: spacing.xl },
   dialog: {
-    width: '100%',
+    width: "100%",
     maxWidth: 390,
-    maxHeight: '100%',
+    maxHeight: "100%",
     borderRadius: radii.hero,
     backgroundColor: colors.elevated,
     boxShadow: shadows.raised,

@@ -1,8 +1,8 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import { radii, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
 
 const MAX_COUNT = 99;
 
@@ -28,8 +28,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 21,
     minHeight: 21,
     paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
+    alignItems: "center",
+    justifyContent: "center",
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.surface,

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { View } from "react-native";
 
-import { createThemedStyles } from '../../hooks/useTheme';
+import { createThemedStyles } from "@/hooks/useTheme";
 
 export function Divider({ isOnGradient }: { isOnGradient?: boolean }) {
   const styles = useStyles();
@@ -8,6 +8,6 @@ export function Divider({ isOnGradient }: { isOnGradient?: boolean }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  divider: { height: 1, alignSelf: 'stretch', backgroundColor: colors.divider },
+  divider: { height: 1, alignSelf: "stretch", backgroundColor: colors.divider },
   onGradient: { backgroundColor: colors.onGradientFill },
 }));

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet } from "react-native";
 
-import { spacing, type Tone } from '../../constants/theme';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Column } from './Column';
-import type { IconComponent } from './Icon';
-import { TintedIcon } from './TintedIcon';
+import { spacing, type Tone } from "@/constants/theme";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Column } from "./Column";
+import type { IconComponent } from "./Icon";
+import { TintedIcon } from "./TintedIcon";
 
 type EmptyStateProps = {
   icon: IconComponent;
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   regular: { paddingVertical: 48 },
   compact: { paddingVertical: spacing.xl },
   texts: { maxWidth: 280 },
-  action: { minWidth: 140, maxWidth: '100%' },
+  action: { minWidth: 140, maxWidth: "100%" },
 });

@@ -1,8 +1,8 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useTranslation } from 'react-i18next';
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import { useTranslation } from "react-i18next";
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { EmptyState } from './EmptyState';
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { EmptyState } from "./EmptyState";
 
 type ErrorStateProps = {
   title?: string;
@@ -20,9 +20,9 @@ export function ErrorState({ title, message, onRetry, isRetrying, isCompact }: E
     <EmptyState
       icon={CloudAlert}
       tone="danger"
-      title={title ?? t('common.loadFailed')}
+      title={title ?? t("common.loadFailed")}
       message={message}
-      action={{ label: t('common.retry'), onPress: onRetry, isLoading: isRetrying }}
+      action={{ label: t("common.retry"), onPress: onRetry, isLoading: isRetrying }}
       isCompact={isCompact}
     />
   );

@@ -1,10 +1,10 @@
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 
-import { TextField, type TextFieldProps } from './TextField';
+import { TextField, type TextFieldProps } from "./TextField";
 
 type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   TextFieldProps,
-  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+  "value" | "onChangeText" | "onBlur" | "error" | "ref"
 > & {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;

@@ -1,8 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import type { LucideIcon } from "lucide-react-native";
+import { StyleSheet, View } from "react-native";
 
-import { useIsRtl } from '../../hooks/useIsRtl';
-import { useTheme } from '../../hooks/useTheme';
+import { useIsRtl } from "@/hooks/useIsRtl";
+import { useTheme } from "@/hooks/useTheme";
 
 export type IconComponent = LucideIcon;
 

@@ -1,17 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from "react-native";
 
-import { radii } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { CountBadge } from './CountBadge';
-import { Icon, type IconComponent } from './Icon';
-import { Touchable } from './Touchable';
+import { radii } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { CountBadge } from "./CountBadge";
+import { Icon, type IconComponent } from "./Icon";
+import { Touchable } from "./Touchable";
 
 type IconButtonProps = {
   icon: IconComponent;
   /** The accessible name. It should state `badgeCount`, if there is one. */
   label: string;
   onPress: () => void;
-  variant?: 'muted' | 'plain' | 'primary' | 'onGradient';
+  variant?: "muted" | "plain" | "primary" | "onGradient";
   badgeCount?: number;
   isDirectional?: boolean;
   isDisabled?: boolean;
@@ -21,7 +21,7 @@ export function IconButton({
   icon,
   label,
   onPress,
-  variant = 'muted',
+  variant = "muted",
   badgeCount = 0,
   isDirectional,
   isDisabled,
@@ -49,14 +49,14 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center' },
+  target: { alignItems: "center" },
   circle: {
     width: 40,
     height: 40,
     borderRadius: radii.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
+    alignItems: "center",
+    justifyContent: "center",
   },
-  badge: { position: 'absolute', top: -2, end: -4 },
+  badge: { position: "absolute", top: -2, end: -4 },
   disabled: { opacity: 0.5 },
 });

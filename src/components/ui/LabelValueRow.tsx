@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet } from "react-native";
 
-import { spacing } from '../../constants/theme';
-import { AppText, type TextColor } from './AppText';
-import { Column } from './Column';
-import { Row } from './Row';
+import { spacing } from "@/constants/theme";
+import { AppText, type TextColor } from "./AppText";
+import { Column } from "./Column";
+import { Row } from "./Row";
 
 type LabelValueRowProps = { label: string; value: string; valueColor?: TextColor };
 
@@ -25,6 +25,6 @@ export function LabelValueRow({ label, value, valueColor }: LabelValueRowProps) 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  label: { maxWidth: '100%', paddingEnd: spacing.md },
-  value: { maxWidth: '100%' },
+  label: { maxWidth: "100%", paddingEnd: spacing.md },
+  value: { maxWidth: "100%" },
 });

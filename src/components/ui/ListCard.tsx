@@ -1,8 +1,8 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { Card } from './Card';
-import { Divider } from './Divider';
+import { Card } from "./Card";
+import { Divider } from "./Divider";
 
 /** A card of rows, with a divider between each pair of direct children. For short lists. */
 export function ListCard({ children }: { children: ReactNode }) {

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from "react";
+import { View } from "react-native";
 
-import { radii } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { Divider } from './Divider';
+import { radii } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { Divider } from "./Divider";
 
 type ListCardItemProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
 

@@ -1,14 +1,14 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { spacing, type Tone } from '../../constants/theme';
-import { AppText, type TextColor } from './AppText';
-import { Column } from './Column';
-import { Icon, type IconComponent } from './Icon';
-import { joinLabels } from './joinLabels';
-import { TintedIcon } from './TintedIcon';
-import { Touchable } from './Touchable';
+import { spacing, type Tone } from "@/constants/theme";
+import { AppText, type TextColor } from "./AppText";
+import { Column } from "./Column";
+import { Icon, type IconComponent } from "./Icon";
+import { joinLabels } from "./joinLabels";
+import { TintedIcon } from "./TintedIcon";
+import { Touchable } from "./Touchable";
 
 type ListRowProps = {
   title: string;
@@ -83,12 +83,12 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: "row",
+    alignItems: "center",
     gap: spacing.md,
     minHeight: 60,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  values: { maxWidth: '45%' },
+  values: { maxWidth: "45%" },
 });

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet } from "react-native";
 
-import { spacing } from '../../constants/theme';
-import { Column } from './Column';
-import { ListCard } from './ListCard';
-import { Row } from './Row';
-import { Skeleton } from './Skeleton';
-import { SkeletonGroup } from './SkeletonGroup';
+import { spacing } from "@/constants/theme";
+import { Column } from "./Column";
+import { ListCard } from "./ListCard";
+import { Row } from "./Row";
+import { Skeleton } from "./Skeleton";
+import { SkeletonGroup } from "./SkeletonGroup";
 
 /** The loading state of a card of list rows. */
 export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
@@ -16,7 +16,7 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
           <Row key={index} gap="md" style={styles.row}>
             <Skeleton width={44} height={44} />
             <Column isFlexible>
-              <Skeleton width={index % 2 === 0 ? '70%' : '55%'} height={14} />
+              <Skeleton width={index % 2 === 0 ? "70%" : "55%"} height={14} />
               <Skeleton width="40%" height={12} />
             </Column>
           </Row>

@@ -1,14 +1,14 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { spacing, type Tone } from '../../constants/theme';
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { Column } from './Column';
-import type { IconComponent } from './Icon';
-import { joinLabels } from './joinLabels';
-import { Row } from './Row';
-import { TintedIcon } from './TintedIcon';
+import { spacing, type Tone } from "@/constants/theme";
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { Column } from "./Column";
+import type { IconComponent } from "./Icon";
+import { joinLabels } from "./joinLabels";
+import { Row } from "./Row";
+import { TintedIcon } from "./TintedIcon";
 
 type MetricTileProps = {
   icon: IconComponent;
@@ -22,18 +22,8 @@ type MetricTileProps = {
 };
 
 /** One figure. Place two in `<Row gap="md" align="stretch">`. */
-export function MetricTile({
-  icon,
-  label,
-  value,
-  tone,
-  caption,
-  trailing,
-  onPress,
-}: MetricTileProps) {
-  const pressProps = onPress
-    ? { onPress, accessibilityLabel: joinLabels(label, value, caption) }
-    : {};
+export function MetricTile({ icon, label, value, tone, caption, trailing, onPress }: MetricTileProps) {
+  const pressProps = onPress ? { onPress, accessibilityLabel: joinLabels(label, value, caption) } : {};
   return (
     <Card {...pressProps} style={styles.tile}>
       <Row justify="space-between" isWrapping>

@@ -1,18 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet } from 'react-native';
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { StyleSheet } from "react-native";
 
-import { radii, spacing, type Tone } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { Column } from './Column';
-import { Icon, type IconComponent } from './Icon';
-import { joinLabels } from './joinLabels';
-import { Row } from './Row';
-import { Touchable } from './Touchable';
+import { radii, spacing, type Tone } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useTheme } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { Column } from "./Column";
+import { Icon, type IconComponent } from "./Icon";
+import { joinLabels } from "./joinLabels";
+import { Row } from "./Row";
+import { Touchable } from "./Touchable";
 
 export type NoticeProps = {
   tone?: Tone;
@@ -34,18 +34,18 @@ const DEFAULT_ICONS: Record<Tone, IconComponent> = {
 };
 
 export function Notice({
-  tone = 'info',
+  tone = "info",
   title,
   message,
   icon = DEFAULT_ICONS[tone],
   action,
-  isAnnounced = tone === 'danger',
+  isAnnounced = tone === "danger",
 }: NoticeProps) {
   const { tint, onTint: color } = useTheme().tones[tone];
   useAnnouncement(isAnnounced ? joinLabels(title, message) : undefined);
   return (
     <Row
-      role={isAnnounced ? 'alert' : undefined}
+      role={isAnnounced ? "alert" : undefined}
       gap="md"
       align="flex-start"
       style={[styles.notice, { backgroundColor: tint }]}
@@ -58,7 +58,7 @@ export function Notice({
           </AppText>
         )}
         {!!message && (
-          <AppText variant={title ? 'caption' : 'callout'} style={{ color }}>
+          <AppText variant={title ? "caption" : "callout"} style={{ color }}>
             {message}
           </AppText>
         )}
@@ -76,6 +76,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.lg, borderRadius: radii.field },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
-  actionLabel: { textDecorationLine: 'underline' },
+  action: { alignSelf: "flex-start", marginTop: -spacing.xs, marginBottom: -spacing.md },
+  actionLabel: { textDecorationLine: "underline" },
 });

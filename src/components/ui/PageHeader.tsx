@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { spacing } from '../../constants/theme';
-import { MAX_FONT_SCALE } from '../../constants/typography';
-import { AppText } from './AppText';
-import { BackButton } from './BackButton';
-import { Row } from './Row';
+import { spacing } from "@/constants/theme";
+import { MAX_FONT_SCALE } from "@/constants/typography";
+import { AppText } from "./AppText";
+import { BackButton } from "./BackButton";
+import { Row } from "./Row";
 
 type PageHeaderProps = {
   title: string;
@@ -22,12 +22,7 @@ export function PageHeader({ title, eyebrow, hasBackButton, onBack, trailing }: 
       {(hasBackButton || onBack) && <BackButton onPress={onBack} />}
       <View style={styles.texts}>
         {!!eyebrow && (
-          <AppText
-            variant="eyebrow"
-            color="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-          >
+          <AppText variant="eyebrow" color="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
             {eyebrow}
           </AppText>
         )}

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from "react-native";
 
-import { radii, type Tone } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { radii, type Tone } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
 
 type ProgressBarProps = {
   /** From 0 to 1; other values are clamped. */
@@ -11,7 +11,7 @@ type ProgressBarProps = {
   tone?: Tone;
 };
 
-export function ProgressBar({ fraction, label, tone = 'primary' }: ProgressBarProps) {
+export function ProgressBar({ fraction, label, tone = "primary" }: ProgressBarProps) {
   const { tones } = useTheme();
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   return (

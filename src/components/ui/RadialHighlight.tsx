@@ -1,12 +1,12 @@
-import { useId } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { useId } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
 type RadialHighlightProps = {
   size: number;
   color: string;
   opacity: number;
-  position: Pick<ViewStyle, 'top' | 'bottom' | 'start' | 'end'>;
+  position: Pick<ViewStyle, "top" | "bottom" | "start" | "end">;
 };
 
 export function RadialHighlight({ size, color, opacity, position }: RadialHighlightProps) {
@@ -26,4 +26,4 @@ export function RadialHighlight({ size, color, opacity, position }: RadialHighli
   );
 }
 
-const styles = StyleSheet.create({ highlight: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({ highlight: { position: "absolute", pointerEvents: "none" } });

@@ -1,22 +1,15 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { spacing } from '../../constants/theme';
+import { spacing } from "@/constants/theme";
 
 type RowProps = ViewProps & {
   gap?: keyof typeof spacing;
-  align?: 'center' | 'flex-start' | 'stretch' | 'baseline';
-  justify?: 'flex-start' | 'center' | 'space-between' | 'flex-end';
+  align?: "center" | "flex-start" | "stretch" | "baseline";
+  justify?: "flex-start" | "center" | "space-between" | "flex-end";
   isWrapping?: boolean;
 };
 
-export function Row({
-  gap = 'sm',
-  align = 'center',
-  justify,
-  isWrapping,
-  style,
-  ...viewProps
-}: RowProps) {
+export function Row({ gap = "sm", align = "center", justify, isWrapping, style, ...viewProps }: RowProps) {
   return (
     <View
       {...viewProps}
@@ -31,6 +24,6 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap' },
+  row: { flexDirection: "row" },
+  wrapping: { flexWrap: "wrap" },
 });

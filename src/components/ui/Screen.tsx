@@ -1,14 +1,14 @@
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { type ReactNode, use } from "react";
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing } from '../../constants/theme';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useTheme } from '../../hooks/useTheme';
-import { ActionFooter } from './ActionFooter';
-import { PageBackground } from './PageBackground';
-import { ScreenBannerContext } from './ScreenBannerContext';
+import { spacing } from "@/constants/theme";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useTheme } from "@/hooks/useTheme";
+import { ActionFooter } from "./ActionFooter";
+import { PageBackground } from "./PageBackground";
+import { ScreenBannerContext } from "./ScreenBannerContext";
 
 type ScreenProps = {
   /** A `PageHeader`. It stays fixed. */
@@ -29,14 +29,7 @@ export const SCREEN_CONTENT_PADDING = {
   paddingBottom: spacing.xxxl,
 } as const;
 
-export function Screen({
-  header,
-  toolbar,
-  footer,
-  isScrollable = true,
-  onRefresh,
-  children,
-}: ScreenProps) {
+export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh, children }: ScreenProps) {
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
   const banners = use(ScreenBannerContext);

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode } from "react";
 
 /** The banners that every `Screen` shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);

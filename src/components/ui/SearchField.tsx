@@ -1,13 +1,13 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { radii, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { BareTextInput } from './BareTextInput';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { BareTextInput } from "./BareTextInput";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
 
 type SearchFieldProps = {
   /** The accessible name and the placeholder. */
@@ -34,13 +34,8 @@ export function SearchField({ label, value, onChangeText, onFocus }: SearchField
         autoCorrect={false}
         returnKeyType="search"
       />
-      {value !== '' && (
-        <IconButton
-          icon={X}
-          variant="plain"
-          label={t('common.clearSearch')}
-          onPress={() => onChangeText('')}
-        />
+      {value !== "" && (
+        <IconButton icon={X} variant="plain" label={t("common.clearSearch")} onPress={() => onChangeText("")} />
       )}
     </View>
   );
@@ -48,8 +43,8 @@ export function SearchField({ label, value, onChangeText, onFocus }: SearchField
 
 const useStyles = createThemedStyles(({ tones }) => ({
   field: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: "row",
+    alignItems: "center",
     gap: spacing.sm,
     minHeight: 46,
     paddingStart: spacing.lg,

@@ -1,12 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode } from "react";
 
-import { Column } from './Column';
-import { SectionHeading, type SectionHeadingProps } from './SectionHeading';
+import { Column } from "./Column";
+import { SectionHeading, type SectionHeadingProps } from "./SectionHeading";
 
-export function Section({
-  children,
-  ...headingProps
-}: SectionHeadingProps & { children: ReactNode }) {
+export function Section({ children, ...headingProps }: SectionHeadingProps & { children: ReactNode }) {
   return (
     <Column>
       <SectionHeading {...headingProps} />

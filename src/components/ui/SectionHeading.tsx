@@ -1,29 +1,29 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet } from "react-native";
 
-import { spacing } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Row } from './Row';
-import { Touchable } from './Touchable';
+import { spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+import { Touchable } from "./Touchable";
 
 export type SectionHeadingProps = {
   title: string;
   /** `group` is the small uppercase label above a group of settings or a day's rows. */
-  variant?: 'section' | 'group';
+  variant?: "section" | "group";
   action?: { label: string; onPress: () => void };
 };
 
-export function SectionHeading({ title, variant = 'section', action }: SectionHeadingProps) {
+export function SectionHeading({ title, variant = "section", action }: SectionHeadingProps) {
   const { tones } = useTheme();
-  const isGroup = variant === 'group';
+  const isGroup = variant === "group";
   return (
     <Row style={styles.heading}>
       <AppText
         role="heading"
-        variant={isGroup ? 'overline' : 'heading'}
-        color={isGroup ? 'secondary' : 'default'}
+        variant={isGroup ? "overline" : "heading"}
+        color={isGroup ? "secondary" : "default"}
         style={styles.title}
       >
         {title}
@@ -43,6 +43,6 @@ export function SectionHeading({ title, variant = 'section', action }: SectionHe
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.xs },
   title: { flex: 1 },
-  action: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', marginVertical: -10 },
+  action: { flexDirection: "row", alignItems: "center", maxWidth: "50%", marginVertical: -10 },
   actionLabel: { flexShrink: 1 },
 });

@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
+import type { ReactNode } from "react";
 
-import { radii } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import type { IconComponent } from './Icon';
-import { joinLabels } from './joinLabels';
-import { ListRow } from './ListRow';
-import { SelectionMark, type SelectionRole } from './SelectionMark';
-import { Touchable } from './Touchable';
+import { radii } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import type { IconComponent } from "./Icon";
+import { joinLabels } from "./joinLabels";
+import { ListRow } from "./ListRow";
+import { SelectionMark, type SelectionRole } from "./SelectionMark";
+import { Touchable } from "./Touchable";
 
 type SelectableRowProps = {
   title: string;
@@ -20,13 +20,7 @@ type SelectableRowProps = {
   children?: ReactNode;
 };
 
-export function SelectableRow({
-  role = 'radio',
-  isSelected,
-  isDisabled,
-  onPress,
-  ...rowProps
-}: SelectableRowProps) {
+export function SelectableRow({ role = "radio", isSelected, isDisabled, onPress, ...rowProps }: SelectableRowProps) {
   const styles = useStyles();
   return (
     <Touchable

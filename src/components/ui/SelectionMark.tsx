@@ -1,11 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import Check from "lucide-react-native/icons/check";
+import { View } from "react-native";
 
-import { radii } from '../../constants/theme';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
-import { Icon } from './Icon';
+import { radii } from "@/constants/theme";
+import { createThemedStyles, useTheme } from "@/hooks/useTheme";
+import { Icon } from "./Icon";
 
-export type SelectionRole = 'radio' | 'checkbox';
+export type SelectionRole = "radio" | "checkbox";
 
 /** The circle or box of a selectable control. The control carries the role and the state. */
 export function SelectionMark({ role, isSelected }: { role: SelectionRole; isSelected: boolean }) {
@@ -22,8 +22,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   mark: {
     width: 24,
     height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
+    alignItems: "center",
+    justifyContent: "center",
     borderWidth: 1.5,
     borderColor: colors.fieldBorder,
   },

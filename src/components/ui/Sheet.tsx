@@ -1,19 +1,19 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, spacing } from '../../constants/theme';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { ActionFooter } from './ActionFooter';
-import { AppText } from './AppText';
-import { Column } from './Column';
-import { IconButton } from './IconButton';
-import { Row } from './Row';
-import { SheetContext } from './SheetContext';
+import { radii, spacing } from "@/constants/theme";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { ActionFooter } from "./ActionFooter";
+import { AppText } from "./AppText";
+import { Column } from "./Column";
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+import { SheetContext } from "./SheetContext";
 
 type SheetProps = {
   title: string;
@@ -69,9 +69,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
       onDismiss={handleDismiss}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      backdropComponent={({ style }) => (
-        <Pressable aria-hidden onPress={onClose} style={[style, styles.backdrop]} />
-      )}
+      backdropComponent={({ style }) => <Pressable aria-hidden onPress={onClose} style={[style, styles.backdrop]} />}
     >
       <SheetContext value>
         <BottomSheetScrollView
@@ -90,7 +88,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
                   </AppText>
                 )}
               </Column>
-              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+              <IconButton icon={X} label={t("common.close")} onPress={onClose} />
             </Row>
             {children}
           </Column>

@@ -1,15 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 
-import { spacing } from '../../constants/theme';
-import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
+import { spacing } from "@/constants/theme";
+import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 
 const PULSE_DURATION_MS = 700;
 
@@ -21,18 +16,11 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
   useEffect(() => {
-    opacity.set(
-      isMotionReduced ? 1 : withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true),
-    );
+    opacity.set(isMotionReduced ? 1 : withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
   }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.group, pulseStyle]}
-    >
+    <Animated.View accessible role="progressbar" aria-label={t("common.loading")} style={[styles.group, pulseStyle]}>
       {children}
     </Animated.View>
   );

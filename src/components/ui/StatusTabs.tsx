@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { radii, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { ChipRow } from './ChipRow';
-import { formatBadgeCount } from './CountBadge';
-import { Touchable } from './Touchable';
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { ChipRow } from "./ChipRow";
+import { formatBadgeCount } from "./CountBadge";
+import { Touchable } from "./Touchable";
 
 type StatusTabsProps<Value extends string> = {
   /** The accessible name of the tab list. */
@@ -27,7 +27,7 @@ export function StatusTabs<Value extends string>(props: StatusTabsProps<Value>) 
           <Touchable
             key={value}
             role="tab"
-            label={count ? t('common.labelWithCount', { label, total: count }) : label}
+            label={count ? t("common.labelWithCount", { label, total: count }) : label}
             aria-selected={isSelected}
             onPress={() => props.onChange(value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
@@ -37,7 +37,7 @@ export function StatusTabs<Value extends string>(props: StatusTabsProps<Value>) 
             </AppText>
             {!!count && (
               <View style={[styles.count, isSelected && styles.selectedCount]}>
-                <AppText variant="micro" color={isSelected ? 'primary' : 'default'} isTabular>
+                <AppText variant="micro" color={isSelected ? "primary" : "default"} isTabular>
                   {formatBadgeCount(count)}
                 </AppText>
               </View>
@@ -52,8 +52,8 @@ export function StatusTabs<Value extends string>(props: StatusTabsProps<Value>) 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   tab: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: "row",
+    alignItems: "center",
     gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
@@ -67,8 +67,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     minWidth: 20,
     minHeight: 20,
     paddingHorizontal: 5,
-    alignItems: 'center',
-    justifyContent: 'center',
+    alignItems: "center",
+    justifyContent: "center",
     borderRadius: radii.pill,
     backgroundColor: tones.neutral.tint,
   },

@@ -1,9 +1,9 @@
-import { Switch } from 'react-native-paper';
+import { Switch } from "react-native-paper";
 
-import type { Tone } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import type { IconComponent } from './Icon';
-import { ListRow } from './ListRow';
+import type { Tone } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import type { IconComponent } from "./Icon";
+import { ListRow } from "./ListRow";
 
 type SwitchRowProps = {
   title: string;
@@ -15,13 +15,7 @@ type SwitchRowProps = {
   isDisabled?: boolean;
 };
 
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled,
-  tone = 'primary',
-  ...rowProps
-}: SwitchRowProps) {
+export function SwitchRow({ value, onValueChange, isDisabled, tone = "primary", ...rowProps }: SwitchRowProps) {
   const { tones } = useTheme();
   return (
     <ListRow

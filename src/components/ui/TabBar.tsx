@@ -1,11 +1,11 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { View } from "react-native";
 
-import { shadows, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { TabBarItem } from './TabBarItem';
+import { shadows, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { TabBarItem } from "./TabBarItem";
 
-const RAISED_ROUTE_NAME = 'assistant';
+const RAISED_ROUTE_NAME = "assistant";
 
 /** Shows each tab screen that has a `tabBarIcon`, with its `title` and numeric `tabBarBadge`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
@@ -19,7 +19,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
         function selectTab() {
           const event = navigation.emit({
-            type: 'tabPress',
+            type: "tabPress",
             target: route.key,
             canPreventDefault: true,
           });
@@ -44,7 +44,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    flexDirection: 'row',
+    flexDirection: "row",
     paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

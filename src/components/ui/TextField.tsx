@@ -1,20 +1,20 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { radii, spacing } from '../../constants/theme';
-import { typography } from '../../constants/typography';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { BareTextInput, type BareTextInputProps } from './BareTextInput';
-import { Column } from './Column';
-import { FieldMessage } from './FieldMessage';
-import { Icon, type IconComponent } from './Icon';
-import { IconButton } from './IconButton';
+import { radii, spacing } from "@/constants/theme";
+import { typography } from "@/constants/typography";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { AppText } from "./AppText";
+import { BareTextInput, type BareTextInputProps } from "./BareTextInput";
+import { Column } from "./Column";
+import { FieldMessage } from "./FieldMessage";
+import { Icon, type IconComponent } from "./Icon";
+import { IconButton } from "./IconButton";
 
-export type TextFieldProps = Omit<BareTextInputProps, 'style' | 'secureTextEntry'> & {
+export type TextFieldProps = Omit<BareTextInputProps, "style" | "secureTextEntry"> & {
   label: string;
   error?: string;
   hint?: string;
@@ -22,7 +22,7 @@ export type TextFieldProps = Omit<BareTextInputProps, 'style' | 'secureTextEntry
   /** Shown at the end of the frame, for example a currency code. */
   trailing?: ReactNode;
   /** `inset` has the label inside the frame; `amount` has large digits. */
-  variant?: 'standard' | 'inset' | 'amount';
+  variant?: "standard" | "inset" | "amount";
   /** Mask the text, and add a button that reveals it. */
   isPassword?: boolean;
 };
@@ -33,7 +33,7 @@ export function TextField({
   hint,
   icon,
   trailing,
-  variant = 'standard',
+  variant = "standard",
   isPassword = false,
   onFocus,
   onBlur,
@@ -43,7 +43,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const isInset = variant === 'inset';
+  const isInset = variant === "inset";
   return (
     <Column gap="xs">
       {!isInset && (
@@ -71,7 +71,7 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             secureTextEntry={isPassword && !isRevealed}
-            {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
+            {...(isPassword && { autoCapitalize: "none", autoCorrect: false })}
             {...inputProps}
             onFocus={(event) => {
               setIsFocused(true);
@@ -89,7 +89,7 @@ export function TextField({
           <IconButton
             variant="plain"
             icon={isRevealed ? EyeOff : Eye}
-            label={isRevealed ? t('common.hidePassword') : t('common.showPassword')}
+            label={isRevealed ? t("common.hidePassword") : t("common.showPassword")}
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
@@ -102,8 +102,8 @@ export function TextField({
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   label: { marginBottom: spacing.xxs },
   frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: "row",
+    alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
@@ -117,8 +117,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   invalidFrame: { borderColor: tones.danger.solid },
   body: { flex: 1, minWidth: 0 },
   // The input extends under the inset label, so that a tap on the label focuses it.
-  inset: { marginTop: 10, marginBottom: -26, pointerEvents: 'none' },
-  input: { flexGrow: 0, flexBasis: 'auto' },
+  inset: { marginTop: 10, marginBottom: -26, pointerEvents: "none" },
+  input: { flexGrow: 0, flexBasis: "auto" },
   standardInput: { minHeight: 50 },
   insetInput: { minHeight: 60, paddingTop: 26, paddingBottom: spacing.sm },
   amountInput: {
@@ -126,5 +126,5 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     fontFamily: typography.headline.fontFamily,
     fontSize: typography.headline.fontSize,
   },
-  lines: { minHeight: 96, maxHeight: 180, paddingVertical: spacing.md, verticalAlign: 'top' },
+  lines: { minHeight: 96, maxHeight: 180, paddingVertical: spacing.md, verticalAlign: "top" },
 }));

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
-import { radii, shadows, spacing } from '../../constants/theme';
-import { Notice } from './Notice';
-import type { ToastTone } from './showToast';
+import { radii, shadows, spacing } from "@/constants/theme";
+import { Notice } from "./Notice";
+import type { ToastTone } from "./showToast";
 
 function renderToast(tone: ToastTone, { text1, text2, isVisible }: ToastConfigParams<unknown>) {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
@@ -17,10 +17,10 @@ function renderToast(tone: ToastTone, { text1, text2, isVisible }: ToastConfigPa
 }
 
 const TOAST_CONFIG: Pick<ToastConfig, ToastTone> = {
-  success: (params) => renderToast('success', params),
-  info: (params) => renderToast('info', params),
-  warning: (params) => renderToast('warning', params),
-  danger: (params) => renderToast('danger', params),
+  success: (params) => renderToast("success", params),
+  info: (params) => renderToast("info", params),
+  warning: (params) => renderToast("warning", params),
+  danger: (params) => renderToast("danger", params),
 };
 
 export function ToastHost() {
@@ -29,7 +29,7 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
-    alignSelf: 'stretch',
+    alignSelf: "stretch",
     marginHorizontal: spacing.lg,
     borderRadius: radii.field,
     boxShadow: shadows.toast,

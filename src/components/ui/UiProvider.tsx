@@ -1,31 +1,31 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { ThemeProvider as NavigationThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useMemo } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
 
-import { buildNavigationTheme, buildPaperTheme } from '../../constants/libraryThemes';
-import { darkTheme, lightTheme } from '../../constants/theme';
-import { ReducedMotionContext, useReducedMotionSetting } from '../../hooks/useIsMotionReduced';
-import { ThemeContext } from '../../hooks/useTheme';
-import { useThemeStore } from '../../stores/themeStore';
-import { ToastHost } from './ToastHost';
+import { buildNavigationTheme, buildPaperTheme } from "@/constants/libraryThemes";
+import { darkTheme, lightTheme } from "@/constants/theme";
+import { ReducedMotionContext, useReducedMotionSetting } from "@/hooks/useIsMotionReduced";
+import { ThemeContext } from "@/hooks/useTheme";
+import { useThemeStore } from "@/stores/themeStore";
+import { ToastHost } from "./ToastHost";
 
 /** Provides the theme, and hosts sheets, dialogs and toasts, stacked in that order. */
 export function UiProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme();
   const preference = useThemeStore((state) => state.preference);
   const isMotionReduced = useReducedMotionSetting();
-  const scheme = preference === 'system' ? systemScheme : preference;
-  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+  const scheme = preference === "system" ? systemScheme : preference;
+  const theme = scheme === "dark" ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>
       <ReducedMotionContext value={isMotionReduced}>
         <NavigationThemeProvider value={navigationTheme}>
-          <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+          <StatusBar style={theme.isDark ? "light" : "dark"} />
           <PaperProvider theme={paperTheme}>
             <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
           </PaperProvider>

@@ -1,6 +1,6 @@
-import Toast from 'react-native-toast-message';
+import Toast from "react-native-toast-message";
 
-export type ToastTone = 'success' | 'info' | 'warning' | 'danger';
+export type ToastTone = "success" | "info" | "warning" | "danger";
 
 type ToastContent = { tone?: ToastTone; title: string; message?: string };
 
@@ -11,6 +11,6 @@ const DURATIONS_MS: Record<ToastTone, number> = {
   danger: 5000,
 };
 
-export function showToast({ tone = 'success', title, message }: ToastContent): void {
+export function showToast({ tone = "success", title, message }: ToastContent): void {
   Toast.show({ type: tone, text1: title, text2: message, visibilityTime: DURATIONS_MS[tone] });
 }
