@@ -1,0 +1,63 @@
+"""GET requests for nodes and edges."""
+
+import json
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from tests.fakes.graph_api.errors import build_parameter_error
+from tests.fakes.graph_api.insights import read_insights
+from tests.fakes.graph_api.records import Account, AdObject, AdSet, Business, Campaign, Node
+from tests.fakes.graph_api.serialization import build_page, format_time, select_fields, serialize_node
+from tests.fakes.graph_api.state import GraphState
+
+_WEEK_SECONDS = 7 * 24 * 3600
+
+
+def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str, str]) -> dict[str, Any]:
+    match node, edge:
+        case _, "":
+            return select_fields(serialize_node(node), parameters)
+        case Business(), "owned_ad_accounts" | "client_ad_accounts":
+            return build_page(state, getattr(node, edge), parameters, serialize_node)
+        case Account(), "promote_pages" | "instagram_accounts" | "adspixels":
+            return build_page(state, getattr(node, edge), parameters, dict)
+        case Account() as account, "activities":
+            return _read_activities(state, account, parameters)
+        case (Account() | Campaign()) as parent, "insights":
+            return read_insights(state, parent, parameters)
+    return build_page(state, _filter_by_status(_list_children(node, edge), parameters), parameters, serialize_node)
+
+
+def _list_children(node: Node, edge: str) -> Sequence[AdObject]:
+    match node, edge:
+        case Account(campaigns=campaigns), "campaigns":
+            return campaigns
+        case Account(campaigns=campaigns), "adsets" | "ads":
+            return [child for campaign in campaigns for child in _list_children(campaign, edge)]
+        case Campaign(ad_sets=ad_sets), "adsets":
+            return ad_sets
+        case Campaign(ad_sets=ad_sets), "ads":
+            return [ad for ad_set in ad_sets for ad in ad_set.ads]
+        case AdSet(ads=ads), "ads":
+            return ads
+    raise build_parameter_error(f"Tried accessing nonexisting field ({edge})")
+
+
+def _filter_by_status(objects: Sequence[AdObject], parameters: Mapping[str, str]) -> list[AdObject]:
+    if "effective_status" not in parameters:
+        return [item for item in objects if item.effective_status not in ("ARCHIVED", "DELETED")]
+    statuses = json.loads(parameters["effective_status"])
+    if "DELETED" in statuses:
+        raise build_parameter_error("Requesting for deleted objects is not supported in this endpoint")
+    return [item for item in objects if item.effective_status in statuses]
+
+
+def _read_activities(state: GraphState, account: Account, parameters: Mapping[str, str]) -> dict[str, Any]:
+    until = float(parameters.get("until", state.clock().timestamp()))
+    since = float(parameters.get("since", until - _WEEK_SECONDS))
+    activities = [
+        {**activity, "event_time": format_time(activity["event_time"], account)}
+        for activity in reversed(account.activities)
+        if since <= activity["event_time"].timestamp() <= until
+    ]
+    return build_page(state, activities, parameters, dict)

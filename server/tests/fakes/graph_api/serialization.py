@@ -1,0 +1,102 @@
+"""Meta's response formats: field selection, numeric strings and cursor paging."""
+
+import base64
+from collections.abc import Callable, Mapping, Sequence
+from datetime import datetime
+from typing import Any, TypeVar
+from zoneinfo import ZoneInfo
+
+from tests.fakes.graph_api.errors import build_named_error, build_parameter_error
+from tests.fakes.graph_api.records import Account, Ad, AdSet, Business, Campaign, Node
+from tests.fakes.graph_api.state import GraphState
+
+T = TypeVar("T")
+
+_DEFAULT_PAGE_SIZE = 25
+_MAX_PAGE_SIZE = 500
+_ACCOUNT_FIELDS = (
+    "id name currency timezone_name account_status disable_reason min_daily_budget user_tasks "
+    "default_dsa_beneficiary default_dsa_payor"
+)
+
+
+def format_time(value: datetime | None, account: Account) -> str | None:
+    return value.astimezone(ZoneInfo(account.timezone_name)).strftime("%Y-%m-%dT%H:%M:%S%z") if value else None
+
+
+def serialize_node(node: Node) -> dict[str, Any]:
+    if isinstance(node, Business):
+        return {"id": node.id, "name": node.name}
+    if isinstance(node, Account):
+        return {name: getattr(node, name) for name in _ACCOUNT_FIELDS.split()} | {"account_id": node.id[4:]}
+    common_fields = {
+        "id": node.id,
+        "account_id": node.account.id.removeprefix("act_"),
+        "name": node.name,
+        "status": node.status,
+        "effective_status": node.effective_status,
+        "updated_time": format_time(node.updated_time, node.account),
+        "issues_info": None,
+    }
+    if isinstance(node, Campaign):
+        return common_fields | _serialize_campaign(node)
+    return common_fields | (_serialize_ad_set(node) if isinstance(node, AdSet) else _serialize_ad(node))
+
+
+def select_fields(row: Mapping[str, Any], parameters: Mapping[str, str]) -> dict[str, Any]:
+    """Keep the requested fields that have a value, and those that Meta always sends."""
+    requested_names = parameters["fields"].split(",") if "fields" in parameters else []
+    for name in requested_names:
+        if name not in row:
+            raise build_parameter_error(f"Tried accessing nonexisting field ({name})")
+    names = (*requested_names, "id", "date_start", "date_stop")
+    return {name: row[name] for name in names if row.get(name) is not None}
+
+
+def build_page(
+    state: GraphState, items: Sequence[T], parameters: Mapping[str, str], serialize: Callable[[T], Mapping[str, Any]]
+) -> dict[str, Any]:
+    limit = min(int(parameters.get("limit", _DEFAULT_PAGE_SIZE)), _MAX_PAGE_SIZE)
+    if state.max_page_size is not None and limit > state.max_page_size:
+        raise build_named_error("too_much_data")
+    start = int(base64.urlsafe_b64decode(parameters["after"])) if "after" in parameters else 0
+    if not items:
+        return {"data": []}
+    if start >= len(items):
+        raise build_parameter_error("Invalid cursor", code=2642)
+    end = min(start + limit, len(items))
+    paging: dict[str, Any] = {"cursors": {"before": _encode_cursor(start), "after": _encode_cursor(end)}}
+    if end < len(items):
+        # The URL is relative and has no proof, so a client that follows it fails.
+        paging["next"] = f"?limit={limit}&after={_encode_cursor(end)}"
+    return {"data": [select_fields(serialize(item), parameters) for item in items[start:end]], "paging": paging}
+
+
+def _encode_cursor(index: int) -> str:
+    return base64.urlsafe_b64encode(str(index).encode()).decode()
+
+
+def _serialize_campaign(campaign: Campaign) -> dict[str, Any]:
+    amounts = {name: getattr(campaign, name) for name in ("daily_budget", "lifetime_budget", "spend_cap")}
+    return {
+        "objective": campaign.objective,
+        "stop_time": format_time(campaign.stop_time, campaign.account),
+        **{name: str(amount) if amount else None for name, amount in amounts.items()},
+    }
+
+
+def _serialize_ad_set(ad_set: AdSet) -> dict[str, Any]:
+    return {
+        "campaign_id": ad_set.campaign.id,
+        "daily_budget": str(ad_set.daily_budget or 0),
+        "lifetime_budget": str(ad_set.lifetime_budget or 0),
+        "end_time": format_time(ad_set.end_time, ad_set.account),
+    }
+
+
+def _serialize_ad(ad: Ad) -> dict[str, Any]:
+    return {
+        "campaign_id": ad.campaign.id,
+        "adset_id": ad.ad_set.id,
+        "ad_review_feedback": {"global": ad.review_feedback} if ad.review_feedback else None,
+    }

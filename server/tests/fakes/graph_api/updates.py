@@ -1,0 +1,64 @@
+"""POST requests to an existing ad object."""
+
+from collections.abc import Mapping
+from decimal import Decimal
+from typing import Any
+
+from countersign.meta_api.currencies import UnlistedCurrencyError, get_currency_offset
+from tests.fakes.graph_api.errors import build_named_error, build_parameter_error, build_validation_error
+from tests.fakes.graph_api.records import Account, Ad, AdObject, AdSet
+from tests.fakes.graph_api.state import GraphState
+
+SYSTEM_USER_NAME = "Countersign system user"
+
+_DELIVERING_ACCOUNT_STATUSES = (1, 8, 9)
+
+
+def update_object(state: GraphState, target: AdObject, parameters: Mapping[str, str]) -> dict[str, Any]:
+    # Meta accepts an empty value and ignores it.
+    changes: dict[str, Any] = {name: value for name, value in parameters.items() if value}
+    if unknown_names := changes.keys() - {"name", "status", "daily_budget"}:
+        raise build_parameter_error(f"FakeGraphApi cannot update {sorted(unknown_names)}")
+    if target.effective_status in ("ARCHIVED", "DELETED"):
+        raise build_validation_error(1487566, "Campaign is deleted", "Archived or deleted campaigns can't be edited.")
+    if changes.get("status", "ACTIVE") not in ("ACTIVE", "PAUSED", "ARCHIVED", "DELETED"):
+        raise build_parameter_error("status must be one of ACTIVE, PAUSED, ARCHIVED, DELETED")
+    if "daily_budget" in changes:
+        _check_budget_owner(target)
+        changes["daily_budget"] = parse_daily_budget(target.account, changes["daily_budget"])
+    state.edit_object(target.id, actor_name=SYSTEM_USER_NAME, **changes)
+    return {"success": True}
+
+
+def check_account_is_writable(account: Account) -> None:
+    if not {"ADVERTISE", "MANAGE"} & set(account.user_tasks):
+        raise build_named_error("permission_missing")
+    if account.account_status not in _DELIVERING_ACCOUNT_STATUSES:
+        raise build_validation_error(1885316, "Ad account is not active", "Only active accounts can edit ads.")
+
+
+def parse_daily_budget(account: Account, text: str) -> int:
+    if not text.isdecimal():
+        raise build_parameter_error("Param daily_budget must be an integer")
+    if int(text) < account.min_daily_budget:
+        message = f"Your budget must be at least {_format_amount(account, account.min_daily_budget)}."
+        raise build_validation_error(1885272, "Budget is too low", message)
+    return int(text)
+
+
+def _format_amount(account: Account, amount_minor: int) -> str:
+    try:
+        offset = get_currency_offset(account.currency)
+    except UnlistedCurrencyError:
+        offset = 100
+    return f"{account.currency} {Decimal(amount_minor) / offset:.{2 if offset == 100 else 0}f}"
+
+
+def _check_budget_owner(target: AdObject) -> None:
+    if isinstance(target, Ad):
+        raise build_parameter_error("An ad has no daily_budget")
+    if target.lifetime_budget:
+        raise build_parameter_error("A lifetime budget cannot be changed to a daily budget")
+    relatives = [target.campaign] if isinstance(target, AdSet) else target.ad_sets
+    if not target.daily_budget and any(item.daily_budget or item.lifetime_budget for item in relatives):
+        raise build_validation_error(1885621, "Two budgets", "Set either an ad set budget or a campaign budget.")
