@@ -7,6 +7,7 @@ import campaigns from "./campaigns.json";
 import common from "./common.json";
 import errors from "./errors.json";
 import findings from "./findings.json";
+import formats from "./formats.json";
 import impact from "./impact.json";
 import navigation from "./navigation.json";
 import notifications from "./notifications.json";
@@ -27,6 +28,7 @@ export const en = {
   common,
   errors,
   findings,
+  formats,
   impact,
   navigation,
   notifications,
