@@ -45,7 +45,7 @@ function checkSymbol(affix: string, unit: CurrencyUnit): AmountError | null {
 /** Returns the integer and fraction digits of a normalized number. */
 function splitNumber(text: string): [string, string] | AmountError {
   if (AMBIGUOUS_PATTERN.test(text)) {
-    const groupSeparator = normalizeAmountText(formatNumber(1_000_000)).charAt(1);
+    const groupSeparator = normalizeAmountText(formatNumber(10_000)).charAt(2);
     if (!text.includes(groupSeparator)) return "ambiguous";
   }
   if (GROUPED_INTEGER_PATTERN.test(text)) return [text.replace(/\D/g, ""), ""];
