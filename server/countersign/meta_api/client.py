@@ -60,10 +60,13 @@ class GraphClient:
     ) -> T:
         return _parse_body(self._send_request("GET", path, parameters, use_app_token=use_app_token), parse)
 
-    def list_objects(self, path: str, parameters: Parameters, parse: Callable[[JsonObject], T]) -> list[T]:
+    def list_objects(
+        self, path: str, parameters: Parameters, parse: Callable[[JsonObject], T], *, min_page_size: int = 1
+    ) -> list[T]:
         """Return every row of an edge, or raise: a partial list is never returned.
 
         Each page request is built here, because Meta's `next` URL can contain the token and omit the proof.
+        When Meta asks for less data, the same cursor is requested with half the limit, down to `min_page_size`.
         """
         rows: list[T] = []
         seen_cursors: set[str] = set()
@@ -73,7 +76,7 @@ class GraphClient:
             try:
                 page = self._send_request("GET", path, {**parameters, "limit": limit, "after": cursor})
             except GraphError as error:
-                if error.kind is not GraphErrorKind.TOO_MUCH_DATA or limit == 1:
+                if error.kind is not GraphErrorKind.TOO_MUCH_DATA or limit // 2 < min_page_size:
                     raise
                 limit //= 2
                 continue

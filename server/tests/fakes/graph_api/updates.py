@@ -34,7 +34,7 @@ def check_account_is_writable(account: Account) -> None:
     if not {"ADVERTISE", "MANAGE"} & set(account.user_tasks):
         raise build_named_error("permission_missing")
     if account.account_status not in _DELIVERING_ACCOUNT_STATUSES:
-        raise build_validation_error(1885316, "Ad account is not active", "Only active accounts can edit ads.")
+        raise build_parameter_error("Only active ad accounts can create or edit ads")
 
 
 def parse_daily_budget(account: Account, text: str) -> int:
