@@ -1,6 +1,5 @@
 """Application factory."""
 
-import logging
 from pathlib import Path
 
 from flask import Flask
@@ -30,9 +29,6 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
             "connect_args": {"options": "-c timezone=UTC"},
         },
     )
-    # httpx logs request URLs at INFO, and Meta takes appsecret_proof as a query parameter.
-    logging.getLogger("httpx").setLevel(logging.WARNING)
-
     init_runtime(app, settings, adapters)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -5,7 +5,12 @@ from typing import Any
 
 from celery import Celery, Task
 
-PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = []
+from countersign.proposals.tasks import expire_proposals, recover_applies
+
+PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
+    (expire_proposals, timedelta(minutes=1)),
+    (recover_applies, timedelta(seconds=30)),
+]
 
 
 def register_periodic_tasks(celery: Celery) -> None:

@@ -3,12 +3,16 @@
 from flask import Flask
 from flask_smorest import Api, Blueprint
 
+from countersign.api import emergency_stop, proposals
 from countersign.api.authentication import init_authentication
 from countersign.api.error_handlers import register_error_handlers
 from countersign.api.json_provider import OrjsonProvider
 from countersign.api.schemas.base import ErrorSchema
 
-BLUEPRINTS: list[Blueprint] = []
+BLUEPRINTS: list[Blueprint] = [
+    emergency_stop.blueprint,
+    proposals.blueprint,
+]
 
 
 class CountersignApi(Api):

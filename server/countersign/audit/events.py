@@ -1,7 +1,4 @@
-from collections.abc import Sequence
 from uuid import UUID
-
-from sqlalchemy import select
 
 from countersign.audit.models import AuditEvent
 from countersign.core.database import JsonObject, db
@@ -29,7 +26,3 @@ def record_audit_event(
             created_at=get_now(),
         )
     )
-
-
-def list_subject_events(subject_id: UUID) -> Sequence[AuditEvent]:
-    return db.session.scalars(select(AuditEvent).filter_by(subject_id=subject_id).order_by(AuditEvent.id)).all()

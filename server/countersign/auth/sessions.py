@@ -27,7 +27,8 @@ def create_device_session(user: User, device_name: str, platform: str) -> Device
 
 
 def create_session_token(device_session: DeviceSession) -> str:
-    return create_access_token(identity=str(device_session.id), expires_delta=False)
+    access_token: str = create_access_token(identity=str(device_session.id), expires_delta=False)
+    return access_token
 
 
 def resume_device_session(session_id: UUID) -> DeviceSession | None:

@@ -42,6 +42,11 @@ class BudgetedObject(CachedObject):
     lifetime_budget_minor: Mapped[int | None]
     platform_updated_at: Mapped[datetime]
 
+    @property
+    def updated_at(self) -> datetime:
+        """The name that meta_api uses, so that a cached row and a live read can be compared by attribute."""
+        return self.platform_updated_at
+
 
 class Campaign(BudgetedObject):
     __tablename__ = "campaigns"

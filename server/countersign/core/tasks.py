@@ -18,7 +18,7 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery(app.name, broker=settings.redis_url.get_secret_value(), task_cls=AppContextTask)
+    celery: Celery = Celery(app.name, broker=settings.redis_url.get_secret_value(), task_cls=AppContextTask)
     celery.conf.update(
         task_ignore_result=True,
         task_acks_late=True,

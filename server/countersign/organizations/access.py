@@ -4,7 +4,7 @@ from typing import Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import Mapped, QueryableAttribute, joinedload
+from sqlalchemy.orm import QueryableAttribute, joinedload
 
 from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError, PermissionDeniedError
@@ -14,8 +14,11 @@ from countersign.organizations.models import Membership, Permission
 class AccountResource(Protocol):
     """A model whose rows belong to one ad account of one organization."""
 
-    org_id: Mapped[UUID]
-    ad_account_id: Mapped[UUID]
+    @property
+    def org_id(self) -> UUID: ...
+
+    @property
+    def ad_account_id(self) -> UUID: ...
 
 
 Resource = TypeVar("Resource", bound=AccountResource)

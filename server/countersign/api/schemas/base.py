@@ -30,6 +30,13 @@ class ResponseSchema(RequestSchema):
         field_obj.required = True
 
 
+class ViewSchema(ResponseSchema):
+    """Dumps a view: an object with computed attributes, and with the database row for all others in `row`."""
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        return getattr(obj if hasattr(obj, attr) else obj.row, attr)
+
+
 class Text(fields.String):
     """User-entered text, without surrounding whitespace."""
 

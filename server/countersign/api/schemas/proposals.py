@@ -1,0 +1,89 @@
+from marshmallow import fields, validate
+
+from countersign.api.schemas.base import PageSchema, ResponseSchema, UserReferenceSchema, ViewSchema
+from countersign.api.schemas.proposal_requests import ChangeValueSchema
+from countersign.proposals.actions import ProposalAction, WaitingFor
+from countersign.proposals.baseline import TARGET_CAMPAIGN_FIELDS
+from countersign.proposals.models import FailureCode, ProposalSource, ProposalState, ProposalType
+from countersign.proposals.views import TimelineKind
+
+
+class ProposalAccountSchema(ResponseSchema):
+    name = fields.String()
+    currency = fields.String()
+    currency_offset = fields.Integer(allow_none=True)
+
+
+class ProposalObjectSchema(ResponseSchema):
+    name = fields.String()
+    external_id = fields.String()
+
+
+class ProposalSchema(ViewSchema):
+    id = fields.UUID()
+    org_id = fields.UUID()
+    ad_account_id = fields.UUID()
+    campaign_id = fields.UUID()
+    ad_set_id = fields.UUID(allow_none=True)
+    account = fields.Nested(ProposalAccountSchema)
+    campaign = fields.Nested(ProposalObjectSchema)
+    ad_set = fields.Nested(ProposalObjectSchema, allow_none=True)
+
+    type = fields.Enum(ProposalType, by_value=True)
+    before = fields.Nested(ChangeValueSchema)
+    after = fields.Nested(ChangeValueSchema)
+    reason = fields.String()
+    proposed_by = fields.Nested(UserReferenceSchema)
+    source = fields.Enum(ProposalSource, by_value=True)
+    created_at = fields.DateTime()
+    expires_at = fields.DateTime()
+
+    state = fields.Enum(ProposalState, by_value=True)
+    state_changed_at = fields.DateTime()
+    decided_by = fields.Nested(UserReferenceSchema, allow_none=True)
+    decided_at = fields.DateTime(allow_none=True)
+    decision_note = fields.String(allow_none=True)
+    is_self_approved = fields.Boolean()
+    applied_by = fields.Nested(UserReferenceSchema, allow_none=True)
+    applied_at = fields.DateTime(allow_none=True)
+    failure_code = fields.Enum(FailureCode, by_value=True, allow_none=True)
+    failure_message = fields.String(allow_none=True)
+
+    allowed_actions = fields.List(fields.Enum(ProposalAction, by_value=True))
+    waiting_for = fields.Enum(WaitingFor, by_value=True, allow_none=True)
+
+
+class BaselineDifferenceSchema(ResponseSchema):
+    """A value that changed in Meta. It is a status, a budget integer or an ISO time; null means absent."""
+
+    object_type = fields.String(validate=validate.OneOf(["campaign", "ad_set"]))
+    object_name = fields.String()
+    field = fields.String(validate=validate.OneOf(TARGET_CAMPAIGN_FIELDS))
+    before = fields.Raw(metadata={"type": ["string", "integer", "null"]})
+    after = fields.Raw(metadata={"type": ["string", "integer", "null"]})
+
+
+class TimelineEventSchema(ResponseSchema):
+    kind = fields.Enum(TimelineKind, by_value=True)
+    actor = fields.Nested(UserReferenceSchema, allow_none=True)
+    cause = fields.String(
+        allow_none=True, metadata={"description": "For kind released: the refusal's error code, or interrupted."}
+    )
+    created_at = fields.DateTime()
+
+
+class ProposalDetailSchema(ProposalSchema):
+    ads_manager_url = fields.String()
+    baseline_differences = fields.List(fields.Nested(BaselineDifferenceSchema))
+    timeline = fields.List(fields.Nested(TimelineEventSchema))
+
+
+class ProposalPageSchema(PageSchema):
+    items = fields.List(fields.Nested(ProposalSchema))
+
+
+class ProposalCountsSchema(ResponseSchema):
+    waiting = fields.Integer()
+    to_apply = fields.Integer()
+    waiting_in_other_accounts = fields.Integer()
+    to_apply_in_other_accounts = fields.Integer()

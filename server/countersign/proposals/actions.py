@@ -1,0 +1,68 @@
+"""Who may do what with a proposal. The app shows these results and does not repeat the rules."""
+
+from enum import StrEnum
+
+from countersign.organizations.models import Membership, Permission, Role
+from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
+from countersign.proposals.states import is_past_expiry
+
+
+class ProposalAction(StrEnum):
+    APPROVE = "approve"
+    REJECT = "reject"
+    APPLY = "apply"
+    WITHDRAW = "withdraw"
+
+
+class WaitingFor(StrEnum):
+    APPROVAL = "approval"
+    APPLY = "apply"
+    STOP_LIFT = "stop_lift"
+    # The approver lost the permission or the account, so the approval cannot be applied.
+    APPROVER_ACCESS = "approver_access"
+    META_CONFIRMATION = "meta_confirmation"
+
+
+def can_approve(membership: Membership | None, proposal: Proposal) -> bool:
+    return (
+        membership is not None
+        and membership.has_permission(Permission.APPROVE)
+        and membership.can_access_account(proposal.ad_account_id)
+        and (membership.user_id != proposal.proposed_by_id or membership.role == Role.OWNER)
+    )
+
+
+def can_apply(membership: Membership | None, proposal: Proposal) -> bool:
+    return (
+        membership is not None
+        and membership.has_permission(Permission.APPLY)
+        and membership.can_access_account(proposal.ad_account_id)
+    )
+
+
+def list_allowed_actions(proposal: Proposal, viewer: Membership, approver: Membership | None) -> list[ProposalAction]:
+    """Apply stays listed during an emergency stop, so that the user sees the refusal."""
+    if proposal.state not in OPEN_STATES or is_past_expiry(proposal):
+        return []
+    is_approved = proposal.state == ProposalState.APPROVED
+    conditions = {
+        ProposalAction.APPROVE: not is_approved and can_approve(viewer, proposal),
+        ProposalAction.REJECT: viewer.has_permission(Permission.APPROVE),
+        ProposalAction.APPLY: is_approved and can_apply(viewer, proposal) and can_approve(approver, proposal),
+        ProposalAction.WITHDRAW: viewer.user_id == proposal.proposed_by_id,
+    }
+    return [action for action, is_allowed in conditions.items() if is_allowed]
+
+
+def get_waiting_for(proposal: Proposal, viewer: Membership, approver: Membership | None) -> WaitingFor | None:
+    match proposal.state:
+        case ProposalState.WAITING:
+            return WaitingFor.APPROVAL
+        case ProposalState.APPROVED if not can_approve(approver, proposal):
+            return WaitingFor.APPROVER_ACCESS
+        case ProposalState.APPROVED:
+            return WaitingFor.STOP_LIFT if viewer.organization.write_stopped else WaitingFor.APPLY
+        case ProposalState.APPLYING:
+            return WaitingFor.META_CONFIRMATION
+        case _:
+            return None

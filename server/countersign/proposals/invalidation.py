@@ -1,0 +1,46 @@
+"""Marks open proposals out of date when the cache shows that their target changed."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from countersign.campaigns.models import Campaign
+from countersign.core.database import JsonObject, db
+from countersign.proposals.baseline import build_baseline, find_differences, get_cached_snapshot, get_target
+from countersign.proposals.models import IS_OPEN, OPEN_STATES, Proposal, ProposalState
+from countersign.proposals.states import lock_proposal, transition_proposal
+
+
+def mark_changed_proposals(ad_account_id: UUID, campaign_id: UUID | None = None) -> None:
+    """Check the open proposals of an account, or of one of its campaigns. The caller commits."""
+    statement = (
+        select(Proposal)
+        .where(IS_OPEN, Proposal.ad_account_id == ad_account_id)
+        .options(joinedload(Proposal.campaign).selectinload(Campaign.ad_sets), joinedload(Proposal.ad_set))
+        .order_by(Proposal.id)
+        .execution_options(populate_existing=True)
+    )
+    if campaign_id:
+        statement = statement.where(Proposal.campaign_id == campaign_id)
+    changes = [(proposal.id, find_cached_differences(proposal)) for proposal in db.session.scalars(statement).all()]
+    for proposal_id, differences in changes:
+        if differences and (proposal := lock_proposal(proposal_id)).state in OPEN_STATES:
+            mark_out_of_date(proposal, differences)
+
+
+def find_cached_differences(proposal: Proposal) -> list[JsonObject]:
+    """Compare the baseline with the cached objects that were read after it."""
+    campaign = proposal.campaign
+    newer_ids = {
+        item.external_id for item in (campaign, *campaign.ad_sets) if item.synced_at > proposal.baseline_read_at
+    }
+    differences = find_differences(
+        proposal.baseline, build_baseline(get_target(proposal), get_cached_snapshot(campaign))
+    )
+    return [difference for difference in differences if difference["external_id"] in newer_ids]
+
+
+def mark_out_of_date(proposal: Proposal, differences: list[JsonObject]) -> None:
+    proposal.baseline_differences = differences
+    transition_proposal(proposal, ProposalState.OUT_OF_DATE, details={"differences": differences})

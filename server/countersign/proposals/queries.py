@@ -1,0 +1,90 @@
+"""Lists and counts of proposals. Each read first expires what is due."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import joinedload
+
+from countersign.core.database import db
+from countersign.core.pagination import Page, SortOrder, select_page
+from countersign.organizations.access import build_access_filter, build_scope_filter, get_accessible_resource
+from countersign.organizations.models import Membership
+from countersign.proposals.expiry import expire_due_proposals
+from countersign.proposals.models import IS_APPLYING, IS_DECIDED, IS_OPEN, Proposal, ProposalState
+
+NEAREST_EXPIRY_FIRST = SortOrder("proposal_expiry", (Proposal.expires_at, Proposal.id))
+LATEST_CHANGE_FIRST = SortOrder("proposal_change", (Proposal.state_changed_at, Proposal.id), is_descending=True)
+
+PROPOSALS_WITH_NAMES = select(Proposal).options(
+    joinedload(Proposal.account),
+    joinedload(Proposal.campaign),
+    joinedload(Proposal.ad_set),
+    joinedload(Proposal.proposed_by),
+    joinedload(Proposal.decided_by),
+    joinedload(Proposal.applied_by),
+)
+
+
+class StateGroup(StrEnum):
+    WAITING = "waiting"
+    TO_APPLY = "to_apply"
+    DECIDED = "decided"
+
+
+@dataclass(frozen=True)
+class ProposalCounts:
+    """waiting and to_apply follow the member's scope; the others count accessible accounts outside it."""
+
+    waiting: int
+    to_apply: int
+    waiting_in_other_accounts: int
+    to_apply_in_other_accounts: int
+
+
+def list_proposals(
+    membership: Membership, state_group: StateGroup, *, all_accounts: bool, cursor: str | None, limit: int
+) -> Page[Proposal]:
+    expire_due_proposals(membership.org_id)
+    build_filter = build_access_filter if all_accounts else build_scope_filter
+    statement = PROPOSALS_WITH_NAMES.where(build_filter(membership, Proposal.org_id, Proposal.ad_account_id))
+    if state_group == StateGroup.DECIDED:
+        return select_page(statement.where(IS_DECIDED), LATEST_CHANGE_FIRST, cursor, limit)
+    state = ProposalState.WAITING if state_group == StateGroup.WAITING else ProposalState.APPROVED
+    return select_page(statement.where(IS_OPEN, Proposal.state == state), NEAREST_EXPIRY_FIRST, cursor, limit)
+
+
+def count_proposals(membership: Membership) -> ProposalCounts:
+    expire_due_proposals(membership.org_id)
+    is_in_scope = build_scope_filter(membership, Proposal.org_id, Proposal.ad_account_id)
+    is_waiting = Proposal.state == ProposalState.WAITING
+    statement = select(
+        func.count().filter(is_in_scope & is_waiting),
+        func.count().filter(is_in_scope & ~is_waiting),
+        func.count().filter(~is_in_scope & is_waiting),
+        func.count().filter(~is_in_scope & ~is_waiting),
+    ).where(IS_OPEN, build_access_filter(membership, Proposal.org_id, Proposal.ad_account_id))
+    return ProposalCounts(*db.session.execute(statement).one())
+
+
+def get_proposal(user_id: UUID, proposal_id: UUID) -> Proposal:
+    proposal, membership = get_accessible_resource(user_id, Proposal, proposal_id)
+    expire_due_proposals(membership.org_id)
+    return proposal
+
+
+def reload_with_names(proposal: Proposal) -> Proposal:
+    statement = PROPOSALS_WITH_NAMES.where(Proposal.id == proposal.id).execution_options(populate_existing=True)
+    return db.session.scalars(statement).one()
+
+
+def list_writes_in_flight(membership: Membership) -> Sequence[Proposal]:
+    """List the proposals whose write started and is not confirmed yet. A stop cannot recall them."""
+    statement: Select[Proposal] = PROPOSALS_WITH_NAMES.where(
+        IS_APPLYING,
+        Proposal.write_started_at.is_not(None),
+        build_access_filter(membership, Proposal.org_id, Proposal.ad_account_id),
+    )
+    return db.session.scalars(statement.order_by(Proposal.write_started_at)).all()
