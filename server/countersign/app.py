@@ -3,9 +3,12 @@
 from pathlib import Path
 
 from flask import Flask
+from flask_mail import Mail
 from flask_migrate import Migrate
 
+from countersign.api.rate_limits import init_rate_limits
 from countersign.api.registry import init_api
+from countersign.cli.registry import register_commands
 from countersign.core.adapters import Adapters
 from countersign.core.database import db
 from countersign.core.runtime import init_runtime
@@ -33,5 +36,8 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     register_periodic_tasks(init_celery(app, settings))
+    Mail(app)
+    init_rate_limits(app, settings)
     init_api(app)
+    register_commands(app)
     return app

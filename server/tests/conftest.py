@@ -2,6 +2,7 @@ import flask_migrate
 import pytest
 from sqlalchemy import text
 
+from countersign.api.rate_limits import limiter
 from countersign.app import create_app
 from countersign.audit.models import AuditEvent
 from countersign.core.adapters import Adapters
@@ -34,6 +35,7 @@ def app(migrated_app, adapters):
     """The application with an empty database and reset fakes. Its context is active during the test."""
     adapters.mailer.reset()
     adapters.clock.reset()
+    limiter.reset()
     with migrated_app.app_context():
         delete_all_rows()
         yield migrated_app

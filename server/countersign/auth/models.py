@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -31,3 +32,38 @@ class DeviceSession(Base):
     revoked_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class CodePurpose(StrEnum):
+    """What an emailed code confirms. The mail template of a purpose is named "<value>_code"."""
+
+    SIGN_UP = "sign_up"
+
+
+class EmailCode(Base):
+    """Proof that someone can read the mail of an address, for one operation."""
+
+    __tablename__ = "email_codes"
+
+    id: Mapped[UuidPrimaryKey]
+    purpose: Mapped[CodePurpose]
+    email: Mapped[str] = mapped_column(index=True)
+    locale: Mapped[str]
+    # code_hash and expires_at are None until the SMTP server has accepted a message.
+    code_hash: Mapped[str | None]
+    expires_at: Mapped[datetime | None]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    resend_available_at: Mapped[datetime]
+    created_at: Mapped[datetime]
+
+
+class SignUp(Base):
+    """One sign-up attempt. It has the id of its code, and becomes a User when that code is confirmed."""
+
+    __tablename__ = "sign_ups"
+
+    id: Mapped[UUID] = mapped_column(ForeignKey("email_codes.id", ondelete="CASCADE"), primary_key=True)
+    name: Mapped[str]
+    password_hash: Mapped[str]
+
+    email_code: Mapped[EmailCode] = relationship(lazy="joined", innerjoin=True)

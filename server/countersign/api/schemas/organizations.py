@@ -1,6 +1,6 @@
-from marshmallow import fields
+from marshmallow import fields, validate
 
-from countersign.api.schemas.base import ResponseSchema, UserReferenceSchema
+from countersign.api.schemas.base import PageSchema, RequestSchema, ResponseSchema, UserReferenceSchema
 from countersign.organizations.models import Permission, Role
 
 
@@ -15,3 +15,17 @@ class OrganizationSchema(ResponseSchema):
     role = fields.Enum(Role, by_value=True)
     perms = fields.List(fields.Enum(Permission, by_value=True), attribute="permissions")
     scope_account_ids = fields.List(fields.UUID(), allow_none=True)
+
+
+class OrganizationPageSchema(PageSchema):
+    items = fields.List(fields.Nested(OrganizationSchema))
+
+
+class ScopeRequestSchema(RequestSchema):
+    account_ids = fields.List(
+        fields.UUID(),
+        required=True,
+        allow_none=True,
+        validate=validate.Length(min=1),
+        metadata={"description": "null selects every accessible ad account."},
+    )

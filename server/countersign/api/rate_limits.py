@@ -1,0 +1,97 @@
+"""Rate limits of the sign-in routes.
+
+An agency shares one client address, so successful logins are not counted and the limits per address are high.
+The keys read the request body: apply the decorators below the route's argument validation.
+"""
+
+import math
+import time
+from hashlib import sha256
+from uuid import UUID
+
+from flask import Flask, Response, request
+from flask_limiter import Limiter, RequestLimit
+from flask_limiter.util import get_remote_address
+
+from countersign.api.error_handlers import create_error_response
+from countersign.auth.errors import CodeAttemptsExceededError, CodeIncorrectError, InvalidCredentialsError
+from countersign.auth.models import EmailCode
+from countersign.auth.users import normalize_email
+from countersign.core.database import db
+from countersign.core.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 0.5
+
+
+def create_breach_response(limit: RequestLimit) -> Response:
+    wait_seconds = max(1, math.ceil(limit.reset_at - time.time()))
+    response = create_error_response(429, "rate_limited", f"Exceeded {limit.limit}", retry_after_seconds=wait_seconds)
+    response.headers["Retry-After"] = str(wait_seconds)
+    return response
+
+
+# During a Redis outage each process counts in its own memory.
+limiter = Limiter(
+    get_remote_address,
+    key_prefix="countersign",
+    on_breach=create_breach_response,
+    in_memory_fallback_enabled=True,
+    swallow_errors=True,
+    storage_options={"socket_timeout": REDIS_TIMEOUT_SECONDS, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url.get_secret_value()
+    limiter.init_app(app)
+
+
+def get_email_key() -> str:
+    """Return a hash of the email that the request concerns, so that Redis stores no addresses."""
+    body = request.get_json()
+    if "email" in body:
+        email = normalize_email(body["email"])
+    else:
+        email_code = db.session.get(EmailCode, UUID(body["signUpId"]))
+        email = email_code.email if email_code else body["signUpId"]
+    return sha256(email.encode()).hexdigest()
+
+
+def get_email_and_address_key() -> str:
+    return f"{get_email_key()}:{get_remote_address()}"
+
+
+def get_error_code(response: Response) -> str | None:
+    return response.get_json()["code"] if response.status_code >= 400 else None
+
+
+def is_failed_login(response: Response) -> bool:
+    return get_error_code(response) == InvalidCredentialsError.code
+
+
+def is_failed_code(response: Response) -> bool:
+    return get_error_code(response) in (CodeIncorrectError.code, CodeAttemptsExceededError.code)
+
+
+def is_code_sent(response: Response) -> bool:
+    return get_error_code(response) is None
+
+
+# The lowest login limit is per email and address, so that failures from one address cannot lock the user out.
+limit_failed_logins_per_email_and_address = limiter.shared_limit(
+    "10 per 15 minutes", "failed-logins", key_func=get_email_and_address_key, deduct_when=is_failed_login
+)
+limit_failed_logins_per_email = limiter.shared_limit(
+    "50 per hour", "failed-logins", key_func=get_email_key, deduct_when=is_failed_login
+)
+limit_failed_logins_per_address = limiter.shared_limit(
+    "100 per 15 minutes", "failed-logins", deduct_when=is_failed_login
+)
+limit_failed_codes_per_email = limiter.shared_limit(
+    "20 per hour", "failed-codes", key_func=get_email_key, deduct_when=is_failed_code
+)
+limit_failed_codes_per_address = limiter.shared_limit("100 per 15 minutes", "failed-codes", deduct_when=is_failed_code)
+limit_sent_codes_per_email = limiter.shared_limit(
+    "6 per hour; 20 per day", "sent-codes", key_func=get_email_key, deduct_when=is_code_sent
+)
+limit_code_requests_per_address = limiter.shared_limit("200 per hour", "code-requests")

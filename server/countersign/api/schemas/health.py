@@ -1,0 +1,7 @@
+from marshmallow import fields
+
+from countersign.api.schemas.base import ResponseSchema
+
+
+class HealthSchema(ResponseSchema):
+    status = fields.String()

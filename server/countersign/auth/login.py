@@ -1,0 +1,23 @@
+from countersign.auth.email_codes import get_resend_wait_seconds
+from countersign.auth.errors import EmailNotVerifiedError, InvalidCredentialsError
+from countersign.auth.models import User
+from countersign.auth.passwords import verify_password
+from countersign.auth.sign_up import find_latest_sign_up
+from countersign.auth.users import find_user_by_email
+
+
+def authenticate_user(email: str, password: str) -> User:
+    """Return the user. Every outcome costs two queries and one hash, whether or not the email is known."""
+    user, sign_up = find_user_by_email(email), find_latest_sign_up(email)
+    account = user or sign_up
+    is_password_correct = verify_password(account.password_hash if account else None, password)
+    if is_password_correct and user:
+        return user
+    if is_password_correct and sign_up:
+        raise EmailNotVerifiedError(
+            f"Sign-up id={sign_up.id} is not confirmed",
+            sign_up_id=sign_up.id,
+            email=sign_up.email_code.email,
+            resend_in_seconds=get_resend_wait_seconds(sign_up.email_code),
+        )
+    raise InvalidCredentialsError("The email or password is incorrect")

@@ -1,0 +1,24 @@
+"""Password hashes. Passwords are normalized, because keyboards encode the same accented letter differently."""
+
+import secrets
+import unicodedata
+from functools import cache
+
+from werkzeug.security import check_password_hash, generate_password_hash
+
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 128
+
+
+def hash_password(password: str) -> str:
+    return generate_password_hash(unicodedata.normalize("NFKC", password))
+
+
+def verify_password(password_hash: str | None, password: str) -> bool:
+    """Compute one hash even if password_hash is None, so that the duration does not reveal an unknown email."""
+    return check_password_hash(password_hash or get_dummy_hash(), unicodedata.normalize("NFKC", password))
+
+
+@cache
+def get_dummy_hash() -> str:
+    return hash_password(secrets.token_urlsafe())

@@ -1,0 +1,50 @@
+import unicodedata
+from uuid import uuid4
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from countersign.audit.events import record_audit_event
+from countersign.auth.errors import EmailAlreadyUsedError
+from countersign.auth.models import User
+from countersign.core.database import db
+from countersign.core.locales import DEFAULT_LOCALE
+from countersign.core.runtime import get_now
+
+
+def normalize_email(email: str) -> str:
+    return unicodedata.normalize("NFKC", email).strip().lower()
+
+
+def find_user_by_email(email: str) -> User | None:
+    return db.session.scalar(select(User).filter_by(email=normalize_email(email)))
+
+
+def create_user(name: str, email: str, password_hash: str, locale: str = DEFAULT_LOCALE) -> User:
+    """Add a user with a confirmed email to the caller's transaction."""
+    statement = insert(User).values(
+        id=uuid4(),
+        name=name,
+        email=normalize_email(email),
+        email_verified=True,
+        password_hash=password_hash,
+        locale=locale,
+        created_at=get_now(),
+    )
+    user = db.session.scalar(statement.on_conflict_do_nothing(index_elements=[User.email]).returning(User))
+    if user is None:
+        raise EmailAlreadyUsedError("A user with this email exists")
+    record_audit_event("user.created", subject_id=user.id, actor_id=user.id)
+    return user
+
+
+def update_profile(user: User, name: str | None = None, locale: str | None = None) -> User:
+    """Store the values that are not None. The audit event names the changed fields, without personal data."""
+    requested_values = {"name": name, "locale": locale}
+    changes = {field: value for field, value in requested_values.items() if value not in (None, getattr(user, field))}
+    if changes:
+        for field, value in changes.items():
+            setattr(user, field, value)
+        record_audit_event("user.updated", subject_id=user.id, actor_id=user.id, details={"fields": list(changes)})
+        db.session.commit()
+    return user

@@ -1,0 +1,17 @@
+"""Registration of the operator commands."""
+
+from click import Command
+from flask import Flask
+
+from countersign.cli import organizations
+
+COMMANDS: list[Command] = [
+    organizations.run_add_member,
+    organizations.run_create_organization,
+    organizations.run_list_organizations,
+]
+
+
+def register_commands(app: Flask) -> None:
+    for command in COMMANDS:
+        app.cli.add_command(command)

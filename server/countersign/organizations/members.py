@@ -1,0 +1,67 @@
+"""Creation of organizations and memberships. actor_id is None when an operator acts through the CLI."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import contains_eager
+
+from countersign.audit.events import record_audit_event
+from countersign.auth.models import User
+from countersign.core.database import db
+from countersign.core.errors import ApiError
+from countersign.core.pagination import Page, SortOrder, select_page
+from countersign.core.runtime import get_now
+from countersign.organizations.models import DEFAULT_PERMISSIONS, Membership, Organization, Role
+
+MAX_NAME_LENGTH = 100
+ORGANIZATION_ORDER = SortOrder("organizations", [Organization.name, Organization.id])
+
+
+class AlreadyMemberError(ApiError):
+    status_code, code = 409, "already_member"
+
+
+def create_organization(name: str, owner: User, *, actor_id: UUID | None = None) -> Organization:
+    """Commit an organization together with its first owner."""
+    organization = Organization(id=uuid4(), name=name, created_at=get_now())
+    db.session.add(organization)
+    record_audit_event("organization.created", subject_id=organization.id, actor_id=actor_id, org_id=organization.id)
+    add_member(organization, owner, Role.OWNER, actor_id=actor_id)
+    return organization
+
+
+def add_member(
+    organization: Organization,
+    user: User,
+    role: Role,
+    *,
+    account_ids: list[UUID] | None = None,
+    actor_id: UUID | None = None,
+) -> Membership:
+    """Commit a membership with the default permissions of role. account_ids=None gives access to all accounts."""
+    statement = insert(Membership).values(
+        org_id=organization.id,
+        user_id=user.id,
+        role=role,
+        perms=DEFAULT_PERMISSIONS[role],
+        account_ids=account_ids,
+        created_at=get_now(),
+    )
+    membership = db.session.scalar(statement.on_conflict_do_nothing().returning(Membership))
+    if membership is None:
+        raise AlreadyMemberError(f"User id={user.id} is already a member of organization id={organization.id}")
+    details = {"role": role, "account_ids": account_ids and [*map(str, account_ids)]}
+    record_audit_event("member.added", subject_id=user.id, actor_id=actor_id, org_id=organization.id, details=details)
+    db.session.commit()
+    return membership
+
+
+def list_memberships(user_id: UUID, cursor: str | None, limit: int) -> Page[Membership]:
+    statement = (
+        select(Membership)
+        .filter_by(user_id=user_id)
+        .join(Membership.organization)
+        .options(contains_eager(Membership.organization).joinedload(Organization.stopped_by))
+    )
+    return select_page(statement, ORGANIZATION_ORDER, cursor, limit)
