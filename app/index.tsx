@@ -1,0 +1,9 @@
+import { Redirect } from "expo-router";
+
+import { useSessionStore } from "@/stores/sessionStore";
+
+export default function IndexRoute() {
+  const { accessToken, orgId } = useSessionStore();
+  if (!accessToken) return <Redirect href="/sign-in" />;
+  return <Redirect href={orgId ? "/settings" : "/scope"} />;
+}

@@ -1,0 +1,34 @@
+import { Stack } from "expo-router";
+
+import { ScreenBannerContext } from "@/components/ui/ScreenBannerContext";
+import { useSessionStore } from "@/stores/sessionStore";
+
+import { ScreenErrorScreen } from "./ErrorScreens";
+import { OfflineBanner } from "./OfflineBanner";
+
+const SCREEN_BANNERS = <OfflineBanner />;
+
+/** When a guard becomes false, its routes leave the stack and the index route redirects. */
+export function RootNavigator() {
+  const isSignedIn = useSessionStore((state) => state.accessToken !== null);
+  const hasOrganization = useSessionStore((state) => state.orgId !== null);
+
+  return (
+    <ScreenBannerContext value={SCREEN_BANNERS}>
+      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenErrorScreen}>
+        <Stack.Screen name="index" options={{ animation: "none" }} />
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)" options={{ animation: "fade" }} />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="scope" />
+        </Stack.Protected>
+        <Stack.Protected guard={hasOrganization}>
+          <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
+          <Stack.Screen name="devices" />
+          <Stack.Screen name="emergency-stop" />
+        </Stack.Protected>
+      </Stack>
+    </ScreenBannerContext>
+  );
+}
