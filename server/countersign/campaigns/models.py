@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
@@ -50,7 +50,10 @@ class BudgetedObject(CachedObject):
 
 class Campaign(BudgetedObject):
     __tablename__ = "campaigns"
-    __table_args__ = (UniqueConstraint("org_id", "external_id"),)
+    __table_args__ = (
+        UniqueConstraint("org_id", "external_id"),
+        Index("ix_campaigns_name", "org_id", text("lower(name)"), "id"),
+    )
 
     objective: Mapped[str | None]
     spend_cap_minor: Mapped[int | None]
@@ -68,9 +71,12 @@ class AdSet(BudgetedObject):
     end_at: Mapped[datetime | None]
 
 
+
 class Ad(CachedObject):
     __tablename__ = "ads"
     __table_args__ = (UniqueConstraint("org_id", "external_id"),)
 
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), index=True)
     ad_set_id: Mapped[UUID] = mapped_column(ForeignKey("ad_sets.id", ondelete="CASCADE"), index=True)
+    # Meta's explanation of a rejection or delivery issue, one reason per line.
+    review_feedback: Mapped[str | None]

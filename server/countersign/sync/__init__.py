@@ -1,0 +1,1 @@
+"""Periodic import of Meta's data into PostgreSQL."""
