@@ -44,7 +44,9 @@ class SyncedSource(Base):
 
     __abstract__ = True
 
-    # None means that a sync is due now.
+    id: Mapped[UuidPrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+    # None while the business manager is disconnected.
     next_sync_at: Mapped[datetime | None]
     # Stays true if the worker is killed, which makes the sync due again.
     is_sync_running: Mapped[bool] = mapped_column(default=False, server_default=false())
@@ -59,8 +61,6 @@ class BusinessManager(SyncedSource):
     __tablename__ = "business_managers"
     __table_args__ = (UniqueConstraint("org_id", "external_id"),)
 
-    id: Mapped[UuidPrimaryKey]
-    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
     external_id: Mapped[str]
     name: Mapped[str]
     connected: Mapped[bool]
@@ -77,8 +77,6 @@ class AdAccount(SyncedSource):
     __tablename__ = "ad_accounts"
     __table_args__ = (UniqueConstraint("org_id", "external_id"),)
 
-    id: Mapped[UuidPrimaryKey]
-    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
     bm_id: Mapped[UUID] = mapped_column(ForeignKey("business_managers.id", ondelete="CASCADE"), index=True)
     # With Meta's "act_" prefix.
     external_id: Mapped[str]

@@ -47,5 +47,5 @@ class AdAccountPageSchema(PageSchema):
 
 class SyncRequestResultSchema(ResponseSchema):
     account_ids = fields.List(
-        fields.UUID(), metadata={"description": "The accounts whose sync is queued or running. Empty if throttled."}
+        fields.UUID(), metadata={"description": "The accounts whose sync was queued. Empty if all are throttled."}
     )

@@ -1,0 +1,92 @@
+"""Storage of the ad accounts that Meta reports. The caller commits."""
+
+from collections.abc import Sequence
+from uuid import uuid4
+
+from sqlalchemy import func, select
+
+from countersign.ad_accounts.models import AccountStatus, AdAccount, BusinessManager, UnreadableReason
+from countersign.audit.events import record_audit_event
+from countersign.core.database import JsonObject, db
+from countersign.core.runtime import get_now
+from countersign.meta_api.accounts import PlatformAdAccount
+from countersign.meta_api.currencies import UnlistedCurrencyError, get_currency_offset
+
+STATUSES_BY_META_CODE = {
+    1: AccountStatus.ACTIVE,
+    2: AccountStatus.DISABLED,
+    3: AccountStatus.UNSETTLED,
+    7: AccountStatus.IN_REVIEW,
+    # Ads keep running during a pending settlement (8) and a grace period (9).
+    8: AccountStatus.ACTIVE,
+    9: AccountStatus.ACTIVE,
+    100: AccountStatus.CLOSED,
+    101: AccountStatus.CLOSED,
+}
+REASONS_FOR_REASSIGNMENT = (UnreadableReason.DISCONNECTED, UnreadableReason.PERMISSION_MISSING)
+
+
+def store_accounts(business_manager: BusinessManager, platform_accounts: Sequence[PlatformAdAccount]) -> None:
+    """Add or update each account. An account that two business managers list is stored once."""
+    # Serializes imports within the organization, which could otherwise insert the same shared account.
+    lock_key = func.hashtextextended(f"accounts:{business_manager.org_id}", 0)
+    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    statement = select(AdAccount).filter_by(org_id=business_manager.org_id).execution_options(populate_existing=True)
+    accounts = {account.external_id: account for account in db.session.scalars(statement)}
+    for platform_account in platform_accounts:
+        account = accounts.get(platform_account.external_id)
+        if account is None:
+            _add_account(business_manager, platform_account)
+            continue
+        if account.bm_id != business_manager.id and _should_reassign(account, platform_account):
+            account.bm_id, account.next_sync_at = business_manager.id, get_now()
+            _record_event(account, "reassigned", {"bm_id": str(business_manager.id)})
+        update_account_details(account, platform_account)
+
+
+def update_account_details(account: AdAccount, platform_account: PlatformAdAccount) -> None:
+    status = STATUSES_BY_META_CODE.get(platform_account.account_status, AccountStatus.UNKNOWN)
+    if account.account_status not in (None, status):
+        _record_event(account, "status_changed", {"status": status, "previous_status": account.account_status})
+    account.account_status = status
+    account.name = platform_account.name
+    account.currency = platform_account.currency
+    account.currency_offset = _find_currency_offset(platform_account.currency)
+    account.timezone_name = platform_account.timezone_name
+    account.min_daily_budget_minor = platform_account.min_daily_budget_minor
+
+
+def _add_account(business_manager: BusinessManager, platform_account: PlatformAdAccount) -> None:
+    account = AdAccount(
+        id=uuid4(),
+        org_id=business_manager.org_id,
+        bm_id=business_manager.id,
+        external_id=platform_account.external_id,
+        next_sync_at=get_now(),
+    )
+    update_account_details(account, platform_account)
+    db.session.add(account)
+    _record_event(account, "imported", {"external_id": account.external_id})
+
+
+def _should_reassign(account: AdAccount, platform_account: PlatformAdAccount) -> bool:
+    """True if the account's own connection has lost it, and the token that listed it has been granted access."""
+    return account.unreadable_reason in REASONS_FOR_REASSIGNMENT and bool(platform_account.user_tasks)
+
+
+def _find_currency_offset(currency: str) -> int | None:
+    try:
+        return get_currency_offset(currency)
+    except UnlistedCurrencyError:
+        return None
+
+
+def _record_event(account: AdAccount, verb: str, details: JsonObject) -> None:
+    record_audit_event(
+        f"ad_account.{verb}",
+        subject_id=account.id,
+        actor_id=None,
+        org_id=account.org_id,
+        ad_account_id=account.id,
+        details=details,
+    )

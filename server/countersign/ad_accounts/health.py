@@ -1,0 +1,75 @@
+"""Whether an ad account can be read, why not, and who can fix it."""
+
+from countersign.ad_accounts.models import (
+    AccountStatus,
+    AdAccount,
+    BusinessManager,
+    FixerRole,
+    UnreadableReason,
+)
+from countersign.audit.events import record_audit_event
+from countersign.core.runtime import get_now
+from countersign.meta_api.errors import GraphError, GraphErrorKind
+
+REASONS_BY_ERROR_KIND = {
+    GraphErrorKind.TOKEN_EXPIRED: UnreadableReason.TOKEN_EXPIRED,
+    GraphErrorKind.TOKEN_INVALID: UnreadableReason.TOKEN_INVALID,
+    GraphErrorKind.APP_SECRET_INVALID: UnreadableReason.APP_SECRET_INVALID,
+    GraphErrorKind.USER_CHECKPOINT: UnreadableReason.USER_CHECKPOINT,
+    GraphErrorKind.PERMISSION_MISSING: UnreadableReason.PERMISSION_MISSING,
+    # Meta reports an account that is not assigned to the system user as not found.
+    GraphErrorKind.NOT_FOUND: UnreadableReason.PERMISSION_MISSING,
+    GraphErrorKind.POLICY_BLOCK: UnreadableReason.POLICY_BLOCK,
+    GraphErrorKind.VERSION_EXPIRED: UnreadableReason.VERSION_EXPIRED,
+}
+FIXERS_BY_REASON = {
+    UnreadableReason.TOKEN_EXPIRED: FixerRole.ORGANIZATION_ADMIN,
+    UnreadableReason.TOKEN_INVALID: FixerRole.ORGANIZATION_ADMIN,
+    UnreadableReason.APP_SECRET_INVALID: FixerRole.ORGANIZATION_ADMIN,
+    UnreadableReason.DISCONNECTED: FixerRole.ORGANIZATION_ADMIN,
+    UnreadableReason.USER_CHECKPOINT: FixerRole.META_BUSINESS_ADMIN,
+    UnreadableReason.PERMISSION_MISSING: FixerRole.META_BUSINESS_ADMIN,
+    UnreadableReason.POLICY_BLOCK: FixerRole.META_BUSINESS_ADMIN,
+    UnreadableReason.ACCOUNT_DISABLED: FixerRole.META_BUSINESS_ADMIN,
+    UnreadableReason.VERSION_EXPIRED: FixerRole.SERVER_OPERATOR,
+}
+
+
+def get_unreadable_reason(error: GraphError) -> UnreadableReason | None:
+    """Return None for an error that passes by itself, such as a rate limit or an outage."""
+    return REASONS_BY_ERROR_KIND.get(error.kind)
+
+
+def set_account_health(account: AdAccount, reason: UnreadableReason | None) -> None:
+    """Record the result of a read on the locked account; reason=None means readable. The caller commits."""
+    is_disabled = account.account_status in (AccountStatus.DISABLED, AccountStatus.CLOSED)
+    if reason is UnreadableReason.PERMISSION_MISSING and is_disabled:
+        reason = UnreadableReason.ACCOUNT_DISABLED
+    if reason == account.unreadable_reason:
+        return
+
+    record_audit_event(
+        "ad_account.became_unreadable" if reason else "ad_account.became_readable",
+        subject_id=account.id,
+        actor_id=None,
+        org_id=account.org_id,
+        ad_account_id=account.id,
+        details={"reason": reason, "previous_reason": account.unreadable_reason},
+    )
+    account.readable = reason is None
+    account.unreadable_reason = reason
+    account.fixer_hint = FIXERS_BY_REASON[reason] if reason else None
+    account.unreadable_since = (account.unreadable_since or get_now()) if reason else None
+
+
+def set_business_manager_health(business_manager: BusinessManager, reason: UnreadableReason | None) -> None:
+    if reason == business_manager.unreadable_reason:
+        return
+    record_audit_event(
+        "business_manager.became_unreadable" if reason else "business_manager.became_readable",
+        subject_id=business_manager.id,
+        actor_id=None,
+        org_id=business_manager.org_id,
+        details={"reason": reason, "previous_reason": business_manager.unreadable_reason},
+    )
+    business_manager.unreadable_reason = reason

@@ -1,0 +1,56 @@
+"""Mutual exclusion of syncs, across processes."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+
+from countersign.ad_accounts.models import SyncedSource
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.sync.scheduling import SYNC_INTERVAL, build_due_filter
+
+Source = TypeVar("Source", bound=SyncedSource)
+
+
+@contextmanager
+def claim_due_sync(model: type[Source], source_id: UUID) -> Iterator[Source | None]:
+    """Yield the row if its sync is due and no other process runs it, otherwise None."""
+    with _try_advisory_lock(f"sync:{source_id}") as is_locked:
+        source = _mark_sync_started(model, source_id) if is_locked else None
+        try:
+            yield source
+        finally:
+            if source is not None:
+                db.session.rollback()
+                db.session.execute(update(model).where(model.id == source_id).values(is_sync_running=False))
+                db.session.commit()
+
+
+@contextmanager
+def _try_advisory_lock(name: str) -> Iterator[bool]:
+    """A session-level lock needs no open transaction, and PostgreSQL releases it when the process is killed."""
+    key = func.hashtextextended(name, 0)
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        is_locked = bool(connection.scalar(select(func.pg_try_advisory_lock(key))))
+        try:
+            yield is_locked
+        finally:
+            if is_locked:
+                connection.execute(select(func.pg_advisory_unlock(key)))
+
+
+def _mark_sync_started(model: type[Source], source_id: UUID) -> Source | None:
+    """The next sync is scheduled now rather than at the end, so that a request made meanwhile is not overwritten."""
+    now = get_now()
+    statement = select(model).where(model.id == source_id, build_due_filter(model, now))
+    source = db.session.scalar(statement.with_for_update(key_share=True).execution_options(populate_existing=True))
+    if source is not None:
+        source.is_sync_running = True
+        source.last_sync_started_at = now
+        source.next_sync_at = now + SYNC_INTERVAL
+        source.sync_deferred_until = None
+    db.session.commit()
+    return source
