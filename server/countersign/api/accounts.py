@@ -32,8 +32,8 @@ def get_accounts(org_id: UUID) -> dict[str, Any]:
     return {"items": accounts, "next_cursor": None, "admins": list_organization_admins(org_id)}
 
 
-@blueprint.post("/orgs/<uuid:id>/sync")
+@blueprint.post("/orgs/<uuid:org_id>/sync")
 @blueprint.response(202, SyncRequestResultSchema)
-def post_sync(id: UUID) -> dict[str, Any]:  # noqa: A002
+def post_sync(org_id: UUID) -> dict[str, Any]:
     """Queue a sync of the ad accounts in the member's scope"""
-    return {"account_ids": request_scope_sync(get_request_membership(id))}
+    return {"account_ids": request_scope_sync(get_request_membership(org_id))}

@@ -5,13 +5,13 @@ from datetime import datetime
 from operator import itemgetter
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import AdSet, CachedObject, Campaign
+from countersign.campaigns.models import Ad, AdSet, CachedObject, Campaign, ObjectStatus
 from countersign.core.database import JsonObject, db
-from countersign.meta_api.objects import PlatformAdSet, PlatformCampaign
+from countersign.meta_api.objects import PlatformAd, PlatformAdSet, PlatformCampaign
 
 
 def store_campaigns(account: AdAccount, campaigns: Sequence[PlatformCampaign], read_started_at: datetime) -> None:
@@ -34,12 +34,40 @@ def store_ad_sets(account: AdAccount, ad_sets: Sequence[PlatformAdSet], read_sta
     upsert_rows(AdSet, account, rows, read_started_at)
 
 
-def build_budgeted_row(platform_object: PlatformCampaign | PlatformAdSet) -> JsonObject:
+def store_ads(account: AdAccount, ads: Sequence[PlatformAd], read_started_at: datetime) -> None:
+    """An ad whose ad set is not cached yet is left for the next sync."""
+    campaign_ids = map_external_ids(Campaign, account, {ad.campaign_external_id for ad in ads})
+    ad_set_ids = map_external_ids(AdSet, account, {ad.ad_set_external_id for ad in ads})
+    rows = [
+        build_row(ad)
+        | {
+            "campaign_id": campaign_ids[ad.campaign_external_id],
+            "ad_set_id": ad_set_ids[ad.ad_set_external_id],
+            "review_feedback": ad.review_feedback,
+        }
+        for ad in ads
+        if ad.ad_set_external_id in ad_set_ids
+    ]
+    upsert_rows(Ad, account, rows, read_started_at)
+
+
+def mark_deleted(model: type[CachedObject], row_filter: ColumnElement[bool], read_started_at: datetime) -> None:
+    statement = update(model).where(row_filter, model.synced_at < read_started_at)
+    deleted = ObjectStatus.DELETED
+    db.session.execute(statement.values(status=deleted, effective_status=deleted, synced_at=read_started_at))
+
+
+def build_row(platform_object: PlatformCampaign | PlatformAdSet | PlatformAd) -> JsonObject:
     return {
         "external_id": platform_object.external_id,
         "name": platform_object.name,
         "status": platform_object.status,
         "effective_status": platform_object.effective_status,
+    }
+
+
+def build_budgeted_row(platform_object: PlatformCampaign | PlatformAdSet) -> JsonObject:
+    return build_row(platform_object) | {
         "daily_budget_minor": platform_object.daily_budget_minor,
         "lifetime_budget_minor": platform_object.lifetime_budget_minor,
         "platform_updated_at": platform_object.updated_at,

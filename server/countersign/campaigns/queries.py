@@ -1,10 +1,9 @@
 """Reads of the cached campaigns."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import BigInteger, cast, func, select
 from sqlalchemy.orm import joinedload
 
 from countersign.campaigns.models import EDITABLE_STATUSES, Ad, AdSet, Campaign, ObjectStatus
@@ -14,13 +13,6 @@ from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
 
 NAME_ORDER = SortOrder("campaign_name", [func.lower(Campaign.name, type_=Campaign.name.type), Campaign.id])
-
-
-@dataclass(frozen=True)
-class AdSetBudgetTotal:
-    """active_daily_budget_minor is None if no active ad set has a daily budget."""
-
-    active_daily_budget_minor: int | None
 
 
 def list_campaigns(
@@ -36,21 +28,18 @@ def list_campaigns(
     return select_page(statement.options(joinedload(Campaign.account, innerjoin=True)), NAME_ORDER, cursor, limit)
 
 
-def sum_ad_set_budgets(campaign_ids: Sequence[UUID]) -> dict[UUID, AdSetBudgetTotal]:
-    """Return an entry for each of campaign_ids that has an ad set with a budget of its own."""
+def sum_ad_set_budgets(campaign_ids: Sequence[UUID]) -> dict[UUID, int | None]:
+    """Map each campaign whose ad sets own the budget to the daily total of its active ad sets, or None without any."""
     active_total = func.sum(AdSet.daily_budget_minor).filter(AdSet.status == ObjectStatus.ACTIVE)
     statement = (
-        select(AdSet.campaign_id, active_total)
+        select(AdSet.campaign_id, cast(active_total, BigInteger))
         .where(
             build_id_filter(AdSet.campaign_id, campaign_ids),
             func.coalesce(AdSet.daily_budget_minor, AdSet.lifetime_budget_minor).is_not(None),
         )
         .group_by(AdSet.campaign_id)
     )
-    return {
-        campaign_id: AdSetBudgetTotal(None if total is None else int(total))
-        for campaign_id, total in db.session.execute(statement)
-    }
+    return dict(db.session.execute(statement).tuples().all())
 
 
 def list_campaign_ads(campaign_id: UUID) -> Sequence[Ad]:

@@ -1,0 +1,82 @@
+from marshmallow import fields
+
+from countersign.ad_accounts.models import UnreadableReason
+from countersign.api.campaign_views import BudgetOwner, BudgetReadOnlyReason
+from countersign.api.schemas.base import OrgQuerySchema, PageQuerySchema, PageSchema, ResponseSchema, ViewSchema
+from countersign.campaigns.models import ObjectStatus
+from countersign.proposals.models import ProposalType
+
+
+class CampaignQuerySchema(OrgQuerySchema, PageQuerySchema):
+    account_id = fields.UUID(load_default=None)
+    status = fields.Enum(
+        ObjectStatus, by_value=True, load_default=None, metadata={"description": "The default is ACTIVE and PAUSED."}
+    )
+
+
+class CampaignAccountSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
+    currency = fields.String()
+    currency_offset = fields.Integer(allow_none=True)
+    timezone_name = fields.String()
+    readable = fields.Boolean()
+    unreadable_reason = fields.Enum(UnreadableReason, by_value=True, allow_none=True)
+
+
+class AdObjectSchema(ResponseSchema):
+    id = fields.UUID()
+    external_id = fields.String()
+    name = fields.String()
+    status = fields.String(metadata={"description": "ACTIVE, PAUSED, ARCHIVED, DELETED or a newer value of Meta's."})
+    effective_status = fields.String()
+
+
+class BudgetedObjectSchema(AdObjectSchema, ViewSchema):
+    daily_budget_minor = fields.Integer(allow_none=True)
+    lifetime_budget_minor = fields.Integer(allow_none=True)
+
+
+class CampaignSchema(BudgetedObjectSchema):
+    ad_account_id = fields.UUID()
+    account = fields.Nested(CampaignAccountSchema)
+    budget_owner = fields.Enum(BudgetOwner, by_value=True, allow_none=True)
+    ad_sets_daily_budget_minor = fields.Integer(
+        allow_none=True, metadata={"description": "The sum of the active ad sets' daily budgets."}
+    )
+    open_proposal_ids = fields.List(fields.UUID())
+    synced_at = fields.DateTime()
+
+
+class CampaignPageSchema(PageSchema):
+    items = fields.List(fields.Nested(CampaignSchema))
+
+
+class BudgetLimitsSchema(ResponseSchema):
+    min_minor = fields.Integer()
+    max_minor = fields.Integer(allow_none=True)
+
+
+class ChangeOptionsSchema(ResponseSchema):
+    allowed_actions = fields.List(fields.Enum(ProposalType, by_value=True))
+    budget_limits = fields.Nested(BudgetLimitsSchema, allow_none=True)
+    budget_read_only_reason = fields.Enum(BudgetReadOnlyReason, by_value=True, allow_none=True)
+
+
+class AdSetSchema(BudgetedObjectSchema, ChangeOptionsSchema):
+    end_at = fields.DateTime(allow_none=True)
+
+
+class AdSchema(AdObjectSchema):
+    ad_set_id = fields.UUID()
+    review_feedback = fields.String(allow_none=True)
+
+
+class CampaignDetailSchema(CampaignSchema, ChangeOptionsSchema):
+    org_id = fields.UUID()
+    objective = fields.String(allow_none=True)
+    spend_cap_minor = fields.Integer(allow_none=True)
+    stop_at = fields.DateTime(allow_none=True)
+    ad_sets = fields.List(fields.Nested(AdSetSchema))
+    ads = fields.List(fields.Nested(AdSchema))
+    ads_manager_url = fields.String()
