@@ -6,10 +6,12 @@ from typing import Any
 from celery import Celery, Task
 
 from countersign.proposals.tasks import expire_proposals, recover_applies
+from countersign.sync.tasks import enqueue_due_syncs
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
     (recover_applies, timedelta(seconds=30)),
+    (enqueue_due_syncs, timedelta(seconds=30)),
 ]
 
 

@@ -3,13 +3,15 @@
 from flask import Flask
 from flask_smorest import Api, Blueprint
 
-from countersign.api import auth, emergency_stop, health, me, organizations, proposals
+from countersign.api import accounts, auth, campaigns, emergency_stop, health, me, organizations, proposals
 from countersign.api.authentication import init_authentication
 from countersign.api.error_handlers import register_error_handlers
 from countersign.api.json_provider import OrjsonProvider
 from countersign.api.schemas.base import ErrorSchema
 
 BLUEPRINTS: list[Blueprint] = [
+    accounts.blueprint,
+    campaigns.blueprint,
     auth.blueprint,
     emergency_stop.blueprint,
     health.blueprint,

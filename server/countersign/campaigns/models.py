@@ -71,7 +71,6 @@ class AdSet(BudgetedObject):
     end_at: Mapped[datetime | None]
 
 
-
 class Ad(CachedObject):
     __tablename__ = "ads"
     __table_args__ = (UniqueConstraint("org_id", "external_id"),)
