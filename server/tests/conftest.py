@@ -9,7 +9,9 @@ from countersign.core.adapters import Adapters
 from countersign.core.database import Base, db
 from dev.environment import create_dev_settings, create_temporary_database
 from tests.fakes.clock import FakeClock
+from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 from tests.fakes.mailer import CollectingMailer
+from tests.support.ad_factories import create_account, create_campaign
 from tests.support.api_client import ApiClient
 from tests.support.factories import create_member, create_organization
 
@@ -20,9 +22,22 @@ def adapters():
 
 
 @pytest.fixture(scope="session")
-def migrated_app(adapters):
+def graph_server(adapters):
+    with FakeGraphServer(FakeGraphApi(clock=adapters.clock)) as server:
+        yield server
+
+
+@pytest.fixture(scope="session")
+def migrated_app(adapters, graph_server):
     with create_temporary_database() as database_url:
-        app = create_app(create_dev_settings(database_url=database_url, redis_url="memory://"), adapters)
+        settings = create_dev_settings(
+            database_url=database_url,
+            redis_url="memory://",
+            meta_base_url=graph_server.base_url,
+            meta_read_timeout_seconds=30,
+            meta_write_timeout_seconds=30,
+        )
+        app = create_app(settings, adapters)
         app.testing = True
         app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
         with app.app_context():
@@ -31,10 +46,11 @@ def migrated_app(adapters):
 
 
 @pytest.fixture
-def app(migrated_app, adapters):
+def app(migrated_app, adapters, graph_server):
     """The application with an empty database and reset fakes. Its context is active during the test."""
     adapters.mailer.reset()
     adapters.clock.reset()
+    graph_server.graph.reset()
     limiter.reset()
     with migrated_app.app_context():
         delete_all_rows()
@@ -91,3 +107,19 @@ def applier(organization):
 @pytest.fixture
 def member(organization):
     return create_member(organization, "member")
+
+
+@pytest.fixture
+def graph(app, graph_server):
+    return graph_server.graph
+
+
+@pytest.fixture
+def account(graph, organization):
+    return create_account(graph, organization)
+
+
+@pytest.fixture
+def campaign(graph, account):
+    """An active campaign with a daily budget of 5000, in the cache and in the fake Graph API."""
+    return create_campaign(graph, account, daily_budget=5000)
