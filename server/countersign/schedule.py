@@ -5,6 +5,7 @@ from typing import Any
 
 from celery import Celery, Task
 
+from countersign.auth.tasks import prune_email_codes
 from countersign.proposals.tasks import expire_proposals, recover_applies
 from countersign.sync.tasks import enqueue_due_syncs
 
@@ -12,6 +13,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
     (recover_applies, timedelta(seconds=30)),
     (enqueue_due_syncs, timedelta(seconds=30)),
+    (prune_email_codes, timedelta(hours=1)),
 ]
 
 

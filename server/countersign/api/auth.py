@@ -24,6 +24,7 @@ blueprint = create_blueprint("auth", is_public=True)
 @blueprint.doc(security=[])
 @blueprint.arguments(SignUpRequestSchema, as_kwargs=True)
 @blueprint.response(201, PendingSignUpSchema)
+@rate_limits.limit_bursts_per_email
 @rate_limits.limit_sent_codes_per_email
 @rate_limits.limit_code_requests_per_address
 def post_sign_up(name: str, email: str, password: str, locale: str) -> EmailCode:
@@ -35,6 +36,7 @@ def post_sign_up(name: str, email: str, password: str, locale: str) -> EmailCode
 @blueprint.doc(security=[])
 @blueprint.arguments(ResendRequestSchema, as_kwargs=True)
 @blueprint.response(200, PendingSignUpSchema)
+@rate_limits.limit_bursts_per_email
 @rate_limits.limit_sent_codes_per_email
 @rate_limits.limit_code_requests_per_address
 def post_resend(sign_up_id: UUID) -> EmailCode:
@@ -46,6 +48,7 @@ def post_resend(sign_up_id: UUID) -> EmailCode:
 @blueprint.doc(security=[])
 @blueprint.arguments(VerifyRequestSchema, as_kwargs=True)
 @blueprint.response(200, SessionSchema)
+@rate_limits.limit_bursts_per_email
 @rate_limits.limit_failed_codes_per_email
 @rate_limits.limit_failed_codes_per_address
 def post_verify(sign_up_id: UUID, code: str, device_name: str, platform: str) -> dict[str, object]:
@@ -57,6 +60,7 @@ def post_verify(sign_up_id: UUID, code: str, device_name: str, platform: str) ->
 @blueprint.doc(security=[])
 @blueprint.arguments(LoginRequestSchema, as_kwargs=True)
 @blueprint.response(200, SessionSchema)
+@rate_limits.limit_bursts_per_email
 @rate_limits.limit_failed_logins_per_email_and_address
 @rate_limits.limit_failed_logins_per_email
 @rate_limits.limit_failed_logins_per_address

@@ -77,6 +77,8 @@ def is_code_sent(response: Response) -> bool:
     return get_error_code(response) is None
 
 
+# A conditional limit counts a request when it ends. This one counts at the start, which bounds a concurrent burst.
+limit_bursts_per_email = limiter.limit("20 per second", key_func=get_email_key)
 # The lowest login limit is per email and address, so that failures from one address cannot lock the user out.
 limit_failed_logins_per_email_and_address = limiter.shared_limit(
     "10 per 15 minutes", "failed-logins", key_func=get_email_and_address_key, deduct_when=is_failed_login

@@ -22,8 +22,11 @@ def list_device_sessions(current_session: DeviceSession, cursor: str | None, lim
 
 
 def sign_out_device(user_id: UUID, session_id: UUID) -> None:
-    if not revoke_sessions(user_id, DeviceSession.id == session_id, actor_id=user_id):
-        raise NotFoundError(f"Active device session id={session_id} was not found")
+    """Revoke one session of user_id. A repeated request succeeds and changes nothing."""
+    device_session = db.session.get(DeviceSession, session_id)
+    if device_session is None or device_session.user_id != user_id:
+        raise NotFoundError(f"DeviceSession id={session_id} was not found")
+    revoke_sessions(user_id, DeviceSession.id == session_id, actor_id=user_id)
     db.session.commit()
 
 

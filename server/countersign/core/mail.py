@@ -2,11 +2,14 @@
 
 import logging
 from functools import cache
+from gettext import GNUTranslations, NullTranslations
+from io import BytesIO
 from pathlib import Path
 from smtplib import SMTPRecipientsRefused
 
 from babel import Locale
-from babel.support import Translations
+from babel.messages.mofile import write_mo
+from babel.messages.pofile import read_po
 from flask_mail import Message
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
@@ -59,7 +62,7 @@ def is_recipient_rejected(error: OSError) -> bool:
 
 @cache
 def get_template_environment(locale: str) -> Environment:
-    """Return the environment for locale. A message without a translation is rendered in English."""
+    """Return the environment for locale."""
     babel_locale = Locale.parse(locale, sep="-")
     environment = Environment(
         loader=PackageLoader("countersign", "templates/mail"),
@@ -68,7 +71,18 @@ def get_template_environment(locale: str) -> Environment:
         extensions=["jinja2.ext.i18n"],
         trim_blocks=True,
     )
-    translations = Translations.load(TRANSLATIONS_DIRECTORY, [locale.replace("-", "_")])
-    environment.install_gettext_translations(translations, newstyle=True)  # type: ignore[attr-defined]
+    environment.install_gettext_translations(load_translations(locale), newstyle=True)  # type: ignore[attr-defined]
     environment.globals.update(language=locale, text_direction=babel_locale.text_direction)
     return environment
+
+
+def load_translations(locale: str) -> NullTranslations:
+    """Compile the .po catalog of locale in memory. A message that it does not translate is rendered in English."""
+    catalog_path = TRANSLATIONS_DIRECTORY / locale.replace("-", "_") / "LC_MESSAGES" / "messages.po"
+    if not catalog_path.exists():
+        return NullTranslations()
+    compiled_catalog = BytesIO()
+    with catalog_path.open("rb") as catalog_file:
+        write_mo(compiled_catalog, read_po(catalog_file))
+    compiled_catalog.seek(0)
+    return GNUTranslations(compiled_catalog)

@@ -14,9 +14,12 @@ class Settings(BaseSettings):
     # Comma-separated Fernet keys. The first key encrypts; every key decrypts.
     token_encryption_keys: SecretStr
     public_url: str
+    # The number of reverse proxies that append to X-Forwarded-For. With 0, the header is ignored.
+    trusted_proxy_count: int = Field(default=0, ge=0)
 
     smtp_host: str
-    smtp_port: int = 587
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_timeout_seconds: float = Field(default=5, gt=0)
     smtp_use_tls: bool = True
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None

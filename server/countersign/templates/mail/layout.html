@@ -17,7 +17,7 @@
       </td>
     </tr>
     <tr>
-      <td style="padding: 16px 28px; color: #475569; font-size: 13px; line-height: 20px;">{% block footer %}{% endblock %}</td>
+      <td style="padding: 16px 28px; color: #4b5563; font-size: 13px; line-height: 20px;">{% block footer %}{% endblock %}</td>
     </tr>
   </table>
 </body>

@@ -1,0 +1,82 @@
+"""Construction of the application that wsgi.py and worker.py run."""
+
+import logging
+import sys
+from datetime import UTC, datetime
+from email.utils import parseaddr
+from typing import Self
+from urllib.parse import urlsplit
+
+from flask import Flask
+from pydantic import SecretStr, ValidationError, ValidationInfo, field_validator, model_validator
+from pydantic_core import ErrorDetails
+from pydantic_settings import SettingsConfigDict
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from countersign.app import create_app
+from countersign.core.adapters import Adapters
+from countersign.core.settings import Settings
+from countersign.core.smtp_mailer import SmtpMailer
+
+# gunicorn stops when a worker exits with this status. After any other status it restarts the worker without limit.
+APP_LOAD_ERROR_STATUS = 4
+URL_SCHEMES = {
+    "database_url": ("postgresql", "postgresql+psycopg"),
+    "redis_url": ("redis", "rediss"),
+    "public_url": ("https", "http"),
+    "meta_base_url": ("https", "http"),
+}
+
+
+class ProductionSettings(Settings):
+    """Refuses at start-up the values that would otherwise fail at their first use."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    @field_validator(*URL_SCHEMES)
+    @classmethod
+    def validate_url_scheme(cls, url: str | SecretStr, info: ValidationInfo) -> str | SecretStr:
+        schemes = URL_SCHEMES[str(info.field_name)]
+        if urlsplit(url.get_secret_value() if isinstance(url, SecretStr) else url).scheme not in schemes:
+            raise ValueError(f"must start with {' or '.join(f'{scheme}://' for scheme in schemes)}")
+        return url
+
+    @field_validator("mail_sender")
+    @classmethod
+    def validate_mail_sender(cls, sender: str) -> str:
+        if "@" not in parseaddr(sender)[1]:
+            raise ValueError("must contain an email address")
+        return sender
+
+    @model_validator(mode="after")
+    def validate_smtp_credentials(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        return self
+
+
+def create_production_app() -> Flask:
+    settings = load_settings()
+    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    app = create_app(settings, Adapters(mailer=SmtpMailer(settings), clock=lambda: datetime.now(UTC)))
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))  # type: ignore[method-assign]
+    return app
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line that names each missing or invalid setting without its value."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        problems = "; ".join(format_setting_error(details) for details in error.errors())
+        print(f"Countersign cannot start: {problems}", file=sys.stderr)
+        sys.exit(APP_LOAD_ERROR_STATUS)
+
+
+def format_setting_error(details: ErrorDetails) -> str:
+    reason = details["msg"].removeprefix("Value error, ")
+    if not details["loc"]:
+        return reason
+    name = str(details["loc"][0]).upper()
+    return f"{name} is missing" if details["type"] == "missing" else f"{name} is invalid ({reason})"

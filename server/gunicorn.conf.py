@@ -1,0 +1,5 @@
+"""gunicorn reads this file from the working directory. PORT and WEB_CONCURRENCY are its own variables."""
+
+wsgi_app = "countersign.wsgi:app"
+# The application is not preloaded: gevent must patch the standard library before the application imports it.
+worker_class = "gevent"
