@@ -1,5 +1,6 @@
 """HTTP test client that checks every JSON response against the OpenAPI description."""
 
+import json
 import re
 from contextvars import Context
 from functools import cache, partialmethod
@@ -13,6 +14,9 @@ class ApiClient:
         self.headers = {"Authorization": f"Bearer {access_token}"} if access_token else {}
 
     def send_request(self, method, path, *, headers=None, **options):
+        if (body := options.pop("json", None)) is not None:
+            # The server's own encoder refuses values that a client can send, such as integers above 64 bits.
+            options |= {"data": json.dumps(body, default=str), "content_type": "application/json"}
         # An empty context gives the request its own application context and database session, as in production.
         open_request = self.app.test_client().open
         response = Context().run(open_request, path, method=method, headers=self.headers | (headers or {}), **options)
