@@ -1,0 +1,45 @@
+import type { Page } from "@playwright/test";
+
+import { getEnvironment } from "./environment";
+
+/** Matches API requests by path: exactly for a string. */
+export type PathPattern = string | RegExp;
+
+function matchApiPath(pattern: PathPattern): (url: URL) => boolean {
+  return ({ origin, pathname }) =>
+    origin === getEnvironment().apiUrl && (typeof pattern === "string" ? pathname === pattern : pattern.test(pathname));
+}
+
+/** Leaves matching requests pending, for a loading state. */
+export async function delayRequests(page: Page, pattern: PathPattern): Promise<void> {
+  await page.route(matchApiPath(pattern), () => {});
+}
+
+/** Answers matching requests with json, for a state that the seed data lacks. */
+export async function stubRequests(page: Page, pattern: PathPattern, json: unknown, status = 200): Promise<void> {
+  await page.route(matchApiPath(pattern), (route) => route.fulfill({ status, json }));
+}
+
+/** Answers matching requests with status 500, for an error state. */
+export function failRequests(page: Page, pattern: PathPattern): Promise<void> {
+  return stubRequests(page, pattern, { code: "internal_server_error", message: "Injected failure", details: {} }, 500);
+}
+
+/** Makes the API unreachable while the browser stays online, so that the page can still be reloaded. */
+export async function disconnectServer(page: Page): Promise<void> {
+  await page.route(matchApiPath(/./), (route) => route.abort("connectionrefused"));
+}
+
+export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
+  await page.context().setOffline(isEnabled);
+}
+
+/** Returns an array that collects "METHOD /path" for each API request that page makes from now on. */
+export function recordApiRequests(page: Page): string[] {
+  const requests: string[] = [];
+  page.on("request", (request) => {
+    const url = new URL(request.url());
+    if (url.origin === getEnvironment().apiUrl) requests.push(`${request.method()} ${url.pathname}`);
+  });
+  return requests;
+}
