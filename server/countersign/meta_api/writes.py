@@ -67,7 +67,7 @@ def _parse_image_hash(body: JsonObject) -> str:
 
 
 def _require_positive_budget(daily_budget_minor: int) -> None:
-    if not isinstance(daily_budget_minor, int) or daily_budget_minor <= 0:
+    if type(daily_budget_minor) is not int or daily_budget_minor <= 0:
         raise ValueError(f"daily_budget_minor={daily_budget_minor!r} is not a positive integer")
 
 

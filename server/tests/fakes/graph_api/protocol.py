@@ -1,5 +1,7 @@
 """Handling of one Graph API request: logging, faults, authentication, quota and routing."""
 
+from collections.abc import Callable
+from datetime import UTC, datetime
 from typing import Any
 
 from werkzeug import Request, Response
@@ -16,9 +18,9 @@ from tests.fakes.graph_api.updates import check_account_is_writable, update_obje
 
 
 class GraphProtocol(GraphState):
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
+    def __init__(self, clock: Callable[[], datetime] = lambda: datetime.now(UTC)) -> None:
         self.faults: list[Fault] = []
-        super().__init__(*args, **kwargs)
+        super().__init__(clock)
 
     def reset(self) -> None:
         """Delete all data. Requests that a fault still blocks end without effect."""
@@ -68,7 +70,7 @@ class GraphProtocol(GraphState):
         return response
 
     def _execute_request(self, record: RecordedRequest, access_token: str, proof: str) -> Response:
-        record.handled_at = now = self.clock()
+        record.handled_at = self.clock()
         node = self.find_node(record.object_id)
         try:
             record.response, http_status = self._route_request(record, node, access_token, proof), 200
@@ -77,7 +79,7 @@ class GraphProtocol(GraphState):
         response = build_json_response(record.response, http_status)
         if node is not None and not isinstance(node, Business):
             account = node if isinstance(node, Account) else node.account
-            response.headers.update(self.quotas.build_headers(account.id, now))
+            response.headers.update(self.quotas.build_headers(account.id, self.clock()))
         return response
 
     def _route_request(

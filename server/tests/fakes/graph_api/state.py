@@ -4,7 +4,7 @@ import itertools
 import json
 import threading
 from collections.abc import Callable
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from typing import Any
 
@@ -34,7 +34,7 @@ class GraphState:
     `reset` restores every attribute except `clock`.
     """
 
-    def __init__(self, clock: Callable[[], datetime] = lambda: datetime.now(UTC)) -> None:
+    def __init__(self, clock: Callable[[], datetime]) -> None:
         self.clock = clock
         self.lock = threading.RLock()
         self.credentials = GraphCredentials(ACCESS_TOKEN, APP_ID, APP_SECRET)

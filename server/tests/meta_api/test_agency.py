@@ -1,0 +1,52 @@
+from datetime import timedelta
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from countersign.meta_api.insights import fetch_campaign_day_totals, list_campaign_insights
+from countersign.meta_api.writes import update_status
+from dev.agency import fill_agency
+from tests.fakes.graph_api import FakeGraphApi
+
+
+@pytest.fixture
+def campaign(graph):
+    fill_agency(graph)
+    return next(campaign for campaign in graph.campaigns.values() if campaign.name == "Down Jackets | Prospecting")
+
+
+@pytest.fixture
+def today(graph, campaign):
+    return graph.clock().astimezone(ZoneInfo(campaign.account.timezone_name)).date()
+
+
+def test_same_clock_gives_the_same_insights(graph, campaign):
+    other_graph = FakeGraphApi(graph.clock)
+    fill_agency(other_graph)
+
+    assert other_graph.accounts[campaign.account.id].insights == campaign.account.insights
+
+
+def test_insights_cover_90_whole_days_and_today(client, campaign, today):
+    rows = list_campaign_insights(client, campaign.account.id, today - timedelta(days=120), today + timedelta(days=1))
+
+    days = [row.day for row in rows if row.campaign_external_id == campaign.id]
+    assert days == [today - timedelta(days=days_ago) for days_ago in range(90, -1, -1)]
+
+
+@pytest.mark.parametrize(("status", "is_spending"), [("ACTIVE", True), ("PAUSED", False)])
+def test_spend_accrues_only_while_the_campaign_is_active(client, graph, campaign, today, status, is_spending):
+    update_status(client, campaign.id, status)
+    earlier_spend = fetch_campaign_day_totals(client, campaign.id, today).spend
+
+    graph.clock.advance(hours=2)
+
+    assert (fetch_campaign_day_totals(client, campaign.id, today).spend > earlier_spend) is is_spending
+
+
+def test_reset_route_restores_the_agency(http_client, fake_server, graph, campaign):
+    graph.edit_object(campaign.id, status="PAUSED")
+
+    http_client.post(f"{fake_server.base_url}/control/reset")
+
+    assert graph.campaigns[campaign.id].status == "ACTIVE"

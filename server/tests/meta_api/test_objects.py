@@ -1,0 +1,94 @@
+from dataclasses import replace
+from datetime import UTC, datetime
+
+import pytest
+
+from countersign.meta_api.objects import (
+    PlatformCampaign,
+    fetch_ad,
+    fetch_ad_set,
+    fetch_campaign,
+    list_account_ad_sets,
+    list_account_ads,
+    list_account_campaigns,
+    list_campaign_ad_sets,
+)
+
+
+def test_campaign_has_integer_budgets_and_utc_times(client, graph):
+    account = graph.add_account(timezone_name="America/Los_Angeles")
+    updated_at, stop_at = datetime(2027, 1, 5, 17, 30, tzinfo=UTC), datetime(2027, 7, 1, tzinfo=UTC)
+    campaign = graph.add_campaign(
+        account.id, "Été 夏", daily_budget=5000, spend_cap=2**40, updated_time=updated_at, stop_time=stop_at
+    )
+
+    assert fetch_campaign(client, campaign.id) == PlatformCampaign(
+        external_id=campaign.id,
+        name="Été 夏",
+        status="ACTIVE",
+        effective_status="ACTIVE",
+        daily_budget_minor=5000,
+        lifetime_budget_minor=None,
+        spend_cap_minor=2**40,
+        objective="OUTCOME_SALES",
+        stop_at=stop_at,
+        updated_at=updated_at,
+    )
+
+
+def test_zero_budget_of_an_ad_set_is_none(client, graph, campaign):
+    ad_set = fetch_ad_set(client, graph.add_ad_set(campaign.id).id)
+
+    assert (ad_set.daily_budget_minor, ad_set.lifetime_budget_minor) == (None, None)
+
+
+def test_budget_edit_is_visible_although_updated_time_is_unchanged(client, graph, campaign):
+    before = fetch_campaign(client, campaign.id)
+
+    graph.edit_object(campaign.id, daily_budget=9000)
+
+    assert fetch_campaign(client, campaign.id) == replace(before, daily_budget_minor=9000)
+
+
+def test_status_edit_advances_updated_time(client, graph, campaign):
+    before = fetch_campaign(client, campaign.id)
+
+    graph.edit_object(campaign.id, status="PAUSED")
+
+    assert fetch_campaign(client, campaign.id).updated_at > before.updated_at
+
+
+def test_list_has_archived_campaigns_and_no_deleted_ones(client, graph, account):
+    for status in ("ACTIVE", "ARCHIVED", "DELETED"):
+        graph.add_campaign(account.id, status=status)
+
+    assert [campaign.status for campaign in list_account_campaigns(client, account.id)] == ["ACTIVE", "ARCHIVED"]
+
+
+@pytest.mark.parametrize("status", ["DELETED", "FUTURE_STATUS"])
+def test_campaign_of_any_status_is_readable_by_id(client, graph, account, status):
+    assert fetch_campaign(client, graph.add_campaign(account.id, status=status).id).status == status
+
+
+def test_children_of_a_paused_campaign_are_listed(client, graph, account):
+    campaign = graph.add_campaign(account.id, status="PAUSED")
+    graph.add_ad(graph.add_ad_set(campaign.id).id)
+
+    children = [*list_account_ad_sets(client, account.id), *list_account_ads(client, account.id)]
+
+    assert [(child.status, child.effective_status) for child in children] == [("ACTIVE", "CAMPAIGN_PAUSED")] * 2
+
+
+def test_campaign_ad_sets_exclude_those_of_other_campaigns(client, graph, account, campaign):
+    ad_set = graph.add_ad_set(campaign.id)
+    graph.add_ad_set(graph.add_campaign(account.id).id)
+
+    assert [item.external_id for item in list_campaign_ad_sets(client, campaign.id)] == [ad_set.id]
+
+
+def test_rejected_ad_has_review_feedback(client, graph, campaign):
+    record = graph.add_ad(graph.add_ad_set(campaign.id).id, review_feedback={"Health": "No before-and-after images."})
+
+    ad = fetch_ad(client, record.id)
+
+    assert (ad.effective_status, ad.review_feedback) == ("DISAPPROVED", "Health: No before-and-after images.")

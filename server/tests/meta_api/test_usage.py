@@ -1,0 +1,68 @@
+import json
+
+import pytest
+
+from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.objects import fetch_campaign
+from countersign.meta_api.usage import GraphUsage
+from countersign.meta_api.writes import update_status
+
+
+def test_last_usage_counts_one_point_per_read_and_three_per_write(client, graph, campaign):
+    graph.quotas.access_tier = "development_access"
+
+    update_status(client, campaign.id, "PAUSED")
+    for _ in range(3):
+        fetch_campaign(client, campaign.id)
+
+    assert client.last_usage == GraphUsage(percent=10, wait_seconds=300, access_tier="development_access")
+
+
+def test_last_usage_is_the_highest_of_all_quotas(client, graph, campaign):
+    graph.add_fault(headers={"X-App-Usage": json.dumps({"call_count": 5, "total_cputime": 81, "total_time": 7})})
+
+    fetch_campaign(client, campaign.id)
+
+    assert client.last_usage.percent == 81
+
+
+def test_malformed_usage_header_does_not_fail_a_write(client, graph, campaign):
+    graph.add_fault(headers={"X-Business-Use-Case-Usage": "[1"})
+
+    update_status(client, campaign.id, "PAUSED")
+
+    assert (campaign.status, client.last_usage) == ("PAUSED", None)
+
+
+def test_exhausted_quota_reports_the_wait_after_which_requests_pass(client, graph, account, campaign):
+    graph.quotas.set_usage(account.id, 100, graph.clock())
+
+    with pytest.raises(GraphError) as raised:
+        fetch_campaign(client, campaign.id)
+    graph.clock.advance(seconds=raised.value.retry_after_seconds)
+
+    assert (raised.value.kind, raised.value.retry_after_seconds) == (GraphErrorKind.RATE_LIMITED, 60)
+    assert fetch_campaign(client, campaign.id).external_id == campaign.id
+
+
+@pytest.mark.parametrize(
+    ("fault", "expected_seconds"),
+    [
+        ({"error": "rate_limited"}, 300),
+        ({"error": "budget_change_limit"}, 3600),
+        (
+            {
+                "error": "rate_limited",
+                "headers": {"X-Business-Use-Case-Usage": '{"1": [{"estimated_time_to_regain_access": 7}]}'},
+            },
+            420,
+        ),
+    ],
+)
+def test_retry_delay_comes_from_the_subcode_the_header_or_the_default(client, graph, campaign, fault, expected_seconds):
+    graph.add_fault(**fault)
+
+    with pytest.raises(GraphError) as raised:
+        fetch_campaign(client, campaign.id)
+
+    assert raised.value.retry_after_seconds == expected_seconds
