@@ -20,7 +20,7 @@ class ApiClient:
         # An empty context gives the request its own application context and database session, as in production.
         open_request = self.app.test_client().open
         response = Context().run(open_request, path, method=method, headers=self.headers | (headers or {}), **options)
-        if response.is_json:
+        if response.is_json and response.status_code != 204:
             validate_response(self.app, response)
         return response
 
