@@ -1,0 +1,5 @@
+import { SignUpScreen } from "@/components/auth/SignUpScreen";
+
+export default function SignUpRoute() {
+  return <SignUpScreen />;
+}

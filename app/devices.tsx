@@ -1,0 +1,5 @@
+import { DevicesScreen } from "@/components/settings/DevicesScreen";
+
+export default function DevicesRoute() {
+  return <DevicesScreen />;
+}

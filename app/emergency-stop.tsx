@@ -1,0 +1,5 @@
+import { EmergencyStopScreen } from "@/components/settings/EmergencyStopScreen";
+
+export default function EmergencyStopRoute() {
+  return <EmergencyStopScreen />;
+}

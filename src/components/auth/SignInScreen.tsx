@@ -1,0 +1,78 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Column";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { spacing } from "@/constants/theme";
+import { useSignInMutation } from "@/hooks/useAuth";
+import { getErrorMessage, hasErrorCode } from "@/services/apiError";
+import { setSignUpAttempt } from "@/stores/signUpStore";
+
+import { AuthFrame } from "./AuthFrame";
+import { EMAIL_FIELD_PROPS } from "./emailFieldProps";
+import { buildEmailSchema, buildPasswordSchema } from "./formSchemas";
+
+const pendingSignUpSchema = z.object({ signUpId: z.string(), email: z.string(), resendInSeconds: z.number() });
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const signIn = useSignInMutation();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(z.object({ email: buildEmailSchema(t), password: buildPasswordSchema(t) })),
+    defaultValues: { email: "", password: "" },
+  });
+
+  function continueUnverifiedSignUp(error: Error) {
+    if (!hasErrorCode(error, "email_not_verified")) return;
+    setSignUpAttempt(pendingSignUpSchema.parse(error.details));
+    signIn.reset();
+    router.push("/verify");
+  }
+
+  const submitForm = handleSubmit((credentials) => {
+    if (!signIn.isPending) signIn.mutate(credentials, { onError: continueUnverifiedSignUp });
+  });
+
+  return (
+    <AuthFrame title={t("auth.signIn.title")} subtitle={t("auth.signIn.subtitle")}>
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        control={control}
+        name="email"
+        label={t("auth.fields.email")}
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t("auth.fields.password")}
+        variant="inset"
+        icon={Lock}
+        isPassword
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => submitForm()}
+      />
+      {signIn.error && <Notice tone="danger" message={getErrorMessage(signIn.error)} />}
+      <Button label={t("auth.signIn.submit")} size="large" isLoading={signIn.isPending} onPress={submitForm} />
+      <Column gap="md" style={{ marginTop: spacing.lg }}>
+        <AppText variant="callout" color="secondary" isCentered>
+          {t("auth.signIn.noAccount")}
+        </AppText>
+        <Button
+          label={t("auth.signIn.createAccount")}
+          variant="outline"
+          size="large"
+          onPress={() => router.navigate("/sign-up")}
+        />
+      </Column>
+    </AuthFrame>
+  );
+}

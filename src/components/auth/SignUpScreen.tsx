@@ -1,0 +1,89 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import User from "lucide-react-native/icons/user";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { navigateBack } from "@/components/ui/BackButton";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Column";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { useSignUpMutation } from "@/hooks/useAuth";
+import { getErrorMessage, hasErrorCode } from "@/services/apiError";
+
+import { AuthFrame } from "./AuthFrame";
+import { EMAIL_FIELD_PROPS } from "./emailFieldProps";
+import { buildEmailSchema, buildNameSchema, buildNewPasswordSchema, MIN_PASSWORD_LENGTH } from "./formSchemas";
+import { PasswordStrengthMeter } from "./PasswordStrengthMeter";
+
+const isEmailError = (error: Error): boolean => hasErrorCode(error, "email_already_used", "email_undeliverable");
+
+export function SignUpScreen() {
+  const { t } = useTranslation();
+  const signUp = useSignUpMutation();
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(
+      z.object({ name: buildNameSchema(t), email: buildEmailSchema(t), password: buildNewPasswordSchema(t) }),
+    ),
+    defaultValues: { name: "", email: "", password: "" },
+  });
+  const password = useWatch({ control, name: "password" });
+
+  const submitForm = handleSubmit((profile) => {
+    if (signUp.isPending) return;
+    signUp.mutate(profile, {
+      onSuccess: () => router.push("/verify"),
+      onError: (error) => {
+        if (isEmailError(error)) setError("email", { message: getErrorMessage(error) }, { shouldFocus: true });
+      },
+    });
+  });
+
+  return (
+    <AuthFrame title={t("auth.signUp.title")} subtitle={t("auth.signUp.subtitle")} onBack={navigateBack}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("auth.fields.name")}
+        variant="inset"
+        icon={User}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("email")}
+      />
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        control={control}
+        name="email"
+        label={t("auth.fields.email")}
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <Column gap="xs">
+        <FormTextField
+          control={control}
+          name="password"
+          label={t("auth.fields.password")}
+          hint={password === "" ? t("auth.strength.hint", { limit: MIN_PASSWORD_LENGTH }) : undefined}
+          variant="inset"
+          icon={Lock}
+          isPassword
+          autoComplete="new-password"
+          enterKeyHint="go"
+          onSubmitEditing={() => submitForm()}
+        />
+        <PasswordStrengthMeter password={password} />
+      </Column>
+      {signUp.error && !isEmailError(signUp.error) && <Notice tone="danger" message={getErrorMessage(signUp.error)} />}
+      <Column>
+        <Button label={t("auth.signUp.submit")} size="large" isLoading={signUp.isPending} onPress={submitForm} />
+        <Button label={t("auth.signUp.signInInstead")} variant="text" onPress={() => router.dismissTo("/sign-in")} />
+      </Column>
+    </AuthFrame>
+  );
+}

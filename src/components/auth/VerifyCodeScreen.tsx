@@ -1,0 +1,90 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import MailCheck from "lucide-react-native/icons/mail-check";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { AppText } from "@/components/ui/AppText";
+import { navigateBack } from "@/components/ui/BackButton";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Column";
+import { showToast } from "@/components/ui/showToast";
+import { useResendCodeMutation, useVerifyCodeMutation } from "@/hooks/useAuth";
+import { getErrorMessage, hasErrorCode } from "@/services/apiError";
+import type { SignUpAttempt } from "@/stores/signUpStore";
+
+import { AuthFrame } from "./AuthFrame";
+import { CodeField } from "./CodeField";
+import { buildCodeSchema, CODE_LENGTH } from "./formSchemas";
+import { ResendCodeButton } from "./ResendCodeButton";
+
+export function VerifyCodeScreen({ attempt }: { attempt: SignUpAttempt }) {
+  const { t } = useTranslation();
+  const verifyCode = useVerifyCodeMutation(attempt.signUpId);
+  const resendCode = useResendCodeMutation(attempt.signUpId);
+  const { control, clearErrors, handleSubmit, reset, setError, setValue } = useForm({
+    resolver: zodResolver(z.object({ code: buildCodeSchema(t) })),
+    defaultValues: { code: "" },
+    reValidateMode: "onSubmit",
+  });
+
+  function showFailure(error: Error) {
+    // After any other failure the code may be right, so it stays for a retry.
+    if (hasErrorCode(error, "code_incorrect", "code_expired", "code_attempts_exceeded")) setValue("code", "");
+    setError("code", { message: getErrorMessage(error) }, { shouldFocus: true });
+  }
+
+  const submitForm = handleSubmit(({ code }) => {
+    if (!verifyCode.isPending) verifyCode.mutate(code, { onError: showFailure });
+  });
+
+  function requestNewCode() {
+    resendCode.mutate(undefined, {
+      onSuccess: () => {
+        reset();
+        showToast({ title: t("auth.verify.resent") });
+      },
+      onError: (error) => showToast({ tone: "danger", title: getErrorMessage(error) }),
+    });
+  }
+
+  return (
+    <AuthFrame
+      icon={MailCheck}
+      title={t("auth.verify.title")}
+      subtitle={t("auth.verify.subtitle")}
+      emailAddress={attempt.email}
+      onBack={navigateBack}
+    >
+      <Controller
+        control={control}
+        name="code"
+        render={({ field, fieldState }) => (
+          <CodeField
+            ref={field.ref}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={(code) => {
+              // A seventh digit leaves the code unchanged, and must not use another attempt.
+              if (code === field.value) return;
+              clearErrors();
+              field.onChange(code);
+              if (code.length === CODE_LENGTH) void submitForm();
+            }}
+          />
+        )}
+      />
+      <Column>
+        <Button label={t("auth.verify.submit")} size="large" isLoading={verifyCode.isPending} onPress={submitForm} />
+        <ResendCodeButton
+          availableAt={attempt.resendAvailableAt}
+          isLoading={resendCode.isPending}
+          onPress={requestNewCode}
+        />
+      </Column>
+      <AppText variant="caption" color="secondary" isCentered>
+        {t("auth.verify.validity")}
+      </AppText>
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import type { TFunction } from "i18next";
+import { z } from "zod";
+
+export const CODE_LENGTH = 6;
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+const MAX_NAME_LENGTH = 100;
+const MAX_EMAIL_LENGTH = 254;
+
+/** Only the shape, because zod's own pattern refuses international addresses that the server accepts. */
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+const describeMaxLength = (t: TFunction, limit: number) => t("auth.validation.tooLong", { limit });
+
+export function buildNameSchema(t: TFunction) {
+  return z
+    .string()
+    .trim()
+    .min(1, t("auth.validation.nameRequired"))
+    .max(MAX_NAME_LENGTH, describeMaxLength(t, MAX_NAME_LENGTH));
+}
+
+export function buildEmailSchema(t: TFunction) {
+  return z
+    .string()
+    .normalize("NFKC")
+    .trim()
+    .toLowerCase()
+    .min(1, t("auth.validation.emailRequired"))
+    .max(MAX_EMAIL_LENGTH, describeMaxLength(t, MAX_EMAIL_LENGTH))
+    .regex(EMAIL_PATTERN, t("auth.validation.emailInvalid"));
+}
+
+export function buildPasswordSchema(t: TFunction) {
+  return z
+    .string()
+    .min(1, t("auth.validation.passwordRequired"))
+    .max(MAX_PASSWORD_LENGTH, describeMaxLength(t, MAX_PASSWORD_LENGTH));
+}
+
+export function buildNewPasswordSchema(t: TFunction) {
+  // The server counts code points, so an emoji is one character.
+  return buildPasswordSchema(t).refine(
+    (password) => [...password].length >= MIN_PASSWORD_LENGTH,
+    t("auth.validation.passwordTooShort", { limit: MIN_PASSWORD_LENGTH }),
+  );
+}
+
+export function buildCodeSchema(t: TFunction) {
+  return z.string().length(CODE_LENGTH, t("auth.validation.codeIncomplete"));
+}

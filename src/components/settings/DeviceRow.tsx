@@ -1,0 +1,29 @@
+import Globe from "lucide-react-native/icons/globe";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/ui/ListRow";
+import type { TranslationKey } from "@/locales/i18n";
+import type { Device } from "@/services/devices";
+import { formatTimeAgo } from "@/utils/dates";
+
+const PLATFORM_LABEL_KEYS: Partial<Record<string, TranslationKey>> = {
+  ios: "settings.devices.platforms.ios",
+  android: "settings.devices.platforms.android",
+  web: "settings.devices.platforms.web",
+};
+
+export function DeviceRow({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const labelKey = PLATFORM_LABEL_KEYS[device.platform];
+  const activity = device.current ? t("settings.devices.activeNow") : formatTimeAgo(device.lastSeenAt);
+  return (
+    <ListRow
+      icon={device.platform === "web" ? Globe : Smartphone}
+      iconSize={44}
+      tone={device.current ? "success" : "neutral"}
+      title={device.deviceName}
+      subtitle={`${labelKey ? t(labelKey) : device.platform} · ${activity}`}
+    />
+  );
+}

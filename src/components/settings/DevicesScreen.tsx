@@ -1,0 +1,57 @@
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import { useTranslation } from "react-i18next";
+
+import { ErrorState } from "@/components/ui/ErrorState";
+import { IntroductionCard } from "@/components/ui/IntroductionCard";
+import { ListCard } from "@/components/ui/ListCard";
+import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { useDevicesQuery } from "@/hooks/useDevices";
+import { getErrorMessage } from "@/services/apiError";
+import type { Device } from "@/services/devices";
+
+import { DeviceRow } from "./DeviceRow";
+import { SignOutOthersButton } from "./SignOutOthersButton";
+
+function DeviceSection({ title, devices }: { title: string; devices: Device[] }) {
+  if (devices.length === 0) return null;
+  return (
+    <Section variant="group" title={title}>
+      <ListCard>
+        {devices.map((device) => (
+          <DeviceRow key={device.id} device={device} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function DevicesScreen() {
+  const { t } = useTranslation();
+  const { data: devices, error, refetch } = useDevicesQuery();
+  const otherDevices = devices?.filter((device) => !device.current) ?? [];
+  const hasOtherDevices = otherDevices.length > 0;
+  return (
+    <Screen
+      header={<PageHeader eyebrow={t("settings.title")} title={t("settings.devices.title")} hasBackButton />}
+      footer={hasOtherDevices && <SignOutOthersButton deviceCount={otherDevices.length} />}
+      onRefresh={refetch}
+    >
+      {!devices && !error && <ListSkeleton rowCount={3} />}
+      {!devices && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
+      {devices && (
+        <>
+          <IntroductionCard
+            icon={MonitorSmartphone}
+            title={t("settings.devices.signedInCount", { count: devices.length })}
+            message={hasOtherDevices ? t("settings.devices.advice") : t("settings.devices.noOthers")}
+          />
+          <DeviceSection title={t("settings.devices.current")} devices={devices.filter((device) => device.current)} />
+          <DeviceSection title={t("settings.devices.others")} devices={otherDevices} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import OctagonPause from "lucide-react-native/icons/octagon-pause";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useTranslation } from "react-i18next";
+
+import { ErrorState } from "@/components/ui/ErrorState";
+import { IntroductionCard } from "@/components/ui/IntroductionCard";
+import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { Notice } from "@/components/ui/Notice";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { Screen } from "@/components/ui/Screen";
+import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrganizations";
+import { getErrorMessage } from "@/services/apiError";
+import type { Organization } from "@/services/organizations";
+
+import { describeStop } from "./describeStop";
+import { StopControl } from "./StopControl";
+import { StopEffects } from "./StopEffects";
+
+function StopStatus({ organization }: { organization: Organization }) {
+  const { t } = useTranslation();
+  return organization.writeStopped ? (
+    <IntroductionCard
+      icon={OctagonPause}
+      tone="danger"
+      title={t("settings.stop.stoppedTitle")}
+      message={describeStop(t, organization)}
+    />
+  ) : (
+    <IntroductionCard
+      icon={ShieldCheck}
+      tone="success"
+      title={t("settings.stop.allowedTitle")}
+      message={t("settings.stop.allowedMessage")}
+    />
+  );
+}
+
+export function EmergencyStopScreen() {
+  const { t } = useTranslation();
+  const { error, refetch } = useOrganizationsQuery();
+  const organization = useCurrentOrganization();
+  return (
+    <Screen
+      header={<PageHeader eyebrow={organization?.name} title={t("settings.stop.title")} hasBackButton />}
+      onRefresh={refetch}
+    >
+      {!organization && !error && <ListSkeleton rowCount={4} />}
+      {!organization && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
+      {organization && (
+        <>
+          <StopStatus organization={organization} />
+          {organization.perms.includes("stop") ? (
+            <StopControl organization={organization} />
+          ) : (
+            <Notice message={t("settings.stop.noPermission")} />
+          )}
+          <StopEffects />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import { useTranslation } from "react-i18next";
+
+import { ListCard } from "@/components/ui/ListCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrganizations";
+
+import { EmergencyStopRow } from "./EmergencyStopRow";
+import { ProfileHero } from "./ProfileHero";
+import { ScopeRow } from "./ScopeRow";
+import { SignOutRow } from "./SignOutRow";
+import { ThemeRow } from "./ThemeRow";
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const { refetch } = useOrganizationsQuery();
+  const organization = useCurrentOrganization();
+  return (
+    <Screen header={<PageHeader eyebrow={t("common.appName")} title={t("settings.title")} />} onRefresh={refetch}>
+      <ProfileHero organization={organization} />
+      <Section variant="group" title={t("settings.groups.workspace")}>
+        <ListCard>
+          <ScopeRow organization={organization} />
+        </ListCard>
+      </Section>
+      <Section variant="group" title={t("settings.groups.account")}>
+        <ListCard>
+          <ListRow
+            icon={MonitorSmartphone}
+            tone="info"
+            title={t("settings.devices.title")}
+            subtitle={t("settings.devices.summary")}
+            onPress={() => router.push("/devices")}
+          />
+          <ThemeRow />
+        </ListCard>
+      </Section>
+      {organization?.perms.includes("stop") && (
+        <Section variant="group" title={t("settings.groups.safety")}>
+          <ListCard>
+            <EmergencyStopRow organization={organization} />
+          </ListCard>
+        </Section>
+      )}
+      <ListCard>
+        <SignOutRow />
+      </ListCard>
+    </Screen>
+  );
+}

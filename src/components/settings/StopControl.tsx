@@ -1,0 +1,96 @@
+import LockOpen from "lucide-react-native/icons/lock-open";
+import OctagonPause from "lucide-react-native/icons/octagon-pause";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
+import { ListCard } from "@/components/ui/ListCard";
+import { Notice } from "@/components/ui/Notice";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useDeviceCheck } from "@/components/ui/useDeviceCheck";
+import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useWriteStopMutation } from "@/hooks/useOrganizations";
+import { getErrorMessage } from "@/services/apiError";
+import type { Organization, StopRequest } from "@/services/organizations";
+
+import { WritesInFlight } from "./WritesInFlight";
+
+const ENABLE_TEXT_KEYS = {
+  title: "settings.stop.enable.title",
+  message: "settings.stop.enable.message",
+  confirm: "settings.stop.enable.confirm",
+  prompt: "settings.stop.enable.prompt",
+  done: "settings.stop.enable.done",
+  failed: "settings.stop.enable.failed",
+} as const;
+
+const LIFT_TEXT_KEYS = {
+  title: "settings.stop.lift.title",
+  message: "settings.stop.lift.message",
+  confirm: "settings.stop.lift.confirm",
+  prompt: "settings.stop.lift.prompt",
+  done: "settings.stop.lift.done",
+  failed: "settings.stop.lift.failed",
+} as const;
+
+const getTextKeys = ({ writeStopped }: StopRequest) => (writeStopped ? ENABLE_TEXT_KEYS : LIFT_TEXT_KEYS);
+
+export function StopControl({ organization }: { organization: Organization }) {
+  const { t } = useTranslation();
+  const { playHaptic } = useDeviceServices();
+  const runWithDeviceCheck = useDeviceCheck();
+  const writeStop = useWriteStopMutation(organization.id);
+  // Built when the dialog opens, so that confirming cannot lift a newer stop that arrives meanwhile.
+  const [request, setRequest] = useState<StopRequest | null>(null);
+  useAnnouncement(writeStop.isSuccess ? t(getTextKeys(writeStop.variables).done) : undefined);
+
+  function openConfirmation(writeStopped: boolean) {
+    setRequest(writeStopped ? { writeStopped } : { writeStopped, stoppedAt: organization.stoppedAt });
+  }
+
+  function sendRequest(confirmedRequest: StopRequest) {
+    writeStop.mutate(confirmedRequest, {
+      onSettled: (_result, error) => {
+        playHaptic(error ? "error" : "success");
+        setRequest(null);
+      },
+    });
+  }
+
+  return (
+    <>
+      {writeStop.isError && (
+        <Notice
+          tone="danger"
+          title={t(getTextKeys(writeStop.variables).failed)}
+          message={getErrorMessage(writeStop.error)}
+        />
+      )}
+      <ListCard>
+        <SwitchRow
+          tone="danger"
+          title={t("settings.stop.toggle")}
+          subtitle={t("settings.stop.toggleHint", { organization: organization.name })}
+          value={organization.writeStopped}
+          onValueChange={openConfirmation}
+        />
+      </ListCard>
+      {organization.writeStopped && writeStop.data && <WritesInFlight proposals={writeStop.data.writesInFlight} />}
+      {request && (
+        <ConfirmationDialog
+          icon={request.writeStopped ? OctagonPause : LockOpen}
+          tone={request.writeStopped ? "danger" : "primary"}
+          title={t(getTextKeys(request).title)}
+          message={t(getTextKeys(request).message, { organization: organization.name })}
+          confirmLabel={t(getTextKeys(request).confirm)}
+          isPending={writeStop.isPending}
+          onConfirm={() => runWithDeviceCheck(t(getTextKeys(request).prompt), () => sendRequest(request))}
+          onCancel={() => setRequest(null)}
+        >
+          {request.writeStopped && <Notice tone="warning" title={t("settings.stop.enable.warning")} />}
+        </ConfirmationDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import Send from "lucide-react-native/icons/send";
+import { useTranslation } from "react-i18next";
+
+import { Column } from "@/components/ui/Column";
+import { ListCard } from "@/components/ui/ListCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import type { Schemas } from "@/types/schemas";
+
+/** The writes that were sent before the stop and are not confirmed yet. */
+export function WritesInFlight({ proposals }: { proposals: Schemas["Proposal"][] }) {
+  const { t } = useTranslation();
+  if (proposals.length === 0) return null;
+  return (
+    <Column>
+      <Notice
+        tone="warning"
+        title={t("settings.stop.inFlight.title", { count: proposals.length })}
+        message={t("settings.stop.inFlight.message")}
+        isAnnounced
+      />
+      <ListCard>
+        {proposals.map(({ id, campaign, account }) => (
+          <ListRow key={id} icon={Send} tone="warning" title={campaign.name} subtitle={account.name} />
+        ))}
+      </ListCard>
+    </Column>
+  );
+}

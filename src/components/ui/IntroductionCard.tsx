@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native";
+
+import { radii, spacing, type Tone } from "@/constants/theme";
+
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { Column } from "./Column";
+import type { IconComponent } from "./Icon";
+import { TintedIcon } from "./TintedIcon";
+
+type IntroductionCardProps = { icon: IconComponent; tone?: Tone; title: string; message: string };
+
+/** States the situation at the top of a detail screen that has no hero card. */
+export function IntroductionCard({ icon, tone, title, message }: IntroductionCardProps) {
+  return (
+    <Card style={styles.card}>
+      <TintedIcon icon={icon} tone={tone} size={64} shape="circle" />
+      <Column gap="xs">
+        <AppText variant="figure" role="heading" isCentered>
+          {title}
+        </AppText>
+        <AppText variant="callout" color="secondary" isCentered>
+          {message}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: "center", padding: spacing.xl, borderRadius: radii.hero } });

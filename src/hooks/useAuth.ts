@@ -1,0 +1,52 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { postLogin, postLogout, postResend, postSignUp, postVerify } from "@/services/auth";
+import { endSession, startSession } from "@/stores/sessionStore";
+import { clearSignUpAttempt, setSignUpAttempt } from "@/stores/signUpStore";
+import type { Schemas } from "@/types/schemas";
+
+type SignUpRequest = Schemas["SignUpRequest"];
+
+/** Removes a mutation's variables, which hold the password, from memory once its screen closes. */
+const PASSWORD_GC_TIME_MS = 0;
+
+export function useSignInMutation() {
+  const { deviceName, platform } = useDeviceServices();
+  return useMutation({
+    mutationFn: (credentials: { email: string; password: string }) =>
+      postLogin({ ...credentials, deviceName, platform }),
+    onSuccess: startSession,
+    gcTime: PASSWORD_GC_TIME_MS,
+  });
+}
+
+export function useSignUpMutation() {
+  const locale = useTranslation().i18n.language as SignUpRequest["locale"];
+  return useMutation({
+    mutationFn: (profile: Omit<SignUpRequest, "locale">) => postSignUp({ ...profile, locale }),
+    onSuccess: setSignUpAttempt,
+    gcTime: PASSWORD_GC_TIME_MS,
+  });
+}
+
+export function useVerifyCodeMutation(signUpId: string) {
+  const { deviceName, platform } = useDeviceServices();
+  return useMutation({
+    mutationFn: (code: string) => postVerify({ signUpId, code, deviceName, platform }),
+    onSuccess: (session) => {
+      startSession(session);
+      clearSignUpAttempt();
+    },
+  });
+}
+
+export function useResendCodeMutation(signUpId: string) {
+  return useMutation({ mutationFn: () => postResend(signUpId), onSuccess: setSignUpAttempt });
+}
+
+/** The token leaves this device even if the server is unreachable; that session then ends when it is idle. */
+export function useSignOutMutation() {
+  return useMutation({ mutationFn: postLogout, onSettled: endSession });
+}

@@ -1,0 +1,23 @@
+import type { Schemas } from "@/types/schemas";
+
+import { apiClient } from "./apiClient";
+
+export async function postSignUp(request: Schemas["SignUpRequest"]): Promise<Schemas["PendingSignUp"]> {
+  return (await apiClient.post("/auth/signup", request)).data;
+}
+
+export async function postResend(signUpId: string): Promise<Schemas["PendingSignUp"]> {
+  return (await apiClient.post("/auth/resend", { signUpId })).data;
+}
+
+export async function postVerify(request: Schemas["VerifyRequest"]): Promise<Schemas["Session"]> {
+  return (await apiClient.post("/auth/verify", request)).data;
+}
+
+export async function postLogin(request: Schemas["LoginRequest"]): Promise<Schemas["Session"]> {
+  return (await apiClient.post("/auth/login", request)).data;
+}
+
+export async function postLogout(): Promise<void> {
+  await apiClient.post("/auth/logout");
+}
