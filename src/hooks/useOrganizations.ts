@@ -33,15 +33,18 @@ export function updateCachedOrganization(queryClient: QueryClient, organization:
   );
 }
 
+/** writesInFlight is null when the answer that listed them was lost. */
+type StopOutcome = Organization & { writesInFlight: Schemas["Proposal"][] | null };
+
 /** Sends the request once. If its answer is lost, a read decides whether it took effect. */
-async function setWriteStop(orgId: string, request: StopRequest): Promise<Schemas["StopResult"]> {
+async function setWriteStop(orgId: string, request: StopRequest): Promise<StopOutcome> {
   try {
     return await postStop(orgId, request);
   } catch (error) {
     if (!isTransportError(error)) throw error;
     const organization = (await fetchOrganizations()).find(({ id }) => id === orgId);
     if (organization?.writeStopped !== request.writeStopped) throw error;
-    return { ...organization, writesInFlight: [] };
+    return { ...organization, writesInFlight: null };
   }
 }
 

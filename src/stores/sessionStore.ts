@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 export interface SessionUser {
   id: string;
+  name: string;
   email: string;
 }
 

@@ -1,12 +1,18 @@
 import { Stack } from "expo-router";
 
+import { StopBanner } from "@/components/settings/StopBanner";
 import { ScreenBannerContext } from "@/components/ui/ScreenBannerContext";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { ScreenErrorScreen } from "./ErrorScreens";
 import { OfflineBanner } from "./OfflineBanner";
 
-const SCREEN_BANNERS = <OfflineBanner />;
+const SCREEN_BANNERS = (
+  <>
+    <OfflineBanner />
+    <StopBanner />
+  </>
+);
 
 /** When a guard becomes false, its routes leave the stack and the index route redirects. */
 export function RootNavigator() {

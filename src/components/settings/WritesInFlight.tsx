@@ -7,9 +7,10 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import type { Schemas } from "@/types/schemas";
 
-/** The writes that were sent before the stop and are not confirmed yet. */
-export function WritesInFlight({ proposals }: { proposals: Schemas["Proposal"][] }) {
+/** The writes that were sent before the stop and are not confirmed yet; null if they are unknown. */
+export function WritesInFlight({ proposals }: { proposals: Schemas["Proposal"][] | null }) {
   const { t } = useTranslation();
+  if (proposals === null) return <Notice tone="warning" message={t("settings.stop.inFlight.message")} />;
   if (proposals.length === 0) return null;
   return (
     <Column>
