@@ -5,14 +5,13 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import { useDataAsOf } from "@/hooks/useDataAsOf";
 import { useConnectivityStore, useIsOffline } from "@/stores/connectivityStore";
+import { formatDateTime, formatTime } from "@/utils/dates";
 
-function formatAsOf(timestamp: number, language: string): string {
-  const dateOptions = isToday(timestamp) ? {} : ({ month: "short", day: "numeric" } as const);
-  return new Intl.DateTimeFormat(language, { ...dateOptions, hour: "numeric", minute: "2-digit" }).format(timestamp);
-}
+const formatAsOf = (timestamp: number): string =>
+  isToday(timestamp) ? formatTime(timestamp) : formatDateTime(timestamp);
 
 function OfflineStatus() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const isDeviceOnline = useConnectivityStore((state) => state.isDeviceOnline);
   const asOf = useDataAsOf();
   return (
@@ -20,7 +19,7 @@ function OfflineStatus() {
       tone="warning"
       icon={WifiOff}
       message={isDeviceOnline ? t("navigation.serverUnreachable") : t("navigation.offline")}
-      detail={asOf === null ? undefined : t("navigation.dataAsOf", { time: formatAsOf(asOf, i18n.language) })}
+      detail={asOf === null ? undefined : t("navigation.dataAsOf", { time: formatAsOf(asOf) })}
     />
   );
 }

@@ -22,7 +22,7 @@ export async function stubRequests(page: Page, pattern: PathPattern, json: unkno
 
 /** Answers matching requests with status 500, for an error state. */
 export function failRequests(page: Page, pattern: PathPattern): Promise<void> {
-  return stubRequests(page, pattern, { code: "internal_server_error", message: "Injected failure", details: {} }, 500);
+  return stubRequests(page, pattern, { code: "server_error", message: "Injected failure", details: {} }, 500);
 }
 
 /** Makes the API unreachable while the browser stays online, so that the page can still be reloaded. */
