@@ -1,0 +1,90 @@
+import os
+from uuid import UUID
+
+import click
+from flask.cli import with_appcontext
+from sqlalchemy import select
+
+from countersign.ad_accounts.connections import connect_business_manager, disconnect_business_manager
+from countersign.ad_accounts.errors import ConnectionRefusalError
+from countersign.ad_accounts.models import AdAccount, BusinessManager
+from countersign.cli.lookups import get_organization
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.meta_api.client import GraphCredentials
+from countersign.sync.refresh import sync_organization
+
+org_option = click.option("--org", "org_id", required=True, type=click.UUID, help="Id of the organization.")
+business_option = click.option("--business-id", required=True, help="Meta id of the business manager.")
+
+
+@click.command("connect-business-manager")
+@org_option
+@business_option
+@click.option("--app-id", required=True, help="Id of the Meta app that issued the token.")
+@with_appcontext
+def run_connect_business_manager(org_id: UUID, business_id: str, app_id: str) -> None:
+    """Connect a business manager, or replace its credentials.
+
+    The system-user token and the app secret come from META_ACCESS_TOKEN and META_APP_SECRET, or from hidden prompts.
+    """
+    organization = get_organization(org_id)
+    access_token = read_secret("META_ACCESS_TOKEN", "System-user token")
+    credentials = GraphCredentials(access_token, app_id, read_secret("META_APP_SECRET", "App secret"))
+    try:
+        result = connect_business_manager(organization.id, business_id, credentials)
+    except ConnectionRefusalError as error:
+        raise click.ClickException(f"{error.message}. Nothing was saved.") from None
+    click.echo(f"Connected {result.business_manager.name}. Ad accounts found: {result.account_count}.")
+    if expires_at := result.business_manager.token_expires_at:
+        click.echo(f"The token expires on {expires_at:%Y-%m-%d}.")
+    if result.missing_page_scopes:
+        click.echo(f"To create ads, the token also needs: {', '.join(result.missing_page_scopes)}.")
+
+
+@click.command("disconnect-business-manager")
+@org_option
+@business_option
+@with_appcontext
+def run_disconnect_business_manager(org_id: UUID, business_id: str) -> None:
+    """Erase a business manager's credentials. Its history stays."""
+    statement = select(BusinessManager).filter_by(org_id=get_organization(org_id).id, external_id=business_id.strip())
+    business_manager = db.session.scalar(statement)
+    if business_manager is None:
+        raise click.ClickException(f"The organization has no business manager {business_id}.")
+    disconnect_business_manager(business_manager)
+    click.echo(f"Disconnected {business_manager.name}.")
+
+
+@click.command("sync")
+@org_option
+@with_appcontext
+def run_sync(org_id: UUID) -> None:
+    """Sync an organization now, and print the result for each business manager and ad account."""
+    started_at = get_now()
+    sync_organization(get_organization(org_id).id)
+    db.session.expire_all()
+    sources: list[BusinessManager | AdAccount] = [
+        *db.session.scalars(select(BusinessManager).filter_by(org_id=org_id).order_by(BusinessManager.name)),
+        *db.session.scalars(select(AdAccount).filter_by(org_id=org_id).order_by(AdAccount.name)),
+    ]
+    if not sources:
+        raise click.ClickException("The organization has no business manager. Run connect-business-manager first.")
+    for source in sources:
+        is_synced = source.last_synced_at is not None and source.last_synced_at >= started_at
+        click.echo(f"{source.external_id}  {source.name}: {'synced' if is_synced else describe_failure(source)}")
+
+
+def read_secret(variable_name: str, prompt: str) -> str:
+    """Secrets are not options, because arguments appear in the process list and the shell history."""
+    return os.environ.get(variable_name) or str(click.prompt(prompt, hide_input=True))
+
+
+def describe_failure(source: BusinessManager | AdAccount) -> str:
+    if source.is_sync_running:
+        return "a worker is syncing it"
+    if source.sync_deferred_until:
+        return f"rate limited until {source.sync_deferred_until:%H:%M} UTC"
+    if source.unreadable_reason:
+        return f"unreadable ({source.unreadable_reason})"
+    return "failed, see the log"

@@ -1,0 +1,24 @@
+"""The application of the development API and worker."""
+
+import os
+from collections.abc import Callable
+from datetime import datetime
+
+from flask import Flask
+
+from countersign.app import create_app
+from countersign.core.adapters import Adapters
+from countersign.core.smtp_mailer import SmtpMailer
+from dev.environment import create_dev_settings
+
+API_PORT = int(os.environ.get("API_PORT", "8000"))
+FAKE_GRAPH_API_PORT = int(os.environ.get("FAKE_GRAPH_API_PORT", "8001"))
+
+
+def create_dev_app(smtp_port: int, clock: Callable[[], datetime]) -> Flask:
+    settings = create_dev_settings(
+        public_url=os.environ.get("PUBLIC_URL", f"http://localhost:{API_PORT}"),
+        meta_base_url=f"http://127.0.0.1:{FAKE_GRAPH_API_PORT}",
+        smtp_port=smtp_port,
+    )
+    return create_app(settings, Adapters(mailer=SmtpMailer(settings), clock=clock))

@@ -1,0 +1,47 @@
+"""A local SMTP server that logs each mail and keeps it for GET /dev/mail."""
+
+import logging
+import socket
+from email import message_from_bytes, policy
+from ipaddress import ip_address
+from typing import Self
+
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import SMTP, Envelope, Session
+from flask import Flask, abort, request
+
+logger = logging.getLogger(__name__)
+
+
+class MailInbox:
+    """A context manager that serves SMTP on a free loopback port."""
+
+    def __init__(self) -> None:
+        self.mails: list[dict[str, str]] = []
+        with socket.create_server(("127.0.0.1", 0)) as probe:
+            self.smtp_port: int = probe.getsockname()[1]
+        self._controller = Controller(self, hostname="127.0.0.1", port=self.smtp_port, server_hostname="localhost")
+
+    def __enter__(self) -> Self:
+        self._controller.start()
+        return self
+
+    def __exit__(self, *_exception: object) -> None:
+        self._controller.stop()
+
+    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
+        text_part = message.get_body(preferencelist=["plain"])
+        subject, body = str(message["Subject"]), text_part.get_content() if text_part else ""
+        for recipient in envelope.rcpt_tos:
+            self.mails.append({"recipient": recipient, "subject": subject, "body": body})
+            logger.info("Mail to %s: %s\n%s", recipient, subject, body)
+        return "250 OK"
+
+    def register_route(self, app: Flask) -> None:
+        @app.get("/dev/mail")
+        def list_mail() -> list[dict[str, str]]:
+            # The API is open to the local network, and mail contains sign-in codes.
+            if not ip_address(request.remote_addr or "").is_loopback:
+                abort(404)
+            return self.mails
