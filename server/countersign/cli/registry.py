@@ -3,9 +3,12 @@
 from click import Command
 from flask import Flask
 
-from countersign.cli import organizations
+from countersign.cli import business_managers, organizations
 
 COMMANDS: list[Command] = [
+    business_managers.run_connect_business_manager,
+    business_managers.run_disconnect_business_manager,
+    business_managers.run_sync,
     organizations.run_add_member,
     organizations.run_create_organization,
     organizations.run_list_organizations,

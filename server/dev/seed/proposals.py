@@ -83,6 +83,8 @@ def _apply_proposal(graph: FakeGraphApi, scenario: Scenario, proposal: Proposal,
     elif scenario.state is State.APPLYING:
         graph.add_fault(method="POST", path=external_id, error="server_error")
     elif scenario.state is State.OUT_OF_DATE:
-        graph.edit_object(external_id, daily_budget=proposal.before["daily_budget_minor"] + OUTSIDE_BUDGET_INCREASE_MINOR)
+        graph.edit_object(
+            external_id, daily_budget=proposal.before["daily_budget_minor"] + OUTSIDE_BUDGET_INCREASE_MINOR
+        )
     with suppress(ProposalOutOfDateError):
         apply_proposal(applier.id, proposal.id)
