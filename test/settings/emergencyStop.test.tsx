@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { queryClient } from "@/services/queryClient";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { organizationsState, updateOrganization } from "../fakeServer/resources/organizations";
+import { buildProposal } from "../fakeServer/resources/proposals";
+import { FakeApiError } from "../fakeServer/route";
+import { pressButton } from "../support/interactions";
+import { advanceTime, renderApp } from "../support/renderApp";
+
+const STOP_PATH = "/orgs/{org_id}/stop";
+const STOP = {
+  writeStopped: true,
+  stoppedBy: { id: "other-admin", name: "Omar Reyes" },
+  stoppedAt: "2027-01-08T12:15:30.123456+00:00",
+};
+
+const getStopBodies = () => fakeServer.getRequests("post", STOP_PATH).map(({ body }) => body);
+const findSwitch = () => screen.findByRole("switch", { name: "Stop all writes" });
+
+async function openConfirmation(isStopped: boolean) {
+  const { services } = await renderApp("/emergency-stop");
+  fireEvent(await findSwitch(), "valueChange", isStopped);
+  return services;
+}
+
+describe("stopping", () => {
+  test("warns that ads keep spending before it sends anything", async () => {
+    await openConfirmation(true);
+
+    expect(await screen.findByText("Ads keep running and spending.")).toBeOnTheScreen();
+    expect(getStopBodies()).toEqual([]);
+  });
+
+  test("sends the stop after the device check and shows it", async () => {
+    const services = await openConfirmation(true);
+
+    await pressButton("Stop writes");
+
+    expect(services.authenticate).toHaveBeenCalledTimes(1);
+    expect(getStopBodies()).toEqual([{ writeStopped: true }]);
+    expect(await screen.findByText(/^Dana Whitfield, since /)).toBeOnTheScreen();
+  });
+
+  test("sends nothing when the device check is cancelled", async () => {
+    const services = await openConfirmation(true);
+    services.authenticate.mockResolvedValue("cancelled");
+
+    await pressButton("Stop writes");
+
+    expect(getStopBodies()).toEqual([]);
+  });
+
+  test("lists the writes in flight", async () => {
+    const proposal = buildProposal({ state: "applying" });
+    organizationsState.writesInFlight = [proposal];
+    await openConfirmation(true);
+
+    await pressButton("Stop writes");
+
+    expect(await screen.findByText("1 change was already on its way")).toBeOnTheScreen();
+    expect(screen.getByText(proposal.campaign.name)).toBeOnTheScreen();
+  });
+
+  test("reports a stop that timed out without effect, and does not resend it", async () => {
+    fakeServer.fail("post", STOP_PATH, "timeout");
+    await openConfirmation(true);
+
+    await pressButton("Stop writes");
+
+    expect(await screen.findByText("The stop isn’t confirmed")).toBeOnTheScreen();
+    expect(getStopBodies()).toHaveLength(1);
+  });
+
+  test("shows a stop that timed out but took effect", async () => {
+    fakeServer.fail("post", STOP_PATH, "timeout");
+    await openConfirmation(true);
+    updateOrganization(STOP);
+
+    await pressButton("Stop writes");
+
+    expect(await screen.findByText("Writes stopped by admin")).toBeOnTheScreen();
+    expect(screen.queryByText("The stop isn’t confirmed")).toBeNull();
+  });
+});
+
+describe("lifting", () => {
+  beforeEach(() => void updateOrganization(STOP));
+
+  test("allows writes again after the device check", async () => {
+    const services = await openConfirmation(false);
+
+    await pressButton("Allow writes");
+
+    expect(services.authenticate).toHaveBeenCalledTimes(1);
+    expect(await screen.findByText("Writes are allowed")).toBeOnTheScreen();
+  });
+
+  test("names the stop that the user saw, even if a newer one arrives during the confirmation", async () => {
+    await openConfirmation(false);
+    updateOrganization({ stoppedAt: "2027-01-09T08:00:00+00:00" });
+    await act(() => queryClient.invalidateQueries());
+    await advanceTime(10);
+
+    await pressButton("Allow writes");
+
+    expect(getStopBodies()).toEqual([{ writeStopped: false, stoppedAt: STOP.stoppedAt }]);
+  });
+
+  test("explains a refusal because of a newer stop", async () => {
+    fakeServer.fail("post", STOP_PATH, new FakeApiError(409, "stop_changed"));
+    await openConfirmation(false);
+
+    await pressButton("Allow writes");
+
+    expect(await screen.findByText(/Someone set the stop again/)).toBeOnTheScreen();
+  });
+});
+
+describe("a member during a stop", () => {
+  beforeEach(() => void updateOrganization({ ...STOP, role: "member", perms: ["propose"] }));
+
+  test("sees a banner with who stopped and when", async () => {
+    await renderApp("/settings");
+
+    expect(await screen.findByText("Writes stopped by admin")).toBeOnTheScreen();
+    expect(screen.getByText(/^Omar Reyes, since Jan \d/)).toBeOnTheScreen();
+  });
+
+  test("reaches the explanation from the banner, without the switch", async () => {
+    await renderApp("/settings");
+
+    await pressButton(/^Writes stopped by admin/);
+
+    expect(await screen.findByText(/Only an owner or admin/)).toBeOnTheScreen();
+    expect(screen.queryByRole("switch")).toBeNull();
+  });
+});

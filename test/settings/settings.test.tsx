@@ -1,0 +1,98 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { organizationsState, updateOrganization } from "../fakeServer/resources/organizations";
+import { CURRENT_USER } from "../support/identity";
+import { pressButton } from "../support/interactions";
+import { advanceTime, renderApp, restartApp, setAirplaneMode } from "../support/renderApp";
+
+const renderSettings = () => renderApp("/settings", { routes: { scope: () => null } });
+
+test("shows the user with their role and permissions", async () => {
+  updateOrganization({ role: "approver", perms: ["propose", "approve"] });
+
+  await renderSettings();
+
+  expect(await screen.findByText("Approver")).toBeOnTheScreen();
+  expect(screen.getByText("Propose · Approve")).toBeOnTheScreen();
+  expect(screen.getByText(CURRENT_USER.name)).toBeOnTheScreen();
+  expect(screen.getByText(CURRENT_USER.email)).toBeOnTheScreen();
+});
+
+test("opens the scope picker from the row that summarizes the scope", async () => {
+  updateOrganization({ scopeAccountIds: ["first", "second"] });
+  await renderSettings();
+
+  await pressButton(/Harborlight Media · 2 ad accounts/);
+
+  expect(screen).toHavePathname("/scope");
+});
+
+test("returns to the scope picker when the user has left the organization", async () => {
+  organizationsState.organizations = [];
+
+  await renderSettings();
+  await advanceTime(10);
+
+  expect(screen).toHavePathname("/scope");
+});
+
+test("offers the emergency stop to an admin", async () => {
+  await renderSettings();
+
+  await pressButton(/^Emergency stop/);
+
+  expect(screen).toHavePathname("/emergency-stop");
+});
+
+test("hides the emergency stop from a member", async () => {
+  updateOrganization({ role: "member", perms: ["propose"] });
+
+  await renderSettings();
+
+  await screen.findByText("Member");
+  expect(screen.queryByText("Emergency stop")).toBeNull();
+});
+
+test("keeps the chosen theme after a restart", async () => {
+  await renderSettings();
+  await pressButton("Appearance, Same as phone");
+
+  fireEvent.press(screen.getByRole("radio", { name: "Dark" }));
+  await restartApp("/settings");
+
+  expect(await screen.findByRole("button", { name: "Appearance, Dark" })).toBeOnTheScreen();
+});
+
+describe("sign out", () => {
+  test("revokes the session after the confirmation and opens sign in", async () => {
+    await renderSettings();
+
+    await pressButton("Sign out");
+    await pressButton("Sign out");
+
+    expect(fakeServer.getRequests("post", "/auth/logout")).toHaveLength(1);
+    expect(screen).toHavePathname("/sign-in");
+    expect(screen.queryByText("Sign out of Countersign?")).toBeNull();
+  });
+
+  test("keeps the session when the confirmation is cancelled", async () => {
+    await renderSettings();
+
+    await pressButton("Sign out");
+    await pressButton("Cancel");
+
+    expect(fakeServer.getRequests("post", "/auth/logout")).toEqual([]);
+    expect(screen).toHavePathname("/settings");
+  });
+
+  test("works offline", async () => {
+    await renderSettings();
+    await setAirplaneMode(true);
+
+    await pressButton("Sign out");
+    await pressButton("Sign out");
+
+    expect(screen).toHavePathname("/sign-in");
+  });
+});
