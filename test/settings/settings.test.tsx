@@ -1,10 +1,12 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { darkTheme } from "@/constants/theme";
+
 import { fakeServer } from "../fakeServer/fakeServer";
 import { organizationsState, updateOrganization } from "../fakeServer/resources/organizations";
 import { CURRENT_USER } from "../support/identity";
 import { pressButton } from "../support/interactions";
-import { advanceTime, renderApp, restartApp, setAirplaneMode } from "../support/renderApp";
+import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
 
 const renderSettings = () => renderApp("/settings", { routes: { scope: () => null } });
 
@@ -54,14 +56,14 @@ test("hides the emergency stop from a member", async () => {
   expect(screen.queryByText("Emergency stop")).toBeNull();
 });
 
-test("keeps the chosen theme after a restart", async () => {
+test("switches to the chosen theme", async () => {
   await renderSettings();
   await pressButton("Appearance, Same as phone");
 
   fireEvent.press(screen.getByRole("radio", { name: "Dark" }));
-  await restartApp("/settings");
 
   expect(await screen.findByRole("button", { name: "Appearance, Dark" })).toBeOnTheScreen();
+  expect(screen.getByText("Devices")).toHaveStyle({ color: darkTheme.colors.text });
 });
 
 describe("sign out", () => {

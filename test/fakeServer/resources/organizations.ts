@@ -22,7 +22,6 @@ export function buildOrganization(overrides: Partial<Organization> = {}): Organi
 
 export const organizationsState = defineState(() => ({
   organizations: [buildOrganization()],
-  writesInFlight: [] as Schemas["Proposal"][],
 }));
 
 /** Changes a stored organization, by default the one that renderApp signs in to. */
@@ -41,6 +40,6 @@ export const routes = [
     const stoppedBy = writeStopped ? { id: CURRENT_USER.id, name: CURRENT_USER.name } : null;
     const stoppedAt = writeStopped ? new Date().toISOString() : null;
     const organization = updateOrganization({ writeStopped, stoppedBy, stoppedAt }, pathParams.org_id);
-    return { ...organization, writesInFlight: organizationsState.writesInFlight };
+    return { ...organization, writesInFlight: [] };
   }),
 ];
