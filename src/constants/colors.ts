@@ -51,7 +51,7 @@ export const darkColors: Colors = {
   skeleton: "#1f3d66",
   text: "#f8fafc",
   textSecondary: "#94a3b8",
-  placeholder: "#94a3b8",
+  placeholder: "#a3b1c6",
   border: "#2d4a6f",
   divider: "#1a3358",
   cardBorder: "#1f3a61",
@@ -99,7 +99,7 @@ export const lightGradients: Gradients = {
   page: [lightColors.page, lightColors.page],
   action: ["#4f46e5", "#7c3aed"],
   hero: ["#075985", "#4338ca"],
-  auth: ["#3730a3", "#4f46e5", "#6d63f0"],
+  auth: ["#3730a3", "#4f46e5", "#685eee"],
 };
 
 export const darkGradients: Gradients = {
