@@ -52,6 +52,8 @@ class Snapshot:
 
 
 def get_target(proposal: Proposal) -> Target:
+    if proposal.campaign is None:
+        raise ValueError(f"proposal_id={proposal.id} has type={proposal.type}, which has no target")
     return Target(proposal.type, proposal.campaign, proposal.ad_set)
 
 

@@ -97,7 +97,7 @@ def insert_proposal(proposal: Proposal) -> bool:
 
 
 def require_same_request(proposal: Proposal, user_id: UUID, request: ChangeRequest) -> Proposal:
-    stored_request = ChangeRequest(
+    stored_request = proposal.campaign_id and ChangeRequest(
         id=proposal.id,
         type=proposal.type,
         campaign_id=proposal.campaign_id,

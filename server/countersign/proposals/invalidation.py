@@ -16,7 +16,7 @@ def mark_changed_proposals(ad_account_id: UUID, campaign_id: UUID | None = None)
     """Check the open proposals of an account, or of one of its campaigns. The caller commits."""
     statement = (
         select(Proposal)
-        .where(IS_OPEN, Proposal.ad_account_id == ad_account_id)
+        .where(IS_OPEN, Proposal.ad_account_id == ad_account_id, Proposal.campaign_id.is_not(None))
         .options(joinedload(Proposal.campaign).selectinload(Campaign.ad_sets), joinedload(Proposal.ad_set))
         .order_by(Proposal.id)
         .execution_options(populate_existing=True)
@@ -31,7 +31,7 @@ def mark_changed_proposals(ad_account_id: UUID, campaign_id: UUID | None = None)
 
 def find_cached_differences(proposal: Proposal) -> list[JsonObject]:
     """Compare the baseline with the cached objects that were read after it."""
-    campaign = proposal.campaign
+    campaign = get_target(proposal).campaign
     newer_ids = {
         item.external_id for item in (campaign, *campaign.ad_sets) if item.synced_at > proposal.baseline_read_at
     }

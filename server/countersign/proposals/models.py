@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
@@ -15,6 +15,10 @@ class ProposalType(StrEnum):
     PAUSE = "pause"
     RESUME = "resume"
     SET_DAILY_BUDGET = "set_daily_budget"
+    CAMPAIGN_PLAN = "campaign_plan"
+
+
+CHANGE_TYPES = (ProposalType.PAUSE, ProposalType.RESUME, ProposalType.SET_DAILY_BUDGET)
 
 
 class ProposalSource(StrEnum):
@@ -37,6 +41,10 @@ class ProposalState(StrEnum):
 class FailureCode(StrEnum):
     PLATFORM_ERROR = "platform_error"
     OUTCOME_UNKNOWN = "outcome_unknown"
+    # A plan's attempt ended between two of its steps.
+    WRITES_STOPPED = "writes_stopped"
+    ACCESS_LOST = "access_lost"
+    TIMED_OUT = "timed_out"
 
 
 OPEN_STATES = (ProposalState.WAITING, ProposalState.APPROVED)
@@ -58,17 +66,19 @@ class Proposal(Base):
         Index("ix_proposals_campaign", "campaign_id", "state_changed_at"),
         # Serializes applies per Meta campaign, across processes and organizations.
         Index(APPLYING_CAMPAIGN_INDEX, "campaign_external_id", unique=True, postgresql_where=IS_APPLYING),
+        CheckConstraint("(type = 'campaign_plan') = (campaign_id IS NULL)", name="campaign_unless_plan"),
     )
 
     id: Mapped[UuidPrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
     ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"))
-    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id"))
-    campaign_external_id: Mapped[str]
+    # Both are None for a plan, also after it is applied.
+    campaign_id: Mapped[UUID | None] = mapped_column(ForeignKey("campaigns.id"))
+    campaign_external_id: Mapped[str | None]
     ad_set_id: Mapped[UUID | None] = mapped_column(ForeignKey("ad_sets.id"))
 
     type: Mapped[ProposalType]
-    # Each is {"status": ...} or {"daily_budget_minor": ...}.
+    # Each is {"status": ...} or {"daily_budget_minor": ...}. A plan has an empty before and its fields in after.
     before: Mapped[JsonObject]
     after: Mapped[JsonObject]
     reason: Mapped[str]
@@ -77,6 +87,7 @@ class Proposal(Base):
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
 
+    # Empty for a plan.
     baseline: Mapped[JsonObject]
     baseline_read_at: Mapped[datetime]
     baseline_differences: Mapped[list[JsonObject]] = mapped_column(default=list)
@@ -97,8 +108,13 @@ class Proposal(Base):
     failure_message: Mapped[str | None]
 
     account: Mapped[AdAccount] = relationship()
-    campaign: Mapped[Campaign] = relationship()
+    campaign: Mapped[Campaign | None] = relationship()
     ad_set: Mapped[AdSet | None] = relationship()
     proposed_by: Mapped[User] = relationship(foreign_keys=[proposed_by_id])
     decided_by: Mapped[User | None] = relationship(foreign_keys=[decided_by_id])
     applied_by: Mapped[User | None] = relationship(foreign_keys=[applied_by_id])
+
+    @property
+    def campaign_name(self) -> str:
+        """The name of the changed campaign, or of the campaign that a plan creates."""
+        return self.campaign.name if self.campaign else str(self.after["name"])

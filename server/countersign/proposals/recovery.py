@@ -9,7 +9,7 @@ from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.proposals.apply_attempts import release_attempt
 from countersign.proposals.apply_outcomes import fail_proposal, verify_write
-from countersign.proposals.models import IS_APPLYING, FailureCode, Proposal, ProposalState
+from countersign.proposals.models import CHANGE_TYPES, IS_APPLYING, FailureCode, Proposal, ProposalState
 from countersign.proposals.states import lock_proposal
 
 # Longer than a live apply request, which answers within 15 s.
@@ -19,7 +19,7 @@ VERIFICATION_PERIOD = timedelta(minutes=15)
 
 def list_stalled_proposal_ids() -> list[UUID]:
     statement = select(Proposal.id).where(IS_APPLYING, Proposal.state_changed_at < get_now() - ATTEMPT_TIMEOUT)
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(statement.where(Proposal.type.in_(CHANGE_TYPES))))
 
 
 def recover_proposal(proposal_id: UUID) -> None:

@@ -44,10 +44,20 @@ class TimelineEvent:
 
 
 @dataclass(frozen=True)
+class CampaignReference:
+    name: str
+    external_id: str | None
+
+
+@dataclass(frozen=True)
 class ProposalView:
     row: Proposal
     allowed_actions: list[ProposalAction]
     waiting_for: WaitingFor | None
+
+    @property
+    def campaign(self) -> CampaignReference:
+        return CampaignReference(self.row.campaign_name, self.row.campaign_external_id)
 
     @property
     def is_self_approved(self) -> bool:

@@ -77,7 +77,7 @@ def _decide_proposal(scenario: Scenario, proposal: Proposal, users: dict[Role, U
 
 
 def _apply_proposal(graph: FakeGraphApi, scenario: Scenario, proposal: Proposal, applier: User) -> None:
-    external_id = proposal.campaign.external_id
+    external_id = str(proposal.campaign_external_id)
     if scenario.state is State.FAILED:
         graph.add_fault(method="POST", path=external_id, error="budget_too_low")
     elif scenario.state is State.APPLYING:

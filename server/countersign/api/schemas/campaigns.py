@@ -1,10 +1,10 @@
-from marshmallow import fields
+from marshmallow import fields, validate
 
 from countersign.ad_accounts.models import UnreadableReason
 from countersign.api.campaign_views import BudgetOwner, BudgetReadOnlyReason
 from countersign.api.schemas.base import OrgQuerySchema, PageQuerySchema, PageSchema, ResponseSchema, ViewSchema
 from countersign.campaigns.models import ObjectStatus
-from countersign.proposals.models import ProposalType
+from countersign.proposals.models import CHANGE_TYPES
 
 
 class CampaignQuerySchema(OrgQuerySchema, PageQuerySchema):
@@ -58,7 +58,7 @@ class BudgetLimitsSchema(ResponseSchema):
 
 
 class ChangeOptionsSchema(ResponseSchema):
-    allowed_actions = fields.List(fields.Enum(ProposalType, by_value=True))
+    allowed_actions = fields.List(fields.String(validate=validate.OneOf([*map(str, CHANGE_TYPES)])))
     budget_limits = fields.Nested(BudgetLimitsSchema, allow_none=True)
     budget_read_only_reason = fields.Enum(BudgetReadOnlyReason, by_value=True, allow_none=True)
 

@@ -6,7 +6,7 @@ from countersign.api.schemas.base import MAX_NOTE_LENGTH, OrgQuerySchema, PageQu
 from countersign.campaigns.models import EDITABLE_STATUSES, ObjectStatus
 from countersign.core.database import JsonObject
 from countersign.proposals.creation import DEFAULT_EXPIRY_HOURS, MAX_EXPIRY_HOURS, ChangeRequest
-from countersign.proposals.models import ProposalType
+from countersign.proposals.models import CHANGE_TYPES, ProposalType
 from countersign.proposals.queries import StateGroup
 
 # Ten times this value is still an exact integer in JavaScript.
@@ -27,7 +27,7 @@ class ChangeValueSchema(RequestSchema):
 
 class ChangeRequestSchema(RequestSchema):
     id = fields.UUID(required=True)
-    type = fields.Enum(ProposalType, by_value=True, required=True)
+    type = fields.String(required=True, validate=validate.OneOf([*map(str, CHANGE_TYPES)]))
     campaign_id = fields.UUID(required=True)
     ad_set_id = fields.UUID(load_default=None)
     before = fields.Nested(ChangeValueSchema, required=True)
@@ -47,7 +47,7 @@ class ChangeRequestSchema(RequestSchema):
 
     @post_load
     def create_request(self, data: JsonObject, **_options: Any) -> ChangeRequest:
-        return ChangeRequest(**data)
+        return ChangeRequest(type=ProposalType(data.pop("type")), **data)
 
 
 class RejectionSchema(RequestSchema):

@@ -19,14 +19,21 @@ class ProposalObjectSchema(ResponseSchema):
     external_id = fields.String()
 
 
+class ProposalCampaignSchema(ResponseSchema):
+    """For a plan, name is the planned name and externalId is null."""
+
+    name = fields.String()
+    external_id = fields.String(allow_none=True)
+
+
 class ProposalSchema(ViewSchema):
     id = fields.UUID()
     org_id = fields.UUID()
     ad_account_id = fields.UUID()
-    campaign_id = fields.UUID()
+    campaign_id = fields.UUID(allow_none=True)
     ad_set_id = fields.UUID(allow_none=True)
     account = fields.Nested(ProposalAccountSchema)
-    campaign = fields.Nested(ProposalObjectSchema)
+    campaign = fields.Nested(ProposalCampaignSchema)
     ad_set = fields.Nested(ProposalObjectSchema, allow_none=True)
 
     type = fields.Enum(ProposalType, by_value=True)
