@@ -1,14 +1,15 @@
-import { formatCompactNumber, formatDecimal, formatSigned } from "./numbers";
+import { formatCompactNumber, formatDecimal, formatSigned, MISSING_VALUE } from "./numbers";
 
 /** An ad account's currency. A budget integer is the major amount multiplied by currencyOffset. */
 export interface CurrencyUnit {
   currency: string;
-  currencyOffset: number;
+  /** null for a currency that Meta's offset table does not list. Its budgets can be neither shown nor changed. */
+  currencyOffset: number | null;
 }
 
 /** Returns the number of decimals in Meta's unit, which differs from ISO 4217 for currencies such as HUF. */
 export function getFractionDigits({ currencyOffset }: CurrencyUnit): number {
-  return Math.round(Math.log10(currencyOffset));
+  return Math.round(Math.log10(currencyOffset ?? 100));
 }
 
 /** Formats an amount in major units, such as spend. */
@@ -23,6 +24,7 @@ export function formatCompactMoney(amount: number, { currency }: Pick<CurrencyUn
 
 /** Formats a budget in Meta's unit. A whole amount has no decimals. */
 export function formatBudget(amountMinor: number, unit: CurrencyUnit): string {
+  if (unit.currencyOffset === null) return MISSING_VALUE;
   const isWhole = amountMinor % unit.currencyOffset === 0;
   return formatMoney(amountMinor / unit.currencyOffset, unit, isWhole ? 0 : getFractionDigits(unit));
 }
@@ -33,6 +35,7 @@ export function formatSignedBudget(amountMinor: number, unit: CurrencyUnit): str
 
 /** Formats a budget for a text field: without symbol or grouping, so that parseAmount reads it back exactly. */
 export function formatBudgetInput(amountMinor: number, unit: CurrencyUnit): string {
+  if (unit.currencyOffset === null) return "";
   const fractionDigits = amountMinor % unit.currencyOffset === 0 ? 0 : getFractionDigits(unit);
   return formatDecimal(amountMinor / unit.currencyOffset, fractionDigits, { useGrouping: false });
 }

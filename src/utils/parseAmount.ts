@@ -65,7 +65,7 @@ export function parseAmount(text: string, unit: CurrencyUnit): ParsedAmount {
   if (normalizedText === "") return { error: "empty" };
 
   const match = AMOUNT_PATTERN.exec(normalizedText);
-  if (!match) return { error: "invalid" };
+  if (!match || unit.currencyOffset === null) return { error: "invalid" };
   const [, prefix, numberText, suffix] = match;
 
   const symbolError = checkSymbol(prefix, unit) ?? checkSymbol(suffix, unit);

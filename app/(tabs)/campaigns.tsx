@@ -1,0 +1,5 @@
+import { CampaignsScreen } from "@/components/campaigns/CampaignsScreen";
+
+export default function CampaignsRoute() {
+  return <CampaignsScreen />;
+}

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { CampaignDetailScreen } from "@/components/campaigns/CampaignDetailScreen";
+
+export default function CampaignRoute() {
+  return <CampaignDetailScreen campaignId={useLocalSearchParams<{ id: string }>().id} />;
+}

@@ -1,0 +1,5 @@
+import { ScopeScreen } from "@/components/scope/ScopeScreen";
+
+export default function ScopeRoute() {
+  return <ScopeScreen />;
+}

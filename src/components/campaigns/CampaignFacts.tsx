@@ -1,0 +1,29 @@
+import { openURL } from "expo-linking";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import { useTranslation } from "react-i18next";
+
+import { LabelValueRow } from "@/components/ui/LabelValueRow";
+import { ListCard } from "@/components/ui/ListCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import type { CampaignDetail } from "@/services/campaigns";
+import { formatDateTime } from "@/utils/dates";
+import { formatBudget } from "@/utils/money";
+
+export function CampaignFacts({ campaign }: { campaign: CampaignDetail }) {
+  const { t } = useTranslation();
+  const { account, spendCapMinor, stopAt } = campaign;
+
+  return (
+    <Section title={t("campaigns.details")}>
+      <ListCard>
+        <LabelValueRow label={t("campaigns.fields.account")} value={account.name} />
+        <LabelValueRow label={t("campaigns.fields.timeZone")} value={account.timezoneName.replaceAll("_", " ")} />
+        {!!spendCapMinor && <LabelValueRow label={t("campaigns.fields.spendCap")} value={formatBudget(spendCapMinor, account)} />}
+        {!!stopAt && <LabelValueRow label={t("campaigns.fields.ends")} value={formatDateTime(stopAt)} />}
+        <LabelValueRow label={t("campaigns.fields.metaId")} value={campaign.externalId} />
+        <ListRow icon={ExternalLink} title={t("campaigns.openAdsManager")} onPress={() => void openURL(campaign.adsManagerUrl)} />
+      </ListCard>
+    </Section>
+  );
+}

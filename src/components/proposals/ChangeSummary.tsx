@@ -1,0 +1,45 @@
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
+import { Icon } from "@/components/ui/Icon";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/Row";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+
+import type { ChangeDescription } from "./describeChange";
+
+/** A change's before and after values in one panel, for cards and sheets. */
+export function ChangeSummary({ change }: { change: ChangeDescription }) {
+  const styles = useStyles();
+  return (
+    <Row accessible aria-label={joinLabels(change.sentence, change.difference?.percent)} gap="md" style={styles.panel}>
+      <TintedIcon icon={change.icon} tone={change.tone} size={36} />
+      <Column gap="xxs" isFlexible>
+        <Row justify="space-between" isWrapping>
+          <AppText variant="footnoteStrong" color="secondary">
+            {change.title}
+          </AppText>
+          {change.difference && (
+            <AppText variant="footnoteStrong" color="primary" isTabular>
+              {change.difference.percent}
+            </AppText>
+          )}
+        </Row>
+        <Row gap="xs" isWrapping>
+          <AppText variant="bodyStrong" color="secondary">
+            {change.before}
+          </AppText>
+          <Icon icon={ArrowRight} size={16} isDirectional />
+          <AppText variant="figure">{change.after}</AppText>
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: { padding: spacing.md, borderRadius: radii.field, backgroundColor: colors.muted },
+}));

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Chip } from "@/components/ui/Chip";
+import { Column } from "@/components/ui/Column";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Row } from "@/components/ui/Row";
+import { formatHourCount } from "@/utils/dates";
+
+import { DEFAULT_EXPIRY_HOURS, EXPIRY_HOUR_LIMITS, type ProposeFormOutput, type ProposeFormValues } from "./proposeSchema";
+
+const PRESET_HOURS = [4, DEFAULT_EXPIRY_HOURS, 72];
+
+export function ExpiryField({ control }: { control: Control<ProposeFormValues, unknown, ProposeFormOutput> }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: "expiresInHours" });
+  const [isCustom, setIsCustom] = useState(!PRESET_HOURS.includes(Number(field.value)));
+
+  function selectPreset(hours: number) {
+    setIsCustom(false);
+    field.onChange(String(hours));
+  }
+
+  return (
+    <Column gap="xs">
+      <AppText variant="captionStrong">{t("proposals.propose.expiry")}</AppText>
+      <Row role="radiogroup" aria-label={t("proposals.propose.expiry")} isWrapping>
+        {PRESET_HOURS.map((hours) => (
+          <Chip
+            key={hours}
+            label={formatHourCount(hours)}
+            isSelected={!isCustom && field.value === String(hours)}
+            onPress={() => selectPreset(hours)}
+          />
+        ))}
+        <Chip label={t("proposals.propose.customExpiry")} isSelected={isCustom} onPress={() => setIsCustom(true)} />
+      </Row>
+      {isCustom && (
+        <FormTextField
+          control={control}
+          name="expiresInHours"
+          label={t("proposals.propose.expiryHours")}
+          hint={t("proposals.propose.expiryRange", EXPIRY_HOUR_LIMITS)}
+          inputMode="numeric"
+          autoFocus
+          selectTextOnFocus
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,47 @@
+import Check from "lucide-react-native/icons/check";
+import Send from "lucide-react-native/icons/send";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import type { ProposalAction } from "@/services/proposals";
+
+/** In display order: the main action is last, nearest the thumb. */
+const ACTION_BUTTONS = [
+  { action: "withdraw", labelKey: "proposals.actions.withdraw", variant: "secondary", icon: undefined },
+  { action: "reject", labelKey: "proposals.actions.reject", variant: "dangerOutline", icon: undefined },
+  { action: "approve", labelKey: "proposals.actions.approve", variant: "primary", icon: Check },
+  { action: "apply", labelKey: "proposals.actions.apply", variant: "primary", icon: Send },
+] as const;
+
+type ProposalActionButtonsProps = {
+  actions: ProposalAction[];
+  pendingAction: ProposalAction | null;
+  isDisabled: boolean;
+  onPress: (action: ProposalAction) => void;
+};
+
+export function ProposalActionButtons({ actions, pendingAction, isDisabled, onPress }: ProposalActionButtonsProps) {
+  const { t } = useTranslation();
+  return (
+    <Row isWrapping>
+      {ACTION_BUTTONS.filter(({ action }) => actions.includes(action)).map(({ action, labelKey, variant, icon }) => (
+        <Button
+          key={action}
+          size="large"
+          label={t(labelKey)}
+          variant={variant}
+          icon={icon}
+          isLoading={pendingAction === action}
+          isDisabled={isDisabled || (pendingAction !== null && pendingAction !== action)}
+          onPress={() => onPress(action)}
+          style={styles.button}
+        />
+      ))}
+    </Row>
+  );
+}
+
+// Two buttons fit on a line, so a third one gets its own.
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "40%" } });

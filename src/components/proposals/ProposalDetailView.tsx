@@ -1,0 +1,94 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
+import { Screen } from "@/components/ui/Screen";
+import { isTransportError } from "@/services/apiError";
+import type { ProposalAction, ProposalDetail } from "@/services/proposals";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+import { BaselineDifferences } from "./BaselineDifferences";
+import { CommandFailureNotice } from "./CommandFailureNotice";
+import { ProposalActionButtons } from "./ProposalActionButtons";
+import { ProposalFacts } from "./ProposalFacts";
+import { ProposalHero } from "./ProposalHero";
+import { ProposalNotices } from "./ProposalNotices";
+import { ProposalTimeline } from "./ProposalTimeline";
+import { RejectSheet } from "./RejectSheet";
+import { useProposalCommands } from "./useProposalCommands";
+
+type ProposalDetailViewProps = { proposal: ProposalDetail; query: UseQueryResult<ProposalDetail> };
+
+export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
+  const { t } = useTranslation();
+  const { pendingAction, failure, send } = useProposalCommands(proposal);
+  const [openOverlay, setOpenOverlay] = useState<"reject" | "withdraw" | null>(null);
+  const closeOverlay = () => setOpenOverlay(null);
+  const isOutcomeUnknown = isTransportError(failure?.error) && query.isError;
+  const isDisabled = useIsOffline() || isOutcomeUnknown;
+
+  function handleAction(action: ProposalAction) {
+    if (action === "reject" || action === "withdraw") setOpenOverlay(action);
+    else void send({ action });
+  }
+
+  async function reject(note: string) {
+    if (await send({ action: "reject", note })) closeOverlay();
+  }
+
+  const failureNotice = failure && (
+    <CommandFailureNotice error={failure.error} isOutcomeUnknown={isOutcomeUnknown} onCheckAgain={query.refetch} />
+  );
+  const footer = proposal.allowedActions.length > 0 && (
+    <>
+      {openOverlay !== "reject" && failureNotice}
+      <ProposalActionButtons
+        actions={proposal.allowedActions}
+        pendingAction={pendingAction}
+        isDisabled={isDisabled}
+        onPress={handleAction}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Screen
+        header={<PageHeader hasBackButton eyebrow={proposal.account.name} title={proposal.campaign.name} />}
+        footer={footer}
+        onRefresh={query.refetch}
+      >
+        {!isOutcomeUnknown && <RefreshErrorNotice query={query} />}
+        <ProposalHero proposal={proposal} />
+        <ProposalNotices proposal={proposal} isApplyRefused={failure?.action === "apply"} />
+        <BaselineDifferences proposal={proposal} />
+        <ProposalFacts proposal={proposal} />
+        <ProposalTimeline proposal={proposal} />
+      </Screen>
+      {openOverlay === "reject" && (
+        <RejectSheet
+          proposal={proposal}
+          notice={failure?.action === "reject" && failureNotice}
+          isDisabled={isDisabled}
+          onReject={reject}
+          onClose={closeOverlay}
+        />
+      )}
+      {openOverlay === "withdraw" && (
+        <ConfirmationDialog
+          icon={Undo2}
+          title={t("proposals.withdraw.title")}
+          message={t("proposals.withdraw.message")}
+          confirmLabel={t("proposals.withdraw.confirm")}
+          isPending={pendingAction === "withdraw"}
+          onConfirm={() => void send({ action: "withdraw" }).then(closeOverlay)}
+          onCancel={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Avatar } from "@/components/ui/Avatar";
+import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Column";
+import { LabelValueRow } from "@/components/ui/LabelValueRow";
+import { ListCard } from "@/components/ui/ListCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
+import type { Proposal } from "@/services/proposals";
+import { formatDateTime } from "@/utils/dates";
+
+import { describeNextStep, isOpenState } from "./proposalStates";
+
+/** The proposer's reason, then the target and the expiry. */
+export function ProposalFacts({ proposal }: { proposal: Proposal }) {
+  const { t } = useTranslation();
+  const { proposedBy, adSet } = proposal;
+  const nextStep = describeNextStep(proposal);
+  const time = formatDateTime(proposal.createdAt);
+
+  return (
+    <>
+      <Card>
+        <Column gap="md">
+          <Row gap="md">
+            <Avatar name={proposedBy.name} />
+            <Column gap="xxs" isFlexible>
+              <AppText variant="calloutStrong">{proposedBy.name}</AppText>
+              <AppText variant="footnote" color="secondary">
+                {proposal.source === "assistant" ? t("proposals.detail.draftedWithAssistant", { time }) : time}
+              </AppText>
+            </Column>
+          </Row>
+          <AppText selectable>{proposal.reason}</AppText>
+        </Column>
+      </Card>
+      <ListCard>
+        <ListRow
+          icon={Megaphone}
+          title={t("proposals.detail.openCampaign")}
+          subtitle={proposal.campaign.name}
+          onPress={() => router.push(`/campaigns/${proposal.campaignId}`)}
+        />
+        {adSet && <LabelValueRow label={t("campaigns.fields.adSet")} value={adSet.name} />}
+        <LabelValueRow label={t("campaigns.fields.account")} value={proposal.account.name} />
+        {isOpenState(proposal.state) && (
+          <LabelValueRow label={t("proposals.detail.expires")} value={formatDateTime(proposal.expiresAt)} />
+        )}
+        {nextStep && <LabelValueRow label={t("proposals.detail.nextStep")} value={nextStep.label} valueColor={nextStep.tone} />}
+      </ListCard>
+    </>
+  );
+}

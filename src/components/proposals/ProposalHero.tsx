@@ -1,0 +1,59 @@
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
+import { Divider } from "@/components/ui/Divider";
+import { HeroCard } from "@/components/ui/HeroCard";
+import { Icon } from "@/components/ui/Icon";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/Row";
+import { spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import type { Proposal } from "@/services/proposals";
+
+import { describeChange } from "./describeChange";
+import { ExpiryCountdown } from "./ExpiryCountdown";
+import { ProposalStateBadge } from "./ProposalStateBadge";
+import { isOpenState } from "./proposalStates";
+
+export function ProposalHero({ proposal }: { proposal: Proposal }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const change = describeChange(proposal, proposal.account);
+  const difference = change.difference && t("proposals.change.difference", change.difference);
+
+  return (
+    <HeroCard>
+      <Column accessible aria-label={joinLabels(change.sentence, difference)} align="center" gap="xs" style={styles.change}>
+        <AppText variant="calloutStrong" color="onGradientSecondary" isCentered>
+          {change.title}
+        </AppText>
+        <Row justify="center" isWrapping>
+          <AppText variant="subtitle" color="onGradientSecondary">
+            {change.before}
+          </AppText>
+          <Row>
+            <Icon icon={ArrowRight} size={22} color={colors.onGradientSecondary} isDirectional />
+            <AppText variant="display" color="onGradient" style={styles.after}>
+              {change.after}
+            </AppText>
+          </Row>
+        </Row>
+        {!!difference && (
+          <AppText variant="captionStrong" color="onGradient" isCentered>
+            {difference}
+          </AppText>
+        )}
+      </Column>
+      <Divider isOnGradient />
+      <Row justify="center" isWrapping>
+        <ProposalStateBadge state={proposal.state} size="medium" />
+        {isOpenState(proposal.state) && <ExpiryCountdown expiresAt={proposal.expiresAt} size="medium" />}
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({ change: { paddingVertical: spacing.xs }, after: { flexShrink: 1 } });

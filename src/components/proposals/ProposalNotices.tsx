@@ -1,0 +1,73 @@
+import { openURL } from "expo-linking";
+import { useTranslation } from "react-i18next";
+
+import { Notice, type NoticeProps } from "@/components/ui/Notice";
+import { i18n } from "@/locales/i18n";
+import type { ProposalDetail } from "@/services/proposals";
+import { useCurrentUser } from "@/stores/sessionStore";
+
+function describeFailure({ failureCode, failureMessage }: ProposalDetail): NoticeProps {
+  if (failureCode === "outcome_unknown") {
+    return { title: i18n.t("proposals.notice.unconfirmed.title"), message: i18n.t("proposals.notice.unconfirmed.message") };
+  }
+  return {
+    title: i18n.t("proposals.notice.failed.title"),
+    message: failureMessage ?? i18n.t("proposals.notice.failed.message"),
+  };
+}
+
+/** Explains a state that needs more than its badge. */
+function describeState(proposal: ProposalDetail, userId: string): NoticeProps | null {
+  const { t } = i18n;
+  if (proposal.waitingFor === "approver_access") return { tone: "warning", message: t("errors.approval_revoked") };
+  switch (proposal.state) {
+    case "waiting": {
+      const needsOtherApprover = proposal.proposedBy.id === userId && !proposal.allowedActions.includes("approve");
+      return needsOtherApprover ? { message: t("proposals.notice.ownProposal") } : null;
+    }
+    case "applying":
+      return { title: t("proposals.notice.applying.title"), message: t("proposals.notice.applying.message") };
+    case "rejected":
+      return {
+        tone: "neutral",
+        title: t("proposals.timeline.rejected", { name: proposal.decidedBy?.name }),
+        message: proposal.decisionNote ?? undefined,
+      };
+    case "failed":
+      return { tone: "danger", ...describeFailure(proposal) };
+    case "expired":
+      return { tone: "neutral", message: t("proposals.notice.expired") };
+    case "out_of_date":
+      return { tone: "warning", message: t("proposals.notice.outOfDate") };
+    default:
+      return null;
+  }
+}
+
+type ProposalNoticesProps = { proposal: ProposalDetail; isApplyRefused: boolean };
+
+export function ProposalNotices({ proposal, isApplyRefused }: ProposalNoticesProps) {
+  const { t } = useTranslation();
+  const stateNotice = describeState(proposal, useCurrentUser().id);
+  const isBlocked =
+    isApplyRefused || proposal.waitingFor === "stop_lift" || ["failed", "out_of_date", "expired"].includes(proposal.state);
+  const adsManagerAction = {
+    label: t("campaigns.openAdsManager"),
+    onPress: () => void openURL(proposal.adsManagerUrl),
+  };
+  const mayStillSpend = proposal.type === "pause" && isBlocked;
+  const isUnconfirmed = proposal.failureCode === "outcome_unknown";
+
+  return (
+    <>
+      {stateNotice && <Notice {...stateNotice} action={isUnconfirmed && !mayStillSpend ? adsManagerAction : undefined} />}
+      {mayStillSpend && (
+        <Notice
+          tone="warning"
+          title={proposal.adSetId ? t("proposals.notice.adSetMaySpend") : t("proposals.notice.campaignMaySpend")}
+          action={adsManagerAction}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import { randomUUID } from "expo-crypto";
+import Send from "lucide-react-native/icons/send";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/Button";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { Notice, type NoticeProps } from "@/components/ui/Notice";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { showToast } from "@/components/ui/showToast";
+import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useCreateProposalMutation } from "@/hooks/useProposals";
+import type { ChangeRequest, ProposalDetail } from "@/services/proposals";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+import { BudgetField } from "./BudgetField";
+import { ChangeSummary } from "./ChangeSummary";
+import { describeChange } from "./describeChange";
+import { describeProposeError } from "./describeProposeError";
+import { ExpiryField } from "./ExpiryField";
+import { isLargeIncrease, LargeIncreaseDialog } from "./LargeIncreaseDialog";
+import type { ProposeFormOutput } from "./proposeSchema";
+import { type ProposalDraft, useProposeForm } from "./useProposeForm";
+
+export type { ProposalDraft };
+
+const TITLE_KEYS = {
+  pause: "proposals.propose.pauseTitle",
+  resume: "proposals.propose.resumeTitle",
+  set_daily_budget: "proposals.propose.budgetTitle",
+} as const;
+
+type ProposeSheetProps = { draft: ProposalDraft; onClose: () => void; onProposed?: (proposal: ProposalDetail) => void };
+
+/** Open while it is mounted: `{draft && <ProposeSheet draft={draft} onClose={…} />}`. */
+export function ProposeSheet({ draft, onClose, onProposed }: ProposeSheetProps) {
+  const { t } = useTranslation();
+  const { playHaptic } = useDeviceServices();
+  const isOffline = useIsOffline();
+  const { campaignQuery, target, form, change } = useProposeForm(draft);
+  const mutation = useCreateProposalMutation();
+  // One id for every attempt, so that a retry after a lost response cannot create a second proposal.
+  const [proposalId] = useState(randomUUID);
+  const [unconfirmedRequest, setUnconfirmedRequest] = useState<ChangeRequest | null>(null);
+  const isAvailable = target?.allowedActions.includes(draft.type) ?? false;
+
+  function sendRequest(request: ChangeRequest) {
+    setUnconfirmedRequest(null);
+    mutation.mutate(request, {
+      onSuccess: (proposal) => {
+        playHaptic("success");
+        showToast({ title: t("proposals.propose.sent"), message: t("proposals.propose.sentMessage") });
+        onClose();
+        onProposed?.(proposal);
+      },
+    });
+  }
+
+  function submit({ reason, expiresInHours }: ProposeFormOutput) {
+    if (!change) return;
+    const request = { ...change, id: proposalId, campaignId: draft.campaignId, reason, expiresInHours };
+    if (isLargeIncrease(request)) setUnconfirmedRequest(request);
+    else sendRequest(request);
+  }
+
+  function getNotice(): NoticeProps | null {
+    if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
+    if (mutation.error && target) return { tone: "danger", message: describeProposeError(mutation.error, draft.type, target.unit) };
+    return isAvailable ? null : { tone: "warning", message: t("errors.change_not_available") };
+  }
+
+  const notice = getNotice();
+  const footer = campaignQuery.data && (
+    <>
+      {notice && <Notice {...notice} />}
+      <Button
+        size="large"
+        icon={Send}
+        label={t("proposals.propose.submit")}
+        isLoading={mutation.isPending}
+        isDisabled={isOffline || !isAvailable}
+        onPress={() => void form.handleSubmit(submit)()}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FormSheet
+        title={t(TITLE_KEYS[draft.type])}
+        subtitle={target?.name}
+        hasUnsavedInput={form.formState.isDirty}
+        isSubmitting={mutation.isPending}
+        onClose={onClose}
+        footer={footer}
+      >
+        {!campaignQuery.data && <QueryFallback query={campaignQuery} skeleton={<ListSkeleton rowCount={4} />} />}
+        {target && change && (
+          <>
+            <ChangeSummary change={describeChange(change, target.unit)} />
+            {draft.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
+            <FormTextField
+              control={form.control}
+              name="reason"
+              label={t("proposals.propose.reason")}
+              placeholder={t("proposals.propose.reasonPlaceholder")}
+              multiline
+            />
+            <ExpiryField control={form.control} />
+          </>
+        )}
+      </FormSheet>
+      {unconfirmedRequest && target && (
+        <LargeIncreaseDialog
+          change={unconfirmedRequest}
+          unit={target.unit}
+          onConfirm={() => sendRequest(unconfirmedRequest)}
+          onCancel={() => setUnconfirmedRequest(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { navigateBack } from "@/components/ui/BackButton";
+import { Button } from "@/components/ui/Button";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { Screen } from "@/components/ui/Screen";
+import { useSignOutMutation } from "@/hooks/useAuth";
+import { useCurrentUser, useSessionStore } from "@/stores/sessionStore";
+
+import { type ScopeStep, StepIndicator } from "./StepIndicator";
+
+export type StepNavigation = { step: ScopeStep; onChangeStep: (step: ScopeStep) => void };
+
+type ScopeFrameProps = StepNavigation & {
+  title: string;
+  eyebrow?: string;
+  toolbar?: ReactNode;
+  footer?: ReactNode;
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+/** The screen around each step. Before an organization is chosen there is no screen to return to, only sign-out. */
+export function ScopeFrame({ step, onChangeStep, title, eyebrow, toolbar, ...screenProps }: ScopeFrameProps) {
+  const { t } = useTranslation();
+  const { email } = useCurrentUser();
+  const hasOrganization = useSessionStore((state) => state.orgId !== null);
+  const signOut = useSignOutMutation();
+
+  const signOutButton = (
+    <Button size="small" variant="text" label={t("scope.signOut")} isLoading={signOut.isPending} onPress={signOut.mutate} />
+  );
+
+  return (
+    <Screen
+      {...screenProps}
+      header={
+        <PageHeader
+          title={title}
+          eyebrow={eyebrow ?? email}
+          onBack={hasOrganization ? navigateBack : undefined}
+          trailing={!hasOrganization && signOutButton}
+        />
+      }
+      toolbar={
+        <>
+          <StepIndicator step={step} onChangeStep={onChangeStep} />
+          {toolbar}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { hasErrorCode, isTransportError } from "@/services/apiError";
+import {
+  createProposal,
+  fetchProposal,
+  fetchProposalCounts,
+  fetchProposals,
+  type ProposalCommand,
+  type ProposalDetail,
+  type ProposalFilter,
+  sendProposalCommand,
+} from "@/services/proposals";
+import { useOrgId } from "@/stores/sessionStore";
+
+import { CAMPAIGNS_KEY } from "./useCampaigns";
+import { ORGANIZATIONS_KEY } from "./useOrganizations";
+import { usePaginatedQuery } from "./usePaginatedQuery";
+
+export const PROPOSALS_KEY = ["proposals"] as const;
+
+export const buildProposalKey = (orgId: string, proposalId: string) =>
+  [...PROPOSALS_KEY, orgId, "detail", proposalId] as const;
+
+export function useProposalsQuery(filter: ProposalFilter) {
+  const orgId = useOrgId();
+  return usePaginatedQuery({
+    queryKey: [...PROPOSALS_KEY, orgId, "list", filter],
+    fetchPage: (cursor) => fetchProposals(orgId, filter, cursor),
+  });
+}
+
+export function useProposalCountsQuery() {
+  const orgId = useOrgId();
+  return useQuery({ queryKey: [...PROPOSALS_KEY, orgId, "counts"], queryFn: () => fetchProposalCounts(orgId) });
+}
+
+export function useProposalQuery(proposalId: string) {
+  const orgId = useOrgId();
+  // People decide on this data, so opening the screen always reads it again.
+  return useQuery({ queryKey: buildProposalKey(orgId, proposalId), queryFn: () => fetchProposal(proposalId), staleTime: 0 });
+}
+
+/** Returns a function that refetches everything that a proposal's state affects. */
+export function useInvalidateProposals(): () => Promise<unknown> {
+  const queryClient = useQueryClient();
+  return () => Promise.all([PROPOSALS_KEY, CAMPAIGNS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+export function useCreateProposalMutation() {
+  const orgId = useOrgId();
+  const queryClient = useQueryClient();
+  const invalidateProposals = useInvalidateProposals();
+  return useMutation({
+    mutationFn: createProposal,
+    onSuccess: (proposal) => {
+      queryClient.setQueryData(buildProposalKey(orgId, proposal.id), proposal);
+      void invalidateProposals();
+    },
+    // The mutation stays pending until the form has the campaign's current values.
+    onError: (error) => (isTransportError(error) ? undefined : invalidateProposals()),
+  });
+}
+
+export interface CommandResult {
+  /** The proposal as the server now has it, or null if the read after an error also failed. */
+  proposal: ProposalDetail | null;
+  error: unknown;
+}
+
+/** Sends a command once. A refusal can change the state and a timeout can hide a success, so both read it again. */
+export function useProposalCommandMutation(proposalId: string) {
+  const queryKey = buildProposalKey(useOrgId(), proposalId);
+  const queryClient = useQueryClient();
+  const invalidateProposals = useInvalidateProposals();
+
+  async function runCommand(command: ProposalCommand): Promise<CommandResult> {
+    try {
+      const proposal = await sendProposalCommand(proposalId, command);
+      queryClient.setQueryData(queryKey, proposal);
+      return { proposal, error: null };
+    } catch (error) {
+      if (hasErrorCode(error, "writes_stopped")) void queryClient.invalidateQueries({ queryKey: ORGANIZATIONS_KEY });
+      await queryClient.refetchQueries({ queryKey });
+      const state = queryClient.getQueryState<ProposalDetail>(queryKey);
+      return { proposal: state?.status === "success" ? (state.data ?? null) : null, error };
+    }
+  }
+
+  return useMutation({ mutationFn: runCommand, onSettled: () => void invalidateProposals() });
+}

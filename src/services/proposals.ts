@@ -1,0 +1,47 @@
+import type { Schemas } from "@/types/schemas";
+
+import { apiClient } from "./apiClient";
+import { isTransportError } from "./apiError";
+
+export type Proposal = Schemas["Proposal"];
+export type ProposalDetail = Schemas["ProposalDetail"];
+export type ProposalAction = Proposal["allowedActions"][number];
+export type ProposalState = Proposal["state"];
+export type ChangeRequest = Schemas["ChangeRequest"];
+export type ChangeType = ChangeRequest["type"];
+export type Change = Pick<ChangeRequest, "type" | "before" | "after">;
+export type StateGroup = "waiting" | "to_apply" | "decided";
+export type ProposalCommand = { action: Exclude<ProposalAction, "reject"> } | { action: "reject"; note: string };
+
+export interface ProposalFilter {
+  stateGroup: StateGroup;
+  /** Includes the accessible accounts outside the stored scope. */
+  allAccounts: boolean;
+}
+
+export async function fetchProposals(orgId: string, filter: ProposalFilter, cursor?: string) {
+  return (await apiClient.get<Schemas["ProposalPage"]>("/proposals", { params: { orgId, ...filter, cursor } })).data;
+}
+
+export async function fetchProposalCounts(orgId: string) {
+  return (await apiClient.get<Schemas["ProposalCounts"]>("/proposals/counts", { params: { orgId } })).data;
+}
+
+export async function fetchProposal(proposalId: string) {
+  return (await apiClient.get<ProposalDetail>(`/proposals/${encodeURIComponent(proposalId)}`)).data;
+}
+
+/** If the response is lost, reads request.id to learn whether the server stored the proposal. */
+export async function createProposal(request: ChangeRequest) {
+  try {
+    return (await apiClient.post<ProposalDetail>("/proposals", request)).data;
+  } catch (error) {
+    if (!isTransportError(error)) throw error;
+    return fetchProposal(request.id).catch(() => Promise.reject(error));
+  }
+}
+
+export async function sendProposalCommand(proposalId: string, command: ProposalCommand) {
+  const body = command.action === "reject" ? { note: command.note } : undefined;
+  return (await apiClient.post<ProposalDetail>(`/proposals/${proposalId}/${command.action}`, body)).data;
+}
