@@ -1,13 +1,32 @@
 import { Tabs } from "expo-router/js-tabs";
+import Megaphone from "lucide-react-native/icons/megaphone";
 import Settings from "lucide-react-native/icons/settings";
+import Stamp from "lucide-react-native/icons/stamp";
 import { useTranslation } from "react-i18next";
 
+import { useApprovalsBadge } from "@/components/proposals/useApprovalsBadge";
 import { TabBar } from "@/components/ui/TabBar";
 
 export default function TabsLayout() {
   const { t } = useTranslation();
+  const approvalsBadge = useApprovalsBadge();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen
+        name="approvals"
+        options={{
+          title: t("navigation.tabs.approvals"),
+          tabBarIcon: ({ color, size }) => <Stamp color={color} size={size} />,
+          tabBarBadge: approvalsBadge,
+        }}
+      />
+      <Tabs.Screen
+        name="campaigns"
+        options={{
+          title: t("navigation.tabs.campaigns"),
+          tabBarIcon: ({ color, size }) => <Megaphone color={color} size={size} />,
+        }}
+      />
       <Tabs.Screen
         name="settings"
         options={{

@@ -12,7 +12,10 @@ export function useAccountsQuery(orgId: string) {
 }
 
 export function useBusinessManagersQuery(orgId: string) {
-  return useQuery({ queryKey: [...ACCOUNTS_KEY, orgId, "businessManagers"], queryFn: () => fetchBusinessManagers(orgId) });
+  return useQuery({
+    queryKey: [...ACCOUNTS_KEY, orgId, "businessManagers"],
+    queryFn: () => fetchBusinessManagers(orgId),
+  });
 }
 
 /** Returns the accounts that the user works on in the current organization; none until they are loaded. */

@@ -17,5 +17,8 @@ export function useCampaignsQuery(filter: CampaignFilter) {
 
 export function useCampaignQuery(campaignId: string) {
   const orgId = useOrgId();
-  return useQuery({ queryKey: [...CAMPAIGNS_KEY, orgId, "detail", campaignId], queryFn: () => fetchCampaign(campaignId) });
+  return useQuery({
+    queryKey: [...CAMPAIGNS_KEY, orgId, "detail", campaignId],
+    queryFn: () => fetchCampaign(campaignId),
+  });
 }

@@ -38,13 +38,18 @@ export function useProposalCountsQuery() {
 export function useProposalQuery(proposalId: string) {
   const orgId = useOrgId();
   // People decide on this data, so opening the screen always reads it again.
-  return useQuery({ queryKey: buildProposalKey(orgId, proposalId), queryFn: () => fetchProposal(proposalId), staleTime: 0 });
+  return useQuery({
+    queryKey: buildProposalKey(orgId, proposalId),
+    queryFn: () => fetchProposal(proposalId),
+    staleTime: 0,
+  });
 }
 
 /** Returns a function that refetches everything that a proposal's state affects. */
 export function useInvalidateProposals(): () => Promise<unknown> {
   const queryClient = useQueryClient();
-  return () => Promise.all([PROPOSALS_KEY, CAMPAIGNS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  return () =>
+    Promise.all([PROPOSALS_KEY, CAMPAIGNS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
 export function useCreateProposalMutation() {

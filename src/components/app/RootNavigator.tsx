@@ -31,6 +31,8 @@ export function RootNavigator() {
         </Stack.Protected>
         <Stack.Protected guard={hasOrganization}>
           <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
+          <Stack.Screen name="campaigns/[id]" />
+          <Stack.Screen name="proposals/[id]" />
           <Stack.Screen name="devices" />
           <Stack.Screen name="emergency-stop" />
         </Stack.Protected>

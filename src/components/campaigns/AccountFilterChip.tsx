@@ -39,7 +39,9 @@ export function AccountFilterChip({ accounts, accountId, onChange }: AccountFilt
         role="button"
         icon={ListFilter}
         label={selectedName ?? t("campaigns.filters.account")}
-        accessibilityLabel={t("campaigns.filters.accountLabel", { name: selectedName ?? t("campaigns.filters.anyAccount") })}
+        accessibilityLabel={t("campaigns.filters.accountLabel", {
+          name: selectedName ?? t("campaigns.filters.anyAccount"),
+        })}
         isSelected={selectedName !== undefined}
         onPress={() => setIsOpen(true)}
       />
@@ -49,9 +51,19 @@ export function AccountFilterChip({ accounts, accountId, onChange }: AccountFilt
             <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
           )}
           <Column role="radiogroup" aria-label={t("campaigns.filters.accountTitle")}>
-            <SelectableRow title={t("campaigns.filters.anyAccount")} isSelected={!accountId} onPress={() => selectAccount(undefined)} />
+            <SelectableRow
+              title={t("campaigns.filters.anyAccount")}
+              isSelected={!accountId}
+              onPress={() => selectAccount(undefined)}
+            />
             {filterAccounts(accounts, searchText).map(({ id, name, currency }) => (
-              <SelectableRow key={id} title={name} subtitle={currency} isSelected={id === accountId} onPress={() => selectAccount(id)} />
+              <SelectableRow
+                key={id}
+                title={name}
+                subtitle={currency}
+                isSelected={id === accountId}
+                onPress={() => selectAccount(id)}
+              />
             ))}
           </Column>
         </Sheet>

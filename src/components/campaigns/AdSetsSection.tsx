@@ -41,7 +41,11 @@ export function AdSetsSection({ campaign, onPropose }: AdSetsSectionProps) {
               </ListRow>
               {adSet.allowedActions.length > 0 && (
                 <View style={styles.actions}>
-                  <ChangeButtons changeTypes={adSet.allowedActions} adSetName={adSet.name} onPress={(type) => onPropose(type, adSet.id)} />
+                  <ChangeButtons
+                    changeTypes={adSet.allowedActions}
+                    adSetName={adSet.name}
+                    onPress={(type) => onPropose(type, adSet.id)}
+                  />
                 </View>
               )}
             </View>

@@ -37,7 +37,11 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
     <>
       <Screen
         header={<PageHeader hasBackButton eyebrow={campaign.account.name} title={campaign.name} />}
-        footer={campaign.allowedActions.length > 0 && <ChangeButtons changeTypes={campaign.allowedActions} onPress={openSheet} />}
+        footer={
+          campaign.allowedActions.length > 0 && (
+            <ChangeButtons changeTypes={campaign.allowedActions} onPress={openSheet} />
+          )
+        }
         onRefresh={query.refetch}
       >
         <RefreshErrorNotice query={query} />

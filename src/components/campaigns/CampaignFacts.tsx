@@ -19,10 +19,16 @@ export function CampaignFacts({ campaign }: { campaign: CampaignDetail }) {
       <ListCard>
         <LabelValueRow label={t("campaigns.fields.account")} value={account.name} />
         <LabelValueRow label={t("campaigns.fields.timeZone")} value={account.timezoneName.replaceAll("_", " ")} />
-        {!!spendCapMinor && <LabelValueRow label={t("campaigns.fields.spendCap")} value={formatBudget(spendCapMinor, account)} />}
+        {!!spendCapMinor && (
+          <LabelValueRow label={t("campaigns.fields.spendCap")} value={formatBudget(spendCapMinor, account)} />
+        )}
         {!!stopAt && <LabelValueRow label={t("campaigns.fields.ends")} value={formatDateTime(stopAt)} />}
         <LabelValueRow label={t("campaigns.fields.metaId")} value={campaign.externalId} />
-        <ListRow icon={ExternalLink} title={t("campaigns.openAdsManager")} onPress={() => void openURL(campaign.adsManagerUrl)} />
+        <ListRow
+          icon={ExternalLink}
+          title={t("campaigns.openAdsManager")}
+          onPress={() => void openURL(campaign.adsManagerUrl)}
+        />
       </ListCard>
     </Section>
   );

@@ -50,7 +50,9 @@ export function CampaignList({ filter, onClearFilter }: { filter: CampaignFilter
       contentContainerStyle={SCREEN_CONTENT_PADDING}
       ListHeaderComponent={<RefreshErrorNotice query={query} />}
       ListHeaderComponentStyle={query.isRefetchError && { marginBottom: spacing.md }}
-      ListEmptyComponent={campaigns ? emptyState : <QueryFallback query={query} skeleton={<ListSkeleton rowCount={8} />} />}
+      ListEmptyComponent={
+        campaigns ? emptyState : <QueryFallback query={query} skeleton={<ListSkeleton rowCount={8} />} />
+      }
       ListFooterComponent={<NextPageFooter query={query} />}
     />
   );

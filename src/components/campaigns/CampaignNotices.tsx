@@ -24,7 +24,11 @@ export function CampaignNotices({ campaign }: { campaign: CampaignDetail }) {
     <>
       {openProposalIds.length > 0 && (
         <ListCard>
-          <ListRow icon={Hourglass} title={t("campaigns.openProposals", { count: openProposalIds.length })} onPress={openProposals} />
+          <ListRow
+            icon={Hourglass}
+            title={t("campaigns.openProposals", { count: openProposalIds.length })}
+            onPress={openProposals}
+          />
         </ListCard>
       )}
       {readOnlyReason && (

@@ -28,7 +28,14 @@ export const CampaignRow = memo(function CampaignRow({ campaign }: { campaign: C
       value={budget?.amount}
       valueCaption={budget?.period}
       hasChevron={false}
-      accessibilityLabel={joinLabels(name, account.name, getStatusLabel(effectiveStatus), budget?.label, budget?.amount, proposalLabel)}
+      accessibilityLabel={joinLabels(
+        name,
+        account.name,
+        getStatusLabel(effectiveStatus),
+        budget?.label,
+        budget?.amount,
+        proposalLabel,
+      )}
       onPress={() => router.push(`/campaigns/${campaign.id}`)}
     >
       <Row gap="xs" isWrapping style={styles.badges}>

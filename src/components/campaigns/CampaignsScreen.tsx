@@ -24,7 +24,11 @@ export function CampaignsScreen() {
   const toolbar = (
     <ChipRow role="toolbar" label={t("campaigns.filters.title")}>
       {accounts.length > 1 && (
-        <AccountFilterChip accounts={accounts} accountId={filter.accountId} onChange={(accountId) => setFilter({ ...filter, accountId })} />
+        <AccountFilterChip
+          accounts={accounts}
+          accountId={filter.accountId}
+          onChange={(accountId) => setFilter({ ...filter, accountId })}
+        />
       )}
       {FILTER_STATUSES.map((status) => (
         <Chip

@@ -26,8 +26,16 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
   const otherAccountCount = otherAccountCounts[stateGroup];
 
   const tabs = [
-    { value: "waiting", label: t("proposals.tabs.waiting"), count: waiting + (allAccounts ? waitingInOtherAccounts : 0) },
-    { value: "to_apply", label: t("proposals.tabs.toApply"), count: toApply + (allAccounts ? toApplyInOtherAccounts : 0) },
+    {
+      value: "waiting",
+      label: t("proposals.tabs.waiting"),
+      count: waiting + (allAccounts ? waitingInOtherAccounts : 0),
+    },
+    {
+      value: "to_apply",
+      label: t("proposals.tabs.toApply"),
+      count: toApply + (allAccounts ? toApplyInOtherAccounts : 0),
+    },
     { value: "decided", label: t("proposals.tabs.decided") },
   ] as const;
 
@@ -36,7 +44,9 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
       tone="primary"
       icon={Layers}
       message={
-        allAccounts ? t("proposals.otherAccounts.included") : t("proposals.otherAccounts.count", { count: otherAccountCount })
+        allAccounts
+          ? t("proposals.otherAccounts.included")
+          : t("proposals.otherAccounts.count", { count: otherAccountCount })
       }
       action={{
         label: allAccounts ? t("proposals.otherAccounts.hide") : t("proposals.otherAccounts.show"),

@@ -30,7 +30,9 @@ export function BudgetField({ control, target }: BudgetFieldProps) {
   const { unit, dailyBudgetMinor } = target;
   const { amountMinor } = parseAmount(field.value, unit);
   const hint =
-    amountMinor === undefined ? describeLimits(target) : t("proposals.amount.readAs", { amount: formatBudget(amountMinor, unit) });
+    amountMinor === undefined
+      ? describeLimits(target)
+      : t("proposals.amount.readAs", { amount: formatBudget(amountMinor, unit) });
 
   return (
     <Column gap="xs">

@@ -9,7 +9,12 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Row } from "@/components/ui/Row";
 import { formatHourCount } from "@/utils/dates";
 
-import { DEFAULT_EXPIRY_HOURS, EXPIRY_HOUR_LIMITS, type ProposeFormOutput, type ProposeFormValues } from "./proposeSchema";
+import {
+  DEFAULT_EXPIRY_HOURS,
+  EXPIRY_HOUR_LIMITS,
+  type ProposeFormOutput,
+  type ProposeFormValues,
+} from "./proposeSchema";
 
 const PRESET_HOURS = [4, DEFAULT_EXPIRY_HOURS, 72];
 

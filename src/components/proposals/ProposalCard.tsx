@@ -39,7 +39,11 @@ export const ProposalCard = memo(function ProposalCard({ proposal }: { proposal:
   );
 
   return (
-    <Card accessibilityLabel={accessibilityLabel} onPress={() => router.push(`/proposals/${proposal.id}`)} style={styles.card}>
+    <Card
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => router.push(`/proposals/${proposal.id}`)}
+      style={styles.card}
+    >
       <Column gap="xxs">
         <Row justify="space-between">
           <AppText variant="overline" color="secondary" numberOfLines={1} style={styles.shrinking}>

@@ -50,7 +50,9 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
         {isOpenState(proposal.state) && (
           <LabelValueRow label={t("proposals.detail.expires")} value={formatDateTime(proposal.expiresAt)} />
         )}
-        {nextStep && <LabelValueRow label={t("proposals.detail.nextStep")} value={nextStep.label} valueColor={nextStep.tone} />}
+        {nextStep && (
+          <LabelValueRow label={t("proposals.detail.nextStep")} value={nextStep.label} valueColor={nextStep.tone} />
+        )}
       </ListCard>
     </>
   );

@@ -26,7 +26,13 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
 
   return (
     <HeroCard>
-      <Column accessible aria-label={joinLabels(change.sentence, difference)} align="center" gap="xs" style={styles.change}>
+      <Column
+        accessible
+        aria-label={joinLabels(change.sentence, difference)}
+        align="center"
+        gap="xs"
+        style={styles.change}
+      >
         <AppText variant="calloutStrong" color="onGradientSecondary" isCentered>
           {change.title}
         </AppText>

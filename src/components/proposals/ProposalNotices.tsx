@@ -8,7 +8,10 @@ import { useCurrentUser } from "@/stores/sessionStore";
 
 function describeFailure({ failureCode, failureMessage }: ProposalDetail): NoticeProps {
   if (failureCode === "outcome_unknown") {
-    return { title: i18n.t("proposals.notice.unconfirmed.title"), message: i18n.t("proposals.notice.unconfirmed.message") };
+    return {
+      title: i18n.t("proposals.notice.unconfirmed.title"),
+      message: i18n.t("proposals.notice.unconfirmed.message"),
+    };
   }
   return {
     title: i18n.t("proposals.notice.failed.title"),
@@ -50,7 +53,9 @@ export function ProposalNotices({ proposal, isApplyRefused }: ProposalNoticesPro
   const { t } = useTranslation();
   const stateNotice = describeState(proposal, useCurrentUser().id);
   const isBlocked =
-    isApplyRefused || proposal.waitingFor === "stop_lift" || ["failed", "out_of_date", "expired"].includes(proposal.state);
+    isApplyRefused ||
+    proposal.waitingFor === "stop_lift" ||
+    ["failed", "out_of_date", "expired"].includes(proposal.state);
   const adsManagerAction = {
     label: t("campaigns.openAdsManager"),
     onPress: () => void openURL(proposal.adsManagerUrl),
@@ -60,7 +65,9 @@ export function ProposalNotices({ proposal, isApplyRefused }: ProposalNoticesPro
 
   return (
     <>
-      {stateNotice && <Notice {...stateNotice} action={isUnconfirmed && !mayStillSpend ? adsManagerAction : undefined} />}
+      {stateNotice && (
+        <Notice {...stateNotice} action={isUnconfirmed && !mayStillSpend ? adsManagerAction : undefined} />
+      )}
       {mayStillSpend && (
         <Notice
           tone="warning"

@@ -68,7 +68,8 @@ export function ProposeSheet({ draft, onClose, onProposed }: ProposeSheetProps) 
 
   function getNotice(): NoticeProps | null {
     if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
-    if (mutation.error && target) return { tone: "danger", message: describeProposeError(mutation.error, draft.type, target.unit) };
+    if (mutation.error && target)
+      return { tone: "danger", message: describeProposeError(mutation.error, draft.type, target.unit) };
     return isAvailable ? null : { tone: "warning", message: t("errors.change_not_available") };
   }
 

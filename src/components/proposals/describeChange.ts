@@ -24,7 +24,11 @@ export interface ChangeDescription {
   sentence: string;
 }
 
-export const CHANGE_ICONS: Record<ChangeType, IconComponent> = { pause: Pause, resume: Play, set_daily_budget: Banknote };
+export const CHANGE_ICONS: Record<ChangeType, IconComponent> = {
+  pause: Pause,
+  resume: Play,
+  set_daily_budget: Banknote,
+};
 
 const CHANGE_TONES: Record<ChangeType, Tone> = { pause: "warning", resume: "success", set_daily_budget: "primary" };
 
@@ -51,6 +55,9 @@ export function describeChange(change: Change & { adSetId?: string | null }, uni
   const ratio = computeChangeRatio(beforeMinor, afterMinor);
   if (ratio === null) return { ...description, icon: CHANGE_ICONS[change.type], difference: null };
 
-  const difference = { percent: formatSignedPercent(ratio), amount: formatSignedBudget(afterMinor - beforeMinor, unit) };
+  const difference = {
+    percent: formatSignedPercent(ratio),
+    amount: formatSignedBudget(afterMinor - beforeMinor, unit),
+  };
   return { ...description, icon: ratio < 0 ? TrendingDown : TrendingUp, difference };
 }

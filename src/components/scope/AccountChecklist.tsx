@@ -11,7 +11,11 @@ import { SelectableRow } from "@/components/ui/SelectableRow";
 import { spacing } from "@/constants/theme";
 import type { AdAccount } from "@/services/accounts";
 
-type AccountChecklistProps = { accounts: AdAccount[]; selectedIds: string[]; onChange: (selectedIds: string[]) => void };
+type AccountChecklistProps = {
+  accounts: AdAccount[];
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+};
 
 export function AccountChecklist({ accounts, selectedIds, onChange }: AccountChecklistProps) {
   const { t } = useTranslation();
@@ -46,7 +50,9 @@ export function AccountChecklist({ accounts, selectedIds, onChange }: AccountChe
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_PADDING}
-      ListEmptyComponent={<EmptyState icon={SearchX} title={t("scope.noMatch.title")} message={t("scope.noMatch.message")} />}
+      ListEmptyComponent={
+        <EmptyState icon={SearchX} title={t("scope.noMatch.title")} message={t("scope.noMatch.message")} />
+      }
     />
   );
 }

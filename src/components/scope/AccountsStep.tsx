@@ -41,7 +41,12 @@ export function AccountsStep({ organization, businessManagerId, onChangeStep }: 
   const isOffline = useIsOffline();
   const [searchText, setSearchText] = useState("");
   const [editedIds, setEditedIds] = useState<string[] | null>(null);
-  const frameProps = { step: "accounts", title: t("scope.chooseAccounts"), eyebrow: organization.name, onChangeStep } as const;
+  const frameProps = {
+    step: "accounts",
+    title: t("scope.chooseAccounts"),
+    eyebrow: organization.name,
+    onChangeStep,
+  } as const;
 
   if (!query.data) {
     return (
@@ -104,7 +109,11 @@ export function AccountsStep({ organization, businessManagerId, onChangeStep }: 
 
   return (
     <ScopeFrame {...frameProps} isScrollable={false} toolbar={toolbar} footer={footer}>
-      <AccountChecklist accounts={filterAccounts(accounts, searchText)} selectedIds={selectedIds} onChange={setEditedIds} />
+      <AccountChecklist
+        accounts={filterAccounts(accounts, searchText)}
+        selectedIds={selectedIds}
+        onChange={setEditedIds}
+      />
     </ScopeFrame>
   );
 }

@@ -52,12 +52,24 @@ export function BusinessManagerStep({ organization, selectedId, onSelect, onChan
     <ScopeFrame
       {...frameProps}
       title={t("scope.chooseBusinessManager")}
-      footer={<Button size="large" label={t("scope.continue")} isDisabled={!query.data} onPress={() => onChangeStep("accounts")} />}
+      footer={
+        <Button
+          size="large"
+          label={t("scope.continue")}
+          isDisabled={!query.data}
+          onPress={() => onChangeStep("accounts")}
+        />
+      }
     >
       {query.data ? (
         <Column role="radiogroup" aria-label={t("scope.steps.businessManager")}>
           {hasChoice && (
-            <SelectableRow icon={Layers} title={t("scope.allBusinessManagers")} isSelected={selectedId === null} onPress={() => onSelect(null)} />
+            <SelectableRow
+              icon={Layers}
+              title={t("scope.allBusinessManagers")}
+              isSelected={selectedId === null}
+              onPress={() => onSelect(null)}
+            />
           )}
           {query.data.map(({ id, name, connected }) => (
             <SelectableRow

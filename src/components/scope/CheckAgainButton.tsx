@@ -20,5 +20,13 @@ export function CheckAgainButton<Data>({ query, isReady }: CheckAgainButtonProps
     else if (data && !isReady(data)) showToast({ tone: "info", title: t("scope.setup.notReady") });
   }
 
-  return <Button size="large" icon={RefreshCw} label={t("scope.setup.checkAgain")} isLoading={query.isFetching} onPress={checkAgain} />;
+  return (
+    <Button
+      size="large"
+      icon={RefreshCw}
+      label={t("scope.setup.checkAgain")}
+      isLoading={query.isFetching}
+      onPress={checkAgain}
+    />
+  );
 }

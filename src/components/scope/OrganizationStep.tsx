@@ -1,6 +1,7 @@
 import Building2 from "lucide-react-native/icons/building-2";
 import { useTranslation } from "react-i18next";
 
+import { ROLE_LABEL_KEYS } from "@/components/settings/ProfileHero";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
@@ -11,14 +12,6 @@ import { useOrganizationsQuery } from "@/hooks/useOrganizations";
 import { CheckAgainButton } from "./CheckAgainButton";
 import { ScopeFrame, type StepNavigation } from "./ScopeFrame";
 import { SetupSteps } from "./SetupSteps";
-
-const ROLE_LABEL_KEYS = {
-  owner: "common.roles.owner",
-  admin: "common.roles.admin",
-  approver: "common.roles.approver",
-  applier: "common.roles.applier",
-  member: "common.roles.member",
-} as const;
 
 type OrganizationStepProps = Pick<StepNavigation, "onChangeStep"> & {
   selectedId: string | undefined;
@@ -47,7 +40,12 @@ export function OrganizationStep({ selectedId, onSelect, onChangeStep }: Organiz
       {...frameProps}
       title={t("scope.chooseOrganization")}
       footer={
-        <Button size="large" label={t("scope.continue")} isDisabled={!selectedId} onPress={() => onChangeStep("businessManager")} />
+        <Button
+          size="large"
+          label={t("scope.continue")}
+          isDisabled={!selectedId}
+          onPress={() => onChangeStep("businessManager")}
+        />
       }
     >
       {query.data ? (

@@ -29,7 +29,13 @@ export function ScopeFrame({ step, onChangeStep, title, eyebrow, toolbar, ...scr
   const signOut = useSignOutMutation();
 
   const signOutButton = (
-    <Button size="small" variant="text" label={t("scope.signOut")} isLoading={signOut.isPending} onPress={signOut.mutate} />
+    <Button
+      size="small"
+      variant="text"
+      label={t("scope.signOut")}
+      isLoading={signOut.isPending}
+      onPress={signOut.mutate}
+    />
   );
 
   return (

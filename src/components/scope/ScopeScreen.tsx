@@ -22,11 +22,18 @@ export function ScopeScreen() {
   }
 
   if (step === "organization" || !organization) {
-    return <OrganizationStep selectedId={organization?.id} onSelect={handleSelectOrganization} onChangeStep={setStep} />;
+    return (
+      <OrganizationStep selectedId={organization?.id} onSelect={handleSelectOrganization} onChangeStep={setStep} />
+    );
   }
   if (step === "businessManager") {
     return (
-      <BusinessManagerStep organization={organization} selectedId={businessManagerId} onSelect={setBusinessManagerId} onChangeStep={setStep} />
+      <BusinessManagerStep
+        organization={organization}
+        selectedId={businessManagerId}
+        onSelect={setBusinessManagerId}
+        onChangeStep={setStep}
+      />
     );
   }
   return <AccountsStep organization={organization} businessManagerId={businessManagerId} onChangeStep={setStep} />;

@@ -8,6 +8,11 @@ export const MAX_ACCOUNTS_WITHOUT_SEARCH = 8;
 export function filterAccounts(accounts: AdAccount[], searchText: string): AdAccount[] {
   const pattern = searchText.trim();
   if (pattern === "") return accounts;
-  const index = new Fuse(accounts, { keys: ["name", "externalId"], threshold: 0, ignoreLocation: true, ignoreDiacritics: true });
+  const index = new Fuse(accounts, {
+    keys: ["name", "externalId"],
+    threshold: 0,
+    ignoreLocation: true,
+    ignoreDiacritics: true,
+  });
   return index.search(pattern).map(({ item }) => item);
 }

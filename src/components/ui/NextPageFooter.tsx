@@ -6,7 +6,9 @@ import { spacing } from "@/constants/theme";
 
 import { Button } from "./Button";
 
-type NextPageFooterProps = { query: { isFetchingNextPage: boolean; isFetchNextPageError: boolean; loadMore: () => void } };
+type NextPageFooterProps = {
+  query: { isFetchingNextPage: boolean; isFetchNextPageError: boolean; loadMore: () => void };
+};
 
 /** The end of a paginated list: a spinner while the next page loads, and a retry if it failed. */
 export function NextPageFooter({ query }: NextPageFooterProps) {

@@ -21,7 +21,14 @@ export function QueryFallback({ query: { error, isFetching, refetch }, skeleton 
 
   if (!error) return skeleton;
   if (hasErrorCode(error, "not_found")) {
-    return <EmptyState icon={SearchX} tone="neutral" title={t("common.notFound.title")} message={t("common.notFound.message")} />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t("common.notFound.title")}
+        message={t("common.notFound.message")}
+      />
+    );
   }
   if (isOffline) {
     return (

@@ -1,0 +1,78 @@
+import type { AdSet, CampaignDetail } from "@/services/campaigns";
+
+import { ORG_ID } from "../../support/identity";
+import { findById, selectPage } from "../lookups";
+import { defineRoute } from "../route";
+import { defineState } from "../state";
+import { buildAccount } from "./accounts";
+
+export function buildAdSet(overrides: Partial<AdSet> = {}): AdSet {
+  return {
+    id: "ad-set-1",
+    externalId: "301",
+    name: "Broad US",
+    status: "ACTIVE",
+    effectiveStatus: "ACTIVE",
+    dailyBudgetMinor: null,
+    lifetimeBudgetMinor: null,
+    endAt: null,
+    allowedActions: ["pause"],
+    budgetLimits: null,
+    budgetReadOnlyReason: "owned_by_campaign",
+    ...overrides,
+  };
+}
+
+export function buildCampaign(overrides: Partial<CampaignDetail> = {}): CampaignDetail {
+  const account = overrides.account ?? buildAccount();
+  return {
+    id: "campaign-1",
+    orgId: ORG_ID,
+    adAccountId: account.id,
+    account,
+    externalId: "201",
+    name: "Winter Boots",
+    objective: "OUTCOME_SALES",
+    status: "ACTIVE",
+    effectiveStatus: "ACTIVE",
+    budgetOwner: "campaign",
+    dailyBudgetMinor: 100_000,
+    lifetimeBudgetMinor: null,
+    adSetsDailyBudgetMinor: null,
+    spendCapMinor: null,
+    stopAt: null,
+    syncedAt: new Date().toISOString(),
+    openProposalIds: [],
+    allowedActions: ["pause", "set_daily_budget"],
+    budgetLimits: { minMinor: 100, maxMinor: 1_000_000 },
+    budgetReadOnlyReason: null,
+    adSets: [buildAdSet()],
+    ads: [
+      {
+        id: "ad-1",
+        adSetId: "ad-set-1",
+        externalId: "401",
+        name: "Snow video",
+        status: "ACTIVE",
+        effectiveStatus: "ACTIVE",
+        reviewFeedback: null,
+      },
+    ],
+    adsManagerUrl: "https://ads.example.com/campaigns/201",
+    ...overrides,
+  };
+}
+
+export const campaignsState = defineState(() => ({ campaigns: [buildCampaign()] }));
+
+export const routes = [
+  defineRoute("get", "/campaigns", ({ query }) => {
+    const campaigns = campaignsState.campaigns
+      .filter(({ adAccountId }) => !query.accountId || adAccountId === query.accountId)
+      .filter(({ status }) => !query.status || status === query.status);
+    return selectPage(campaigns, query.cursor);
+  }),
+  defineRoute("get", "/campaigns/{campaign_id}", ({ pathParams }) =>
+    findById(campaignsState.campaigns, pathParams.campaign_id),
+  ),
+];
