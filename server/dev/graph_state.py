@@ -1,6 +1,6 @@
 """Makes FakeGraphApi, whose state is in memory, agree with a database that an earlier run filled."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 
 from sqlalchemy import select
 
@@ -19,17 +19,18 @@ def load_cached_objects(graph: FakeGraphApi) -> None:
     ad_sets = db.session.scalars(select(AdSet).order_by(AdSet.synced_at)).all()
     ads = db.session.scalars(select(Ad).order_by(Ad.synced_at)).all()
     db.session.close()
-    external_ids = {row.id: row.external_id for row in (*accounts, *campaigns, *ad_sets)}
+    parents: list[AdAccount | Campaign | AdSet] = [*accounts, *campaigns, *ad_sets]
+    external_ids = {row.id: row.external_id for row in parents}
 
     def load_data(graph: FakeGraphApi) -> None:
         fill_agency(graph)
         graph.load_initial_data = load_data
         for campaign in campaigns:
-            _load_object(graph, campaign, external_ids[campaign.ad_account_id])
+            _load_object(graph, campaign, external_ids[campaign.ad_account_id], graph.add_campaign)
         for ad_set in ad_sets:
-            _load_object(graph, ad_set, external_ids[ad_set.campaign_id])
+            _load_object(graph, ad_set, external_ids[ad_set.campaign_id], graph.add_ad_set)
         for ad in ads:
-            _load_object(graph, ad, external_ids[ad.ad_set_id])
+            _load_object(graph, ad, external_ids[ad.ad_set_id], graph.add_ad)
         _skip_used_ids(graph, [*campaigns, *ad_sets, *ads])
 
     with graph.lock:
@@ -37,10 +38,11 @@ def load_cached_objects(graph: FakeGraphApi) -> None:
         load_data(graph)
 
 
-def _load_object(graph: FakeGraphApi, row: Campaign | AdSet | Ad, parent_id: str) -> None:
+def _load_object(
+    graph: FakeGraphApi, row: Campaign | AdSet | Ad, parent_id: str, add_record: Callable[..., object]
+) -> None:
     if graph.find_node(parent_id) is None:
         return
-    add_record = {Campaign: graph.add_campaign, AdSet: graph.add_ad_set, Ad: graph.add_ad}[type(row)]
     record = graph.find_ad_object(row.external_id) or add_record(parent_id, external_id=row.external_id)
     values: dict[str, object] = {"name": row.name, "status": row.status}
     if not isinstance(row, Ad):
@@ -51,7 +53,8 @@ def _load_object(graph: FakeGraphApi, row: Campaign | AdSet | Ad, parent_id: str
         }
     if isinstance(row, Campaign):
         values |= {"spend_cap": row.spend_cap_minor, "objective": row.objective}
-    vars(record).update(values)
+    for name, value in values.items():
+        setattr(record, name, value)
 
 
 def _skip_used_ids(graph: FakeGraphApi, rows: Sequence[Campaign | AdSet | Ad]) -> None:

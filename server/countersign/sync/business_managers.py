@@ -43,4 +43,6 @@ def _import_accounts(business_manager: BusinessManager) -> None:
 def _lock_if_connected(business_manager: BusinessManager) -> bool:
     """Return False if it was disconnected during the requests, whose results are then discarded."""
     db.session.refresh(business_manager, with_for_update={"key_share": True})
+    if not business_manager.connected:
+        business_manager.next_sync_at = None
     return business_manager.connected
