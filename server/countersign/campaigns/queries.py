@@ -39,7 +39,7 @@ def sum_ad_set_budgets(campaign_ids: Sequence[UUID]) -> dict[UUID, int | None]:
         )
         .group_by(AdSet.campaign_id)
     )
-    return dict(db.session.execute(statement).tuples().all())
+    return dict(db.session.execute(statement).all())
 
 
 def list_campaign_ads(campaign_id: UUID) -> Sequence[Ad]:

@@ -7,7 +7,7 @@ from threading import Event
 from flask.globals import app_ctx
 from sqlalchemy import select
 
-from countersign.audit.events import list_subject_events
+from countersign.audit.models import AuditEvent
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.sync.tasks import run_account_sync
@@ -48,4 +48,4 @@ def list_rows(model):
 
 
 def list_event_kinds(subject):
-    return [event.kind for event in list_subject_events(subject.id)]
+    return db.session.scalars(select(AuditEvent.kind).filter_by(subject_id=subject.id).order_by(AuditEvent.id)).all()
