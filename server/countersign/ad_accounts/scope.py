@@ -24,7 +24,7 @@ def set_scope(membership: Membership, account_ids: list[UUID] | None) -> Members
             subject_id=membership.user_id,
             actor_id=membership.user_id,
             org_id=membership.org_id,
-            details={"account_ids": account_ids and [*map(str, account_ids)]},
+            details={"account_ids": None if account_ids is None else [*map(str, account_ids)]},
         )
         db.session.commit()
     return membership

@@ -10,7 +10,7 @@ from hashlib import sha256
 from uuid import UUID
 
 from flask import Flask, Response, request
-from flask_limiter import Limiter, RequestLimit
+from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
 
 from countersign.api.error_handlers import create_error_response
@@ -20,21 +20,12 @@ from countersign.auth.users import normalize_email
 from countersign.core.database import db
 from countersign.core.settings import Settings
 
-REDIS_TIMEOUT_SECONDS = 0.5
-
-
-def create_breach_response(limit: RequestLimit) -> Response:
-    wait_seconds = max(1, math.ceil(limit.reset_at - time.time()))
-    response = create_error_response(429, "rate_limited", f"Exceeded {limit.limit}", retry_after_seconds=wait_seconds)
-    response.headers["Retry-After"] = str(wait_seconds)
-    return response
-
+REDIS_TIMEOUT_SECONDS = 1
 
 # During a Redis outage each process counts in its own memory.
 limiter = Limiter(
     get_remote_address,
     key_prefix="countersign",
-    on_breach=create_breach_response,
     in_memory_fallback_enabled=True,
     swallow_errors=True,
     storage_options={"socket_timeout": REDIS_TIMEOUT_SECONDS, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
@@ -44,6 +35,16 @@ limiter = Limiter(
 def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config["RATELIMIT_STORAGE_URI"] = settings.redis_url.get_secret_value()
     limiter.init_app(app)
+    app.register_error_handler(RateLimitExceeded, handle_exceeded_limit)
+
+
+def handle_exceeded_limit(error: RateLimitExceeded) -> Response:
+    limit = limiter.current_limit
+    wait_seconds = max(1, math.ceil(limit.reset_at - time.time())) if limit else 1
+    message = f"Exceeded the limit of {error.description}"
+    response = create_error_response(429, "rate_limited", message, retry_after_seconds=wait_seconds)
+    response.headers["Retry-After"] = str(wait_seconds)
+    return response
 
 
 def get_email_key() -> str:

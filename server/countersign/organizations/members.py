@@ -51,7 +51,7 @@ def add_member(
     membership = db.session.scalar(statement.on_conflict_do_nothing().returning(Membership))
     if membership is None:
         raise AlreadyMemberError(f"User id={user.id} is already a member of organization id={organization.id}")
-    details = {"role": role, "account_ids": account_ids and [*map(str, account_ids)]}
+    details = {"role": role, "account_ids": None if account_ids is None else [*map(str, account_ids)]}
     record_audit_event("member.added", subject_id=user.id, actor_id=actor_id, org_id=organization.id, details=details)
     db.session.commit()
     return membership

@@ -1,0 +1,121 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.factories import PASSWORD_HASH
+from tests.support.sign_up import (
+    EMAIL,
+    get_error,
+    get_incorrect_code,
+    get_last_code,
+    post_login,
+    post_resend,
+    post_sign_up,
+    post_verify,
+)
+
+RATE_LIMITED = (429, "rate_limited")
+
+
+@pytest.fixture(autouse=True)
+def use_fake_time_and_fast_hashes(clock, monkeypatch):
+    monkeypatch.setattr("time.time", lambda: clock.now.timestamp())
+    monkeypatch.setattr("countersign.auth.passwords.get_dummy_hash", lambda: PASSWORD_HASH)
+
+
+@pytest.fixture
+def fail_logins(anonymous_client, clock):
+    def fail(count, email=EMAIL, address="127.0.0.1"):
+        for _ in range(count):
+            clock.advance(seconds=1)
+            assert post_login(anonymous_client, email, "incorrect", address).status_code == 401
+
+    return fail
+
+
+def test_ten_failed_logins_block_the_email_and_report_the_wait(anonymous_client, user, fail_logins):
+    fail_logins(10)
+
+    response = post_login(anonymous_client, f" {EMAIL.upper()}")
+
+    assert get_error(response) == RATE_LIMITED
+    assert int(response.headers["Retry-After"]) == response.json["details"]["retryAfterSeconds"]
+    assert response.json["details"]["retryAfterSeconds"] == pytest.approx(15 * 60 - 9, abs=1)
+
+
+def test_login_block_ends_after_fifteen_minutes(anonymous_client, user, fail_logins, clock):
+    fail_logins(10)
+    clock.advance(minutes=15)
+
+    assert post_login(anonymous_client).status_code == 200
+
+
+def test_failed_logins_do_not_block_a_colleague_at_the_same_address(anonymous_client, user, fail_logins):
+    fail_logins(10, "colleague@example.com")
+
+    assert post_login(anonymous_client).status_code == 200
+
+
+def test_failed_logins_from_one_address_do_not_block_another_address(anonymous_client, user, fail_logins):
+    fail_logins(10, address="192.0.2.1")
+
+    assert post_login(anonymous_client).status_code == 200
+
+
+def test_fifty_failed_logins_from_any_addresses_block_the_email(anonymous_client, user, fail_logins):
+    for index in range(5):
+        fail_logins(10, address=f"192.0.2.{index}")
+
+    assert get_error(post_login(anonymous_client)) == RATE_LIMITED
+
+
+def test_hundred_failed_logins_for_any_emails_block_the_address(anonymous_client, user, fail_logins):
+    for index in range(10):
+        fail_logins(10, f"user-{index}@example.com")
+
+    assert get_error(post_login(anonymous_client)) == RATE_LIMITED
+
+
+def test_successful_logins_are_not_counted(anonymous_client, user, clock):
+    for _ in range(15):
+        clock.advance(seconds=1)
+        assert post_login(anonymous_client).status_code == 200
+
+
+def test_more_than_twenty_requests_in_one_second_are_refused(anonymous_client, user):
+    assert [post_login(anonymous_client).status_code for _ in range(21)] == [200] * 20 + [429]
+
+
+def test_sign_ups_and_resends_share_the_limit_of_six_mails_per_hour(anonymous_client, sign_up_id, mailer, clock):
+    for _ in range(5):
+        clock.advance(seconds=60)
+        post_resend(anonymous_client, sign_up_id)
+
+    assert (get_error(post_sign_up(anonymous_client)), len(mailer.messages)) == (RATE_LIMITED, 6)
+
+
+def test_mail_failures_are_not_counted(anonymous_client, sign_up_id, mailer, clock):
+    clock.advance(seconds=60)
+    mailer.error = TimeoutError()
+    for _ in range(6):
+        post_resend(anonymous_client, sign_up_id)
+    mailer.error = None
+
+    assert post_resend(anonymous_client, sign_up_id).status_code == 200
+
+
+def test_two_hundred_code_requests_block_the_address(anonymous_client):
+    for _ in range(200):
+        post_resend(anonymous_client, str(uuid4()))
+
+    assert get_error(post_sign_up(anonymous_client)) == RATE_LIMITED
+
+
+def test_twenty_incorrect_codes_block_the_email_despite_resends(anonymous_client, sign_up_id, mailer, clock):
+    for _ in range(4):
+        for _ in range(5):
+            post_verify(anonymous_client, sign_up_id, get_incorrect_code(mailer))
+        clock.advance(seconds=60)
+        post_resend(anonymous_client, sign_up_id)
+
+    assert get_error(post_verify(anonymous_client, sign_up_id, get_last_code(mailer))) == RATE_LIMITED

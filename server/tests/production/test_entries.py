@@ -1,0 +1,108 @@
+"""The production entries in their own processes, with PostgreSQL, a real SMTP server and an unreachable Redis."""
+
+import os
+import re
+import socket
+import subprocess
+import sys
+from contextlib import contextmanager
+from pathlib import Path
+
+import httpx
+import pytest
+
+from dev.environment import create_temporary_database
+from tests.support.factories import PASSWORD
+from tests.support.sign_up import DEVICE, EMAIL
+from tests.support.smtp_server import LOOPBACK_ADDRESS, run_smtp_server
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+TIMEOUT_SECONDS = 120
+
+
+def run_python(environment, *arguments):
+    options = {"env": environment, "cwd": SERVER_DIRECTORY, "timeout": TIMEOUT_SECONDS}
+    return subprocess.run([sys.executable, *arguments], capture_output=True, text=True, **options)
+
+
+@contextmanager
+def run_gunicorn(environment):
+    """Yield an HTTP client. The socket already listens, so the first request waits until the worker has started."""
+    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
+        command = [sys.executable, "-m", "gunicorn", "--bind", f"fd://{listener.fileno()}"]
+        process = subprocess.Popen(command, env=environment, cwd=SERVER_DIRECTORY, pass_fds=[listener.fileno()])
+        base_url = f"http://{LOOPBACK_ADDRESS}:{listener.getsockname()[1]}"
+    try:
+        with httpx.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False) as client:
+            yield client
+    finally:
+        process.terminate()
+        process.wait()
+
+
+@pytest.fixture(scope="module")
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
+@pytest.fixture(scope="module")
+def environment(required_variables, smtp_server):
+    with create_temporary_database() as database_url, socket.socket() as refusing_socket:
+        refusing_socket.bind((LOOPBACK_ADDRESS, 0))
+        yield {
+            **os.environ,
+            **required_variables,
+            "DATABASE_URL": database_url,
+            "REDIS_URL": f"redis://{LOOPBACK_ADDRESS}:{refusing_socket.getsockname()[1]}/0",
+            "SMTP_PORT": str(smtp_server.port),
+            "SMTP_USE_TLS": "false",
+            "TRUSTED_PROXY_COUNT": "1",
+        }
+
+
+@pytest.fixture(scope="module")
+def client(environment):
+    run_python(environment, "-m", "flask", "--app", "countersign.wsgi", "db", "upgrade").check_returncode()
+    with run_gunicorn(environment) as client:
+        yield client
+
+
+def test_user_signs_up_and_logs_in_without_redis(client, smtp_server):
+    credentials = {"email": EMAIL, "password": PASSWORD}
+    sign_up_id = client.post("/auth/signup", json={"name": "Dana Cole"} | credentials).json()["signUpId"]
+    code = re.search(r"\d{6}", smtp_server.handler.messages[-1]["Subject"]).group()
+    client.post("/auth/verify", json={"signUpId": sign_up_id, "code": code} | DEVICE)
+
+    assert client.post("/auth/login", json=credentials | DEVICE).json()["user"]["email"] == EMAIL
+
+
+def test_failed_logins_are_limited_per_forwarded_address_without_redis(client):
+    body = {"email": "unknown@example.com", "password": "incorrect"} | DEVICE
+    addresses = ["192.0.2.1"] * 11 + ["192.0.2.2"]
+
+    responses = [client.post("/auth/login", json=body, headers={"X-Forwarded-For": address}) for address in addresses]
+
+    assert [response.status_code for response in responses] == [401] * 10 + [429, 401]
+
+
+def test_health_needs_no_token_and_no_database(environment):
+    with run_gunicorn(environment | {"DATABASE_URL": f"{environment['DATABASE_URL']}_missing"}) as client:
+        assert client.get("/health").json() == {"status": "ok"}
+
+
+def test_gunicorn_stops_if_a_setting_is_missing(environment):
+    result = run_python(environment | {"SECRET_KEY": ""}, "-m", "gunicorn", "--bind", f"{LOOPBACK_ADDRESS}:0")
+
+    assert result.returncode != 0
+    assert "Countersign cannot start: SECRET_KEY is missing\n" in result.stderr
+
+
+def test_worker_entry_registers_every_scheduled_task_and_no_development_module(environment):
+    script = """
+import sys
+from countersign.worker import celery
+print(sorted(set(celery.conf.beat_schedule) - set(celery.tasks)), sorted({"dev", "tests"} & set(sys.modules)))
+"""
+
+    assert run_python(environment, "-c", script).stdout == "[] []\n"
