@@ -29,10 +29,14 @@ export function ChangeSummary({ change }: { change: ChangeDescription }) {
           )}
         </Row>
         <Row gap="xs" isWrapping>
-          <AppText variant="bodyStrong" color="secondary">
-            {change.before}
-          </AppText>
-          <Icon icon={ArrowRight} size={16} isDirectional />
+          {change.before !== null && (
+            <>
+              <AppText variant="bodyStrong" color="secondary">
+                {change.before}
+              </AppText>
+              <Icon icon={ArrowRight} size={16} isDirectional />
+            </>
+          )}
           <AppText variant="figure">{change.after}</AppText>
         </Row>
       </Column>

@@ -37,11 +37,15 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
           {change.title}
         </AppText>
         <Row justify="center" isWrapping>
-          <AppText variant="subtitle" color="onGradientSecondary">
-            {change.before}
-          </AppText>
+          {change.before !== null && (
+            <AppText variant="subtitle" color="onGradientSecondary">
+              {change.before}
+            </AppText>
+          )}
           <Row>
-            <Icon icon={ArrowRight} size={22} color={colors.onGradientSecondary} isDirectional />
+            {change.before !== null && (
+              <Icon icon={ArrowRight} size={22} color={colors.onGradientSecondary} isDirectional />
+            )}
             <AppText variant="display" color="onGradient" style={styles.after}>
               {change.after}
             </AppText>

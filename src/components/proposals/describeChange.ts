@@ -1,4 +1,5 @@
 import Banknote from "lucide-react-native/icons/banknote";
+import Megaphone from "lucide-react-native/icons/megaphone";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import TrendingDown from "lucide-react-native/icons/trending-down";
@@ -8,7 +9,7 @@ import { getStatusLabel } from "@/components/campaigns/statusLabels";
 import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { i18n } from "@/locales/i18n";
-import type { Change, ChangeType } from "@/services/proposals";
+import type { Change, ChangeType, Proposal } from "@/services/proposals";
 import { type CurrencyUnit, formatBudget, formatSignedBudget } from "@/utils/money";
 import { computeChangeRatio, formatSignedPercent, MISSING_VALUE } from "@/utils/numbers";
 
@@ -16,7 +17,8 @@ export interface ChangeDescription {
   title: string;
   icon: IconComponent;
   tone: Tone;
-  before: string;
+  /** Null for a plan, which has no earlier value. */
+  before: string | null;
   after: string;
   /** For a budget change: "+25%" and "+$30". */
   difference: { percent: string; amount: string } | null;
@@ -43,7 +45,18 @@ export function formatChangeValue({ status, dailyBudgetMinor }: Change["before"]
   return status ? getStatusLabel(status) : MISSING_VALUE;
 }
 
-export function describeChange(change: Change & { adSetId?: string | null }, unit: CurrencyUnit): ChangeDescription {
+function describePlan({ dailyBudgetMinor = 0 }: Change["after"], unit: CurrencyUnit): ChangeDescription {
+  const title = i18n.t("plans.title");
+  const after = i18n.t("plans.amountPerDay", { amount: formatBudget(dailyBudgetMinor, unit) });
+  const sentence = i18n.t("plans.sentence", { budget: after });
+  return { title, icon: Megaphone, tone: "info", before: null, after, difference: null, sentence };
+}
+
+type DescribedChange = Pick<Proposal, "type" | "before" | "after"> & { adSetId?: string | null };
+
+export function describeChange(change: DescribedChange, unit: CurrencyUnit): ChangeDescription {
+  if (change.type === "campaign_plan") return describePlan(change.after, unit);
+
   const title = i18n.t(TITLE_KEYS[change.type][change.adSetId ? "adSet" : "campaign"]);
   const before = formatChangeValue(change.before, unit);
   const after = formatChangeValue(change.after, unit);
