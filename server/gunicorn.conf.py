@@ -3,3 +3,5 @@
 wsgi_app = "countersign.wsgi:app"
 # The application is not preloaded: gevent must patch the standard library before the application imports it.
 worker_class = "gevent"
+# Nothing uses the control socket, and every instance of one system user would create it at the same path.
+control_socket_disable = True

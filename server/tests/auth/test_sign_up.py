@@ -51,6 +51,8 @@ def test_sign_up_refuses_the_email_of_a_user(anonymous_client, user, mailer):
         ("name", "  "),
         ("name", "a\x00b"),
         ("email", "dana"),
+        ("email", "josé@example.com"),
+        ("email", "dana@straße.example"),
         ("email", "dana@example.com\r\nBcc: other@example.com"),
         ("email", f"{'a' * 250}@example.com"),
         ("password", "1234567"),

@@ -16,9 +16,11 @@ SEPARATOR_CATEGORIES = {"Zs", "Pd", "Cc", "Cf"}
 
 
 class EmailAddress(Text):
+    """ASCII only: Flask-Mail cannot encode other local parts, and maps some other domains to a different domain."""
+
     def __init__(self, **options: Any) -> None:
         super().__init__(max_length=MAX_EMAIL_LENGTH, **options)
-        self.validators.append(validate.Email())
+        self.validators += [validate.Email(), validate.Predicate("isascii", error="Must have only ASCII characters.")]
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
         return normalize_email(super()._deserialize(value, attr, data, **kwargs))
