@@ -11,7 +11,8 @@ function stopChildren(): void {
 }
 
 function startChild(command: string, args: string[], stdin: "inherit" | "ignore"): ChildProcess {
-  const env = { ...process.env, API_PORT, EXPO_PUBLIC_API_PORT: API_PORT };
+  // With EXPO_OFFLINE, Metro needs neither an Expo account nor the internet.
+  const env = { EXPO_OFFLINE: "1", ...process.env, API_PORT, EXPO_PUBLIC_API_PORT: API_PORT };
   const child = spawn(command, args, { env, stdio: [stdin, "inherit", "inherit"] });
   children.push(child);
   child.on("exit", (exitCode) => {

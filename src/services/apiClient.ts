@@ -1,6 +1,6 @@
 import axios, { isAxiosError, isCancel } from "axios";
 
-import { endSession, useSessionStore } from "@/stores/sessionStore";
+import { endRejectedSession, useSessionStore } from "@/stores/sessionStore";
 
 import { convertAxiosError } from "./apiError";
 
@@ -30,7 +30,7 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   // A late 401 for a previous session's token must not end the current session.
   const authorization = getAuthorizationHeader();
   if (error.response?.status === 401 && authorization && error.config?.headers.Authorization === authorization) {
-    endSession();
+    endRejectedSession();
   }
   throw convertAxiosError(error);
 });

@@ -10,19 +10,26 @@ export interface SessionState {
   accessToken: string | null;
   user: SessionUser | null;
   orgId: string | null;
+  /** True from a 401 until the next sign-in. */
+  isTokenRejected: boolean;
 }
 
-const SIGNED_OUT_STATE: SessionState = { accessToken: null, user: null, orgId: null };
+const SIGNED_OUT_STATE: SessionState = { accessToken: null, user: null, orgId: null, isTokenRejected: false };
 
 export const useSessionStore = create<SessionState>(() => SIGNED_OUT_STATE);
 
 export function startSession({ accessToken, user }: { accessToken: string; user: SessionUser }): void {
-  useSessionStore.setState({ accessToken, user, orgId: null });
+  useSessionStore.setState({ ...SIGNED_OUT_STATE, accessToken, user });
 }
 
 /** Signs out on this device. The route guard opens sign-in, and the user's cached data is deleted. */
 export function endSession(): void {
   useSessionStore.setState(SIGNED_OUT_STATE);
+}
+
+/** Signs out because the server no longer accepts the token. */
+export function endRejectedSession(): void {
+  useSessionStore.setState({ ...SIGNED_OUT_STATE, isTokenRejected: true });
 }
 
 /** Sets the current organization. With orgId=null, the route guard opens the scope picker. */

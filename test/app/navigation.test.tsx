@@ -52,6 +52,11 @@ describe("a revoked session", () => {
     expect(screen).toHavePathname("/sign-in");
   });
 
+  test("is explained", async () => {
+    await renderRevokedSession();
+    expect(screen.getByText("You’ve been signed out")).toBeOnTheScreen();
+  });
+
   test("leaves neither the token nor cached data in storage", async () => {
     await renderRevokedSession();
     expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toMatch(/Private|token/);

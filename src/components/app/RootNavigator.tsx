@@ -6,6 +6,7 @@ import { useSessionStore } from "@/stores/sessionStore";
 
 import { ScreenErrorScreen } from "./ErrorScreens";
 import { OfflineBanner } from "./OfflineBanner";
+import { useSignedOutToast } from "./useSignedOutToast";
 
 const SCREEN_BANNERS = (
   <>
@@ -18,6 +19,7 @@ const SCREEN_BANNERS = (
 export function RootNavigator() {
   const isSignedIn = useSessionStore((state) => state.accessToken !== null);
   const hasOrganization = useSessionStore((state) => state.orgId !== null);
+  useSignedOutToast();
 
   return (
     <ScreenBannerContext value={SCREEN_BANNERS}>
