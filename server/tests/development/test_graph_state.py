@@ -1,0 +1,39 @@
+"""A restart of the development server must not undo what the database has cached."""
+
+import pytest
+from sqlalchemy import select
+
+from countersign.ad_accounts.connections import connect_business_manager
+from countersign.campaigns.models import Campaign
+from countersign.core.database import db
+from countersign.sync.refresh import sync_organization
+from dev.agency import BUSINESS_ID, fill_agency
+from dev.graph_state import load_cached_objects
+from tests.support.ad_factories import cache_campaign, create_campaign
+
+
+@pytest.fixture
+def agency_campaign(graph, organization):
+    fill_agency(graph)
+    connect_business_manager(organization.id, BUSINESS_ID, graph.credentials)
+    sync_organization(organization.id)
+    return db.session.scalars(select(Campaign).filter_by(name="Decaf Sampler")).one()
+
+
+def test_edited_campaign_keeps_its_values_and_update_time(graph, agency_campaign):
+    graph.edit_object(agency_campaign.external_id, status="PAUSED", daily_budget=7700)
+    campaign = cache_campaign(agency_campaign.account, agency_campaign.external_id)
+
+    load_cached_objects(graph)
+
+    record = graph.campaigns[campaign.external_id]
+    assert (record.status, record.daily_budget, record.updated_time) == ("PAUSED", 7700, campaign.platform_updated_at)
+
+
+def test_created_campaign_is_restored_and_its_id_is_not_reused(graph, agency_campaign):
+    campaign = create_campaign(graph, agency_campaign.account, "New campaign")
+
+    load_cached_objects(graph)
+
+    assert graph.campaigns[campaign.external_id].name == "New campaign"
+    assert int(graph.generate_id()) > int(campaign.external_id)
