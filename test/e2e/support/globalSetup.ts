@@ -1,4 +1,4 @@
-import { type ChildProcess, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { mkdirSync, openSync, readFileSync } from "node:fs";
@@ -20,10 +20,6 @@ async function findFreePorts(portCount: number): Promise<number[]> {
   const ports = servers.map((server) => (server.address() as AddressInfo).port);
   await Promise.all(servers.map((server) => once(server.close(), "close")));
   return ports;
-}
-
-async function stopProcess(child: ChildProcess): Promise<void> {
-  if (child.kill("SIGTERM")) await once(child, "exit");
 }
 
 /** Starts the app and a seeded server with their own ports, database and Redis. Returns the teardown function. */
@@ -56,23 +52,20 @@ export default async function globalSetup(): Promise<() => Promise<void>> {
     },
   });
 
-  async function stopServer(): Promise<void> {
-    await stopProcess(server);
-    await stopProcess(redis);
+  // Playwright skips the teardown function when this function throws or is interrupted.
+  process.once("exit", () => {
+    server.kill("SIGTERM");
+    redis.kill("SIGTERM");
     dropDatabases(environment.databaseName);
-  }
+  });
 
-  try {
-    const [isReady] = await Promise.all([waitForApi(environment.apiUrl, server), buildWebBundle()]);
-    if (!isReady) throw new Error(`The server exited during start-up:\n${readFileSync(LOG_PATH, "utf8")}`);
-    saveSnapshot(environment.databaseName);
-    const appServer = await serveWebBundle(appPort);
-    return async () => {
-      appServer.close();
-      await stopServer();
-    };
-  } catch (error) {
-    await stopServer();
-    throw error;
-  }
+  const [isReady] = await Promise.all([waitForApi(environment.apiUrl, server), buildWebBundle()]);
+  if (!isReady) throw new Error(`The server exited during start-up:\n${readFileSync(LOG_PATH, "utf8")}`);
+  saveSnapshot(environment.databaseName);
+  const appServer = await serveWebBundle(appPort);
+
+  return async () => {
+    appServer.close();
+    if (server.kill("SIGTERM")) await once(server, "exit");
+  };
 }

@@ -13,6 +13,9 @@ interface OpenAppOptions {
 /** Opens the app at path on a new device: signed in with a role or an existing session, or signed out with null. */
 export type OpenApp = (identity: Role | StoredSession | null, path?: string, options?: OpenAppOptions) => Promise<Page>;
 
+/** The status bar and home indicator of a 390x844 phone. */
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
 const serializeSession = ({ accessToken, user, orgId }: StoredSession) => JSON.stringify({ accessToken, user, orgId });
 
 export const test = baseTest.extend<{ seededServer: void; openApp: OpenApp }>({
@@ -41,6 +44,8 @@ export const test = baseTest.extend<{ seededServer: void; openApp: OpenApp }>({
       await context.addInitScript((url) => Object.assign(globalThis, { countersignApiUrl: url }), apiUrl);
 
       const page = await context.newPage();
+      const devTools = await context.newCDPSession(page);
+      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
       page.on("pageerror", (error) => pageErrors.push(error));
       await beforeLoad?.(page);
       await page.goto(path);

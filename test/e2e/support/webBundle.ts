@@ -40,7 +40,10 @@ export async function buildWebBundle(): Promise<void> {
 
   console.log("Exporting the web bundle");
   const args = ["expo", "export", "--platform", "web", "--no-minify"];
-  await promisify(execFile)("npx", args, { cwd: join(ROOT_DIRECTORY, "dev") });
+  await promisify(execFile)("npx", args, {
+    cwd: join(ROOT_DIRECTORY, "dev"),
+    env: { ...process.env, EXPO_OFFLINE: "1" },
+  });
   writeFileSync(HASH_PATH, sourceHash);
 }
 
