@@ -1,0 +1,24 @@
+"""The kinds of notification. docs/notifications.md lists the steps that add one."""
+
+from enum import StrEnum
+
+
+class NotificationKind(StrEnum):
+    PROPOSAL_WAITING = "proposal_waiting"
+    PROPOSAL_APPROVED = "proposal_approved"
+    PROPOSAL_EXPIRING = "proposal_expiring"
+    PROPOSAL_FAILED = "proposal_failed"
+    PROPOSAL_OUTCOME = "proposal_outcome"
+    ACCOUNT_UNREADABLE = "account_unreadable"
+    WRITES_STOPPED = "writes_stopped"
+    STOP_LIFTED = "stop_lifted"
+
+
+# The kinds that ask the recipient to act. Each has a line in templates/mail/notification_digest/summary.txt.
+MAILED_KINDS = (
+    NotificationKind.PROPOSAL_WAITING,
+    NotificationKind.PROPOSAL_APPROVED,
+    NotificationKind.PROPOSAL_EXPIRING,
+    NotificationKind.PROPOSAL_FAILED,
+    NotificationKind.ACCOUNT_UNREADABLE,
+)

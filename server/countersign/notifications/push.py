@@ -1,0 +1,72 @@
+"""Delivery of stored notifications to phones."""
+
+import logging
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from countersign.auth.devices import build_active_filter
+from countersign.auth.models import DeviceSession
+from countersign.core.adapters import SocketMessage
+from countersign.core.database import JsonObject, db
+from countersign.core.runtime import get_adapters, get_now
+from countersign.notifications.inbox import IS_ACCESSIBLE, IS_UNREAD, select_notifications
+from countersign.notifications.models import Notification, NotificationPreference
+from countersign.notifications.preferences import build_channel_filter
+
+PUSH_EVENT = "notification.pushed"
+BATCH_SIZE = 100
+# The longest lifetime of a proposal.
+MAX_PUSH_AGE = timedelta(days=7)
+MAX_PUSHABLE_COUNT = 100
+IS_PUSHABLE = IS_UNREAD & ~Notification.is_resolved & build_channel_filter(NotificationPreference.is_push_enabled)
+
+logger = logging.getLogger(__name__)
+
+
+class SocketPushSender:
+    """The production PushSender. It reaches the user's open apps; a closed app polls list_pushable_notifications."""
+
+    def send(self, user_id: UUID, kind: str, payload: JsonObject) -> None:
+        session_ids = db.session.scalars(select(DeviceSession.id).where(build_active_filter(user_id))).all()
+        if session_ids:
+            message = SocketMessage([*map(str, session_ids)], PUSH_EVENT, {"kind": kind, **payload})
+            get_adapters().socket_relay.publish(message)
+
+
+def send_pending_pushes() -> None:
+    """Send each pending notification once. Row locks divide the work between concurrent and redelivered tasks."""
+    statement = (
+        select(Notification, IS_PUSHABLE & IS_ACCESSIBLE)
+        .where(Notification.is_push_pending)
+        .order_by(Notification.created_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(of=Notification, key_share=True, skip_locked=True)
+    )
+    try:
+        while rows := db.session.execute(statement).all():
+            for notification, is_pushable in rows:
+                if is_pushable:
+                    send_push(notification)
+                notification.is_push_pending = False
+            db.session.commit()
+    except ConnectionError as error:
+        logger.warning("Pushes stay pending until the next run: %s", error)
+    db.session.commit()
+
+
+def send_push(notification: Notification) -> None:
+    payload = {
+        "notificationId": str(notification.id),
+        "orgId": str(notification.org_id),
+        "subjectId": str(notification.subject_id),
+    }
+    get_adapters().push_sender.send(notification.user_id, notification.kind, payload)
+
+
+def list_pushable_notifications(user_id: UUID) -> Sequence[Notification]:
+    """List what a phone of user_id should display now, newest first."""
+    statement = select_notifications(user_id).where(IS_PUSHABLE, Notification.created_at > get_now() - MAX_PUSH_AGE)
+    return db.session.scalars(statement.order_by(Notification.created_at.desc()).limit(MAX_PUSHABLE_COUNT)).all()
