@@ -8,6 +8,7 @@ from flask_migrate import Migrate
 
 from countersign.api.rate_limits import init_rate_limits
 from countersign.api.registry import init_api
+from countersign.api.sockets import SocketServer
 from countersign.cli.registry import register_commands
 from countersign.core.adapters import Adapters
 from countersign.core.database import db
@@ -39,5 +40,6 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     Mail(app)
     init_rate_limits(app, settings)
     init_api(app)
+    SocketServer(app)
     register_commands(app)
     return app

@@ -15,8 +15,10 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from countersign.app import create_app
 from countersign.core.adapters import Adapters
+from countersign.core.redis_relay import RedisSocketRelay
 from countersign.core.settings import Settings
 from countersign.core.smtp_mailer import SmtpMailer
+from countersign.notifications.push import SocketPushSender
 
 # gunicorn stops when a worker exits with this status. After any other status it restarts the worker without limit.
 APP_LOAD_ERROR_STATUS = 4
@@ -58,7 +60,13 @@ class ProductionSettings(Settings):
 def create_production_app() -> Flask:
     settings = load_settings()
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
-    app = create_app(settings, Adapters(mailer=SmtpMailer(settings), clock=lambda: datetime.now(UTC)))
+    adapters = Adapters(
+        mailer=SmtpMailer(settings),
+        push_sender=SocketPushSender(),
+        socket_relay=RedisSocketRelay(settings),
+        clock=lambda: datetime.now(UTC),
+    )
+    app = create_app(settings, adapters)
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))  # type: ignore[method-assign]
     return app

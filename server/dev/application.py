@@ -8,8 +8,10 @@ from flask import Flask
 
 from countersign.app import create_app
 from countersign.core.adapters import Adapters
+from countersign.core.redis_relay import RedisSocketRelay
 from countersign.core.smtp_mailer import SmtpMailer
 from dev.environment import create_dev_settings
+from dev.push_sender import LoggingPushSender
 
 API_PORT = int(os.environ.get("API_PORT", "8000"))
 FAKE_GRAPH_API_PORT = int(os.environ.get("FAKE_GRAPH_API_PORT", "8001"))
@@ -21,4 +23,10 @@ def create_dev_app(smtp_port: int, clock: Callable[[], datetime]) -> Flask:
         meta_base_url=f"http://127.0.0.1:{FAKE_GRAPH_API_PORT}",
         smtp_port=smtp_port,
     )
-    return create_app(settings, Adapters(mailer=SmtpMailer(settings), clock=clock))
+    adapters = Adapters(
+        mailer=SmtpMailer(settings),
+        push_sender=LoggingPushSender(),
+        socket_relay=RedisSocketRelay(settings),
+        clock=clock,
+    )
+    return create_app(settings, adapters)

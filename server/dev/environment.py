@@ -16,6 +16,8 @@ from countersign.app import create_app
 from countersign.core.adapters import Adapters
 from countersign.core.settings import Settings
 from tests.fakes.mailer import CollectingMailer
+from tests.fakes.push_sender import CollectingPushSender
+from tests.fakes.socket_relay import InMemorySocketRelay
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql:///countersign_dev")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
@@ -38,7 +40,12 @@ def create_dev_settings(**overrides: Any) -> Settings:
 
 def create_tool_app(**overrides: Any) -> Flask:
     """Create an application for a command that serves no requests and sends nothing."""
-    adapters = Adapters(mailer=CollectingMailer(), clock=lambda: datetime.now(UTC))
+    adapters = Adapters(
+        mailer=CollectingMailer(),
+        push_sender=CollectingPushSender(),
+        socket_relay=InMemorySocketRelay(),
+        clock=lambda: datetime.now(UTC),
+    )
     return create_app(create_dev_settings(**overrides), adapters)
 
 

@@ -9,8 +9,11 @@ from countersign.core.adapters import Adapters
 from countersign.core.database import Base, db
 from dev.environment import create_dev_settings, create_temporary_database
 from tests.fakes.clock import FakeClock
+from tests.fakes.executor import InlineExecutor
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 from tests.fakes.mailer import CollectingMailer
+from tests.fakes.push_sender import CollectingPushSender
+from tests.fakes.socket_relay import InMemorySocketRelay
 from tests.support.ad_factories import create_account, create_campaign
 from tests.support.api_client import ApiClient
 from tests.support.factories import create_member, create_organization
@@ -18,7 +21,13 @@ from tests.support.factories import create_member, create_organization
 
 @pytest.fixture(scope="session")
 def adapters():
-    return Adapters(mailer=CollectingMailer(), clock=FakeClock())
+    return Adapters(
+        mailer=CollectingMailer(),
+        push_sender=CollectingPushSender(),
+        socket_relay=InMemorySocketRelay(),
+        clock=FakeClock(),
+        executor=InlineExecutor(),
+    )
 
 
 @pytest.fixture(scope="session")
@@ -49,6 +58,8 @@ def migrated_app(adapters, graph_server):
 def app(migrated_app, adapters, graph_server):
     """The application with an empty database and reset fakes. Its context is active during the test."""
     adapters.mailer.reset()
+    adapters.push_sender.reset()
+    adapters.socket_relay.reset()
     adapters.clock.reset()
     graph_server.graph.reset()
     limiter.reset()
@@ -72,6 +83,11 @@ def clock(app, adapters):
 @pytest.fixture
 def mailer(app, adapters):
     return adapters.mailer
+
+
+@pytest.fixture
+def push_sender(app, adapters):
+    return adapters.push_sender
 
 
 @pytest.fixture

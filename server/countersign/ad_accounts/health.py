@@ -10,6 +10,9 @@ from countersign.ad_accounts.models import (
 from countersign.audit.events import record_audit_event
 from countersign.core.runtime import get_now
 from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.notifications.creation import notify_members
+from countersign.notifications.kinds import NotificationKind
+from countersign.organizations.live_events import emit_to_account
 
 REASONS_BY_ERROR_KIND = {
     GraphErrorKind.TOKEN_EXPIRED: UnreadableReason.TOKEN_EXPIRED,
@@ -56,10 +59,26 @@ def set_account_health(account: AdAccount, reason: UnreadableReason | None) -> N
         ad_account_id=account.id,
         details={"reason": reason, "previous_reason": account.unreadable_reason},
     )
+    emit_to_account("account.changed", account.org_id, account.id, account.id)
+    # A disconnect is an admin's own action.
+    if account.readable and reason not in (None, UnreadableReason.DISCONNECTED):
+        notify_admins_of_unreadable_account(account)
     account.readable = reason is None
     account.unreadable_reason = reason
     account.fixer_hint = FIXERS_BY_REASON[reason] if reason else None
     account.unreadable_since = (account.unreadable_since or get_now()) if reason else None
+
+
+def notify_admins_of_unreadable_account(account: AdAccount) -> None:
+    notify_members(
+        NotificationKind.ACCOUNT_UNREADABLE,
+        org_id=account.org_id,
+        ad_account_id=account.id,
+        subject_id=account.id,
+        is_recipient=lambda membership: membership.is_admin,
+        parameters={"accountName": account.name},
+        resolving_audit_kinds=["ad_account.became_readable"],
+    )
 
 
 def set_business_manager_health(business_manager: BusinessManager, reason: UnreadableReason | None) -> None:

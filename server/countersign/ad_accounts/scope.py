@@ -9,6 +9,7 @@ from countersign.audit.events import record_audit_event
 from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter
+from countersign.organizations.live_events import emit_to_user
 from countersign.organizations.models import Membership
 
 
@@ -26,6 +27,7 @@ def set_scope(membership: Membership, account_ids: list[UUID] | None) -> Members
             org_id=membership.org_id,
             details={"account_ids": None if account_ids is None else [*map(str, account_ids)]},
         )
+        emit_to_user("membership.changed", membership.user_id, membership.org_id)
         db.session.commit()
     return membership
 

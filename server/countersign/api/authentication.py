@@ -3,14 +3,17 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from flask_jwt_extended import JWTManager, get_current_user
 
 from countersign.api.error_handlers import create_error_response
 from countersign.auth.models import DeviceSession, User
-from countersign.auth.sessions import resume_device_session
+from countersign.auth.sessions import find_active_session, resume_device_session
 from countersign.organizations.access import get_membership
 from countersign.organizations.models import Membership
+
+# A closed app polls these, so they do not count as use of the session.
+BACKGROUND_ENDPOINTS = {"notifications.get_pushable_notifications"}
 
 
 def init_authentication(app: Flask) -> None:
@@ -22,7 +25,8 @@ def init_authentication(app: Flask) -> None:
 
 
 def load_device_session(_header: dict[str, Any], claims: dict[str, Any]) -> DeviceSession | None:
-    return resume_device_session(UUID(claims["sub"]))
+    load_session = find_active_session if request.endpoint in BACKGROUND_ENDPOINTS else resume_device_session
+    return load_session(UUID(claims["sub"]))
 
 
 def refuse_token(*_cause: object) -> Response:

@@ -5,9 +5,9 @@ from uuid import UUID
 from countersign.api.authentication import get_request_membership
 from countersign.api.blueprint import create_blueprint
 from countersign.api.schemas.emergency_stop import StopRequestSchema, StopResultSchema
-from countersign.organizations.emergency_stop import lift_stop, stop_writes
 from countersign.organizations.models import Membership
 from countersign.proposals.queries import list_writes_in_flight
+from countersign.proposals.stop_changes import lift_stop, stop_writes
 from countersign.proposals.views import ProposalView, build_views
 
 blueprint = create_blueprint("emergency_stop")

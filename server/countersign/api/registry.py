@@ -3,7 +3,17 @@
 from flask import Flask
 from flask_smorest import Api, Blueprint
 
-from countersign.api import accounts, auth, campaigns, emergency_stop, health, me, organizations, proposals
+from countersign.api import (
+    accounts,
+    auth,
+    campaigns,
+    emergency_stop,
+    health,
+    me,
+    notifications,
+    organizations,
+    proposals,
+)
 from countersign.api.authentication import init_authentication
 from countersign.api.error_handlers import register_error_handlers
 from countersign.api.json_provider import OrjsonProvider
@@ -16,6 +26,7 @@ BLUEPRINTS: list[Blueprint] = [
     emergency_stop.blueprint,
     health.blueprint,
     me.blueprint,
+    notifications.blueprint,
     organizations.blueprint,
     proposals.blueprint,
 ]

@@ -7,11 +7,12 @@ from sqlalchemy import ColumnElement, select, update
 
 from countersign.audit.events import record_audit_event
 from countersign.auth.models import DeviceSession
-from countersign.auth.sessions import IDLE_TIMEOUT
+from countersign.auth.sessions import build_active_session_filter
 from countersign.core.database import db
 from countersign.core.errors import NotFoundError
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.core.runtime import get_now
+from countersign.core.socket_messages import close_session_sockets
 
 
 def list_device_sessions(current_session: DeviceSession, cursor: str | None, limit: int) -> Page[DeviceSession]:
@@ -44,12 +45,9 @@ def revoke_sessions(user_id: UUID, *conditions: ColumnElement[bool], actor_id: U
     session_ids = db.session.scalars(statement.returning(DeviceSession.id)).all()
     for session_id in session_ids:
         record_audit_event("session.revoked", subject_id=session_id, actor_id=actor_id)
+    close_session_sockets(session_ids)
     return session_ids
 
 
 def build_active_filter(user_id: UUID) -> ColumnElement[bool]:
-    return (
-        (DeviceSession.user_id == user_id)
-        & DeviceSession.revoked_at.is_(None)
-        & (DeviceSession.last_seen_at >= get_now() - IDLE_TIMEOUT)
-    )
+    return (DeviceSession.user_id == user_id) & build_active_session_filter()

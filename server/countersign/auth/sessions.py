@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from flask_jwt_extended import create_access_token
+from sqlalchemy import ColumnElement
 
 from countersign.audit.events import record_audit_event
 from countersign.auth.models import DeviceSession, User
@@ -31,13 +32,23 @@ def create_session_token(device_session: DeviceSession) -> str:
     return access_token
 
 
-def resume_device_session(session_id: UUID) -> DeviceSession | None:
-    """Return the session and record its use, or None if it is unknown, revoked or idle for IDLE_TIMEOUT."""
-    now = get_now()
+def build_active_session_filter() -> ColumnElement[bool]:
+    return DeviceSession.revoked_at.is_(None) & (DeviceSession.last_seen_at >= get_now() - IDLE_TIMEOUT)
+
+
+def find_active_session(session_id: UUID) -> DeviceSession | None:
+    """Return None if the session is unknown, revoked or idle for IDLE_TIMEOUT."""
     device_session = db.session.get(DeviceSession, session_id)
-    if device_session is None or device_session.revoked_at or now - device_session.last_seen_at > IDLE_TIMEOUT:
+    if device_session is None or device_session.revoked_at or get_now() - device_session.last_seen_at > IDLE_TIMEOUT:
         return None
-    if now - device_session.last_seen_at > LAST_SEEN_RESOLUTION:
+    return device_session
+
+
+def resume_device_session(session_id: UUID) -> DeviceSession | None:
+    """Return the session if it is active, and record its use."""
+    now = get_now()
+    device_session = find_active_session(session_id)
+    if device_session and now - device_session.last_seen_at > LAST_SEEN_RESOLUTION:
         device_session.last_seen_at = now
         db.session.commit()
     return device_session

@@ -60,7 +60,7 @@ class RedisSocketRelay:
             time.sleep(RECONNECT_DELAY_SECONDS)
 
     def _listen(self, handle_message: Callable[[SocketMessage], None], handle_gap: Callable[[], None]) -> None:
-        with self._redis.pubsub() as subscription:  # type: ignore[no-untyped-call]
+        with self._redis.pubsub() as subscription:
             subscription.subscribe(self._channel)
             while True:
                 match subscription.get_message(timeout=HEALTH_CHECK_SECONDS):

@@ -25,6 +25,8 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
         task_publish_retry=False,
         worker_prefetch_multiplier=1,
         broker_connection_max_retries=None,
+        # Without max_retries, queuing a task waits until the broker is back. The worker still reconnects without limit.
+        broker_transport_options={"max_retries": 0, "socket_connect_timeout": 2, "socket_timeout": 5},
     )
     celery.set_default()
     app.extensions["celery"] = celery

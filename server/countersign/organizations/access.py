@@ -3,7 +3,7 @@
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, any_, select
 from sqlalchemy.orm import QueryableAttribute, joinedload
 
 from countersign.core.database import build_id_filter, db
@@ -68,3 +68,8 @@ def build_scope_filter(
     if membership.scope_account_ids is None:
         return access_filter
     return access_filter & build_id_filter(account_id_column, membership.scope_account_ids)
+
+
+def build_member_access_filter(ad_account_id: UUID | QueryableAttribute[UUID | None]) -> ColumnElement[bool]:
+    """Match the memberships that may access ad_account_id. The caller also filters by organization."""
+    return Membership.account_ids.is_(None) | (any_(Membership.account_ids) == ad_account_id)

@@ -12,6 +12,7 @@ from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.core.runtime import get_now
+from countersign.organizations.live_events import emit_to_user
 from countersign.organizations.models import DEFAULT_PERMISSIONS, Membership, Organization, Role
 
 MAX_NAME_LENGTH = 100
@@ -53,6 +54,7 @@ def add_member(
         raise AlreadyMemberError(f"User id={user.id} is already a member of organization id={organization.id}")
     details = {"role": role, "account_ids": None if account_ids is None else [*map(str, account_ids)]}
     record_audit_event("member.added", subject_id=user.id, actor_id=actor_id, org_id=organization.id, details=details)
+    emit_to_user("membership.changed", user.id, organization.id)
     db.session.commit()
     return membership
 

@@ -2,7 +2,8 @@
 
 from enum import StrEnum
 
-from countersign.organizations.models import Membership, Permission, Role
+from countersign.organizations.models import Membership, Permission
+from countersign.proposals.authorization import can_apply, can_approve
 from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
 from countersign.proposals.states import is_past_expiry
 
@@ -21,23 +22,6 @@ class WaitingFor(StrEnum):
     # The approver lost the permission or the account, so the approval cannot be applied.
     APPROVER_ACCESS = "approver_access"
     META_CONFIRMATION = "meta_confirmation"
-
-
-def can_approve(membership: Membership | None, proposal: Proposal) -> bool:
-    return (
-        membership is not None
-        and membership.has_permission(Permission.APPROVE)
-        and membership.can_access_account(proposal.ad_account_id)
-        and (membership.user_id != proposal.proposed_by_id or membership.role == Role.OWNER)
-    )
-
-
-def can_apply(membership: Membership | None, proposal: Proposal) -> bool:
-    return (
-        membership is not None
-        and membership.has_permission(Permission.APPLY)
-        and membership.can_access_account(proposal.ad_account_id)
-    )
 
 
 def list_allowed_actions(proposal: Proposal, viewer: Membership, approver: Membership | None) -> list[ProposalAction]:

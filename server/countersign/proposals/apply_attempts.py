@@ -10,7 +10,7 @@ from countersign.core.errors import ApiError, PermissionDeniedError
 from countersign.core.runtime import get_now
 from countersign.organizations.emergency_stop import require_writes_allowed
 from countersign.organizations.models import Membership
-from countersign.proposals.actions import can_apply, can_approve
+from countersign.proposals.authorization import can_apply, can_approve
 from countersign.proposals.errors import ApprovalRevokedError, CampaignBusyError, ProposalStateError
 from countersign.proposals.models import Proposal, ProposalState
 from countersign.proposals.states import (

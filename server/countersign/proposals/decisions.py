@@ -7,7 +7,7 @@ from countersign.core.errors import PermissionDeniedError
 from countersign.core.runtime import get_now
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Permission
-from countersign.proposals.actions import can_approve
+from countersign.proposals.authorization import can_approve
 from countersign.proposals.errors import SelfApprovalError
 from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
 from countersign.proposals.states import lock_proposal, require_state, transition_proposal

@@ -86,6 +86,7 @@ class Proposal(Base):
     source: Mapped[ProposalSource]
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+    reminded_at: Mapped[datetime | None]
 
     # Empty for a plan.
     baseline: Mapped[JsonObject]

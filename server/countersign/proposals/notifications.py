@@ -68,7 +68,7 @@ def _notify(
         required_permission=required_permission,
         parameters={
             "accountName": proposal.account.name,
-            "campaignName": proposal.campaign.name,
+            "campaignName": proposal.campaign_name,
             "proposalType": proposal.type,
             "proposalState": proposal.state,
         },

@@ -8,6 +8,7 @@ from countersign.core.runtime import get_now
 from countersign.proposals.errors import ProposalExpiredError, ProposalOutOfDateError, ProposalStateError
 from countersign.proposals.models import OPEN_STATES, Proposal
 from countersign.proposals.models import ProposalState as State
+from countersign.proposals.notifications import announce_proposal_event
 
 ALLOWED_TRANSITIONS: dict[State, set[State]] = {
     State.WAITING: {State.APPROVED, State.REJECTED, State.WITHDRAWN, State.EXPIRED, State.OUT_OF_DATE},
@@ -43,6 +44,7 @@ def record_proposal_event(
         ad_account_id=proposal.ad_account_id,
         details=details,
     )
+    announce_proposal_event(proposal, event_name, actor_id)
 
 
 def is_past_expiry(proposal: Proposal) -> bool:

@@ -7,9 +7,10 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
-from countersign.ad_accounts.models import SyncedSource
+from countersign.ad_accounts.models import AdAccount, SyncedSource
 from countersign.core.database import db
 from countersign.core.runtime import get_now
+from countersign.organizations.live_events import emit_to_account, emit_to_organization
 from countersign.sync.scheduling import SYNC_INTERVAL, build_due_filter
 
 Source = TypeVar("Source", bound=SyncedSource)
@@ -26,7 +27,15 @@ def claim_due_sync(model: type[Source], source_id: UUID) -> Iterator[Source | No
             if source is not None:
                 db.session.rollback()
                 db.session.execute(update(model).where(model.id == source_id).values(is_sync_running=False))
+                _emit_sync_end(source)
                 db.session.commit()
+
+
+def _emit_sync_end(source: SyncedSource) -> None:
+    if isinstance(source, AdAccount):
+        emit_to_account("account.synced", source.org_id, source.id, source.id)
+    else:
+        emit_to_organization("account.changed", source.org_id)
 
 
 @contextmanager

@@ -18,7 +18,9 @@ CASES = [
     RouteCase("GET /notifications/unread-counts", Ownership.USER),
     RouteCase("GET /notifications/pushable", Ownership.USER),
     RouteCase("POST /notifications/{notification_id}/read", Ownership.ORGANIZATION, build_read_request),
-    RouteCase("POST /notifications/read", Ownership.USER, lambda *_: {"json": {"createdUntil": "2027-01-12T10:00:00Z"}}),
+    RouteCase(
+        "POST /notifications/read", Ownership.USER, lambda *_: {"json": {"createdUntil": "2027-01-12T10:00:00Z"}}
+    ),
     RouteCase("GET /me/notification-preferences", Ownership.USER),
     RouteCase(
         "PATCH /me/notification-preferences",
