@@ -1,0 +1,109 @@
+"""Campaigns with their totals for a period, sorted by name or by a metric."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Double, SQLColumnExpression, func, literal_column, select
+from sqlalchemy.orm import contains_eager
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.models import EDITABLE_STATUSES, Campaign, ObjectStatus
+from countersign.core.database import build_id_filter, db
+from countersign.core.pagination import Page, SortOrder, select_page
+from countersign.metrics.models import CampaignPeriodMetrics, build_ratio_sort_key
+from countersign.metrics.periods import Period
+from countersign.metrics.rollups import refresh_expired_rollups
+from countersign.metrics.summary import list_currency_groups
+from countersign.metrics.totals import TOTAL_NAMES, Totals
+from countersign.organizations.access import build_scope_filter
+from countersign.organizations.models import Membership
+
+
+class CampaignSort(StrEnum):
+    NAME = "name"
+    SPEND = "spend"
+    PURCHASES = "purchases"
+    ROAS = "roas"
+    COST_PER_PURCHASE = "cost_per_purchase"
+    CTR = "ctr"
+
+
+class SortDirection(StrEnum):
+    ASCENDING = "asc"
+    DESCENDING = "desc"
+
+
+MONEY_SORTS = (CampaignSort.SPEND, CampaignSort.COST_PER_PURCHASE)
+
+
+@dataclass(frozen=True)
+class CampaignListQuery:
+    period: Period = Period.LAST_7_DAYS
+    sort: CampaignSort = CampaignSort.NAME
+    direction: SortDirection | None = None
+    currency: str | None = None
+    account_id: UUID | None = None
+    status: ObjectStatus | None = None
+
+
+def list_campaign_metrics(
+    membership: Membership, query: CampaignListQuery, cursor: str | None, limit: int
+) -> Page[CampaignPeriodMetrics]:
+    """Archived and deleted campaigns appear only if query.status selects them. A money sort lists one currency."""
+    refresh_expired_rollups(membership.org_id)
+    rollup = CampaignPeriodMetrics
+    # The filters name the table whose index gives the order.
+    indexed = Campaign if query.sort is CampaignSort.NAME else rollup
+    statement = (
+        select(rollup)
+        .join(rollup.campaign)
+        .options(contains_eager(rollup.campaign).joinedload(Campaign.account, innerjoin=True))
+        .where(
+            build_scope_filter(membership, indexed.org_id, indexed.ad_account_id),
+            rollup.period == query.period,
+            Campaign.status.in_([query.status] if query.status else EDITABLE_STATUSES),
+        )
+        .execution_options(populate_existing=True)
+    )
+    if query.account_id is not None:
+        statement = statement.where(indexed.ad_account_id == query.account_id)
+    currency = query.currency
+    if currency is None and query.sort in MONEY_SORTS:
+        currency = _get_default_currency(membership, query.account_id)
+    if currency is not None:
+        statement = statement.where(rollup.currency == currency)
+    return select_page(statement, _build_sort_order(query), cursor, limit)
+
+
+def load_period_totals(org_id: UUID, campaign_ids: Sequence[UUID], period: Period) -> dict[UUID, Totals]:
+    """A campaign is absent if no day of the period is synced."""
+    if not campaign_ids:
+        return {}
+    refresh_expired_rollups(org_id)
+    rollup = CampaignPeriodMetrics
+    statement = select(rollup.campaign_id, *(getattr(rollup, name) for name in TOTAL_NAMES)).where(
+        build_id_filter(rollup.campaign_id, campaign_ids), rollup.period == period, rollup.is_synced
+    )
+    return {row.campaign_id: Totals(*row[1:]) for row in db.session.execute(statement)}
+
+
+def _get_default_currency(membership: Membership, account_id: UUID | None) -> str | None:
+    if account_id is not None:
+        return db.session.scalar(select(AdAccount.currency).filter_by(id=account_id, org_id=membership.org_id))
+    return next((group.currency for group in list_currency_groups(membership)), None)
+
+
+def _build_sort_order(query: CampaignListQuery) -> SortOrder:
+    sort, rollup = query.sort, CampaignPeriodMetrics
+    is_descending = query.direction is SortDirection.DESCENDING if query.direction else sort is not CampaignSort.NAME
+    columns: list[SQLColumnExpression[Any]]
+    if sort is CampaignSort.NAME:
+        columns = [func.lower(Campaign.name, type_=Campaign.name.type), Campaign.id]
+    elif sort in (CampaignSort.SPEND, CampaignSort.PURCHASES):
+        columns = [getattr(rollup, sort), rollup.campaign_id]
+    else:
+        columns = [literal_column(build_ratio_sort_key(sort, is_descending=is_descending), Double), rollup.campaign_id]
+    return SortOrder(f"campaigns:{sort}:{query.period}:{is_descending}", columns, is_descending)

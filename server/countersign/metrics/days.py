@@ -1,0 +1,86 @@
+"""Reads of the daily rows."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, cast, func, select
+
+from countersign.campaigns.models import Ad, Campaign
+from countersign.core.database import db
+from countersign.metrics.models import AccountDayMetrics, AdDayMetrics, CampaignDayMetrics, Series, TotalColumns
+from countersign.metrics.periods import DayRange
+from countersign.metrics.totals import TOTAL_NAMES, Totals
+
+
+@dataclass(frozen=True)
+class SyncedDay:
+    totals: Totals
+    read_at: datetime
+    is_complete: bool
+
+
+def build_sum_columns(model: type[TotalColumns], *conditions: ColumnElement[bool]) -> list[ColumnElement[Any]]:
+    """Return one labelled sum per field of Totals, over the rows that meet conditions. An empty sum is zero."""
+    columns = [getattr(model, name) for name in TOTAL_NAMES]
+    return [cast(func.coalesce(func.sum(c).filter(*conditions), 0), c.type).label(c.key) for c in columns]
+
+
+def load_account_days(ad_account_id: UUID, day_range: DayRange) -> dict[date, SyncedDay]:
+    """An unsynced day is absent."""
+    day = AccountDayMetrics
+    statement = select(day.day, day.read_at, day.is_complete, *(getattr(day, name) for name in TOTAL_NAMES)).where(
+        day.ad_account_id == ad_account_id, day.day.between(day_range.first_day, day_range.last_day)
+    )
+    return {row.day: SyncedDay(Totals(*row[3:]), row.read_at, row.is_complete) for row in db.session.execute(statement)}
+
+
+def load_campaign_days(campaign: Campaign, day_range: DayRange) -> dict[date, SyncedDay]:
+    """An unsynced day is absent. A synced day without delivery has zero totals."""
+    day, metrics = AccountDayMetrics, CampaignDayMetrics
+    statement = (
+        select(day.day, day.read_at, day.is_complete, *(func.coalesce(getattr(metrics, n), 0) for n in TOTAL_NAMES))
+        .outerjoin(metrics, (metrics.campaign_id == campaign.id) & (metrics.day == day.day))
+        .where(day.ad_account_id == campaign.ad_account_id, day.day.between(day_range.first_day, day_range.last_day))
+    )
+    return {row.day: SyncedDay(Totals(*row[3:]), row.read_at, row.is_complete) for row in db.session.execute(statement)}
+
+
+def sum_campaign_days(ad_account_id: UUID, day_range: DayRange) -> dict[UUID, Totals]:
+    """Map campaign ids to totals. A campaign without a row in day_range is absent."""
+    metrics = CampaignDayMetrics
+    statement = (
+        select(metrics.campaign_id, *build_sum_columns(metrics))
+        .where(metrics.ad_account_id == ad_account_id, metrics.day.between(day_range.first_day, day_range.last_day))
+        .group_by(metrics.campaign_id)
+    )
+    return {row.campaign_id: Totals(*row[1:]) for row in db.session.execute(statement)}
+
+
+def sum_ad_spend(campaign_id: UUID, day_range: DayRange) -> dict[UUID, Decimal]:
+    """Map ad ids to spend. An ad without a row in day_range is absent."""
+    statement = (
+        select(AdDayMetrics.ad_id, func.sum(AdDayMetrics.spend))
+        .join(Ad, Ad.id == AdDayMetrics.ad_id)
+        .where(Ad.campaign_id == campaign_id, AdDayMetrics.day.between(day_range.first_day, day_range.last_day))
+        .group_by(AdDayMetrics.ad_id)
+    )
+    return dict(db.session.execute(statement).tuples().all())
+
+
+def sum_series(days: Mapping[date, SyncedDay], day_range: DayRange) -> dict[Series, Totals]:
+    """Sum day_range, and pair each of its days with the day one range earlier. A series without a day is absent."""
+    sums: dict[Series, Totals] = {}
+    for day in day_range.list_days():
+        current, previous = days.get(day), days.get(day - timedelta(days=day_range.day_count))
+        if current is None:
+            continue
+        addends = {Series.CURRENT: current.totals}
+        if previous is not None and current.is_complete and previous.is_complete:
+            addends |= {Series.COMPARED_CURRENT: current.totals, Series.COMPARED_PREVIOUS: previous.totals}
+        for series, totals in addends.items():
+            sums[series] = sums.get(series, Totals()) + totals
+    return sums

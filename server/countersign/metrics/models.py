@@ -1,0 +1,149 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Computed, Double, ForeignKey, Index, false, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from countersign.campaigns.models import Campaign
+from countersign.core.database import Base
+from countersign.metrics.periods import Period
+from countersign.metrics.totals import Totals
+
+
+class TotalColumns(Base):
+    __abstract__ = True
+
+    spend: Mapped[Decimal] = mapped_column(server_default="0")
+    purchases: Mapped[int] = mapped_column(server_default="0")
+    purchase_value: Mapped[Decimal] = mapped_column(server_default="0")
+    impressions: Mapped[int] = mapped_column(server_default="0")
+    clicks: Mapped[int] = mapped_column(server_default="0")
+
+    @property
+    def totals(self) -> Totals:
+        return Totals(self.spend, self.purchases, self.purchase_value, self.impressions, self.clicks)
+
+
+class CampaignDayMetrics(TotalColumns):
+    """Meta's row for a campaign and day. No row means no delivery if the day has an AccountDayMetrics row."""
+
+    __tablename__ = "campaign_day_metrics"
+    __table_args__ = (Index(None, "ad_account_id", "day"),)
+
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), primary_key=True)
+    day: Mapped[date] = mapped_column(primary_key=True)
+    ad_account_id: Mapped[UUID]
+    link_clicks: Mapped[int] = mapped_column(server_default="0")
+
+
+class AdDayMetrics(Base):
+    __tablename__ = "ad_day_metrics"
+    __table_args__ = (Index(None, "ad_account_id", "day"),)
+
+    ad_id: Mapped[UUID] = mapped_column(ForeignKey("ads.id", ondelete="CASCADE"), primary_key=True)
+    day: Mapped[date] = mapped_column(primary_key=True)
+    ad_account_id: Mapped[UUID]
+    spend: Mapped[Decimal]
+
+
+class AccountDayMetrics(TotalColumns):
+    """The sum of an account's campaigns. Every synced day has a row, so a day without one is missing, not zero."""
+
+    __tablename__ = "account_day_metrics"
+
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), primary_key=True)
+    day: Mapped[date] = mapped_column(primary_key=True)
+    # When the read of this day started.
+    read_at: Mapped[datetime]
+    # Whether that was after the day had ended.
+    is_complete: Mapped[bool]
+
+
+class AccountRollupState(Base):
+    """What an account's period rollups were computed for. The row exists from the first stored read."""
+
+    __tablename__ = "account_rollup_states"
+    __table_args__ = (Index(None, "org_id", "expires_at"),)
+
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), primary_key=True)
+    org_id: Mapped[UUID]
+    today: Mapped[date]
+    # The end of `today`, when every period moves forward by a day.
+    expires_at: Mapped[datetime]
+    # When the read of the latest synced day started.
+    read_at: Mapped[datetime]
+    # Unsynced days of the history before the latest synced day.
+    backfill_day_count: Mapped[int]
+
+
+class Series(StrEnum):
+    """The COMPARED series sum only the days that are complete in both the period and the period before it."""
+
+    CURRENT = "current"
+    COMPARED_CURRENT = "compared_current"
+    COMPARED_PREVIOUS = "compared_previous"
+
+
+class AccountPeriodMetrics(TotalColumns):
+    """A series without a synced day has no row."""
+
+    __tablename__ = "account_period_metrics"
+
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), primary_key=True)
+    period: Mapped[Period] = mapped_column(primary_key=True)
+    series: Mapped[Series] = mapped_column(primary_key=True)
+
+
+def build_ratio_sort_key(column_name: str, *, is_descending: bool) -> str:
+    """Return SQL that sorts an undefined ratio last. A query uses an index only if it repeats this text."""
+    return f"COALESCE({column_name}, '{'-' if is_descending else ''}Infinity'::double precision)"
+
+
+def _build_ratio_indexes(column_name: str, *prefix_names: str) -> list[Index]:
+    return [
+        Index(
+            f"ix_campaign_period_metrics_{column_name}_{'desc' if is_descending else 'asc'}",
+            *prefix_names,
+            text(build_ratio_sort_key(column_name, is_descending=is_descending)),
+            "campaign_id",
+        )
+        for is_descending in (False, True)
+    ]
+
+
+class CampaignPeriodMetrics(TotalColumns):
+    """A trigger inserts one row per period with each campaign, so that a page sorted by a metric omits none."""
+
+    __tablename__ = "campaign_period_metrics"
+    __table_args__ = (
+        Index("ix_campaign_period_metrics_spend", "org_id", "period", "currency", "spend", "campaign_id"),
+        Index("ix_campaign_period_metrics_purchases", "org_id", "period", "purchases", "campaign_id"),
+        *_build_ratio_indexes("roas", "org_id", "period"),
+        *_build_ratio_indexes("ctr", "org_id", "period"),
+        *_build_ratio_indexes("cost_per_purchase", "org_id", "period", "currency"),
+    )
+
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), primary_key=True)
+    period: Mapped[Period] = mapped_column(primary_key=True)
+    org_id: Mapped[UUID]
+    ad_account_id: Mapped[UUID] = mapped_column(index=True)
+    currency: Mapped[str]
+    # False while no day of the period is synced.
+    is_synced: Mapped[bool] = mapped_column(server_default=false())
+
+    # Sort keys only. Responses take the exact ratios from Totals.
+    roas: Mapped[float | None] = mapped_column(Double, Computed("purchase_value / NULLIF(spend, 0)", persisted=True))
+    ctr: Mapped[float | None] = mapped_column(
+        Double, Computed("100.0 * clicks / NULLIF(impressions, 0)", persisted=True)
+    )
+    cost_per_purchase: Mapped[float | None] = mapped_column(
+        Double, Computed("spend / NULLIF(purchases, 0)", persisted=True)
+    )
+
+    campaign: Mapped[Campaign] = relationship()
+
+    @property
+    def synced_totals(self) -> Totals | None:
+        return self.totals if self.is_synced else None

@@ -1,0 +1,105 @@
+"""Rollups per period. They are recomputed after each stored read, and expire at the account's midnight."""
+
+from collections.abc import Mapping
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import delete, func, literal, select, tuple_, union_all, update
+from sqlalchemy.dialects.postgresql import insert
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.models import Campaign
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.metrics.days import SyncedDay, build_sum_columns, load_account_days, sum_series
+from countersign.metrics.models import (
+    AccountPeriodMetrics,
+    AccountRollupState,
+    CampaignDayMetrics,
+    CampaignPeriodMetrics,
+)
+from countersign.metrics.periods import Period, get_day_end, get_history_range, get_local_day, get_period_range
+from countersign.metrics.totals import TOTAL_NAMES
+
+
+def lock_account_metrics(ad_account_id: UUID) -> None:
+    """Serialize the writers of one account's metrics until the transaction ends. Readers are not blocked."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"metrics:{ad_account_id}", 0))))
+
+
+def refresh_rollups(account: AdAccount) -> None:
+    """Recompute the account's period rollups from its daily rows. The caller commits."""
+    lock_account_metrics(account.id)
+    today = get_local_day(account.timezone_name, get_now())
+    days = load_account_days(account.id, get_history_range(today))
+    _refresh_account_periods(account, today, days)
+    _refresh_campaign_periods(account, today, days)
+    _refresh_state(account, today, days)
+
+
+def refresh_expired_rollups(org_id: UUID | None = None) -> None:
+    """Move the periods forward in accounts whose day has ended, and commit. org_id=None selects every organization.
+
+    Call it before reading a period rollup, so that the figures do not depend on a sync or a periodic task having run.
+    """
+    statement = select(AccountRollupState.ad_account_id).where(AccountRollupState.expires_at <= get_now())
+    if org_id is not None:
+        statement = statement.where(AccountRollupState.org_id == org_id)
+    for ad_account_id in db.session.scalars(statement).all():
+        lock_account_metrics(ad_account_id)
+        # Another process may have refreshed the account while this one waited for the lock.
+        if db.session.scalar(statement.where(AccountRollupState.ad_account_id == ad_account_id)):
+            refresh_rollups(db.session.get_one(AdAccount, ad_account_id))
+        db.session.commit()
+
+
+def _refresh_account_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
+    db.session.execute(delete(AccountPeriodMetrics).filter_by(ad_account_id=account.id))
+    rows = [
+        {"ad_account_id": account.id, "period": period, "series": series, **vars(totals)}
+        for period in Period
+        for series, totals in sum_series(days, get_period_range(period, today)).items()
+    ]
+    if rows:
+        db.session.execute(insert(AccountPeriodMetrics), rows)
+
+
+def _refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
+    """Unchanged rows are not written, because each write updates every sort index."""
+    metrics, rollup = CampaignDayMetrics, CampaignPeriodMetrics
+    statements = []
+    for period in Period:
+        day_range = get_period_range(period, today)
+        is_in_range = metrics.day.between(day_range.first_day, day_range.last_day)
+        statements.append(
+            select(
+                Campaign.id.label("campaign_id"),
+                literal(period.value).label("period"),
+                literal(account.currency).label("currency"),
+                literal(any(day in day_range for day in days)).label("is_synced"),
+                *build_sum_columns(metrics),
+            )
+            .outerjoin(metrics, (metrics.campaign_id == Campaign.id) & (metrics.ad_account_id == account.id) & is_in_range)
+            .where(Campaign.ad_account_id == account.id)
+            .group_by(Campaign.id)
+        )
+    sums = union_all(*statements).subquery()
+    values = {getattr(rollup, name): sums.c[name] for name in ("currency", "is_synced", *TOTAL_NAMES)}
+    statement = update(rollup).where(
+        rollup.ad_account_id == account.id,
+        rollup.campaign_id == sums.c.campaign_id,
+        rollup.period == sums.c.period,
+        tuple_(*values).is_distinct_from(tuple_(*values.values())),
+    )
+    db.session.execute(statement.values(values).execution_options(synchronize_session=False))
+
+
+def _refresh_state(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
+    state = db.session.get(AccountRollupState, account.id, populate_existing=True)
+    state = state or AccountRollupState(ad_account_id=account.id, org_id=account.org_id)
+    state.today, state.expires_at = today, get_day_end(account.timezone_name, today)
+    if days:
+        latest_day = max(days)
+        state.read_at = days[latest_day].read_at
+        state.backfill_day_count = (latest_day - get_history_range(today).first_day).days + 1 - len(days)
+    db.session.add(state)

@@ -1,0 +1,135 @@
+"""The figures of a member's scope, in one currency."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+
+from sqlalchemy import BigInteger, ColumnElement, cast, func, select
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.metrics.days import build_sum_columns
+from countersign.metrics.models import AccountDayMetrics, AccountPeriodMetrics, AccountRollupState, Series
+from countersign.metrics.periods import HISTORY_DAY_COUNT, DayRange, Period, get_trend_range
+from countersign.metrics.reports import PeriodReport, TrendPoint, build_report
+from countersign.metrics.rollups import refresh_expired_rollups
+from countersign.metrics.totals import Totals
+from countersign.organizations.access import build_scope_filter
+from countersign.organizations.models import Membership
+
+
+@dataclass(frozen=True)
+class CurrencyGroup:
+    """The accounts in scope that share a currency. An account is covered if it is readable and has stored metrics."""
+
+    currency: str
+    currency_offset: int | None
+    account_count: int
+    readable_count: int
+    covered_count: int
+    stored_count: int
+    backfill_day_count: int
+    is_syncing: bool
+    oldest_read_at: datetime | None
+    earliest_today: date | None
+
+
+@dataclass(frozen=True)
+class Coverage:
+    account_count: int
+    covered_account_count: int
+    as_of: datetime | None
+    is_syncing: bool
+    backfill_progress: float | None
+
+
+@dataclass(frozen=True)
+class Summary(PeriodReport):
+    currency: str | None
+    currencies: Sequence[CurrencyGroup]
+    coverage: Coverage
+
+
+def load_summary(membership: Membership, period: Period, currency: str | None) -> Summary:
+    """If currency is None or not in scope, the currency of the most accounts is used."""
+    refresh_expired_rollups(membership.org_id)
+    groups = list_currency_groups(membership)
+    group = next((group for group in groups if group.currency == currency), groups[0] if groups else None)
+    if group is None or group.earliest_today is None:
+        report = build_report(period, get_now().date(), {}, {})
+    else:
+        is_selected = _build_scope_filter(membership) & (AdAccount.currency == group.currency)
+        points = _sum_days(is_selected, get_trend_range(period, group.earliest_today), group.stored_count)
+        report = build_report(period, group.earliest_today, _sum_period(is_selected, period), points)
+    selected_currency = group.currency if group else None
+    return Summary(**vars(report), currency=selected_currency, currencies=groups, coverage=_build_coverage(groups))
+
+
+def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:
+    """Return the currency of the most accounts first."""
+    state = AccountRollupState
+    backfill_day_count = func.sum(func.coalesce(state.backfill_day_count, HISTORY_DAY_COUNT)).filter(AdAccount.readable)
+    statement = (
+        select(
+            AdAccount.currency,
+            func.min(AdAccount.currency_offset),
+            func.count(),
+            func.count().filter(AdAccount.readable),
+            func.count(state.today).filter(AdAccount.readable),
+            func.count(state.today),
+            cast(func.coalesce(backfill_day_count, 0), BigInteger),
+            func.count().filter(AdAccount.is_sync_running | (AdAccount.next_sync_at <= get_now())) > 0,
+            func.min(state.read_at).filter(AdAccount.readable),
+            func.min(state.today),
+        )
+        .outerjoin(state, state.ad_account_id == AdAccount.id)
+        .where(_build_scope_filter(membership))
+        .group_by(AdAccount.currency)
+        .order_by(func.count(state.today).desc(), func.count().desc(), AdAccount.currency)
+    )
+    return [CurrencyGroup(*row) for row in db.session.execute(statement)]
+
+
+def _build_scope_filter(membership: Membership) -> ColumnElement[bool]:
+    return build_scope_filter(membership, AdAccount.org_id, AdAccount.id)
+
+
+def _sum_period(account_filter: ColumnElement[bool], period: Period) -> dict[Series, Totals]:
+    rollup = AccountPeriodMetrics
+    statement = (
+        select(rollup.series, *build_sum_columns(rollup))
+        .join(AdAccount, AdAccount.id == rollup.ad_account_id)
+        .where(account_filter, rollup.period == period)
+        .group_by(rollup.series)
+    )
+    return {row.series: Totals(*row[1:]) for row in db.session.execute(statement)}
+
+
+def _sum_days(account_filter: ColumnElement[bool], day_range: DayRange, account_count: int) -> dict[date, TrendPoint]:
+    metrics = AccountDayMetrics
+    statement = (
+        select(
+            metrics.day,
+            func.sum(metrics.spend),
+            cast(func.sum(metrics.purchases), BigInteger),
+            func.sum(metrics.purchase_value),
+            func.count().filter(metrics.is_complete) < account_count,
+        )
+        .join(AdAccount, AdAccount.id == metrics.ad_account_id)
+        .where(account_filter, metrics.day.between(day_range.first_day, day_range.last_day))
+        .group_by(metrics.day)
+    )
+    return {row.day: TrendPoint(*row) for row in db.session.execute(statement)}
+
+
+def _build_coverage(groups: Sequence[CurrencyGroup]) -> Coverage:
+    backfill_day_count = sum(group.backfill_day_count for group in groups)
+    history_day_count = HISTORY_DAY_COUNT * sum(group.readable_count for group in groups)
+    return Coverage(
+        account_count=sum(group.account_count for group in groups),
+        covered_account_count=sum(group.covered_count for group in groups),
+        as_of=min((group.oldest_read_at for group in groups if group.oldest_read_at), default=None),
+        is_syncing=any(group.is_syncing for group in groups),
+        backfill_progress=1 - backfill_day_count / history_day_count if backfill_day_count else None,
+    )
