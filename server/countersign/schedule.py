@@ -6,6 +6,7 @@ from typing import Any
 from celery import Celery, Task
 
 from countersign.auth.tasks import prune_email_codes
+from countersign.metrics.tasks import roll_over_periods
 from countersign.notifications.tasks import deliver_pushes, enqueue_digests, prune_notifications
 from countersign.proposals.tasks import expire_proposals, recover_applies, remind_of_expiry
 from countersign.sync.tasks import enqueue_due_syncs
@@ -18,6 +19,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (deliver_pushes, timedelta(seconds=30)),
     (enqueue_digests, timedelta(seconds=30)),
     (prune_notifications, timedelta(hours=1)),
+    (roll_over_periods, timedelta(seconds=30)),
     (prune_email_codes, timedelta(hours=1)),
 ]
 

@@ -13,6 +13,8 @@ from countersign.campaigns.models import EDITABLE_STATUSES, Ad, AdSet, Campaign,
 from countersign.campaigns.queries import list_campaign_ads, sum_ad_set_budgets
 from countersign.core.database import build_id_filter, db
 from countersign.core.runtime import get_now
+from countersign.metrics.models import CampaignPeriodMetrics
+from countersign.metrics.totals import Totals
 from countersign.organizations.models import Membership
 from countersign.proposals.change_rules import BudgetLimits, get_budget_limits, list_allowed_changes
 from countersign.proposals.models import IS_OPEN, Proposal, ProposalType
@@ -39,6 +41,11 @@ class CampaignView:
     budget_owner: BudgetOwner | None
     ad_sets_daily_budget_minor: int | None
     open_proposal_ids: list[UUID]
+
+
+@dataclass(frozen=True)
+class CampaignListView(CampaignView):
+    metrics: Totals | None
 
 
 @dataclass(frozen=True)
@@ -73,6 +80,11 @@ def build_campaign_views(campaigns: Sequence[Campaign]) -> list[CampaignView]:
         )
         for campaign in campaigns
     ]
+
+
+def build_campaign_list_views(rollups: Sequence[CampaignPeriodMetrics]) -> list[CampaignListView]:
+    views = build_campaign_views([rollup.campaign for rollup in rollups])
+    return [CampaignListView(**vars(view), metrics=row.synced_totals) for view, row in zip(views, rollups, strict=True)]
 
 
 def build_campaign_detail_view(campaign: Campaign, viewer: Membership) -> CampaignDetailView:

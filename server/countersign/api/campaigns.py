@@ -7,15 +7,25 @@ from countersign.api.authentication import get_request_membership, get_request_u
 from countersign.api.blueprint import create_blueprint
 from countersign.api.campaign_views import (
     CampaignDetailView,
-    CampaignView,
+    CampaignListView,
     build_campaign_detail_view,
-    build_campaign_views,
+    build_campaign_list_views,
 )
-from countersign.api.schemas.campaigns import CampaignDetailSchema, CampaignPageSchema, CampaignQuerySchema
+from countersign.api.schemas.base import OrgQuerySchema, PageQuerySchema
+from countersign.api.schemas.campaigns import (
+    CampaignDetailSchema,
+    CampaignIndexSchema,
+    CampaignPageSchema,
+    CampaignQuerySchema,
+)
+from countersign.api.schemas.proposals import ProposalPageSchema
 from countersign.campaigns.models import Campaign
-from countersign.campaigns.queries import list_campaigns
+from countersign.campaigns.queries import list_campaign_index
 from countersign.core.pagination import Page
+from countersign.metrics.campaign_list import CampaignListQuery, list_campaign_metrics
 from countersign.organizations.access import get_accessible_resource
+from countersign.proposals.campaign_history import list_decided_proposals
+from countersign.proposals.views import ProposalView, build_views
 
 blueprint = create_blueprint("campaigns")
 
@@ -23,10 +33,18 @@ blueprint = create_blueprint("campaigns")
 @blueprint.get("/campaigns")
 @blueprint.arguments(CampaignQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, CampaignPageSchema)
-def get_campaigns(org_id: UUID, **query: Any) -> Page[CampaignView]:
-    """List the campaigns in the member's scope"""
-    page = list_campaigns(get_request_membership(org_id), **query)
-    return Page(build_campaign_views(page.items), page.next_cursor)
+def get_campaigns(org_id: UUID, cursor: str | None, limit: int, **query: Any) -> Page[CampaignListView]:
+    """List the campaigns in the member's scope, with their totals for a period"""
+    page = list_campaign_metrics(get_request_membership(org_id), CampaignListQuery(**query), cursor, limit)
+    return Page(build_campaign_list_views(page.items), page.next_cursor)
+
+
+@blueprint.get("/campaigns/index")
+@blueprint.arguments(OrgQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, CampaignIndexSchema)
+def get_campaign_index(org_id: UUID) -> dict[str, Any]:
+    """List the id and name of every campaign in the member's scope, without pagination"""
+    return {"items": [row._asdict() for row in list_campaign_index(get_request_membership(org_id))]}
 
 
 @blueprint.get("/campaigns/<uuid:campaign_id>")
@@ -35,3 +53,13 @@ def get_campaign(campaign_id: UUID) -> CampaignDetailView:
     """Get a campaign with its ad sets, ads and the changes that the member may propose"""
     campaign, membership = get_accessible_resource(get_request_user().id, Campaign, campaign_id)
     return build_campaign_detail_view(campaign, membership)
+
+
+@blueprint.get("/campaigns/<uuid:campaign_id>/history")
+@blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, ProposalPageSchema)
+def get_campaign_history(campaign_id: UUID, cursor: str | None, limit: int) -> Page[ProposalView]:
+    """List a campaign's decided proposals, latest first"""
+    campaign, membership = get_accessible_resource(get_request_user().id, Campaign, campaign_id)
+    page = list_decided_proposals(campaign, cursor, limit)
+    return Page(build_views(page.items, membership), page.next_cursor)

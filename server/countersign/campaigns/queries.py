@@ -3,29 +3,20 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import BigInteger, cast, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import BigInteger, Row, cast, func, select
 
-from countersign.campaigns.models import EDITABLE_STATUSES, Ad, AdSet, Campaign, ObjectStatus
+from countersign.campaigns.models import Ad, AdSet, Campaign, ObjectStatus
 from countersign.core.database import build_id_filter, db
-from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
 
-NAME_ORDER = SortOrder("campaign_name", [func.lower(Campaign.name, type_=Campaign.name.type), Campaign.id])
 
-
-def list_campaigns(
-    membership: Membership, *, account_id: UUID | None, status: ObjectStatus | None, cursor: str | None, limit: int
-) -> Page[Campaign]:
-    """Return campaigns in the member's scope by name. Archived and deleted ones appear only if status selects them."""
-    statement = select(Campaign).where(
-        build_scope_filter(membership, Campaign.org_id, Campaign.ad_account_id),
-        Campaign.status.in_([status] if status else EDITABLE_STATUSES),
+def list_campaign_index(membership: Membership) -> Sequence[Row[UUID, str, str, UUID]]:
+    """Return the id, name, status and account of every campaign in the member's scope, for the app's search."""
+    statement = select(Campaign.id, Campaign.name, Campaign.status, Campaign.ad_account_id).where(
+        build_scope_filter(membership, Campaign.org_id, Campaign.ad_account_id)
     )
-    if account_id is not None:
-        statement = statement.where(Campaign.ad_account_id == account_id)
-    return select_page(statement.options(joinedload(Campaign.account, innerjoin=True)), NAME_ORDER, cursor, limit)
+    return db.session.execute(statement.order_by(func.lower(Campaign.name), Campaign.id)).all()
 
 
 def sum_ad_set_budgets(campaign_ids: Sequence[UUID]) -> dict[UUID, int | None]:

@@ -68,7 +68,7 @@ def sum_ad_spend(campaign_id: UUID, day_range: DayRange) -> dict[UUID, Decimal]:
         .where(Ad.campaign_id == campaign_id, AdDayMetrics.day.between(day_range.first_day, day_range.last_day))
         .group_by(AdDayMetrics.ad_id)
     )
-    return dict(db.session.execute(statement).tuples().all())
+    return dict(db.session.execute(statement).all())
 
 
 def sum_series(days: Mapping[date, SyncedDay], day_range: DayRange) -> dict[Series, Totals]:

@@ -79,7 +79,9 @@ def _refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[dat
                 literal(any(day in day_range for day in days)).label("is_synced"),
                 *build_sum_columns(metrics),
             )
-            .outerjoin(metrics, (metrics.campaign_id == Campaign.id) & (metrics.ad_account_id == account.id) & is_in_range)
+            .outerjoin(
+                metrics, (metrics.campaign_id == Campaign.id) & (metrics.ad_account_id == account.id) & is_in_range
+            )
             .where(Campaign.ad_account_id == account.id)
             .group_by(Campaign.id)
         )

@@ -1,7 +1,9 @@
 """Stores reads of insights. Each replaces a whole range of days, so a row that Meta withdrew is removed."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import fields
 from datetime import datetime
+from operator import attrgetter
 from typing import cast
 from uuid import UUID
 
@@ -12,7 +14,7 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.cache import map_external_ids, upsert_rows
 from countersign.campaigns.models import Ad, Campaign, ObjectStatus
 from countersign.core.database import db
-from countersign.meta_api.insights import InsightRow
+from countersign.meta_api.insights import InsightRow, InsightTotals
 from countersign.metrics.days import build_sum_columns
 from countersign.metrics.models import AccountDayMetrics, AdDayMetrics, CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_local_day
@@ -20,17 +22,7 @@ from countersign.metrics.rollups import lock_account_metrics, refresh_rollups
 from countersign.metrics.totals import Totals
 
 DayModel = type[CampaignDayMetrics] | type[AdDayMetrics] | type[AccountDayMetrics]
-CAMPAIGN_COLUMNS = (
-    "campaign_id",
-    "day",
-    "ad_account_id",
-    "spend",
-    "purchases",
-    "purchase_value",
-    "impressions",
-    "clicks",
-    "link_clicks",
-)
+INSIGHT_NAMES = tuple(field.name for field in fields(InsightTotals))
 
 
 def store_campaign_insights(
@@ -41,12 +33,13 @@ def store_campaign_insights(
     campaign_ids = _resolve_campaign_ids(account, rows, read_started_at)
     # Meta can repeat a row on two pages when the report changes between the requests.
     totals_by_key = {(row.campaign_external_id, row.day): row.totals for row in rows if row.day in day_range}
+    get_values = attrgetter(*INSIGHT_NAMES)
     records = (
-        (campaign_ids[key], day, account.id, t.spend, t.purchases, t.purchase_value, t.impressions, t.clicks, t.link_clicks)
-        for (key, day), t in totals_by_key.items()
+        (campaign_ids[external_id], day, account.id, *get_values(totals))
+        for (external_id, day), totals in totals_by_key.items()
     )
     _delete_days(CampaignDayMetrics, account, day_range)
-    _copy_records(CampaignDayMetrics, CAMPAIGN_COLUMNS, records)
+    _copy_records(CampaignDayMetrics, ("campaign_id", "day", "ad_account_id", *INSIGHT_NAMES), records)
     _replace_account_days(account, day_range, read_started_at)
     refresh_rollups(account)
 

@@ -67,28 +67,29 @@ def load_summary(membership: Membership, period: Period, currency: str | None) -
 
 
 def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:
-    """Return the currency of the most accounts first."""
+    """The currency of the most accounts with stored metrics comes first."""
     state = AccountRollupState
     backfill_day_count = func.sum(func.coalesce(state.backfill_day_count, HISTORY_DAY_COUNT)).filter(AdAccount.readable)
+    is_sync_pending = AdAccount.is_sync_running | (AdAccount.next_sync_at <= get_now())
     statement = (
         select(
             AdAccount.currency,
-            func.min(AdAccount.currency_offset),
-            func.count(),
-            func.count().filter(AdAccount.readable),
-            func.count(state.today).filter(AdAccount.readable),
-            func.count(state.today),
-            cast(func.coalesce(backfill_day_count, 0), BigInteger),
-            func.count().filter(AdAccount.is_sync_running | (AdAccount.next_sync_at <= get_now())) > 0,
-            func.min(state.read_at).filter(AdAccount.readable),
-            func.min(state.today),
+            func.min(AdAccount.currency_offset).label("currency_offset"),
+            func.count().label("account_count"),
+            func.count().filter(AdAccount.readable).label("readable_count"),
+            func.count(state.today).filter(AdAccount.readable).label("covered_count"),
+            func.count(state.today).label("stored_count"),
+            cast(func.coalesce(backfill_day_count, 0), BigInteger).label("backfill_day_count"),
+            (func.count().filter(is_sync_pending) > 0).label("is_syncing"),
+            func.min(state.read_at).filter(AdAccount.readable).label("oldest_read_at"),
+            func.min(state.today).label("earliest_today"),
         )
         .outerjoin(state, state.ad_account_id == AdAccount.id)
         .where(_build_scope_filter(membership))
         .group_by(AdAccount.currency)
         .order_by(func.count(state.today).desc(), func.count().desc(), AdAccount.currency)
     )
-    return [CurrencyGroup(*row) for row in db.session.execute(statement)]
+    return [CurrencyGroup(**row) for row in db.session.execute(statement).mappings()]
 
 
 def _build_scope_filter(membership: Membership) -> ColumnElement[bool]:

@@ -12,9 +12,12 @@ from countersign.audit.models import AuditEvent
 from countersign.auth.models import User
 from countersign.campaigns.links import build_ads_manager_url
 from countersign.core.database import db
+from countersign.metrics.campaign_list import load_period_totals
+from countersign.metrics.periods import Period
+from countersign.metrics.totals import Totals
 from countersign.organizations.models import Membership
 from countersign.proposals.actions import ProposalAction, WaitingFor, get_waiting_for, list_allowed_actions
-from countersign.proposals.models import Proposal, ProposalState
+from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
 from countersign.proposals.queries import reload_with_names
 
 
@@ -54,6 +57,7 @@ class ProposalView:
     row: Proposal
     allowed_actions: list[ProposalAction]
     waiting_for: WaitingFor | None
+    campaign_week: Totals | None
 
     @property
     def campaign(self) -> CampaignReference:
@@ -75,17 +79,21 @@ class ProposalDetailView(ProposalView):
 
 def build_views(proposals: Sequence[Proposal], viewer: Membership) -> list[ProposalView]:
     approvers = load_approvers(proposals, viewer.org_id)
+    campaign_ids = [row.campaign_id for row in proposals if row.campaign_id and row.state in OPEN_STATES]
+    weeks = load_period_totals(viewer.org_id, campaign_ids, Period.LAST_7_DAYS)
     views = []
     for proposal in proposals:
         approver = approvers.get(proposal.decided_by_id)
         allowed_actions = list_allowed_actions(proposal, viewer, approver)
-        views.append(ProposalView(proposal, allowed_actions, get_waiting_for(proposal, viewer, approver)))
+        waiting_for = get_waiting_for(proposal, viewer, approver)
+        week = weeks.get(proposal.campaign_id) if proposal.campaign_id and proposal.state in OPEN_STATES else None
+        views.append(ProposalView(proposal, allowed_actions, waiting_for, week))
     return views
 
 
 def build_detail_view(proposal: Proposal, viewer: Membership) -> ProposalDetailView:
     [view] = build_views([reload_with_names(proposal)], viewer)
-    return ProposalDetailView(proposal, view.allowed_actions, view.waiting_for, load_timeline(proposal.id))
+    return ProposalDetailView(**vars(view), timeline=load_timeline(proposal.id))
 
 
 def load_approvers(proposals: Sequence[Proposal], org_id: UUID) -> dict[UUID | None, Membership]:

@@ -13,6 +13,7 @@ from countersign.meta_api.accounts import fetch_account
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
 from countersign.sync.failures import reschedule_failed_sync
+from countersign.sync.insights import sync_insights
 from countersign.sync.locking import claim_due_sync
 from countersign.sync.missing_objects import sync_missing_objects
 from countersign.sync.quota import require_spare_quota
@@ -29,6 +30,7 @@ SYNC_STEPS: list[Callable[[AdAccount, GraphClient], None]] = [
     sync_account_details,
     sync_structure,
     sync_missing_objects,
+    sync_insights,
 ]
 
 

@@ -70,7 +70,7 @@ export const routes = [
     const campaigns = campaignsState.campaigns
       .filter(({ adAccountId }) => !query.accountId || adAccountId === query.accountId)
       .filter(({ status }) => !query.status || status === query.status);
-    return selectPage(campaigns, query.cursor);
+    return selectPage(campaigns.map((campaign) => ({ ...campaign, metrics: null })), query.cursor);
   }),
   defineRoute("get", "/campaigns/{campaign_id}", ({ pathParams }) =>
     findById(campaignsState.campaigns, pathParams.campaign_id),

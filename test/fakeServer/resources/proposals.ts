@@ -42,6 +42,7 @@ export function buildProposal(overrides: Partial<ProposalDetail> = {}): Proposal
     failureMessage: null,
     allowedActions: ["approve", "reject"],
     waitingFor: "approval",
+    campaignWeek: null,
     adsManagerUrl: campaign.adsManagerUrl,
     baselineDifferences: [],
     timeline: [{ kind: "created", actor: proposedBy, cause: null, createdAt }],

@@ -2,12 +2,23 @@ from marshmallow import fields, validate
 
 from countersign.ad_accounts.models import UnreadableReason
 from countersign.api.campaign_views import BudgetOwner, BudgetReadOnlyReason
-from countersign.api.schemas.base import OrgQuerySchema, PageQuerySchema, PageSchema, ResponseSchema, ViewSchema
+from countersign.api.schemas.base import PageQuerySchema, PageSchema, ResponseSchema, ViewSchema
+from countersign.api.schemas.metrics import SummaryQuerySchema, TotalsSchema
 from countersign.campaigns.models import ObjectStatus
+from countersign.metrics.campaign_list import CampaignSort, SortDirection
 from countersign.proposals.models import CHANGE_TYPES
 
 
-class CampaignQuerySchema(OrgQuerySchema, PageQuerySchema):
+class CampaignQuerySchema(SummaryQuerySchema, PageQuerySchema):
+    sort = fields.Enum(
+        CampaignSort,
+        by_value=True,
+        load_default=CampaignSort.NAME,
+        metadata={"description": "spend and cost_per_purchase list one currency. Undefined ratios come last."},
+    )
+    direction = fields.Enum(
+        SortDirection, by_value=True, load_default=None, metadata={"description": "asc for name, otherwise desc."}
+    )
     account_id = fields.UUID(load_default=None)
     status = fields.Enum(
         ObjectStatus, by_value=True, load_default=None, metadata={"description": "The default is ACTIVE and PAUSED."}
@@ -48,8 +59,23 @@ class CampaignSchema(BudgetedObjectSchema):
     synced_at = fields.DateTime()
 
 
+class CampaignListItemSchema(CampaignSchema):
+    metrics = fields.Nested(TotalsSchema, allow_none=True, metadata={"description": "Null if no day is synced."})
+
+
 class CampaignPageSchema(PageSchema):
-    items = fields.List(fields.Nested(CampaignSchema))
+    items = fields.List(fields.Nested(CampaignListItemSchema))
+
+
+class CampaignIndexEntrySchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
+    status = fields.String()
+    ad_account_id = fields.UUID()
+
+
+class CampaignIndexSchema(ResponseSchema):
+    items = fields.List(fields.Nested(CampaignIndexEntrySchema))
 
 
 class BudgetLimitsSchema(ResponseSchema):

@@ -82,14 +82,3 @@ class CampaignReportSchema(PeriodReportSchema):
         keys=fields.UUID(), values=fields.Float(), metadata={"description": "An ad without delivery is absent."}
     )
     applied_changes = fields.List(fields.Nested(AppliedChangeSchema))
-
-
-class CampaignIndexEntrySchema(ResponseSchema):
-    id = fields.UUID()
-    name = fields.String()
-    status = fields.String()
-    ad_account_id = fields.UUID()
-
-
-class CampaignIndexSchema(ResponseSchema):
-    items = fields.List(fields.Nested(CampaignIndexEntrySchema))

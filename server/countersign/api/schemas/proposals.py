@@ -1,6 +1,7 @@
 from marshmallow import fields, validate
 
 from countersign.api.schemas.base import PageSchema, ResponseSchema, UserReferenceSchema, ViewSchema
+from countersign.api.schemas.metrics import TotalsSchema
 from countersign.api.schemas.proposal_requests import ChangeValueSchema
 from countersign.proposals.actions import ProposalAction, WaitingFor
 from countersign.proposals.baseline import TARGET_CAMPAIGN_FIELDS
@@ -58,6 +59,9 @@ class ProposalSchema(ViewSchema):
 
     allowed_actions = fields.List(fields.Enum(ProposalAction, by_value=True))
     waiting_for = fields.Enum(WaitingFor, by_value=True, allow_none=True)
+    campaign_week = fields.Nested(
+        TotalsSchema, allow_none=True, metadata={"description": "The campaign's last 7 days, for an open proposal."}
+    )
 
 
 class BaselineDifferenceSchema(ResponseSchema):
