@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "6480797de14f"
-down_revision = "5c1e7a90b3d2"
+down_revision = "6930364c29c6"
 
 INSERT_ROLLUPS = """
 INSERT INTO campaign_period_metrics (campaign_id, period, org_id, ad_account_id, currency)
