@@ -25,6 +25,7 @@ export const lightColors = {
   cardBorder: "#eef2f7",
   fieldBorder: "#8291a7",
   focusRing: "rgba(79, 70, 229, 0.16)",
+  invalidRing: "rgba(239, 68, 68, 0.18)",
   backdrop: "rgba(0, 0, 0, 0.42)",
   countBadge: "#dc2626",
   onGradient: "#ffffff",
@@ -83,11 +84,11 @@ export const lightTones: Record<Tone, ToneColors> = {
 };
 
 export const darkTones: Record<Tone, ToneColors> = {
-  primary: buildDarkTone("#818cf8", "#1e1b4b", "#312e81", "#c7d2fe"),
-  success: buildDarkTone("#34d399", "#022c22", "#065f46", "#a7f3d0"),
-  danger: buildDarkTone("#f87171", "#450a0a", "#7f1d1d", "#fecaca"),
-  warning: buildDarkTone("#fbbf24", "#451a03", "#78350f", "#fde68a"),
-  info: buildDarkTone("#38bdf8", "#082f49", "#075985", "#bae6fd"),
+  primary: buildDarkTone("#818cf8", "#1e1b4b", "#282f6b", "#c7d2fe"),
+  success: buildDarkTone("#34d399", "#022c22", "#12463f", "#a7f3d0"),
+  danger: buildDarkTone("#f87171", "#450a0a", "#4f2437", "#fecaca"),
+  warning: buildDarkTone("#fbbf24", "#451a03", "#453a22", "#fde68a"),
+  info: buildDarkTone("#38bdf8", "#082f49", "#133f61", "#bae6fd"),
   neutral: buildDarkTone("#94a3b8", "#0f172a", "#1f3a61", "#cbd5e1"),
 };
 

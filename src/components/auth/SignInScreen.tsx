@@ -47,12 +47,14 @@ export function SignInScreen() {
         control={control}
         name="email"
         label={t("auth.fields.email")}
+        placeholder={t("auth.placeholders.email")}
         onSubmitEditing={() => setFocus("password")}
       />
       <FormTextField
         control={control}
         name="password"
         label={t("auth.fields.password")}
+        placeholder={t("auth.placeholders.password")}
         variant="inset"
         icon={Lock}
         isPassword

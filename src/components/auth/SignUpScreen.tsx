@@ -48,6 +48,7 @@ export function SignUpScreen() {
         control={control}
         name="name"
         label={t("auth.fields.name")}
+        placeholder={t("auth.placeholders.name")}
         variant="inset"
         icon={User}
         autoComplete="name"
@@ -62,6 +63,7 @@ export function SignUpScreen() {
         control={control}
         name="email"
         label={t("auth.fields.email")}
+        placeholder={t("auth.placeholders.email")}
         onSubmitEditing={() => setFocus("password")}
       />
       <Column gap="xs">
@@ -69,6 +71,7 @@ export function SignUpScreen() {
           control={control}
           name="password"
           label={t("auth.fields.password")}
+          placeholder={t("auth.placeholders.newPassword")}
           hint={password === "" ? t("auth.strength.hint", { limit: MIN_PASSWORD_LENGTH }) : undefined}
           variant="inset"
           icon={Lock}

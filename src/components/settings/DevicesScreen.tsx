@@ -2,7 +2,7 @@ import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { useTranslation } from "react-i18next";
 
 import { ErrorState } from "@/components/ui/ErrorState";
-import { IntroductionCard } from "@/components/ui/IntroductionCard";
+import { IntroductionCard, IntroductionCardSkeleton } from "@/components/ui/IntroductionCard";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -39,7 +39,11 @@ export function DevicesScreen() {
       footer={hasOtherDevices && <SignOutOthersButton deviceCount={otherDevices.length} />}
       onRefresh={refetch}
     >
-      {!devices && !error && <ListSkeleton rowCount={3} />}
+      {!devices && !error && (
+        <ListSkeleton rowCount={3}>
+          <IntroductionCardSkeleton />
+        </ListSkeleton>
+      )}
       {!devices && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
       {devices && (
         <>

@@ -3,7 +3,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
 import { ErrorState } from "@/components/ui/ErrorState";
-import { IntroductionCard } from "@/components/ui/IntroductionCard";
+import { IntroductionCard, IntroductionCardSkeleton } from "@/components/ui/IntroductionCard";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { Notice } from "@/components/ui/Notice";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -44,7 +44,11 @@ export function EmergencyStopScreen() {
       header={<PageHeader eyebrow={organization?.name} title={t("settings.stop.title")} hasBackButton />}
       onRefresh={refetch}
     >
-      {!organization && !error && <ListSkeleton rowCount={4} />}
+      {!organization && !error && (
+        <ListSkeleton rowCount={4}>
+          <IntroductionCardSkeleton />
+        </ListSkeleton>
+      )}
       {!organization && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
       {organization && (
         <>

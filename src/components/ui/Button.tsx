@@ -29,7 +29,11 @@ const SIZES = {
   large: { minHeight: 54, paddingHorizontal: spacing.xl, iconSize: 20, text: "button" },
 } as const;
 
-function getAppearance({ colors, tones }: Theme, variant: ButtonVariant): ViewStyle & { color: string } {
+function getAppearance(
+  { colors, tones }: Theme,
+  variant: ButtonVariant,
+  isDisabled: boolean,
+): ViewStyle & { color: string } {
   switch (variant) {
     case "primary":
       return { color: colors.onGradient, boxShadow: shadows.action };
@@ -40,7 +44,7 @@ function getAppearance({ colors, tones }: Theme, variant: ButtonVariant): ViewSt
     case "dangerOutline":
       return { color: tones.danger.solid, borderColor: tones.danger.solid, borderWidth: 1.5 };
     case "text":
-      return { color: tones.primary.solid };
+      return { color: isDisabled ? colors.textSecondary : tones.primary.solid };
     case "danger":
     case "success":
       return { color: tones[variant].onSolid, backgroundColor: tones[variant].solid };
@@ -59,7 +63,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const theme = useTheme();
-  const { color, ...appearance } = getAppearance(theme, variant);
+  const { color, ...appearance } = getAppearance(theme, variant, isDisabled);
   const { iconSize, text, ...dimensions } = SIZES[size];
   return (
     <Touchable
@@ -68,7 +72,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[isDisabled && styles.disabled, style]}
+      style={[isDisabled && variant !== "text" && styles.disabled, style]}
     >
       <View style={[styles.pill, dimensions, appearance]}>
         {variant === "primary" && (

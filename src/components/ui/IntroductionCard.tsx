@@ -6,6 +6,7 @@ import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Column } from "./Column";
 import type { IconComponent } from "./Icon";
+import { Skeleton } from "./Skeleton";
 import { TintedIcon } from "./TintedIcon";
 
 type IntroductionCardProps = { icon: IconComponent; tone?: Tone; title: string; message: string };
@@ -23,6 +24,16 @@ export function IntroductionCard({ icon, tone, title, message }: IntroductionCar
           {message}
         </AppText>
       </Column>
+    </Card>
+  );
+}
+
+export function IntroductionCardSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <Skeleton width={64} height={64} radius="pill" />
+      <Skeleton width="55%" height={22} />
+      <Skeleton width="80%" height={14} />
     </Card>
   );
 }

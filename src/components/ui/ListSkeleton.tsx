@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -7,10 +8,17 @@ import { Row } from "./Row";
 import { Skeleton } from "./Skeleton";
 import { SkeletonGroup } from "./SkeletonGroup";
 
+type ListSkeletonProps = {
+  rowCount?: number;
+  /** Placeholders for what precedes the list. */
+  children?: ReactNode;
+};
+
 /** The loading state of a card of list rows. */
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
+export function ListSkeleton({ rowCount = 5, children }: ListSkeletonProps) {
   return (
     <SkeletonGroup>
+      {children}
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} gap="md" style={styles.row}>

@@ -1,19 +1,19 @@
-import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type BottomSheetBackdropProps, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
-import { createThemedStyles } from "@/hooks/useTheme";
 import { ActionFooter } from "./ActionFooter";
 import { AppText } from "./AppText";
 import { Column } from "./Column";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { SheetContext } from "./SheetContext";
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from "./SheetParts";
 
 type SheetProps = {
   title: string;
@@ -34,12 +34,16 @@ const MAX_HEIGHT_FRACTION = 0.88;
  */
 export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, children }: SheetProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={onClose} />,
+    [onClose],
+  );
 
   useAndroidBack(onClose);
   useEffect(() => {
@@ -67,9 +71,10 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
       enablePanDownToClose={!hasUnsavedInput}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      backdropComponent={({ style }) => <Pressable aria-hidden onPress={onClose} style={[style, styles.backdrop]} />}
+      containerComponent={SheetContainer}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      backdropComponent={renderBackdrop}
     >
       <SheetContext value>
         <BottomSheetScrollView
@@ -108,9 +113,4 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  background: { borderRadius: radii.hero, backgroundColor: colors.surface },
-  handle: { width: 42, height: 4, backgroundColor: colors.border },
-  backdrop: { backgroundColor: colors.backdrop },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-}));
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl } });

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { radii, spacing } from "@/constants/theme";
-import { typography } from "@/constants/typography";
+import { fontFamilies, typography } from "@/constants/typography";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { BareTextInput, type BareTextInputProps } from "./BareTextInput";
@@ -58,6 +58,7 @@ export function TextField({
           isPassword && styles.passwordFrame,
           isFocused && styles.focusedFrame,
           !!error && styles.invalidFrame,
+          !!error && isFocused && styles.invalidRing,
         ]}
       >
         {icon && <Icon icon={icon} size={20} />}
@@ -81,7 +82,12 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, styles[`${variant}Input`], inputProps.multiline && styles.lines]}
+            style={[
+              styles.input,
+              inputProps.value === "" && styles.emptyInput,
+              styles[`${variant}Input`],
+              inputProps.multiline && styles.lines,
+            ]}
           />
         </View>
         {trailing}
@@ -115,10 +121,12 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   passwordFrame: { paddingEnd: spacing.xs },
   focusedFrame: { borderColor: tones.primary.solid, boxShadow: `0 0 0 4px ${colors.focusRing}` },
   invalidFrame: { borderColor: tones.danger.solid },
+  invalidRing: { boxShadow: `0 0 0 4px ${colors.invalidRing}` },
   body: { flex: 1, minWidth: 0 },
   // The input extends under the inset label, so that a tap on the label focuses it.
   inset: { marginTop: 10, marginBottom: -26, pointerEvents: "none" },
   input: { flexGrow: 0, flexBasis: "auto" },
+  emptyInput: { fontFamily: fontFamilies.regular },
   standardInput: { minHeight: 50 },
   insetInput: { minHeight: 60, paddingTop: 26, paddingBottom: spacing.sm },
   amountInput: {

@@ -7,11 +7,11 @@ import { Notice } from "./Notice";
 import type { ToastTone } from "./showToast";
 
 function renderToast(tone: ToastTone, { text1, text2, isVisible }: ToastConfigParams<unknown>) {
+  if (!text1) return null;
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
-  if (!isVisible) return null;
   return (
-    <View style={styles.toast}>
-      <Notice tone={tone} title={text1} message={text2} isAnnounced />
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <Notice tone={tone} title={text1} message={text2} isAnnounced={isVisible} />
     </View>
   );
 }

@@ -1,0 +1,56 @@
+// These replace the library's default parts, which have untranslated screen-reader labels.
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import type { PropsWithChildren } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { Extrapolation, interpolate, useAnimatedStyle } from "react-native-reanimated";
+
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+
+/** Keeps VoiceOver inside the sheet. */
+export function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+export function SheetBackdrop({ animatedIndex, style, onPress }: BottomSheetBackdropProps & { onPress: () => void }) {
+  const styles = useStyles();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], Extrapolation.CLAMP),
+  }));
+  return (
+    <Animated.View aria-hidden style={[style, fadeStyle]}>
+      <Pressable accessible={false} onPress={() => onPress()} style={styles.backdrop} />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  background: {
+    borderTopStartRadius: radii.hero,
+    borderTopEndRadius: radii.hero,
+    backgroundColor: colors.surface,
+    pointerEvents: "none",
+  },
+  handle: {
+    alignSelf: "center",
+    width: 42,
+    height: 4,
+    marginVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+}));
