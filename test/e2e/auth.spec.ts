@@ -9,6 +9,8 @@ async function submitSignUp(page: Page): Promise<string> {
   await clickButton(page, "Create an account");
   await fillSignUpForm(page);
   await clickButton(page, "Create account");
+  // The inbox keeps earlier tests' mail, so wait until the server has sent this code.
+  await expect(page).toHaveURL("/verify");
   const { body } = await waitForMail(NEW_USER.email);
   return body.match(/\b\d{6}\b/)?.[0] ?? "";
 }

@@ -4,7 +4,8 @@ import { queryClient } from "@/services/queryClient";
 
 import { fakeServer } from "../fakeServer/fakeServer";
 import { updateOrganization } from "../fakeServer/resources/organizations";
-import { FakeApiError } from "../fakeServer/route";
+import { buildProposal } from "../fakeServer/resources/proposals";
+import { defineRoute, FakeApiError } from "../fakeServer/route";
 import { pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/renderApp";
 
@@ -49,6 +50,19 @@ describe("stopping", () => {
     await pressButton("Stop writes");
 
     expect(getStopBodies()).toEqual([]);
+  });
+
+  test("lists the writes in flight", async () => {
+    const proposal = buildProposal({ state: "applying" });
+    fakeServer.override(
+      defineRoute("post", STOP_PATH, () => ({ ...updateOrganization(STOP), writesInFlight: [proposal] })),
+    );
+    await openConfirmation(true);
+
+    await pressButton("Stop writes");
+
+    expect(await screen.findByText("1 change was already on its way")).toBeOnTheScreen();
+    expect(screen.getByText(proposal.campaign.name)).toBeOnTheScreen();
   });
 
   test("reports a stop that timed out without effect, and does not resend it", async () => {

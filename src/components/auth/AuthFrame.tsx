@@ -53,7 +53,7 @@ export function AuthFrame({ title, subtitle, emailAddress, icon, onBack, childre
                   <TintedIcon icon={icon} size={64} shape="circle" />
                 </View>
               )}
-              <AppText variant="headline" role="heading" isCentered>
+              <AppText variant={isCompact ? "title" : "headline"} role="heading" isCentered>
                 {title}
               </AppText>
               <AppText color="secondary" isCentered style={styles.subtitle}>

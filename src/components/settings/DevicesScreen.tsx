@@ -1,15 +1,14 @@
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { useTranslation } from "react-i18next";
 
-import { ErrorState } from "@/components/ui/ErrorState";
 import { IntroductionCard, IntroductionCardSkeleton } from "@/components/ui/IntroductionCard";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
+import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { useDevicesQuery } from "@/hooks/useDevices";
-import { getErrorMessage } from "@/services/apiError";
 import type { Device } from "@/services/devices";
 
 import { DeviceRow } from "./DeviceRow";
@@ -30,21 +29,26 @@ function DeviceSection({ title, devices }: { title: string; devices: Device[] })
 
 export function DevicesScreen() {
   const { t } = useTranslation();
-  const { data: devices, error, refetch } = useDevicesQuery();
+  const query = useDevicesQuery();
+  const devices = query.data;
   const otherDevices = devices?.filter((device) => !device.current) ?? [];
   const hasOtherDevices = otherDevices.length > 0;
   return (
     <Screen
       header={<PageHeader eyebrow={t("settings.title")} title={t("settings.devices.title")} hasBackButton />}
       footer={hasOtherDevices && <SignOutOthersButton deviceCount={otherDevices.length} />}
-      onRefresh={refetch}
+      onRefresh={query.refetch}
     >
-      {!devices && !error && (
-        <ListSkeleton rowCount={3}>
-          <IntroductionCardSkeleton />
-        </ListSkeleton>
+      {!devices && (
+        <QueryFallback
+          query={query}
+          skeleton={
+            <ListSkeleton rowCount={3}>
+              <IntroductionCardSkeleton />
+            </ListSkeleton>
+          }
+        />
       )}
-      {!devices && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
       {devices && (
         <>
           <IntroductionCard

@@ -2,14 +2,13 @@ import OctagonPause from "lucide-react-native/icons/octagon-pause";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
-import { ErrorState } from "@/components/ui/ErrorState";
 import { IntroductionCard, IntroductionCardSkeleton } from "@/components/ui/IntroductionCard";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { Notice } from "@/components/ui/Notice";
 import { PageHeader } from "@/components/ui/PageHeader";
+import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
 import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrganizations";
-import { getErrorMessage } from "@/services/apiError";
 import type { Organization } from "@/services/organizations";
 
 import { describeStop } from "./describeStop";
@@ -37,19 +36,23 @@ function StopStatus({ organization }: { organization: Organization }) {
 
 export function EmergencyStopScreen() {
   const { t } = useTranslation();
-  const { error, refetch } = useOrganizationsQuery();
+  const query = useOrganizationsQuery();
   const organization = useCurrentOrganization();
   return (
     <Screen
       header={<PageHeader eyebrow={organization?.name} title={t("settings.stop.title")} hasBackButton />}
-      onRefresh={refetch}
+      onRefresh={query.refetch}
     >
-      {!organization && !error && (
-        <ListSkeleton rowCount={4}>
-          <IntroductionCardSkeleton />
-        </ListSkeleton>
+      {!organization && (
+        <QueryFallback
+          query={query}
+          skeleton={
+            <ListSkeleton rowCount={4}>
+              <IntroductionCardSkeleton />
+            </ListSkeleton>
+          }
+        />
       )}
-      {!organization && error && <ErrorState message={getErrorMessage(error)} onRetry={refetch} />}
       {organization && (
         <>
           <StopStatus organization={organization} />

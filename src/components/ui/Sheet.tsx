@@ -1,8 +1,9 @@
-import { type BottomSheetBackdropProps, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { type BottomSheetBackdropProps, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/constants/theme";
@@ -36,8 +37,6 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isMountedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const renderBackdrop = useCallback(
@@ -46,70 +45,59 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
   );
 
   useAndroidBack(onClose);
-  useEffect(() => {
-    isMountedRef.current = true;
-    modalRef.current?.present();
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
-  // The modal also reports the end of the closing animation that follows an unmount.
-  function handleDismiss() {
-    if (isMountedRef.current) onClose();
-  }
-
+  // BottomSheetModal is avoided: its portal updates after the render, which drops typed characters, and it stays
+  // on screen after an unmount if its closing animation is interrupted.
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={title}
-      stackBehavior="push"
-      topInset={insets.top}
-      maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
-      enablePanDownToClose={!hasUnsavedInput}
-      keyboardBlurBehavior="restore"
-      onDismiss={handleDismiss}
-      containerComponent={SheetContainer}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      backdropComponent={renderBackdrop}
-    >
-      <SheetContext value>
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: footer ? footerHeight : insets.bottom }}
+    <Portal>
+      <SheetContainer>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={title}
+          topInset={insets.top}
+          maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
+          enablePanDownToClose={!hasUnsavedInput}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          backdropComponent={renderBackdrop}
         >
-          <Column gap="lg" onAccessibilityEscape={onClose} style={styles.content}>
-            <Row>
-              <Column gap="xxs" isFlexible>
-                <AppText variant="subtitle" role="heading">
-                  {title}
-                </AppText>
-                {!!subtitle && (
-                  <AppText variant="caption" color="secondary">
-                    {subtitle}
-                  </AppText>
-                )}
+          <SheetContext value>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Column gap="lg" onAccessibilityEscape={onClose} style={styles.content}>
+                <Row>
+                  <Column gap="xxs" isFlexible>
+                    <AppText variant="subtitle" role="heading">
+                      {title}
+                    </AppText>
+                    {!!subtitle && (
+                      <AppText variant="caption" color="secondary">
+                        {subtitle}
+                      </AppText>
+                    )}
+                  </Column>
+                  <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+                </Row>
+                {children}
               </Column>
-              <IconButton icon={X} label={t("common.close")} onPress={onClose} />
-            </Row>
-            {children}
-          </Column>
-        </BottomSheetScrollView>
-        {/* The sheet takes its height from the scroll content, so the footer covers its padding. */}
-        {!!footer && (
-          <ActionFooter
-            bottomInset={insets.bottom}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={{ marginTop: -footerHeight }}
-          >
-            {footer}
-          </ActionFooter>
-        )}
-      </SheetContext>
-    </BottomSheetModal>
+              <View style={{ height: footer ? footerHeight : insets.bottom }} />
+            </BottomSheetScrollView>
+            {/* The sheet takes its height from the scroll content, so the footer covers the spacer. */}
+            {!!footer && (
+              <ActionFooter
+                bottomInset={insets.bottom}
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                style={{ marginTop: -footerHeight }}
+              >
+                {footer}
+              </ActionFooter>
+            )}
+          </SheetContext>
+        </BottomSheet>
+      </SheetContainer>
+    </Portal>
   );
 }
 

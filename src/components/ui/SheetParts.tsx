@@ -2,17 +2,26 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import type { PropsWithChildren } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import Animated, { Extrapolation, interpolate, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { Extrapolation, FadeOut, interpolate, useAnimatedStyle } from "react-native-reanimated";
 
 import { radii, spacing } from "@/constants/theme";
+import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 import { createThemedStyles } from "@/hooks/useTheme";
 
-/** Keeps VoiceOver inside the sheet. */
+const EXIT_DURATION_MS = 180;
+
+/** Marks the sheet as modal for VoiceOver, and fades it out when it unmounts. */
 export function SheetContainer({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const isMotionReduced = useIsMotionReduced();
   return (
-    <View accessibilityViewIsModal style={useStyles().container}>
+    <Animated.View
+      accessibilityViewIsModal
+      exiting={isMotionReduced ? undefined : FadeOut.duration(EXIT_DURATION_MS)}
+      style={styles.container}
+    >
       {children}
-    </View>
+    </Animated.View>
   );
 }
 

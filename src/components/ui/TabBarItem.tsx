@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   item: { flex: 1, alignItems: "center", gap: spacing.xxs, minHeight: 64 },
   icon: { ...centeredPill, width: 52, height: 30 },
   raisedIcon: { ...centeredPill, width: 54, height: 54, marginTop: -24, boxShadow: shadows.action },
-  badge: { position: "absolute", top: -5, start: 28 },
+  badge: { position: "absolute", top: -5, start: 31 },
   label: { maxWidth: "100%" },
 });

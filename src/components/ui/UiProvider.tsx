@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useMemo } from "react";
@@ -12,7 +11,7 @@ import { ThemeContext } from "@/hooks/useTheme";
 import { useThemeStore } from "@/stores/themeStore";
 import { ToastHost } from "./ToastHost";
 
-/** Provides the theme, and hosts sheets, dialogs and toasts, stacked in that order. */
+/** Provides the theme, and hosts sheets and dialogs in the order they open, with toasts above them. */
 export function UiProvider({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme();
   const preference = useThemeStore((state) => state.preference);
@@ -26,9 +25,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
       <ReducedMotionContext value={isMotionReduced}>
         <NavigationThemeProvider value={navigationTheme}>
           <StatusBar style={theme.isDark ? "light" : "dark"} />
-          <PaperProvider theme={paperTheme}>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          </PaperProvider>
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
           <ToastHost />
         </NavigationThemeProvider>
       </ReducedMotionContext>
