@@ -8,6 +8,7 @@ import { Column } from "@/components/ui/Column";
 import { FieldMessage } from "@/components/ui/FieldMessage";
 import { radii, spacing } from "@/constants/theme";
 import { typography } from "@/constants/typography";
+import { useIsRtl } from "@/hooks/useIsRtl";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { normalizeDigits } from "@/utils/normalizeDigits";
 
@@ -28,12 +29,13 @@ interface CodeFieldProps {
 export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isRtl = useIsRtl();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
   return (
     <Column>
       <View>
-        <View aria-hidden style={styles.cells}>
+        <View aria-hidden style={[styles.cells, isRtl && styles.leftToRightCells]}>
           {CODE_MASK.map((_, index) => (
             <View
               key={index}
@@ -73,7 +75,8 @@ export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  cells: { flexDirection: "row", direction: "ltr", justifyContent: "center", gap: spacing.sm },
+  cells: { flexDirection: "row", justifyContent: "center", gap: spacing.sm },
+  leftToRightCells: { flexDirection: "row-reverse" },
   cell: {
     flex: 1,
     maxWidth: 56,
