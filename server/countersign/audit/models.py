@@ -11,7 +11,11 @@ class AuditEvent(Base):
     """A trigger refuses UPDATE and DELETE. There are no foreign keys, so an event outlives what it refers to."""
 
     __tablename__ = "audit_events"
-    __table_args__ = (Index(None, "org_id", "id"),)
+    __table_args__ = (
+        Index(None, "org_id", "created_at", "id"),
+        Index(None, "ad_account_id", "created_at", "id"),
+        Index(None, "org_id", "actor_id", "created_at", "id"),
+    )
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)
     kind: Mapped[str]

@@ -1,19 +1,20 @@
 """Creation of organizations and memberships. actor_id is None when an operator acts through the CLI."""
 
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import contains_eager
 
 from countersign.audit.events import record_audit_event
 from countersign.auth.models import User
-from countersign.core.database import db
+from countersign.core.database import JsonObject, db
 from countersign.core.errors import ApiError
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.core.runtime import get_now
 from countersign.organizations.live_events import emit_to_user
-from countersign.organizations.models import DEFAULT_PERMISSIONS, Membership, Organization, Role
+from countersign.organizations.models import ADMIN_ROLES, DEFAULT_PERMISSIONS, Membership, Organization, Role
 
 MAX_NAME_LENGTH = 100
 ORGANIZATION_ORDER = SortOrder("organizations", [Organization.name, Organization.id])
@@ -46,17 +47,34 @@ def add_member(
         user_id=user.id,
         role=role,
         perms=DEFAULT_PERMISSIONS[role],
-        account_ids=account_ids,
+        account_ids=resolve_account_ids(role, account_ids),
         created_at=get_now(),
     )
     membership = db.session.scalar(statement.on_conflict_do_nothing().returning(Membership))
     if membership is None:
         raise AlreadyMemberError(f"User id={user.id} is already a member of organization id={organization.id}")
-    details = {"role": role, "account_ids": None if account_ids is None else [*map(str, account_ids)]}
+    details = describe_access(membership)
     record_audit_event("member.added", subject_id=user.id, actor_id=actor_id, org_id=organization.id, details=details)
     emit_to_user("membership.changed", user.id, organization.id)
     db.session.commit()
     return membership
+
+
+def resolve_account_ids(role: Role, account_ids: list[UUID] | None) -> list[UUID] | None:
+    """Return the value to store: owners and admins always have every account."""
+    return None if role in ADMIN_ROLES or account_ids is None else sorted(set(account_ids))
+
+
+def describe_access(membership: Membership) -> JsonObject:
+    """Return the member's rights as audit event details."""
+    account_ids = None if membership.account_ids is None else [*map(str, membership.account_ids)]
+    return {"role": membership.role, "permissions": membership.permissions, "account_ids": account_ids}
+
+
+def list_members(org_id: UUID) -> Sequence[Membership]:
+    statement = select(Membership).filter_by(org_id=org_id).join(Membership.user)
+    statement = statement.options(contains_eager(Membership.user)).order_by(func.lower(User.name), User.id)
+    return db.session.scalars(statement).all()
 
 
 def list_memberships(user_id: UUID, cursor: str | None, limit: int) -> Page[Membership]:

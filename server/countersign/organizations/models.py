@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.auth.models import User
@@ -24,6 +24,15 @@ class Permission(StrEnum):
     STOP = "stop"
 
 
+class MailStatus(StrEnum):
+    PENDING = "pending"
+    SENT = "sent"
+    UNDELIVERABLE = "undeliverable"
+
+
+ADMIN_ROLES = (Role.OWNER, Role.ADMIN)
+# Permission.STOP stays with ADMIN_ROLES.
+EDITABLE_PERMISSIONS = (Permission.PROPOSE, Permission.APPROVE, Permission.APPLY)
 DEFAULT_PERMISSIONS: dict[Role, list[Permission]] = {
     Role.OWNER: list(Permission),
     Role.ADMIN: list(Permission),
@@ -64,7 +73,7 @@ class Membership(Base):
 
     @property
     def is_admin(self) -> bool:
-        return self.role in (Role.OWNER, Role.ADMIN)
+        return self.role in ADMIN_ROLES
 
     @property
     def permissions(self) -> list[Permission]:
@@ -75,3 +84,22 @@ class Membership(Base):
 
     def can_access_account(self, ad_account_id: UUID) -> bool:
         return self.account_ids is None or ad_account_id in self.account_ids
+
+
+class Invitation(Base):
+    __tablename__ = "invitations"
+    __table_args__ = (UniqueConstraint("org_id", "email"),)
+
+    id: Mapped[UuidPrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+    email: Mapped[str] = mapped_column(index=True)
+    role: Mapped[Role]
+    # As in Membership.
+    account_ids: Mapped[list[UUID] | None]
+    invited_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    mail_status: Mapped[MailStatus]
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+    organization: Mapped[Organization] = relationship()
+    invited_by: Mapped[User] = relationship()
