@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "43267e64b86d"
-down_revision = "6930364c29c6"
+down_revision = "6480797de14f"
 
 
 def upgrade() -> None:
