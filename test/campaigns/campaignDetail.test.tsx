@@ -1,0 +1,48 @@
+import { screen } from "expo-router/testing-library";
+
+import { buildCampaign, campaignsState } from "../fakeServer/resources/campaigns";
+import { renderApp, setAirplaneMode } from "../support/renderApp";
+
+const CAMPAIGN_PATH = "/campaigns/campaign-1";
+
+test("shows the budget, ad sets and ads", async () => {
+  await renderApp(CAMPAIGN_PATH);
+
+  expect(await screen.findByText("$1,000")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Pause, Broad US" })).toBeOnTheScreen();
+  expect(screen.getByText("Snow video")).toBeOnTheScreen();
+});
+
+test("offers only the actions that the server allows", async () => {
+  campaignsState.campaigns = [buildCampaign({ status: "PAUSED", allowedActions: ["resume"], adSets: [] })];
+
+  await renderApp(CAMPAIGN_PATH);
+
+  expect(await screen.findByRole("button", { name: "Resume" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^(Pause|Set daily budget)$/ })).toBeNull();
+});
+
+test("says why a lifetime budget is read-only", async () => {
+  campaignsState.campaigns = [
+    buildCampaign({ dailyBudgetMinor: null, lifetimeBudgetMinor: 500_000, budgetReadOnlyReason: "lifetime_budget" }),
+  ];
+
+  await renderApp(CAMPAIGN_PATH);
+
+  expect(await screen.findByText("A lifetime budget can only be changed in Ads Manager.")).toBeOnTheScreen();
+});
+
+test("offline, the propose buttons are disabled", async () => {
+  await renderApp(CAMPAIGN_PATH);
+  await screen.findByText("Snow video");
+
+  await setAirplaneMode(true);
+
+  expect(screen.getByRole("button", { name: "Set daily budget" })).toBeDisabled();
+});
+
+test("an inaccessible campaign says that it is not available", async () => {
+  await renderApp("/campaigns/other-tenant");
+
+  expect(await screen.findByText("This isn’t available")).toBeOnTheScreen();
+});

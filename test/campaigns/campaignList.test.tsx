@@ -1,0 +1,86 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { accountsState } from "../fakeServer/resources/accounts";
+import { buildCampaign, campaignsState } from "../fakeServer/resources/campaigns";
+import { pressButton } from "../support/interactions";
+import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
+
+const getLastQuery = () => fakeServer.getRequests("get", "/campaigns").at(-1)?.query;
+
+test("shows each budget in its account's currency", async () => {
+  campaignsState.campaigns.push(
+    buildCampaign({ id: "campaign-2", account: accountsState.accounts[1], dailyBudgetMinor: 5000 }),
+  );
+
+  await renderApp("/campaigns");
+
+  expect(await screen.findByText("$1,000")).toBeOnTheScreen();
+  expect(screen.getByText("¥5,000")).toBeOnTheScreen();
+});
+
+test("marks a campaign that has an open proposal", async () => {
+  campaignsState.campaigns = [buildCampaign({ openProposalIds: ["proposal-1"] })];
+
+  await renderApp("/campaigns");
+
+  expect(await screen.findByText("1 proposal")).toBeOnTheScreen();
+});
+
+test("a row opens its campaign", async () => {
+  await renderApp("/campaigns");
+
+  await pressButton(/Winter Boots/);
+
+  expect(screen).toHavePathname("/campaigns/campaign-1");
+});
+
+test("filters by account", async () => {
+  await renderApp("/campaigns");
+
+  await pressButton(/Filter by account/);
+  fireEvent.press(screen.getByRole("radio", { name: /Kissa Coffee/ }));
+  await advanceTime(10);
+
+  expect(getLastQuery()).toMatchObject({ accountId: "account-2" });
+});
+
+test("a status without campaigns offers to clear the filter", async () => {
+  await renderApp("/campaigns");
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Paused" }));
+  await pressButton("Clear filters");
+
+  expect(await screen.findByText("Winter Boots")).toBeOnTheScreen();
+});
+
+test("loads the next page at the end of the list", async () => {
+  campaignsState.campaigns = Array.from({ length: 21 }, (_, index) => buildCampaign({ id: `campaign-${index}` }));
+  await renderApp("/campaigns");
+
+  fireEvent((await screen.findAllByText("Winter Boots"))[0], "endReached");
+  await advanceTime(10);
+
+  expect(getLastQuery()).toMatchObject({ cursor: "20" });
+});
+
+test("a timeout offers a retry", async () => {
+  const restoreRoute = fakeServer.fail("get", "/campaigns", "timeout");
+  await renderApp("/campaigns");
+  await screen.findByText("Couldn’t load this");
+
+  restoreRoute();
+  await pressButton("Try again");
+
+  expect(await screen.findByText("Winter Boots")).toBeOnTheScreen();
+});
+
+test("offline, a list that was never loaded says so", async () => {
+  await renderApp("/campaigns");
+  await screen.findByText("Winter Boots");
+  await setAirplaneMode(true);
+
+  fireEvent.press(screen.getByRole("checkbox", { name: "Archived" }));
+
+  expect(await screen.findByText("Not available offline")).toBeOnTheScreen();
+});

@@ -1,0 +1,151 @@
+import { AxiosError } from "axios";
+import { screen } from "expo-router/testing-library";
+
+import type { ProposalState } from "@/services/proposals";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { addProposal, setProposalState } from "../fakeServer/resources/proposals";
+import { defineRoute, FakeApiError } from "../fakeServer/route";
+import { fillField, pressButton } from "../support/interactions";
+import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
+
+const APPLY_PATH = "/proposals/{proposal_id}/apply";
+
+const getPostedPaths = () => fakeServer.requests.filter(({ method }) => method === "post").map(({ path }) => path);
+
+async function openProposal(state: "waiting" | "approved") {
+  addProposal({ state, allowedActions: state === "waiting" ? ["approve", "reject", "withdraw"] : ["apply"] });
+  const { services } = await renderApp("/proposals/proposal-1");
+  await screen.findByText("History");
+  await advanceTime(10);
+  return services;
+}
+
+/** Makes Apply move the proposal to state and then fail with error. */
+function failApplyAfterTransition(state: ProposalState, error: Error) {
+  fakeServer.override(
+    defineRoute("post", APPLY_PATH, ({ pathParams }) => {
+      setProposalState(pathParams.proposal_id, state);
+      throw error;
+    }),
+  );
+}
+
+test("Approve names the change in the device check, then approves", async () => {
+  const services = await openProposal("waiting");
+
+  await pressButton("Approve");
+
+  expect(services.authenticate.mock.calls[0][0].message).toContain("from $1,000 to $1,250");
+  expect(getPostedPaths()).toEqual(["/proposals/proposal-1/approve"]);
+  expect(await screen.findByText("Approved")).toBeOnTheScreen();
+});
+
+test.each([
+  ["waiting", "Approve"],
+  ["approved", "Apply"],
+] as const)("a cancelled device check on a %s proposal makes no call", async (state, buttonName) => {
+  (await openProposal(state)).authenticate.mockResolvedValue("cancelled");
+  fakeServer.requests = [];
+
+  await pressButton(buttonName);
+
+  expect(fakeServer.requests).toEqual([]);
+});
+
+test("Reject requires a note", async () => {
+  await openProposal("waiting");
+
+  await pressButton("Reject");
+  await pressButton("Reject proposal");
+
+  expect(screen.getByText("Say why you’re rejecting it.")).toBeOnTheScreen();
+  expect(getPostedPaths()).toEqual([]);
+});
+
+test("Reject sends the note", async () => {
+  await openProposal("waiting");
+
+  await pressButton("Reject");
+  await fillField("Note", "Too soon.");
+  await pressButton("Reject proposal");
+
+  expect(fakeServer.getRequests("post", "/proposals/{proposal_id}/reject")).toMatchObject([
+    { body: { note: "Too soon." } },
+  ]);
+  expect(await screen.findByText("Rejected")).toBeOnTheScreen();
+});
+
+test("a cancelled device check keeps the rejection note", async () => {
+  (await openProposal("waiting")).authenticate.mockResolvedValue("cancelled");
+
+  await pressButton("Reject");
+  await fillField("Note", "Too soon.");
+  await pressButton("Reject proposal");
+
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Too soon.");
+  expect(getPostedPaths()).toEqual([]);
+});
+
+test("Withdraw is sent after a confirmation", async () => {
+  await openProposal("waiting");
+
+  await pressButton("Withdraw");
+  expect(getPostedPaths()).toEqual([]);
+  await pressButton("Withdraw proposal");
+
+  expect(await screen.findByText("Withdrawn")).toBeOnTheScreen();
+});
+
+test("Apply on an expired proposal shows Expired", async () => {
+  await openProposal("approved");
+  failApplyAfterTransition("expired", new FakeApiError(409, "proposal_expired"));
+
+  await pressButton("Apply");
+
+  expect(await screen.findByText("Expired")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Apply" })).toBeNull();
+});
+
+test("during a stop, Apply stays and shows the refusal", async () => {
+  await openProposal("approved");
+  fakeServer.fail("post", APPLY_PATH, new FakeApiError(409, "writes_stopped"));
+
+  await pressButton("Apply");
+
+  expect(await screen.findByText(/Writes stopped by admin/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Apply" })).toBeEnabled();
+});
+
+test("a timeout after the write shows the applied proposal, without a second request", async () => {
+  await openProposal("approved");
+  failApplyAfterTransition("applied", new AxiosError("timeout", AxiosError.ETIMEDOUT));
+
+  await pressButton("Apply");
+
+  expect(await screen.findByText("The change is live in Meta")).toBeOnTheScreen();
+  expect(getPostedPaths()).toHaveLength(1);
+});
+
+test("after a timeout, a retry is offered only once the proposal has been read again", async () => {
+  await openProposal("approved");
+  fakeServer.fail("post", APPLY_PATH, "timeout");
+  const restoreRead = fakeServer.fail("get", "/proposals/{proposal_id}", "timeout");
+  await pressButton("Apply");
+  await screen.findByText("We couldn’t confirm the result");
+  expect(screen.getByRole("button", { name: "Apply" })).toBeDisabled();
+
+  restoreRead();
+  await pressButton("Check now");
+
+  expect(await screen.findByText(/the proposal hasn’t changed/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Apply" })).toBeEnabled();
+});
+
+test("offline, the actions are disabled", async () => {
+  await openProposal("waiting");
+
+  await setAirplaneMode(true);
+
+  expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
+});

@@ -1,0 +1,195 @@
+import { AxiosError } from "axios";
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { ProposeSheet } from "@/components/proposals/ProposeSheet";
+import type { ChangeRequest } from "@/services/proposals";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { buildAdSet, campaignsState } from "../fakeServer/resources/campaigns";
+import { storeChangeRequest } from "../fakeServer/resources/proposals";
+import { defineRoute, FakeApiError } from "../fakeServer/route";
+import { fillField, pressButton } from "../support/interactions";
+import { renderApp } from "../support/renderApp";
+
+const getSentBodies = () => fakeServer.getRequests("post", "/proposals").map(({ body }) => body as ChangeRequest);
+const submitSheet = () => pressButton("Send for approval");
+
+async function openSheet(buttonName: string | RegExp, reason = "Stock is low.") {
+  await renderApp("/campaigns/campaign-1");
+  await pressButton(buttonName);
+  await fillField("Reason", reason);
+}
+
+async function openBudgetSheet(amountText: string) {
+  await openSheet("Set daily budget");
+  await fillField("New daily budget", amountText);
+}
+
+test("sends a pause that expires in 24 hours", async () => {
+  await openSheet("Pause", "  Stock is low. ");
+
+  await submitSheet();
+
+  expect(getSentBodies()).toEqual([
+    {
+      id: expect.any(String),
+      type: "pause",
+      campaignId: "campaign-1",
+      before: { status: "ACTIVE" },
+      after: { status: "PAUSED" },
+      reason: "Stock is low.",
+      expiresInHours: 24,
+    },
+  ]);
+  expect(await screen.findByText("Sent for approval")).toBeOnTheScreen();
+});
+
+test.each([
+  ["   ", "Give a reason, so the approver can decide."],
+  ["x".repeat(2001), "Use at most 2,000 characters."],
+])("refuses an empty or oversized reason (%#)", async (reason, message) => {
+  await openSheet("Pause", reason);
+
+  await submitSheet();
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(getSentBodies()).toEqual([]);
+});
+
+test("shows how it read the amount, and the change in percent", async () => {
+  await openBudgetSheet("1.234,50");
+
+  expect(screen.getByText("Read as $1,234.50 per day.")).toBeOnTheScreen();
+  expect(screen.getByText("+23.5%")).toBeOnTheScreen();
+});
+
+test("sends the amount in Meta's unit", async () => {
+  await openBudgetSheet("1.234,50");
+
+  await submitSheet();
+
+  expect(getSentBodies()).toMatchObject([
+    { before: { dailyBudgetMinor: 100_000 }, after: { dailyBudgetMinor: 123_450 } },
+  ]);
+});
+
+test("an ad set's budget targets the ad set", async () => {
+  campaignsState.campaigns[0].adSets = [buildAdSet({ dailyBudgetMinor: 4000, allowedActions: ["set_daily_budget"] })];
+  await openSheet("Set daily budget, Broad US");
+
+  fireEvent.press(screen.getByRole("radio", { name: "+20%" }));
+  await submitSheet();
+
+  expect(getSentBodies()).toMatchObject([
+    { adSetId: "ad-set-1", before: { dailyBudgetMinor: 4000 }, after: { dailyBudgetMinor: 4800 } },
+  ]);
+});
+
+test.each([
+  ["1.234", /could mean thousands or decimals/],
+  ["12.3456", /at most two decimals/],
+  ["€50", /budgets are in USD/],
+  ["1000", /the current budget/],
+  ["0.50", /minimum for this account is \$1 per day/],
+  ["10000.01", /up to \$10,000 per day/],
+])("refuses the amount %s with its cause", async (amountText, message) => {
+  await openBudgetSheet(amountText);
+
+  await submitSheet();
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(getSentBodies()).toEqual([]);
+});
+
+test("a doubled budget is sent only after a confirmation", async () => {
+  await openBudgetSheet("2000");
+
+  await submitSheet();
+  expect(getSentBodies()).toEqual([]);
+  await pressButton("Propose $2,000");
+
+  expect(getSentBodies()).toHaveLength(1);
+});
+
+test.each([
+  ["1", [1]],
+  [" １６８ ", [168]],
+  ["0", []],
+  ["169", []],
+  ["1.5", []],
+])("a custom expiry of %j sends %j", async (hoursText, expected) => {
+  await openSheet("Pause");
+  fireEvent.press(screen.getByRole("radio", { name: "Custom" }));
+  await fillField("Hours until it expires", hoursText);
+
+  await submitSheet();
+
+  expect(getSentBodies().map(({ expiresInHours }) => expiresInHours)).toEqual(expected);
+});
+
+test("a retry after a timeout repeats the same id and body", async () => {
+  const restoreRoute = fakeServer.fail("post", "/proposals", "timeout");
+  await openSheet("Pause");
+  await submitSheet();
+  await screen.findByText(/took too long/);
+
+  restoreRoute();
+  await submitSheet();
+
+  const [firstBody, secondBody] = getSentBodies();
+  expect(secondBody).toEqual(firstBody);
+});
+
+test("a timeout after the server stored the proposal ends as sent", async () => {
+  fakeServer.override(
+    defineRoute("post", "/proposals", ({ body }) => {
+      storeChangeRequest(body);
+      throw new AxiosError("timeout", AxiosError.ETIMEDOUT);
+    }),
+  );
+  await openSheet("Pause");
+
+  await submitSheet();
+
+  expect(await screen.findByText("Sent for approval")).toBeOnTheScreen();
+});
+
+test("campaign_changed shows the current budget, and the next attempt starts from it", async () => {
+  await openBudgetSheet("1200");
+  campaignsState.campaigns[0].dailyBudgetMinor = 90_000;
+  const restoreRoute = fakeServer.fail(
+    "post",
+    "/proposals",
+    new FakeApiError(409, "campaign_changed", { dailyBudgetMinor: 90_000 }),
+  );
+  await submitSheet();
+  await screen.findByText(/is now \$900/);
+
+  restoreRoute();
+  await submitSheet();
+
+  expect(getSentBodies()[1]).toMatchObject({ before: { dailyBudgetMinor: 90_000 }, reason: "Stock is low." });
+});
+
+test("closing over typed text asks first and can keep it", async () => {
+  await openSheet("Pause");
+
+  await pressButton("Close");
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Stock is low.");
+});
+
+test("another screen can open it with a prefilled change and reason", async () => {
+  const draft = {
+    campaignId: "campaign-1",
+    type: "set_daily_budget",
+    dailyBudgetMinor: 80_050,
+    reason: "ROAS fell.",
+  } as const;
+  await renderApp("/devices", { routes: { devices: () => <ProposeSheet draft={draft} onClose={jest.fn()} /> } });
+
+  await submitSheet();
+
+  expect(getSentBodies()).toMatchObject([{ after: { dailyBudgetMinor: 80_050 }, reason: "ROAS fell." }]);
+});
