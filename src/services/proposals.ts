@@ -37,7 +37,11 @@ export async function createProposal(request: ChangeRequest) {
     return (await apiClient.post<ProposalDetail>("/proposals", request)).data;
   } catch (error) {
     if (!isTransportError(error)) throw error;
-    return fetchProposal(request.id).catch(() => Promise.reject(error));
+    const stored = await fetchProposal(request.id).catch(() => null);
+    // An earlier attempt with the same id can have stored values that the user has edited since.
+    if (stored?.reason !== request.reason || stored.after.dailyBudgetMinor !== request.after.dailyBudgetMinor)
+      throw error;
+    return stored;
   }
 }
 
