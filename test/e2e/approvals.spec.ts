@@ -125,7 +125,7 @@ test("acceptance 9: the emergency stop refuses Apply while reading continues", a
   await adminPage.getByRole("switch", { name: "Stop all writes" }).click();
   await getButton(adminPage, "Stop writes").click();
   await confirmDeviceCheck(adminPage);
-  await adminPage.getByText("Emergency stop is on").waitFor();
+  await adminPage.getByRole("heading", { name: "Writes stopped by admin" }).waitFor();
   const page = await openApp("applier", `/proposals/${proposal.id}`);
 
   await pressApply(page);

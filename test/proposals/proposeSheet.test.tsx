@@ -63,6 +63,12 @@ test("shows how it read the amount, and the change in percent", async () => {
   expect(screen.getByText("+23.5%")).toBeOnTheScreen();
 });
 
+test("an amount that cannot be read has no change in percent", async () => {
+  await openBudgetSheet("1.234");
+
+  expect(screen.getByLabelText("Daily budget: from $1,000 to –")).toBeOnTheScreen();
+});
+
 test("sends the amount in Meta's unit", async () => {
   await openBudgetSheet("1.234,50");
 

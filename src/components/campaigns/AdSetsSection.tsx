@@ -27,9 +27,21 @@ export function AdSetsSection({ campaign, onPropose }: AdSetsSectionProps) {
         {campaign.adSets.map((adSet) => {
           const budget = describeBudget(adSet, campaign.account);
           const reason = adSet.budgetReadOnlyReason;
+          const buttons = adSet.allowedActions.length > 0 && (
+            <ChangeButtons
+              changeTypes={adSet.allowedActions}
+              adSetName={adSet.name}
+              onPress={(type) => onPropose(type, adSet.id)}
+            />
+          );
           return (
             <View key={adSet.id}>
-              <ListRow title={adSet.name} value={budget?.amount} valueCaption={budget?.period}>
+              <ListRow
+                title={adSet.name}
+                value={budget?.amount}
+                valueCaption={budget?.period}
+                trailing={!budget && buttons}
+              >
                 <Row isWrapping style={styles.status}>
                   <StatusBadge status={adSet.effectiveStatus} />
                   {(reason === "lifetime_budget" || reason === "owned_by_campaign") && (
@@ -39,15 +51,7 @@ export function AdSetsSection({ campaign, onPropose }: AdSetsSectionProps) {
                   )}
                 </Row>
               </ListRow>
-              {adSet.allowedActions.length > 0 && (
-                <View style={styles.actions}>
-                  <ChangeButtons
-                    changeTypes={adSet.allowedActions}
-                    adSetName={adSet.name}
-                    onPress={(type) => onPropose(type, adSet.id)}
-                  />
-                </View>
-              )}
+              {budget && buttons && <View style={styles.actions}>{buttons}</View>}
             </View>
           );
         })}

@@ -45,5 +45,11 @@ export function ChangeSummary({ change }: { change: ChangeDescription }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { padding: spacing.md, borderRadius: radii.field, backgroundColor: colors.muted },
+  panel: {
+    padding: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
 }));

@@ -65,7 +65,7 @@ export function describeChange(change: DescribedChange, unit: CurrencyUnit): Cha
 
   const beforeMinor = change.before.dailyBudgetMinor ?? 0;
   const afterMinor = change.after.dailyBudgetMinor ?? 0;
-  const ratio = computeChangeRatio(beforeMinor, afterMinor);
+  const ratio = change.after.dailyBudgetMinor === undefined ? null : computeChangeRatio(beforeMinor, afterMinor);
   if (ratio === null) return { ...description, icon: CHANGE_ICONS[change.type], difference: null };
 
   const difference = {
