@@ -6,14 +6,18 @@ from typing import Any
 from celery import Celery, Task
 
 from countersign.auth.tasks import prune_email_codes
+from countersign.images.tasks import prune_images
 from countersign.metrics.tasks import roll_over_periods
 from countersign.notifications.tasks import deliver_pushes, enqueue_digests, prune_notifications
+from countersign.proposals.plans.tasks import continue_plans
 from countersign.proposals.tasks import expire_proposals, recover_applies, remind_of_expiry
 from countersign.sync.tasks import enqueue_due_syncs
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
     (recover_applies, timedelta(seconds=30)),
+    (continue_plans, timedelta(seconds=30)),
+    (prune_images, timedelta(hours=1)),
     (enqueue_due_syncs, timedelta(seconds=30)),
     (remind_of_expiry, timedelta(minutes=1)),
     (deliver_pushes, timedelta(seconds=30)),

@@ -9,10 +9,12 @@ from countersign.api import (
     campaigns,
     emergency_stop,
     health,
+    images,
     me,
     metrics,
     notifications,
     organizations,
+    plans,
     proposals,
 )
 from countersign.api.authentication import init_authentication
@@ -26,10 +28,12 @@ BLUEPRINTS: list[Blueprint] = [
     auth.blueprint,
     emergency_stop.blueprint,
     health.blueprint,
+    images.blueprint,
     me.blueprint,
     metrics.blueprint,
     notifications.blueprint,
     organizations.blueprint,
+    plans.blueprint,
     proposals.blueprint,
 ]
 

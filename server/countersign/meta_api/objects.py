@@ -90,7 +90,15 @@ def list_campaign_ad_sets(client: GraphClient, campaign_id: str) -> list[Platfor
 
 
 def list_account_ads(client: GraphClient, account_id: str) -> list[PlatformAd]:
-    return client.list_objects(f"{account_id}/ads", {"fields": _AD_FIELDS, "effective_status": AD_STATUSES}, _parse_ad)
+    return _list_ads(client, account_id)
+
+
+def list_campaign_ads(client: GraphClient, campaign_id: str) -> list[PlatformAd]:
+    return _list_ads(client, campaign_id)
+
+
+def _list_ads(client: GraphClient, parent_id: str) -> list[PlatformAd]:
+    return client.list_objects(f"{parent_id}/ads", {"fields": _AD_FIELDS, "effective_status": AD_STATUSES}, _parse_ad)
 
 
 def _list_ad_sets(client: GraphClient, parent_id: str) -> list[PlatformAdSet]:

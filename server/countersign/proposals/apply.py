@@ -1,4 +1,4 @@
-"""The only code path that changes ad objects in Meta.
+"""The only entry to the code that creates or changes ad objects in Meta. A plan continues in plans.execution.
 
 Meta has no conditional write and no idempotency key for updates. The procedure therefore compares a live read with
 the baseline, sends the write at most once, and confirms it with another read.
@@ -8,6 +8,7 @@ from uuid import UUID
 
 from countersign.core.database import db
 from countersign.core.runtime import get_settings
+from countersign.core.tasks import enqueue_task
 from countersign.meta_api.errors import GraphError, GraphErrorKind
 from countersign.meta_api.writes import update_daily_budget, update_status
 from countersign.organizations.access import get_accessible_resource, require_permission
@@ -19,15 +20,19 @@ from countersign.proposals.errors import MetaRateLimitedError, MetaUnavailableEr
 from countersign.proposals.invalidation import mark_changed_proposals, mark_out_of_date
 from countersign.proposals.live_read import fetch_live_snapshot, prepare_graph_client
 from countersign.proposals.models import FailureCode, Proposal, ProposalType
+from countersign.proposals.plans.tasks import run_plan
 
 
 def apply_proposal(user_id: UUID, proposal_id: UUID) -> Proposal:
-    """Return the proposal as applied, as failed, or as applying while the outcome is unknown. A refusal raises."""
+    """Return the proposal as applied, as failed, or as applying while the outcome is open. A refusal raises."""
     proposal, membership = get_accessible_resource(user_id, Proposal, proposal_id)
     require_permission(membership, Permission.APPLY)
     attempt_id = start_attempt(proposal_id, user_id)
-    target = get_target(proposal)
+    if proposal.type == ProposalType.CAMPAIGN_PLAN:
+        enqueue_task(run_plan, str(proposal_id), str(attempt_id))
+        return proposal
 
+    target = get_target(proposal)
     try:
         require_unchanged_baseline(proposal, target, attempt_id)
         client = prepare_graph_client(target.campaign, get_settings().meta_write_timeout_seconds)

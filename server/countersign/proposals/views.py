@@ -18,6 +18,7 @@ from countersign.metrics.totals import Totals
 from countersign.organizations.models import Membership
 from countersign.proposals.actions import ProposalAction, WaitingFor, get_waiting_for, list_allowed_actions
 from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
+from countersign.proposals.plans.views import PlanView, build_plan_view
 from countersign.proposals.queries import reload_with_names
 
 
@@ -71,10 +72,12 @@ class ProposalView:
 @dataclass(frozen=True)
 class ProposalDetailView(ProposalView):
     timeline: list[TimelineEvent]
+    plan: PlanView | None
 
     @property
     def ads_manager_url(self) -> str:
-        return build_ads_manager_url(self.row.account, self.row.campaign_external_id)
+        external_id = self.plan.created_campaign_external_id if self.plan else self.row.campaign_external_id
+        return build_ads_manager_url(self.row.account, external_id)
 
 
 def build_views(proposals: Sequence[Proposal], viewer: Membership) -> list[ProposalView]:
@@ -93,7 +96,7 @@ def build_views(proposals: Sequence[Proposal], viewer: Membership) -> list[Propo
 
 def build_detail_view(proposal: Proposal, viewer: Membership) -> ProposalDetailView:
     [view] = build_views([reload_with_names(proposal)], viewer)
-    return ProposalDetailView(**vars(view), timeline=load_timeline(proposal.id))
+    return ProposalDetailView(**vars(view), timeline=load_timeline(proposal.id), plan=build_plan_view(proposal, viewer))
 
 
 def load_approvers(proposals: Sequence[Proposal], org_id: UUID) -> dict[UUID | None, Membership]:

@@ -1,6 +1,7 @@
 import { addHours } from "date-fns/addHours";
 
 import type { ChangeRequest, ProposalDetail, ProposalState, StateGroup } from "@/services/proposals";
+import type { Schemas } from "@/types/schemas";
 
 import { CURRENT_USER, ORG_ID } from "../../support/identity";
 import { findById, selectPage } from "../lookups";
@@ -8,6 +9,7 @@ import { defineRoute } from "../route";
 import { defineState } from "../state";
 import { buildCampaign } from "./campaigns";
 import { organizationsState } from "./organizations";
+import { buildPlanFields } from "./plans";
 
 export function buildProposal(overrides: Partial<ProposalDetail> = {}): ProposalDetail {
   const campaign = buildCampaign();
@@ -44,6 +46,7 @@ export function buildProposal(overrides: Partial<ProposalDetail> = {}): Proposal
     waitingFor: "approval",
     campaignWeek: null,
     adsManagerUrl: campaign.adsManagerUrl,
+    plan: null,
     baselineDifferences: [],
     timeline: [{ kind: "created", actor: proposedBy, cause: null, createdAt }],
     ...overrides,
@@ -69,6 +72,10 @@ export function storeChangeRequest({ id, type, before, after, reason, campaignId
     proposedBy: CURRENT_USER,
     allowedActions: ["withdraw"],
   });
+}
+
+function storePlanRequest({ id, reason, after }: Schemas["PlanRequest"]): ProposalDetail {
+  return addProposal({ id, reason, ...buildPlanFields(after), proposedBy: CURRENT_USER, allowedActions: ["withdraw"] });
 }
 
 /** Moves a stored proposal to state. It then allows no action, unless changes lists some. */
@@ -106,7 +113,9 @@ export const routes = [
     waitingInOtherAccounts: countOutsideScope("waiting"),
     toApplyInOtherAccounts: countOutsideScope("to_apply"),
   })),
-  defineRoute("post", "/proposals", ({ body }) => storeChangeRequest(body)),
+  defineRoute("post", "/proposals", ({ body }) =>
+    body.type === "campaign_plan" ? storePlanRequest(body) : storeChangeRequest(body),
+  ),
   defineRoute("get", "/proposals/{proposal_id}", ({ pathParams }) =>
     findById(proposalsState.proposals, pathParams.proposal_id),
   ),

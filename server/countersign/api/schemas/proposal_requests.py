@@ -19,23 +19,26 @@ STATUS_CHANGES = {
 
 
 class ChangeValueSchema(RequestSchema):
-    """Has status for a pause or resume, and dailyBudgetMinor for a budget change."""
+    """Has status for a pause or resume, and dailyBudgetMinor for a budget change or as a plan's after."""
 
     status = fields.String(validate=validate.OneOf([str(status) for status in EDITABLE_STATUSES]))
     daily_budget_minor = fields.Integer(strict=True, validate=validate.Range(min=1, max=MAX_BUDGET_MINOR))
 
 
-class ChangeRequestSchema(RequestSchema):
+class ProposalRequestSchema(RequestSchema):
     id = fields.UUID(required=True)
+    reason = Text(max_length=MAX_NOTE_LENGTH, required=True)
+    expires_in_hours = fields.Integer(
+        strict=True, load_default=DEFAULT_EXPIRY_HOURS, validate=validate.Range(min=1, max=MAX_EXPIRY_HOURS)
+    )
+
+
+class ChangeRequestSchema(ProposalRequestSchema):
     type = fields.String(required=True, validate=validate.OneOf([*map(str, CHANGE_TYPES)]))
     campaign_id = fields.UUID(required=True)
     ad_set_id = fields.UUID(load_default=None)
     before = fields.Nested(ChangeValueSchema, required=True)
     after = fields.Nested(ChangeValueSchema, required=True)
-    reason = Text(max_length=MAX_NOTE_LENGTH, required=True)
-    expires_in_hours = fields.Integer(
-        strict=True, load_default=DEFAULT_EXPIRY_HOURS, validate=validate.Range(min=1, max=MAX_EXPIRY_HOURS)
-    )
 
     @validates_schema
     def validate_values_match_type(self, data: JsonObject, **_options: Any) -> None:

@@ -2,6 +2,7 @@ from marshmallow import fields, validate
 
 from countersign.api.schemas.base import PageSchema, ResponseSchema, UserReferenceSchema, ViewSchema
 from countersign.api.schemas.metrics import TotalsSchema
+from countersign.api.schemas.plans import PlanDetailSchema
 from countersign.api.schemas.proposal_requests import ChangeValueSchema
 from countersign.proposals.actions import ProposalAction, WaitingFor
 from countersign.proposals.baseline import TARGET_CAMPAIGN_FIELDS
@@ -85,6 +86,7 @@ class TimelineEventSchema(ResponseSchema):
 
 class ProposalDetailSchema(ProposalSchema):
     ads_manager_url = fields.String()
+    plan = fields.Nested(PlanDetailSchema, allow_none=True)
     baseline_differences = fields.List(fields.Nested(BaselineDifferenceSchema))
     timeline = fields.List(fields.Nested(TimelineEventSchema))
 

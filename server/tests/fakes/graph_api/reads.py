@@ -21,6 +21,12 @@ def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str,
             return build_page(state, getattr(node, edge), parameters, serialize_node)
         case Account(), "promote_pages" | "instagram_accounts" | "adspixels":
             return build_page(state, getattr(node, edge), parameters, dict)
+        case Account(creatives=creatives), "adcreatives":
+            rows = [{"id": creative_id, **creative} for creative_id, creative in creatives.items()]
+            return build_page(state, rows, parameters, dict)
+        case Account(images=images), "adimages":
+            rows = [{"hash": image_hash} for image_hash in json.loads(parameters["hashes"]) if image_hash in images]
+            return build_page(state, rows, parameters, dict)
         case Account() as account, "activities":
             return _read_activities(state, account, parameters)
         case (Account() | Campaign()) as parent, "insights":

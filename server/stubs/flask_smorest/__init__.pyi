@@ -6,10 +6,12 @@ from typing import Any, TypeVar
 import flask
 from apispec import APISpec
 from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
 
 _View = TypeVar("_View", bound=Callable[..., Any])
 
 class Blueprint(flask.Blueprint):
+    ARGUMENTS_PARSER: FlaskParser
     def arguments(
         self, schema: Schema | type[Schema], *, location: str = ..., **options: Any
     ) -> Callable[[_View], _View]: ...

@@ -1,0 +1,46 @@
+from uuid import UUID
+
+from flask import Response, request
+from flask_jwt_extended import get_jwt_identity
+from werkzeug.datastructures import FileStorage
+
+from countersign.api.authentication import get_request_membership, get_request_user
+from countersign.api.blueprint import create_blueprint
+from countersign.api.rate_limits import limiter
+from countersign.api.schemas.base import OrgQuerySchema
+from countersign.api.schemas.images import ImageSchema, ImageUploadSchema
+from countersign.images.encoding import MAX_FILE_BYTES, build_file_size_error
+from countersign.images.models import IMAGE_MEDIA_TYPE, Image
+from countersign.images.storage import store_image
+from countersign.proposals.plans.image_access import get_visible_image
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+blueprint = create_blueprint("images")
+
+
+@blueprint.before_request
+def set_body_limit() -> None:
+    """Replace the limit for JSON bodies, and refuse an oversized upload before it is read."""
+    request.max_content_length = max_bytes = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+    if request.content_length and request.content_length > max_bytes:
+        raise build_file_size_error(request.content_length)
+
+
+@blueprint.post("/images")
+@limiter.limit("100 per hour", key_func=get_jwt_identity)
+@blueprint.arguments(OrgQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(ImageUploadSchema, location="files", as_kwargs=True)
+@blueprint.response(201, ImageSchema)
+def post_image(org_id: UUID, file: FileStorage) -> Image:
+    """Store a photo of up to 10 MB and 50 megapixels as an upright JPEG without metadata."""
+    return store_image(get_request_membership(org_id), file.read())
+
+
+@blueprint.get("/images/<uuid:image_id>")
+@blueprint.response(200, {"type": "string", "format": "binary"}, content_type=IMAGE_MEDIA_TYPE)
+def get_image(image_id: UUID) -> Response:
+    """Return an image to its uploader, or to a member who may see a proposal that uses it."""
+    image = get_visible_image(get_request_user().id, image_id)
+    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+    return Response(image.content, mimetype=IMAGE_MEDIA_TYPE, headers=headers)

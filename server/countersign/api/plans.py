@@ -1,0 +1,32 @@
+"""What the campaign plan form offers. A plan itself is created and applied through the proposal routes."""
+
+from uuid import UUID
+
+from flask_jwt_extended import get_jwt_identity
+
+from countersign.api.authentication import get_request_user
+from countersign.api.blueprint import create_blueprint
+from countersign.api.rate_limits import limiter
+from countersign.api.schemas.plans import CountryPageSchema, CountryQuerySchema, PlanOptionsSchema
+from countersign.core.pagination import Page
+from countersign.proposals.plans.countries import Country, list_countries
+from countersign.proposals.plans.options import PlanOptions, fetch_plan_options, get_account_for_plan
+
+blueprint = create_blueprint("plans")
+
+
+@blueprint.get("/accounts/<uuid:account_id>/plan-options")
+@limiter.limit("30 per 5 minutes", key_func=get_jwt_identity)
+@blueprint.response(200, PlanOptionsSchema)
+def get_plan_options(account_id: UUID) -> PlanOptions:
+    """Read from Meta the pages, Instagram profiles, pixels and minimum budget that a plan in this account can use."""
+    account, _ = get_account_for_plan(get_request_user().id, account_id)
+    return fetch_plan_options(account)
+
+
+@blueprint.get("/countries")
+@blueprint.arguments(CountryQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, CountryPageSchema)
+def get_countries(locale: str) -> Page[Country]:
+    """List the countries that a plan can target, by code, with their names in locale."""
+    return Page(list_countries(locale))

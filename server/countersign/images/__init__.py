@@ -1,0 +1,1 @@
+"""Uploaded images, for ads and for the assistant's chat."""

@@ -1,0 +1,78 @@
+"""What an ad account can use in a plan, read from Meta."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from countersign.ad_accounts.graph_client import create_graph_client
+from countersign.ad_accounts.models import AdAccount
+from countersign.core.database import db
+from countersign.core.errors import ApiError, NotFoundError
+from countersign.core.runtime import get_settings
+from countersign.meta_api.accounts import fetch_account
+from countersign.meta_api.assets import (
+    PlatformAsset,
+    list_account_instagram_profiles,
+    list_account_pages,
+    list_account_pixels,
+)
+from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.organizations.access import find_membership, require_permission
+from countersign.organizations.models import Membership, Permission
+from countersign.proposals.errors import AccountUnreadableError, MetaRateLimitedError, MetaUnavailableError
+
+
+class CurrencyUnsupportedError(ApiError):
+    status_code, code = 409, "currency_unsupported"
+
+
+@dataclass(frozen=True)
+class PlanOptions:
+    pages: list[PlatformAsset]
+    instagram_profiles: list[PlatformAsset]
+    pixels: list[PlatformAsset]
+    min_daily_budget_minor: int
+    default_dsa_beneficiary: str | None
+    default_dsa_payor: str | None
+
+    def map_asset_names(self) -> dict[str, str]:
+        return {asset.external_id: asset.name for asset in (*self.pages, *self.instagram_profiles, *self.pixels)}
+
+
+def get_account_for_plan(user_id: UUID, ad_account_id: UUID) -> tuple[AdAccount, Membership]:
+    """Return the account, and the membership through which user_id may propose in it."""
+    account = db.session.get(AdAccount, ad_account_id)
+    membership = find_membership(user_id, account.org_id) if account else None
+    if account is None or membership is None or not membership.can_access_account(ad_account_id):
+        raise NotFoundError(f"AdAccount id={ad_account_id} was not found")
+    require_permission(membership, Permission.PROPOSE)
+    return account, membership
+
+
+def fetch_plan_options(account: AdAccount) -> PlanOptions:
+    if not account.readable:
+        raise AccountUnreadableError(f"ad_account_id={account.id} is marked as unreadable")
+    if account.currency_offset is None:
+        raise CurrencyUnsupportedError(f"currency={account.currency} has no known unit", currency=account.currency)
+    try:
+        client = create_graph_client(account.business_manager, get_settings().meta_read_timeout_seconds)
+        # No connection is held while Meta answers.
+        db.session.commit()
+        live_account = fetch_account(client, account.external_id)
+        return PlanOptions(
+            pages=list_account_pages(client, account.external_id),
+            instagram_profiles=list_account_instagram_profiles(client, account.external_id),
+            pixels=list_account_pixels(client, account.external_id),
+            min_daily_budget_minor=live_account.min_daily_budget_minor or 1,
+            default_dsa_beneficiary=live_account.default_dsa_beneficiary,
+            default_dsa_payor=live_account.default_dsa_payor,
+        )
+    except GraphError as error:
+        raise convert_read_error(error) from error
+
+
+def convert_read_error(error: GraphError) -> ApiError:
+    if error.kind == GraphErrorKind.RATE_LIMITED:
+        return MetaRateLimitedError(str(error), retry_after_seconds=error.retry_after_seconds)
+    if error.kind == GraphErrorKind.UNAVAILABLE:
+        return MetaUnavailableError(str(error))
+    return AccountUnreadableError(f"Meta refused the read of the plan options: {error}")

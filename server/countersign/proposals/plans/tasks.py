@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import select
+
+from countersign.core.database import db
+from countersign.core.tasks import enqueue_task
+from countersign.proposals.models import IS_APPLYING, Proposal, ProposalType
+from countersign.proposals.plans.execution import run_plan_attempt
+
+
+@shared_task(name="plans.run-attempt")
+def run_plan(proposal_id: str, attempt_id: str) -> None:
+    run_plan_attempt(UUID(proposal_id), UUID(attempt_id))
+
+
+@shared_task(name="plans.continue-attempts")
+def continue_plans() -> None:
+    """Queue every running attempt again, in case its message was lost, its worker died or a read is due."""
+    statement = select(Proposal.id, Proposal.apply_attempt_id).where(
+        IS_APPLYING, Proposal.type == ProposalType.CAMPAIGN_PLAN
+    )
+    for proposal_id, attempt_id in db.session.execute(statement).all():
+        enqueue_task(run_plan, str(proposal_id), str(attempt_id))

@@ -1,0 +1,95 @@
+"""The rules of a plan that depend on several fields or on its account. The API schema checks types and lengths."""
+
+from collections.abc import Iterator
+from dataclasses import asdict, dataclass
+from enum import StrEnum
+
+from countersign.core.errors import ApiError
+from countersign.meta_api.assets import PlatformAsset
+from countersign.organizations.models import Membership
+from countersign.proposals.plans.countries import COUNTRY_CODES, DISCLOSURE_COUNTRIES
+from countersign.proposals.plans.image_access import can_view_image
+from countersign.proposals.plans.links import find_link_domain
+from countersign.proposals.plans.options import PlanOptions
+from countersign.proposals.plans.plan import MAX_AGE, MIN_AGE, CampaignPlan, Objective, SpecialAdCategory
+
+# Meta forbids age targeting in these categories.
+ALL_AGES_CATEGORIES = frozenset(
+    {SpecialAdCategory.HOUSING, SpecialAdCategory.EMPLOYMENT, SpecialAdCategory.FINANCIAL_PRODUCTS_SERVICES}
+)
+
+
+class PlanInvalidError(ApiError):
+    """details.issues lists every PlanIssue."""
+
+    status_code, code = 422, "plan_invalid"
+
+
+class IssueCode(StrEnum):
+    BUDGET_TOO_LOW = "budget_too_low"
+    PIXEL_REQUIRED = "pixel_required"
+    PIXEL_NOT_USED = "pixel_not_used"
+    ASSET_UNAVAILABLE = "asset_unavailable"
+    COUNTRY_UNAVAILABLE = "country_unavailable"
+    AGE_RANGE_REVERSED = "age_range_reversed"
+    AGE_RANGE_RESTRICTED = "age_range_restricted"
+    DISCLOSURE_REQUIRED = "disclosure_required"
+    LINK_INVALID = "link_invalid"
+    IMAGE_UNAVAILABLE = "image_unavailable"
+
+
+@dataclass(frozen=True)
+class PlanIssue:
+    # The path in the API's plan object, such as "ads.0.link".
+    field: str
+    code: IssueCode
+    limit: int | None = None
+
+
+def validate_plan(plan: CampaignPlan, options: PlanOptions, membership: Membership) -> None:
+    issues = [*find_account_issues(plan, options), *find_audience_issues(plan), *find_ad_issues(plan, membership)]
+    if issues:
+        summary = ", ".join(f"{issue.field}={issue.code}" for issue in issues)
+        raise PlanInvalidError(f"Invalid plan: {summary}", issues=[*map(asdict, issues)])
+
+
+def find_account_issues(plan: CampaignPlan, options: PlanOptions) -> Iterator[PlanIssue]:
+    if plan.daily_budget_minor < options.min_daily_budget_minor:
+        yield PlanIssue("dailyBudgetMinor", IssueCode.BUDGET_TOO_LOW, options.min_daily_budget_minor)
+    if plan.objective == Objective.SALES and plan.pixel_id is None:
+        yield PlanIssue("pixelId", IssueCode.PIXEL_REQUIRED)
+    if plan.objective == Objective.TRAFFIC and plan.pixel_id is not None:
+        yield PlanIssue("pixelId", IssueCode.PIXEL_NOT_USED)
+    yield from find_asset_issues("pageId", plan.page_id, options.pages)
+    yield from find_asset_issues("instagramUserId", plan.instagram_user_id, options.instagram_profiles)
+    yield from find_asset_issues("pixelId", plan.pixel_id, options.pixels)
+
+
+def find_asset_issues(field: str, external_id: str | None, assets: list[PlatformAsset]) -> Iterator[PlanIssue]:
+    if external_id is not None and all(asset.external_id != external_id for asset in assets):
+        yield PlanIssue(field, IssueCode.ASSET_UNAVAILABLE)
+
+
+def find_audience_issues(plan: CampaignPlan) -> Iterator[PlanIssue]:
+    if not COUNTRY_CODES.issuperset(plan.countries):
+        yield PlanIssue("countries", IssueCode.COUNTRY_UNAVAILABLE)
+    if plan.age_min > plan.age_max:
+        yield PlanIssue("ageMax", IssueCode.AGE_RANGE_REVERSED)
+    elif ALL_AGES_CATEGORIES.intersection(plan.special_ad_categories):
+        if plan.age_min != MIN_AGE:
+            yield PlanIssue("ageMin", IssueCode.AGE_RANGE_RESTRICTED)
+        if plan.age_max != MAX_AGE:
+            yield PlanIssue("ageMax", IssueCode.AGE_RANGE_RESTRICTED)
+    if DISCLOSURE_COUNTRIES.intersection(plan.countries):
+        if not plan.dsa_beneficiary:
+            yield PlanIssue("dsaBeneficiary", IssueCode.DISCLOSURE_REQUIRED)
+        if not plan.dsa_payor:
+            yield PlanIssue("dsaPayor", IssueCode.DISCLOSURE_REQUIRED)
+
+
+def find_ad_issues(plan: CampaignPlan, membership: Membership) -> Iterator[PlanIssue]:
+    for index, ad in enumerate(plan.ads):
+        if not can_view_image(membership, ad.image_id):
+            yield PlanIssue(f"ads.{index}.imageId", IssueCode.IMAGE_UNAVAILABLE)
+        if find_link_domain(ad.link) is None:
+            yield PlanIssue(f"ads.{index}.link", IssueCode.LINK_INVALID)
