@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "a2ee6959d4a8"
-down_revision = "6480797de14f"
+down_revision = "43267e64b86d"
 
 
 GUARD_TRIGGERS = """
