@@ -1,0 +1,5 @@
+import { PreferencesScreen } from "@/components/notifications/PreferencesScreen";
+
+export default function NotificationPreferencesRoute() {
+  return <PreferencesScreen />;
+}

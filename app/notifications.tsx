@@ -1,0 +1,5 @@
+import { InboxScreen } from "@/components/notifications/InboxScreen";
+
+export default function NotificationsRoute() {
+  return <InboxScreen />;
+}

@@ -1,0 +1,44 @@
+import Bell from "lucide-react-native/icons/bell";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleX from "lucide-react-native/icons/circle-x";
+import RefreshCwOff from "lucide-react-native/icons/refresh-cw-off";
+import ThumbsUp from "lucide-react-native/icons/thumbs-up";
+import TimerOff from "lucide-react-native/icons/timer-off";
+
+import type { IconComponent } from "@/components/ui/Icon";
+import type { Tone } from "@/constants/theme";
+import { i18n, type TranslationKey } from "@/locales/i18n";
+import type { Notification } from "@/services/notifications";
+
+import { isKnownKind, NOTIFICATION_KINDS } from "./notificationKinds";
+
+type Heading<Title> = { icon: IconComponent; tone: Tone; title: Title };
+
+const OUTCOME_HEADINGS: Partial<Record<string, Heading<TranslationKey>>> = {
+  approved: { icon: ThumbsUp, tone: "info", title: "notifications.outcomes.approved" },
+  rejected: { icon: CircleX, tone: "danger", title: "notifications.outcomes.rejected" },
+  applied: { icon: CircleCheck, tone: "success", title: "notifications.outcomes.applied" },
+  expired: { icon: TimerOff, tone: "neutral", title: "notifications.outcomes.expired" },
+  out_of_date: { icon: RefreshCwOff, tone: "warning", title: "notifications.outcomes.outOfDate" },
+};
+
+const CHANGE_KEYS: Partial<Record<string, TranslationKey>> = {
+  pause: "notifications.changes.pause",
+  resume: "notifications.changes.resume",
+  set_daily_budget: "notifications.changes.setDailyBudget",
+  campaign_plan: "notifications.changes.campaignPlan",
+};
+
+/** Returns the texts for the inbox and for the system notification. It works without the React tree. */
+export function describeNotification(notification: Notification): Heading<string> & { body: string } {
+  const { kind, parameters, orgName, actor } = notification;
+  if (!isKnownKind(kind)) {
+    return { icon: Bell, tone: "neutral", title: i18n.t("notifications.unknownKind"), body: orgName };
+  }
+
+  const definition = NOTIFICATION_KINDS[kind];
+  const { icon, tone, title } = (kind === "proposal_outcome" && OUTCOME_HEADINGS[parameters.proposalState]) || definition;
+  const change = i18n.t(CHANGE_KEYS[parameters.proposalType] ?? "notifications.changes.other", { replace: parameters });
+  const replace = { ...parameters, orgName, change, actorName: actor?.name ?? i18n.t("notifications.formerMember") };
+  return { icon, tone, title: i18n.t(title, { replace }), body: i18n.t(definition.body, { replace }) };
+}

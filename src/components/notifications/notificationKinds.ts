@@ -1,0 +1,106 @@
+import type { Href } from "expo-router";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CirclePlay from "lucide-react-native/icons/circle-play";
+import OctagonX from "lucide-react-native/icons/octagon-x";
+import Rocket from "lucide-react-native/icons/rocket";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Stamp from "lucide-react-native/icons/stamp";
+import Unplug from "lucide-react-native/icons/unplug";
+
+import type { IconComponent } from "@/components/ui/Icon";
+import type { Tone } from "@/constants/theme";
+import type { TranslationKey } from "@/locales/i18n";
+import type { NotificationKind } from "@/services/notifications";
+
+interface KindDefinition {
+  icon: IconComponent;
+  tone: Tone;
+  title: TranslationKey;
+  /** Interpolates the notification's parameters, orgName, actorName and change. It can appear on the lock screen. */
+  body: TranslationKey;
+  preferenceTitle: TranslationKey;
+  preferenceDescription: TranslationKey;
+  /** The only route that a notification of this kind can open. */
+  buildHref: (subjectId: string) => Href;
+}
+
+const PROPOSAL_DEFAULTS = {
+  body: "notifications.proposalBody",
+  buildHref: (proposalId: string): Href => `/proposals/${proposalId}`,
+} as const;
+
+export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
+  proposal_waiting: {
+    ...PROPOSAL_DEFAULTS,
+    icon: Stamp,
+    tone: "primary",
+    title: "notifications.kinds.proposalWaiting.title",
+    preferenceTitle: "notifications.kinds.proposalWaiting.preferenceTitle",
+    preferenceDescription: "notifications.kinds.proposalWaiting.preferenceDescription",
+  },
+  proposal_approved: {
+    ...PROPOSAL_DEFAULTS,
+    icon: Rocket,
+    tone: "info",
+    title: "notifications.kinds.proposalApproved.title",
+    preferenceTitle: "notifications.kinds.proposalApproved.preferenceTitle",
+    preferenceDescription: "notifications.kinds.proposalApproved.preferenceDescription",
+  },
+  proposal_expiring: {
+    ...PROPOSAL_DEFAULTS,
+    icon: AlarmClock,
+    tone: "warning",
+    title: "notifications.kinds.proposalExpiring.title",
+    preferenceTitle: "notifications.kinds.proposalExpiring.preferenceTitle",
+    preferenceDescription: "notifications.kinds.proposalExpiring.preferenceDescription",
+  },
+  proposal_failed: {
+    ...PROPOSAL_DEFAULTS,
+    icon: CircleAlert,
+    tone: "danger",
+    title: "notifications.kinds.proposalFailed.title",
+    preferenceTitle: "notifications.kinds.proposalFailed.preferenceTitle",
+    preferenceDescription: "notifications.kinds.proposalFailed.preferenceDescription",
+  },
+  proposal_outcome: {
+    ...PROPOSAL_DEFAULTS,
+    icon: ScrollText,
+    tone: "primary",
+    title: "notifications.kinds.proposalOutcome.title",
+    preferenceTitle: "notifications.kinds.proposalOutcome.preferenceTitle",
+    preferenceDescription: "notifications.kinds.proposalOutcome.preferenceDescription",
+  },
+  account_unreadable: {
+    icon: Unplug,
+    tone: "warning",
+    title: "notifications.kinds.accountUnreadable.title",
+    body: "notifications.kinds.accountUnreadable.body",
+    preferenceTitle: "notifications.kinds.accountUnreadable.preferenceTitle",
+    preferenceDescription: "notifications.kinds.accountUnreadable.preferenceDescription",
+    buildHref: () => "/account-health",
+  },
+  writes_stopped: {
+    icon: OctagonX,
+    tone: "danger",
+    title: "notifications.kinds.writesStopped.title",
+    body: "notifications.kinds.writesStopped.body",
+    preferenceTitle: "notifications.kinds.writesStopped.preferenceTitle",
+    preferenceDescription: "notifications.kinds.writesStopped.preferenceDescription",
+    buildHref: () => "/emergency-stop",
+  },
+  stop_lifted: {
+    icon: CirclePlay,
+    tone: "success",
+    title: "notifications.kinds.stopLifted.title",
+    body: "notifications.kinds.stopLifted.body",
+    preferenceTitle: "notifications.kinds.stopLifted.preferenceTitle",
+    preferenceDescription: "notifications.kinds.stopLifted.preferenceDescription",
+    buildHref: () => "/emergency-stop",
+  },
+};
+
+/** False for a kind that a newer server has added. */
+export function isKnownKind(kind: unknown): kind is NotificationKind {
+  return typeof kind === "string" && Object.hasOwn(NOTIFICATION_KINDS, kind);
+}

@@ -1,0 +1,97 @@
+import notifee, {
+  AndroidImportance,
+  AndroidVisibility,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+} from "@notifee/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Linking, Platform } from "react-native";
+
+import { definePollingTask, setPollingEnabled } from "./backgroundPolling";
+import { reportError } from "./crashReporting";
+import type { DeviceNotification, NotificationPermission, NotificationServices } from "./NotificationServices";
+
+const HAS_REQUESTED_KEY = "hasRequestedNotificationPermission";
+/** The drawable that plugins/withNotificationIcon.js adds. */
+const ANDROID_ICON = "notification_icon";
+
+async function getPermission(): Promise<NotificationPermission> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return "undetermined";
+  if (authorizationStatus !== AuthorizationStatus.DENIED) return "granted";
+  // Android also reports DENIED before the first request.
+  return Platform.OS === "android" && !(await AsyncStorage.getItem(HAS_REQUESTED_KEY)) ? "undetermined" : "denied";
+}
+
+async function requestPermission(): Promise<NotificationPermission> {
+  await notifee.requestPermission();
+  await AsyncStorage.setItem(HAS_REQUESTED_KEY, "true");
+  return getPermission();
+}
+
+/** The notification has no action buttons: a decision is made only in the app, after the device check. */
+async function displayNotification({ channelName, ...content }: DeviceNotification): Promise<void> {
+  const visibility = AndroidVisibility.PRIVATE;
+  const channel = { id: "activity", name: channelName, importance: AndroidImportance.HIGH, visibility };
+  const channelId = await notifee.createChannel(channel);
+  // notifee parses the texts as HTML on Android.
+  const escapeText = (text: string) =>
+    Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text;
+  await notifee.displayNotification({
+    ...content,
+    title: escapeText(content.title),
+    body: escapeText(content.body),
+    android: { channelId, visibility, smallIcon: ANDROID_ICON, showTimestamp: true, pressAction: { id: "default" } },
+    ios: { sound: "default" },
+  });
+}
+
+async function removeAllExcept(retainedIds: string[]): Promise<void> {
+  for (const { id } of await notifee.getDisplayedNotifications()) {
+    if (id && !retainedIds.includes(id)) await notifee.cancelDisplayedNotification(id);
+  }
+}
+
+/** Registers notifee's event handlers, so it must be called while the bundle loads. */
+export function createNotificationServices(): NotificationServices {
+  let pressListener: ((data: unknown) => void) | undefined;
+  let unreportedPress: Notification | undefined;
+  let lastPressedId: string | undefined;
+
+  function reportPress(notification: Notification | undefined): void {
+    // On a cold start, Android reports one press both as an event and as the initial notification.
+    if (!notification || notification.id === lastPressedId) return;
+    lastPressedId = notification.id;
+    if (pressListener) pressListener(notification.data);
+    else unreportedPress = notification;
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) reportPress(detail.notification);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  return {
+    getPermission,
+    requestPermission,
+    openSystemSettings: () => (Platform.OS === "android" ? notifee.openNotificationSettings() : Linking.openSettings()),
+    display(notification) {
+      if (notification.id === lastPressedId) lastPressedId = undefined;
+      return displayNotification(notification);
+    },
+    removeAllExcept,
+    addPressListener(listener) {
+      pressListener = listener;
+      if (unreportedPress) listener(unreportedPress.data);
+      unreportedPress = undefined;
+      notifee.getInitialNotification().then((initial) => reportPress(initial?.notification), reportError);
+      return () => (pressListener = undefined);
+    },
+    definePollingTask,
+    setPollingEnabled,
+  };
+}

@@ -1,0 +1,40 @@
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+
+import { type LiveEventName, subscribeToLiveEvent } from "@/services/liveConnection";
+import { coalesceCalls } from "@/utils/coalesceCalls";
+
+import { ACCOUNTS_KEY } from "./useAccounts";
+import { CAMPAIGNS_KEY } from "./useCampaigns";
+import { NOTIFICATIONS_KEY } from "./useNotifications";
+import { ORGANIZATIONS_KEY } from "./useOrganizations";
+import { PROPOSALS_KEY } from "./useProposals";
+
+const EVERY_QUERY_KEY: QueryKey = [];
+
+const INVALIDATED_KEYS: [LiveEventName, QueryKey[]][] = [
+  ["connected", [EVERY_QUERY_KEY]],
+  ["membership.changed", [EVERY_QUERY_KEY]],
+  ["organization.changed", [ORGANIZATIONS_KEY, PROPOSALS_KEY, NOTIFICATIONS_KEY]],
+  ["account.changed", [ACCOUNTS_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
+  ["account.synced", [ACCOUNTS_KEY, CAMPAIGNS_KEY]],
+  ["proposal.changed", [PROPOSALS_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
+  ["inbox.changed", [NOTIFICATIONS_KEY]],
+];
+
+async function refetchAfterChange(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // A request in flight may have been answered before the change, so it finishes first and is then repeated.
+  await queryClient.refetchQueries({ queryKey, fetchStatus: "fetching" }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Refetches the queries that each live event affects. Returns a function that stops doing so. */
+export function startLiveInvalidation(queryClient: QueryClient): () => void {
+  const uniqueKeys = new Set(INVALIDATED_KEYS.flatMap(([, queryKeys]) => queryKeys));
+  const unsubscribeFunctions = [...uniqueKeys].flatMap((queryKey) => {
+    const requestRefetch = coalesceCalls(() => refetchAfterChange(queryClient, queryKey));
+    return INVALIDATED_KEYS.filter(([, queryKeys]) => queryKeys.includes(queryKey)).map(([eventName]) =>
+      subscribeToLiveEvent(eventName, requestRefetch),
+    );
+  });
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
