@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 import type { DeviceServices } from "@/device/DeviceServices";
 
 import { showFakeDeviceCheck } from "./FakeDeviceCheckPrompt";
+import { fakeNotificationServices } from "./fakeNotificationServices";
 
 declare global {
   /** Set by the end-to-end tests, whose API listens on a free port. */
@@ -24,6 +25,7 @@ export function createFakeDeviceServices(): DeviceServices {
     deviceName: Device.modelName ?? "Preview phone",
     platform: Platform.OS === "android" ? "android" : "ios",
     secureStorage: AsyncStorage,
+    notifications: fakeNotificationServices,
     authenticate: showFakeDeviceCheck,
     playHaptic: (kind) => console.debug(`Haptic feedback: kind=${kind}`),
     reportError: (error) => console.error(error),

@@ -1,3 +1,5 @@
+import type { NotificationServices } from "./NotificationServices";
+
 export type DeviceCheckResult = "success" | "cancelled" | "lockout" | "no_passcode" | "failed";
 
 export interface DeviceCheckPrompt {
@@ -19,6 +21,7 @@ export interface DeviceServices {
   deviceName: string;
   platform: "ios" | "android";
   secureStorage: SecureStorage;
+  notifications: NotificationServices;
   /** Shows the system's biometric prompt, which falls back to the device passcode. */
   authenticate(prompt: DeviceCheckPrompt): Promise<DeviceCheckResult>;
   playHaptic(kind: HapticKind): void;

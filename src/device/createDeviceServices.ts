@@ -3,6 +3,7 @@ import * as Device from "expo-device";
 import { Platform } from "react-native";
 
 import { reportError, startCrashReporting } from "./crashReporting";
+import { createNotificationServices } from "./createNotificationServices";
 import type { DeviceServices } from "./DeviceServices";
 import { playHaptic } from "./haptics";
 import { authenticate } from "./localAuthentication";
@@ -20,6 +21,7 @@ export function createDeviceServices(): DeviceServices {
     deviceName: Device.modelName ?? Platform.OS,
     platform: Platform.OS === "ios" ? "ios" : "android",
     secureStorage,
+    notifications: createNotificationServices(),
     authenticate,
     playHaptic,
     reportError,

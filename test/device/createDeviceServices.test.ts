@@ -6,7 +6,10 @@ import * as SecureStore from "expo-secure-store";
 
 import { createDeviceServices } from "@/device/createDeviceServices";
 
+jest.mock("@notifee/react-native", () => jest.requireActual("@notifee/react-native/jest-mock"));
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock("expo-background-task", () => ({}));
+jest.mock("expo-task-manager", () => ({}));
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock("expo-haptics");
 jest.mock("expo-local-authentication");

@@ -16,6 +16,7 @@ jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
+jest.mock("socket.io-client", () => jest.requireActual("./fakeSocket"));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
 // FlashList's own jestSetup makes the component undefined in version 2.0.2, so only its measurements are replaced.

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 
+import { NotificationHost } from "@/components/notifications/NotificationHost";
 import { StopBanner } from "@/components/settings/StopBanner";
 import { ScreenBannerContext } from "@/components/ui/ScreenBannerContext";
 import { useSessionStore } from "@/stores/sessionStore";
@@ -35,10 +36,13 @@ export function RootNavigator() {
           <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
           <Stack.Screen name="campaigns/[id]" />
           <Stack.Screen name="proposals/[id]" />
+          <Stack.Screen name="notifications" />
+          <Stack.Screen name="notification-preferences" />
           <Stack.Screen name="devices" />
           <Stack.Screen name="emergency-stop" />
         </Stack.Protected>
       </Stack>
+      <NotificationHost />
     </ScreenBannerContext>
   );
 }

@@ -26,7 +26,11 @@ import { PermissionNotice } from "./PermissionNotice";
 
 const EMPTY_STATES = {
   all: { icon: Bell, title: "notifications.empty.all.title", message: "notifications.empty.all.message" },
-  unread: { icon: CheckCheck, title: "notifications.empty.unread.title", message: "notifications.empty.unread.message" },
+  unread: {
+    icon: CheckCheck,
+    title: "notifications.empty.unread.title",
+    message: "notifications.empty.unread.message",
+  },
 } as const;
 
 export type InboxTab = keyof typeof EMPTY_STATES;

@@ -37,7 +37,8 @@ export function describeNotification(notification: Notification): Heading<string
   }
 
   const definition = NOTIFICATION_KINDS[kind];
-  const { icon, tone, title } = (kind === "proposal_outcome" && OUTCOME_HEADINGS[parameters.proposalState]) || definition;
+  const { icon, tone, title } =
+    (kind === "proposal_outcome" && OUTCOME_HEADINGS[parameters.proposalState]) || definition;
   const change = i18n.t(CHANGE_KEYS[parameters.proposalType] ?? "notifications.changes.other", { replace: parameters });
   const replace = { ...parameters, orgName, change, actorName: actor?.name ?? i18n.t("notifications.formerMember") };
   return { icon, tone, title: i18n.t(title, { replace }), body: i18n.t(definition.body, { replace }) };

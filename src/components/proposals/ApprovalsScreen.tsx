@@ -2,6 +2,7 @@ import Layers from "lucide-react-native/icons/layers";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
@@ -58,7 +59,7 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
   return (
     <Screen
       isScrollable={false}
-      header={<ScopeHeader title={t("proposals.title")} />}
+      header={<ScopeHeader title={t("proposals.title")} trailing={<NotificationBell />} />}
       toolbar={<StatusTabs label={t("proposals.title")} tabs={tabs} value={stateGroup} onChange={onChangeStateGroup} />}
     >
       <ProposalList key={stateGroup} filter={{ stateGroup, allAccounts }} notice={notice} />

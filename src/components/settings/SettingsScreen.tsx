@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { useTranslation } from "react-i18next";
 
+import { PreferencesLinkRow } from "@/components/notifications/PreferencesLinkRow";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -36,6 +37,7 @@ export function SettingsScreen() {
             subtitle={t("settings.devices.summary")}
             onPress={() => router.push("/devices")}
           />
+          <PreferencesLinkRow />
           <ThemeRow />
         </ListCard>
       </Section>

@@ -10,17 +10,26 @@ type SwitchRowProps = {
   subtitle?: string;
   icon?: IconComponent;
   tone?: Tone;
+  /** Defaults to `tone`, which also colours the switch. */
+  iconTone?: Tone;
   value: boolean;
   onValueChange: (value: boolean) => void;
   isDisabled?: boolean;
 };
 
-export function SwitchRow({ value, onValueChange, isDisabled, tone = "primary", ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onValueChange,
+  isDisabled,
+  tone = "primary",
+  iconTone = tone,
+  ...rowProps
+}: SwitchRowProps) {
   const { tones } = useTheme();
   return (
     <ListRow
       {...rowProps}
-      tone={tone}
+      tone={iconTone}
       trailing={
         <Switch
           aria-label={rowProps.title}
