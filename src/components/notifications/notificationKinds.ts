@@ -2,7 +2,7 @@ import type { Href } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CirclePlay from "lucide-react-native/icons/circle-play";
-import OctagonX from "lucide-react-native/icons/octagon-x";
+import OctagonPause from "lucide-react-native/icons/octagon-pause";
 import Rocket from "lucide-react-native/icons/rocket";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Stamp from "lucide-react-native/icons/stamp";
@@ -81,7 +81,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     buildHref: () => "/account-health",
   },
   writes_stopped: {
-    icon: OctagonX,
+    icon: OctagonPause,
     tone: "danger",
     title: "notifications.kinds.writesStopped.title",
     body: "notifications.kinds.writesStopped.body",
