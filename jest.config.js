@@ -24,7 +24,7 @@ function createProject(platform) {
       ],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace("(.pnpm|", "(.pnpm|gifted-charts-core|@shopify/flash-list|"),
+      pattern.replace("(.pnpm|", "(.pnpm|gifted-charts-core|@shopify/flash-list|@notifee|"),
     ),
   };
 }
