@@ -2,7 +2,7 @@ import type { Schemas } from "@/types/schemas";
 
 import { apiClient } from "./apiClient";
 
-export type Campaign = Schemas["Campaign"];
+export type Campaign = Schemas["CampaignListItem"];
 export type CampaignDetail = Schemas["CampaignDetail"];
 export type AdSet = Schemas["AdSet"];
 

@@ -2,6 +2,7 @@ import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import Layers from "lucide-react-native/icons/layers";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
@@ -61,6 +62,7 @@ export function BusinessManagerStep({ organization, selectedId, onSelect, onChan
         />
       }
     >
+      <AppText color="secondary">{t("scope.businessManagerHint")}</AppText>
       {query.data ? (
         <Column role="radiogroup" aria-label={t("scope.steps.businessManager")}>
           {hasChoice && (

@@ -2,6 +2,7 @@ import Building2 from "lucide-react-native/icons/building-2";
 import { useTranslation } from "react-i18next";
 
 import { ROLE_LABEL_KEYS } from "@/components/settings/ProfileHero";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
@@ -48,6 +49,7 @@ export function OrganizationStep({ selectedId, onSelect, onChangeStep }: Organiz
         />
       }
     >
+      <AppText color="secondary">{t("scope.organizationHint")}</AppText>
       {query.data ? (
         <Column role="radiogroup" aria-label={t("scope.steps.organization")}>
           {query.data.map(({ id, name, role }) => (

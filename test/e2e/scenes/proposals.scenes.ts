@@ -3,7 +3,7 @@ import { confirmDeviceCheck } from "../support/fakes";
 import { delayRequests, failRequests, setAirplaneMode, stubRequests } from "../support/network";
 import { findProposal } from "../support/proposals";
 import { defineScene } from "../support/scene";
-import type { OpenApp } from "../support/test";
+import { expect, type OpenApp } from "../support/test";
 
 async function openProposal(openApp: OpenApp, role: Role, state: string, type?: string) {
   const session = await signIn(role);
@@ -57,7 +57,7 @@ for (const state of ["approved", "applying", "applied", "rejected", "failed", "e
 defineScene("proposal-reject-sheet", async (openApp) => {
   const page = await openProposal(openApp, "approver", "waiting");
   await page.getByRole("button", { name: "Reject" }).click();
-  await page.getByLabel("Note").hover();
+  await expect(page.getByRole("button", { name: "Reject proposal" })).toBeInViewport({ ratio: 1 });
   return page;
 });
 

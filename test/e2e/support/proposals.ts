@@ -10,7 +10,10 @@ import { getEnvironment } from "./environment";
 export const CAMPAIGN_NAME = "Down Jackets | Prospecting";
 export const NEW_BUDGET_MINOR = 100_000;
 
-export async function findCampaign({ api, orgId }: ApiSession, name = CAMPAIGN_NAME): Promise<Schemas["Campaign"]> {
+export async function findCampaign(
+  { api, orgId }: ApiSession,
+  name = CAMPAIGN_NAME,
+): Promise<Schemas["CampaignListItem"]> {
   const { data } = await api.get<Schemas["CampaignPage"]>("/campaigns", { params: { orgId, limit: 200 } });
   const campaign = data.items.find((candidate) => candidate.name === name);
   if (!campaign) throw new Error(`The seed has no campaign with name=${name}`);
