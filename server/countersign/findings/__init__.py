@@ -1,0 +1,1 @@
+"""Findings and alert rules, which point to campaigns that need attention."""

@@ -1,0 +1,104 @@
+"""Brings an account's findings in line with its stored campaigns and metrics. It never calls Meta."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.findings.activity import load_campaign_activities
+from countersign.findings.built_in_checks import PAST_DAY_COUNT, run_built_in_checks
+from countersign.findings.lifecycle import announce_finding_changes, clear_finding, fire_finding
+from countersign.findings.models import PRIORITIES_BY_CODE, AlertRule, Finding, FindingCode
+from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, is_account_covered
+from countersign.findings.verdicts import Evidence, NoEvidence, Verdict
+from countersign.metrics.rollups import lock_account_metrics
+from countersign.notifications.creation import notify_members
+from countersign.notifications.kinds import NotificationKind
+
+
+class FindingKey(NamedTuple):
+    campaign_id: UUID
+    code: FindingCode
+    rule_id: UUID | None = None
+
+
+def evaluate_findings(account: AdAccount) -> None:
+    """Fire, update and clear the account's findings. A repeated call changes nothing. The caller commits."""
+    lock_account_metrics(account.id)
+    rules = _lock_enabled_rules(account)
+    verdicts = _collect_verdicts(account, rules)
+    statement = select(Finding).filter_by(ad_account_id=account.id).execution_options(populate_existing=True)
+    findings = {FindingKey(row.campaign_id, row.code, row.rule_id): row for row in db.session.scalars(statement)}
+
+    # A key has no verdict if its campaign stopped running or its rule no longer covers the account.
+    cleared_findings = [
+        finding
+        for key, finding in findings.items()
+        if finding.cleared_at is None and verdicts.get(key, NoEvidence.REFUTED) is NoEvidence.REFUTED
+    ]
+    for finding in cleared_findings:
+        clear_finding(finding)
+
+    fired_findings = []
+    for key, verdict in verdicts.items():
+        if not isinstance(verdict, Evidence):
+            continue
+        finding = findings.get(key) or _add_finding(account, key)
+        for name, value in vars(verdict).items():
+            setattr(finding, name, value)
+        if key not in findings or finding.cleared_at is not None:
+            fire_finding(finding)
+            fired_findings.append(finding)
+
+    db.session.flush()
+    for rule in rules:
+        _notify_of_alerts(account, rule, fired_findings)
+    if cleared_findings or fired_findings:
+        announce_finding_changes(account.org_id, account.id)
+
+
+def _lock_enabled_rules(account: AdAccount) -> list[AlertRule]:
+    """The share lock makes an edit of a rule wait, so that the edit also clears the alerts that fire here."""
+    statement = select(AlertRule).filter_by(org_id=account.org_id, is_enabled=True).with_for_update(read=True)
+    rules = db.session.scalars(statement.execution_options(populate_existing=True))
+    return [rule for rule in rules if is_account_covered(rule, account)]
+
+
+def _collect_verdicts(account: AdAccount, rules: Sequence[AlertRule]) -> dict[FindingKey, Verdict]:
+    past_day_count = max([PAST_DAY_COUNT, *(DAY_COUNTS_BY_WINDOW[rule.window] for rule in rules)])
+    verdicts: dict[FindingKey, Verdict] = {}
+    for activity in load_campaign_activities(account, past_day_count):
+        campaign_id = activity.campaign.id
+        for code, verdict in run_built_in_checks(activity).items():
+            verdicts[FindingKey(campaign_id, code)] = verdict
+        for rule in rules:
+            verdicts[FindingKey(campaign_id, FindingCode.ALERT_RULE, rule.id)] = check_rule(rule, activity)
+    return verdicts
+
+
+def _add_finding(account: AdAccount, key: FindingKey) -> Finding:
+    priority = PRIORITIES_BY_CODE[key.code]
+    finding = Finding(id=uuid4(), org_id=account.org_id, ad_account_id=account.id, priority=priority, **key._asdict())
+    db.session.add(finding)
+    return finding
+
+
+def _notify_of_alerts(account: AdAccount, rule: AlertRule, fired_findings: Sequence[Finding]) -> None:
+    """Send one notification per rule and account, however many campaigns match."""
+    alerts = [row for row in fired_findings if row.rule_id == rule.id and not row.is_suppressed(get_now())]
+    if not alerts:
+        return
+    is_single = len(alerts) == 1
+    parameters = {"ruleName": rule.name, "accountName": account.name}
+    notify_members(
+        NotificationKind.ALERT_FIRED,
+        org_id=account.org_id,
+        ad_account_id=account.id,
+        subject_id=alerts[0].id,
+        parameters=parameters | ({"campaignName": alerts[0].campaign.name} if is_single else {}),
+        resolving_audit_kinds=["finding.cleared", "finding.suppressed"] if is_single else [],
+    )

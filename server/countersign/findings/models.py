@@ -1,0 +1,129 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+
+from countersign.campaigns.models import Campaign
+from countersign.core.database import Base, UuidPrimaryKey
+from countersign.proposals.models import OPEN_STATES, Proposal
+
+
+class AlertMetric(StrEnum):
+    """Each value names an attribute of Totals."""
+
+    SPEND = "spend"
+    PURCHASES = "purchases"
+    ROAS = "roas"
+    COST_PER_PURCHASE = "cost_per_purchase"
+    CTR = "ctr"
+
+
+MONEY_METRICS = (AlertMetric.SPEND, AlertMetric.COST_PER_PURCHASE)
+ADDITIVE_METRICS = (AlertMetric.SPEND, AlertMetric.PURCHASES)
+
+
+class AlertComparison(StrEnum):
+    ABOVE = "above"
+    BELOW = "below"
+
+
+class AlertWindow(StrEnum):
+    """Every window but TODAY consists of whole days and ends yesterday."""
+
+    TODAY = "today"
+    YESTERDAY = "1d"
+    LAST_3_DAYS = "3d"
+    LAST_7_DAYS = "7d"
+    LAST_30_DAYS = "30d"
+
+
+class AlertRule(Base):
+    __tablename__ = "alert_rules"
+
+    id: Mapped[UuidPrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"), index=True)
+    name: Mapped[str]
+    metric: Mapped[AlertMetric]
+    comparison: Mapped[AlertComparison]
+    # In major units for a money metric, and in percent for the click-through rate.
+    threshold: Mapped[Decimal]
+    # Set for a money metric, which limits the rule to the accounts in that currency.
+    currency: Mapped[str | None]
+    window: Mapped[AlertWindow]
+    # None means every account, including accounts imported later.
+    account_ids: Mapped[list[UUID] | None]
+    is_enabled: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime]
+
+
+class FindingCode(StrEnum):
+    """In the order of the findings list: the most urgent comes first."""
+
+    SPEND_WITHOUT_PURCHASES = "spend_without_purchases"
+    SPEND_SPIKE = "spend_spike"
+    ROAS_DROP = "roas_drop"
+    COST_PER_PURCHASE_SPIKE = "cost_per_purchase_spike"
+    ALERT_RULE = "alert_rule"
+    REJECTED_ADS = "rejected_ads"
+    NO_DELIVERY = "no_delivery"
+
+
+PRIORITIES_BY_CODE = {code: priority for priority, code in enumerate(reversed(FindingCode))}
+
+
+class FindingKind(StrEnum):
+    FINDING = "finding"
+    ALERT = "alert"
+
+
+class Finding(Base):
+    """One row per campaign and condition. A later firing reuses the row, so a suppression outlasts a clearing."""
+
+    __tablename__ = "findings"
+    __table_args__ = (
+        UniqueConstraint("campaign_id", "code", "rule_id", postgresql_nulls_not_distinct=True),
+        Index("ix_findings_open", "org_id", "priority", "fired_at", "id", postgresql_where=text("cleared_at IS NULL")),
+        CheckConstraint("(code = 'alert_rule') = (rule_id IS NOT NULL)", name="rule_if_alert"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), index=True)
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"))
+    code: Mapped[FindingCode]
+    rule_id: Mapped[UUID | None] = mapped_column(ForeignKey("alert_rules.id", ondelete="CASCADE"), index=True)
+    priority: Mapped[int]
+    fired_at: Mapped[datetime]
+    cleared_at: Mapped[datetime | None]
+    suppressed_until: Mapped[datetime | None]
+
+    # The fields of Evidence, from the latest evaluation in which the condition held.
+    first_day: Mapped[date]
+    last_day: Mapped[date]
+    value: Mapped[Decimal]
+    reference_value: Mapped[Decimal | None]
+    ad_name: Mapped[str | None]
+    review_feedback: Mapped[str | None]
+
+    open_proposal_id: Mapped[UUID | None] = column_property(
+        select(Proposal.id)
+        .where(Proposal.campaign_id == campaign_id, Proposal.state.in_(OPEN_STATES))
+        .order_by(Proposal.expires_at)
+        .limit(1)
+        .correlate_except(Proposal)
+        .scalar_subquery(),
+        deferred=True,
+    )
+
+    campaign: Mapped[Campaign] = relationship()
+    rule: Mapped[AlertRule | None] = relationship()
+
+    @property
+    def kind(self) -> FindingKind:
+        return FindingKind.ALERT if self.rule_id else FindingKind.FINDING
+
+    def is_suppressed(self, now: datetime) -> bool:
+        return self.suppressed_until is not None and self.suppressed_until > now

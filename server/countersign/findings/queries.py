@@ -1,0 +1,93 @@
+"""Open findings as one member sees them."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import contains_eager, joinedload, undefer
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.models import Campaign, ObjectStatus
+from countersign.core.database import db
+from countersign.core.pagination import Page, SortOrder, select_page
+from countersign.core.runtime import get_now
+from countersign.findings.models import Finding
+from countersign.findings.suggestions import SuggestedChange, suggest_change
+from countersign.findings.suppression import SUPPRESSION_PERMISSION
+from countersign.organizations.access import build_access_filter, build_scope_filter
+from countersign.organizations.models import Membership
+
+MOST_URGENT_FIRST = SortOrder("finding_priority", (Finding.priority, Finding.fired_at, Finding.id), is_descending=True)
+
+
+class FindingFilter(StrEnum):
+    ACTIVE = "active"
+    SUPPRESSED = "suppressed"
+    ALL = "all"
+
+
+class FindingAction(StrEnum):
+    SUPPRESS = "suppress"
+    UNSUPPRESS = "unsuppress"
+
+
+@dataclass(frozen=True)
+class FindingView:
+    row: Finding
+    account: AdAccount
+    suppressed_until: datetime | None
+    suggested_change: SuggestedChange | None
+    allowed_actions: list[FindingAction]
+
+
+@dataclass(frozen=True, kw_only=True)
+class FindingPage(Page[FindingView]):
+    active_count: int
+    suppressed_count: int
+
+
+def list_findings(
+    viewer: Membership, *, campaign_id: UUID | None, state: FindingFilter, cursor: str | None, limit: int
+) -> FindingPage:
+    """List the member's scope, or one accessible campaign whatever the scope."""
+    build_filter = build_access_filter if campaign_id else build_scope_filter
+    # A pause hides its findings before the next evaluation clears them. An unreadable account has no current data.
+    statement = (
+        select(Finding)
+        .join(Finding.campaign)
+        .join(Campaign.account)
+        .where(build_filter(viewer, Finding.org_id, Finding.ad_account_id), Finding.cleared_at.is_(None))
+        .where(Campaign.status == ObjectStatus.ACTIVE, AdAccount.readable)
+    )
+    if campaign_id:
+        statement = statement.where(Finding.campaign_id == campaign_id)
+
+    now = get_now()
+    is_suppressed = (Finding.suppressed_until > now).is_(True)
+    counts = statement.with_only_columns(func.count().filter(~is_suppressed), func.count().filter(is_suppressed))
+    active_count, suppressed_count = db.session.execute(counts).one()
+
+    if state is not FindingFilter.ALL:
+        statement = statement.where(is_suppressed if state is FindingFilter.SUPPRESSED else ~is_suppressed)
+    statement = statement.options(
+        contains_eager(Finding.campaign).contains_eager(Campaign.account),
+        joinedload(Finding.rule),
+        undefer(Finding.open_proposal_id),
+    )
+    page = select_page(statement, MOST_URGENT_FIRST, cursor, limit)
+    views = [_build_view(finding, viewer, now) for finding in page.items]
+    return FindingPage(views, page.next_cursor, active_count=active_count, suppressed_count=suppressed_count)
+
+
+def _build_view(finding: Finding, viewer: Membership, now: datetime) -> FindingView:
+    is_suppressed = finding.is_suppressed(now)
+    action = FindingAction.UNSUPPRESS if is_suppressed else FindingAction.SUPPRESS
+    return FindingView(
+        row=finding,
+        account=finding.campaign.account,
+        suppressed_until=finding.suppressed_until if is_suppressed else None,
+        suggested_change=suggest_change(finding, viewer),
+        allowed_actions=[action] if viewer.has_permission(SUPPRESSION_PERMISSION) else [],
+    )

@@ -1,0 +1,99 @@
+"""The input of an alert rule and its checks."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from decimal import Decimal
+from uuid import UUID
+
+from countersign.ad_accounts.queries import list_accounts
+from countersign.ad_accounts.scope import require_accessible_accounts
+from countersign.findings.errors import InvalidAlertRuleError, RuleViolation
+from countersign.findings.models import ADDITIVE_METRICS, MONEY_METRICS, AlertComparison, AlertMetric, AlertWindow
+from countersign.organizations.models import Membership
+
+MAX_NAME_LENGTH = 80
+MAX_THRESHOLD = Decimal(10**12)
+MAX_CTR_THRESHOLD = Decimal(100)
+MAX_THRESHOLD_DECIMALS = 2
+
+
+@dataclass(frozen=True)
+class AlertRuleDraft:
+    """The editable fields of AlertRule. currency may be omitted if all of the rule's accounts share one."""
+
+    name: str
+    metric: AlertMetric
+    comparison: AlertComparison
+    threshold: Decimal
+    window: AlertWindow
+    account_ids: list[UUID] | None = None
+    currency: str | None = None
+
+
+def validate_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRuleDraft:
+    """Return draft in its stored form, or raise InvalidAlertRuleError with every invalid field.
+
+    For a member who is limited to some accounts, account_ids=None becomes those accounts.
+    """
+    accounts = list_accounts(membership)
+    account_ids = draft.account_ids
+    if account_ids is not None:
+        account_ids = sorted(set(account_ids))
+        require_accessible_accounts(membership, account_ids)
+        accounts = [account for account in accounts if account.id in account_ids]
+    currencies = sorted({account.currency for account in accounts})
+    draft = replace(draft, name=" ".join(draft.name.split()), currency=_resolve_currency(draft, currencies))
+
+    violations = {
+        "name": _check_name(draft.name),
+        "threshold": _check_threshold(draft),
+        "window": _check_window(draft),
+        "account_ids": RuleViolation.ACCOUNTS_REQUIRED if account_ids == [] else None,
+        "currency": _check_currency(draft, currencies),
+    }
+    if found_violations := {field: violation for field, violation in violations.items() if violation}:
+        raise InvalidAlertRuleError(found_violations)
+    if account_ids is None and membership.account_ids is not None:
+        account_ids = sorted(account.id for account in accounts if draft.currency in (None, account.currency))
+    return replace(draft, account_ids=account_ids)
+
+
+def _resolve_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> str | None:
+    if draft.metric not in MONEY_METRICS:
+        return None
+    return (draft.currency or "").strip().upper() or (currencies[0] if len(currencies) == 1 else None)
+
+
+def _check_name(name: str) -> RuleViolation | None:
+    if not name:
+        return RuleViolation.NAME_REQUIRED
+    return RuleViolation.NAME_TOO_LONG if len(name) > MAX_NAME_LENGTH else None
+
+
+def _check_threshold(draft: AlertRuleDraft) -> RuleViolation | None:
+    threshold = draft.threshold
+    maximum = MAX_CTR_THRESHOLD if draft.metric is AlertMetric.CTR else MAX_THRESHOLD
+    if not threshold.is_finite() or not 0 <= threshold <= maximum:
+        return RuleViolation.THRESHOLD_OUT_OF_RANGE
+    # No metric is negative, so such a rule could never fire.
+    if threshold == 0 and draft.comparison is AlertComparison.BELOW:
+        return RuleViolation.THRESHOLD_OUT_OF_RANGE
+    decimal_count = 0 if draft.metric is AlertMetric.PURCHASES else MAX_THRESHOLD_DECIMALS
+    return RuleViolation.THRESHOLD_TOO_PRECISE if threshold != round(threshold, decimal_count) else None
+
+
+def _check_window(draft: AlertRuleDraft) -> RuleViolation | None:
+    """A partial day decides only that a sum is already above its threshold."""
+    is_decided_early = draft.metric in ADDITIVE_METRICS and draft.comparison is AlertComparison.ABOVE
+    return RuleViolation.WHOLE_DAYS_REQUIRED if draft.window is AlertWindow.TODAY and not is_decided_early else None
+
+
+def _check_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> RuleViolation | None:
+    """Listed accounts must all use the currency. A rule for every account needs at least one that does."""
+    if draft.metric not in MONEY_METRICS:
+        return None
+    if draft.account_ids is not None and len(currencies) > 1:
+        return RuleViolation.CURRENCY_MISMATCH
+    if draft.currency is None:
+        return RuleViolation.CURRENCY_REQUIRED
+    return None if draft.currency in currencies else RuleViolation.CURRENCY_MISMATCH

@@ -1,0 +1,141 @@
+"""Alert rules, within the accounts that a member may access. Owners and admins change them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, func, select
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.ad_accounts.queries import list_accounts
+from countersign.audit.events import record_audit_event
+from countersign.campaigns.models import Campaign
+from countersign.core.database import db
+from countersign.core.errors import NotFoundError, PermissionDeniedError
+from countersign.core.runtime import get_now
+from countersign.core.tasks import enqueue_task
+from countersign.findings.activity import load_campaign_activities
+from countersign.findings.errors import AlertRuleLimitError
+from countersign.findings.lifecycle import announce_finding_changes, clear_finding
+from countersign.findings.models import AlertRule, Finding
+from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, is_account_covered
+from countersign.findings.rule_validation import AlertRuleDraft, validate_rule
+from countersign.findings.tasks import evaluate_organization
+from countersign.findings.verdicts import Evidence
+from countersign.organizations.models import Membership
+
+MAX_ENABLED_RULE_COUNT = 50
+
+
+@dataclass(frozen=True)
+class RuleMatch:
+    account: AdAccount
+    campaign: Campaign
+    evidence: Evidence
+
+
+def list_rules(membership: Membership) -> Sequence[AlertRule]:
+    statement = select(AlertRule).where(_build_access_filter(membership))
+    return db.session.scalars(statement.order_by(func.lower(AlertRule.name), AlertRule.id)).all()
+
+
+def get_rule(membership: Membership, rule_id: UUID) -> AlertRule:
+    rule = db.session.scalar(select(AlertRule).where(AlertRule.id == rule_id, _build_access_filter(membership)))
+    if rule is None:
+        raise NotFoundError(f"AlertRule id={rule_id} was not found")
+    return rule
+
+
+def preview_rule(membership: Membership, draft: AlertRuleDraft) -> list[RuleMatch]:
+    """List the campaigns for which draft would fire now, by account and campaign name. Nothing is stored."""
+    rule = AlertRule(**vars(validate_rule(membership, draft)))
+    return [
+        RuleMatch(account, activity.campaign, verdict)
+        for account in list_accounts(membership)
+        if account.readable and is_account_covered(rule, account)
+        for activity in load_campaign_activities(account, DAY_COUNTS_BY_WINDOW[rule.window])
+        if isinstance(verdict := check_rule(rule, activity), Evidence)
+    ]
+
+
+def create_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRule:
+    _require_admin(membership)
+    draft = validate_rule(membership, draft)
+    _require_rule_capacity(membership.org_id)
+    rule = AlertRule(id=uuid4(), org_id=membership.org_id, created_at=get_now(), **vars(draft))
+    db.session.add(rule)
+    return _commit_change(membership, rule, "created")
+
+
+def update_rule(membership: Membership, rule_id: UUID, draft: AlertRuleDraft) -> AlertRule:
+    """A change to anything but the name clears the rule's alerts, which fire again if they meet the new condition."""
+    rule = _lock_rule(membership, rule_id)
+    values = vars(validate_rule(membership, draft))
+    changed_names = {name for name, value in values.items() if getattr(rule, name) != value}
+    if not changed_names:
+        return rule
+    for name in changed_names:
+        setattr(rule, name, values[name])
+    if changed_names != {"name"}:
+        _clear_alerts(membership, rule)
+    return _commit_change(membership, rule, "updated")
+
+
+def set_rule_enabled(membership: Membership, rule_id: UUID, *, is_enabled: bool) -> AlertRule:
+    rule = _lock_rule(membership, rule_id)
+    if rule.is_enabled == is_enabled:
+        return rule
+    if is_enabled:
+        _require_rule_capacity(membership.org_id)
+    rule.is_enabled = is_enabled
+    _clear_alerts(membership, rule)
+    return _commit_change(membership, rule, "enabled" if is_enabled else "disabled")
+
+
+def _build_access_filter(membership: Membership) -> ColumnElement[bool]:
+    """A member who is limited to some accounts has access to the rules that cover no other account."""
+    org_filter = AlertRule.org_id == membership.org_id
+    if membership.account_ids is None:
+        return org_filter
+    return org_filter & AlertRule.account_ids.contained_by(membership.account_ids)
+
+
+def _require_admin(membership: Membership) -> None:
+    if not membership.is_admin:
+        raise PermissionDeniedError(f"role={membership.role} may not change alert rules")
+
+
+def _require_rule_capacity(org_id: UUID) -> None:
+    rule_count = db.session.scalars(select(func.count(AlertRule.id)).filter_by(org_id=org_id, is_enabled=True)).one()
+    if rule_count >= MAX_ENABLED_RULE_COUNT:
+        raise AlertRuleLimitError(f"org_id={org_id} has {rule_count} enabled rules", max_count=MAX_ENABLED_RULE_COUNT)
+
+
+def _lock_rule(membership: Membership, rule_id: UUID) -> AlertRule:
+    rule = get_rule(membership, rule_id)
+    _require_admin(membership)
+    db.session.refresh(rule, with_for_update={"key_share": True})
+    return rule
+
+
+def _clear_alerts(membership: Membership, rule: AlertRule) -> None:
+    statement = select(Finding).filter_by(rule_id=rule.id, cleared_at=None).execution_options(populate_existing=True)
+    alerts = db.session.scalars(statement).all()
+    for alert in alerts:
+        clear_finding(alert, membership.user_id)
+    for ad_account_id in {alert.ad_account_id for alert in alerts}:
+        announce_finding_changes(rule.org_id, ad_account_id)
+
+
+def _commit_change(membership: Membership, rule: AlertRule, verb: str) -> AlertRule:
+    details = {name: getattr(rule, name) for name in ("name", "metric", "comparison", "window", "currency")} | {
+        "threshold": str(rule.threshold),
+        "account_ids": rule.account_ids and [*map(str, rule.account_ids)],
+    }
+    record_audit_event(
+        f"alert_rule.{verb}", subject_id=rule.id, actor_id=membership.user_id, org_id=rule.org_id, details=details
+    )
+    db.session.commit()
+    if rule.is_enabled:
+        enqueue_task(evaluate_organization, str(rule.org_id))
+    return rule

@@ -1,0 +1,28 @@
+"""The result of checking one condition on one campaign."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from enum import Enum, auto
+
+
+@dataclass(frozen=True)
+class Evidence:
+    """The condition holds. value was measured from first_day to last_day; reference_value is its baseline or limit."""
+
+    first_day: date
+    last_day: date
+    value: Decimal
+    reference_value: Decimal | None = None
+    ad_name: str | None = None
+    review_feedback: str | None = None
+
+
+class NoEvidence(Enum):
+    # The condition does not hold, so an open finding clears.
+    REFUTED = auto()
+    # The data does not decide the condition, so a finding neither fires nor clears.
+    UNDECIDED = auto()
+
+
+Verdict = Evidence | NoEvidence

@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from countersign.core.tasks import enqueue_task
+from countersign.impact.capture import capture_apply_totals, list_uncaptured_proposal_ids
+
+
+@shared_task(name="impact.enqueue-captures")
+def enqueue_captures() -> None:
+    for proposal_id in list_uncaptured_proposal_ids():
+        enqueue_task(run_capture, str(proposal_id))
+
+
+@shared_task(name="impact.capture")
+def run_capture(proposal_id: str) -> None:
+    capture_apply_totals(UUID(proposal_id))
