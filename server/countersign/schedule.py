@@ -7,6 +7,7 @@ from celery import Celery, Task
 
 from countersign.auth.tasks import prune_email_codes
 from countersign.images.tasks import prune_images
+from countersign.impact.tasks import enqueue_captures
 from countersign.metrics.tasks import roll_over_periods
 from countersign.notifications.tasks import deliver_pushes, enqueue_digests, prune_notifications
 from countersign.proposals.plans.tasks import continue_plans
@@ -17,6 +18,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
     (recover_applies, timedelta(seconds=30)),
     (continue_plans, timedelta(seconds=30)),
+    (enqueue_captures, timedelta(seconds=30)),
     (prune_images, timedelta(hours=1)),
     (enqueue_due_syncs, timedelta(seconds=30)),
     (remind_of_expiry, timedelta(minutes=1)),

@@ -73,7 +73,9 @@ def load_campaign_activities(account: AdAccount, past_day_count: int) -> list[Ca
     ]
 
 
-def _build_running_filter(model: type[Campaign | AdSet], end: QueryableAttribute[datetime | None]) -> ColumnElement[bool]:
+def _build_running_filter(
+    model: type[Campaign | AdSet], end: QueryableAttribute[datetime | None]
+) -> ColumnElement[bool]:
     """Meta leaves the status ACTIVE after the end of a schedule."""
     return (model.status == ObjectStatus.ACTIVE) & (end.is_(None) | (end > get_now()))
 
@@ -111,7 +113,9 @@ def _load_rejected_ads(ad_account_id: UUID) -> defaultdict[UUID, list[Ad]]:
     statement = (
         select(Ad)
         .join(AdSet, (AdSet.id == Ad.ad_set_id) & _build_running_filter(AdSet, AdSet.end_at))
-        .where(Ad.ad_account_id == ad_account_id, Ad.status == ObjectStatus.ACTIVE, Ad.effective_status == "DISAPPROVED")
+        .where(
+            Ad.ad_account_id == ad_account_id, Ad.status == ObjectStatus.ACTIVE, Ad.effective_status == "DISAPPROVED"
+        )
         .order_by(Ad.name, Ad.id)
         .execution_options(populate_existing=True)
     )

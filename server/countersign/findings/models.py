@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from countersign.campaigns.models import Campaign
@@ -84,7 +84,7 @@ class Finding(Base):
 
     __tablename__ = "findings"
     __table_args__ = (
-        UniqueConstraint("campaign_id", "code", "rule_id", postgresql_nulls_not_distinct=True),
+        Index("uq_findings_condition", "campaign_id", "code", text("COALESCE(rule_id, campaign_id)"), unique=True),
         Index("ix_findings_open", "org_id", "priority", "fired_at", "id", postgresql_where=text("cleared_at IS NULL")),
         CheckConstraint("(code = 'alert_rule') = (rule_id IS NOT NULL)", name="rule_if_alert"),
     )

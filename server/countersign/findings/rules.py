@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.ad_accounts.queries import list_accounts
@@ -97,7 +97,7 @@ def _build_access_filter(membership: Membership) -> ColumnElement[bool]:
     org_filter = AlertRule.org_id == membership.org_id
     if membership.account_ids is None:
         return org_filter
-    return org_filter & AlertRule.account_ids.contained_by(membership.account_ids)
+    return and_(org_filter, AlertRule.account_ids.contained_by(membership.account_ids))
 
 
 def _require_admin(membership: Membership) -> None:
@@ -130,7 +130,7 @@ def _clear_alerts(membership: Membership, rule: AlertRule) -> None:
 def _commit_change(membership: Membership, rule: AlertRule, verb: str) -> AlertRule:
     details = {name: getattr(rule, name) for name in ("name", "metric", "comparison", "window", "currency")} | {
         "threshold": str(rule.threshold),
-        "account_ids": rule.account_ids and [*map(str, rule.account_ids)],
+        "account_ids": None if rule.account_ids is None else [*map(str, rule.account_ids)],
     }
     record_audit_event(
         f"alert_rule.{verb}", subject_id=rule.id, actor_id=membership.user_id, org_id=rule.org_id, details=details

@@ -39,7 +39,7 @@ def capture_apply_totals(proposal_id: UUID) -> None:
     """Read the totals from Meta, or else take those of the last sync. Store nothing if the read is too far off."""
     proposal = db.session.get_one(Proposal, proposal_id)
     campaign, applied_at = proposal.campaign, proposal.applied_at
-    if campaign is None or applied_at is None or db.session.get(ApplyTotals, proposal_id):
+    if campaign is None or applied_at is None or db.session.get(ApplyTotals, proposal_id) is not None:
         return
     day = get_local_day(campaign.account.timezone_name, applied_at)
     read = _fetch_live_day(campaign, day) or load_campaign_days(campaign, DayRange(day, day)).get(day)

@@ -4,7 +4,6 @@ from collections.abc import Mapping
 from datetime import date, datetime, timedelta
 
 from sqlalchemy import exists, select
-from sqlalchemy.orm import joinedload
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import Campaign
@@ -28,9 +27,9 @@ def compute_due_checks(account: AdAccount) -> None:
     """The caller holds the account's sync lock, and commits."""
     for horizon_hours in HORIZON_HOURS:
         statement = (
-            select(Proposal, ApplyTotals)
+            select(Proposal.id, Proposal.applied_at, Campaign, ApplyTotals)
+            .join(Campaign, Campaign.id == Proposal.campaign_id)
             .outerjoin(ApplyTotals, ApplyTotals.proposal_id == Proposal.id)
-            .options(joinedload(Proposal.campaign))
             .where(
                 IS_APPLIED_CHANGE,
                 Proposal.ad_account_id == account.id,
@@ -38,11 +37,11 @@ def compute_due_checks(account: AdAccount) -> None:
                 ~exists().where(ImpactCheck.proposal_id == Proposal.id, ImpactCheck.horizon_hours == horizon_hours),
             )
         )
-        for proposal, apply_totals in db.session.execute(statement).all():
-            if check := _compute_check(proposal.campaign, proposal.applied_at, horizon_hours, apply_totals):
-                check.proposal_id = proposal.id
+        for proposal_id, applied_at, campaign, apply_totals in db.session.execute(statement).all():
+            if applied_at and (check := _compute_check(campaign, applied_at, horizon_hours, apply_totals)):
+                check.proposal_id = proposal_id
                 db.session.add(check)
-                emit_to_account("impact.computed", account.org_id, account.id, proposal.id)
+                emit_to_account("impact.computed", account.org_id, account.id, proposal_id)
 
 
 def get_whole_day_window(timezone_name: str, applied_at: datetime, horizon_hours: int) -> DayRange:

@@ -56,7 +56,9 @@ def list_change_impacts(condition: ColumnElement[bool], cursor: str | None, limi
     if not page.items:
         return Page([])
     proposal_ids = [proposal.id for proposal in page.items]
-    stored_checks = db.session.scalars(select(ImpactCheck).where(build_id_filter(ImpactCheck.proposal_id, proposal_ids)))
+    stored_checks = db.session.scalars(
+        select(ImpactCheck).where(build_id_filter(ImpactCheck.proposal_id, proposal_ids))
+    )
     checks = {(check.proposal_id, check.horizon_hours): check for check in stored_checks}
     captured_ids = _select_captured_ids(proposal_ids)
     impacts = [

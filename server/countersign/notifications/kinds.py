@@ -9,6 +9,7 @@ class NotificationKind(StrEnum):
     PROPOSAL_EXPIRING = "proposal_expiring"
     PROPOSAL_FAILED = "proposal_failed"
     PROPOSAL_OUTCOME = "proposal_outcome"
+    ALERT_FIRED = "alert_fired"
     ACCOUNT_UNREADABLE = "account_unreadable"
     WRITES_STOPPED = "writes_stopped"
     STOP_LIFTED = "stop_lifted"

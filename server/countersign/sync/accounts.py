@@ -9,6 +9,8 @@ from countersign.ad_accounts.health import get_unreadable_reason, set_account_he
 from countersign.ad_accounts.models import AdAccount, BusinessManager, UnreadableReason
 from countersign.core.database import db
 from countersign.core.runtime import get_settings
+from countersign.findings.evaluation import evaluate_findings
+from countersign.impact.checks import compute_due_checks
 from countersign.meta_api.accounts import fetch_account
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
@@ -48,6 +50,7 @@ def sync_account(ad_account_id: UUID) -> None:
                 _record_result(account, reason)
         else:
             _record_result(account, None)
+        _analyze_stored_data(account)
 
 
 def _run_steps(account: AdAccount) -> None:
@@ -57,6 +60,14 @@ def _run_steps(account: AdAccount) -> None:
     for run_step in SYNC_STEPS:
         require_spare_quota(client)
         run_step(account, client)
+        db.session.commit()
+
+
+def _analyze_stored_data(account: AdAccount) -> None:
+    """This sends no request and waits for missing days, so it also follows a sync that ended early."""
+    if account.readable:
+        evaluate_findings(account)
+        compute_due_checks(account)
         db.session.commit()
 
 
