@@ -32,6 +32,7 @@ export function SwitchRow({
       tone={iconTone}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           color={tones[tone].solid}
           value={value}
