@@ -29,4 +29,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(createProject) };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  maxWorkers: "100%",
+  // With an empty cache, the first test that opens a screen also compiles that screen's dependencies.
+  testTimeout: 300_000,
+};
