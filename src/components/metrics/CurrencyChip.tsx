@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import { selectCurrency } from "@/stores/reportStore";
+
+import { ChoiceChip } from "./ChoiceChip";
+
+type CurrencyChipProps = { currencies: { currency: string; accountCount: number }[]; currency: string };
+
+/** Renders nothing if there is only one currency. */
+export function CurrencyChip({ currencies, currency }: CurrencyChipProps) {
+  const { t } = useTranslation();
+  if (currencies.length < 2) return null;
+  return (
+    <ChoiceChip
+      title={t("today.currency.label")}
+      subtitle={t("today.currency.hint")}
+      choices={currencies.map((group) => ({
+        value: group.currency,
+        label: group.currency,
+        description: t("today.currency.accountCount", { count: group.accountCount }),
+      }))}
+      value={currency}
+      onChange={selectCurrency}
+    />
+  );
+}

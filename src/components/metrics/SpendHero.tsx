@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
+import { Divider } from "@/components/ui/Divider";
+import { HeroCard } from "@/components/ui/HeroCard";
+import { Row } from "@/components/ui/Row";
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { i18n } from "@/locales/i18n";
+import type { PeriodReport } from "@/services/metrics";
+import type { CurrencyUnit } from "@/utils/money";
+
+import { MetricChange } from "./MetricChange";
+import { computeMetricChange, formatMetric } from "./metricDefinitions";
+import { MetricFigures } from "./MetricFigures";
+import { formatReportDays } from "./periodLabels";
+
+const RESULT_METRICS = ["purchases", "purchaseValue", "roas"] as const;
+
+/** Today is a partial day, so it gets yesterday's total for reference instead of a change. */
+function describeComparison({ period, totals, comparison, trend }: PeriodReport, unit: CurrencyUnit): string {
+  if (!totals) return i18n.t("today.comparison.notRead");
+  if (period === "today") {
+    const yesterday = trend.at(-2);
+    if (!yesterday || yesterday.spend === null || yesterday.isPartial) return i18n.t("today.comparison.soFar");
+    return i18n.t("today.comparison.soFarWithYesterday", { amount: formatMetric("spend", yesterday.spend, unit) });
+  }
+  if (computeMetricChange("spend", comparison) === null) return i18n.t("today.comparison.unavailable");
+  return i18n.t(period === "7d" ? "today.comparison.week" : "today.comparison.month");
+}
+
+export function SpendHero({ report, unit }: { report: PeriodReport; unit: CurrencyUnit }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { totals, comparison } = report;
+
+  return (
+    <HeroCard>
+      <Column accessible gap="xxs">
+        <Row justify="space-between" isWrapping>
+          <AppText variant="calloutStrong" color="onGradientSecondary">
+            {t("today.metrics.spend")}
+          </AppText>
+          <Row style={styles.days}>
+            <AppText variant="footnoteStrong" color="onGradient">
+              {formatReportDays(report)}
+            </AppText>
+          </Row>
+        </Row>
+        <AppText variant="display" color="onGradient" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
+          {formatMetric("spend", totals?.spend, unit)}
+        </AppText>
+        <Row gap="xs" isWrapping>
+          <MetricChange metric="spend" comparison={comparison} isOnGradient />
+          <AppText variant="caption" color="onGradientSecondary" style={styles.comparison}>
+            {describeComparison(report, unit)}
+          </AppText>
+        </Row>
+      </Column>
+      <Divider isOnGradient />
+      <MetricFigures metrics={RESULT_METRICS} totals={totals} comparison={comparison} unit={unit} isOnGradient />
+    </HeroCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  days: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onGradientFill,
+  },
+  comparison: { flexShrink: 1 },
+}));

@@ -1,0 +1,101 @@
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Column";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/Row";
+import { radii, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+import type { CampaignReport, TrendPoint } from "@/services/metrics";
+import { formatDate } from "@/utils/dates";
+import type { CurrencyUnit } from "@/utils/money";
+
+import { ChoiceChip } from "./ChoiceChip";
+import { formatAxisValue, formatMetric, formatShortMetric, getMetricLabel } from "./metricDefinitions";
+import { TrendChart } from "./TrendChart";
+import { buildSeries, summarizeSeries, TREND_METRICS, type TrendMetric } from "./trendSeries";
+
+type TrendCardProps = { trend: TrendPoint[]; unit: CurrencyUnit; appliedChanges?: CampaignReport["appliedChanges"] };
+
+/** Renders nothing while no day is synced. */
+export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [metric, setMetric] = useState<TrendMetric>("spend");
+  const [selectedDay, setSelectedDay] = useState<string | null>(null);
+  const changeDays = [...new Set(appliedChanges.map(({ day }) => day))];
+  const series = buildSeries(trend, metric, changeDays);
+  const missingCount = series.filter(({ isMissing }) => isMissing).length;
+  if (missingCount === series.length) return null;
+
+  const selected = series.find(({ day }) => day === selectedDay);
+  const summary = summarizeSeries(series, (value) => formatShortMetric(metric, value, unit));
+  const selectedValue = formatMetric(metric, selected?.value, unit);
+  const selectedCaption =
+    selected &&
+    joinLabels(
+      formatDate(selected.day),
+      selected.isMissing && t("today.comparison.notRead"),
+      selected.isPartial && t("today.trend.partial"),
+      selected.hasChange && t("today.trend.changeApplied"),
+    );
+
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column gap="xxs" isFlexible>
+          <AppText role="heading" variant="heading" isTabular>
+            {selected ? selectedValue : t("today.trend.title")}
+          </AppText>
+          <AppText variant="footnote" color="secondary">
+            {selectedCaption ?? t("today.trend.hint")}
+          </AppText>
+        </Column>
+        <ChoiceChip
+          title={t("today.trend.metricLabel")}
+          choices={TREND_METRICS.map((value) => ({ value, label: getMetricLabel(value) }))}
+          value={metric}
+          onChange={setMetric}
+        />
+      </Row>
+      <TrendChart
+        series={series}
+        selectedIndex={selected ? series.indexOf(selected) : null}
+        onSelect={(index) => setSelectedDay(series[index].day)}
+        formatAxisValue={(value) => formatAxisValue(metric, value, unit)}
+        label={joinLabels(t("today.trend.title"), getMetricLabel(metric))}
+        valueText={selected ? joinLabels(selectedCaption, selectedValue) : summary}
+      />
+      {changeDays.length > 0 && (
+        <Row>
+          <Badge
+            tone="warning"
+            icon={CircleDot}
+            label={t("today.titleAndValue", {
+              title: t("today.trend.changeApplied"),
+              value: joinLabels(...changeDays.map(formatDate)),
+            })}
+          />
+        </Row>
+      )}
+      <Column gap="xxs" style={styles.summary}>
+        <AppText variant="caption" color="secondary">
+          {summary}
+        </AppText>
+        {missingCount > 0 && (
+          <AppText variant="caption" color="secondary">
+            {t("today.trend.missingDays", { count: missingCount })}
+          </AppText>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: { padding: spacing.md, borderRadius: radii.field, backgroundColor: colors.muted },
+}));

@@ -1,0 +1,132 @@
+import { useState } from "react";
+import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { LineChart, type lineDataItem } from "react-native-gifted-charts";
+
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
+import { spacing } from "@/constants/theme";
+import { typography } from "@/constants/typography";
+import { useIsRtl } from "@/hooks/useIsRtl";
+import { useTheme } from "@/hooks/useTheme";
+import { formatDate } from "@/utils/dates";
+
+import { computeAxisStep, type SeriesPoint } from "./trendSeries";
+
+const PLOT_HEIGHT = 132;
+// LineChart adds space above the plot, and the lowest axis label extends below it.
+const CHART_HEIGHT = PLOT_HEIGHT + 22;
+const AXIS_WIDTH = 48;
+const EDGE_INSET = spacing.sm;
+const SECTION_COUNT = 3;
+const MAX_DOTTED_POINT_COUNT = 10;
+const DASH_PATTERN = [4, 4];
+
+type TrendChartProps = {
+  series: SeriesPoint[];
+  selectedIndex: number | null;
+  onSelect: (index: number) => void;
+  formatAxisValue: (value: number) => string;
+  label: string;
+  /** What a screen reader says for the selected day. */
+  valueText: string;
+};
+
+/** A touch or a drag selects the nearest day. A screen reader steps through the days. */
+export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, label, valueText }: TrendChartProps) {
+  const { colors, tones } = useTheme();
+  const isRtl = useIsRtl();
+  const [width, setWidth] = useState(0);
+  const lastIndex = series.length - 1;
+  const plotWidth = width - AXIS_WIDTH;
+  const pointSpacing = (plotWidth - 2 * EDGE_INSET) / lastIndex;
+  const axisStep = computeAxisStep(series, SECTION_COUNT);
+  const lineColor = tones.primary.solid;
+
+  const selectIndex = (index: number) => onSelect(Math.min(Math.max(index, 0), lastIndex));
+  const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
+    selectIndex(Math.round((nativeEvent.locationX - AXIS_WIDTH - EDGE_INSET) / pointSpacing));
+
+  function buildDataItem({ value, isPartial, hasChange }: SeriesPoint, index: number): lineDataItem {
+    const isSelected = index === selectedIndex;
+    const isMarked = isSelected || hasChange;
+    const color = hasChange ? tones.warning.solid : isPartial ? colors.fieldBorder : lineColor;
+    return {
+      value: value ?? undefined,
+      hideDataPoint: value === null || !(isMarked || isPartial || series.length <= MAX_DOTTED_POINT_COUNT),
+      dataPointRadius: isMarked ? 5.5 : 3,
+      dataPointColor: color,
+      showVerticalLine: isMarked,
+      verticalLineColor: color,
+      verticalLineThickness: 1,
+      verticalLineStrokeDashArray: isSelected ? undefined : DASH_PATTERN,
+    };
+  }
+
+  return (
+    <View style={isRtl && styles.leftToRight}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={selectedIndex ?? lastIndex}
+        aria-valuetext={valueText}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectIndex(selectedIndex === null ? lastIndex : selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectTouchedDay}
+        onResponderMove={selectTouchedDay}
+        style={styles.chart}
+      >
+        {plotWidth > 0 && (
+          <View aria-hidden style={styles.drawing}>
+            <LineChart
+              areaChart
+              disableScroll
+              data={series.map(buildDataItem)}
+              interpolateMissingValues={false}
+              width={plotWidth}
+              height={PLOT_HEIGHT}
+              spacing={pointSpacing}
+              initialSpacing={EDGE_INSET}
+              endSpacing={0}
+              maxValue={axisStep * SECTION_COUNT}
+              noOfSections={SECTION_COUNT}
+              yAxisLabelTexts={Array.from({ length: SECTION_COUNT + 1 }, (_, step) => formatAxisValue(step * axisStep))}
+              yAxisLabelWidth={AXIS_WIDTH}
+              yAxisTextStyle={[typography.tab, { color: colors.textSecondary }]}
+              yAxisThickness={0}
+              xAxisColor={colors.border}
+              rulesType="solid"
+              rulesColor={colors.divider}
+              color={lineColor}
+              thickness={2.5}
+              startFillColor={lineColor}
+              endFillColor={lineColor}
+              startOpacity={0.25}
+              endOpacity={0.02}
+            />
+          </View>
+        )}
+      </View>
+      <Row aria-hidden justify="space-between" style={styles.dayLabels}>
+        {[series[0], series[lastIndex]].map(({ day }) => (
+          <AppText key={day} variant="footnote" color="secondary">
+            {formatDate(day)}
+          </AppText>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  leftToRight: { direction: "ltr" },
+  chart: { height: CHART_HEIGHT, overflow: "hidden" },
+  drawing: { pointerEvents: "none" },
+  dayLabels: { paddingStart: AXIS_WIDTH },
+});

@@ -1,0 +1,59 @@
+import { isToday } from "date-fns/isToday";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Touchable } from "@/components/ui/Touchable";
+import { spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import type { MetricsSummary } from "@/services/metrics";
+import { useIsOffline } from "@/stores/connectivityStore";
+import { formatDateTime, formatTime } from "@/utils/dates";
+import { formatNumber } from "@/utils/numbers";
+
+/** "7 of 8 accounts, as of 9:15 AM" */
+export function CoverageLink({ coverage }: Pick<MetricsSummary, "coverage">) {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const isOffline = useIsOffline();
+  const { accountCount, coveredAccountCount, asOf } = coverage;
+  const isComplete = coveredAccountCount === accountCount;
+  const isSyncing = coverage.isSyncing && !isOffline;
+  const accounts = t("today.coverage.accounts", { covered: formatNumber(coveredAccountCount), count: accountCount });
+  const time = asOf && (isToday(asOf) ? formatTime(asOf) : formatDateTime(asOf));
+  const text = time ? t("today.coverage.asOf", { accounts, time }) : accounts;
+
+  return (
+    <Touchable
+      role="link"
+      label={joinLabels(text, isSyncing && t("today.coverage.syncing"), t("today.coverage.open"))}
+      onPress={() => router.push("/account-health")}
+      style={styles.link}
+    >
+      <Icon icon={isComplete ? CircleCheck : TriangleAlert} size={16} color={tones[isComplete ? "success" : "warning"].icon} />
+      <AppText variant="caption" color="secondary" style={styles.text}>
+        {text}
+      </AppText>
+      {isSyncing && <Badge tone="info" label={t("today.coverage.syncing")} />}
+      <Icon icon={ChevronRight} size={16} isDirectional />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginVertical: -spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import ChartSpline from "lucide-react-native/icons/chart-spline";
+import { useTranslation } from "react-i18next";
+
+import { CurrencyChip } from "@/components/metrics/CurrencyChip";
+import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
+import { PeriodChips } from "@/components/metrics/PeriodChips";
+import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
+import { SpendHero } from "@/components/metrics/SpendHero";
+import { TrendCard } from "@/components/metrics/TrendCard";
+import { ScopeHeader } from "@/components/scope/ScopeHeader";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
+import { Row } from "@/components/ui/Row";
+import { Screen } from "@/components/ui/Screen";
+import { useSummaryQuery, useSyncMutation } from "@/hooks/useMetrics";
+import { useReportStore } from "@/stores/reportStore";
+
+import { BackfillCard } from "./BackfillCard";
+import { CoverageLink } from "./CoverageLink";
+import { DecisionShortcuts } from "./DecisionShortcuts";
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const { period, currency } = useReportStore();
+  const query = useSummaryQuery(period, currency);
+  const syncMutation = useSyncMutation();
+  const summary = query.data;
+  const unit = summary?.currencies.find((group) => group.currency === summary.currency);
+  const backfillProgress = summary?.coverage.backfillProgress ?? null;
+  const header = <ScopeHeader title={t("today.title")} />;
+
+  if (summary && !unit) {
+    return (
+      <Screen header={header} onRefresh={syncMutation.mutateAsync}>
+        <EmptyState
+          icon={ChartSpline}
+          title={t("today.empty.title")}
+          message={t("today.empty.message")}
+          action={{ label: t("today.empty.action"), onPress: () => router.push("/scope") }}
+        />
+      </Screen>
+    );
+  }
+
+  const toolbar = (
+    <Row justify="space-between" isWrapping>
+      <PeriodChips />
+      {summary && unit && <CurrencyChip currencies={summary.currencies} currency={unit.currency} />}
+    </Row>
+  );
+
+  return (
+    <Screen header={header} toolbar={toolbar} onRefresh={syncMutation.mutateAsync}>
+      <RefreshErrorNotice query={query} />
+      {backfillProgress !== null && <BackfillCard progress={backfillProgress} />}
+      {summary && unit ? (
+        <>
+          <SpendHero report={summary} unit={unit} />
+          <CoverageLink coverage={summary.coverage} />
+        </>
+      ) : (
+        <QueryFallback query={query} skeleton={<ReportSkeleton part="hero" />} />
+      )}
+      <DecisionShortcuts />
+      {query.isPending && <ReportSkeleton part="trend" />}
+      {summary && unit && (
+        <>
+          <TrendCard trend={summary.trend} unit={unit} />
+          <EfficiencyTiles report={summary} unit={unit} />
+        </>
+      )}
+    </Screen>
+  );
+}
