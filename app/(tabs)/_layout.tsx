@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import ChartSpline from "lucide-react-native/icons/chart-spline";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Settings from "lucide-react-native/icons/settings";
 import Stamp from "lucide-react-native/icons/stamp";
@@ -12,6 +13,13 @@ export default function TabsLayout() {
   const approvalsBadge = useApprovalsBadge();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen
+        name="today"
+        options={{
+          title: t("navigation.tabs.today"),
+          tabBarIcon: ({ color, size }) => <ChartSpline color={color} size={size} />,
+        }}
+      />
       <Tabs.Screen
         name="approvals"
         options={{

@@ -1,17 +1,24 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { type CampaignFilter, fetchCampaign, fetchCampaigns } from "@/services/campaigns";
+import {
+  type CampaignListQuery,
+  fetchCampaign,
+  fetchCampaignHistory,
+  fetchCampaignIndex,
+  fetchCampaigns,
+} from "@/services/campaigns";
 import { useOrgId } from "@/stores/sessionStore";
 
 import { usePaginatedQuery } from "./usePaginatedQuery";
 
 export const CAMPAIGNS_KEY = ["campaigns"] as const;
+const INDEX_STALE_TIME_MS = 5 * 60_000;
 
-export function useCampaignsQuery(filter: CampaignFilter) {
+export function useCampaignsQuery(listQuery: CampaignListQuery) {
   const orgId = useOrgId();
   return usePaginatedQuery({
-    queryKey: [...CAMPAIGNS_KEY, orgId, "list", filter],
-    fetchPage: (cursor) => fetchCampaigns(orgId, filter, cursor),
+    queryKey: [...CAMPAIGNS_KEY, orgId, "list", listQuery],
+    fetchPage: (cursor) => fetchCampaigns(orgId, listQuery, cursor),
   });
 }
 
@@ -20,5 +27,24 @@ export function useCampaignQuery(campaignId: string) {
   return useQuery({
     queryKey: [...CAMPAIGNS_KEY, orgId, "detail", campaignId],
     queryFn: () => fetchCampaign(campaignId),
+  });
+}
+
+/** The index can hold 20,000 names, so its key is outside CAMPAIGNS_KEY, which each proposal and sync invalidates. */
+export function useCampaignIndexQuery({ isEnabled }: { isEnabled: boolean }) {
+  const orgId = useOrgId();
+  return useQuery({
+    queryKey: ["campaignIndex", orgId],
+    queryFn: () => fetchCampaignIndex(orgId),
+    enabled: isEnabled,
+    staleTime: INDEX_STALE_TIME_MS,
+  });
+}
+
+export function useCampaignHistoryQuery(campaignId: string) {
+  const orgId = useOrgId();
+  return usePaginatedQuery({
+    queryKey: [...CAMPAIGNS_KEY, orgId, "history", campaignId],
+    fetchPage: (cursor) => fetchCampaignHistory(campaignId, cursor),
   });
 }

@@ -1,21 +1,47 @@
 import type { Schemas } from "@/types/schemas";
 
 import { apiClient } from "./apiClient";
+import type { Period } from "./metrics";
+
+const HISTORY_PAGE_SIZE = 5;
 
 export type Campaign = Schemas["CampaignListItem"];
+export type CampaignIndexEntry = Schemas["CampaignIndexEntry"];
 export type CampaignDetail = Schemas["CampaignDetail"];
 export type AdSet = Schemas["AdSet"];
 
 export interface CampaignFilter {
   accountId?: string;
   /** Without it, the server lists active and paused campaigns. */
-  status?: "ACTIVE" | "PAUSED" | "ARCHIVED";
+  status?: "ACTIVE" | "PAUSED" | "ARCHIVED" | "DELETED";
 }
 
-export async function fetchCampaigns(orgId: string, filter: CampaignFilter, cursor?: string) {
-  return (await apiClient.get<Schemas["CampaignPage"]>("/campaigns", { params: { orgId, ...filter, cursor } })).data;
+export type CampaignSort = "name" | "spend" | "purchases" | "roas" | "cost_per_purchase" | "ctr";
+
+export interface CampaignOrder {
+  sort: CampaignSort;
+  direction: "asc" | "desc";
+}
+
+export interface CampaignListQuery extends CampaignFilter, CampaignOrder {
+  period: Period;
+  /** A sort by an amount lists one currency. */
+  currency?: string;
+}
+
+export async function fetchCampaigns(orgId: string, query: CampaignListQuery, cursor?: string) {
+  return (await apiClient.get<Schemas["CampaignPage"]>("/campaigns", { params: { orgId, ...query, cursor } })).data;
 }
 
 export async function fetchCampaign(campaignId: string) {
   return (await apiClient.get<CampaignDetail>(`/campaigns/${encodeURIComponent(campaignId)}`)).data;
+}
+
+export async function fetchCampaignIndex(orgId: string) {
+  return (await apiClient.get<Schemas["CampaignIndex"]>("/campaigns/index", { params: { orgId } })).data.items;
+}
+
+export async function fetchCampaignHistory(campaignId: string, cursor?: string) {
+  const path = `/campaigns/${encodeURIComponent(campaignId)}/history`;
+  return (await apiClient.get<Schemas["ProposalPage"]>(path, { params: { cursor, limit: HISTORY_PAGE_SIZE } })).data;
 }

@@ -2,21 +2,28 @@ import ImageIcon from "lucide-react-native/icons/image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatMetric } from "@/components/metrics/metricDefinitions";
 import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
-import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import type { CampaignDetail } from "@/services/campaigns";
+import type { CampaignReport } from "@/services/metrics";
 
 import { StatusBadge } from "./StatusBadge";
 
 const COLLAPSED_AD_COUNT = 6;
 
-export function AdsSection({ campaign: { ads, adSets } }: { campaign: CampaignDetail }) {
+type AdsSectionProps = { campaign: CampaignDetail; report: CampaignReport | undefined };
+
+/** Lists the ads by their spend in the report's period. */
+export function AdsSection({ campaign: { ads, adSets, account }, report }: AdsSectionProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleAds = isExpanded ? ads : ads.slice(0, COLLAPSED_AD_COUNT);
+  const getSpend = (adId: string) => (report?.totals ? (report.spendByAdId[adId] ?? 0) : null);
+  const sortedAds = [...ads].sort((first, second) => (getSpend(second.id) ?? 0) - (getSpend(first.id) ?? 0));
+  const visibleAds = isExpanded ? sortedAds : sortedAds.slice(0, COLLAPSED_AD_COUNT);
   const expandAction = { label: t("campaigns.showAllAds", { total: ads.length }), onPress: () => setIsExpanded(true) };
 
   return (
@@ -31,9 +38,12 @@ export function AdsSection({ campaign: { ads, adSets } }: { campaign: CampaignDe
             title={ad.name}
             subtitle={adSets.find(({ id }) => id === ad.adSetId)?.name}
             trailing={
-              <Row>
+              <Column gap="xs" align="flex-end">
+                <AppText variant="value" isTabular>
+                  {formatMetric("spend", getSpend(ad.id), account)}
+                </AppText>
                 <StatusBadge status={ad.effectiveStatus} />
-              </Row>
+              </Column>
             }
           >
             {!!ad.reviewFeedback && (

@@ -1,6 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
+import { PeriodChips } from "@/components/metrics/PeriodChips";
+import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
+import { SpendHero } from "@/components/metrics/SpendHero";
+import { TrendCard } from "@/components/metrics/TrendCard";
 import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
 import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -8,21 +13,30 @@ import { QueryFallback } from "@/components/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { Screen } from "@/components/ui/Screen";
 import { useCampaignQuery } from "@/hooks/useCampaigns";
+import { useCampaignReportQuery, useSyncMutation } from "@/hooks/useMetrics";
 import { hasErrorCode } from "@/services/apiError";
 import type { ChangeType } from "@/services/proposals";
+import { useReportStore } from "@/stores/reportStore";
 
 import { AdSetsSection } from "./AdSetsSection";
 import { AdsSection } from "./AdsSection";
+import { CampaignBudgetCard } from "./CampaignBudgetCard";
 import { CampaignFacts } from "./CampaignFacts";
-import { CampaignHero } from "./CampaignHero";
+import { CampaignHistory } from "./CampaignHistory";
 import { CampaignNotices } from "./CampaignNotices";
 import { ChangeButtons } from "./ChangeButtons";
 
 export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
   const { t } = useTranslation();
   const query = useCampaignQuery(campaignId);
+  const reportQuery = useCampaignReportQuery(
+    campaignId,
+    useReportStore((state) => state.period),
+  );
+  const syncMutation = useSyncMutation();
   const [draft, setDraft] = useState<ProposalDraft | null>(null);
   const campaign = query.data;
+  const report = reportQuery.data;
 
   if (!campaign || hasErrorCode(query.error, "not_found")) {
     return (
@@ -37,18 +51,31 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
     <>
       <Screen
         header={<PageHeader hasBackButton eyebrow={campaign.account.name} title={campaign.name} />}
+        toolbar={<PeriodChips />}
         footer={
           campaign.allowedActions.length > 0 && (
             <ChangeButtons changeTypes={campaign.allowedActions} onPress={openSheet} />
           )
         }
-        onRefresh={query.refetch}
+        onRefresh={syncMutation.mutateAsync}
       >
-        <RefreshErrorNotice query={query} />
-        <CampaignHero campaign={campaign} />
+        <RefreshErrorNotice query={query.isError ? query : reportQuery} />
+        {report ? (
+          <SpendHero report={report} unit={campaign.account} />
+        ) : (
+          <QueryFallback query={reportQuery} skeleton={<ReportSkeleton part="hero" />} />
+        )}
+        <CampaignBudgetCard campaign={campaign} />
         <CampaignNotices campaign={campaign} />
+        {report && (
+          <>
+            <TrendCard trend={report.trend} appliedChanges={report.appliedChanges} unit={campaign.account} />
+            <EfficiencyTiles report={report} unit={campaign.account} />
+          </>
+        )}
         <AdSetsSection campaign={campaign} onPropose={openSheet} />
-        <AdsSection campaign={campaign} />
+        <AdsSection campaign={campaign} report={report} />
+        <CampaignHistory campaignId={campaignId} />
         <CampaignFacts campaign={campaign} />
       </Screen>
       {draft && <ProposeSheet draft={draft} onClose={() => setDraft(null)} />}

@@ -7,7 +7,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import type { CampaignDetail } from "@/services/campaigns";
-import { formatDateTime } from "@/utils/dates";
+import { formatDateTime, formatTimeAgo } from "@/utils/dates";
 import { formatBudget } from "@/utils/money";
 
 export function CampaignFacts({ campaign }: { campaign: CampaignDetail }) {
@@ -23,6 +23,7 @@ export function CampaignFacts({ campaign }: { campaign: CampaignDetail }) {
           <LabelValueRow label={t("campaigns.fields.spendCap")} value={formatBudget(spendCapMinor, account)} />
         )}
         {!!stopAt && <LabelValueRow label={t("campaigns.fields.ends")} value={formatDateTime(stopAt)} />}
+        <LabelValueRow label={t("campaigns.fields.synced")} value={formatTimeAgo(campaign.syncedAt)} />
         <LabelValueRow label={t("campaigns.fields.metaId")} value={campaign.externalId} />
         <ListRow
           icon={ExternalLink}

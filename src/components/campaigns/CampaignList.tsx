@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import Megaphone from "lucide-react-native/icons/megaphone";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,19 +13,36 @@ import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { spacing } from "@/constants/theme";
 import { useCampaignsQuery } from "@/hooks/useCampaigns";
+import { useSyncMutation } from "@/hooks/useMetrics";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import type { CampaignFilter } from "@/services/campaigns";
+import type { Campaign, CampaignListQuery } from "@/services/campaigns";
 
+import type { RowMetric } from "./campaignListOptions";
 import { CampaignRow } from "./CampaignRow";
 
-export function CampaignList({ filter, onClearFilter }: { filter: CampaignFilter; onClearFilter: () => void }) {
+type CampaignListProps = { listQuery: CampaignListQuery; metric: RowMetric; onClearFilter: () => void };
+
+function mapMaxSpendByCurrency(campaigns: Campaign[]): Record<string, number> {
+  const maxSpend: Record<string, number> = {};
+  for (const { account, metrics } of campaigns) {
+    maxSpend[account.currency] = Math.max(maxSpend[account.currency] ?? 0, metrics?.spend ?? 0);
+  }
+  return maxSpend;
+}
+
+export function CampaignList({ listQuery, metric, onClearFilter }: CampaignListProps) {
   const { t } = useTranslation();
-  const query = useCampaignsQuery(filter);
-  const refreshProps = usePullToRefresh(query.refetch);
-  const campaigns = query.items;
+  const query = useCampaignsQuery(listQuery);
+  const refreshProps = usePullToRefresh(useSyncMutation().mutateAsync);
+  // A sync between two pages can move a campaign from the first to the second.
+  const campaigns = useMemo(
+    () => query.items && [...new Map(query.items.map((campaign) => [campaign.id, campaign])).values()],
+    [query.items],
+  );
+  const maxSpendByCurrency = mapMaxSpendByCurrency(campaigns ?? []);
 
   const emptyState =
-    filter.accountId || filter.status ? (
+    listQuery.accountId || listQuery.status ? (
       <EmptyState
         icon={ListFilter}
         title={t("campaigns.noMatch.title")}
@@ -42,9 +60,10 @@ export function CampaignList({ filter, onClearFilter }: { filter: CampaignFilter
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <ListCardItem isFirst={index === 0} isLast={item === campaigns?.at(-1)}>
-          <CampaignRow campaign={item} />
+          <CampaignRow campaign={item} metric={metric} maxSpend={maxSpendByCurrency[item.account.currency]} />
         </ListCardItem>
       )}
+      keyboardDismissMode="on-drag"
       onEndReached={query.loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_PADDING}

@@ -4,46 +4,85 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { describeMetric, formatMetric, getMetricLabel } from "@/components/metrics/metricDefinitions";
+import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
+import { Column } from "@/components/ui/Column";
 import { joinLabels } from "@/components/ui/joinLabels";
-import { ListRow } from "@/components/ui/ListRow";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row } from "@/components/ui/Row";
+import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 import type { Campaign } from "@/services/campaigns";
 
-import { describeBudget } from "./describeBudget";
+import type { RowMetric } from "./campaignListOptions";
 import { StatusBadge } from "./StatusBadge";
 import { getStatusLabel } from "./statusLabels";
 
-export const CampaignRow = memo(function CampaignRow({ campaign }: { campaign: Campaign }) {
+type CampaignRowProps = {
+  campaign: Campaign;
+  metric: RowMetric;
+  /** The spend that fills the bar, in the campaign's currency. */
+  maxSpend: number;
+};
+
+export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpend }: CampaignRowProps) {
   const { t } = useTranslation();
-  const { name, account, effectiveStatus, openProposalIds } = campaign;
-  const budget = describeBudget(campaign, account);
+  const { name, account, effectiveStatus, openProposalIds, metrics } = campaign;
   const proposalLabel = openProposalIds.length > 0 && t("campaigns.proposalCount", { count: openProposalIds.length });
+  const figures = (["spend", "purchases", metric] as const).map((key) => describeMetric(key, metrics?.[key], account));
+  const purchases = metrics
+    ? t("today.campaigns.purchaseCount", {
+        count: metrics.purchases,
+        total: formatMetric("purchases", metrics.purchases, account),
+      })
+    : t("today.campaigns.notRead");
 
   return (
-    <ListRow
-      title={name}
-      subtitle={account.name}
-      value={budget?.amount}
-      valueCaption={budget?.period}
-      hasChevron={false}
-      accessibilityLabel={joinLabels(
-        name,
-        account.name,
-        getStatusLabel(effectiveStatus),
-        budget?.label,
-        budget?.amount,
-        proposalLabel,
-      )}
+    <Touchable
+      label={joinLabels(name, account.name, getStatusLabel(effectiveStatus), ...figures, proposalLabel)}
       onPress={() => router.push(`/campaigns/${campaign.id}`)}
+      style={styles.row}
     >
-      <Row gap="xs" isWrapping style={styles.badges}>
-        <StatusBadge status={effectiveStatus} />
-        {proposalLabel && <Badge tone="primary" icon={Hourglass} label={proposalLabel} />}
+      <Row gap="md" align="flex-start">
+        <Column gap="xxs" isFlexible>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {account.name}
+          </AppText>
+        </Column>
+        <Column gap="xxs" align="flex-end" style={styles.values}>
+          <AppText variant="value" isTabular>
+            {formatMetric("spend", metrics?.spend, account)}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {purchases}
+          </AppText>
+        </Column>
       </Row>
-    </ListRow>
+      <ProgressBar fraction={maxSpend > 0 ? (metrics?.spend ?? 0) / maxSpend : 0} />
+      <Row justify="space-between" isWrapping>
+        <Row gap="xs" isWrapping style={styles.badges}>
+          <StatusBadge status={effectiveStatus} />
+          {proposalLabel && <Badge tone="primary" icon={Hourglass} label={proposalLabel} />}
+        </Row>
+        <Row gap="xs" align="baseline">
+          <AppText variant="footnote" color="secondary">
+            {getMetricLabel(metric)}
+          </AppText>
+          <AppText variant="calloutStrong" isTabular>
+            {formatMetric(metric, metrics?.[metric], account)}
+          </AppText>
+        </Row>
+      </Row>
+    </Touchable>
   );
 });
 
-const styles = StyleSheet.create({ badges: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  values: { maxWidth: "50%" },
+  badges: { flexShrink: 1 },
+});

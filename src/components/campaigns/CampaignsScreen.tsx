@@ -1,50 +1,68 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChoiceChip } from "@/components/metrics/ChoiceChip";
+import { listPeriodChoices } from "@/components/metrics/periodLabels";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
-import { Chip } from "@/components/ui/Chip";
-import { ChipRow } from "@/components/ui/ChipRow";
+import { Column } from "@/components/ui/Column";
+import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { useScopeAccounts } from "@/hooks/useAccounts";
-import type { CampaignFilter } from "@/services/campaigns";
+import { SearchField } from "@/components/ui/SearchField";
+import { useCampaignIndexQuery } from "@/hooks/useCampaigns";
+import { selectPeriod } from "@/stores/reportStore";
 
-import { AccountFilterChip } from "./AccountFilterChip";
 import { CampaignList } from "./CampaignList";
-import { getStatusLabel } from "./statusLabels";
-
-const FILTER_STATUSES = ["ACTIVE", "PAUSED", "ARCHIVED"] as const;
+import { CampaignListControls } from "./CampaignListControls";
+import { CampaignSearchResults } from "./CampaignSearchResults";
+import { useCampaignListOptions } from "./useCampaignListOptions";
 
 export function CampaignsScreen() {
   const { t } = useTranslation();
-  const accounts = useScopeAccounts();
-  const [chosenFilter, setFilter] = useState<CampaignFilter>({});
-  // The chosen account stops applying when it leaves the scope.
-  const filter = { ...chosenFilter, accountId: accounts.find(({ id }) => id === chosenFilter.accountId)?.id };
+  const options = useCampaignListOptions();
+  const [searchText, setSearchText] = useState("");
+  const isSearching = searchText.trim() !== "";
+  const indexQuery = useCampaignIndexQuery({ isEnabled: isSearching });
+
+  function loadIndex() {
+    void indexQuery.refetch({ cancelRefetch: false });
+  }
 
   const toolbar = (
-    <ChipRow role="toolbar" label={t("campaigns.filters.title")}>
-      {accounts.length > 1 && (
-        <AccountFilterChip
-          accounts={accounts}
-          accountId={filter.accountId}
-          onChange={(accountId) => setFilter({ ...filter, accountId })}
-        />
-      )}
-      {FILTER_STATUSES.map((status) => (
-        <Chip
-          key={status}
-          role="checkbox"
-          label={getStatusLabel(status)}
-          isSelected={filter.status === status}
-          onPress={() => setFilter({ ...filter, status: filter.status === status ? undefined : status })}
-        />
-      ))}
-    </ChipRow>
+    <>
+      <Row>
+        <Column isFlexible>
+          <SearchField
+            label={t("today.campaigns.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+            onFocus={loadIndex}
+          />
+        </Column>
+        {!isSearching && (
+          <ChoiceChip
+            title={t("today.period.label")}
+            choices={listPeriodChoices()}
+            value={options.listQuery.period}
+            onChange={selectPeriod}
+          />
+        )}
+      </Row>
+      {!isSearching && <CampaignListControls options={options} />}
+    </>
   );
 
   return (
     <Screen isScrollable={false} header={<ScopeHeader title={t("campaigns.title")} />} toolbar={toolbar}>
-      <CampaignList key={JSON.stringify(filter)} filter={filter} onClearFilter={() => setFilter({})} />
+      {isSearching ? (
+        <CampaignSearchResults searchText={searchText} query={indexQuery} />
+      ) : (
+        <CampaignList
+          key={JSON.stringify(options.listQuery)}
+          listQuery={options.listQuery}
+          metric={options.metric}
+          onClearFilter={() => options.setFilter({})}
+        />
+      )}
     </Screen>
   );
 }

@@ -16,7 +16,13 @@ type ChoiceChipProps<Value extends string> = {
 };
 
 /** A chip that shows the chosen value, and opens a sheet with the other choices. */
-export function ChoiceChip<Value extends string>({ title, subtitle, choices, value, onChange }: ChoiceChipProps<Value>) {
+export function ChoiceChip<Value extends string>({
+  title,
+  subtitle,
+  choices,
+  value,
+  onChange,
+}: ChoiceChipProps<Value>) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = choices.find((choice) => choice.value === value)?.label ?? value;

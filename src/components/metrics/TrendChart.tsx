@@ -74,7 +74,9 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
         aria-valuetext={valueText}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          selectIndex(selectedIndex === null ? lastIndex : selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
+          selectIndex(
+            selectedIndex === null ? lastIndex : selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1),
+          )
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}

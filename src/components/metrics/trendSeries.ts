@@ -37,7 +37,8 @@ export function summarizeSeries(series: SeriesPoint[], formatValue: (value: numb
   const lowest = rankedPoints.at(0);
   const highest = rankedPoints.at(-1);
   if (!lowest || !highest) return i18n.t("today.trend.noSummary");
-  if (lowest.value === highest.value) return i18n.t("today.trend.constantSummary", { value: formatValue(lowest.value) });
+  if (lowest.value === highest.value)
+    return i18n.t("today.trend.constantSummary", { value: formatValue(lowest.value) });
   return i18n.t("today.trend.summary", {
     highest: formatValue(highest.value),
     highestDay: formatDate(highest.day),

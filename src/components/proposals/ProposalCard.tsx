@@ -4,6 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { CampaignWeekStrip, describeCampaignWeek } from "@/components/metrics/CampaignWeekStrip";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
 import { Badge } from "@/components/ui/Badge";
@@ -33,6 +34,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal }: { proposal:
     account.name,
     change.sentence,
     proposal.reason,
+    proposal.campaignWeek && describeCampaignWeek(proposal.campaignWeek, account),
     t("proposals.timeline.created", { name: proposedBy.name }),
     nextStep?.label ?? t(STATE_APPEARANCES[state].labelKey),
     isOpen && t("proposals.expiresAt", { time: formatDateTime(proposal.expiresAt) }),
@@ -64,6 +66,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal }: { proposal:
       <AppText variant="callout" numberOfLines={2}>
         {proposal.reason}
       </AppText>
+      {proposal.campaignWeek && <CampaignWeekStrip totals={proposal.campaignWeek} unit={account} />}
       <Row justify="space-between" isWrapping>
         <Row style={styles.shrinking}>
           <Avatar name={proposedBy.name} size={24} />

@@ -3,6 +3,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CampaignWeekSection } from "@/components/metrics/CampaignWeekSection";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
@@ -67,6 +68,13 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
         <ProposalNotices proposal={proposal} isApplyRefused={failure?.action === "apply"} />
         <BaselineDifferences proposal={proposal} />
         <ProposalFacts proposal={proposal} />
+        {!!proposal.campaignId && proposal.campaignWeek && (
+          <CampaignWeekSection
+            campaignId={proposal.campaignId}
+            totals={proposal.campaignWeek}
+            unit={proposal.account}
+          />
+        )}
         <ProposalTimeline proposal={proposal} />
       </Screen>
       {openOverlay === "reject" && (

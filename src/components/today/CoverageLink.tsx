@@ -37,7 +37,11 @@ export function CoverageLink({ coverage }: Pick<MetricsSummary, "coverage">) {
       onPress={() => router.push("/account-health")}
       style={styles.link}
     >
-      <Icon icon={isComplete ? CircleCheck : TriangleAlert} size={16} color={tones[isComplete ? "success" : "warning"].icon} />
+      <Icon
+        icon={isComplete ? CircleCheck : TriangleAlert}
+        size={16}
+        color={tones[isComplete ? "success" : "warning"].icon}
+      />
       <AppText variant="caption" color="secondary" style={styles.text}>
         {text}
       </AppText>

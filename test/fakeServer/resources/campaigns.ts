@@ -1,10 +1,12 @@
 import type { AdSet, CampaignDetail } from "@/services/campaigns";
+import type { Totals } from "@/services/metrics";
 
 import { ORG_ID } from "../../support/identity";
 import { findById, selectPage } from "../lookups";
 import { defineRoute } from "../route";
 import { defineState } from "../state";
 import { buildAccount } from "./accounts";
+import { buildTotals } from "./metrics";
 
 export function buildAdSet(overrides: Partial<AdSet> = {}): AdSet {
   return {
@@ -63,15 +65,24 @@ export function buildCampaign(overrides: Partial<CampaignDetail> = {}): Campaign
   };
 }
 
-export const campaignsState = defineState(() => ({ campaigns: [buildCampaign()] }));
+export const campaignsState = defineState(() => ({
+  campaigns: [buildCampaign()],
+  totalsById: {} as Record<string, Totals | null>,
+}));
+
+const getTotals = (id: string) => (id in campaignsState.totalsById ? campaignsState.totalsById[id] : buildTotals());
 
 export const routes = [
   defineRoute("get", "/campaigns", ({ query }) => {
     const campaigns = campaignsState.campaigns
       .filter(({ adAccountId }) => !query.accountId || adAccountId === query.accountId)
       .filter(({ status }) => !query.status || status === query.status);
-    return selectPage(campaigns.map((campaign) => ({ ...campaign, metrics: null })), query.cursor);
+    return selectPage(
+      campaigns.map((campaign) => ({ ...campaign, metrics: getTotals(campaign.id) })),
+      query.cursor,
+    );
   }),
+  defineRoute("get", "/campaigns/index", () => ({ items: campaignsState.campaigns })),
   defineRoute("get", "/campaigns/{campaign_id}", ({ pathParams }) =>
     findById(campaignsState.campaigns, pathParams.campaign_id),
   ),

@@ -107,6 +107,12 @@ export const routes = [
   defineRoute("get", "/proposals", ({ query }) =>
     selectPage(listProposals(query.stateGroup, query.allAccounts), query.cursor),
   ),
+  defineRoute("get", "/campaigns/{campaign_id}/history", ({ pathParams, query }) =>
+    selectPage(
+      listProposals("decided", true).filter(({ campaignId }) => campaignId === pathParams.campaign_id),
+      query.cursor,
+    ),
+  ),
   defineRoute("get", "/proposals/counts", () => ({
     waiting: listProposals("waiting").length,
     toApply: listProposals("to_apply").length,

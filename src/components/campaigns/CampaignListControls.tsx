@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+
+import { ChoiceChip } from "@/components/metrics/ChoiceChip";
+import { CurrencyChip } from "@/components/metrics/CurrencyChip";
+import { getMetricLabel } from "@/components/metrics/metricDefinitions";
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+
+import { AccountFilterChip } from "./AccountFilterChip";
+import { ROW_METRICS } from "./campaignListOptions";
+import { SortChip } from "./SortChip";
+import { getStatusLabel } from "./statusLabels";
+import type { CampaignListOptions } from "./useCampaignListOptions";
+
+const FILTER_STATUSES = ["ACTIVE", "PAUSED", "ARCHIVED", "DELETED"] as const;
+const DESCRIPTION_KEYS = {
+  roas: "today.metrics.roasFormula",
+  costPerPurchase: "today.metrics.costPerPurchaseFormula",
+  ctr: "today.metrics.ctrFormula",
+} as const;
+
+export function CampaignListControls({ options }: { options: CampaignListOptions }) {
+  const { t } = useTranslation();
+  const { accounts, filter, listQuery, setFilter } = options;
+
+  return (
+    <ChipRow role="toolbar" label={t("campaigns.filters.title")}>
+      <SortChip order={options.order} onChange={options.selectOrder} />
+      {!!listQuery.currency && <CurrencyChip currencies={options.currencies} currency={listQuery.currency} />}
+      <ChoiceChip
+        title={t("today.campaigns.metric")}
+        choices={ROW_METRICS.map((value) => ({
+          value,
+          label: getMetricLabel(value),
+          description: t(DESCRIPTION_KEYS[value]),
+        }))}
+        value={options.metric}
+        onChange={options.selectMetric}
+      />
+      {accounts.length > 1 && (
+        <AccountFilterChip
+          accounts={accounts}
+          accountId={filter.accountId}
+          onChange={(accountId) => setFilter({ ...filter, accountId })}
+        />
+      )}
+      {FILTER_STATUSES.map((status) => (
+        <Chip
+          key={status}
+          role="checkbox"
+          label={getStatusLabel(status)}
+          isSelected={filter.status === status}
+          onPress={() => setFilter({ ...filter, status: filter.status === status ? undefined : status })}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,74 @@
+import { FlashList } from "@shopify/flash-list";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import Fuse from "fuse.js";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useDeferredValue, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { ListCardItem } from "@/components/ui/ListCardItem";
+import { ListRow } from "@/components/ui/ListRow";
+import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
+import { useScopeAccounts } from "@/hooks/useAccounts";
+import type { CampaignIndexEntry } from "@/services/campaigns";
+
+import { StatusBadge } from "./StatusBadge";
+import { getStatusLabel } from "./statusLabels";
+
+const FUSE_OPTIONS = { keys: ["name"], threshold: 0.3, ignoreLocation: true, ignoreDiacritics: true };
+// Matching time grows with the pattern, and a pasted name is identified by its start.
+const MAX_PATTERN_LENGTH = 64;
+
+type CampaignSearchResultsProps = { searchText: string; query: UseQueryResult<CampaignIndexEntry[]> };
+
+/** Searches every campaign in scope, whatever the list's filters and loaded pages. */
+export function CampaignSearchResults({ searchText, query }: CampaignSearchResultsProps) {
+  const { t } = useTranslation();
+  const accounts = useScopeAccounts();
+  const pattern = useDeferredValue(searchText.trim().slice(0, MAX_PATTERN_LENGTH));
+  const index = useMemo(() => query.data && new Fuse(query.data, FUSE_OPTIONS), [query.data]);
+  const results = useMemo(() => index?.search(pattern).map(({ item }) => item), [index, pattern]);
+
+  function renderResult({ item, index: rowIndex }: { item: CampaignIndexEntry; index: number }) {
+    const accountName = accounts.find(({ id }) => id === item.adAccountId)?.name;
+    return (
+      <ListCardItem isFirst={rowIndex === 0} isLast={item === results?.at(-1)}>
+        <ListRow
+          title={item.name}
+          subtitle={accountName}
+          trailing={<StatusBadge status={item.status} />}
+          accessibilityLabel={joinLabels(item.name, accountName, getStatusLabel(item.status))}
+          onPress={() => router.push(`/campaigns/${item.id}`)}
+        />
+      </ListCardItem>
+    );
+  }
+
+  return (
+    <FlashList
+      data={results}
+      keyExtractor={({ id }) => id}
+      renderItem={renderResult}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={SCREEN_CONTENT_PADDING}
+      ListEmptyComponent={
+        results ? (
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title={t("today.campaigns.noResults")}
+            message={t("today.campaigns.noResultsMessage", { text: pattern })}
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={<ListSkeleton rowCount={4} />} />
+        )
+      }
+    />
+  );
+}

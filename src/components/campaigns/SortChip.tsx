@@ -1,0 +1,85 @@
+import ArrowDownWideNarrow from "lucide-react-native/icons/arrow-down-wide-narrow";
+import ArrowUpNarrowWide from "lucide-react-native/icons/arrow-up-narrow-wide";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getMetricLabel } from "@/components/metrics/metricDefinitions";
+import { Chip } from "@/components/ui/Chip";
+import { Column } from "@/components/ui/Column";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/Row";
+import { SelectableRow } from "@/components/ui/SelectableRow";
+import { Sheet } from "@/components/ui/Sheet";
+import type { CampaignOrder, CampaignSort } from "@/services/campaigns";
+
+import { ROW_METRICS, SORTS_BY_METRIC } from "./campaignListOptions";
+
+const DIRECTIONS = ["desc", "asc"] as const;
+const DIRECTION_KEYS = {
+  name: { asc: "today.campaigns.nameAscending", desc: "today.campaigns.nameDescending" },
+  metric: { asc: "today.campaigns.lowestFirst", desc: "today.campaigns.highestFirst" },
+} as const;
+
+export function SortChip({ order, onChange }: { order: CampaignOrder; onChange: (order: CampaignOrder) => void }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t("today.campaigns.sort");
+  const choices: { sort: CampaignSort; label: string }[] = [
+    ...(["spend", "purchases", ...ROW_METRICS] as const).map((metric) => ({
+      sort: SORTS_BY_METRIC[metric],
+      label: getMetricLabel(metric),
+    })),
+    { sort: "name", label: t("today.campaigns.name") },
+  ];
+  const label = choices.find(({ sort }) => sort === order.sort)?.label ?? title;
+  const directionKeys = DIRECTION_KEYS[order.sort === "name" ? "name" : "metric"];
+
+  function selectOrder(selectedOrder: CampaignOrder) {
+    setIsOpen(false);
+    onChange(selectedOrder);
+  }
+
+  function selectSort(sort: CampaignSort) {
+    const isSameKind = (sort === "name") === (order.sort === "name");
+    selectOrder({ sort, direction: isSameKind ? order.direction : sort === "name" ? "asc" : "desc" });
+  }
+
+  return (
+    <>
+      <Chip
+        role="button"
+        icon={order.direction === "desc" ? ArrowDownWideNarrow : ArrowUpNarrowWide}
+        label={label}
+        accessibilityLabel={t("today.titleAndValue", {
+          title,
+          value: joinLabels(label, t(directionKeys[order.direction])),
+        })}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <Row role="radiogroup" aria-label={t("today.campaigns.direction")} isWrapping>
+            {DIRECTIONS.map((direction) => (
+              <Chip
+                key={direction}
+                label={t(directionKeys[direction])}
+                isSelected={direction === order.direction}
+                onPress={() => selectOrder({ ...order, direction })}
+              />
+            ))}
+          </Row>
+          <Column role="radiogroup" aria-label={title}>
+            {choices.map((choice) => (
+              <SelectableRow
+                key={choice.sort}
+                title={choice.label}
+                isSelected={choice.sort === order.sort}
+                onPress={() => selectSort(choice.sort)}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
