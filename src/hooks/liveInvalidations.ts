@@ -5,6 +5,7 @@ import { coalesceCalls } from "@/utils/coalesceCalls";
 
 import { ACCOUNTS_KEY } from "./useAccounts";
 import { CAMPAIGNS_KEY } from "./useCampaigns";
+import { METRICS_KEY } from "./useMetrics";
 import { NOTIFICATIONS_KEY } from "./useNotifications";
 import { ORGANIZATIONS_KEY } from "./useOrganizations";
 import { PROPOSALS_KEY } from "./useProposals";
@@ -15,8 +16,8 @@ const INVALIDATED_KEYS: [LiveEventName, QueryKey[]][] = [
   ["connected", [EVERY_QUERY_KEY]],
   ["membership.changed", [EVERY_QUERY_KEY]],
   ["organization.changed", [ORGANIZATIONS_KEY, PROPOSALS_KEY, NOTIFICATIONS_KEY]],
-  ["account.changed", [ACCOUNTS_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
-  ["account.synced", [ACCOUNTS_KEY, CAMPAIGNS_KEY]],
+  ["account.changed", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY, NOTIFICATIONS_KEY]],
+  ["account.synced", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY]],
   ["proposal.changed", [PROPOSALS_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
   ["inbox.changed", [NOTIFICATIONS_KEY]],
 ];

@@ -120,7 +120,7 @@ test("acceptance 8: Apply writes the approved budget once", async ({ openApp }) 
   ]);
 });
 
-test("acceptance 9: the emergency stop refuses Apply while reading continues", async ({ openApp }) => {
+test("acceptance 9: the emergency stop refuses Apply while Today still loads", async ({ openApp }) => {
   const proposal = await createApprovedProposal();
   const adminPage = await openApp("admin", "/emergency-stop");
   await adminPage.getByRole("switch", { name: "Stop all writes" }).click();
@@ -133,8 +133,10 @@ test("acceptance 9: the emergency stop refuses Apply while reading continues", a
 
   await expect(page.getByText("Writes stopped by admin. Nothing was sent to Meta.")).toBeVisible();
   expect(await graphApi.getWrites()).toEqual([]);
-  await page.goto("/campaigns");
-  await expect(page.getByRole("button", { name: "Daily budget" }).first()).toBeVisible();
+  const summaryResponse = page.waitForResponse(/\/metrics\/summary/);
+  await page.goto("/today");
+  expect((await summaryResponse).ok()).toBe(true);
+  await expect(page.getByText("vs. previous 7 days")).toBeVisible();
 });
 
 test("a budget edited in Meta is shown before the proposal can be sent", async ({ openApp }) => {

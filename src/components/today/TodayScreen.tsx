@@ -8,6 +8,7 @@ import { PeriodChips } from "@/components/metrics/PeriodChips";
 import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
 import { SpendHero } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -29,7 +30,7 @@ export function TodayScreen() {
   const summary = query.data;
   const unit = summary?.currencies.find((group) => group.currency === summary.currency);
   const backfillProgress = summary?.coverage.backfillProgress ?? null;
-  const header = <ScopeHeader title={t("today.title")} />;
+  const header = <ScopeHeader title={t("today.title")} trailing={<NotificationBell />} />;
 
   if (summary && !unit) {
     return (

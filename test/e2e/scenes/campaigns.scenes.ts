@@ -7,7 +7,7 @@ import { expect, type OpenApp } from "../support/test";
 async function openCampaign(openApp: OpenApp, name = CAMPAIGN_NAME) {
   const session = await signIn("member");
   const page = await openApp(session, `/campaigns/${(await findCampaign(session, name)).id}`);
-  await page.getByRole("heading", { name }).waitFor();
+  await page.getByText("vs. previous 7 days").waitFor();
   return page;
 }
 
@@ -22,7 +22,7 @@ async function openBudgetSheet(openApp: OpenApp, amountText: string) {
 
 defineScene("campaigns-list", async (openApp) => {
   const page = await openApp("member", "/campaigns");
-  await page.getByText("per day").first().waitFor();
+  await page.getByText(/\d purchases/).first().waitFor();
   return page;
 });
 

@@ -1,0 +1,140 @@
+import type { Page } from "@playwright/test";
+
+import type { Schemas } from "../../../src/types/schemas";
+import { signIn } from "../support/apiSession";
+import { clickButton } from "../support/forms";
+import { delayRequests, failRequests, setAirplaneMode, stubRequests } from "../support/network";
+import { findProposal } from "../support/proposals";
+import { defineScene } from "../support/scene";
+import { expect, type OpenApp } from "../support/test";
+
+type Summary = Schemas["MetricsSummary"];
+const SUMMARY_PATH = "/metrics/summary";
+
+const scrollToTop = (page: Page, text: string) =>
+  page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView({ block: "start" }));
+
+async function openToday(openApp: OpenApp) {
+  const page = await openApp("approver", "/today");
+  await page.getByRole("slider").waitFor();
+  return page;
+}
+
+async function openChangedSummary(openApp: OpenApp, changeSummary: (summary: Summary) => Summary) {
+  const session = await signIn("approver");
+  const { data } = await session.api.get<Summary>(SUMMARY_PATH, { params: { orgId: session.orgId } });
+  return openApp(session, "/today", { beforeLoad: (page) => stubRequests(page, SUMMARY_PATH, changeSummary(data)) });
+}
+
+async function openChangedCampaign(openApp: OpenApp) {
+  const session = await signIn("member");
+  const page = await openApp(session, `/campaigns/${(await findProposal(session, "applied")).campaignId}`);
+  await page.getByRole("slider").waitFor();
+  return page;
+}
+
+defineScene("today", openToday);
+
+defineScene("today-so-far", async (openApp) => {
+  const page = await openToday(openApp);
+  await page.getByRole("radio", { name: "Today" }).click();
+  await page.getByText("So far today").waitFor();
+  return page;
+});
+
+defineScene("today-trend", async (openApp) => {
+  const page = await openToday(openApp);
+  await page.getByRole("radio", { name: "30 days" }).click();
+  await page.getByText("vs. previous 30 days").waitFor();
+  await scrollToTop(page, "Waiting");
+  await page.getByRole("slider").click();
+  return page;
+});
+
+defineScene("today-currency", async (openApp) => {
+  const page = await openToday(openApp);
+  await clickButton(page, "Currency: USD");
+  await expect(page.getByRole("radio", { name: "JPY" })).toBeInViewport({ ratio: 1 });
+  return page;
+});
+
+defineScene("today-backfill", async (openApp) => {
+  const page = await openChangedSummary(openApp, (summary) => ({
+    ...summary,
+    comparison: null,
+    coverage: { ...summary.coverage, isSyncing: true, backfillProgress: 0.36 },
+  }));
+  await page.getByText("36%").waitFor();
+  return page;
+});
+
+defineScene("today-missing-days", async (openApp) => {
+  const missingValues = { spend: null, purchases: null, purchaseValue: null };
+  const page = await openChangedSummary(openApp, (summary) => ({
+    ...summary,
+    trend: summary.trend.map((point, index) => (index < 5 ? point : { ...point, ...missingValues })),
+  }));
+  await page.getByText("2 days haven’t been read").waitFor();
+  await scrollToTop(page, "Waiting");
+  return page;
+});
+
+defineScene("today-empty", async (openApp) => {
+  const page = await openChangedSummary(openApp, (summary) => ({ ...summary, currency: null, currencies: [] }));
+  await page.getByText("No ad accounts yet").waitFor();
+  return page;
+});
+
+defineScene("today-loading", async (openApp) => {
+  const page = await openApp("approver", "/today", { beforeLoad: (page) => delayRequests(page, SUMMARY_PATH) });
+  await page.getByRole("button", { name: /^Waiting, \d/ }).waitFor();
+  return page;
+});
+
+defineScene("today-error", async (openApp) => {
+  const page = await openApp("approver", "/today", { beforeLoad: (page) => failRequests(page, SUMMARY_PATH) });
+  await page.getByText("Couldn’t load this").waitFor();
+  return page;
+});
+
+defineScene("today-offline", async (openApp) => {
+  const page = await openToday(openApp);
+  await setAirplaneMode(page, true);
+  await page.getByText("You’re offline").waitFor();
+  return page;
+});
+
+defineScene("campaigns-sort", async (openApp) => {
+  const page = await openApp("member", "/campaigns");
+  await page.getByRole("button", { name: "Sort by" }).click();
+  await expect(page.getByRole("radio", { name: "Name" })).toBeInViewport({ ratio: 1 });
+  return page;
+});
+
+defineScene("campaigns-search", async (openApp) => {
+  const page = await openApp("member", "/campaigns");
+  await page.getByRole("searchbox").fill("prospecting");
+  await page.getByRole("button", { name: /^Down Jackets.*Active$/ }).waitFor();
+  return page;
+});
+
+defineScene("campaign-trend", async (openApp) => {
+  const page = await openChangedCampaign(openApp);
+  await page.getByRole("slider").evaluate((element) => element.scrollIntoView({ block: "center" }));
+  return page;
+});
+
+defineScene("campaign-history", async (openApp) => {
+  const page = await openChangedCampaign(openApp);
+  await page.getByRole("button", { name: "Applied" }).first().waitFor();
+  await scrollToTop(page, "Ads");
+  return page;
+});
+
+defineScene("proposal-campaign-week", async (openApp) => {
+  const session = await signIn("approver");
+  const page = await openApp(session, `/proposals/${(await findProposal(session, "waiting", "pause")).id}`);
+  await page.getByRole("slider").waitFor();
+  await scrollToTop(page, "Campaign’s last 7 days");
+  return page;
+});
