@@ -149,7 +149,7 @@ test("a retry after a timeout repeats the same id and body", async () => {
 test("a timeout after the server stored the proposal ends as sent", async () => {
   fakeServer.override(
     defineRoute("post", "/proposals", ({ body }) => {
-      storeChangeRequest(body);
+      storeChangeRequest(body as ChangeRequest);
       throw new AxiosError("timeout", AxiosError.ETIMEDOUT);
     }),
   );
