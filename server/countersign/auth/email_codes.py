@@ -41,7 +41,7 @@ def create_email_code(purpose: CodePurpose, email: str, locale: str) -> EmailCod
     return email_code
 
 
-def send_email_code(code_id: UUID, purpose: CodePurpose) -> EmailCode:
+def send_email_code(code_id: UUID, purpose: CodePurpose, template_name: str | None = None) -> EmailCode:
     """Mail a new code. The previous code stays valid if the mail fails, and no lock is held during SMTP."""
     email_code = lock_email_code(code_id, purpose)
     if wait_seconds := get_resend_wait_seconds(email_code):
@@ -51,8 +51,9 @@ def send_email_code(code_id: UUID, purpose: CodePurpose) -> EmailCode:
 
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     lifetime_minutes = CODE_LIFETIME // timedelta(minutes=1)
+    template_name = template_name or f"{purpose}_code"
     try:
-        send_mail(f"{purpose}_code", email_code.email, email_code.locale, code=code, lifetime_minutes=lifetime_minutes)
+        send_mail(template_name, email_code.email, email_code.locale, code=code, lifetime_minutes=lifetime_minutes)
     except ApiError:
         lock_email_code(code_id, purpose).resend_available_at = get_now()
         db.session.commit()

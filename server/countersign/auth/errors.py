@@ -5,6 +5,12 @@ class InvalidCredentialsError(ApiError):
     status_code, code = 401, "invalid_credentials"
 
 
+class PasswordIncorrectError(ApiError):
+    """A signed-in user mistyped their current password. It is not a 401, which would end the session."""
+
+    status_code, code = 422, "password_incorrect"
+
+
 class EmailNotVerifiedError(ApiError):
     """The password belongs to a pending sign-up. The details let the client continue with its code."""
 

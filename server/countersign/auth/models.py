@@ -9,6 +9,8 @@ from countersign.core.database import Base, UuidPrimaryKey
 
 
 class User(Base):
+    """The row of a deleted account stays for the history that refers to it, with an empty name."""
+
     __tablename__ = "users"
 
     id: Mapped[UuidPrimaryKey]
@@ -18,6 +20,10 @@ class User(Base):
     password_hash: Mapped[str]
     locale: Mapped[str] = mapped_column(default="en")
     created_at: Mapped[datetime]
+
+    @property
+    def is_deleted(self) -> bool:
+        return not self.name
 
 
 class DeviceSession(Base):
@@ -38,6 +44,7 @@ class CodePurpose(StrEnum):
     """What an emailed code confirms. The mail template of a purpose is named "<value>_code"."""
 
     SIGN_UP = "sign_up"
+    PASSWORD_RESET = "password_reset"
 
 
 class EmailCode(Base):

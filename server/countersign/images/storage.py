@@ -1,9 +1,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists
+from sqlalchemy import ColumnElement, delete, exists
 
-from countersign.core.database import Base, db
+from countersign.core.database import db
+from countersign.core.foreign_keys import list_foreign_keys_to
 from countersign.core.runtime import get_now
 from countersign.images.encoding import encode_image
 from countersign.images.models import Image
@@ -28,14 +29,15 @@ def store_image(membership: Membership, file_content: bytes) -> Image:
 
 
 def delete_unused_images() -> list[UUID]:
-    """Delete the images past UNUSED_IMAGE_RETENTION that no foreign key of any table refers to."""
-    unreferenced_filters = [
-        ~exists().where(foreign_key.parent == Image.id)
-        for table in Base.metadata.tables.values()
-        for foreign_key in table.foreign_keys
-        if foreign_key.references(Base.metadata.tables[Image.__tablename__])
-    ]
-    statement = delete(Image).where(Image.created_at < get_now() - UNUSED_IMAGE_RETENTION, *unreferenced_filters)
-    deleted_ids = list(db.session.scalars(statement.returning(Image.id)))
+    """Delete the unreferenced images past UNUSED_IMAGE_RETENTION."""
+    deleted_ids = delete_unreferenced_images(Image.created_at < get_now() - UNUSED_IMAGE_RETENTION)
     db.session.commit()
     return deleted_ids
+
+
+def delete_unreferenced_images(condition: ColumnElement[bool]) -> list[UUID]:
+    """Delete the matching images that no foreign key of any table refers to, in the caller's transaction."""
+    unreferenced_filters = [
+        ~exists().where(foreign_key.parent == Image.id) for foreign_key in list_foreign_keys_to(Image.__tablename__)
+    ]
+    return list(db.session.scalars(delete(Image).where(condition, *unreferenced_filters).returning(Image.id)))
