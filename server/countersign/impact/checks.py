@@ -14,7 +14,6 @@ from countersign.impact.models import HORIZON_HOURS, IS_APPLIED_CHANGE, ApplyTot
 from countersign.metrics.days import SyncedDay, load_campaign_days
 from countersign.metrics.periods import DayRange, get_day_end, get_history_range, get_local_day
 from countersign.metrics.totals import Totals
-from countersign.organizations.live_events import emit_to_account
 from countersign.proposals.models import Proposal
 
 BASELINE_DAY_COUNT = 7
@@ -41,7 +40,6 @@ def compute_due_checks(account: AdAccount) -> None:
             if applied_at and (check := _compute_check(campaign, applied_at, horizon_hours, apply_totals)):
                 check.proposal_id = proposal_id
                 db.session.add(check)
-                emit_to_account("impact.computed", account.org_id, account.id, proposal_id)
 
 
 def get_whole_day_window(timezone_name: str, applied_at: datetime, horizon_hours: int) -> DayRange:

@@ -25,6 +25,7 @@ class ImpactCheckSchema(ResponseSchema):
 class ChangeImpactSchema(ViewSchema):
     proposal_id = fields.UUID(attribute="id")
     account = fields.Nested(ProposalAccountSchema)
+    ad_set_id = fields.UUID(allow_none=True)
     ad_set = fields.Nested(ProposalObjectSchema, allow_none=True)
     type = fields.Enum(ProposalType, by_value=True)
     before = fields.Nested(ChangeValueSchema)

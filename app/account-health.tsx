@@ -1,0 +1,5 @@
+import { AccountHealthScreen } from "@/components/accountHealth/AccountHealthScreen";
+
+export default function AccountHealthRoute() {
+  return <AccountHealthScreen />;
+}

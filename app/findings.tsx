@@ -1,0 +1,5 @@
+import { FindingsScreen } from "@/components/findings/FindingsScreen";
+
+export default function FindingsRoute() {
+  return <FindingsScreen />;
+}

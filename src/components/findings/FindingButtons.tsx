@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import AlarmClockOff from "lucide-react-native/icons/alarm-clock-off";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { useTranslation } from "react-i18next";
+
+import { CHANGE_ICONS } from "@/components/proposals/describeChange";
+import { Button } from "@/components/ui/Button";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/Row";
+import type { Finding } from "@/services/findings";
+import { useIsOffline } from "@/stores/connectivityStore";
+import { formatBudget } from "@/utils/money";
+
+export interface FindingHandlers {
+  onPropose: (finding: Finding) => void;
+  onSuppress: (finding: Finding) => void;
+  onUnsuppress: (finding: Finding) => void;
+  /** The finding whose unsuppression is in flight. */
+  pendingFindingId: string | undefined;
+}
+
+type FindingButtonsProps = { finding: Finding; title: string; handlers: FindingHandlers; hasProposalLink: boolean };
+
+export function FindingButtons({ finding, title, handlers, hasProposalLink }: FindingButtonsProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { suggestedChange, openProposalId, allowedActions } = finding;
+  const buildProps = (label: string) =>
+    ({ label, accessibilityLabel: joinLabels(label, title, finding.campaign.name), size: "small" }) as const;
+  const proposeLabel = suggestedChange?.dailyBudgetMinor
+    ? t("findings.proposeBudget", { budget: formatBudget(suggestedChange.dailyBudgetMinor, finding.account) })
+    : t("findings.proposePause");
+
+  return (
+    <Row isWrapping>
+      {suggestedChange && (
+        <Button
+          {...buildProps(proposeLabel)}
+          variant="outline"
+          icon={CHANGE_ICONS[suggestedChange.type]}
+          isDisabled={isOffline}
+          onPress={() => handlers.onPropose(finding)}
+        />
+      )}
+      {hasProposalLink && !!openProposalId && (
+        <Button
+          {...buildProps(t("findings.viewProposal"))}
+          variant="outline"
+          icon={Hourglass}
+          onPress={() => router.push(`/proposals/${openProposalId}`)}
+        />
+      )}
+      {allowedActions.includes("suppress") && (
+        <Button
+          {...buildProps(t("findings.snooze.open"))}
+          variant="secondary"
+          icon={AlarmClock}
+          isDisabled={isOffline}
+          onPress={() => handlers.onSuppress(finding)}
+        />
+      )}
+      {allowedActions.includes("unsuppress") && (
+        <Button
+          {...buildProps(t("findings.unsnooze.action"))}
+          variant="secondary"
+          icon={AlarmClockOff}
+          isDisabled={isOffline}
+          isLoading={handlers.pendingFindingId === finding.id}
+          onPress={() => handlers.onUnsuppress(finding)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from "expo-router";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Column } from "@/components/ui/Column";
+import { Icon } from "@/components/ui/Icon";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/Row";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { Touchable } from "@/components/ui/Touchable";
+import { spacing } from "@/constants/theme";
+import type { Finding } from "@/services/findings";
+import { formatDateTime } from "@/utils/dates";
+
+import { describeFinding } from "./describeFinding";
+import { FindingButtons, type FindingHandlers } from "./FindingButtons";
+
+type FindingRowProps = {
+  finding: Finding;
+  handlers: FindingHandlers;
+  /** Omits the campaign's name and the links that its own screen already has. */
+  isOnCampaignScreen?: boolean;
+};
+
+export function FindingRow({ finding, handlers, isOnCampaignScreen = false }: FindingRowProps) {
+  const { t } = useTranslation();
+  const { icon, tone, title, sentence } = describeFinding(finding);
+  const { campaign, account, suppressedUntil } = finding;
+  const alertLabel = finding.kind === "alert" && t("findings.alert.badge");
+  const snoozeLabel = suppressedUntil && t("findings.snoozedUntil", { time: formatDateTime(suppressedUntil) });
+
+  const summary = (
+    <Column>
+      <Row gap="md">
+        <TintedIcon icon={icon} tone={suppressedUntil ? "neutral" : tone} size={36} />
+        <Column gap="xxs" isFlexible>
+          <Row isWrapping>
+            <AppText variant="bodyStrong" style={styles.title}>
+              {title}
+            </AppText>
+            {!!alertLabel && <Badge tone="primary" label={alertLabel} />}
+          </Row>
+          {!isOnCampaignScreen && (
+            <AppText variant="caption" color="secondary" numberOfLines={2}>
+              {`${campaign.name} · ${account.name}`}
+            </AppText>
+          )}
+        </Column>
+        {!isOnCampaignScreen && <Icon icon={ChevronRight} isDirectional />}
+      </Row>
+      <AppText variant="callout">{sentence}</AppText>
+      {!!snoozeLabel && (
+        <Row>
+          <Badge icon={AlarmClock} label={snoozeLabel} />
+        </Row>
+      )}
+    </Column>
+  );
+
+  return (
+    <Column style={styles.row}>
+      {isOnCampaignScreen ? (
+        summary
+      ) : (
+        <Touchable
+          label={joinLabels(alertLabel, title, campaign.name, account.name, sentence, snoozeLabel)}
+          onPress={() => router.push(`/campaigns/${finding.campaignId}`)}
+        >
+          {summary}
+        </Touchable>
+      )}
+      <FindingButtons finding={finding} title={title} handlers={handlers} hasProposalLink={!isOnCampaignScreen} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  title: { flexShrink: 1 },
+});

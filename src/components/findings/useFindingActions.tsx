@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
+import { showToast } from "@/components/ui/showToast";
+import { useUnsuppressFindingMutation } from "@/hooks/useFindings";
+import { getErrorMessage } from "@/services/apiError";
+import type { Finding } from "@/services/findings";
+
+import { describeFinding } from "./describeFinding";
+import type { FindingHandlers } from "./FindingButtons";
+import { SnoozeSheet } from "./SnoozeSheet";
+
+function buildProposalDraft(finding: Finding): ProposalDraft | null {
+  const change = finding.suggestedChange;
+  if (!change) return null;
+  const { type, dailyBudgetMinor } = change;
+  const reason = describeFinding(finding).sentence;
+  return { campaignId: finding.campaignId, type, dailyBudgetMinor: dailyBudgetMinor ?? undefined, reason };
+}
+
+/** Render `sheets` outside the list, so that an open sheet keeps its input when a sync removes its finding. */
+export function useFindingActions(): { handlers: FindingHandlers; sheets: ReactNode } {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<ProposalDraft | null>(null);
+  const [findingToSuppress, setFindingToSuppress] = useState<Finding | null>(null);
+  const unsuppression = useUnsuppressFindingMutation();
+
+  const handlers: FindingHandlers = {
+    onPropose: (finding) => setDraft(buildProposalDraft(finding)),
+    onSuppress: setFindingToSuppress,
+    onUnsuppress: ({ id }) =>
+      unsuppression.mutate(id, {
+        onSuccess: () => showToast({ title: t("findings.unsnooze.done") }),
+        onError: (error) =>
+          showToast({ tone: "danger", title: t("findings.unsnooze.failed"), message: getErrorMessage(error) }),
+      }),
+    pendingFindingId: unsuppression.isPending ? unsuppression.variables : undefined,
+  };
+  const sheets = (
+    <>
+      {draft && <ProposeSheet draft={draft} onClose={() => setDraft(null)} />}
+      {findingToSuppress && <SnoozeSheet finding={findingToSuppress} onClose={() => setFindingToSuppress(null)} />}
+    </>
+  );
+  return { handlers, sheets };
+}
