@@ -5,6 +5,7 @@ import { coalesceCalls } from "@/utils/coalesceCalls";
 
 import { ACCOUNTS_KEY } from "./useAccounts";
 import { CAMPAIGNS_KEY } from "./useCampaigns";
+import { FINDINGS_KEY } from "./useFindings";
 import { METRICS_KEY } from "./useMetrics";
 import { NOTIFICATIONS_KEY } from "./useNotifications";
 import { ORGANIZATIONS_KEY } from "./useOrganizations";
@@ -19,6 +20,7 @@ const INVALIDATED_KEYS: [LiveEventName, QueryKey[]][] = [
   ["account.changed", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY, NOTIFICATIONS_KEY]],
   ["account.synced", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY]],
   ["proposal.changed", [PROPOSALS_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
+  ["finding.changed", [FINDINGS_KEY, NOTIFICATIONS_KEY]],
   ["inbox.changed", [NOTIFICATIONS_KEY]],
 ];
 

@@ -7,6 +7,7 @@ export type LiveEventName =
   | "connected"
   | "account.changed"
   | "account.synced"
+  | "finding.changed"
   | "inbox.changed"
   | "membership.changed"
   | "notification.pushed"

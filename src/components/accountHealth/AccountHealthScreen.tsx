@@ -76,7 +76,11 @@ export function AccountHealthScreen() {
     return (
       <Screen header={header} onRefresh={query.refetch}>
         {query.data ? (
-          <EmptyState icon={Building2} title={t("accountHealth.empty.title")} message={t("accountHealth.empty.message")} />
+          <EmptyState
+            icon={Building2}
+            title={t("accountHealth.empty.title")}
+            message={t("accountHealth.empty.message")}
+          />
         ) : (
           <QueryFallback query={query} skeleton={SKELETON} />
         )}

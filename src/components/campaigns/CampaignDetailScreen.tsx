@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FindingsSection } from "@/components/findings/FindingsSection";
+import { CampaignImpactSection } from "@/components/impact/CampaignImpactSection";
 import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
 import { PeriodChips } from "@/components/metrics/PeriodChips";
 import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
@@ -67,12 +69,14 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
         )}
         <CampaignBudgetCard campaign={campaign} />
         <CampaignNotices campaign={campaign} />
+        <FindingsSection campaignId={campaignId} />
         {report && (
           <>
             <TrendCard trend={report.trend} appliedChanges={report.appliedChanges} unit={campaign.account} />
             <EfficiencyTiles report={report} unit={campaign.account} />
           </>
         )}
+        <CampaignImpactSection campaignId={campaignId} />
         <AdSetsSection campaign={campaign} onPropose={openSheet} />
         <AdsSection campaign={campaign} report={report} />
         <CampaignHistory campaignId={campaignId} />

@@ -19,7 +19,12 @@ import type { CurrencyUnit } from "@/utils/money";
 
 const MIN_CARD_WIDTH = 136;
 
-type ImpactFigureProps = { metric: "spend" | "roas"; after: number | null; baseline: number | null; unit: CurrencyUnit };
+type ImpactFigureProps = {
+  metric: "spend" | "roas";
+  after: number | null;
+  baseline: number | null;
+  unit: CurrencyUnit;
+};
 
 function ImpactFigure({ metric, after, baseline, unit }: ImpactFigureProps) {
   const { t } = useTranslation();

@@ -6,15 +6,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { useTheme } from "@/hooks/useTheme";
-import type { PeriodReport } from "@/services/metrics";
 import { formatSignedPercent } from "@/utils/numbers";
 
-import { computeMetricChange, type Metric, METRICS } from "./metricDefinitions";
+import { computeMetricChange, type Metric, type MetricComparison, METRICS } from "./metricDefinitions";
 
 // A smaller change is displayed as 0%.
 const MIN_VISIBLE_CHANGE = 0.0005;
 
-type MetricChangeProps = { metric: Metric; comparison: PeriodReport["comparison"] | undefined; isOnGradient?: boolean };
+type MetricChangeProps = { metric: Metric; comparison: MetricComparison; isOnGradient?: boolean };
 
 /** The change against the previous period. Renders nothing if there is nothing to compare. */
 export function MetricChange({ metric, comparison, isOnGradient }: MetricChangeProps) {

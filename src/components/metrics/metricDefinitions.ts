@@ -1,5 +1,5 @@
 import { i18n } from "@/locales/i18n";
-import type { PeriodReport, Totals } from "@/services/metrics";
+import type { Totals } from "@/services/metrics";
 import { type CurrencyUnit, formatCompactMoney, formatMoney } from "@/utils/money";
 import { computeChangeRatio, formatCompactNumber, formatDecimal, formatNumber, MISSING_VALUE } from "@/utils/numbers";
 
@@ -15,6 +15,7 @@ export const METRICS = {
 
 export type Metric = keyof typeof METRICS;
 type MetricValue = number | null | undefined;
+export type MetricComparison = Record<"current" | "previous", Partial<Record<Metric, MetricValue>>> | null | undefined;
 
 export const getMetricLabel = (metric: Metric): string => i18n.t(METRICS[metric].labelKey);
 
@@ -44,7 +45,7 @@ export function formatAxisValue(metric: Metric, value: number, unit: CurrencyUni
 }
 
 /** Returns the relative change against the previous period, or null if there is nothing to compare. */
-export function computeMetricChange(metric: Metric, comparison: PeriodReport["comparison"] | undefined): number | null {
+export function computeMetricChange(metric: Metric, comparison: MetricComparison): number | null {
   const previous = comparison?.previous[metric] ?? null;
   const current = comparison?.current[metric] ?? null;
   return previous === null || current === null ? null : computeChangeRatio(previous, current);

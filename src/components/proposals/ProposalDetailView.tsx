@@ -3,6 +3,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ProposalImpactSection } from "@/components/impact/ProposalImpactSection";
 import { CampaignWeekSection } from "@/components/metrics/CampaignWeekSection";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -67,6 +68,7 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
         <ProposalHero proposal={proposal} />
         <ProposalNotices proposal={proposal} isApplyRefused={failure?.action === "apply"} />
         <BaselineDifferences proposal={proposal} />
+        <ProposalImpactSection proposal={proposal} />
         <ProposalFacts proposal={proposal} />
         {!!proposal.campaignId && proposal.campaignWeek && (
           <CampaignWeekSection

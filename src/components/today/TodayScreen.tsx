@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import ChartSpline from "lucide-react-native/icons/chart-spline";
 import { useTranslation } from "react-i18next";
 
+import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
 import { PeriodChips } from "@/components/metrics/PeriodChips";
@@ -65,6 +66,7 @@ export function TodayScreen() {
         <QueryFallback query={query} skeleton={<ReportSkeleton part="hero" />} />
       )}
       <DecisionShortcuts />
+      <FindingsSection />
       {query.isPending && <ReportSkeleton part="trend" />}
       {summary && unit && (
         <>
