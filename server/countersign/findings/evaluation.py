@@ -29,8 +29,7 @@ class FindingKey(NamedTuple):
 def evaluate_findings(account: AdAccount) -> None:
     """Fire, update and clear the account's findings. A repeated call changes nothing. The caller commits."""
     lock_account_metrics(account.id)
-    rules = _lock_enabled_rules(account)
-    verdicts = _collect_verdicts(account, rules)
+    verdicts = _collect_verdicts(account, _lock_enabled_rules(account))
     statement = select(Finding).filter_by(ad_account_id=account.id).execution_options(populate_existing=True)
     findings = {FindingKey(row.campaign_id, row.code, row.rule_id): row for row in db.session.scalars(statement)}
 
@@ -55,8 +54,7 @@ def evaluate_findings(account: AdAccount) -> None:
             fired_findings.append(finding)
 
     db.session.flush()
-    for rule in rules:
-        _notify_of_alerts(account, rule, fired_findings)
+    _notify_of_alerts(account, fired_findings)
     if cleared_findings or fired_findings:
         announce_finding_changes(account.org_id, account.id)
 
@@ -87,18 +85,16 @@ def _add_finding(account: AdAccount, key: FindingKey) -> Finding:
     return finding
 
 
-def _notify_of_alerts(account: AdAccount, rule: AlertRule, fired_findings: Sequence[Finding]) -> None:
-    """Send one notification per rule and account, however many campaigns match."""
-    alerts = [row for row in fired_findings if row.rule_id == rule.id and not row.is_suppressed(get_now())]
+def _notify_of_alerts(account: AdAccount, fired_findings: Sequence[Finding]) -> None:
+    """Send one notification however many alerts fired. It omits the rules' names, which can contain amounts."""
+    alerts = [row for row in fired_findings if row.rule_id and not row.is_suppressed(get_now())]
     if not alerts:
         return
-    is_single = len(alerts) == 1
-    parameters = {"ruleName": rule.name, "accountName": account.name}
     notify_members(
         NotificationKind.ALERT_FIRED,
         org_id=account.org_id,
         ad_account_id=account.id,
         subject_id=alerts[0].id,
-        parameters=parameters | ({"campaignName": alerts[0].campaign.name} if is_single else {}),
-        resolving_audit_kinds=["finding.cleared", "finding.suppressed"] if is_single else [],
+        parameters={"accountName": account.name},
+        resolving_audit_kinds=["finding.cleared", "finding.suppressed"] if len(alerts) == 1 else [],
     )

@@ -1,5 +1,6 @@
 import type { Href } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import BellRing from "lucide-react-native/icons/bell-ring";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import OctagonPause from "lucide-react-native/icons/octagon-pause";
@@ -70,6 +71,15 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     title: "notifications.kinds.proposalOutcome.title",
     preferenceTitle: "notifications.kinds.proposalOutcome.preferenceTitle",
     preferenceDescription: "notifications.kinds.proposalOutcome.preferenceDescription",
+  },
+  alert_fired: {
+    icon: BellRing,
+    tone: "primary",
+    title: "notifications.kinds.alertFired.title",
+    body: "notifications.kinds.alertFired.body",
+    preferenceTitle: "notifications.kinds.alertFired.preferenceTitle",
+    preferenceDescription: "notifications.kinds.alertFired.preferenceDescription",
+    buildHref: () => "/findings",
   },
   account_unreadable: {
     icon: Unplug,
