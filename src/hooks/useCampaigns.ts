@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import {
   type CampaignListQuery,
@@ -33,12 +33,16 @@ export function useCampaignQuery(campaignId: string) {
 /** The index can hold 20,000 names, so its key is outside CAMPAIGNS_KEY, which each proposal and sync invalidates. */
 export function useCampaignIndexQuery({ isEnabled }: { isEnabled: boolean }) {
   const orgId = useOrgId();
-  return useQuery({
+  const queryClient = useQueryClient();
+  const options = {
     queryKey: ["campaignIndex", orgId],
     queryFn: () => fetchCampaignIndex(orgId),
-    enabled: isEnabled,
     staleTime: INDEX_STALE_TIME_MS,
-  });
+  };
+  return {
+    indexQuery: useQuery({ ...options, enabled: isEnabled }),
+    prefetchIndex: () => void queryClient.prefetchQuery(options),
+  };
 }
 
 export function useCampaignHistoryQuery(campaignId: string) {

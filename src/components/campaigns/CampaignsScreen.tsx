@@ -21,11 +21,7 @@ export function CampaignsScreen() {
   const options = useCampaignListOptions();
   const [searchText, setSearchText] = useState("");
   const isSearching = searchText.trim() !== "";
-  const indexQuery = useCampaignIndexQuery({ isEnabled: isSearching });
-
-  function loadIndex() {
-    void indexQuery.refetch({ cancelRefetch: false });
-  }
+  const { indexQuery, prefetchIndex } = useCampaignIndexQuery({ isEnabled: isSearching });
 
   const toolbar = (
     <>
@@ -35,7 +31,7 @@ export function CampaignsScreen() {
             label={t("today.campaigns.search")}
             value={searchText}
             onChangeText={setSearchText}
-            onFocus={loadIndex}
+            onFocus={prefetchIndex}
           />
         </Column>
         {!isSearching && (

@@ -34,14 +34,10 @@ export function SortChip({ order, onChange }: { order: CampaignOrder; onChange: 
   const label = choices.find(({ sort }) => sort === order.sort)?.label ?? title;
   const directionKeys = DIRECTION_KEYS[order.sort === "name" ? "name" : "metric"];
 
-  function selectOrder(selectedOrder: CampaignOrder) {
-    setIsOpen(false);
-    onChange(selectedOrder);
-  }
-
   function selectSort(sort: CampaignSort) {
     const isSameKind = (sort === "name") === (order.sort === "name");
-    selectOrder({ sort, direction: isSameKind ? order.direction : sort === "name" ? "asc" : "desc" });
+    setIsOpen(false);
+    onChange({ sort, direction: isSameKind ? order.direction : sort === "name" ? "asc" : "desc" });
   }
 
   return (
@@ -64,7 +60,7 @@ export function SortChip({ order, onChange }: { order: CampaignOrder; onChange: 
                 key={direction}
                 label={t(directionKeys[direction])}
                 isSelected={direction === order.direction}
-                onPress={() => selectOrder({ ...order, direction })}
+                onPress={() => onChange({ ...order, direction })}
               />
             ))}
           </Row>

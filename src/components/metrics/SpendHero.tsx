@@ -30,7 +30,9 @@ function describeComparison({ period, totals, comparison, trend }: PeriodReport,
   return i18n.t(period === "7d" ? "today.comparison.week" : "today.comparison.month");
 }
 
-export function SpendHero({ report, unit }: { report: PeriodReport; unit: CurrencyUnit }) {
+type SpendHeroProps = { report: PeriodReport; unit: CurrencyUnit; label?: string };
+
+export function SpendHero({ report, unit, label }: SpendHeroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { totals, comparison } = report;
@@ -40,7 +42,7 @@ export function SpendHero({ report, unit }: { report: PeriodReport; unit: Curren
       <Column accessible gap="xxs">
         <Row justify="space-between" isWrapping>
           <AppText variant="calloutStrong" color="onGradientSecondary">
-            {t("today.metrics.spend")}
+            {label ?? t("today.metrics.spend")}
           </AppText>
           <Row style={styles.days}>
             <AppText variant="footnoteStrong" color="onGradient">

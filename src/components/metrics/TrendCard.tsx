@@ -29,11 +29,10 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
   const [selectedDay, setSelectedDay] = useState<string | null>(null);
   const changeDays = [...new Set(appliedChanges.map(({ day }) => day))];
   const series = buildSeries(trend, metric, changeDays);
-  const missingCount = series.filter(({ isMissing }) => isMissing).length;
-  if (missingCount === series.length) return null;
+  if (series.every(({ isMissing }) => isMissing)) return null;
 
   const selected = series.find(({ day }) => day === selectedDay);
-  const summary = summarizeSeries(series, (value) => formatShortMetric(metric, value, unit));
+  const summaryLines = summarizeSeries(series, (value) => formatShortMetric(metric, value, unit));
   const selectedValue = formatMetric(metric, selected?.value, unit);
   const selectedCaption =
     selected &&
@@ -68,7 +67,7 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
         onSelect={(index) => setSelectedDay(series[index].day)}
         formatAxisValue={(value) => formatAxisValue(metric, value, unit)}
         label={joinLabels(t("today.trend.title"), getMetricLabel(metric))}
-        valueText={selected ? joinLabels(selectedCaption, selectedValue) : summary}
+        valueText={selected ? joinLabels(selectedCaption, selectedValue) : joinLabels(...summaryLines)}
       />
       {changeDays.length > 0 && (
         <Row>
@@ -82,15 +81,12 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
           />
         </Row>
       )}
-      <Column gap="xxs" style={styles.summary}>
-        <AppText variant="caption" color="secondary">
-          {summary}
-        </AppText>
-        {missingCount > 0 && (
-          <AppText variant="caption" color="secondary">
-            {t("today.trend.missingDays", { count: missingCount })}
+      <Column accessible gap="xxs" style={styles.summary}>
+        {summaryLines.map((line) => (
+          <AppText key={line} variant="caption" color="secondary">
+            {line}
           </AppText>
-        )}
+        ))}
       </Column>
     </Card>
   );

@@ -15,7 +15,7 @@ import { computeAxisStep, type SeriesPoint } from "./trendSeries";
 const PLOT_HEIGHT = 132;
 // LineChart adds space above the plot, and the lowest axis label extends below it.
 const CHART_HEIGHT = PLOT_HEIGHT + 22;
-const AXIS_WIDTH = 48;
+const AXIS_CHARACTER_WIDTH = 7.5;
 const EDGE_INSET = spacing.sm;
 const SECTION_COUNT = 3;
 const MAX_DOTTED_POINT_COUNT = 10;
@@ -37,14 +37,16 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
   const isRtl = useIsRtl();
   const [width, setWidth] = useState(0);
   const lastIndex = series.length - 1;
-  const plotWidth = width - AXIS_WIDTH;
-  const pointSpacing = (plotWidth - 2 * EDGE_INSET) / lastIndex;
   const axisStep = computeAxisStep(series, SECTION_COUNT);
+  const axisLabels = Array.from({ length: SECTION_COUNT + 1 }, (_, step) => formatAxisValue(step * axisStep));
+  const axisWidth = Math.max(...axisLabels.map(({ length }) => length)) * AXIS_CHARACTER_WIDTH + spacing.md;
+  const plotWidth = width - axisWidth;
+  const pointSpacing = (plotWidth - 2 * EDGE_INSET) / lastIndex;
   const lineColor = tones.primary.solid;
 
   const selectIndex = (index: number) => onSelect(Math.min(Math.max(index, 0), lastIndex));
   const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
-    selectIndex(Math.round((nativeEvent.locationX - AXIS_WIDTH - EDGE_INSET) / pointSpacing));
+    selectIndex(Math.round((nativeEvent.locationX - axisWidth - EDGE_INSET) / pointSpacing));
 
   function buildDataItem({ value, isPartial, hasChange }: SeriesPoint, index: number): lineDataItem {
     const isSelected = index === selectedIndex;
@@ -87,7 +89,8 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
         {plotWidth > 0 && (
           <View aria-hidden style={styles.drawing}>
             <LineChart
-              areaChart
+              // LineChart cannot fill the area under a line that has gaps.
+              areaChart={series.every(({ value }) => value !== null)}
               disableScroll
               data={series.map(buildDataItem)}
               interpolateMissingValues={false}
@@ -98,8 +101,9 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
               endSpacing={0}
               maxValue={axisStep * SECTION_COUNT}
               noOfSections={SECTION_COUNT}
-              yAxisLabelTexts={Array.from({ length: SECTION_COUNT + 1 }, (_, step) => formatAxisValue(step * axisStep))}
-              yAxisLabelWidth={AXIS_WIDTH}
+              yAxisLabelTexts={axisLabels}
+              yAxisLabelWidth={axisWidth}
+              yAxisLabelContainerStyle={styles.axisLabel}
               yAxisTextStyle={[typography.tab, { color: colors.textSecondary }]}
               yAxisThickness={0}
               xAxisColor={colors.border}
@@ -115,7 +119,7 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
           </View>
         )}
       </View>
-      <Row aria-hidden justify="space-between" style={styles.dayLabels}>
+      <Row aria-hidden justify="space-between" style={{ paddingStart: axisWidth }}>
         {[series[0], series[lastIndex]].map(({ day }) => (
           <AppText key={day} variant="footnote" color="secondary">
             {formatDate(day)}
@@ -130,5 +134,5 @@ const styles = StyleSheet.create({
   leftToRight: { direction: "ltr" },
   chart: { height: CHART_HEIGHT, overflow: "hidden" },
   drawing: { pointerEvents: "none" },
-  dayLabels: { paddingStart: AXIS_WIDTH },
+  axisLabel: { alignItems: "flex-end", paddingEnd: spacing.xs },
 });

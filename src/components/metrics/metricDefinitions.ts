@@ -34,10 +34,10 @@ export function formatMetric(metric: Metric, value: MetricValue, unit: CurrencyU
   }
 }
 
-/** Like formatMetric, but without the decimals of a large amount, and as "$1.2M" from 100,000. */
+/** Like formatMetric, but without the decimals of a large amount, and as "$1.2M" from a million. */
 export function formatShortMetric(metric: Metric, value: MetricValue, unit: CurrencyUnit): string {
   if (METRICS[metric].kind !== "money" || !value || value < 1000) return formatMetric(metric, value, unit);
-  return value < 100_000 ? formatMoney(value, unit, 0) : formatCompactMoney(value, unit);
+  return value < 1_000_000 ? formatMoney(value, unit, 0) : formatCompactMoney(value, unit);
 }
 
 export function formatAxisValue(metric: Metric, value: number, unit: CurrencyUnit): string {

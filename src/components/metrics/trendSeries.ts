@@ -29,22 +29,27 @@ export function buildSeries(trend: TrendPoint[], metric: TrendMetric, changeDays
   }));
 }
 
-/** Names the highest and lowest day. A partial day is not ranked against whole ones. */
-export function summarizeSeries(series: SeriesPoint[], formatValue: (value: number) => string): string {
+/** A partial day is not ranked against whole ones. */
+function describeExtremes(series: SeriesPoint[], formatValue: (value: number) => string): string[] {
   const rankedPoints = series
     .flatMap(({ day, value, isPartial }) => (value === null || isPartial ? [] : [{ day, value }]))
-    .sort((first, second) => first.value - second.value);
+    .sort((first, second) => first.value - second.value)
+    .map(({ day, value }) => ({ day: formatDate(day), value: formatValue(value) }));
   const lowest = rankedPoints.at(0);
   const highest = rankedPoints.at(-1);
-  if (!lowest || !highest) return i18n.t("today.trend.noSummary");
-  if (lowest.value === highest.value)
-    return i18n.t("today.trend.constantSummary", { value: formatValue(lowest.value) });
-  return i18n.t("today.trend.summary", {
-    highest: formatValue(highest.value),
-    highestDay: formatDate(highest.day),
-    lowest: formatValue(lowest.value),
-    lowestDay: formatDate(lowest.day),
-  });
+  if (!lowest || !highest) return [i18n.t("today.trend.noSummary")];
+  if (lowest.value === highest.value) return [i18n.t("today.trend.constantSummary", lowest)];
+  return [i18n.t("today.trend.highest", highest), i18n.t("today.trend.lowest", lowest)];
+}
+
+/** Returns lines of text: the highest and lowest day, and the number of partial and missing days. */
+export function summarizeSeries(series: SeriesPoint[], formatValue: (value: number) => string): string[] {
+  const partialCount = series.filter(({ isPartial }) => isPartial).length;
+  const missingCount = series.filter(({ isMissing }) => isMissing).length;
+  const lines = describeExtremes(series, formatValue);
+  if (partialCount > 0) lines.push(i18n.t("today.trend.partialDays", { count: partialCount }));
+  if (missingCount > 0) lines.push(i18n.t("today.trend.missingDays", { count: missingCount }));
+  return lines;
 }
 
 const STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];

@@ -59,7 +59,15 @@ export function TodayScreen() {
       {backfillProgress !== null && <BackfillCard progress={backfillProgress} />}
       {summary && unit ? (
         <>
-          <SpendHero report={summary} unit={unit} />
+          <SpendHero
+            report={summary}
+            unit={unit}
+            label={
+              summary.currencies.length > 1
+                ? t("today.currency.spend", { count: unit.accountCount, currency: unit.currency })
+                : undefined
+            }
+          />
           <CoverageLink coverage={summary.coverage} />
         </>
       ) : (

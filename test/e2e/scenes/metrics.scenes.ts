@@ -72,10 +72,33 @@ defineScene("today-missing-days", async (openApp) => {
   const missingValues = { spend: null, purchases: null, purchaseValue: null };
   const page = await openChangedSummary(openApp, (summary) => ({
     ...summary,
-    trend: summary.trend.map((point, index) => (index < 5 ? point : { ...point, ...missingValues })),
+    trend: summary.trend.map((point, index) => (index !== 0 && index !== 4 ? point : { ...point, ...missingValues })),
   }));
   await page.getByText("2 days haven’t been read").waitFor();
   await scrollToTop(page, "Waiting");
+  return page;
+});
+
+defineScene("today-no-delivery", async (openApp) => {
+  const page = await openChangedSummary(openApp, (summary) => ({
+    ...summary,
+    currency: "HUF",
+    comparison: null,
+    totals: {
+      spend: 0,
+      purchases: 0,
+      purchaseValue: 0,
+      impressions: 0,
+      clicks: 0,
+      roas: null,
+      costPerPurchase: null,
+      ctr: null,
+    },
+    trend: summary.trend.map((point) => ({ ...point, spend: 0, purchases: 0, purchaseValue: 0 })),
+  }));
+  await clickButton(page, "Trend metric: Spend");
+  await page.getByRole("radio", { name: "ROAS" }).click();
+  await page.getByText("No full day with a value yet").waitFor();
   return page;
 });
 
