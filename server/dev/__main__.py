@@ -9,12 +9,10 @@ from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from threading import Event, Thread
+from threading import Event
 
 import flask_migrate
 from flask import Flask
-from flask_cors import CORS
-from werkzeug.serving import make_server
 
 from dev.application import API_PORT, FAKE_GRAPH_API_PORT, create_dev_app
 from dev.graph_state import load_cached_objects
@@ -25,7 +23,7 @@ from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 POLL_INTERVAL_SECONDS = 0.2
-WORKER_STOP_TIMEOUT_SECONDS = 10
+STOP_TIMEOUT_SECONDS = 10
 
 logger = logging.getLogger("dev")
 
@@ -46,21 +44,23 @@ def run_servers() -> None:
     clock = SeedClock()
     graph = FakeGraphApi(clock)
     with ExitStack() as stack:
-        inbox = stack.enter_context(MailInbox())
+        state_directory = Path(stack.enter_context(TemporaryDirectory()))
+        inbox = stack.enter_context(MailInbox(state_directory / "mail.jsonl"))
         graph_server = stack.enter_context(FakeGraphServer(graph, FAKE_GRAPH_API_PORT))
-        app = create_dev_app(inbox.smtp_port, clock)
-        inbox.register_route(app)
-        # Only the browser preview needs CORS. It sends a bearer token, so cookies stay excluded.
-        CORS(app)
-        prepare_database(app, graph, clock)
+        prepare_database(create_dev_app(inbox.smtp_port, clock), graph, clock)
 
-        worker = stack.enter_context(run_worker(inbox.smtp_port))
-        stack.enter_context(serve_api(app))
+        environment = {"SMTP_PORT": str(inbox.smtp_port), "MAIL_INBOX_PATH": str(inbox.path)}
+        commands = {
+            "The Celery worker": build_worker_command(state_directory / "schedule"),
+            "gunicorn": build_api_command(),
+        }
+        processes = {name: stack.enter_context(run_module(command, environment)) for name, command in commands.items()}
         logger.info("API: http://localhost:%d  FakeGraphApi: %s", API_PORT, graph_server.base_url)
         logger.info("Sign in with a user from dev/logins.json. Mail is printed here.")
         while not stop_requested.wait(POLL_INTERVAL_SECONDS):
-            if worker.poll() is not None:
-                sys.exit(f"The Celery worker exited with status {worker.returncode}")
+            for name, process in processes.items():
+                if process.poll() is not None and not stop_requested.is_set():
+                    sys.exit(f"{name} exited with status {process.returncode}")
 
 
 def prepare_database(app: Flask, graph: FakeGraphApi, clock: SeedClock) -> None:
@@ -72,34 +72,33 @@ def prepare_database(app: Flask, graph: FakeGraphApi, clock: SeedClock) -> None:
         load_cached_objects(graph)
 
 
-@contextmanager
-def run_worker(smtp_port: int) -> Iterator[subprocess.Popen[bytes]]:
-    with TemporaryDirectory() as schedule_directory:
-        command = [
-            *(sys.executable, "-m", "celery", "--app=dev.worker:celery", "--quiet", "worker"),
-            *("--pool=threads", "--concurrency=4", "--without-gossip", "--without-mingle", "--without-heartbeat"),
-            *("--beat", f"--schedule={schedule_directory}/schedule"),
-        ]
-        worker = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ | {"SMTP_PORT": str(smtp_port)})
-        try:
-            yield worker
-        finally:
-            worker.terminate()
-            try:
-                worker.wait(WORKER_STOP_TIMEOUT_SECONDS)
-            except subprocess.TimeoutExpired:
-                worker.kill()
+def build_worker_command(schedule_path: Path) -> list[str]:
+    return [
+        *("celery", "--app=dev.worker:celery", "--quiet", "worker"),
+        *("--pool=threads", "--concurrency=4", "--without-gossip", "--without-mingle", "--without-heartbeat"),
+        *("--beat", f"--schedule={schedule_path}"),
+    ]
+
+
+def build_api_command() -> list[str]:
+    """Two processes, as in production, on every interface so that a phone on the local network can connect."""
+    return [
+        *("gunicorn", "dev.wsgi:app", "--workers=2", f"--bind=0.0.0.0:{API_PORT}"),
+        *("--graceful-timeout=1", "--log-level=warning", "--no-control-socket"),
+    ]
 
 
 @contextmanager
-def serve_api(app: Flask) -> Iterator[None]:
-    """Listen on every interface, so that a phone on the local network can connect."""
-    server = make_server("0.0.0.0", API_PORT, app, threaded=True)
-    Thread(target=server.serve_forever, args=[POLL_INTERVAL_SECONDS], daemon=True).start()
+def run_module(command: list[str], environment: dict[str, str]) -> Iterator[subprocess.Popen[bytes]]:
+    process = subprocess.Popen([sys.executable, "-m", *command], cwd=SERVER_DIRECTORY, env=os.environ | environment)
     try:
-        yield
+        yield process
     finally:
-        server.shutdown()
+        process.terminate()
+        try:
+            process.wait(STOP_TIMEOUT_SECONDS)
+        except subprocess.TimeoutExpired:
+            process.kill()
 
 
 if __name__ == "__main__":

@@ -1,9 +1,11 @@
 """A local SMTP server that logs each mail and keeps it for GET /dev/mail."""
 
+import json
 import logging
 import socket
 from email import message_from_bytes, policy
 from ipaddress import ip_address
+from pathlib import Path
 from typing import Self
 
 from aiosmtpd.controller import Controller
@@ -14,10 +16,11 @@ logger = logging.getLogger(__name__)
 
 
 class MailInbox:
-    """A context manager that serves SMTP on a free loopback port."""
+    """A context manager that serves SMTP on a free loopback port, and appends each mail to path as a JSON line."""
 
-    def __init__(self) -> None:
-        self.mails: list[dict[str, str]] = []
+    def __init__(self, path: Path) -> None:
+        self.path = path
+        path.touch()
         with socket.create_server(("127.0.0.1", 0)) as probe:
             self.smtp_port: int = probe.getsockname()[1]
         self._controller = Controller(self, hostname="127.0.0.1", port=self.smtp_port, server_hostname="localhost")
@@ -34,14 +37,17 @@ class MailInbox:
         text_part = message.get_body(preferencelist=["plain"])
         subject, body = str(message["Subject"]), text_part.get_content() if text_part else ""
         for recipient in envelope.rcpt_tos:
-            self.mails.append({"recipient": recipient, "subject": subject, "body": body})
+            with self.path.open("a") as inbox_file:
+                print(json.dumps({"recipient": recipient, "subject": subject, "body": body}), file=inbox_file)
             logger.info("Mail to %s: %s\n%s", recipient, subject, body)
         return "250 OK"
 
-    def register_route(self, app: Flask) -> None:
-        @app.get("/dev/mail")
-        def list_mail() -> list[dict[str, str]]:
-            # The API is open to the local network, and mail contains sign-in codes.
-            if not ip_address(request.remote_addr or "").is_loopback:
-                abort(404)
-            return self.mails
+
+def register_mail_route(app: Flask, inbox_path: Path) -> None:
+    @app.get("/dev/mail")
+    def list_mail() -> list[dict[str, str]]:
+        # The API is open to the local network, and mail contains sign-in codes.
+        if not ip_address(request.remote_addr or "").is_loopback:
+            abort(404)
+        # The text after the last newline is empty, or a mail that is still being written.
+        return [json.loads(line) for line in inbox_path.read_text().split("\n")[:-1]]

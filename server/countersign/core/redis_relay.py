@@ -5,7 +5,6 @@ messages were missed while Redis was unreachable.
 """
 
 import logging
-import time
 from collections.abc import Callable
 from threading import Event, Lock, Thread
 
@@ -37,6 +36,7 @@ class RedisSocketRelay:
         self._channel = f"countersign:sockets:{self._redis.get_connection_kwargs().get('db', 0)}"
         self._listener_lock = Lock()
         self._has_subscribed = Event()
+        self._is_closed = Event()
 
     def publish(self, message: SocketMessage) -> None:
         try:
@@ -46,23 +46,29 @@ class RedisSocketRelay:
 
     def subscribe(self, handle_message: Callable[[SocketMessage], None], handle_gap: Callable[[], None]) -> None:
         if self._listener_lock.acquire(blocking=False):
-            Thread(target=self._listen_forever, args=(handle_message, handle_gap), daemon=True).start()
+            Thread(target=self._listen_until_closed, args=(handle_message, handle_gap), daemon=True).start()
         self._has_subscribed.wait(TIMEOUT_SECONDS)
 
-    def _listen_forever(self, handle_message: Callable[[SocketMessage], None], handle_gap: Callable[[], None]) -> None:
-        while True:
+    def close(self) -> None:
+        """End the subscription, within HEALTH_CHECK_SECONDS."""
+        self._is_closed.set()
+
+    def _listen_until_closed(
+        self, handle_message: Callable[[SocketMessage], None], handle_gap: Callable[[], None]
+    ) -> None:
+        while not self._is_closed.is_set():
             try:
                 self._listen(handle_message, handle_gap)
             except RedisError as error:
                 logger.warning("The subscription to Redis ended: %s", error)
             except Exception:
                 logger.exception("A socket message could not be handled")
-            time.sleep(RECONNECT_DELAY_SECONDS)
+            self._is_closed.wait(RECONNECT_DELAY_SECONDS)
 
     def _listen(self, handle_message: Callable[[SocketMessage], None], handle_gap: Callable[[], None]) -> None:
         with self._redis.pubsub() as subscription:
             subscription.subscribe(self._channel)
-            while True:
+            while not self._is_closed.is_set():
                 match subscription.get_message(timeout=HEALTH_CHECK_SECONDS):
                     # Redis also confirms the subscription that the client renews after it reconnects.
                     case {"type": "subscribe"}:
