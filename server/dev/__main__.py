@@ -84,7 +84,7 @@ def build_api_command() -> list[str]:
     """Two processes, as in production, on every interface so that a phone on the local network can connect."""
     return [
         *("gunicorn", "dev.wsgi:app", "--workers=2", f"--bind=0.0.0.0:{API_PORT}"),
-        *("--graceful-timeout=1", "--log-level=warning", "--no-control-socket"),
+        *("--graceful-timeout=1", "--log-level=warning"),
     ]
 
 

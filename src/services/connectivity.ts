@@ -19,9 +19,14 @@ export function startConnectivityMonitor(): () => void {
   async function probeServer(): Promise<void> {
     if (isProbing) return;
     isProbing = true;
-    await apiClient.get("/health", { timeout: PROBE_TIMEOUT_MS }).catch((error: unknown) => {
+    const wasDeviceOffline = !useConnectivityStore.getState().isDeviceOnline;
+    try {
+      await apiClient.get("/health", { timeout: PROBE_TIMEOUT_MS });
+      // Only this corrects NetInfo: any other response may have been in flight when the device went offline.
+      if (wasDeviceOffline) useConnectivityStore.setState({ isDeviceOnline: true });
+    } catch (error) {
       useConnectivityStore.setState({ isServerReachable: !isTransportError(error) });
-    });
+    }
     isProbing = false;
   }
 
@@ -31,7 +36,7 @@ export function startConnectivityMonitor(): () => void {
 
   const interceptorId = apiClient.interceptors.response.use(
     (response) => {
-      useConnectivityStore.setState({ isDeviceOnline: true, isServerReachable: true });
+      useConnectivityStore.setState({ isServerReachable: true });
       return response;
     },
     (error: unknown) => {

@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  caption: { minHeight: 21 },
+  caption: { marginTop: spacing.xs },
   dot: { width: 8, height: 8, marginTop: 6, borderRadius: radii.pill },
   unreadDot: { backgroundColor: tones.primary.solid },
 }));
