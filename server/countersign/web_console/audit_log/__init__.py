@@ -1,0 +1,1 @@
+"""The audit log as sentences and as a CSV file."""

@@ -1,0 +1,77 @@
+"""How each kind of audit event is worded and grouped."""
+
+from dataclasses import dataclass
+
+from countersign.proposals.stop_changes import LIFTED_AUDIT_KIND, STOPPED_AUDIT_KIND
+
+
+@dataclass(frozen=True)
+class EventGroup:
+    label: str
+    kind_prefixes: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class Wording:
+    # Has the placeholders {actor} and {subject}.
+    sentence: str
+    icon: str
+    tone: str = "neutral"
+
+
+STOP_KINDS = (STOPPED_AUDIT_KIND, LIFTED_AUDIT_KIND)
+EVENT_GROUPS = {
+    "proposals": EventGroup("All proposal events", ("proposal.",)),
+    "proposed": EventGroup("Proposed", ("proposal.created",)),
+    "approved": EventGroup("Approved", ("proposal.approved",)),
+    "rejected": EventGroup("Rejected", ("proposal.rejected",)),
+    "applied": EventGroup("Applied", ("proposal.applied",)),
+    "failed": EventGroup("Failed", ("proposal.failed",)),
+    "stop": EventGroup("Emergency stop", STOP_KINDS),
+    "members": EventGroup("Members and invitations", ("member.", "invitation.")),
+    "connections": EventGroup("Connections", ("business_manager.", "ad_account.")),
+    "alerts": EventGroup("Alerts and findings", ("alert_rule.", "finding.")),
+    "organization": EventGroup("Organization", ("organization.",)),
+}
+WORDINGS = {
+    "proposal.created": Wording("{actor} proposed {subject}", "send", "primary"),
+    "proposal.approved": Wording("{actor} approved {subject}", "check", "success"),
+    "proposal.rejected": Wording("{actor} rejected {subject}", "x", "danger"),
+    "proposal.withdrawn": Wording("{actor} withdrew {subject}", "undo-2"),
+    "proposal.applying": Wording("{actor} started applying {subject}", "play"),
+    "proposal.write_started": Wording("Countersign began sending {subject} to Meta", "play"),
+    "proposal.released": Wording("Nothing was sent to Meta for {subject}, which stays approved", "undo-2", "warning"),
+    "proposal.applied": Wording("{actor} applied {subject}", "check-check", "success"),
+    "proposal.failed": Wording("Applying {subject} failed", "triangle-alert", "danger"),
+    "proposal.expired": Wording("Time ran out for {subject}", "clock", "warning"),
+    "proposal.out_of_date": Wording("A change at Meta made {subject} out of date", "clock", "warning"),
+    STOPPED_AUDIT_KIND: Wording("{actor} stopped all writes to Meta", "octagon-x", "danger"),
+    LIFTED_AUDIT_KIND: Wording("{actor} lifted the emergency stop", "play", "success"),
+    "organization.created": Wording("{actor} created the organization", "building-2", "primary"),
+    "organization.renamed": Wording("{actor} renamed the organization", "building-2"),
+    "member.added": Wording("{subject} joined the organization", "user-plus", "primary"),
+    "member.updated": Wording("{actor} changed the access of {subject}", "users"),
+    "member.scope_changed": Wording("{actor} chose which ad accounts to work on", "users"),
+    "member.ownership_transferred": Wording("{actor} transferred ownership to {subject}", "crown", "primary"),
+    "member.signed_out": Wording("{actor} signed out the devices of {subject}", "log-out"),
+    "member.removed": Wording("{actor} removed {subject}", "user-minus", "danger"),
+    "member.left": Wording("{actor} left the organization", "user-minus"),
+    "invitation.created": Wording("{actor} invited {subject}", "mail", "primary"),
+    "invitation.resent": Wording("{actor} sent the invitation of {subject} again", "mail"),
+    "invitation.revoked": Wording("{actor} revoked the invitation of {subject}", "x"),
+    "invitation.accepted": Wording("{actor} accepted an invitation", "check", "success"),
+    "invitation.declined": Wording("{actor} declined an invitation", "x"),
+    "business_manager.connected": Wording("{actor} connected {subject}", "plug", "primary"),
+    "business_manager.token_replaced": Wording("{actor} replaced the token of {subject}", "key-round"),
+    "business_manager.disconnected": Wording("{actor} disconnected {subject}", "unplug", "danger"),
+    "business_manager.became_unreadable": Wording("{subject} can no longer be read", "triangle-alert", "warning"),
+    "business_manager.became_readable": Wording("{subject} can be read again", "check", "success"),
+    "ad_account.became_unreadable": Wording("{subject} can no longer be read", "triangle-alert", "warning"),
+    "ad_account.became_readable": Wording("{subject} can be read again", "check", "success"),
+}
+
+
+def get_wording(kind: str) -> Wording:
+    """A kind without an entry in WORDINGS is spelled out from its name, so that no event is left out of the log."""
+    subject_type, _, verb = kind.replace("_", " ").partition(".")
+    return WORDINGS.get(kind) or Wording(f"{{actor}}: {subject_type} {verb}", "scroll-text")

@@ -1,0 +1,82 @@
+"""The names of the objects that audit events refer to. Each function makes a fixed number of queries."""
+
+from collections.abc import Callable, Sequence
+from decimal import Decimal
+from uuid import UUID
+
+from babel.numbers import format_currency
+from sqlalchemy import select
+from sqlalchemy.orm import QueryableAttribute, joinedload
+
+from countersign.ad_accounts.models import AdAccount, BusinessManager
+from countersign.audit.models import AuditEvent
+from countersign.auth.models import User
+from countersign.core.database import build_id_filter, db
+from countersign.organizations.models import Invitation
+from countersign.proposals.models import Proposal, ProposalType
+
+Names = dict[UUID, str]
+
+
+def load_names(id_column: QueryableAttribute[UUID], name_column: QueryableAttribute[str], ids: Sequence[UUID]) -> Names:
+    return {row[0]: row[1] for row in db.session.execute(select(id_column, name_column).where(build_id_filter(id_column, ids)))}
+
+
+def load_invitee_names(invitation_ids: Sequence[UUID]) -> Names:
+    """An answered invitation is deleted, and is then named after the user who answered it."""
+    answers = (
+        select(AuditEvent.subject_id, User.name)
+        .join(User, User.id == AuditEvent.actor_id)
+        .where(build_id_filter(AuditEvent.subject_id, invitation_ids))
+        .where(AuditEvent.kind.in_(["invitation.accepted", "invitation.declined"]))
+    )
+    names = dict.fromkeys(invitation_ids, "someone") | {row[0]: row[1] for row in db.session.execute(answers)}
+    return names | load_names(Invitation.id, Invitation.email, invitation_ids)
+
+
+NAME_LOADERS: dict[str, Callable[[Sequence[UUID]], Names]] = {
+    "ad_account": lambda ids: load_names(AdAccount.id, AdAccount.name, ids),
+    "business_manager": lambda ids: load_names(BusinessManager.id, BusinessManager.name, ids),
+    "invitation": load_invitee_names,
+    "member": lambda ids: load_names(User.id, User.name, ids),
+}
+
+
+def list_subject_ids(events: Sequence[AuditEvent], subject_type: str) -> list[UUID]:
+    return [event.subject_id for event in events if event.kind.startswith(f"{subject_type}.")]
+
+
+def load_subject_names(events: Sequence[AuditEvent]) -> Names:
+    names: Names = {}
+    for subject_type, load in NAME_LOADERS.items():
+        if subject_ids := list_subject_ids(events, subject_type):
+            names |= load(subject_ids)
+    return names
+
+
+def load_proposals(events: Sequence[AuditEvent]) -> dict[UUID, Proposal]:
+    statement = select(Proposal).where(build_id_filter(Proposal.id, list_subject_ids(events, "proposal")))
+    statement = statement.options(*map(joinedload, (Proposal.account, Proposal.campaign, Proposal.ad_set)))
+    return {proposal.id: proposal for proposal in db.session.scalars(statement)}
+
+
+def describe_proposal(proposal: Proposal) -> str:
+    target = f"“{proposal.campaign_name}”"
+    if proposal.ad_set:
+        target = f"the ad set “{proposal.ad_set.name}” in {target}"
+    match proposal.type:
+        case ProposalType.PAUSE:
+            return f"the pause of {target}"
+        case ProposalType.RESUME:
+            return f"the resumption of {target}"
+        case ProposalType.CAMPAIGN_PLAN:
+            return f"the new campaign {target}"
+        case ProposalType.SET_DAILY_BUDGET:
+            before, after = (
+                format_budget(value["daily_budget_minor"], proposal.account) for value in (proposal.before, proposal.after)
+            )
+            return f"the daily budget change from {before} to {after} for {target}"
+
+
+def format_budget(amount_minor: int, account: AdAccount) -> str:
+    return format_currency(Decimal(amount_minor) / (account.currency_offset or 1), account.currency, locale="en")

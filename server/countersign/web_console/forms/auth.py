@@ -1,0 +1,57 @@
+from functools import partial
+
+from countersign.api.schemas.auth import Code, EmailAddress, LoginRequestSchema, SignUpRequestSchema
+from countersign.api.schemas.users import UserName
+from countersign.auth.email_codes import CODE_LENGTH
+from countersign.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
+from countersign.web_console.forms.base import ConsoleForm, SchemaField
+
+NameField = partial(SchemaField, "Full name", UserName(), "Enter your name, in up to 100 characters.")
+EmailField = partial(SchemaField, "Email", EmailAddress(), "Enter an email address such as name@agency.com.")
+CodeField = partial(SchemaField, f"{CODE_LENGTH}-digit code", Code(), f"Enter the {CODE_LENGTH} digits from the email.")
+PasswordField = partial(
+    SchemaField, schema_field=LoginRequestSchema().fields["password"], error_text="Enter your password."
+)
+NewPasswordField = partial(
+    SchemaField,
+    schema_field=SignUpRequestSchema().fields["password"],
+    error_text=f"Use {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters.",
+    description=f"At least {MIN_PASSWORD_LENGTH} characters.",
+)
+
+
+class SignInForm(ConsoleForm):
+    email = EmailField()
+    password = PasswordField("Password")
+
+
+class SignUpForm(ConsoleForm):
+    name = NameField()
+    email = EmailField()
+    password = NewPasswordField("Password")
+
+
+class VerifyForm(ConsoleForm):
+    code = CodeField()
+
+
+class ForgotPasswordForm(ConsoleForm):
+    email = EmailField()
+
+
+class ResetPasswordForm(ConsoleForm):
+    code = CodeField()
+    password = NewPasswordField("New password")
+
+
+class ProfileForm(ConsoleForm):
+    name = NameField(description="Shown on your proposals and decisions.")
+
+
+class ChangePasswordForm(ConsoleForm):
+    current_password = PasswordField("Current password")
+    new_password = NewPasswordField("New password")
+
+
+class DeleteAccountForm(ConsoleForm):
+    password = PasswordField("Password")

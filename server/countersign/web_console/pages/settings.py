@@ -1,0 +1,66 @@
+from flask import flash, redirect, url_for
+from flask.typing import ResponseReturnValue
+
+from countersign.organizations.authority import require_admin, require_owner
+from countersign.organizations.lifecycle import delete_organization, rename_organization
+from countersign.organizations.member_changes import leave_organization, transfer_ownership
+from countersign.organizations.members import list_members
+from countersign.organizations.ownership import is_last_owner
+from countersign.proposals.deletion_guard import require_no_running_apply
+from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
+from countersign.web_console.forms.organizations import DeleteOrganizationForm, OrganizationForm, TransferForm
+from countersign.web_console.refusals import report_refusal
+from countersign.web_console.rendering import render_page
+
+blueprint = create_organization_blueprint("settings", "/settings", is_admin_only=False)
+
+
+@blueprint.route("", methods=["GET", "POST"])
+def show_settings() -> ResponseReturnValue:
+    membership = get_page_membership()
+    form = OrganizationForm(obj=membership.organization)
+    if form.is_submitted():
+        require_admin(membership)
+        if form.validate():
+            rename_organization(membership, form.data["name"])
+            flash("The name was saved.", "success")
+            return redirect(url_for(".show_settings"))
+    return render_page("settings/index", form=form, is_last_owner=is_last_owner(membership))
+
+
+@blueprint.post("/leave")
+def post_leave() -> ResponseReturnValue:
+    membership = get_page_membership()
+    organization_name = membership.organization.name
+    with report_refusal():
+        leave_organization(membership)
+        flash(f"You left {organization_name}.", "success")
+        return redirect(url_for("console.home.show_home"))
+    return redirect(url_for(".show_settings"))
+
+
+@blueprint.route("/transfer", methods=["GET", "POST"])
+def confirm_transfer() -> ResponseReturnValue:
+    membership, form = get_page_membership(), TransferForm()
+    require_owner(membership)
+    others = [member.user for member in list_members(membership.org_id) if member.user_id != membership.user_id]
+    form.user_id.choices = [(user.id, user.name) for user in others]
+    if form.validate_on_submit():
+        transfer_ownership(membership, form.user_id.data)
+        flash("Ownership was transferred. You are now an admin.", "success")
+        return redirect(url_for("console.members.show_members"))
+    return render_page("settings/transfer", form=form, users=others)
+
+
+@blueprint.route("/delete", methods=["GET", "POST"])
+def confirm_deletion() -> ResponseReturnValue:
+    membership = get_page_membership()
+    require_owner(membership)
+    form = DeleteOrganizationForm(membership.organization.name)
+    if form.validate_on_submit():
+        with report_refusal(form):
+            require_no_running_apply(membership.org_id)
+            delete_organization(membership)
+            flash(f"{form.organization_name} was deleted.", "success")
+            return redirect(url_for("console.home.show_home"))
+    return render_page("settings/delete", form=form)
