@@ -16,6 +16,7 @@ from countersign.core.runtime import init_runtime
 from countersign.core.settings import Settings
 from countersign.core.tasks import init_celery
 from countersign.schedule import register_periodic_tasks
+from countersign.web_console.registry import init_console
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_JSON_BODY_BYTES = 256 * 1024
@@ -40,6 +41,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     Mail(app)
     init_rate_limits(app, settings)
     init_api(app)
+    init_console(app, settings)
     SocketServer(app)
     register_commands(app)
     return app

@@ -10,6 +10,7 @@ from countersign.images.tasks import prune_images
 from countersign.impact.tasks import enqueue_captures
 from countersign.metrics.tasks import roll_over_periods
 from countersign.notifications.tasks import deliver_pushes, enqueue_digests, prune_notifications
+from countersign.organizations.tasks import deliver_invitations, prune_invitations
 from countersign.proposals.plans.tasks import continue_plans
 from countersign.proposals.tasks import expire_proposals, recover_applies, remind_of_expiry
 from countersign.sync.tasks import enqueue_due_syncs
@@ -26,6 +27,8 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (enqueue_digests, timedelta(seconds=30)),
     (prune_notifications, timedelta(hours=1)),
     (roll_over_periods, timedelta(seconds=30)),
+    (deliver_invitations, timedelta(seconds=30)),
+    (prune_invitations, timedelta(hours=1)),
     (prune_email_codes, timedelta(hours=1)),
 ]
 

@@ -2,6 +2,7 @@
 
 An agency shares one client address, so successful logins are not counted and the limits per address are high.
 The keys read the request body: apply the decorators below the route's argument validation.
+The console has no JSON bodies, and sets g.attempt_email and g.error_code instead.
 """
 
 import math
@@ -9,7 +10,7 @@ import time
 from hashlib import sha256
 from uuid import UUID
 
-from flask import Flask, Response, request
+from flask import Flask, Response, g, request
 from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
 
@@ -38,9 +39,13 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.register_error_handler(RateLimitExceeded, handle_exceeded_limit)
 
 
-def handle_exceeded_limit(error: RateLimitExceeded) -> Response:
+def get_retry_seconds() -> int:
     limit = limiter.current_limit
-    wait_seconds = max(1, math.ceil(limit.reset_at - time.time())) if limit else 1
+    return max(1, math.ceil(limit.reset_at - time.time())) if limit else 1
+
+
+def handle_exceeded_limit(error: RateLimitExceeded) -> Response:
+    wait_seconds = get_retry_seconds()
     message = f"Exceeded the limit of {error.description}"
     response = create_error_response(429, "rate_limited", message, retry_after_seconds=wait_seconds)
     response.headers["Retry-After"] = str(wait_seconds)
@@ -49,13 +54,16 @@ def handle_exceeded_limit(error: RateLimitExceeded) -> Response:
 
 def get_email_key() -> str:
     """Return a hash of the email that the request concerns, so that Redis stores no addresses."""
+    email: str = g.get("attempt_email") or get_body_email()
+    return sha256(email.encode()).hexdigest()
+
+
+def get_body_email() -> str:
     body = request.get_json()
     if "email" in body:
-        email = normalize_email(body["email"])
-    else:
-        email_code = db.session.get(EmailCode, UUID(body["signUpId"]))
-        email = email_code.email if email_code else body["signUpId"]
-    return sha256(email.encode()).hexdigest()
+        return normalize_email(body["email"])
+    email_code = db.session.get(EmailCode, UUID(body["signUpId"]))
+    return email_code.email if email_code else str(body["signUpId"])
 
 
 def get_email_and_address_key() -> str:
@@ -63,7 +71,9 @@ def get_email_and_address_key() -> str:
 
 
 def get_error_code(response: Response) -> str | None:
-    return response.get_json()["code"] if response.status_code >= 400 else None
+    is_json_error = response.is_json and response.status_code >= 400
+    error_code: str | None = response.get_json()["code"] if is_json_error else g.get("error_code")
+    return error_code
 
 
 def is_failed_login(response: Response) -> bool:

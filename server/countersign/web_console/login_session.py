@@ -14,8 +14,22 @@ SESSION_ID_KEY = "device_session_id"
 # Excludes dot segments, backslashes and control characters, with which a browser could leave the console.
 CONSOLE_URL_PATTERN = re.compile(rf"{CONSOLE_PATH}(/[\w-]+)*/?(\?[\w=&%.+-]*)?", re.ASCII)
 # The first match wins: Edge also sends "Chrome", and Chrome also sends "Safari".
-BROWSER_NAMES = {"Edg": "Edge", "Firefox": "Firefox", "FxiOS": "Firefox", "Chrome": "Chrome", "CriOS": "Chrome", "Safari": "Safari"}
-SYSTEM_NAMES = {"iPhone": "iPhone", "iPad": "iPad", "Android": "Android", "Windows": "Windows", "Mac OS": "macOS", "Linux": "Linux"}
+BROWSER_NAMES = {
+    "Edg": "Edge",
+    "Firefox": "Firefox",
+    "FxiOS": "Firefox",
+    "Chrome": "Chrome",
+    "CriOS": "Chrome",
+    "Safari": "Safari",
+}
+SYSTEM_NAMES = {
+    "iPhone": "iPhone",
+    "iPad": "iPad",
+    "Android": "Android",
+    "Windows": "Windows",
+    "Mac OS": "macOS",
+    "Linux": "Linux",
+}
 
 
 def load_login() -> None:

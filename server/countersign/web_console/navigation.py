@@ -29,6 +29,7 @@ SECTIONS = [
     Section("Overview", "layout-dashboard", "console.overview.show_overview"),
     Section("Connections", "plug", "console.connections.show_connections", is_admin_only=True),
     Section("Members", "users", "console.members.show_members", is_admin_only=True),
+    Section("Alert rules", "bell-ring", "console.alert_rules.show_rules"),
     Section("Audit log", "scroll-text", "console.audit.show_audit_log"),
     Section("Settings", "settings", "console.settings.show_settings"),
 ]
@@ -41,7 +42,9 @@ class Navigation:
 
     @property
     def sections(self) -> list[Section]:
-        return [section for section in SECTIONS if self.current and (self.current.is_admin or not section.is_admin_only)]
+        return [
+            section for section in SECTIONS if self.current and (self.current.is_admin or not section.is_admin_only)
+        ]
 
 
 def load_navigation() -> Navigation:

@@ -28,6 +28,7 @@ REFUSAL_TEXTS = {
     "last_owner": "An organization needs an owner. Make another member an owner first.",
     "invitation_expired": "This invitation has expired. Ask an admin to send it again.",
     "apply_in_progress": "A change is being applied to Meta right now. Try again when it has finished.",
+    "alert_rule_limit_reached": "At most {max_count} rules can be on. Turn another one off first.",
     "connection_refused": "Meta refused the check: {meta_message}",
     "connection_check_unavailable": "Meta isn’t answering, so nothing was saved. Try again in a few minutes.",
     "app_credentials_invalid": "Meta doesn’t accept this app ID with this secret. Copy both from App settings, Basic.",
@@ -57,7 +58,9 @@ def report_refusal(form: Form | None = None, **field_names: str) -> Iterator[Non
 
 
 def describe_refusal(error: ApiError) -> str:
-    details = {name: ", ".join(map(str, value)) if isinstance(value, list) else value for name, value in error.details.items()}
+    details = {
+        name: ", ".join(map(str, value)) if isinstance(value, list) else value for name, value in error.details.items()
+    }
     return REFUSAL_TEXTS[error.code].format(**details)
 
 

@@ -14,12 +14,23 @@ from countersign.organizations.models import ADMIN_ROLES, DEFAULT_PERMISSIONS
 from countersign.web_console import formatting
 from countersign.web_console.login_session import get_next_url, load_login
 from countersign.web_console.navigation import load_navigation
-from countersign.web_console.pages import account, audit, auth, connections, home, members, overview, settings
+from countersign.web_console.pages import (
+    account,
+    alert_rules,
+    audit,
+    auth,
+    connections,
+    home,
+    members,
+    overview,
+    settings,
+)
 from countersign.web_console.rendering import render_error
 from countersign.web_console.security import add_security_headers, init_security, verify_csrf_token
 
 BLUEPRINTS = [
     account.blueprint,
+    alert_rules.blueprint,
     audit.blueprint,
     auth.blueprint,
     connections.blueprint,

@@ -75,7 +75,9 @@ def list_entries(membership: Membership, audit_filter: AuditFilter, cursor: str 
             event=event,
             wording=get_wording(event.kind),
             actor_name=actor_names[event.actor_id] if event.actor_id else SYSTEM_ACTOR_NAME,
-            subject_name=describe_proposal(proposal) if proposal else subject_names.get(event.subject_id, "a deleted item"),
+            subject_name=describe_proposal(proposal)
+            if proposal
+            else subject_names.get(event.subject_id, "a deleted item"),
             account=accounts.get(event.ad_account_id) if event.ad_account_id else None,
             proposal=proposal,
             note=build_note(event, proposal, accounts),
@@ -97,7 +99,9 @@ def build_note(event: AuditEvent, proposal: Proposal | None, accounts: dict[UUID
             return f"Role: {details['role']}"
         case "member.updated":
             before, after = (describe_access(details[state], accounts) for state in ("before", "after"))
-            return " ".join(f"{name}: {before[name]} → {after[name]}." for name in before if before[name] != after[name])
+            return " ".join(
+                f"{name}: {before[name]} → {after[name]}." for name in before if before[name] != after[name]
+            )
         case "ad_account.became_unreadable" | "business_manager.became_unreadable":
             return UNREADABLE_REASON_TEXTS[details["reason"]]
         case _:

@@ -12,14 +12,27 @@ from countersign.ad_accounts.models import AdAccount, BusinessManager
 from countersign.audit.models import AuditEvent
 from countersign.auth.models import User
 from countersign.core.database import build_id_filter, db
+from countersign.findings.models import AlertRule, Finding, FindingCode
 from countersign.organizations.models import Invitation
 from countersign.proposals.models import Proposal, ProposalType
 
 Names = dict[UUID, str]
 
+FINDING_LABELS = {
+    FindingCode.SPEND_WITHOUT_PURCHASES: "Spend without purchases",
+    FindingCode.SPEND_SPIKE: "Spend spike",
+    FindingCode.ROAS_DROP: "ROAS drop",
+    FindingCode.COST_PER_PURCHASE_SPIKE: "Cost per purchase spike",
+    FindingCode.REJECTED_ADS: "Rejected ads",
+    FindingCode.NO_DELIVERY: "No delivery",
+}
+
 
 def load_names(id_column: QueryableAttribute[UUID], name_column: QueryableAttribute[str], ids: Sequence[UUID]) -> Names:
-    return {row[0]: row[1] for row in db.session.execute(select(id_column, name_column).where(build_id_filter(id_column, ids)))}
+    return {
+        row[0]: row[1]
+        for row in db.session.execute(select(id_column, name_column).where(build_id_filter(id_column, ids)))
+    }
 
 
 def load_invitee_names(invitation_ids: Sequence[UUID]) -> Names:
@@ -34,8 +47,21 @@ def load_invitee_names(invitation_ids: Sequence[UUID]) -> Names:
     return names | load_names(Invitation.id, Invitation.email, invitation_ids)
 
 
+def load_finding_names(finding_ids: Sequence[UUID]) -> Names:
+    statement = select(Finding).where(build_id_filter(Finding.id, finding_ids))
+    findings = db.session.scalars(statement.options(joinedload(Finding.campaign), joinedload(Finding.rule)))
+    return {finding.id: describe_finding(finding) for finding in findings}
+
+
+def describe_finding(finding: Finding) -> str:
+    name = f"alert “{finding.rule.name}”" if finding.rule else f"finding “{FINDING_LABELS[finding.code]}”"
+    return f"the {name} on “{finding.campaign.name}”"
+
+
 NAME_LOADERS: dict[str, Callable[[Sequence[UUID]], Names]] = {
     "ad_account": lambda ids: load_names(AdAccount.id, AdAccount.name, ids),
+    "alert_rule": lambda ids: load_names(AlertRule.id, AlertRule.name, ids),
+    "finding": load_finding_names,
     "business_manager": lambda ids: load_names(BusinessManager.id, BusinessManager.name, ids),
     "invitation": load_invitee_names,
     "member": lambda ids: load_names(User.id, User.name, ids),
@@ -73,7 +99,8 @@ def describe_proposal(proposal: Proposal) -> str:
             return f"the new campaign {target}"
         case ProposalType.SET_DAILY_BUDGET:
             before, after = (
-                format_budget(value["daily_budget_minor"], proposal.account) for value in (proposal.before, proposal.after)
+                format_budget(value["daily_budget_minor"], proposal.account)
+                for value in (proposal.before, proposal.after)
             )
             return f"the daily budget change from {before} to {after} for {target}"
 

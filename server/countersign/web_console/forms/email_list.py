@@ -12,7 +12,9 @@ DOMAIN_ENDING = re.compile(r"\w\.[a-z]{2,}$")
 
 def extract_addresses(text: str) -> list[str]:
     """Return each word of text that is meant as an address, valid or not."""
-    text = "".join(character for character in unicodedata.normalize("NFKC", text) if unicodedata.category(character) != "Cf")
+    text = "".join(
+        character for character in unicodedata.normalize("NFKC", text) if unicodedata.category(character) != "Cf"
+    )
     addresses = []
     for entry in ENTRY_SEPARATOR.split(text):
         words = (word.strip("'‘’.•") for word in WORD_SEPARATOR.split(NAMED_ADDRESS.sub(r" \1 ", entry)))

@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from typing import Any
-from uuid import UUID
 
 from marshmallow import ValidationError as SchemaError
 from wtforms import RadioField, SelectMultipleField, TextAreaField, ValidationError
@@ -10,37 +9,23 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.api.schemas.auth import EmailAddress
 from countersign.organizations.models import ADMIN_ROLES, EDITABLE_PERMISSIONS, Permission, Role
 from countersign.web_console.formatting import PERMISSION_LABELS
-from countersign.web_console.forms.base import ConsoleForm
+from countersign.web_console.forms.account_selection import ACCOUNTS_REQUIRED_TEXT, AccountSelectionForm
 from countersign.web_console.forms.email_list import extract_addresses
 
 MAX_INVITATION_COUNT = 50
 MAX_LIST_LENGTH = 10_000
 
 
-class AccessForm(ConsoleForm):
+class AccessForm(AccountSelectionForm):
     role = RadioField("Role", coerce=Role, default=Role.MEMBER)
-    account_access = RadioField(
-        "Ad accounts", choices=[("all", "All accounts"), ("selected", "Selected accounts")], default="all"
-    )
-    account_ids = SelectMultipleField("Selected accounts", coerce=UUID)
 
     def __init__(self, roles: Sequence[Role], accounts: Sequence[AdAccount], **initial_values: Any) -> None:
-        super().__init__(data=None if self.is_submitted() else initial_values)
-        self.accounts = accounts
+        super().__init__(accounts, **initial_values)
         self.role.choices = [(role, role.title()) for role in roles]
-        self.account_ids.choices = [(account.id, account.name) for account in accounts]
-
-    def validate_account_access(self, field: RadioField) -> None:
-        # The default must not grant every account to a submission that omits the field.
-        if not field.raw_data:
-            raise ValidationError("Choose the accounts.")
 
     def validate_account_ids(self, _field: SelectMultipleField) -> None:
         if self.get_account_ids() == [] and self.role.data not in ADMIN_ROLES:
-            raise ValidationError("Select at least one account.")
-
-    def get_account_ids(self) -> list[UUID] | None:
-        return None if self.account_access.data == "all" else self.account_ids.data or []
+            raise ValidationError(ACCOUNTS_REQUIRED_TEXT)
 
 
 class MemberForm(AccessForm):

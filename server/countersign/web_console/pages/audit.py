@@ -15,7 +15,17 @@ from countersign.web_console.rendering import RenderedPage, render_page
 
 PAGE_SIZE = 50
 EXPORT_BATCH_SIZE = 1000
-EXPORT_HEADER = ["Time (UTC)", "Person", "Event", "Note", "Ad account", "Ad account ID", "Campaign", "Kind", "Subject ID"]
+EXPORT_HEADER = [
+    "Time (UTC)",
+    "Person",
+    "Event",
+    "Note",
+    "Ad account",
+    "Ad account ID",
+    "Campaign",
+    "Kind",
+    "Subject ID",
+]
 
 blueprint = create_organization_blueprint("audit", "/audit-log", is_admin_only=False)
 

@@ -54,7 +54,6 @@ def edit_member(user_id: UUID) -> ResponseReturnValue:
         list_accounts(actor),
         role=member.role,
         permissions=member.permissions,
-        account_access="all" if member.account_ids is None else "selected",
         account_ids=member.account_ids,
     )
     if form.validate_on_submit():

@@ -31,6 +31,7 @@ a.row:focus-visible { outline-offset: -2px; }
 .row-text { display: grid; flex: 1; min-width: 0; }
 .row-text .secondary { font-size: 0.8125rem; font-weight: 400; }
 .audit-row time { flex: none; font-size: 0.8125rem; font-variant-numeric: tabular-nums; }
+.amount { flex: none; font-variant-numeric: tabular-nums; }
 .member-access { display: grid; grid-template-columns: 96px 170px 96px; align-items: center; gap: 4px 12px; font-size: 0.8125rem; }
 
 .tiles { display: grid; gap: 16px; grid-template-columns: repeat(auto-fit, minmax(220px, 1fr)); }

@@ -11,6 +11,7 @@
 .icon-button { width: 44px; padding: 0; border: 0; color: var(--text-secondary); }
 
 .form { display: grid; gap: 20px; grid-template-columns: minmax(0, 1fr); }
+.field-grid { display: grid; gap: 20px 12px; grid-template-columns: repeat(2, minmax(0, 1fr)); }
 .field { min-width: 0; margin: 0; padding: 0; border: 0; }
 .field > label, .field > legend { display: block; margin-bottom: 6px; padding: 0; font-size: 0.8125rem; font-weight: 600; }
 .field .form { gap: 8px; }
@@ -41,6 +42,7 @@ select { padding-right: 30px; background: url("select-arrow.svg") right 10px cen
 .choices.scrolling { gap: 0; max-height: 340px; overflow-y: auto; border: 1px solid var(--border); border-radius: 14px; }
 .choices.scrolling .choice { border-width: 0 0 1px; border-color: var(--divider); border-radius: 0; }
 
+form:not(:has([name="metric"] > :is([value="spend"], [value="cost_per_purchase"]):checked)) .currency-field,
 form:not(:has([data-admin]:checked)) .admin-access,
 form:has([data-admin]:checked) .limited-access,
 form:has([name="account_access"][value="all"]:checked) .account-selection { display: none; }
@@ -59,5 +61,6 @@ form:has([name="account_access"][value="all"]:checked) .account-selection { disp
 @media (max-width: 600px) {
   .filters { grid-template-columns: repeat(2, minmax(0, 1fr)); }
   .filters > :first-child, .filters .button { grid-column: 1 / -1; margin-top: 0; }
+  .field-grid > :nth-child(-n + 2) { grid-column: 1 / -1; }
   .form-actions .button { flex: 1 1 100%; }
 }

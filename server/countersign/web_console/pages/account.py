@@ -1,0 +1,41 @@
+"""The signed-in user's own name, devices, password and deletion."""
+
+from uuid import UUID
+
+from flask import flash, redirect, url_for
+from flask.typing import ResponseReturnValue
+
+from countersign.api.schemas.base import MAX_PAGE_SIZE
+from countersign.auth.devices import list_device_sessions, sign_out_device, sign_out_other_devices
+from countersign.auth.users import update_profile
+from countersign.web_console.blueprints import create_user_blueprint
+from countersign.web_console.formatting import format_count
+from countersign.web_console.forms.auth import ProfileForm
+from countersign.web_console.login_session import get_login_session, get_login_user
+from countersign.web_console.rendering import render_page
+
+blueprint = create_user_blueprint("account", "/account")
+
+
+@blueprint.route("", methods=["GET", "POST"])
+def show_account() -> ResponseReturnValue:
+    form = ProfileForm(obj=get_login_user())
+    if form.validate_on_submit():
+        update_profile(get_login_user(), form.data["name"])
+        flash("Your name was saved.", "success")
+        return redirect(url_for(".show_account"))
+    devices = list_device_sessions(get_login_session(), None, MAX_PAGE_SIZE).items
+    return render_page("account/index", form=form, devices=devices)
+
+
+@blueprint.post("/devices/<uuid:device_id>/sign-out")
+def post_sign_out_device(device_id: UUID) -> ResponseReturnValue:
+    sign_out_device(get_login_user().id, device_id)
+    flash("The device was signed out.", "success")
+    return redirect(url_for(".show_account"))
+
+
+@blueprint.post("/devices/sign-out-others")
+def post_sign_out_others() -> ResponseReturnValue:
+    flash(f"Signed out {format_count(sign_out_other_devices(get_login_session()), 'device')}.", "success")
+    return redirect(url_for(".show_account"))

@@ -1,0 +1,75 @@
+"""Every member can read and preview the rules of their accounts. The services let only admins change them."""
+
+from uuid import UUID
+
+from flask import flash, redirect, request, url_for
+from flask.typing import ResponseReturnValue
+
+from countersign.ad_accounts.queries import list_accounts
+from countersign.findings.errors import InvalidAlertRuleError
+from countersign.findings.models import AlertRule
+from countersign.findings.rule_validation import AlertRuleDraft
+from countersign.findings.rules import create_rule, get_rule, list_rules, preview_rule, set_rule_enabled, update_rule
+from countersign.web_console.alert_rule_texts import describe_condition, format_metric
+from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
+from countersign.web_console.forms.alert_rules import AlertRuleForm
+from countersign.web_console.refusals import report_refusal
+from countersign.web_console.rendering import render_page
+
+MAX_PREVIEW_ROW_COUNT = 50
+
+blueprint = create_organization_blueprint("alert_rules", "/alert-rules", is_admin_only=False)
+
+
+@blueprint.get("")
+def show_rules() -> ResponseReturnValue:
+    return render_page(
+        "alert_rules/list", rules=list_rules(get_page_membership()), describe_condition=describe_condition
+    )
+
+
+@blueprint.route("/new", methods=["GET", "POST"])
+def add_rule() -> ResponseReturnValue:
+    return handle_rule_form(None)
+
+
+@blueprint.route("/<uuid:rule_id>", methods=["GET", "POST"])
+def edit_rule(rule_id: UUID) -> ResponseReturnValue:
+    return handle_rule_form(get_rule(get_page_membership(), rule_id))
+
+
+@blueprint.post("/<uuid:rule_id>/<any(enable, disable):action>")
+def post_rule_state(rule_id: UUID, action: str) -> ResponseReturnValue:
+    with report_refusal():
+        rule = set_rule_enabled(get_page_membership(), rule_id, is_enabled=action == "enable")
+        flash(f"“{rule.name}” is {'on' if rule.is_enabled else 'off'}.", "success")
+    return redirect(url_for(".show_rules"))
+
+
+def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
+    """Save if the form's Save button was pressed, and otherwise preview."""
+    membership = get_page_membership()
+    form, matches = AlertRuleForm(list_accounts(membership), rule), None
+    if form.validate_on_submit():
+        with report_refusal(form):
+            try:
+                if "save" in request.form:
+                    return save_rule(rule, form.build_draft())
+                matches = preview_rule(membership, form.build_draft())
+            except InvalidAlertRuleError as error:
+                form.show_violations(error.violations)
+    return render_page(
+        "alert_rules/edit",
+        form=form,
+        rule=rule,
+        matches=matches,
+        max_row_count=MAX_PREVIEW_ROW_COUNT,
+        format_metric=format_metric,
+    )
+
+
+def save_rule(rule: AlertRule | None, draft: AlertRuleDraft) -> ResponseReturnValue:
+    membership = get_page_membership()
+    rule = update_rule(membership, rule.id, draft) if rule else create_rule(membership, draft)
+    flash(f"“{rule.name}” was saved.", "success")
+    return redirect(url_for(".show_rules"))
