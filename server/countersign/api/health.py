@@ -1,5 +1,6 @@
 from countersign.api.blueprint import create_blueprint
-from countersign.api.schemas.health import HealthSchema
+from countersign.api.schemas.health import HealthSchema, ServerInfoSchema
+from countersign.core.console_url import build_console_url
 
 blueprint = create_blueprint("health", is_public=True)
 
@@ -10,3 +11,11 @@ blueprint = create_blueprint("health", is_public=True)
 def get_health() -> dict[str, str]:
     """Report that the web process answers. Uses neither PostgreSQL nor Redis."""
     return {"status": "ok"}
+
+
+@blueprint.get("/server-info")
+@blueprint.doc(security=[])
+@blueprint.response(200, ServerInfoSchema)
+def get_server_info() -> dict[str, str]:
+    """Get the address of this server's web console."""
+    return {"console_url": build_console_url()}

@@ -10,7 +10,7 @@ from countersign.core.database import db
 from countersign.core.errors import NotFoundError, PermissionDeniedError
 from countersign.organizations.models import Membership, Organization, Role
 
-INVITABLE_ROLES = [role for role in Role if role != Role.OWNER]
+INVITABLE_ROLES: list[Role] = [role for role in Role if role != Role.OWNER]
 
 
 def require_admin(membership: Membership) -> None:

@@ -5,3 +5,7 @@ from countersign.api.schemas.base import ResponseSchema
 
 class HealthSchema(ResponseSchema):
     status = fields.String()
+
+
+class ServerInfoSchema(ResponseSchema):
+    console_url = fields.String()

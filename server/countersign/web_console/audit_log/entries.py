@@ -102,6 +102,8 @@ def build_note(event: AuditEvent, proposal: Proposal | None, accounts: dict[UUID
             return " ".join(
                 f"{name}: {before[name]} → {after[name]}." for name in before if before[name] != after[name]
             )
+        case "ad_account.status_changed":
+            return f"Status: {details['previous_status']} → {details['status']}.".replace("_", " ")
         case "ad_account.became_unreadable" | "business_manager.became_unreadable":
             return UNREADABLE_REASON_TEXTS[details["reason"]]
         case _:

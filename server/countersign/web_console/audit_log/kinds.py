@@ -75,6 +75,8 @@ WORDINGS = {
     "finding.suppressed": Wording("{actor} hid {subject}", "x"),
     "finding.unsuppressed": Wording("{actor} restored {subject}", "undo-2"),
     "ad_account.imported": Wording("Countersign imported the ad account {subject}", "megaphone"),
+    "ad_account.reassigned": Wording("{subject} moved to another business manager", "megaphone"),
+    "ad_account.status_changed": Wording("Meta changed the status of {subject}", "megaphone", "warning"),
     "ad_account.became_unreadable": Wording("{subject} can no longer be read", "triangle-alert", "warning"),
     "ad_account.became_readable": Wording("{subject} can be read again", "check", "success"),
 }

@@ -10,7 +10,7 @@ from countersign.findings.models import AlertComparison, AlertMetric, AlertRule,
 from countersign.findings.rule_validation import MAX_NAME_LENGTH, AlertRuleDraft
 from countersign.web_console.alert_rule_texts import METRIC_LABELS, WINDOW_LABELS
 from countersign.web_console.forms.account_selection import ACCOUNTS_REQUIRED_TEXT, AccountSelectionForm
-from countersign.web_console.forms.base import SchemaField
+from countersign.web_console.forms.base import SchemaField, build_choices
 from countersign.web_console.forms.decimal_input import parse_decimal
 
 NAME_ERROR_TEXT = f"Enter a name of up to {MAX_NAME_LENGTH} characters."
@@ -32,12 +32,12 @@ class AlertRuleForm(AccountSelectionForm):
     name = SchemaField(
         "Name", Text(max_length=MAX_NAME_LENGTH), NAME_ERROR_TEXT, description="Shown on the alert in the app."
     )
-    metric = SelectField("Metric", coerce=AlertMetric, choices=list(METRIC_LABELS.items()))
+    metric = SelectField("Metric", coerce=AlertMetric, choices=build_choices(METRIC_LABELS))
     comparison = SelectField(
-        "Condition", coerce=AlertComparison, choices=[(value, f"Is {value}") for value in AlertComparison]
+        "Condition", coerce=AlertComparison, choices=build_choices({value: f"Is {value}" for value in AlertComparison})
     )
     threshold = StringField("Value")
-    window = SelectField("Period", coerce=AlertWindow, choices=list(WINDOW_LABELS.items()))
+    window = SelectField("Period", coerce=AlertWindow, choices=build_choices(WINDOW_LABELS))
     currency = SelectField("Currency", description="The rule covers only accounts in this currency.", default="")
 
     def __init__(self, accounts: Sequence[AdAccount], rule: AlertRule | None) -> None:
@@ -48,7 +48,7 @@ class AlertRuleForm(AccountSelectionForm):
             values = {"window": AlertWindow.LAST_3_DAYS}
         super().__init__(accounts, **values)
         currencies = sorted({account.currency for account in accounts})
-        self.currency.choices = [("", "Same as the accounts"), *((currency, currency) for currency in currencies)]
+        self.currency.choices = build_choices({"": "Same as the accounts", **{code: code for code in currencies}})
 
     def validate_threshold(self, field: StringField) -> None:
         try:

@@ -1,9 +1,11 @@
+from collections.abc import Mapping
 from typing import Any
 
 from flask_wtf import FlaskForm
 from marshmallow import ValidationError as SchemaError
 from marshmallow import fields
-from wtforms import Form, StringField, ValidationError
+from wtforms import SelectChoice, StringField, ValidationError
+from wtforms.form import BaseForm
 
 
 class ConsoleForm(FlaskForm):
@@ -20,8 +22,12 @@ class SchemaField(StringField):
         self.schema_field = schema_field
         self.error_text = error_text
 
-    def pre_validate(self, form: Form) -> None:
+    def pre_validate(self, form: BaseForm) -> None:
         try:
             self.data = self.schema_field.deserialize(self.data or "")
         except SchemaError:
             raise ValidationError(self.error_text) from None
+
+
+def build_choices(labels: Mapping[Any, str]) -> list[SelectChoice]:
+    return [SelectChoice(str(value), label) for value, label in labels.items()]

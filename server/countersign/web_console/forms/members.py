@@ -10,6 +10,7 @@ from countersign.api.schemas.auth import EmailAddress
 from countersign.organizations.models import ADMIN_ROLES, EDITABLE_PERMISSIONS, Permission, Role
 from countersign.web_console.formatting import PERMISSION_LABELS
 from countersign.web_console.forms.account_selection import ACCOUNTS_REQUIRED_TEXT, AccountSelectionForm
+from countersign.web_console.forms.base import build_choices
 from countersign.web_console.forms.email_list import extract_addresses
 
 MAX_INVITATION_COUNT = 50
@@ -21,7 +22,7 @@ class AccessForm(AccountSelectionForm):
 
     def __init__(self, roles: Sequence[Role], accounts: Sequence[AdAccount], **initial_values: Any) -> None:
         super().__init__(accounts, **initial_values)
-        self.role.choices = [(role, role.title()) for role in roles]
+        self.role.choices = build_choices({role: role.title() for role in roles})
 
     def validate_account_ids(self, _field: SelectMultipleField) -> None:
         if self.get_account_ids() == [] and self.role.data not in ADMIN_ROLES:
@@ -32,7 +33,7 @@ class MemberForm(AccessForm):
     permissions = SelectMultipleField(
         "Permissions",
         coerce=Permission,
-        choices=[(permission, PERMISSION_LABELS[permission]) for permission in EDITABLE_PERMISSIONS],
+        choices=build_choices({permission: PERMISSION_LABELS[permission] for permission in EDITABLE_PERMISSIONS}),
     )
 
 

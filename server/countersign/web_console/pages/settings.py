@@ -8,6 +8,7 @@ from countersign.organizations.members import list_members
 from countersign.organizations.ownership import is_last_owner
 from countersign.proposals.deletion_guard import require_no_running_apply
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
+from countersign.web_console.forms.base import build_choices
 from countersign.web_console.forms.organizations import DeleteOrganizationForm, OrganizationForm, TransferForm
 from countersign.web_console.refusals import report_refusal
 from countersign.web_console.rendering import render_page
@@ -44,7 +45,7 @@ def confirm_transfer() -> ResponseReturnValue:
     membership, form = get_page_membership(), TransferForm()
     require_owner(membership)
     others = [member.user for member in list_members(membership.org_id) if member.user_id != membership.user_id]
-    form.user_id.choices = [(user.id, user.name) for user in others]
+    form.user_id.choices = build_choices({user.id: user.name for user in others})
     if form.validate_on_submit():
         transfer_ownership(membership, form.user_id.data)
         flash("Ownership was transferred. You are now an admin.", "success")

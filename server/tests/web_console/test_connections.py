@@ -1,0 +1,111 @@
+from datetime import timedelta
+
+import pytest
+
+from countersign.ad_accounts.queries import list_business_managers
+from countersign.core.encryption import decrypt_secret
+from tests.fakes.graph_api import ACCESS_TOKEN, APP_ID, APP_SECRET
+from tests.support.ad_factories import create_account
+from tests.support.console import get_text, sign_in
+from tests.support.factories import reload_row, update_row
+from tests.support.proposal_requests import build_pause_body, submit_proposal
+
+
+@pytest.fixture
+def post_connection(graph, admin):
+    business = graph.add_business()
+    graph.add_account(business.id, "Northwind")
+    fields = {"business_id": business.id, "app_id": APP_ID, "app_secret": APP_SECRET, "access_token": ACCESS_TOKEN}
+    return lambda **overrides: sign_in(admin).post("/connections/new", follow_redirects=True, **fields | overrides)
+
+
+def test_connecting_imports_the_accounts(post_connection):
+    text = get_text(post_connection())
+
+    assert "Northwind" in text
+    assert "1 of 1 imported" in text
+
+
+def test_copied_line_breaks_and_spaces_are_ignored(post_connection):
+    assert post_connection(access_token=f" {ACCESS_TOKEN[:9]}\n{ACCESS_TOKEN[9:]}\u200b").status_code == 200
+
+
+def test_saved_credentials_appear_on_no_page(post_connection, admin):
+    detail_path, browser = post_connection().request.path, sign_in(admin)
+
+    pages = "".join(browser.get(path).text for path in (detail_path, f"{detail_path}/token", "/audit-log/export"))
+
+    assert (ACCESS_TOKEN in pages, APP_SECRET in pages) == (False, False)
+
+
+def test_missing_permissions_are_named_and_nothing_is_saved(post_connection, graph, admin):
+    graph.add_token("EAAReadOnly", scopes=["ads_read"])
+
+    text = get_text(post_connection(access_token="EAAReadOnly"))
+
+    assert "This token lacks ads_management, business_management." in text
+    assert list_business_managers(admin.membership) == []
+
+
+def test_missing_page_permissions_give_a_warning(post_connection, graph):
+    graph.add_token("EAANoPages", scopes=["ads_read", "ads_management", "business_management"])
+
+    assert "New campaigns can’t be created" in get_text(post_connection(access_token="EAANoPages"))
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_text"),
+    [
+        ({"access_token": "EAAUnknown"}, "Meta doesn’t accept this token"),
+        ({"access_token": "EAA•••"}, "Paste the whole value"),
+        ({"app_secret": "f" * 32}, "Meta doesn’t accept this app ID with this secret"),
+        ({"business_id": "123"}, "Meta has no business manager with this ID"),
+        ({"business_id": "Harborlight"}, "digits only"),
+    ],
+)
+def test_wrong_value_is_explained(post_connection, overrides, expected_text):
+    assert expected_text in get_text(post_connection(**overrides))
+
+
+def test_expired_token_is_refused_with_its_date(post_connection, graph, clock):
+    graph.add_token("EAAExpired", expires_at=clock.now - timedelta(days=1))
+
+    assert "This token expired on Jan 11, 2027" in get_text(post_connection(access_token="EAAExpired"))
+
+
+def test_meta_outage_is_reported(post_connection, graph):
+    graph.add_fault(method="GET", error="server_error", count=None)
+
+    assert "Meta isn’t answering" in get_text(post_connection())
+
+
+def test_progress_counts_the_accounts_with_a_complete_sync(graph, admin, organization, account, clock):
+    update_row(create_account(graph, organization, "Imported"), last_synced_at=clock.now)
+
+    assert "1 of 2 ad accounts imported" in get_text(sign_in(admin).get(f"/connections/{account.bm_id}"))
+
+
+@pytest.mark.parametrize(("day_count", "has_warning"), [(13, True), (15, False)])
+def test_overview_warns_14_days_before_the_token_expires(admin, account, clock, day_count, has_warning):
+    update_row(account.business_manager, token_expires_at=clock.now + timedelta(days=day_count))
+
+    assert ("The token expires" in get_text(sign_in(admin).get(""))) is has_warning
+
+
+@pytest.mark.parametrize(("submitted_token", "stored_token"), [("EAANew", "EAANew"), ("EAAUnknown", ACCESS_TOKEN)])
+def test_token_is_replaced_only_if_meta_accepts_it(graph, admin, account, submitted_token, stored_token):
+    graph.add_token("EAANew")
+
+    sign_in(admin).post(f"/connections/{account.bm_id}/token", access_token=submitted_token)
+
+    assert decrypt_secret(reload_row(account.business_manager).access_token_ciphertext) == stored_token
+
+
+def test_disconnect_erases_the_token_and_keeps_the_history(admin, account, campaign):
+    submit_proposal(admin, build_pause_body(campaign))
+    browser = sign_in(admin)
+
+    browser.post(f"/connections/{account.bm_id}/disconnect")
+
+    assert reload_row(account.business_manager).access_token_ciphertext is None
+    assert "proposed the pause of “Test campaign”" in get_text(browser.get("/audit-log"))
