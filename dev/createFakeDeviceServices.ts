@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 import type { DeviceServices } from "@/device/DeviceServices";
 
 import { showFakeDeviceCheck } from "./FakeDeviceCheckPrompt";
+import { pickDevPhoto } from "./pickDevPhoto";
 import { fakeNotificationServices } from "./fakeNotificationServices";
 
 declare global {
@@ -27,6 +28,7 @@ export function createFakeDeviceServices(): DeviceServices {
     secureStorage: AsyncStorage,
     notifications: fakeNotificationServices,
     authenticate: showFakeDeviceCheck,
+    pickPhoto: pickDevPhoto,
     playHaptic: (kind) => console.debug(`Haptic feedback: kind=${kind}`),
     reportError: (error) => console.error(error),
   };

@@ -9,6 +9,12 @@ export interface DeviceCheckPrompt {
 
 export type HapticKind = "success" | "warning" | "error" | "selection";
 
+export interface PickedPhoto {
+  /** The value that FormData sends as the file. */
+  file: Blob | { uri: string; name: string; type: string };
+  byteCount: number | undefined;
+}
+
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -24,6 +30,8 @@ export interface DeviceServices {
   notifications: NotificationServices;
   /** Shows the system's biometric prompt, which falls back to the device passcode. */
   authenticate(prompt: DeviceCheckPrompt): Promise<DeviceCheckResult>;
+  /** Shows the system's photo picker. Resolves to null if the user cancels. */
+  pickPhoto(): Promise<PickedPhoto | null>;
   playHaptic(kind: HapticKind): void;
   reportError(error: unknown): void;
 }

@@ -7,6 +7,7 @@ import { createNotificationServices } from "./createNotificationServices";
 import type { DeviceServices } from "./DeviceServices";
 import { playHaptic } from "./haptics";
 import { authenticate } from "./localAuthentication";
+import { pickPhoto } from "./photoPicker";
 import { secureStorage } from "./secureStorage";
 
 /** Creates the native DeviceServices from the settings in app.config.ts, and starts crash reporting. */
@@ -23,6 +24,7 @@ export function createDeviceServices(): DeviceServices {
     secureStorage,
     notifications: createNotificationServices(),
     authenticate,
+    pickPhoto,
     playHaptic,
     reportError,
   };

@@ -19,6 +19,8 @@ import { usePaginatedQuery } from "./usePaginatedQuery";
 
 export const PROPOSALS_KEY = ["proposals"] as const;
 
+const PLAN_POLL_INTERVAL_MS = 1500;
+
 export const buildProposalKey = (orgId: string, proposalId: string) =>
   [...PROPOSALS_KEY, orgId, "detail", proposalId] as const;
 
@@ -42,6 +44,8 @@ export function useProposalQuery(proposalId: string) {
     queryKey: buildProposalKey(orgId, proposalId),
     queryFn: () => fetchProposal(proposalId),
     staleTime: 0,
+    // The steps of a plan emit no live event.
+    refetchInterval: ({ state: { data } }) => (data?.plan && data.state === "applying" ? PLAN_POLL_INTERVAL_MS : false),
   });
 }
 

@@ -32,7 +32,7 @@ export async function fetchProposal(proposalId: string) {
 }
 
 /** If the response is lost, reads request.id to learn whether the server stored the proposal. */
-export async function createProposal(request: ChangeRequest) {
+export async function createProposal(request: ChangeRequest | Schemas["PlanRequest"]) {
   try {
     return (await apiClient.post<ProposalDetail>("/proposals", request)).data;
   } catch (error) {

@@ -20,6 +20,7 @@ export function createMockDeviceServices() {
       setPollingEnabled: jest.fn().mockResolvedValue(undefined),
     },
     authenticate: jest.fn().mockResolvedValue("success"),
+    pickPhoto: jest.fn().mockResolvedValue({ file: new Blob(["photo"]), byteCount: 5 }),
     playHaptic: jest.fn(),
     reportError: jest.fn(),
   });

@@ -36,6 +36,7 @@ export function RootNavigator() {
           <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
           <Stack.Screen name="campaigns/[id]" />
           <Stack.Screen name="proposals/[id]" />
+          <Stack.Screen name="plans/new" />
           <Stack.Screen name="notifications" />
           <Stack.Screen name="notification-preferences" />
           <Stack.Screen name="devices" />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ChoiceChip } from "@/components/metrics/ChoiceChip";
 import { listPeriodChoices } from "@/components/metrics/periodLabels";
+import { NewCampaignButton } from "@/components/plans/NewCampaignButton";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
 import { Column } from "@/components/ui/Column";
 import { Row } from "@/components/ui/Row";
@@ -48,7 +49,11 @@ export function CampaignsScreen() {
   );
 
   return (
-    <Screen isScrollable={false} header={<ScopeHeader title={t("campaigns.title")} />} toolbar={toolbar}>
+    <Screen
+      isScrollable={false}
+      header={<ScopeHeader title={t("campaigns.title")} trailing={<NewCampaignButton />} />}
+      toolbar={toolbar}
+    >
       {isSearching ? (
         <CampaignSearchResults searchText={searchText} query={indexQuery} />
       ) : (

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { type Control, useController } from "react-hook-form";
+import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
@@ -9,18 +9,18 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Row } from "@/components/ui/Row";
 import { formatHourCount } from "@/utils/dates";
 
-import {
-  DEFAULT_EXPIRY_HOURS,
-  EXPIRY_HOUR_LIMITS,
-  type ProposeFormOutput,
-  type ProposeFormValues,
-} from "./proposeSchema";
+import { DEFAULT_EXPIRY_HOURS, EXPIRY_HOUR_LIMITS } from "./proposeSchema";
 
 const PRESET_HOURS = [4, DEFAULT_EXPIRY_HOURS, 72];
 
-export function ExpiryField({ control }: { control: Control<ProposeFormValues, unknown, ProposeFormOutput> }) {
+type ExpiryFieldProps<Values extends FieldValues, Output> = {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+};
+
+export function ExpiryField<Values extends FieldValues, Output>({ control, name }: ExpiryFieldProps<Values, Output>) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: "expiresInHours" });
+  const { field } = useController({ control, name });
   const [isCustom, setIsCustom] = useState(!PRESET_HOURS.includes(Number(field.value)));
 
   function selectPreset(hours: number) {
@@ -45,7 +45,7 @@ export function ExpiryField({ control }: { control: Control<ProposeFormValues, u
       {isCustom && (
         <FormTextField
           control={control}
-          name="expiresInHours"
+          name={name}
           label={t("proposals.propose.expiryHours")}
           hint={t("proposals.propose.expiryRange", EXPIRY_HOUR_LIMITS)}
           inputMode="numeric"

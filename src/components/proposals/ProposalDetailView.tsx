@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { ProposalImpactSection } from "@/components/impact/ProposalImpactSection";
 import { CampaignWeekSection } from "@/components/metrics/CampaignWeekSection";
+import { PlanDetails } from "@/components/plans/PlanDetails";
+import { PlanOutcome } from "@/components/plans/PlanOutcome";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
@@ -67,6 +69,7 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
         {!isOutcomeUnknown && <RefreshErrorNotice query={query} />}
         <ProposalHero proposal={proposal} />
         <ProposalNotices proposal={proposal} isApplyRefused={failure?.action === "apply"} />
+        {proposal.plan && <PlanOutcome proposal={proposal} plan={proposal.plan} />}
         <BaselineDifferences proposal={proposal} />
         <ProposalImpactSection proposal={proposal} />
         <ProposalFacts proposal={proposal} />
@@ -77,6 +80,7 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
             unit={proposal.account}
           />
         )}
+        {proposal.plan && <PlanDetails proposal={proposal} plan={proposal.plan} />}
         <ProposalTimeline proposal={proposal} />
       </Screen>
       {openOverlay === "reject" && (

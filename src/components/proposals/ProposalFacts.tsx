@@ -39,12 +39,14 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
         </Column>
       </Card>
       <ListCard>
-        <ListRow
-          icon={Megaphone}
-          title={t("proposals.detail.openCampaign")}
-          subtitle={proposal.campaign.name}
-          onPress={() => router.push(`/campaigns/${proposal.campaignId}`)}
-        />
+        {proposal.campaignId && (
+          <ListRow
+            icon={Megaphone}
+            title={t("proposals.detail.openCampaign")}
+            subtitle={proposal.campaign.name}
+            onPress={() => router.push(`/campaigns/${proposal.campaignId}`)}
+          />
+        )}
         {adSet && <LabelValueRow label={t("campaigns.fields.adSet")} value={adSet.name} />}
         <LabelValueRow label={t("campaigns.fields.account")} value={proposal.account.name} />
         {isOpenState(proposal.state) && (

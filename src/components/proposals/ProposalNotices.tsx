@@ -23,6 +23,8 @@ function describeFailure({ failureCode, failureMessage }: ProposalDetail): Notic
 function describeState(proposal: ProposalDetail, userId: string): NoticeProps | null {
   const { t } = i18n;
   if (proposal.waitingFor === "approver_access") return { tone: "warning", message: t("errors.approval_revoked") };
+  // PlanOutcome explains these states step by step.
+  if (proposal.plan && ["applying", "failed"].includes(proposal.state)) return null;
   switch (proposal.state) {
     case "waiting": {
       const needsOtherApprover = proposal.proposedBy.id === userId && !proposal.allowedActions.includes("approve");

@@ -110,7 +110,7 @@ export function ProposeSheet({ draft, onClose, onProposed }: ProposeSheetProps) 
               placeholder={t("proposals.propose.reasonPlaceholder")}
               multiline
             />
-            <ExpiryField control={form.control} />
+            <ExpiryField control={form.control} name="expiresInHours" />
           </>
         )}
       </FormSheet>

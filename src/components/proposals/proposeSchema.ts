@@ -26,7 +26,7 @@ const AMOUNT_ERROR_KEYS = {
   too_large: "proposals.amount.tooLarge",
 } as const;
 
-function describeAmountError(error: AmountError, unit: CurrencyUnit): string {
+export function describeAmountError(error: AmountError, unit: CurrencyUnit): string {
   if (error === "too_precise" && unit.currencyOffset === 1) return i18n.t("proposals.amount.wholeOnly", { ...unit });
   const example = formatBudgetInput(Math.round(1234.5 * (unit.currencyOffset ?? 1)), unit);
   return i18n.t(AMOUNT_ERROR_KEYS[error], { currency: unit.currency, example });
@@ -57,20 +57,24 @@ export function buildChange(type: ChangeType, target: ChangeTarget, amountText: 
   };
 }
 
-export function createProposeSchema(type: ChangeType, target: ChangeTarget | undefined) {
+export function createExpirySchema() {
   const expiryMessage = i18n.t("proposals.propose.expiryInvalid", EXPIRY_HOUR_LIMITS);
+  return z
+    .string()
+    .transform((text) => normalizeDigits(text).trim())
+    .pipe(z.string().regex(/^\d{1,3}$/, expiryMessage))
+    .transform(Number)
+    .pipe(z.number().min(EXPIRY_HOUR_LIMITS.min, expiryMessage).max(EXPIRY_HOUR_LIMITS.max, expiryMessage));
+}
+
+export function createProposeSchema(type: ChangeType, target: ChangeTarget | undefined) {
   return z.object({
     amount: z.string().superRefine((amountText, context) => {
       const message = type === "set_daily_budget" && target && findBudgetError(amountText, target);
       if (message) context.addIssue({ code: "custom", message });
     }),
     reason: createNoteSchema(i18n.t("proposals.propose.reasonRequired")),
-    expiresInHours: z
-      .string()
-      .transform((text) => normalizeDigits(text).trim())
-      .pipe(z.string().regex(/^\d{1,3}$/, expiryMessage))
-      .transform(Number)
-      .pipe(z.number().min(EXPIRY_HOUR_LIMITS.min, expiryMessage).max(EXPIRY_HOUR_LIMITS.max, expiryMessage)),
+    expiresInHours: createExpirySchema(),
   });
 }
 

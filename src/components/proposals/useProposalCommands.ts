@@ -28,6 +28,12 @@ const RESULT_TOASTS = {
   out_of_date: { tone: "warning", titleKey: "errors.proposal_out_of_date" },
 } as const;
 
+const PLAN_RESULT_TOASTS = {
+  ...RESULT_TOASTS,
+  applying: { tone: "info", titleKey: "plans.progress.title" },
+  applied: { tone: "success", titleKey: "plans.created.title" },
+} as const;
+
 /** A command that left the proposal in state, as far as the app knows. */
 export interface CommandFailure {
   action: ProposalAction;
@@ -51,7 +57,7 @@ export function useProposalCommands(proposal: ProposalDetail): ProposalCommands 
 
   function announceResult(state: ProposalState, error: unknown): void {
     const isRefused = error !== null && !isTransportError(error);
-    const result = RESULT_TOASTS[state];
+    const result = (proposal.plan ? PLAN_RESULT_TOASTS : RESULT_TOASTS)[state];
     if (isRefused) showToast({ tone: "warning", title: getErrorMessage(error) });
     else if (result) showToast({ tone: result.tone, title: t(result.titleKey) });
     playHaptic(!isRefused && result?.tone === "success" ? "success" : "warning");

@@ -1,8 +1,6 @@
-import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ComponentProps, useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ConfirmationDialog } from "./ConfirmationDialog";
+import { DiscardDialog } from "./DiscardDialog";
 import { Sheet } from "./Sheet";
 
 type FormSheetProps = ComponentProps<typeof Sheet> & {
@@ -12,7 +10,6 @@ type FormSheetProps = ComponentProps<typeof Sheet> & {
 
 /** A `Sheet` that asks before it closes over unsaved input. */
 export function FormSheet({ onClose, hasUnsavedInput, isSubmitting, ...sheetProps }: FormSheetProps) {
-  const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose() {
@@ -24,18 +21,7 @@ export function FormSheet({ onClose, hasUnsavedInput, isSubmitting, ...sheetProp
   return (
     <>
       <Sheet {...sheetProps} hasUnsavedInput={hasUnsavedInput || isSubmitting} onClose={requestClose} />
-      {isConfirmingDiscard && (
-        <ConfirmationDialog
-          icon={Trash2}
-          tone="danger"
-          title={t("common.discard.title")}
-          message={t("common.discard.message")}
-          confirmLabel={t("common.discard.confirm")}
-          cancelLabel={t("common.discard.cancel")}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
+      {isConfirmingDiscard && <DiscardDialog onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />}
     </>
   );
 }

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { CopyPlanScreen } from "@/components/plans/CopyPlanScreen";
+import { NewPlanScreen } from "@/components/plans/NewPlanScreen";
+
+export default function NewPlanRoute() {
+  const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
+  return copyOf ? <CopyPlanScreen proposalId={copyOf} /> : <NewPlanScreen />;
+}

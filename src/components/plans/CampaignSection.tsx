@@ -1,0 +1,85 @@
+import MousePointerClick from "lucide-react-native/icons/mouse-pointer-click";
+import ShoppingBag from "lucide-react-native/icons/shopping-bag";
+import { useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { SelectableRow } from "@/components/ui/SelectableRow";
+import { i18n } from "@/locales/i18n";
+import type { AdAccount } from "@/services/accounts";
+import { formatBudget } from "@/utils/money";
+import { parseAmount } from "@/utils/parseAmount";
+
+import { FormSection } from "./FormSection";
+import { OBJECTIVE_KEYS } from "./planLabels";
+import { SelectField } from "./SelectField";
+import type { PlanControl } from "./usePlanForm";
+
+const OBJECTIVES = [
+  { objective: "OUTCOME_SALES", icon: ShoppingBag },
+  { objective: "OUTCOME_TRAFFIC", icon: MousePointerClick },
+] as const;
+
+function describeBudget(amountText: string, account?: AdAccount, minBudgetMinor?: number): string | undefined {
+  if (!account) return i18n.t("plans.form.currencyHint");
+  const { amountMinor } = parseAmount(amountText, account);
+  if (amountMinor) return i18n.t("proposals.amount.readAs", { amount: formatBudget(amountMinor, account) });
+  return minBudgetMinor
+    ? i18n.t("proposals.amount.minimum", { min: formatBudget(minBudgetMinor, account) })
+    : undefined;
+}
+
+type CampaignSectionProps = {
+  control: PlanControl;
+  accounts: AdAccount[];
+  account: AdAccount | undefined;
+  minBudgetMinor: number | undefined;
+  onAccountChange: () => void;
+};
+
+export function CampaignSection({ control, accounts, account, minBudgetMinor, onAccountChange }: CampaignSectionProps) {
+  const { t } = useTranslation();
+  const { field: objectiveField } = useController({ control, name: "objective" });
+  const amountText = useWatch({ control, name: "dailyBudgetMinor" });
+
+  return (
+    <FormSection title={t("plans.sections.campaign")}>
+      <SelectField
+        control={control}
+        name="adAccountId"
+        label={t("plans.fields.account")}
+        choices={accounts.map(({ id, name, currency }) => ({ value: id, name, caption: currency }))}
+        onChange={onAccountChange}
+      />
+      <FormTextField control={control} name="name" label={t("plans.fields.name")} />
+      <Column role="radiogroup" aria-label={t("plans.fields.objective")}>
+        <AppText variant="captionStrong">{t("plans.fields.objective")}</AppText>
+        {OBJECTIVES.map(({ objective, icon }) => (
+          <SelectableRow
+            key={objective}
+            icon={icon}
+            title={t(OBJECTIVE_KEYS[objective].title)}
+            subtitle={t(OBJECTIVE_KEYS[objective].description)}
+            isSelected={objectiveField.value === objective}
+            onPress={() => objectiveField.onChange(objective)}
+          />
+        ))}
+      </Column>
+      <FormTextField
+        control={control}
+        name="dailyBudgetMinor"
+        variant="amount"
+        label={t("plans.fields.budget")}
+        hint={describeBudget(amountText, account, minBudgetMinor)}
+        inputMode={account?.currencyOffset === 1 ? "numeric" : "decimal"}
+        trailing={
+          <AppText variant="bodyStrong" color="secondary">
+            {account?.currency}
+          </AppText>
+        }
+      />
+    </FormSection>
+  );
+}

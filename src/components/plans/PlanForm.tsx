@@ -1,0 +1,119 @@
+import { useMutation } from "@tanstack/react-query";
+import Send from "lucide-react-native/icons/send";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ExpiryField } from "@/components/proposals/ExpiryField";
+import { Button } from "@/components/ui/Button";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { LeaveGuard } from "@/components/ui/LeaveGuard";
+import { Notice, type NoticeProps } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { useIsUploadingPhoto } from "@/hooks/useImages";
+import { useCountriesQuery } from "@/hooks/usePlans";
+import type { AdAccount } from "@/services/accounts";
+import { getErrorMessage, hasErrorCode } from "@/services/apiError";
+import type { PlanDraft } from "@/services/plans";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+import { AdsSection } from "./AdsSection";
+import { AudienceSection } from "./AudienceSection";
+import { CampaignSection } from "./CampaignSection";
+import { FormSection } from "./FormSection";
+import { IdentityFields } from "./IdentityFields";
+import type { InitialPlanDraft } from "./planFormValues";
+import { describePlanIssues, listErrorMessages } from "./planIssues";
+import { buildDraft, type PlanFormOutput } from "./planSchema";
+import { usePlanForm } from "./usePlanForm";
+
+export type PlanSubmission = {
+  submitLabel: string;
+  /** Rejects with the API's error. The issues of plan_invalid are shown beside their fields. */
+  onSubmit: (draft: PlanDraft) => Promise<unknown>;
+  /** Called once onSubmit has succeeded and the screen no longer asks before it is left. */
+  onSubmitted: () => void;
+};
+
+type PlanFormProps = PlanSubmission & { header: ReactNode; accounts: AdAccount[]; initialDraft: InitialPlanDraft };
+
+export function PlanForm({ header, accounts, initialDraft, submitLabel, onSubmit, onSubmitted }: PlanFormProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isUploading = useIsUploadingPhoto();
+  const countries = useCountriesQuery().data;
+  const { form, account, optionsQuery, clearAccountAssets } = usePlanForm(initialDraft, accounts);
+  const { control, formState } = form;
+  const mutation = useMutation({ mutationFn: onSubmit });
+
+  const notifySubmitted = useEffectEvent(onSubmitted);
+  useEffect(() => {
+    if (mutation.isSuccess) notifySubmitted();
+  }, [mutation.isSuccess]);
+
+  function showIssues(error: unknown) {
+    if (!account) return;
+    describePlanIssues(error, account).forEach(({ field, message }, index) =>
+      form.setError(field, { message }, { shouldFocus: index === 0 }),
+    );
+  }
+
+  function submit(output: PlanFormOutput) {
+    mutation.mutate(buildDraft(output, countries), { onError: showIssues });
+  }
+
+  function getNotice(): NoticeProps | null {
+    if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
+    // The form is longer than the screen, so the first error is repeated beside the button.
+    const messages = listErrorMessages(formState.errors);
+    if (messages.length > 0) {
+      return { tone: "danger", title: t("plans.form.errorCount", { count: messages.length }), message: messages[0] };
+    }
+    if (!mutation.error || hasErrorCode(mutation.error, "plan_invalid")) return null;
+    return { tone: "danger", message: getErrorMessage(mutation.error) };
+  }
+
+  const notice = getNotice();
+  const footer = (
+    <>
+      {notice && <Notice {...notice} />}
+      <Button
+        size="large"
+        icon={Send}
+        label={submitLabel}
+        isLoading={mutation.isPending}
+        isDisabled={isOffline || isUploading}
+        onPress={() => void form.handleSubmit(submit)()}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <CampaignSection
+        control={control}
+        accounts={accounts}
+        account={account}
+        minBudgetMinor={optionsQuery.data?.minDailyBudgetMinor}
+        onAccountChange={clearAccountAssets}
+      />
+      <AudienceSection control={control} />
+      <FormSection title={t("plans.sections.identity")}>
+        <IdentityFields control={control} optionsQuery={optionsQuery} />
+      </FormSection>
+      <AdsSection control={control} getValues={form.getValues} pages={optionsQuery.data?.pages} />
+      <FormSection title={t("plans.sections.approval")}>
+        <FormTextField
+          control={control}
+          name="reason"
+          label={t("proposals.propose.reason")}
+          placeholder={t("proposals.propose.reasonPlaceholder")}
+          multiline
+        />
+        <ExpiryField control={control} name="expiresInHours" />
+      </FormSection>
+      <Notice message={t("plans.startsPaused")} />
+      <LeaveGuard hasUnsavedInput={formState.isDirty && !mutation.isSuccess} isSubmitting={mutation.isPending} />
+    </Screen>
+  );
+}

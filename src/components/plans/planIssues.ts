@@ -1,0 +1,46 @@
+import type { FieldErrors, FieldPath } from "react-hook-form";
+
+import { i18n } from "@/locales/i18n";
+import { hasErrorCode } from "@/services/apiError";
+import { type CurrencyUnit, formatBudget } from "@/utils/money";
+
+import { AGE_LIMITS } from "./planLabels";
+import type { PlanFormValues } from "./planSchema";
+
+const ISSUE_KEYS = {
+  budget_too_low: "errors.budget_too_low",
+  pixel_required: "plans.issues.pixelRequired",
+  pixel_not_used: "errors.validation_failed",
+  asset_unavailable: "plans.issues.assetUnavailable",
+  country_unavailable: "plans.issues.countryUnavailable",
+  age_range_reversed: "plans.issues.ageRangeReversed",
+  age_range_restricted: "plans.issues.ageRangeRestricted",
+  disclosure_required: "plans.issues.disclosureRequired",
+  link_invalid: "plans.issues.linkInvalid",
+  image_unavailable: "plans.issues.imageUnavailable",
+} as const;
+
+interface PlanIssue {
+  field: FieldPath<PlanFormValues>;
+  code: keyof typeof ISSUE_KEYS;
+  limit: number | null;
+}
+
+/** Returns the field errors of a plan_invalid refusal, and none for any other error. */
+export function describePlanIssues(error: unknown, unit: CurrencyUnit) {
+  if (!hasErrorCode(error, "plan_invalid")) return [];
+  return (error.details.issues as PlanIssue[]).map(({ field, code, limit }) => ({
+    field,
+    message: i18n.t(ISSUE_KEYS[code] ?? "errors.validation_failed", {
+      ...AGE_LIMITS,
+      limit: formatBudget(limit ?? 0, unit),
+    }),
+  }));
+}
+
+export function listErrorMessages({ ads, ...fieldErrors }: FieldErrors<PlanFormValues>): string[] {
+  const adErrors = Array.isArray(ads) ? ads.flatMap((errors) => Object.values<{ message?: string }>(errors ?? {})) : [];
+  return [...Object.values(fieldErrors), ...adErrors].flatMap(({ message }) =>
+    typeof message === "string" ? [message] : [],
+  );
+}
