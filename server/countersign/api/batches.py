@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from countersign.api.authentication import get_request_membership, get_request_user
+from countersign.api.blueprint import create_blueprint
+from countersign.api.schemas.base import OrgQuerySchema
+from countersign.api.schemas.batches import (
+    BatchPageSchema,
+    BatchRequestSchema,
+    BatchSchema,
+    BatchSelectionSchema,
+    BatchSummarySchema,
+)
+from countersign.core.pagination import Page
+from countersign.proposals.batches.creation import start_batch
+from countersign.proposals.batches.models import BatchAction
+from countersign.proposals.batches.queries import list_recent_batches
+from countersign.proposals.batches.summary import BatchSummary, build_summary
+from countersign.proposals.batches.views import BatchView, build_batch_view, load_batch_view
+
+blueprint = create_blueprint("batches")
+
+
+@blueprint.post("/batches/summary")
+@blueprint.arguments(BatchSelectionSchema, as_kwargs=True)
+@blueprint.response(200, BatchSummarySchema)
+def post_batch_summary(org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchSummary:
+    """Describe what a batch would do, in execution order. It approves and applies nothing."""
+    return build_summary(get_request_membership(org_id), action, proposal_ids)
+
+
+@blueprint.post("/batches")
+@blueprint.arguments(BatchRequestSchema, as_kwargs=True)
+@blueprint.response(201, BatchSchema)
+def post_batch(id: UUID, org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchView:
+    """Approve the proposals now, or apply them in the worker. A repeated request returns the stored batch."""
+    start_batch(get_request_membership(org_id), id, action, proposal_ids)
+    return load_batch_view(get_request_user().id, id)
+
+
+@blueprint.get("/batches")
+@blueprint.arguments(OrgQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, BatchPageSchema)
+def get_batches(org_id: UUID) -> Page[BatchView]:
+    """List the user's own latest batches of the last hour."""
+    membership = get_request_membership(org_id)
+    return Page([build_batch_view(batch, membership) for batch in list_recent_batches(membership)])
+
+
+@blueprint.get("/batches/<uuid:batch_id>")
+@blueprint.response(200, BatchSchema)
+def get_batch(batch_id: UUID) -> BatchView:
+    """Read the progress and the result of each item. Only the requester can read a batch."""
+    return load_batch_view(get_request_user().id, batch_id)

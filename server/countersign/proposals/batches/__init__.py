@@ -1,0 +1,1 @@
+"""Approving or applying several proposals with one request."""

@@ -1,0 +1,59 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from countersign.audit.events import record_audit_event
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.core.tasks import enqueue_task
+from countersign.organizations.emergency_stop import require_writes_allowed
+from countersign.organizations.models import Membership
+from countersign.proposals.batches.errors import BatchIdConflictError
+from countersign.proposals.batches.execution import run_batch
+from countersign.proposals.batches.models import Batch, BatchAction, BatchItem
+from countersign.proposals.batches.selection import load_selection
+from countersign.proposals.batches.tasks import continue_batch
+
+
+def start_batch(membership: Membership, batch_id: UUID, action: BatchAction, proposal_ids: Sequence[UUID]) -> None:
+    """Store the batch, then approve in this process or queue the applies. A repeated request changes nothing."""
+    proposals = load_selection(membership, action, proposal_ids)
+    if not insert_batch(membership, batch_id, action):
+        require_same_request(db.session.get_one(Batch, batch_id), membership, action, proposal_ids)
+        return
+    if action == BatchAction.APPLY:
+        require_writes_allowed(membership.org_id)
+    db.session.add_all(
+        BatchItem(batch_id=batch_id, proposal_id=proposal.id, position=position)
+        for position, proposal in enumerate(proposals)
+    )
+    record_audit_event(
+        "batch.started",
+        subject_id=batch_id,
+        actor_id=membership.user_id,
+        org_id=membership.org_id,
+        details={"action": action, "proposal_count": len(proposals)},
+    )
+    db.session.commit()
+
+    if action == BatchAction.APPROVE:
+        run_batch(batch_id)
+    else:
+        enqueue_task(continue_batch, str(batch_id))
+
+
+def insert_batch(membership: Membership, batch_id: UUID, action: BatchAction) -> bool:
+    """Return False if batch_id exists. A concurrent insert of the same id is awaited."""
+    statement = insert(Batch).values(
+        id=batch_id, org_id=membership.org_id, requested_by_id=membership.user_id, action=action, created_at=get_now()
+    )
+    return db.session.scalar(statement.on_conflict_do_nothing().returning(Batch.id)) is not None
+
+
+def require_same_request(
+    batch: Batch, membership: Membership, action: BatchAction, proposal_ids: Sequence[UUID]
+) -> None:
+    stored_request = (batch.requested_by_id, batch.action, {item.proposal_id for item in batch.items})
+    if stored_request != (membership.user_id, action, set(proposal_ids)):
+        raise BatchIdConflictError(f"batch_id={batch.id} was used for a different request")

@@ -1,0 +1,93 @@
+"""Runs the items of a batch in order. It never sleeps: a periodic task continues a batch whose items must wait."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from countersign.audit.events import record_audit_event
+from countersign.core.advisory_locks import try_advisory_lock
+from countersign.core.runtime import get_now
+from countersign.notifications.push_holds import hold_pushes
+from countersign.organizations.emergency_stop import WritesStoppedError
+from countersign.proposals.batches.items import (
+    attempt_item,
+    commit_progress,
+    defer_item,
+    get_attempt_result,
+    set_item_status,
+)
+from countersign.proposals.batches.models import TIMED_OUT_CODE, Batch, BatchAction, BatchItem, ItemStatus, WaitReason
+from countersign.proposals.batches.queries import find_batch
+from countersign.proposals.batches.quota import fetch_quota_wait
+from countersign.proposals.models import ProposalState, ProposalType
+from countersign.proposals.stop_changes import has_stop_since
+
+MAX_DURATION = timedelta(minutes=30)
+
+
+def run_batch(batch_id: UUID) -> None:
+    """Run every item that is due. The lock makes a concurrent or redelivered call return at once."""
+    with try_advisory_lock(f"batch:{batch_id}") as is_locked:
+        batch = find_batch(batch_id) if is_locked else None
+        if batch is None or batch.finished_at is not None:
+            return
+        resolve_interrupted_items(batch)
+        with hold_pushes(batch.id):
+            while not (end_code := find_end_code(batch)) and (item := select_next_item(batch)):
+                if not defer_for_quota(batch, item):
+                    attempt_item(batch, item)
+        if end_code or not list_pending_items(batch):
+            finish_batch(batch, end_code)
+
+
+def resolve_interrupted_items(batch: Batch) -> None:
+    """The lock was free, so the process that left an item in running has died."""
+    for item in batch.items:
+        if item.status == ItemStatus.RUNNING:
+            set_item_status(item, *get_attempt_result(batch, item))
+            commit_progress(batch)
+
+
+def list_pending_items(batch: Batch) -> list[BatchItem]:
+    return [item for item in batch.items if item.status == ItemStatus.PENDING]
+
+
+def find_end_code(batch: Batch) -> str | None:
+    """A stop ends the batch even if it was lifted before the worker reached the next item."""
+    if batch.action == BatchAction.APPLY and has_stop_since(batch.org_id, batch.created_at):
+        return WritesStoppedError.code
+    return TIMED_OUT_CODE if get_now() > batch.created_at + MAX_DURATION else None
+
+
+def select_next_item(batch: Batch) -> BatchItem | None:
+    """Return the first due item. In one ad account, only a pause may run before a deferred pause."""
+    blocked_account_ids: set[UUID] = set()
+    for item in list_pending_items(batch):
+        is_pause = item.proposal.type == ProposalType.PAUSE
+        is_due = item.wait_until is None or item.wait_until <= get_now()
+        if is_due and (is_pause or item.proposal.ad_account_id not in blocked_account_ids):
+            return item
+        if is_pause:
+            blocked_account_ids.add(item.proposal.ad_account_id)
+    return None
+
+
+def defer_for_quota(batch: Batch, item: BatchItem) -> bool:
+    """Defer every pending item of item's ad account if its quota is low, and return whether it did."""
+    if batch.action != BatchAction.APPLY or item.proposal.state != ProposalState.APPROVED:
+        return False
+    duration = fetch_quota_wait(item.proposal.account)
+    if duration is None:
+        return False
+    for pending_item in list_pending_items(batch):
+        if pending_item.proposal.ad_account_id == item.proposal.ad_account_id:
+            defer_item(pending_item, WaitReason.QUOTA, duration)
+    commit_progress(batch)
+    return True
+
+
+def finish_batch(batch: Batch, end_code: str | None) -> None:
+    for item in list_pending_items(batch):
+        set_item_status(item, ItemStatus.REFUSED, end_code)
+    batch.finished_at = get_now()
+    record_audit_event("batch.finished", subject_id=batch.id, actor_id=None, org_id=batch.org_id)
+    commit_progress(batch)

@@ -1,0 +1,80 @@
+"""The one attempt of each item, and its stored result."""
+
+from datetime import timedelta
+
+from countersign.core.database import db
+from countersign.core.errors import ApiError
+from countersign.core.runtime import get_now
+from countersign.organizations.live_events import emit_to_user
+from countersign.proposals.apply import apply_proposal
+from countersign.proposals.batches.errors import PlanNeedsReviewError
+from countersign.proposals.batches.models import (
+    INTERRUPTED_CODE,
+    Batch,
+    BatchAction,
+    BatchItem,
+    ItemStatus,
+    WaitReason,
+)
+from countersign.proposals.decisions import approve_proposal
+from countersign.proposals.errors import CampaignBusyError
+from countersign.proposals.models import ProposalState, ProposalType
+
+BUSY_CAMPAIGN_WAIT = timedelta(seconds=5)
+STATUSES_BY_APPLY_STATE = {
+    ProposalState.APPLYING: ItemStatus.UNCONFIRMED,
+    ProposalState.APPLIED: ItemStatus.SUCCEEDED,
+    ProposalState.FAILED: ItemStatus.FAILED,
+}
+
+
+def attempt_item(batch: Batch, item: BatchItem) -> None:
+    """Commit running before the action, so that no later run repeats it after a crash."""
+    set_item_status(item, ItemStatus.RUNNING)
+    commit_progress(batch)
+    try:
+        run_action(batch, item)
+    except CampaignBusyError:
+        # The attempt did not start.
+        db.session.rollback()
+        defer_item(item, WaitReason.CAMPAIGN_BUSY, BUSY_CAMPAIGN_WAIT)
+    except ApiError as refusal:
+        db.session.rollback()
+        set_item_status(item, ItemStatus.REFUSED, refusal.code)
+    else:
+        set_item_status(item, *get_attempt_result(batch, item))
+    commit_progress(batch)
+
+
+def run_action(batch: Batch, item: BatchItem) -> None:
+    if batch.action == BatchAction.APPLY:
+        apply_proposal(batch.requested_by_id, item.proposal_id)
+    elif item.proposal.type == ProposalType.CAMPAIGN_PLAN:
+        raise PlanNeedsReviewError(f"proposal_id={item.proposal_id} is a plan")
+    else:
+        approve_proposal(batch.requested_by_id, item.proposal_id)
+
+
+def get_attempt_result(batch: Batch, item: BatchItem) -> tuple[ItemStatus, str | None]:
+    """Derive the status and the refusal code of an attempted item from its proposal."""
+    proposal = item.proposal
+    if batch.action == BatchAction.APPROVE:
+        if proposal.decided_by_id == batch.requested_by_id and proposal.state != ProposalState.REJECTED:
+            return ItemStatus.SUCCEEDED, None
+    elif proposal.applied_by_id == batch.requested_by_id and proposal.state in STATUSES_BY_APPLY_STATE:
+        return STATUSES_BY_APPLY_STATE[proposal.state], None
+    return ItemStatus.REFUSED, INTERRUPTED_CODE
+
+
+def set_item_status(item: BatchItem, status: ItemStatus, refusal_code: str | None = None) -> None:
+    item.status, item.refusal_code = status, refusal_code
+    item.wait_reason, item.wait_until = None, None
+
+
+def defer_item(item: BatchItem, reason: WaitReason, duration: timedelta) -> None:
+    item.status, item.wait_reason, item.wait_until = ItemStatus.PENDING, reason, get_now() + duration
+
+
+def commit_progress(batch: Batch) -> None:
+    emit_to_user("batch.changed", batch.requested_by_id, batch.org_id, batch.id)
+    db.session.commit()

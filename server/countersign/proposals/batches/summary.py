@@ -1,0 +1,57 @@
+"""What a batch would do, for review before it is sent. It does not contact Meta."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from uuid import UUID
+
+from countersign.organizations.models import Membership
+from countersign.proposals.baseline import get_target
+from countersign.proposals.batches.budgets import BudgetChange, compute_budget_changes
+from countersign.proposals.batches.models import BatchAction
+from countersign.proposals.batches.selection import load_selection
+from countersign.proposals.expiry import expire_due_proposals
+from countersign.proposals.models import Proposal, ProposalType
+from countersign.proposals.views import ProposalView, build_views
+
+
+class ItemIssue(StrEnum):
+    # Its state or the viewer's permissions do not allow the action.
+    UNAVAILABLE = "unavailable"
+    # Applying an earlier item makes it out of date.
+    CONFLICT = "conflict"
+
+
+@dataclass(frozen=True)
+class SummaryItem:
+    proposal: ProposalView
+    issue: ItemIssue | None
+
+
+@dataclass(frozen=True)
+class BatchSummary:
+    """budget_changes and plan_count cover the items without an issue."""
+
+    items: list[SummaryItem]
+    budget_changes: list[BudgetChange]
+    plan_count: int
+
+
+def build_summary(membership: Membership, action: BatchAction, proposal_ids: Sequence[UUID]) -> BatchSummary:
+    expire_due_proposals(membership.org_id)
+    items: list[SummaryItem] = []
+    effective_proposals: list[Proposal] = []
+    for view in build_views(load_selection(membership, action, proposal_ids), membership):
+        if view.batch_action != action:
+            items.append(SummaryItem(view, ItemIssue.UNAVAILABLE))
+        elif any(changes_baseline(earlier, view.row) for earlier in effective_proposals):
+            items.append(SummaryItem(view, ItemIssue.CONFLICT))
+        else:
+            items.append(SummaryItem(view, None))
+            effective_proposals.append(view.row)
+    plan_count = sum(proposal.type == ProposalType.CAMPAIGN_PLAN for proposal in effective_proposals)
+    return BatchSummary(items, compute_budget_changes(effective_proposals), plan_count)
+
+
+def changes_baseline(earlier: Proposal, later: Proposal) -> bool:
+    return earlier.type != ProposalType.CAMPAIGN_PLAN and get_target(earlier).external_id in later.baseline
