@@ -6,6 +6,7 @@ from flask_smorest import Api, Blueprint
 from countersign.api import (
     accounts,
     auth,
+    batches,
     campaigns,
     emergency_stop,
     findings,
@@ -28,6 +29,7 @@ BLUEPRINTS: list[Blueprint] = [
     accounts.blueprint,
     campaigns.blueprint,
     auth.blueprint,
+    batches.blueprint,
     emergency_stop.blueprint,
     findings.blueprint,
     health.blueprint,

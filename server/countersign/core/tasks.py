@@ -5,9 +5,17 @@ from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
+from kombu import Queue
 from kombu.exceptions import OperationalError
 
 from countersign.core.settings import Settings
+
+DEFAULT_QUEUE = "default"
+# With its own worker for each queue, a backlog in one never delays another. The patterns match task names.
+TASK_PATTERNS_BY_QUEUE = {
+    "proposals": ("proposals.*", "plans.*", "notifications.deliver-pushes"),
+    "batches": ("batches.*",),
+}
 
 logger = logging.getLogger(__name__)
 
@@ -20,6 +28,11 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
 
     celery: Celery = Celery(app.name, broker=settings.redis_url.get_secret_value(), task_cls=AppContextTask)
     celery.conf.update(
+        task_default_queue=DEFAULT_QUEUE,
+        task_queues=[Queue(name, routing_key=name) for name in (DEFAULT_QUEUE, *TASK_PATTERNS_BY_QUEUE)],
+        task_routes={
+            pattern: {"queue": queue} for queue, patterns in TASK_PATTERNS_BY_QUEUE.items() for pattern in patterns
+        },
         task_ignore_result=True,
         task_acks_late=True,
         task_publish_retry=False,

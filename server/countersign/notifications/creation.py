@@ -11,6 +11,7 @@ from countersign.core.transactions import run_after_commit
 from countersign.notifications.inbox import INBOX_EVENT
 from countersign.notifications.kinds import MAILED_KINDS, NotificationKind
 from countersign.notifications.models import Notification
+from countersign.notifications.push_holds import get_hold_id
 from countersign.notifications.tasks import enqueue_push_delivery
 from countersign.organizations.access import build_member_access_filter
 from countersign.organizations.live_events import emit_to_users
@@ -59,6 +60,7 @@ def notify_members(
         "resolving_audit_kinds": list(resolving_audit_kinds),
         "created_at": get_now(),
         "is_push_pending": True,
+        "hold_id": get_hold_id(),
         "is_mail_pending": kind in MAILED_KINDS,
     }
     db.session.execute(insert(Notification), [values | {"user_id": user_id} for user_id in user_ids])

@@ -17,6 +17,7 @@ class Notification(Base):
         Index("ix_notifications_inbox", "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", "subject_id", postgresql_where=text("read_at IS NULL")),
         Index("ix_notifications_pending_push", "created_at", postgresql_where=text("is_push_pending")),
+        Index("ix_notifications_hold", "hold_id", postgresql_where=text("hold_id IS NOT NULL")),
         Index("ix_notifications_pending_mail", "user_id", "created_at", postgresql_where=text("is_mail_pending")),
     )
 
@@ -35,6 +36,8 @@ class Notification(Base):
     read_at: Mapped[datetime | None]
     is_push_pending: Mapped[bool]
     is_mail_pending: Mapped[bool]
+    # Set while push_holds delays the push.
+    hold_id: Mapped[UUID | None]
 
     # Derived from the audit log, so that a state change never waits for a lock on a notification.
     is_resolved: Mapped[bool] = column_property(

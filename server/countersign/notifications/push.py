@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from countersign.auth.devices import build_active_filter
 from countersign.auth.models import DeviceSession
@@ -21,6 +21,7 @@ BATCH_SIZE = 100
 # The longest lifetime of a proposal.
 MAX_PUSH_AGE = timedelta(days=7)
 MAX_PUSHABLE_COUNT = 100
+MAX_HOLD_DURATION = timedelta(minutes=2)
 IS_PUSHABLE = IS_UNREAD & ~Notification.is_resolved & build_channel_filter(NotificationPreference.is_push_enabled)
 
 logger = logging.getLogger(__name__)
@@ -40,7 +41,7 @@ def send_pending_pushes() -> None:
     """Send each pending notification once. Row locks divide the work between concurrent and redelivered tasks."""
     statement = (
         select(Notification, IS_PUSHABLE & IS_ACCESSIBLE)
-        .where(Notification.is_push_pending)
+        .where(Notification.is_push_pending, build_released_filter())
         .order_by(Notification.created_at)
         .limit(BATCH_SIZE)
         .with_for_update(of=Notification, key_share=True, skip_locked=True)
@@ -69,4 +70,9 @@ def send_push(notification: Notification) -> None:
 def list_pushable_notifications(user_id: UUID) -> Sequence[Notification]:
     """List what a phone of user_id should display now, newest first."""
     statement = select_notifications(user_id).where(IS_PUSHABLE, Notification.created_at > get_now() - MAX_PUSH_AGE)
+    statement = statement.where(build_released_filter())
     return db.session.scalars(statement.order_by(Notification.created_at.desc()).limit(MAX_PUSHABLE_COUNT)).all()
+
+
+def build_released_filter() -> ColumnElement[bool]:
+    return Notification.hold_id.is_(None) | (Notification.created_at < get_now() - MAX_HOLD_DURATION)

@@ -4,8 +4,11 @@ from enum import StrEnum
 
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.authorization import can_apply, can_approve
-from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
+from countersign.proposals.change_rules import list_allowed_changes
+from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState, ProposalType
 from countersign.proposals.states import is_past_expiry
+
+REPEATABLE_STATES = (ProposalState.EXPIRED, ProposalState.OUT_OF_DATE, ProposalState.REJECTED, ProposalState.FAILED)
 
 
 class ProposalAction(StrEnum):
@@ -36,6 +39,24 @@ def list_allowed_actions(proposal: Proposal, viewer: Membership, approver: Membe
         ProposalAction.WITHDRAW: viewer.user_id == proposal.proposed_by_id,
     }
     return [action for action, is_allowed in conditions.items() if is_allowed]
+
+
+def get_batch_action(proposal: Proposal, allowed_actions: list[ProposalAction]) -> ProposalAction | None:
+    """Return the action that may be taken in a batch. A plan is approved on its own, so that its ads are seen."""
+    if ProposalAction.APPLY in allowed_actions:
+        return ProposalAction.APPLY
+    if ProposalAction.APPROVE in allowed_actions and proposal.type != ProposalType.CAMPAIGN_PLAN:
+        return ProposalAction.APPROVE
+    return None
+
+
+def can_propose_again(proposal: Proposal, viewer: Membership) -> bool:
+    """Return whether the proposal ended without its change, and viewer may propose that change on current values."""
+    if proposal.state not in REPEATABLE_STATES:
+        return False
+    if target := proposal.ad_set or proposal.campaign:
+        return proposal.type in list_allowed_changes(viewer, proposal.account, target)
+    return viewer.has_permission(Permission.PROPOSE) and proposal.account.readable
 
 
 def get_waiting_for(proposal: Proposal, viewer: Membership, approver: Membership | None) -> WaitingFor | None:

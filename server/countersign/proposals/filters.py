@@ -24,6 +24,9 @@ class ProposalFilter:
     search: str = ""
 
 
+NO_FILTER = ProposalFilter()
+
+
 def build_conditions(org_id: UUID, proposal_filter: ProposalFilter) -> list[ColumnElement[bool]]:
     """Each word of the search must occur in the campaign's name or in the reason."""
     column_values = (

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
@@ -64,6 +64,12 @@ class Proposal(Base):
         Index("ix_proposals_open_expiry", "expires_at", postgresql_where=IS_OPEN),
         Index("ix_proposals_decided", "org_id", "state_changed_at", "id", postgresql_where=IS_DECIDED),
         Index("ix_proposals_campaign", "campaign_id", "state_changed_at"),
+        Index("ix_proposals_account", "ad_account_id", "state_changed_at", "id", postgresql_where=IS_DECIDED),
+        Index("ix_proposals_type", "org_id", "type", "state_changed_at", "id", postgresql_where=IS_DECIDED),
+        Index("ix_proposals_proposer", "org_id", "proposed_by_id", "state_changed_at", "id"),
+        Index(
+            "ix_proposals_search", "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}
+        ),
         # Serializes applies per Meta campaign, across processes and organizations.
         Index(APPLYING_CAMPAIGN_INDEX, "campaign_external_id", unique=True, postgresql_where=IS_APPLYING),
         CheckConstraint("(type = 'campaign_plan') = (campaign_id IS NULL)", name="campaign_unless_plan"),
@@ -82,6 +88,8 @@ class Proposal(Base):
     before: Mapped[JsonObject]
     after: Mapped[JsonObject]
     reason: Mapped[str]
+    # The reason, and a plan's campaign name.
+    search_text: Mapped[str] = mapped_column(Computed("reason || ' ' || coalesce(after ->> 'name', '')"), deferred=True)
     proposed_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     source: Mapped[ProposalSource]
     created_at: Mapped[datetime]

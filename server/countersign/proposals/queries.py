@@ -13,12 +13,13 @@ from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.organizations.access import build_access_filter, build_scope_filter, get_accessible_resource
 from countersign.organizations.models import Membership
 from countersign.proposals.expiry import expire_due_proposals
+from countersign.proposals.filters import NO_FILTER, ProposalFilter, build_conditions
 from countersign.proposals.models import IS_APPLYING, IS_DECIDED, IS_OPEN, Proposal, ProposalState
 
 NEAREST_EXPIRY_FIRST = SortOrder("proposal_expiry", (Proposal.expires_at, Proposal.id))
 LATEST_CHANGE_FIRST = SortOrder("proposal_change", (Proposal.state_changed_at, Proposal.id), is_descending=True)
 
-PROPOSALS_WITH_NAMES = select(Proposal).options(
+NAME_LOADERS = (
     joinedload(Proposal.account),
     joinedload(Proposal.campaign),
     joinedload(Proposal.ad_set),
@@ -26,6 +27,8 @@ PROPOSALS_WITH_NAMES = select(Proposal).options(
     joinedload(Proposal.decided_by),
     joinedload(Proposal.applied_by),
 )
+PROPOSALS_WITH_NAMES = select(Proposal).options(*NAME_LOADERS)
+MAX_OPEN_PER_CAMPAIGN = 20
 
 
 class StateGroup(StrEnum):
@@ -45,15 +48,23 @@ class ProposalCounts:
 
 
 def list_proposals(
-    membership: Membership, state_group: StateGroup, *, all_accounts: bool, cursor: str | None, limit: int
+    membership: Membership, state_group: StateGroup, *, all_accounts: bool, cursor: str | None, limit: int, proposal_filter: ProposalFilter = NO_FILTER
 ) -> Page[Proposal]:
     expire_due_proposals(membership.org_id)
     build_filter = build_access_filter if all_accounts else build_scope_filter
     statement = PROPOSALS_WITH_NAMES.where(build_filter(membership, Proposal.org_id, Proposal.ad_account_id))
+    statement = statement.where(*build_conditions(membership.org_id, proposal_filter))
     if state_group == StateGroup.DECIDED:
         return select_page(statement.where(IS_DECIDED), LATEST_CHANGE_FIRST, cursor, limit)
     state = ProposalState.WAITING if state_group == StateGroup.WAITING else ProposalState.APPROVED
     return select_page(statement.where(IS_OPEN, Proposal.state == state), NEAREST_EXPIRY_FIRST, cursor, limit)
+
+
+def list_open_proposals(membership: Membership, campaign_id: UUID) -> Sequence[Proposal]:
+    """List the open proposals on a campaign that the member may access, and on its ad sets."""
+    expire_due_proposals(membership.org_id)
+    statement = PROPOSALS_WITH_NAMES.where(IS_OPEN, Proposal.campaign_id == campaign_id)
+    return select_page(statement, NEAREST_EXPIRY_FIRST, None, MAX_OPEN_PER_CAMPAIGN).items
 
 
 def count_proposals(membership: Membership) -> ProposalCounts:

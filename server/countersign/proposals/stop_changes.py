@@ -1,8 +1,12 @@
 """Setting and lifting the emergency stop."""
 
 from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
 
 from countersign.audit.events import record_audit_event
+from countersign.audit.models import AuditEvent
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
@@ -39,6 +43,13 @@ def lift_stop(membership: Membership, stopped_at: datetime | None) -> None:
         organization.write_stopped, organization.stopped_by, organization.stopped_at = False, None, None
         record_stop_change(membership, LIFTED_AUDIT_KIND, NotificationKind.STOP_LIFTED, STOPPED_AUDIT_KIND)
     db.session.commit()
+
+
+def has_stop_since(org_id: UUID, since: datetime) -> bool:
+    stop_events = select(AuditEvent.id).where(
+        AuditEvent.subject_id == org_id, AuditEvent.kind == STOPPED_AUDIT_KIND, AuditEvent.created_at >= since
+    )
+    return bool(db.session.scalar(select(stop_events.exists())))
 
 
 def lock_for_stop_change(membership: Membership) -> Organization:

@@ -5,9 +5,10 @@ from contextlib import contextmanager
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 
 from countersign.ad_accounts.models import AdAccount, SyncedSource
+from countersign.core.advisory_locks import try_advisory_lock
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.organizations.live_events import emit_to_account, emit_to_organization
@@ -19,7 +20,7 @@ Source = TypeVar("Source", bound=SyncedSource)
 @contextmanager
 def claim_due_sync(model: type[Source], source_id: UUID) -> Iterator[Source | None]:
     """Yield the row if its sync is due and no other process runs it, otherwise None."""
-    with _try_advisory_lock(f"sync:{source_id}") as is_locked:
+    with try_advisory_lock(f"sync:{source_id}") as is_locked:
         source = _mark_sync_started(model, source_id) if is_locked else None
         try:
             yield source
@@ -36,19 +37,6 @@ def _emit_sync_end(source: SyncedSource) -> None:
         emit_to_account("account.synced", source.org_id, source.id, source.id)
     else:
         emit_to_organization("account.changed", source.org_id)
-
-
-@contextmanager
-def _try_advisory_lock(name: str) -> Iterator[bool]:
-    """A session-level lock needs no open transaction, and PostgreSQL releases it when the process is killed."""
-    key = func.hashtextextended(name, 0)
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        is_locked = bool(connection.scalar(select(func.pg_try_advisory_lock(key))))
-        try:
-            yield is_locked
-        finally:
-            if is_locked:
-                connection.execute(select(func.pg_advisory_unlock(key)))
 
 
 def _mark_sync_started(model: type[Source], source_id: UUID) -> Source | None:

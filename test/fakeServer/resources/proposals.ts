@@ -43,6 +43,8 @@ export function buildProposal(overrides: Partial<ProposalDetail> = {}): Proposal
     failureCode: null,
     failureMessage: null,
     allowedActions: ["approve", "reject"],
+    batchAction: null,
+    canProposeAgain: false,
     waitingFor: "approval",
     campaignWeek: null,
     adsManagerUrl: campaign.adsManagerUrl,
@@ -83,6 +85,7 @@ export function setProposalState(id: string, state: ProposalState, changes: Part
   return Object.assign(findById(proposalsState.proposals, id), {
     state,
     allowedActions: [],
+    batchAction: null,
     waitingFor: null,
     ...changes,
   });
@@ -112,6 +115,16 @@ export const routes = [
       listProposals("decided", true).filter(({ campaignId }) => campaignId === pathParams.campaign_id),
       query.cursor,
     ),
+  ),
+  defineRoute("get", "/campaigns/{campaign_id}/open-proposals", ({ pathParams }) =>
+    selectPage(
+      proposalsState.proposals.filter(
+        (proposal) => proposal.campaignId === pathParams.campaign_id && getStateGroup(proposal) !== "decided",
+      ),
+    ),
+  ),
+  defineRoute("get", "/proposals/proposers", () =>
+    selectPage([...new Map(proposalsState.proposals.map(({ proposedBy }) => [proposedBy.id, proposedBy])).values()]),
   ),
   defineRoute("get", "/proposals/counts", () => ({
     waiting: listProposals("waiting").length,

@@ -11,6 +11,7 @@ from countersign.proposals.queries import StateGroup
 
 # Ten times this value is still an exact integer in JavaScript.
 MAX_BUDGET_MINOR = 10**14
+MAX_SEARCH_LENGTH = 100
 
 STATUS_CHANGES = {
     ProposalType.PAUSE: ({"status": ObjectStatus.ACTIVE}, {"status": ObjectStatus.PAUSED}),
@@ -61,4 +62,12 @@ class ProposalListQuerySchema(OrgQuerySchema, PageQuerySchema):
     state_group = fields.Enum(StateGroup, by_value=True, required=True)
     all_accounts = fields.Boolean(
         load_default=False, metadata={"description": "Include accessible accounts outside the stored scope."}
+    )
+    account_id = fields.UUID()
+    proposed_by_id = fields.UUID()
+    type = fields.Enum(ProposalType, by_value=True)
+    search = Text(
+        min_length=0,
+        max_length=MAX_SEARCH_LENGTH,
+        metadata={"description": "Words that must each occur in the campaign's name or the reason, in any case."},
     )

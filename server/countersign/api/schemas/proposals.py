@@ -6,6 +6,7 @@ from countersign.api.schemas.plans import PlanDetailSchema
 from countersign.api.schemas.proposal_requests import ChangeValueSchema
 from countersign.proposals.actions import ProposalAction, WaitingFor
 from countersign.proposals.baseline import TARGET_CAMPAIGN_FIELDS
+from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.models import FailureCode, ProposalSource, ProposalState, ProposalType
 from countersign.proposals.views import TimelineKind
 
@@ -59,6 +60,11 @@ class ProposalSchema(ViewSchema):
     failure_message = fields.String(allow_none=True)
 
     allowed_actions = fields.List(fields.Enum(ProposalAction, by_value=True))
+    batch_action = fields.String(
+        allow_none=True,
+        validate=validate.OneOf([*map(str, BatchAction)]),
+        metadata={"description": "The action of the batches that the viewer may add this proposal to."},
+    )
     waiting_for = fields.Enum(WaitingFor, by_value=True, allow_none=True)
     campaign_week = fields.Nested(
         TotalsSchema, allow_none=True, metadata={"description": "The campaign's last 7 days, for an open proposal."}
@@ -86,6 +92,7 @@ class TimelineEventSchema(ResponseSchema):
 
 class ProposalDetailSchema(ProposalSchema):
     ads_manager_url = fields.String()
+    can_propose_again = fields.Boolean()
     plan = fields.Nested(PlanDetailSchema, allow_none=True)
     baseline_differences = fields.List(fields.Nested(BaselineDifferenceSchema))
     timeline = fields.List(fields.Nested(TimelineEventSchema))
@@ -93,6 +100,10 @@ class ProposalDetailSchema(ProposalSchema):
 
 class ProposalPageSchema(PageSchema):
     items = fields.List(fields.Nested(ProposalSchema))
+
+
+class ProposerPageSchema(PageSchema):
+    items = fields.List(fields.Nested(UserReferenceSchema))
 
 
 class ProposalCountsSchema(ResponseSchema):

@@ -7,7 +7,6 @@ from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter, require_permission
 from countersign.organizations.models import Membership, Permission
-from countersign.proposals.actions import ProposalAction
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.models import Proposal, ProposalType
 from countersign.proposals.queries import PROPOSALS_WITH_NAMES
@@ -27,12 +26,3 @@ def load_selection(membership: Membership, action: BatchAction, proposal_ids: Se
         raise NotFoundError(f"Proposal id={min(unknown_ids)} was not found")
     require_permission(membership, Permission(action))
     return proposals
-
-
-def get_batch_action(proposal: Proposal, allowed_actions: Sequence[ProposalAction]) -> BatchAction | None:
-    """Return the action of the batches that a viewer with allowed_actions may add proposal to."""
-    if ProposalAction.APPLY in allowed_actions:
-        return BatchAction.APPLY
-    if ProposalAction.APPROVE in allowed_actions and proposal.type != ProposalType.CAMPAIGN_PLAN:
-        return BatchAction.APPROVE
-    return None

@@ -42,7 +42,7 @@ def build_summary(membership: Membership, action: BatchAction, proposal_ids: Seq
     items: list[SummaryItem] = []
     effective_proposals: list[Proposal] = []
     for view in build_views(load_selection(membership, action, proposal_ids), membership):
-        if view.batch_action != action:
+        if view.batch_action != action.value:
             items.append(SummaryItem(view, ItemIssue.UNAVAILABLE))
         elif any(changes_baseline(earlier, view.row) for earlier in effective_proposals):
             items.append(SummaryItem(view, ItemIssue.CONFLICT))

@@ -15,7 +15,7 @@ from countersign.proposals.apply_outcomes import fail_proposal
 from countersign.proposals.models import FailureCode, Proposal, ProposalState
 from countersign.proposals.plans.models import PlanStep
 from countersign.proposals.states import is_past_expiry, lock_proposal, record_proposal_event, transition_proposal
-from countersign.proposals.stop_changes import STOPPED_AUDIT_KIND
+from countersign.proposals.stop_changes import has_stop_since
 
 ATTEMPT_DURATION = timedelta(minutes=30)
 
@@ -59,21 +59,12 @@ def find_end_cause(proposal: Proposal) -> FailureCode | None:
         return FailureCode.WRITES_STOPPED
     except ApiError:
         return FailureCode.ACCESS_LOST
-    if has_stop_during_attempt(proposal):
+    # A stop ends the attempt even if it was lifted before the worker reached the next step.
+    if has_stop_since(proposal.org_id, proposal.state_changed_at):
         return FailureCode.WRITES_STOPPED
     if is_past_expiry(proposal) or get_now() > proposal.state_changed_at + ATTEMPT_DURATION:
         return FailureCode.TIMED_OUT
     return None
-
-
-def has_stop_during_attempt(proposal: Proposal) -> bool:
-    """A stop ends the attempt even if it was lifted before the worker reached the next step."""
-    stop_events = select(AuditEvent.id).where(
-        AuditEvent.subject_id == proposal.org_id,
-        AuditEvent.kind == STOPPED_AUDIT_KIND,
-        AuditEvent.created_at >= proposal.state_changed_at,
-    )
-    return bool(db.session.scalar(select(stop_events.exists())))
 
 
 def end_attempt(proposal: Proposal, cause: FailureCode) -> None:

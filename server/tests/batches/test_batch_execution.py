@@ -1,0 +1,185 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from threading import Event
+
+import pytest
+from kombu.exceptions import OperationalError
+
+from countersign.notifications.push import list_pushable_notifications
+from countersign.proposals.batches.tasks import continue_batch, continue_batches
+from countersign.proposals.tasks import recover_applies
+from tests.support.ad_factories import create_account
+from tests.support.batch_requests import fetch_results, post_batch
+from tests.support.proposal_requests import (
+    build_pause_body,
+    post_action,
+    set_write_stop,
+    submit_approved_proposal,
+)
+
+
+class WorkerKilledError(BaseException):
+    pass
+
+
+@pytest.fixture
+def start_unqueued_batch(applier, monkeypatch):
+    """Start an apply batch whose task message is lost, and return its id."""
+
+    def refuse_message(*_arguments):
+        raise OperationalError
+
+    def start(*proposal_ids):
+        with monkeypatch.context() as patch:
+            patch.setattr(continue_batch, "delay", refuse_message)
+            return post_batch(applier, "apply", proposal_ids).json["id"]
+
+    return start
+
+
+@contextmanager
+def suspend_at_write(graph, function, skip_count=0):
+    """Run function in a thread, and block one of its writes for the duration of the with block."""
+    release = Event()
+    fault = graph.add_fault(method="POST", release=release, skip_count=skip_count)
+    with ThreadPoolExecutor() as executor:
+        future = executor.submit(function)
+        try:
+            assert fault.reached.wait(30)
+            yield future
+        finally:
+            release.set()
+
+
+def test_periodic_task_runs_a_batch_whose_message_was_lost(applier, add_approved, start_unqueued_batch):
+    proposal_id, _ = add_approved()
+    batch_id = start_unqueued_batch(proposal_id)
+
+    continue_batches()
+
+    assert fetch_results(applier, batch_id) == {proposal_id: "succeeded"}
+
+
+def test_redelivered_task_leaves_a_running_batch_alone(graph, applier, add_approved, start_unqueued_batch):
+    first_id, second_id = add_approved(build_pause_body)[0], add_approved()[0]
+    batch_id = start_unqueued_batch(first_id, second_id)
+
+    with suspend_at_write(graph, lambda: continue_batch(batch_id)):
+        continue_batch(batch_id)
+        results = fetch_results(applier, batch_id)
+
+    assert (results, len(graph.writes)) == ({first_id: "running", second_id: "pending"}, 2)
+
+
+def test_killed_worker_does_not_repeat_its_item(graph, applier, add_approved, start_unqueued_batch, monkeypatch, clock):
+    first_id, second_id = add_approved(build_pause_body)[0], add_approved()[0]
+    batch_id = start_unqueued_batch(first_id, second_id)
+
+    def kill_worker(_proposal):
+        raise WorkerKilledError
+
+    with monkeypatch.context() as patch, pytest.raises(WorkerKilledError):
+        patch.setattr("countersign.proposals.apply.verify_write", kill_worker)
+        continue_batch(batch_id)
+    continue_batches()
+    results_before_recovery = fetch_results(applier, batch_id)
+    clock.advance(minutes=1)
+    recover_applies()
+
+    assert results_before_recovery == {first_id: "unconfirmed", second_id: "succeeded"}
+    assert (fetch_results(applier, batch_id)[first_id], len(graph.writes)) == ("succeeded", 2)
+
+
+def test_stop_halts_the_remaining_items(graph, admin, applier, add_approved):
+    first_id, second_id = add_approved(build_pause_body)[0], add_approved()[0]
+
+    with suspend_at_write(graph, lambda: post_batch(applier, "apply", [first_id, second_id])) as future:
+        set_write_stop(admin)
+
+    expected = {first_id: "succeeded", second_id: "writes_stopped"}
+    assert (fetch_results(applier, future.result().json["id"]), len(graph.writes)) == (expected, 1)
+
+
+def test_lifted_stop_still_ends_the_batch(graph, admin, applier, add_approved, start_unqueued_batch):
+    proposal_id, _ = add_approved()
+    batch_id = start_unqueued_batch(proposal_id)
+    stopped_at = set_write_stop(admin).json["stoppedAt"]
+    admin.client.post(f"/orgs/{admin.membership.org_id}/stop", json={"writeStopped": False, "stoppedAt": stopped_at})
+
+    continue_batches()
+
+    assert (fetch_results(applier, batch_id), graph.writes) == ({proposal_id: "writes_stopped"}, [])
+
+
+def test_batch_ends_after_30_minutes(graph, applier, add_approved, start_unqueued_batch, clock):
+    proposal_id, _ = add_approved()
+    batch_id = start_unqueued_batch(proposal_id)
+    clock.advance(minutes=31)
+
+    continue_batches()
+
+    assert (fetch_results(applier, batch_id), graph.writes) == ({proposal_id: "batch_timed_out"}, [])
+
+
+def test_low_quota_defers_only_its_account(graph, organization, account, applier, add_approved, clock):
+    deferred_id, other_id = add_approved()[0], add_approved(account=create_account(graph, organization))[0]
+    graph.quotas.set_usage(account.external_id, 85, clock())
+
+    batch_id = post_batch(applier, "apply", [deferred_id, other_id]).json["id"]
+    results_before_reset = fetch_results(applier, batch_id)
+    clock.advance(minutes=6)
+    continue_batches()
+
+    assert results_before_reset == {deferred_id: "quota", other_id: "succeeded"}
+    assert fetch_results(applier, batch_id)[deferred_id] == "succeeded"
+
+
+def test_single_apply_runs_while_a_batch_waits_for_quota(graph, account, applier, add_approved, clock):
+    batch_item_id, single_id = add_approved()[0], add_approved()[0]
+    graph.quotas.set_usage(account.external_id, 85, clock())
+    post_batch(applier, "apply", [batch_item_id])
+
+    assert post_action(applier, single_id, "apply").json["state"] == "applied"
+
+
+def test_pause_of_a_busy_campaign_defers_the_later_items(graph, member, approver, applier, add_approved, clock):
+    single_id, campaign = add_approved()
+    pause_id = submit_approved_proposal(member, approver, build_pause_body(campaign))
+    later_id, _ = add_approved()
+
+    with suspend_at_write(graph, lambda: post_action(applier, single_id, "apply")):
+        batch_id = post_batch(applier, "apply", [pause_id, later_id]).json["id"]
+        results_while_busy = fetch_results(applier, batch_id)
+    clock.advance(seconds=10)
+    continue_batches()
+
+    assert results_while_busy == {pause_id: "campaign_busy", later_id: "pending"}
+    assert fetch_results(applier, batch_id) == {pause_id: "proposal_out_of_date", later_id: "succeeded"}
+
+
+def test_pushes_are_released_together(graph, member, applier, add_approved):
+    proposal_ids = [add_approved()[0] for _ in range(3)]
+
+    def count_applied_pushes():
+        notifications = list_pushable_notifications(member.membership.user_id)
+        return sum(notification.parameters["proposalState"] == "applied" for notification in notifications)
+
+    with suspend_at_write(graph, lambda: post_batch(applier, "apply", proposal_ids), skip_count=2):
+        count_during_batch = count_applied_pushes()
+
+    assert (count_during_batch, count_applied_pushes()) == (0, 3)
+
+
+@pytest.mark.parametrize(
+    ("task_name", "expected_queue"),
+    [
+        ("proposals.recover-apply", "proposals"),
+        ("plans.run-attempt", "proposals"),
+        ("batches.continue", "batches"),
+        ("sync-account", "default"),
+    ],
+)
+def test_task_is_routed_to_its_queue(app, task_name, expected_queue):
+    celery = app.extensions["celery"]
+
+    assert celery.amqp.router.route({}, celery.tasks[task_name].name)["queue"].name == expected_queue
