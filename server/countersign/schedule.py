@@ -11,6 +11,7 @@ from countersign.impact.tasks import enqueue_captures
 from countersign.metrics.tasks import roll_over_periods
 from countersign.notifications.tasks import deliver_pushes, enqueue_digests, prune_notifications
 from countersign.organizations.tasks import deliver_invitations, prune_invitations
+from countersign.proposals.batches.tasks import continue_batches
 from countersign.proposals.plans.tasks import continue_plans
 from countersign.proposals.tasks import expire_proposals, recover_applies, remind_of_expiry
 from countersign.sync.tasks import enqueue_due_syncs
@@ -18,6 +19,7 @@ from countersign.sync.tasks import enqueue_due_syncs
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
     (recover_applies, timedelta(seconds=30)),
+    (continue_batches, timedelta(seconds=10)),
     (continue_plans, timedelta(seconds=30)),
     (enqueue_captures, timedelta(seconds=30)),
     (prune_images, timedelta(hours=1)),

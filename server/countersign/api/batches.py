@@ -31,10 +31,10 @@ def post_batch_summary(org_id: UUID, action: BatchAction, proposal_ids: list[UUI
 @blueprint.post("/batches")
 @blueprint.arguments(BatchRequestSchema, as_kwargs=True)
 @blueprint.response(201, BatchSchema)
-def post_batch(id: UUID, org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchView:
+def post_batch(batch_id: UUID, org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchView:
     """Approve the proposals now, or apply them in the worker. A repeated request returns the stored batch."""
-    start_batch(get_request_membership(org_id), id, action, proposal_ids)
-    return load_batch_view(get_request_user().id, id)
+    start_batch(get_request_membership(org_id), batch_id, action, proposal_ids)
+    return load_batch_view(get_request_user().id, batch_id)
 
 
 @blueprint.get("/batches")

@@ -6,18 +6,30 @@ from countersign.api.blueprint import create_blueprint
 from countersign.api.schemas.base import OrgQuerySchema
 from countersign.api.schemas.proposal_requests import ProposalListQuerySchema, RejectionSchema
 from countersign.api.schemas.proposal_union import PROPOSAL_REQUEST_BODY, select_proposal_schema
-from countersign.api.schemas.proposals import ProposalCountsSchema, ProposalDetailSchema, ProposalPageSchema, ProposerPageSchema
+from countersign.api.schemas.proposals import (
+    ProposalCountsSchema,
+    ProposalDetailSchema,
+    ProposalPageSchema,
+    ProposerPageSchema,
+)
 from countersign.auth.models import User
 from countersign.campaigns.models import Campaign
 from countersign.core.pagination import Page
 from countersign.organizations.access import get_accessible_resource
-from countersign.proposals.filters import ProposalFilter, list_proposers
 from countersign.proposals.apply import apply_proposal
 from countersign.proposals.creation import ChangeRequest, create_proposal
 from countersign.proposals.decisions import approve_proposal, reject_proposal, withdraw_proposal
+from countersign.proposals.filters import ProposalFilter, list_proposers
 from countersign.proposals.models import Proposal
 from countersign.proposals.plans.creation import PlanRequest, create_plan_proposal
-from countersign.proposals.queries import ProposalCounts, StateGroup, count_proposals, get_proposal, list_open_proposals, list_proposals
+from countersign.proposals.queries import (
+    ProposalCounts,
+    StateGroup,
+    count_proposals,
+    get_proposal,
+    list_open_proposals,
+    list_proposals,
+)
 from countersign.proposals.views import ProposalDetailView, ProposalView, build_detail_view, build_views
 
 blueprint = create_blueprint("proposals")
@@ -31,7 +43,14 @@ def get_proposals(
 ) -> Page[ProposalView]:
     """List one tab of Approvals: open proposals by nearest expiry, decided ones by latest change."""
     membership = get_request_membership(org_id)
-    page = list_proposals(membership, state_group, all_accounts=all_accounts, cursor=cursor, limit=limit, proposal_filter=ProposalFilter(**filter_values))
+    page = list_proposals(
+        membership,
+        state_group,
+        all_accounts=all_accounts,
+        cursor=cursor,
+        limit=limit,
+        proposal_filter=ProposalFilter(**filter_values),
+    )
     return Page(build_views(page.items, membership), page.next_cursor)
 
 

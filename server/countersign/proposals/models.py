@@ -89,7 +89,9 @@ class Proposal(Base):
     after: Mapped[JsonObject]
     reason: Mapped[str]
     # The reason, and a plan's campaign name.
-    search_text: Mapped[str] = mapped_column(Computed("reason || ' ' || coalesce(after ->> 'name', '')"), deferred=True)
+    search_text: Mapped[str] = mapped_column(
+        Computed("reason || ' ' || coalesce(after ->> 'name', '')", persisted=True), deferred=True
+    )
     proposed_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     source: Mapped[ProposalSource]
     created_at: Mapped[datetime]

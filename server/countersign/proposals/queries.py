@@ -48,7 +48,13 @@ class ProposalCounts:
 
 
 def list_proposals(
-    membership: Membership, state_group: StateGroup, *, all_accounts: bool, cursor: str | None, limit: int, proposal_filter: ProposalFilter = NO_FILTER
+    membership: Membership,
+    state_group: StateGroup,
+    *,
+    all_accounts: bool,
+    cursor: str | None,
+    limit: int,
+    proposal_filter: ProposalFilter = NO_FILTER,
 ) -> Page[Proposal]:
     expire_due_proposals(membership.org_id)
     build_filter = build_access_filter if all_accounts else build_scope_filter

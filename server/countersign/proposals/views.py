@@ -16,7 +16,14 @@ from countersign.metrics.campaign_list import load_period_totals
 from countersign.metrics.periods import Period
 from countersign.metrics.totals import Totals
 from countersign.organizations.models import Membership
-from countersign.proposals.actions import ProposalAction, WaitingFor, can_propose_again, get_batch_action, get_waiting_for, list_allowed_actions
+from countersign.proposals.actions import (
+    ProposalAction,
+    WaitingFor,
+    can_propose_again,
+    get_batch_action,
+    get_waiting_for,
+    list_allowed_actions,
+)
 from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
 from countersign.proposals.plans.views import PlanView, build_plan_view
 from countersign.proposals.queries import reload_with_names
@@ -101,7 +108,12 @@ def build_views(proposals: Sequence[Proposal], viewer: Membership) -> list[Propo
 
 def build_detail_view(proposal: Proposal, viewer: Membership) -> ProposalDetailView:
     [view] = build_views([reload_with_names(proposal)], viewer)
-    return ProposalDetailView(**vars(view), timeline=load_timeline(proposal.id), plan=build_plan_view(proposal, viewer), can_propose_again=can_propose_again(proposal, viewer))
+    return ProposalDetailView(
+        **vars(view),
+        timeline=load_timeline(proposal.id),
+        plan=build_plan_view(proposal, viewer),
+        can_propose_again=can_propose_again(proposal, viewer),
+    )
 
 
 def load_approvers(proposals: Sequence[Proposal], org_id: UUID) -> dict[UUID | None, Membership]:

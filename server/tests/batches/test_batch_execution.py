@@ -78,9 +78,10 @@ def test_killed_worker_does_not_repeat_its_item(graph, applier, add_approved, st
     def kill_worker(_proposal):
         raise WorkerKilledError
 
-    with monkeypatch.context() as patch, pytest.raises(WorkerKilledError):
+    with monkeypatch.context() as patch:
         patch.setattr("countersign.proposals.apply.verify_write", kill_worker)
-        continue_batch(batch_id)
+        with pytest.raises(WorkerKilledError):
+            continue_batch(batch_id)
     continue_batches()
     results_before_recovery = fetch_results(applier, batch_id)
     clock.advance(minutes=1)

@@ -13,7 +13,7 @@ class BatchSelectionSchema(OrgQuerySchema):
 
 
 class BatchRequestSchema(BatchSelectionSchema):
-    id = fields.UUID(required=True)
+    id = fields.UUID(required=True, attribute="batch_id")
 
 
 class BatchSummaryItemSchema(ResponseSchema):

@@ -3,9 +3,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
-from countersign.audit.models import AuditEvent
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
