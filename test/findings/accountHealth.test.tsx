@@ -13,7 +13,12 @@ const EXPIRED_TOKEN = { readable: false, unreadableReason: "token_expired", fixe
 
 async function renderAccounts(accounts: Partial<AdAccount>[], path = "/account-health") {
   accountsState.accounts = accounts.map((overrides, index) =>
-    buildAccount({ id: `account-${index}`, name: `Account ${index}`, lastSyncedAt: getTimeInMinutes(-5), ...overrides }),
+    buildAccount({
+      id: `account-${index}`,
+      name: `Account ${index}`,
+      lastSyncedAt: getTimeInMinutes(-5),
+      ...overrides,
+    }),
   );
   await renderApp(path);
 }

@@ -43,7 +43,11 @@ test.each<[string, string, Partial<Finding>]>([
   [
     "Low return",
     "ROAS: 1.20× from Jan 7 to Jan 9, below the rule’s 3.00×.",
-    { kind: "alert", code: "alert_rule", rule: { name: "Low return", metric: "roas", comparison: "below", window: "3d" } },
+    {
+      kind: "alert",
+      code: "alert_rule",
+      rule: { name: "Low return", metric: "roas", comparison: "below", window: "3d" },
+    },
   ],
 ])("states the numbers of “%s”", async (title, sentence, overrides) => {
   addFinding(overrides);

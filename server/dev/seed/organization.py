@@ -15,6 +15,7 @@ from countersign.organizations.models import Role
 from countersign.sync.refresh import sync_organization
 from dev.agency import BUSINESS_ID, BUSINESS_NAME, fill_agency
 from dev.seed.clock import SeedClock
+from dev.seed.findings import seed_alert_rule
 from dev.seed.notifications import settle_notifications
 from dev.seed.plans import seed_plan
 from dev.seed.proposals import prepare_campaigns, seed_proposals
@@ -53,6 +54,7 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     seed_proposals(graph, clock, users)
     clock.set_hours_ago(0)
     seed_plan(users[Role.MEMBER])
+    seed_alert_rule(organization.id, owner.id)
     sync_organization(organization.id)
     settle_notifications()
 

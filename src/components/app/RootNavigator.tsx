@@ -39,6 +39,8 @@ export function RootNavigator() {
           <Stack.Screen name="plans/new" />
           <Stack.Screen name="notifications" />
           <Stack.Screen name="notification-preferences" />
+          <Stack.Screen name="findings" />
+          <Stack.Screen name="account-health" />
           <Stack.Screen name="devices" />
           <Stack.Screen name="emergency-stop" />
         </Stack.Protected>

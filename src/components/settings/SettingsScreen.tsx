@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { useTranslation } from "react-i18next";
 
+import { AccountHealthRow } from "@/components/accountHealth/AccountHealthRow";
+import { FindingsSettingsRow } from "@/components/findings/FindingsSettingsRow";
 import { PreferencesLinkRow } from "@/components/notifications/PreferencesLinkRow";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
@@ -26,6 +28,8 @@ export function SettingsScreen() {
       <Section variant="group" title={t("settings.groups.workspace")}>
         <ListCard>
           <ScopeRow organization={organization} />
+          <AccountHealthRow />
+          <FindingsSettingsRow />
         </ListCard>
       </Section>
       <Section variant="group" title={t("settings.groups.account")}>

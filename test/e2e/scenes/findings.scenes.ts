@@ -68,7 +68,9 @@ defineScene("findings-snoozed", async (openApp) => {
 
 defineScene("findings-empty", async (openApp) => {
   const emptyPage = { items: [], nextCursor: null, activeCount: 0, suppressedCount: 0 };
-  const page = await openApp("member", "/findings", { beforeLoad: (page) => stubRequests(page, "/findings", emptyPage) });
+  const page = await openApp("member", "/findings", {
+    beforeLoad: (page) => stubRequests(page, "/findings", emptyPage),
+  });
   await page.getByText("Nothing needs attention").waitFor();
   return page;
 });
@@ -90,7 +92,10 @@ defineScene("impact-campaign", async (openApp) =>
 
 defineScene("impact-proposal", async (openApp) => {
   const page = await openCampaign(openApp, "Hojicha Latte Kit");
-  await page.getByRole("button", { name: /, Applied / }).first().click();
+  await page
+    .getByRole("button", { name: /, Applied / })
+    .first()
+    .click();
   await page.getByText("Measuring").last().waitFor();
   await page.waitForLoadState("networkidle");
   return page;
