@@ -4,7 +4,6 @@ import { RefreshControl } from "react-native";
 import { fakeServer } from "../fakeServer/fakeServer";
 import { buildTotals, buildTrend, metricsState } from "../fakeServer/resources/metrics";
 import { addProposal } from "../fakeServer/resources/proposals";
-import { ORG_ID } from "../support/identity";
 import { pressButton } from "../support/interactions";
 import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
 
@@ -103,7 +102,7 @@ test("pull to refresh asks for a sync", async () => {
   fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
   await advanceTime(10);
 
-  expect(fakeServer.getRequests("post", `/orgs/${ORG_ID}/sync`)).toHaveLength(1);
+  expect(fakeServer.getRequests("post", "/orgs/{org_id}/sync")).toHaveLength(1);
 });
 
 test("the import's progress disappears when it is complete", async () => {

@@ -1,9 +1,10 @@
 """Reads of the daily rows."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -23,10 +24,11 @@ class SyncedDay:
     is_complete: bool
 
 
-def build_sum_columns(model: type[TotalColumns], *conditions: ColumnElement[bool]) -> list[ColumnElement[Any]]:
-    """Return one labelled sum per field of Totals, over the rows that meet conditions. An empty sum is zero."""
+@cache
+def build_sum_columns(model: type[TotalColumns]) -> Sequence[ColumnElement[Any]]:
+    """Return one labelled sum per field of Totals. An empty sum is zero."""
     columns = [getattr(model, name) for name in TOTAL_NAMES]
-    return [cast(func.coalesce(func.sum(c).filter(*conditions), 0), c.type).label(c.key) for c in columns]
+    return [cast(func.coalesce(func.sum(column), 0), column.type).label(column.key) for column in columns]
 
 
 def load_account_days(ad_account_id: UUID, day_range: DayRange) -> dict[date, SyncedDay]:

@@ -3,8 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import cache
+from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, cast, func, select
+from sqlalchemy import BigInteger, ColumnElement, Select, bindparam, cast, func, select
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import db
@@ -68,10 +70,17 @@ def load_summary(membership: Membership, period: Period, currency: str | None) -
 
 def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:
     """The currency of the most accounts with stored metrics comes first."""
+    statement = _build_currency_statement().where(_build_scope_filter(membership))
+    return [CurrencyGroup(**row) for row in db.session.execute(statement, {"now": get_now()}).mappings()]
+
+
+@cache
+def _build_currency_statement() -> Select[*tuple[Any, ...]]:
+    """Cached, because building the expressions takes longer than executing them."""
     state = AccountRollupState
     backfill_day_count = func.sum(func.coalesce(state.backfill_day_count, HISTORY_DAY_COUNT)).filter(AdAccount.readable)
-    is_sync_pending = AdAccount.is_sync_running | (AdAccount.next_sync_at <= get_now())
-    statement = (
+    is_sync_pending = AdAccount.is_sync_running | (AdAccount.next_sync_at <= bindparam("now"))
+    return (
         select(
             AdAccount.currency,
             func.min(AdAccount.currency_offset).label("currency_offset"),
@@ -85,11 +94,9 @@ def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:
             func.min(state.today).label("earliest_today"),
         )
         .outerjoin(state, state.ad_account_id == AdAccount.id)
-        .where(_build_scope_filter(membership))
         .group_by(AdAccount.currency)
         .order_by(func.count(state.today).desc(), func.count().desc(), AdAccount.currency)
     )
-    return [CurrencyGroup(**row) for row in db.session.execute(statement).mappings()]
 
 
 def _build_scope_filter(membership: Membership) -> ColumnElement[bool]:
