@@ -108,11 +108,11 @@ def _is_listed(child: AdSet | Ad, campaign: Campaign) -> bool:
     return child.effective_status != ObjectStatus.DELETED or campaign.status == ObjectStatus.DELETED
 
 
-def _map_open_proposal_ids(campaign_ids: Sequence[UUID]) -> dict[UUID, list[UUID]]:
+def _map_open_proposal_ids(campaign_ids: Sequence[UUID]) -> dict[UUID | None, list[UUID]]:
     statement = select(Proposal.campaign_id, Proposal.id).where(
         IS_OPEN, Proposal.expires_at >= get_now(), build_id_filter(Proposal.campaign_id, campaign_ids)
     )
-    proposal_ids: dict[UUID, list[UUID]] = {}
+    proposal_ids: dict[UUID | None, list[UUID]] = {}
     for campaign_id, proposal_id in db.session.execute(statement.order_by(Proposal.expires_at)):
         proposal_ids.setdefault(campaign_id, []).append(proposal_id)
     return proposal_ids

@@ -109,7 +109,7 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
               xAxisColor={colors.border}
               rulesType="solid"
               rulesColor={colors.divider}
-              color={lineColor}
+              color={series.some(({ value }) => value !== null) ? lineColor : "transparent"}
               thickness={2.5}
               startFillColor={lineColor}
               endFillColor={lineColor}
@@ -134,5 +134,5 @@ const styles = StyleSheet.create({
   leftToRight: { direction: "ltr" },
   chart: { height: CHART_HEIGHT, overflow: "hidden" },
   drawing: { pointerEvents: "none" },
-  axisLabel: { alignItems: "flex-end", paddingEnd: spacing.xs },
+  axisLabel: { justifyContent: "flex-end", paddingEnd: spacing.xs },
 });

@@ -74,14 +74,10 @@ export function TodayScreen() {
         <QueryFallback query={query} skeleton={<ReportSkeleton part="hero" />} />
       )}
       <DecisionShortcuts />
-      <FindingsSection />
       {query.isPending && <ReportSkeleton part="trend" />}
-      {summary && unit && (
-        <>
-          <TrendCard trend={summary.trend} unit={unit} />
-          <EfficiencyTiles report={summary} unit={unit} />
-        </>
-      )}
+      {summary && unit && <TrendCard trend={summary.trend} unit={unit} />}
+      <FindingsSection />
+      {summary && unit && <EfficiencyTiles report={summary} unit={unit} />}
     </Screen>
   );
 }
