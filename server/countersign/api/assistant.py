@@ -1,0 +1,141 @@
+"""The assistant's consent, chat and drafts, and an applier's permission for it to apply."""
+
+from typing import Any
+from uuid import UUID
+
+from countersign.api.authentication import get_request_membership, get_request_user
+from countersign.api.blueprint import create_blueprint
+from countersign.api.proposals import build_response
+from countersign.api.rate_limits import limiter
+from countersign.api.schemas.assistant import (
+    AssistantStatusSchema,
+    ChatMessagePageSchema,
+    ChatQuerySchema,
+    ConsentRequestSchema,
+    DraftSchema,
+    QuestionSchema,
+)
+from countersign.api.schemas.base import DEFAULT_PAGE_SIZE, OrgQuerySchema
+from countersign.api.schemas.proposal_union import PROPOSAL_REQUEST_BODY, select_proposal_schema
+from countersign.api.schemas.proposals import ProposalDetailSchema
+from countersign.assistant import chat
+from countersign.assistant.chat import MessageView, Question
+from countersign.assistant.consent import AssistantStatus, grant_consent, load_assistant_status, revoke_consent
+from countersign.assistant.drafts import DraftView, get_draft_view, send_draft, send_edited_draft
+from countersign.core.pagination import Page
+from countersign.proposals.apply import apply_proposal
+from countersign.proposals.assistant_permission import allow_assistant_apply
+from countersign.proposals.creation import ChangeRequest
+from countersign.proposals.plans.creation import PlanRequest
+from countersign.proposals.views import ProposalDetailView
+
+blueprint = create_blueprint("assistant")
+
+limit_replies_per_user = limiter.shared_limit(
+    "10 per minute; 300 per day", "assistant-replies", key_func=lambda: str(get_request_user().id)
+)
+limit_replies_per_address = limiter.shared_limit("1000 per hour", "assistant-replies")
+
+
+@blueprint.get("/assistant")
+@blueprint.response(200, AssistantStatusSchema)
+def get_assistant_status() -> AssistantStatus:
+    return load_assistant_status(get_request_user().id)
+
+
+@blueprint.put("/assistant/consent")
+@blueprint.arguments(ConsentRequestSchema, as_kwargs=True)
+@blueprint.response(200, AssistantStatusSchema)
+def put_consent(provider_name: str) -> AssistantStatus:
+    grant_consent(get_request_user().id, provider_name)
+    return load_assistant_status(get_request_user().id)
+
+
+@blueprint.delete("/assistant/consent")
+@blueprint.response(200, AssistantStatusSchema)
+def delete_consent() -> AssistantStatus:
+    revoke_consent(get_request_user().id)
+    return load_assistant_status(get_request_user().id)
+
+
+@blueprint.get("/assistant/messages")
+@blueprint.arguments(ChatQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, ChatMessagePageSchema)
+def get_messages(org_id: UUID, cursor: str | None, limit: int) -> Page[MessageView]:
+    """List the user's chat in the organization, latest first."""
+    return chat.list_messages(get_request_membership(org_id), cursor, limit)
+
+
+@blueprint.post("/assistant/messages")
+@limit_replies_per_user
+@limit_replies_per_address
+@blueprint.arguments(QuestionSchema, as_kwargs=True)
+@blueprint.response(202, ChatMessagePageSchema)
+def post_message(org_id: UUID, locale: str | None, **values: Any) -> Page[MessageView]:
+    """Ask a question and return the chat's first page. The reply follows as assistant.progress socket events."""
+    question = Question(locale=locale or get_request_user().locale, **values)
+    chat.ask_question(get_request_membership(org_id), question)
+    return list_latest_messages(org_id)
+
+
+@blueprint.delete("/assistant/messages")
+@blueprint.arguments(OrgQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, ChatMessagePageSchema)
+def delete_messages(org_id: UUID) -> Page[MessageView]:
+    """Delete the chat with its drafts. Proposals that were sent from it remain."""
+    chat.clear_chat(get_request_membership(org_id))
+    return list_latest_messages(org_id)
+
+
+@blueprint.post("/assistant/messages/<uuid:message_id>/cancel")
+@blueprint.response(200, ChatMessagePageSchema)
+def post_cancellation(message_id: UUID) -> Page[MessageView]:
+    reply = chat.get_reply(get_request_user().id, message_id)
+    chat.cancel_reply(reply)
+    return list_latest_messages(reply.org_id)
+
+
+@blueprint.post("/assistant/messages/<uuid:message_id>/retry")
+@limit_replies_per_user
+@limit_replies_per_address
+@blueprint.response(202, ChatMessagePageSchema)
+def post_retry(message_id: UUID) -> Page[MessageView]:
+    """Write the latest reply again after it failed or was cancelled."""
+    reply = chat.get_reply(get_request_user().id, message_id)
+    chat.retry_reply(get_request_membership(reply.org_id), reply)
+    return list_latest_messages(reply.org_id)
+
+
+@blueprint.get("/assistant/drafts/<uuid:draft_id>")
+@blueprint.response(200, DraftSchema)
+def get_draft(draft_id: UUID) -> DraftView:
+    return get_draft_view(get_request_user().id, draft_id)
+
+
+@blueprint.post("/assistant/drafts/<uuid:draft_id>/send")
+@blueprint.response(201, ProposalDetailSchema)
+def post_draft(draft_id: UUID) -> ProposalDetailView:
+    """Create a waiting proposal with the draft's id and values. A repeated request returns the same proposal."""
+    return build_response(send_draft(get_request_user().id, draft_id))
+
+
+@blueprint.post("/assistant/drafts/<uuid:draft_id>/send-edited")
+@blueprint.ARGUMENTS_PARSER.use_args(select_proposal_schema)
+@blueprint.doc(requestBody=PROPOSAL_REQUEST_BODY)
+@blueprint.response(201, ProposalDetailSchema)
+def post_edited_draft(request: ChangeRequest | PlanRequest, draft_id: UUID) -> ProposalDetailView:
+    """Create a waiting proposal with the draft's id and the body's values. The body's id is ignored."""
+    return build_response(send_edited_draft(get_request_user().id, draft_id, request))
+
+
+@blueprint.post("/proposals/<uuid:proposal_id>/allow-assistant-apply")
+@blueprint.response(200, ProposalDetailSchema)
+def post_assistant_apply(proposal_id: UUID) -> ProposalDetailView:
+    """Set assistantApplyAllowed on this approved assistant proposal, then apply it with every check of Apply."""
+    user_id = get_request_user().id
+    allow_assistant_apply(user_id, proposal_id)
+    return build_response(apply_proposal(user_id, proposal_id))
+
+
+def list_latest_messages(org_id: UUID) -> Page[MessageView]:
+    return chat.list_messages(get_request_membership(org_id), cursor=None, limit=DEFAULT_PAGE_SIZE)

@@ -1,0 +1,86 @@
+from typing import Any
+
+from marshmallow import ValidationError, fields, validate, validates_schema
+
+from countersign.api.schemas.base import (
+    OrgQuerySchema,
+    PageQuerySchema,
+    PageSchema,
+    RequestSchema,
+    ResponseSchema,
+    Text,
+    ViewSchema,
+)
+from countersign.api.schemas.plans import CampaignPlanSchema
+from countersign.api.schemas.proposal_requests import ChangeValueSchema
+from countersign.api.schemas.proposals import ProposalAccountSchema, ProposalCampaignSchema, ProposalObjectSchema
+from countersign.assistant.chat import MAX_MESSAGE_LENGTH
+from countersign.assistant.models import MessageRole, MessageState, ReplyActivity, ReplyFailure, ReplyNotice
+from countersign.core.database import JsonObject
+from countersign.core.locales import SUPPORTED_LOCALES
+from countersign.proposals.models import ProposalType
+
+
+class AssistantStatusSchema(ResponseSchema):
+    provider_name = fields.String(allow_none=True, metadata={"description": "Null if the server has no model."})
+    has_consent = fields.Boolean()
+
+
+class ConsentRequestSchema(RequestSchema):
+    provider_name = fields.String(required=True, metadata={"description": "The name that the user read."})
+
+
+class ChatQuerySchema(OrgQuerySchema, PageQuerySchema):
+    pass
+
+
+class QuestionSchema(RequestSchema):
+    id = fields.UUID(required=True)
+    org_id = fields.UUID(required=True)
+    text = Text(min_length=0, max_length=MAX_MESSAGE_LENGTH, required=True)
+    image_id = fields.UUID(load_default=None)
+    locale = fields.String(
+        load_default=None,
+        validate=validate.OneOf(SUPPORTED_LOCALES),
+        metadata={"description": "The language of the reply. Defaults to the user's."},
+    )
+
+    @validates_schema
+    def validate_not_empty(self, data: JsonObject, **_options: Any) -> None:
+        if not data["text"] and data["image_id"] is None:
+            raise ValidationError("Must not be empty without imageId.", "text")
+
+
+class DraftSchema(ViewSchema):
+    id = fields.UUID()
+    ad_account_id = fields.UUID()
+    campaign_id = fields.UUID(allow_none=True)
+    ad_set_id = fields.UUID(allow_none=True)
+    account = fields.Nested(ProposalAccountSchema)
+    campaign = fields.Nested(ProposalCampaignSchema)
+    ad_set = fields.Nested(ProposalObjectSchema, allow_none=True)
+    type = fields.Enum(ProposalType, by_value=True)
+    before = fields.Nested(ChangeValueSchema)
+    after = fields.Nested(ChangeValueSchema)
+    plan = fields.Nested(CampaignPlanSchema, allow_none=True)
+    reason = fields.String()
+    proposal_id = fields.UUID(allow_none=True, metadata={"description": "Set once the draft is sent."})
+    can_send = fields.Boolean()
+
+
+class ChatMessageSchema(ViewSchema):
+    id = fields.UUID()
+    role = fields.Enum(MessageRole, by_value=True)
+    text = fields.String()
+    image_id = fields.UUID(allow_none=True)
+    state = fields.Enum(MessageState, by_value=True)
+    revision = fields.Integer()
+    activity = fields.Enum(ReplyActivity, by_value=True, allow_none=True)
+    failure = fields.Enum(ReplyFailure, by_value=True, allow_none=True)
+    notices = fields.List(fields.String(validate=validate.OneOf([*map(str, ReplyNotice)])))
+    drafts = fields.List(fields.Nested(DraftSchema))
+    created_at = fields.DateTime()
+
+
+class ChatMessagePageSchema(PageSchema):
+    items = fields.List(fields.Nested(ChatMessageSchema))

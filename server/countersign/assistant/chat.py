@@ -1,0 +1,125 @@
+"""A member's chat: asking, listing, cancelling, retrying and clearing."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, delete, select
+
+from countersign.assistant.consent import get_consented_model
+from countersign.assistant.drafts import DraftView, load_draft_views
+from countersign.assistant.errors import MessageIdConflictError, ReplyInProgressError, ReplyNotRetryableError
+from countersign.assistant.models import IS_UNFINISHED, ChatMessage, MessageRole, MessageState
+from countersign.assistant.reply_states import end_replies, fail_stalled_replies
+from countersign.assistant.tasks import write_reply
+from countersign.core.database import db
+from countersign.core.errors import NotFoundError
+from countersign.core.pagination import Page, SortOrder, select_page
+from countersign.core.runtime import get_now
+from countersign.core.tasks import enqueue_task
+from countersign.organizations.live_events import emit_to_user
+from countersign.organizations.models import Membership
+from countersign.proposals.plans.image_access import can_view_image
+
+MAX_MESSAGE_LENGTH = 8000
+LATEST_FIRST = SortOrder("chat_messages", (ChatMessage.sequence_number,), is_descending=True)
+
+
+@dataclass(frozen=True)
+class Question:
+    # Chosen by the client, so that a repeated request does not ask twice.
+    id: UUID
+    text: str
+    image_id: UUID | None
+    locale: str
+
+
+@dataclass(frozen=True)
+class MessageView:
+    row: ChatMessage
+    drafts: Sequence[DraftView]
+
+
+def build_chat_filter(membership: Membership) -> ColumnElement[bool]:
+    return (ChatMessage.org_id == membership.org_id) & (ChatMessage.user_id == membership.user_id)
+
+
+def list_messages(membership: Membership, cursor: str | None, limit: int) -> Page[MessageView]:
+    # The periodic task does the same, but not while every worker is down.
+    fail_stalled_replies(build_chat_filter(membership))
+    statement = select(ChatMessage).where(build_chat_filter(membership)).execution_options(populate_existing=True)
+    page = select_page(statement, LATEST_FIRST, cursor, limit)
+    drafts = load_draft_views(membership, [message.id for message in page.items])
+    return Page([MessageView(message, drafts.get(message.id, [])) for message in page.items], page.next_cursor)
+
+
+def ask_question(membership: Membership, question: Question) -> None:
+    """Store the question with an empty reply, and queue the task that writes the reply."""
+    get_consented_model(membership.user_id)
+    if question.image_id and not can_view_image(membership, question.image_id):
+        raise NotFoundError(f"Image id={question.image_id} was not found")
+    _lock_chat(membership)
+    if stored := db.session.get(ChatMessage, question.id):
+        stored_question = Question(stored.id, stored.text, stored.image_id, stored.locale)
+        if (stored.org_id, stored.user_id, stored_question) != (membership.org_id, membership.user_id, question):
+            raise MessageIdConflictError(f"id={question.id} belongs to a message with another sender or body")
+        return
+    if db.session.scalar(select(ChatMessage.id).where(build_chat_filter(membership), IS_UNFINISHED)):
+        raise ReplyInProgressError(f"The chat of user_id={membership.user_id} has an unfinished reply")
+
+    now = get_now()
+    shared_values = {"org_id": membership.org_id, "user_id": membership.user_id, "created_at": now, "updated_at": now}
+    db.session.add(ChatMessage(role=MessageRole.USER, state=MessageState.COMPLETE, **vars(question), **shared_values))
+    # The question takes the lower sequence_number.
+    db.session.flush()
+    reply = ChatMessage(id=uuid4(), role=MessageRole.ASSISTANT, locale=question.locale, revision=0, **shared_values)
+    _queue_reply(reply)
+
+
+def get_reply(user_id: UUID, reply_id: UUID) -> ChatMessage:
+    reply = db.session.scalar(select(ChatMessage).filter_by(id=reply_id, user_id=user_id, role=MessageRole.ASSISTANT))
+    if reply is None:
+        raise NotFoundError(f"Reply id={reply_id} was not found")
+    return reply
+
+
+def cancel_reply(reply: ChatMessage) -> None:
+    """A reply that has already ended stays as it is."""
+    end_replies(ChatMessage.id == reply.id, MessageState.CANCELLED)
+    db.session.commit()
+
+
+def retry_reply(membership: Membership, reply: ChatMessage) -> None:
+    """Write the chat's latest reply again after it failed or was cancelled."""
+    get_consented_model(membership.user_id)
+    _lock_chat(membership)
+    statement = select(ChatMessage).where(build_chat_filter(membership)).order_by(ChatMessage.sequence_number.desc())
+    latest = db.session.scalar(statement.limit(1).execution_options(populate_existing=True))
+    if latest is not reply or reply.state not in (MessageState.FAILED, MessageState.CANCELLED):
+        raise ReplyNotRetryableError(f"reply_id={reply.id} is not the latest message, or has state={reply.state}")
+    _queue_reply(reply)
+
+
+def clear_chat(membership: Membership) -> None:
+    """Delete the messages and their drafts. The proposals that were sent from them remain."""
+    _lock_chat(membership)
+    db.session.execute(delete(ChatMessage).where(build_chat_filter(membership)))
+    emit_to_user("assistant.changed", membership.user_id, membership.org_id)
+    db.session.commit()
+
+
+def _lock_chat(membership: Membership) -> None:
+    """Serialize the requests of one chat on its membership row, so that it has at most one unfinished reply."""
+    fail_stalled_replies(build_chat_filter(membership))
+    statement = select(Membership.user_id).filter_by(org_id=membership.org_id, user_id=membership.user_id)
+    db.session.execute(statement.with_for_update(key_share=True))
+
+
+def _queue_reply(reply: ChatMessage) -> None:
+    reply.state, reply.attempt_id, reply.updated_at = MessageState.QUEUED, uuid4(), get_now()
+    reply.text, reply.failure, reply.notices = "", None, []
+    reply.revision += 1
+    db.session.add(reply)
+    emit_to_user("assistant.changed", reply.user_id, reply.org_id, reply.id)
+    db.session.commit()
+    enqueue_task(write_reply, str(reply.id), str(reply.attempt_id))

@@ -1,0 +1,100 @@
+"""Drafts as their user sees them, and the step from a draft to a waiting proposal."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from countersign.ad_accounts.scope import require_accessible_accounts
+from countersign.assistant.errors import DraftTargetChangedError
+from countersign.assistant.models import Draft
+from countersign.core.database import build_id_filter, db
+from countersign.core.errors import NotFoundError
+from countersign.organizations.access import build_access_filter, get_accessible_resource
+from countersign.organizations.models import Membership, Permission
+from countersign.proposals.creation import ChangeRequest, create_proposal
+from countersign.proposals.models import Proposal, ProposalSource, ProposalType
+from countersign.proposals.plans.creation import PlanRequest, create_plan_proposal
+from countersign.proposals.plans.plan import CampaignPlan, parse_plan
+from countersign.proposals.queries import get_proposal
+from countersign.proposals.views import CampaignReference
+
+
+@dataclass(frozen=True)
+class DraftView:
+    row: Draft
+    viewer: Membership
+
+    @property
+    def can_send(self) -> bool:
+        return self.row.proposal_id is None and self.viewer.has_permission(Permission.PROPOSE)
+
+    @property
+    def campaign(self) -> CampaignReference:
+        campaign = self.row.campaign
+        if campaign is None:
+            return CampaignReference(self.row.after["name"], external_id=None)
+        return CampaignReference(campaign.name, campaign.external_id)
+
+    @property
+    def plan(self) -> CampaignPlan | None:
+        return parse_plan(self.row.after) if self.row.type == ProposalType.CAMPAIGN_PLAN else None
+
+
+def load_draft_views(viewer: Membership, message_ids: Sequence[UUID]) -> dict[UUID, list[DraftView]]:
+    """Map message ids to their drafts. Drafts in accounts that viewer can no longer access are omitted."""
+    statement = (
+        select(Draft)
+        .options(joinedload(Draft.account), joinedload(Draft.campaign), joinedload(Draft.ad_set))
+        .where(build_id_filter(Draft.message_id, message_ids))
+        .where(build_access_filter(viewer, Draft.org_id, Draft.ad_account_id))
+        .order_by(Draft.sequence_number)
+    )
+    views = defaultdict(list)
+    for draft in db.session.scalars(statement):
+        views[draft.message_id].append(DraftView(draft, viewer))
+    return views
+
+
+def get_draft_view(user_id: UUID, draft_id: UUID) -> DraftView:
+    draft, membership = get_accessible_resource(user_id, Draft, draft_id)
+    if draft.message.user_id != user_id:
+        raise NotFoundError(f"Draft id={draft_id} was not found")
+    return DraftView(draft, membership)
+
+
+def send_draft(user_id: UUID, draft_id: UUID) -> Proposal:
+    """Propose the stored values. A draft that was already sent returns its proposal."""
+    draft = get_draft_view(user_id, draft_id).row
+    if draft.proposal_id:
+        return get_proposal(user_id, draft.proposal_id)
+    if draft.campaign_id is None:
+        return _propose(user_id, PlanRequest(draft.id, draft.ad_account_id, parse_plan(draft.after), draft.reason))
+    return _propose(
+        user_id,
+        ChangeRequest(draft.id, draft.type, draft.campaign_id, draft.before, draft.after, draft.reason, draft.ad_set_id),
+    )
+
+
+def send_edited_draft(user_id: UUID, draft_id: UUID, request: ChangeRequest | PlanRequest) -> Proposal:
+    """Propose the values of request. The proposal takes the id of the draft instead of request.id."""
+    view = get_draft_view(user_id, draft_id)
+    draft = view.row
+    if isinstance(request, PlanRequest):
+        require_accessible_accounts(view.viewer, [request.ad_account_id])
+        has_same_target = draft.type == ProposalType.CAMPAIGN_PLAN
+    else:
+        draft_target = (draft.type, draft.campaign_id, draft.ad_set_id)
+        has_same_target = (request.type, request.campaign_id, request.ad_set_id) == draft_target
+    if not has_same_target:
+        raise DraftTargetChangedError(f"The request has another type or target than draft_id={draft_id}")
+    return _propose(user_id, replace(request, id=draft_id))
+
+
+def _propose(user_id: UUID, request: ChangeRequest | PlanRequest) -> Proposal:
+    if isinstance(request, PlanRequest):
+        return create_plan_proposal(user_id, request, ProposalSource.ASSISTANT)
+    return create_proposal(user_id, request, ProposalSource.ASSISTANT)

@@ -1,0 +1,129 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Identity, Index, select, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.models import AdSet, Campaign
+from countersign.core.database import Base, JsonObject, UuidPrimaryKey
+from countersign.proposals.models import Proposal, ProposalType
+
+
+class MessageRole(StrEnum):
+    USER = "user"
+    ASSISTANT = "assistant"
+
+
+class MessageState(StrEnum):
+    QUEUED = "queued"
+    STREAMING = "streaming"
+    COMPLETE = "complete"
+    FAILED = "failed"
+    CANCELLED = "cancelled"
+
+
+class ReplyFailure(StrEnum):
+    """Includes every ModelErrorKind."""
+
+    PROVIDER_BUSY = "provider_busy"
+    PROVIDER_UNAVAILABLE = "provider_unavailable"
+    PROVIDER_REFUSED = "provider_refused"
+    TIMED_OUT = "timed_out"
+    TOO_LONG = "too_long"
+    STEP_LIMIT = "step_limit"
+    EMPTY = "empty"
+    INTERRUPTED = "interrupted"
+
+
+class ReplyActivity(StrEnum):
+    """What the running tool looks up or prepares."""
+
+    ACCOUNTS = "accounts"
+    PERFORMANCE = "performance"
+    CAMPAIGNS = "campaigns"
+    FINDINGS = "findings"
+    PROPOSALS = "proposals"
+    IMPACT = "impact"
+    DRAFT = "draft"
+
+
+class ReplyNotice(StrEnum):
+    """A refused tool call, which the app reports whatever the model's text claims."""
+
+    ACTION_UNAVAILABLE = "action_unavailable"
+    LOOKUP_REFUSED = "lookup_refused"
+    DRAFT_REFUSED = "draft_refused"
+
+
+# Queries use this predicate verbatim, so that the planner matches the partial index.
+IS_UNFINISHED = text("chat_messages.state IN ('queued', 'streaming')")
+
+
+class AssistantConsent(Base):
+    __tablename__ = "assistant_consents"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    provider_name: Mapped[str]
+    granted_at: Mapped[datetime]
+
+
+class ChatMessage(Base):
+    """Each membership has one chat, which is deleted with it."""
+
+    __tablename__ = "chat_messages"
+    __table_args__ = (
+        ForeignKeyConstraint(["org_id", "user_id"], ["memberships.org_id", "memberships.user_id"], ondelete="CASCADE"),
+        Index("ix_chat_messages_chat", "org_id", "user_id", "sequence_number"),
+        Index("uq_chat_messages_unfinished", "user_id", "org_id", unique=True, postgresql_where=IS_UNFINISHED),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    sequence_number: Mapped[int] = mapped_column(Identity())
+    org_id: Mapped[UUID]
+    user_id: Mapped[UUID]
+    role: Mapped[MessageRole]
+    text: Mapped[str] = mapped_column(default="")
+    image_id: Mapped[UUID | None] = mapped_column(ForeignKey("images.id", ondelete="SET NULL"), index=True)
+    locale: Mapped[str]
+    state: Mapped[MessageState]
+    created_at: Mapped[datetime]
+
+    # The remaining columns concern replies.
+    # Changes with each retry, so that the task of an earlier attempt cannot write.
+    attempt_id: Mapped[UUID | None]
+    # Increases with each update, so that the app can order socket events and responses.
+    revision: Mapped[int] = mapped_column(default=0)
+    updated_at: Mapped[datetime]
+    activity: Mapped[ReplyActivity | None]
+    failure: Mapped[ReplyFailure | None]
+    notices: Mapped[list[str]] = mapped_column(default=list)
+
+
+class Draft(Base):
+    """An immutable suggestion. Sending it creates the proposal with the same id, so it is sent at most once."""
+
+    __tablename__ = "assistant_drafts"
+
+    id: Mapped[UuidPrimaryKey] = mapped_column()
+    sequence_number: Mapped[int] = mapped_column(Identity())
+    message_id: Mapped[UUID] = mapped_column(ForeignKey("chat_messages.id", ondelete="CASCADE"), index=True)
+    org_id: Mapped[UUID]
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), index=True)
+    campaign_id: Mapped[UUID | None] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), index=True)
+    ad_set_id: Mapped[UUID | None] = mapped_column(ForeignKey("ad_sets.id", ondelete="CASCADE"), index=True)
+    type: Mapped[ProposalType]
+    # As in Proposal.
+    before: Mapped[JsonObject]
+    after: Mapped[JsonObject]
+    reason: Mapped[str]
+
+    proposal_id: Mapped[UUID | None] = column_property(
+        select(Proposal.id).where(Proposal.id == id).correlate_except(Proposal).scalar_subquery()
+    )
+
+    message: Mapped[ChatMessage] = relationship()
+    account: Mapped[AdAccount] = relationship()
+    campaign: Mapped[Campaign | None] = relationship()
+    ad_set: Mapped[AdSet | None] = relationship()

@@ -1,0 +1,21 @@
+import logging
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import true
+
+from countersign.assistant.reply_states import fail_stalled_replies
+from countersign.assistant.reply_writer import run_reply_attempt
+
+logger = logging.getLogger(__name__)
+
+
+@shared_task(name="write-assistant-reply")
+def write_reply(reply_id: str, attempt_id: str) -> None:
+    run_reply_attempt(UUID(reply_id), UUID(attempt_id))
+
+
+@shared_task(name="recover-assistant-replies")
+def recover_replies() -> None:
+    if row_count := fail_stalled_replies(true()):
+        logger.warning("Ended stalled assistant replies: row_count=%d", row_count)

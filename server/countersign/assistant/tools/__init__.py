@@ -1,0 +1,1 @@
+"""The functions that the model can call. registry.TOOLS lists them."""

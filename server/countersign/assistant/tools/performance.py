@@ -1,0 +1,156 @@
+"""Tools that read accounts, campaigns and their figures."""
+
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
+
+from countersign.ad_accounts.queries import list_accounts
+from countersign.assistant.tools.base import (
+    MAX_ROW_COUNT,
+    CurrencyCode,
+    RowLimit,
+    Text,
+    ToolArguments,
+    get_chat_resource,
+)
+from countersign.assistant.tools.values import convert_to_major, describe_campaign, describe_report, describe_totals
+from countersign.campaigns.models import Campaign, ObjectStatus
+from countersign.core.database import JsonObject, db
+from countersign.findings.queries import FindingFilter, list_findings
+from countersign.metrics.campaign_list import CampaignListQuery, CampaignSort, SortDirection, list_campaign_metrics
+from countersign.metrics.periods import Period
+from countersign.metrics.reports import load_campaign_report
+from countersign.metrics.summary import load_summary
+from countersign.organizations.access import build_access_filter
+from countersign.organizations.models import Membership
+
+
+class NameSearch(ToolArguments):
+    name: Annotated[Text, Field(max_length=200)] | None = None
+
+
+class SummaryArguments(ToolArguments):
+    period: Period = Period.LAST_7_DAYS
+    currency: CurrencyCode | None = None
+
+
+class RankingArguments(SummaryArguments):
+    sort: CampaignSort = CampaignSort.SPEND
+    direction: SortDirection = SortDirection.DESCENDING
+    account_id: UUID | None = None
+    status: ObjectStatus | None = None
+    limit: RowLimit = 10
+
+
+class ComparisonArguments(ToolArguments):
+    campaign_ids: list[UUID] = Field(min_length=1, max_length=5)
+    period: Period = Period.LAST_7_DAYS
+
+
+class FindingArguments(ToolArguments):
+    campaign_id: UUID | None = None
+    limit: RowLimit = 10
+
+
+def find_accounts(membership: Membership, arguments: NameSearch) -> JsonObject:
+    """List the user's ad accounts, or those whose name contains name."""
+    name = (arguments.name or "").casefold()
+    accounts = [account for account in list_accounts(membership) if name in account.name.casefold()]
+    rows = [
+        {
+            "account_id": account.id,
+            "name": account.name,
+            "currency": account.currency,
+            "unreadable_reason": account.unreadable_reason,
+            "last_synced_at": account.last_synced_at,
+        }
+        for account in accounts[:MAX_ROW_COUNT]
+    ]
+    return {"accounts": rows, "total_count": len(accounts)}
+
+
+def find_campaigns(membership: Membership, arguments: NameSearch) -> JsonObject:
+    """Find the campaigns whose name contains every word of name, shortest name first."""
+    words = (arguments.name or "").split()
+    statement = (
+        select(Campaign)
+        .options(joinedload(Campaign.account))
+        .where(build_access_filter(membership, Campaign.org_id, Campaign.ad_account_id))
+        .where(*(Campaign.name.icontains(word, autoescape=True) for word in words))
+        .order_by(func.length(Campaign.name), Campaign.id)
+    )
+    campaigns = db.session.scalars(statement.limit(MAX_ROW_COUNT + 1)).all()
+    return {
+        "campaigns": [*map(describe_campaign, campaigns[:MAX_ROW_COUNT])],
+        "has_more": len(campaigns) > MAX_ROW_COUNT,
+    }
+
+
+def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObject:
+    """Sum the accounts that the user works on, in one currency. Call it again for each of other_currencies."""
+    summary = load_summary(membership, arguments.period, arguments.currency)
+    return describe_report(summary) | {
+        "currency": summary.currency,
+        "other_currencies": [group.currency for group in summary.currencies if group.currency != summary.currency],
+        "account_count": summary.coverage.account_count,
+        "accounts_with_current_data": summary.coverage.covered_account_count,
+        "as_of": summary.coverage.as_of,
+    }
+
+
+def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonObject:
+    """Rank the campaigns of the accounts that the user works on. Spend and cost_per_purchase rank one currency."""
+    query = CampaignListQuery(**arguments.model_dump(exclude={"limit"}))
+    page = list_campaign_metrics(membership, query, cursor=None, limit=arguments.limit)
+    rows = [describe_campaign(row.campaign) | {"totals": describe_totals(row.synced_totals)} for row in page.items]
+    return {"campaigns": rows, "has_more": page.next_cursor is not None}
+
+
+def compare_campaigns(membership: Membership, arguments: ComparisonArguments) -> JsonObject:
+    """Read one to five campaigns: figures, the period before, and ad sets with their budgets."""
+    campaigns = [get_chat_resource(membership, Campaign, campaign_id) for campaign_id in arguments.campaign_ids]
+    return {"campaigns": [_describe_campaign_detail(campaign, arguments.period) for campaign in campaigns]}
+
+
+def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObject:
+    """List the findings and fired alert rules, most urgent first. reference_value is the usual value or the limit."""
+    page = list_findings(
+        membership, campaign_id=arguments.campaign_id, state=FindingFilter.ACTIVE, cursor=None, limit=arguments.limit
+    )
+    rows = [
+        {
+            "campaign": describe_campaign(finding.campaign),
+            "code": finding.code,
+            "rule": finding.rule and {"name": finding.rule.name, "metric": finding.rule.metric},
+            "first_day": finding.first_day,
+            "last_day": finding.last_day,
+            "value": finding.value,
+            "reference_value": finding.reference_value,
+            "ad_name": finding.ad_name,
+            "review_feedback": finding.review_feedback,
+        }
+        for finding in (view.row for view in page.items)
+    ]
+    return {"findings": rows, "total_count": page.active_count}
+
+
+def _describe_campaign_detail(campaign: Campaign, period: Period) -> JsonObject:
+    ad_sets = [
+        {
+            "ad_set_id": ad_set.id,
+            "name": ad_set.name,
+            "status": ad_set.status,
+            "daily_budget": convert_to_major(campaign.account, ad_set.daily_budget_minor),
+        }
+        for ad_set in campaign.ad_sets[:MAX_ROW_COUNT]
+    ]
+    return {
+        **describe_campaign(campaign),
+        **describe_report(load_campaign_report(campaign, period)),
+        "lifetime_budget": convert_to_major(campaign.account, campaign.lifetime_budget_minor),
+        "ad_sets": ad_sets,
+        "ad_set_count": len(campaign.ad_sets),
+    }

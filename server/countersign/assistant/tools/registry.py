@@ -1,0 +1,35 @@
+"""Every tool. None approves, applies or stops: import-linter forbids this package those modules."""
+
+from functools import cache
+from inspect import getdoc
+from typing import Any
+
+from countersign.assistant.models import ReplyActivity as Activity
+from countersign.assistant.tools import change_drafts, history, performance, plan_drafts
+from countersign.assistant.tools.base import Tool
+from countersign.core.assistant_model import ToolDefinition
+
+TOOLS: list[Tool[Any]] = [
+    Tool(performance.find_accounts, performance.NameSearch, Activity.ACCOUNTS),
+    Tool(performance.find_campaigns, performance.NameSearch, Activity.CAMPAIGNS),
+    Tool(performance.get_summary, performance.SummaryArguments, Activity.PERFORMANCE),
+    Tool(performance.rank_campaigns, performance.RankingArguments, Activity.CAMPAIGNS),
+    Tool(performance.compare_campaigns, performance.ComparisonArguments, Activity.PERFORMANCE),
+    Tool(performance.get_findings, performance.FindingArguments, Activity.FINDINGS),
+    Tool(history.get_proposals, history.ProposalListArguments, Activity.PROPOSALS),
+    Tool(history.get_campaign_history, history.HistoryArguments, Activity.PROPOSALS),
+    Tool(history.get_impact_checks, history.ImpactArguments, Activity.IMPACT),
+    Tool(change_drafts.draft_status_change, change_drafts.StatusArguments, Activity.DRAFT),
+    Tool(change_drafts.draft_budget_change, change_drafts.BudgetArguments, Activity.DRAFT),
+    Tool(plan_drafts.get_plan_options, plan_drafts.AccountArguments, Activity.ACCOUNTS),
+    Tool(plan_drafts.draft_campaign_plan, plan_drafts.PlanArguments, Activity.DRAFT),
+]
+TOOLS_BY_NAME = {tool.function.__name__: tool for tool in TOOLS}
+
+
+@cache
+def list_tool_definitions() -> tuple[ToolDefinition, ...]:
+    return tuple(
+        ToolDefinition(name, getdoc(tool.function) or "", tool.arguments_type.model_json_schema())
+        for name, tool in TOOLS_BY_NAME.items()
+    )

@@ -1,0 +1,68 @@
+"""Conversion of figures for the model, which reads and writes amounts in major units."""
+
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import Field, WithJsonSchema
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.assistant.errors import ToolRefusedError
+from countersign.campaigns.models import Campaign
+from countersign.core.database import JsonObject
+from countersign.metrics.reports import PeriodReport
+from countersign.metrics.totals import TOTAL_NAMES, Totals
+
+Amount = Annotated[
+    Decimal,
+    Field(gt=0, le=10**12, decimal_places=2),
+    WithJsonSchema({"type": "number", "description": "In major units of the account's currency, such as 49.5"}),
+]
+
+
+def convert_to_major(account: AdAccount, amount_minor: int | None) -> Decimal | None:
+    if amount_minor is None or account.currency_offset is None:
+        return None
+    return Decimal(amount_minor) / account.currency_offset
+
+
+def convert_to_minor(account: AdAccount, amount: Decimal) -> int:
+    amount_minor = amount * (account.currency_offset or 0)
+    if not amount_minor or amount_minor % 1:
+        raise ToolRefusedError(f"amount={amount} is not a whole number of the budget unit of {account.currency}")
+    return int(amount_minor)
+
+
+def describe_change_value(account: AdAccount, value: JsonObject) -> JsonObject:
+    """value is the before or after of a proposal."""
+    if "daily_budget_minor" in value:
+        return {"daily_budget": convert_to_major(account, value["daily_budget_minor"])}
+    return value
+
+
+def describe_campaign(campaign: Campaign) -> JsonObject:
+    return {
+        "campaign_id": campaign.id,
+        "name": campaign.name,
+        "status": campaign.status,
+        "account": campaign.account.name,
+        "currency": campaign.account.currency,
+        "daily_budget": convert_to_major(campaign.account, campaign.daily_budget_minor),
+    }
+
+
+def describe_totals(totals: Totals | None) -> JsonObject | None:
+    if totals is None:
+        return None
+    sums = {name: getattr(totals, name) for name in TOTAL_NAMES}
+    return sums | {"roas": totals.roas, "cost_per_purchase": totals.cost_per_purchase, "ctr_percent": totals.ctr}
+
+
+def describe_report(report: PeriodReport) -> JsonObject:
+    comparison = report.comparison
+    return {
+        "first_day": report.first_day,
+        "last_day": report.last_day,
+        "totals": describe_totals(report.totals),
+        "comparison_with_previous_period": comparison
+        and {"current": describe_totals(comparison.current), "previous": describe_totals(comparison.previous)},
+    }
