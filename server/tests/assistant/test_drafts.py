@@ -1,0 +1,214 @@
+from functools import partial
+
+import pytest
+
+from tests.fakes.assistant_model import build_call
+from tests.support.ad_factories import create_account, create_ad_set, create_campaign
+from tests.support.assistant_requests import (
+    ask_question,
+    ask_with_calls,
+    build_budget_call,
+    create_budget_draft,
+    list_messages,
+    post_draft,
+)
+from tests.support.concurrency import run_concurrently
+from tests.support.image_requests import upload_image
+from tests.support.proposal_requests import (
+    build_budget_body,
+    build_pause_body,
+    fetch_proposal,
+    get_refusal,
+    post_action,
+    set_write_stop,
+    submit_approved_proposal,
+)
+
+
+@pytest.fixture
+def draft(member, campaign):
+    return create_budget_draft(member, campaign)
+
+
+@pytest.fixture
+def approved_id(member, approver, draft):
+    return post_action(approver, post_draft(member, draft).json["id"], "approve").json["id"]
+
+
+def count_waiting(member):
+    return member.client.get("/proposals/counts", query_string={"orgId": member.membership.org_id}).json["waiting"]
+
+
+def post_edited_draft(member, draft, body):
+    return member.client.post(f"/assistant/drafts/{draft['id']}/send-edited", json=body)
+
+
+def post_assistant_apply(applier, proposal_id):
+    return post_action(applier, proposal_id, "allow-assistant-apply")
+
+
+def build_plan_call(graph, account, image_id):
+    ad = {"image_id": image_id, "text": "Warm", "headline": "New", "link": "https://example.com", "call_to_action": "SHOP_NOW"}
+    return build_call(
+        "draft_campaign_plan",
+        account_id=account.id,
+        reason="New season",
+        name="Winter launch",
+        objective="OUTCOME_TRAFFIC",
+        special_ad_categories=[],
+        daily_budget=40,
+        countries=["US"],
+        page_id=graph.add_page(account.external_id, "Brand page"),
+        ads=[ad],
+    )
+
+
+def test_draft_has_the_values_of_the_server_and_is_no_proposal(member, model, campaign):
+    model.script([build_budget_call(campaign, 70.1)], ["I lowered it from $900 to $1."])
+
+    [draft] = ask_question(member)["drafts"]
+
+    assert (draft["before"], draft["after"]) == ({"dailyBudgetMinor": 5000}, {"dailyBudgetMinor": 7010})
+    assert (draft["proposalId"], count_waiting(member)) == (None, 0)
+
+
+@pytest.mark.parametrize(("daily_budget", "expected"), [(7000, [7000]), (7000.5, [])])
+def test_amount_follows_the_unit_of_the_currency(member, graph, organization, daily_budget, expected):
+    campaign = create_campaign(graph, create_account(graph, organization, currency="JPY"), daily_budget=5000)
+
+    drafts = ask_with_calls(member, build_budget_call(campaign, daily_budget))["drafts"]
+
+    assert [draft["after"]["dailyBudgetMinor"] for draft in drafts] == expected
+
+
+def test_later_draft_of_the_same_change_replaces_the_earlier(member, campaign):
+    [draft] = ask_with_calls(member, build_budget_call(campaign, 60), build_budget_call(campaign, 80))["drafts"]
+
+    assert draft["after"] == {"dailyBudgetMinor": 8000}
+
+
+def test_sending_creates_a_waiting_assistant_proposal_and_writes_nothing(member, graph, draft):
+    proposal = post_draft(member, draft).json
+
+    assert (proposal["state"], proposal["source"], proposal["after"]) == ("waiting", "assistant", draft["after"])
+    assert (proposal["proposedBy"]["id"], graph.writes) == (str(member.user.id), [])
+    assert list_messages(member)["items"][0]["drafts"] == [draft | {"proposalId": proposal["id"], "canSend": False}]
+
+
+@pytest.mark.parametrize(("status", "change_type"), [("ACTIVE", "pause"), ("PAUSED", "resume")])
+def test_status_draft_can_be_sent(member, graph, account, status, change_type):
+    campaign = create_campaign(graph, account, status=status)
+    call = build_call("draft_status_change", campaign_id=campaign.id, type=change_type, reason="Season")
+    [draft] = ask_with_calls(member, call)["drafts"]
+
+    assert post_draft(member, draft).json["type"] == change_type
+
+
+def test_ad_set_budget_draft_targets_the_ad_set(member, graph, account):
+    campaign = create_campaign(graph, account, daily_budget=None)
+    ad_set = create_ad_set(graph, campaign, daily_budget=4000)
+    [draft] = ask_with_calls(member, build_budget_call(campaign, ad_set_id=ad_set.id))["drafts"]
+
+    proposal = post_draft(member, draft).json
+
+    assert (proposal["adSetId"], proposal["before"]) == (str(ad_set.id), {"dailyBudgetMinor": 4000})
+
+
+def test_concurrent_sends_create_one_proposal(member, draft):
+    responses = run_concurrently(*[partial(post_draft, member, draft)] * 3)
+
+    assert ({response.json["id"] for response in responses}, count_waiting(member)) == ({draft["id"]}, 1)
+
+
+def test_stale_draft_is_refused_with_the_current_value(member, graph, campaign, draft):
+    graph.edit_object(campaign.external_id, daily_budget=9000)
+
+    response = post_draft(member, draft)
+
+    assert (get_refusal(response), response.json["details"]["dailyBudgetMinor"]) == ((409, "campaign_changed"), 9000)
+
+
+def test_colleague_cannot_send_a_draft(owner, draft):
+    assert post_draft(owner, draft).status_code == 404
+
+
+def test_edited_draft_is_proposed_once_with_the_edited_values(member, campaign, draft):
+    post_edited_draft(member, draft, build_budget_body(campaign, 6500))
+
+    proposal = post_draft(member, draft).json
+
+    assert (proposal["after"], proposal["source"], count_waiting(member)) == ({"dailyBudgetMinor": 6500}, "assistant", 1)
+
+
+def test_edit_follows_the_budget_rules(member, campaign, draft):
+    assert get_refusal(post_edited_draft(member, draft, build_budget_body(campaign, 50001))) == (422, "budget_too_high")
+
+
+def test_edit_cannot_change_the_type(member, campaign, draft):
+    assert get_refusal(post_edited_draft(member, draft, build_pause_body(campaign))) == (422, "draft_target_changed")
+
+
+def test_proposal_outlasts_the_cleared_chat(member, approved_id):
+    member.client.delete("/assistant/messages", query_string={"orgId": member.membership.org_id})
+
+    assert fetch_proposal(member, approved_id)["state"] == "approved"
+
+
+def test_allowing_applies_the_proposal_and_names_the_applier(applier, graph, campaign, approved_id):
+    assert "allow_assistant_apply" in fetch_proposal(applier, approved_id)["allowedActions"]
+
+    proposal = post_assistant_apply(applier, approved_id).json
+
+    actors = [event["actor"]["id"] for event in proposal["timeline"] if event["kind"] == "assistant_apply_allowed"]
+    assert (proposal["state"], proposal["assistantApplyAllowed"], actors) == ("applied", True, [str(applier.user.id)])
+    assert (len(graph.writes), graph.campaigns[campaign.external_id].daily_budget) == (1, 7000)
+
+
+def test_concurrent_permissions_write_once(applier, graph, approved_id):
+    run_concurrently(*[partial(post_assistant_apply, applier, approved_id)] * 3)
+
+    assert len(graph.writes) == 1
+
+
+def test_waiting_proposal_cannot_be_allowed(owner, graph, member, draft):
+    response = post_assistant_apply(owner, post_draft(member, draft).json["id"])
+
+    assert (get_refusal(response), graph.writes) == ((409, "proposal_state_changed"), [])
+
+
+def test_proposal_of_a_user_cannot_be_allowed(owner, graph, campaign):
+    response = post_assistant_apply(owner, submit_approved_proposal(owner, owner, build_pause_body(campaign)))
+
+    assert (get_refusal(response), graph.writes) == ((409, "not_assistant_proposal"), [])
+
+
+def test_stop_refuses_the_permission(owner, graph, approved_id):
+    set_write_stop(owner)
+
+    assert get_refusal(post_assistant_apply(owner, approved_id)) == (409, "writes_stopped")
+    assert (fetch_proposal(owner, approved_id)["assistantApplyAllowed"], graph.writes) == (False, [])
+
+
+def test_allowed_proposal_is_still_compared_with_its_baseline(applier, graph, campaign, approved_id):
+    graph.edit_object(campaign.external_id, daily_budget=9000)
+
+    assert (get_refusal(post_assistant_apply(applier, approved_id)), graph.writes) == ((409, "proposal_out_of_date"), [])
+
+
+def test_plan_with_a_photo_becomes_a_paused_campaign(member, approver, applier, graph, account, model):
+    image_id = upload_image(member)
+    model.script([build_plan_call(graph, account, image_id)])
+    [draft] = ask_question(member, imageId=image_id)["drafts"]
+    proposal_id = post_action(approver, post_draft(member, draft).json["id"], "approve").json["id"]
+    assert graph.writes == []
+
+    post_assistant_apply(applier, proposal_id)
+
+    [campaign] = graph.campaigns.values()
+    assert (campaign.name, campaign.status, campaign.daily_budget) == ("Winter launch", "PAUSED", 4000)
+
+
+def test_plan_cannot_use_the_photo_of_another_user(member, owner, graph, account, model):
+    reply = ask_with_calls(member, build_plan_call(graph, account, upload_image(owner)))
+
+    assert (reply["drafts"], model.list_tool_results()[0]["issues"][0]["code"]) == ([], "image_unavailable")

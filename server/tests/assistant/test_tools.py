@@ -1,0 +1,82 @@
+import pytest
+
+from countersign.assistant.tools.registry import list_tool_definitions
+from tests.fakes.assistant_model import build_call
+from tests.support.ad_factories import create_campaign
+from tests.support.assistant_requests import ask_with_calls
+from tests.support.insights import set_daily_insights, sync_accounts
+from tests.support.proposal_requests import build_budget_body, post_action, submit_approved_proposal, submit_proposal
+
+
+@pytest.fixture
+def run_tool(member, model):
+    def run(tool_name, **arguments):
+        ask_with_calls(member, build_call(tool_name, **arguments))
+        return model.list_tool_results()[0]
+
+    return run
+
+
+@pytest.fixture
+def other_campaign(graph, account, campaign):
+    """Spends 30 a day without purchases, while campaign spends 10 a day at a ROAS of 4."""
+    other_campaign = create_campaign(graph, account, "100% Wool", daily_budget=3000)
+    set_daily_insights(graph, campaign.external_id, range(1, 15), spend="10", purchases=1, purchase_value="40")
+    set_daily_insights(graph, other_campaign.external_id, range(1, 15), spend="30", impressions=1000)
+    set_daily_insights(graph, other_campaign.external_id, range(8, 15), spend="30", purchases=3, purchase_value="90")
+    sync_accounts(account)
+    return other_campaign
+
+
+def test_every_tool_has_a_description_and_a_closed_schema():
+    for tool in list_tool_definitions():
+        assert tool.description
+        assert tool.parameters["additionalProperties"] is False
+
+
+def test_summary_sums_the_period(run_tool, other_campaign):
+    summary = run_tool("get_summary", period="7d")
+
+    assert (summary["currency"], summary["totals"]["spend"], summary["totals"]["roas"]) == ("USD", 280, 1)
+
+
+def test_ranking_follows_the_metric(run_tool, campaign, other_campaign):
+    names = [row["name"] for row in run_tool("rank_campaigns", sort="roas")["campaigns"]]
+
+    assert names == [campaign.name, other_campaign.name]
+
+
+def test_comparison_gives_budgets_in_major_units(run_tool, campaign, other_campaign):
+    rows = run_tool("compare_campaigns", campaign_ids=[campaign.id, other_campaign.id])["campaigns"]
+
+    assert [(row["daily_budget"], row["totals"]["spend"]) for row in rows] == [(50, 70), (30, 210)]
+
+
+@pytest.mark.parametrize("name", ["%", " wool  100 "])
+def test_search_matches_literal_words_in_any_case(run_tool, other_campaign, name):
+    assert [row["name"] for row in run_tool("find_campaigns", name=name)["campaigns"]] == [other_campaign.name]
+
+
+def test_findings_name_their_campaign(run_tool, other_campaign):
+    findings = run_tool("get_findings")["findings"]
+
+    assert (other_campaign.name, "spend_without_purchases") in [
+        (finding["campaign"]["name"], finding["code"]) for finding in findings
+    ]
+
+
+def test_proposals_have_their_values_in_major_units(run_tool, member, campaign):
+    submit_proposal(member, build_budget_body(campaign, 7050))
+
+    [proposal] = run_tool("get_proposals", state_group="waiting")["proposals"]
+
+    assert (proposal["before"], proposal["after"]) == ({"daily_budget": 50}, {"daily_budget": 70.5})
+
+
+def test_applied_change_is_in_the_history_with_pending_impact_checks(run_tool, owner, campaign):
+    post_action(owner, submit_approved_proposal(owner, owner, build_budget_body(campaign)), "apply")
+
+    [proposal] = run_tool("get_campaign_history", campaign_id=campaign.id)["proposals"]
+    [change] = run_tool("get_impact_checks")["changes"]
+
+    assert (proposal["state"], [check["state"] for check in change["checks"]]) == ("applied", ["pending", "pending"])
