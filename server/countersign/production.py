@@ -14,6 +14,7 @@ from pydantic_settings import SettingsConfigDict
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from countersign.app import create_app
+from countersign.assistant.hosted_model import create_hosted_model
 from countersign.core.adapters import Adapters
 from countersign.core.redis_relay import RedisSocketRelay
 from countersign.core.settings import Settings
@@ -56,6 +57,15 @@ class ProductionSettings(Settings):
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
         return self
 
+    @model_validator(mode="after")
+    def validate_assistant_settings(self) -> Self:
+        if bool(self.assistant_base_url) != bool(self.assistant_model_name):
+            raise ValueError("ASSISTANT_BASE_URL and ASSISTANT_MODEL_NAME must be set together")
+        url = urlsplit(self.assistant_base_url)
+        if self.assistant_base_url and not (url.scheme in ("https", "http") and url.hostname):
+            raise ValueError("ASSISTANT_BASE_URL must be an https:// or http:// address")
+        return self
+
 
 def create_production_app() -> Flask:
     settings = load_settings()
@@ -65,6 +75,7 @@ def create_production_app() -> Flask:
         push_sender=SocketPushSender(),
         socket_relay=RedisSocketRelay(settings),
         clock=lambda: datetime.now(UTC),
+        assistant_model=create_hosted_model(settings),
     )
     app = create_app(settings, adapters)
     proxy_count = settings.trusted_proxy_count

@@ -5,6 +5,7 @@ from typing import Any
 
 from celery import Celery, Task
 
+from countersign.assistant.tasks import recover_replies
 from countersign.auth.tasks import prune_email_codes
 from countersign.images.tasks import prune_images
 from countersign.impact.tasks import enqueue_captures
@@ -20,6 +21,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
     (recover_applies, timedelta(seconds=30)),
     (continue_batches, timedelta(seconds=10)),
+    (recover_replies, timedelta(seconds=30)),
     (continue_plans, timedelta(seconds=30)),
     (enqueue_captures, timedelta(seconds=30)),
     (prune_images, timedelta(hours=1)),

@@ -10,6 +10,7 @@ from countersign.app import create_app
 from countersign.core.adapters import Adapters
 from countersign.core.redis_relay import RedisSocketRelay
 from countersign.core.smtp_mailer import SmtpMailer
+from dev.demo_model.model import DemoModel
 from dev.environment import create_dev_settings
 from dev.push_sender import LoggingPushSender
 
@@ -28,5 +29,6 @@ def create_dev_app(smtp_port: int, clock: Callable[[], datetime]) -> Flask:
         push_sender=LoggingPushSender(),
         socket_relay=RedisSocketRelay(settings),
         clock=clock,
+        assistant_model=DemoModel(),
     )
     return create_app(settings, adapters)

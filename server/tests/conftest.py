@@ -8,6 +8,7 @@ from countersign.audit.models import AuditEvent
 from countersign.core.adapters import Adapters
 from countersign.core.database import Base, db
 from dev.environment import create_dev_settings, create_temporary_database
+from tests.fakes.assistant_model import ScriptedModel
 from tests.fakes.clock import FakeClock
 from tests.fakes.executor import InlineExecutor
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
@@ -26,6 +27,7 @@ def adapters():
         push_sender=CollectingPushSender(),
         socket_relay=InMemorySocketRelay(),
         clock=FakeClock(),
+        assistant_model=ScriptedModel(),
         executor=InlineExecutor(),
     )
 
@@ -61,6 +63,7 @@ def app(migrated_app, adapters, graph_server):
     adapters.push_sender.reset()
     adapters.socket_relay.reset()
     adapters.clock.reset()
+    adapters.assistant_model.reset()
     graph_server.graph.reset()
     limiter.reset()
     with migrated_app.app_context():

@@ -5,6 +5,7 @@ from flask_smorest import Api, Blueprint
 
 from countersign.api import (
     accounts,
+    assistant,
     auth,
     batches,
     campaigns,
@@ -28,6 +29,7 @@ from countersign.api.schemas.base import ErrorSchema
 BLUEPRINTS: list[Blueprint] = [
     accounts.blueprint,
     campaigns.blueprint,
+    assistant.blueprint,
     auth.blueprint,
     batches.blueprint,
     emergency_stop.blueprint,

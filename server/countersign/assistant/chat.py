@@ -12,11 +12,13 @@ from countersign.assistant.errors import MessageIdConflictError, ReplyInProgress
 from countersign.assistant.models import IS_UNFINISHED, ChatMessage, MessageRole, MessageState
 from countersign.assistant.reply_states import end_replies, fail_stalled_replies
 from countersign.assistant.tasks import write_reply
-from countersign.core.database import db
+from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.core.runtime import get_now
 from countersign.core.tasks import enqueue_task
+from countersign.images.models import Image
+from countersign.images.storage import delete_unreferenced_images
 from countersign.organizations.live_events import emit_to_user
 from countersign.organizations.models import Membership
 from countersign.proposals.plans.image_access import can_view_image
@@ -101,9 +103,11 @@ def retry_reply(membership: Membership, reply: ChatMessage) -> None:
 
 
 def clear_chat(membership: Membership) -> None:
-    """Delete the messages and their drafts. The proposals that were sent from them remain."""
+    """Delete the messages with their drafts and photos. Proposals that were sent from them remain, with their photos."""
     _lock_chat(membership)
-    db.session.execute(delete(ChatMessage).where(build_chat_filter(membership)))
+    statement = delete(ChatMessage).where(build_chat_filter(membership)).returning(ChatMessage.image_id)
+    image_ids = [*filter(None, db.session.scalars(statement))]
+    delete_unreferenced_images(build_id_filter(Image.id, image_ids))
     emit_to_user("assistant.changed", membership.user_id, membership.org_id)
     db.session.commit()
 

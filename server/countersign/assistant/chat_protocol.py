@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Generator, Iterable
 from dataclasses import dataclass
 from functools import partial
+from json import JSONDecodeError
 from typing import TYPE_CHECKING
 
 import openai
@@ -65,6 +66,8 @@ def stream_completion(settings: Settings, request: ModelRequest) -> Generator[st
     except openai.APIError as error:
         status_code = error.status_code if isinstance(error, openai.APIStatusError) else None
         raise ModelError(classify_error(error), f"{type(error).__name__}, status_code={status_code}") from None
+    except JSONDecodeError:
+        raise ModelError(ModelErrorKind.UNAVAILABLE, "An event of the stream is not JSON") from None
 
 
 def create_client(settings: Settings) -> openai.OpenAI:

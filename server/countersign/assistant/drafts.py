@@ -29,8 +29,12 @@ class DraftView:
     viewer: Membership
 
     @property
+    def proposal_id(self) -> UUID | None:
+        return self.row.proposal.id if self.row.proposal else None
+
+    @property
     def can_send(self) -> bool:
-        return self.row.proposal_id is None and self.viewer.has_permission(Permission.PROPOSE)
+        return self.row.proposal is None and self.viewer.has_permission(Permission.PROPOSE)
 
     @property
     def campaign(self) -> CampaignReference:
@@ -49,6 +53,7 @@ def load_draft_views(viewer: Membership, message_ids: Sequence[UUID]) -> dict[UU
     statement = (
         select(Draft)
         .options(joinedload(Draft.account), joinedload(Draft.campaign), joinedload(Draft.ad_set))
+        .options(joinedload(Draft.proposal).load_only(Proposal.id))
         .where(build_id_filter(Draft.message_id, message_ids))
         .where(build_access_filter(viewer, Draft.org_id, Draft.ad_account_id))
         .order_by(Draft.sequence_number)
@@ -69,13 +74,15 @@ def get_draft_view(user_id: UUID, draft_id: UUID) -> DraftView:
 def send_draft(user_id: UUID, draft_id: UUID) -> Proposal:
     """Propose the stored values. A draft that was already sent returns its proposal."""
     draft = get_draft_view(user_id, draft_id).row
-    if draft.proposal_id:
-        return get_proposal(user_id, draft.proposal_id)
+    if draft.proposal:
+        return get_proposal(user_id, draft.proposal.id)
     if draft.campaign_id is None:
         return _propose(user_id, PlanRequest(draft.id, draft.ad_account_id, parse_plan(draft.after), draft.reason))
     return _propose(
         user_id,
-        ChangeRequest(draft.id, draft.type, draft.campaign_id, draft.before, draft.after, draft.reason, draft.ad_set_id),
+        ChangeRequest(
+            draft.id, draft.type, draft.campaign_id, draft.before, draft.after, draft.reason, draft.ad_set_id
+        ),
     )
 
 

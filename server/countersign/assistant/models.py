@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Identity, Index, select, text
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Identity, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import AdSet, Campaign
@@ -106,7 +106,7 @@ class Draft(Base):
 
     __tablename__ = "assistant_drafts"
 
-    id: Mapped[UuidPrimaryKey] = mapped_column()
+    id: Mapped[UuidPrimaryKey]
     sequence_number: Mapped[int] = mapped_column(Identity())
     message_id: Mapped[UUID] = mapped_column(ForeignKey("chat_messages.id", ondelete="CASCADE"), index=True)
     org_id: Mapped[UUID]
@@ -119,10 +119,7 @@ class Draft(Base):
     after: Mapped[JsonObject]
     reason: Mapped[str]
 
-    proposal_id: Mapped[UUID | None] = column_property(
-        select(Proposal.id).where(Proposal.id == id).correlate_except(Proposal).scalar_subquery()
-    )
-
+    proposal: Mapped[Proposal | None] = relationship(primaryjoin="foreign(Draft.id) == Proposal.id", viewonly=True)
     message: Mapped[ChatMessage] = relationship()
     account: Mapped[AdAccount] = relationship()
     campaign: Mapped[Campaign | None] = relationship()

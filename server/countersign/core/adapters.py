@@ -9,6 +9,8 @@ from uuid import UUID
 
 from flask_mail import Message
 
+from countersign.core.assistant_model import AssistantModel
+
 
 class Mailer(Protocol):
     def send(self, message: Message) -> None: ...
@@ -43,5 +45,7 @@ class Adapters:
     push_sender: PushSender
     socket_relay: SocketRelay
     clock: Callable[[], datetime]
+    # None if the operator has not set up the assistant.
+    assistant_model: AssistantModel | None = None
     # Runs after-commit callbacks in order and outside the request, which therefore never waits for Redis.
     executor: Executor = field(default_factory=lambda: ThreadPoolExecutor(max_workers=1))

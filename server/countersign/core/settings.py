@@ -32,6 +32,13 @@ class Settings(BaseSettings):
     meta_write_timeout_seconds: float = 5
     meta_sync_timeout_seconds: float = 60
 
+    # There is no default provider: without an address, the assistant is not set up.
+    assistant_base_url: str = ""
+    assistant_model_name: str = ""
+    assistant_api_key: SecretStr | None = None
+    assistant_provider_name: str = ""
+    assistant_timeout_seconds: float = Field(default=60, gt=0)
+
     @field_validator("token_encryption_keys")
     @classmethod
     def validate_encryption_keys(cls, keys: SecretStr) -> SecretStr:

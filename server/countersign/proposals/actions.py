@@ -5,7 +5,7 @@ from enum import StrEnum
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.authorization import can_apply, can_approve
 from countersign.proposals.change_rules import list_allowed_changes
-from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState, ProposalType
+from countersign.proposals.models import OPEN_STATES, Proposal, ProposalSource, ProposalState, ProposalType
 from countersign.proposals.states import is_past_expiry
 
 REPEATABLE_STATES = (ProposalState.EXPIRED, ProposalState.OUT_OF_DATE, ProposalState.REJECTED, ProposalState.FAILED)
@@ -15,6 +15,7 @@ class ProposalAction(StrEnum):
     APPROVE = "approve"
     REJECT = "reject"
     APPLY = "apply"
+    ALLOW_ASSISTANT_APPLY = "allow_assistant_apply"
     WITHDRAW = "withdraw"
 
 
@@ -32,10 +33,12 @@ def list_allowed_actions(proposal: Proposal, viewer: Membership, approver: Membe
     if proposal.state not in OPEN_STATES or is_past_expiry(proposal):
         return []
     is_approved = proposal.state == ProposalState.APPROVED
+    is_applicable = is_approved and can_apply(viewer, proposal) and can_approve(approver, proposal)
     conditions = {
         ProposalAction.APPROVE: not is_approved and can_approve(viewer, proposal),
         ProposalAction.REJECT: viewer.has_permission(Permission.APPROVE),
-        ProposalAction.APPLY: is_approved and can_apply(viewer, proposal) and can_approve(approver, proposal),
+        ProposalAction.APPLY: is_applicable,
+        ProposalAction.ALLOW_ASSISTANT_APPLY: is_applicable and proposal.source == ProposalSource.ASSISTANT,
         ProposalAction.WITHDRAW: viewer.user_id == proposal.proposed_by_id,
     }
     return [action for action, is_allowed in conditions.items() if is_allowed]

@@ -115,6 +115,7 @@ class Proposal(Base):
     # Set once, by the only process that may send the write.
     write_started_at: Mapped[datetime | None]
     applied_at: Mapped[datetime | None]
+    assistant_apply_allowed: Mapped[bool] = mapped_column(default=False, server_default=text("false"))
     failure_code: Mapped[FailureCode | None]
     failure_message: Mapped[str | None]
 

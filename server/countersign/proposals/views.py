@@ -34,6 +34,7 @@ class TimelineKind(StrEnum):
     APPROVED = "approved"
     REJECTED = "rejected"
     WITHDRAWN = "withdrawn"
+    ASSISTANT_APPLY_ALLOWED = "assistant_apply_allowed"
     APPLYING = "applying"
     RELEASED = "released"
     APPLIED = "applied"

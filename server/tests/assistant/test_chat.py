@@ -1,4 +1,3 @@
-from datetime import timedelta
 from functools import partial
 from uuid import uuid4
 
@@ -32,7 +31,7 @@ def post_reply_action(member, action, reply=None):
 
 def test_reply_streams_to_the_asking_user_only(member, owner, model, clock):
     own_socket, other_socket = connect_socket(member.client), connect_socket(owner.client)
-    pass_time = partial(clock.advance, timedelta(seconds=1))
+    pass_time = partial(clock.advance, seconds=1)
     model.script([build_call("get_summary")], [pass_time, "Spend ", pass_time, "is flat."])
 
     reply = ask_question(member)
@@ -137,6 +136,15 @@ def test_clearing_deletes_only_the_own_chat(member, owner):
     assert (len(list_messages(member)["items"]), len(list_messages(owner)["items"])) == (0, 2)
 
 
+def test_clearing_deletes_the_attached_photos(member):
+    image_id = upload_image(member)
+    ask_question(member, imageId=image_id)
+
+    member.client.delete("/assistant/messages", query_string={"orgId": member.membership.org_id})
+
+    assert member.client.get(f"/images/{image_id}").status_code == 404
+
+
 def test_cancelled_reply_keeps_no_later_text_and_no_draft(member, model, campaign):
     model.script([build_budget_call(campaign)], [partial(post_reply_action, member, "cancel"), "Late text"])
 
@@ -176,7 +184,7 @@ def test_complete_reply_cannot_be_retried(member):
 def test_lost_task_ends_as_failed_without_a_worker(member, clock, queued_tasks):
     ask_question(member)
 
-    clock.advance(timedelta(minutes=2))
+    clock.advance(minutes=2)
 
     reply = get_latest_reply(member)
     assert (reply["state"], reply["failure"]) == ("failed", "interrupted")
@@ -190,7 +198,7 @@ def test_killed_worker_is_announced_as_failed_and_not_asked_again(member, model,
     socket = connect_socket(member.client)
 
     write_reply(*queued_tasks[0])
-    clock.advance(timedelta(minutes=2))
+    clock.advance(minutes=2)
     recover_replies()
 
     assert [event["subjectId"] for event in receive_events(socket, "assistant.changed")] == [reply["id"]]

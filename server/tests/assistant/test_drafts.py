@@ -48,7 +48,13 @@ def post_assistant_apply(applier, proposal_id):
 
 
 def build_plan_call(graph, account, image_id):
-    ad = {"image_id": image_id, "text": "Warm", "headline": "New", "link": "https://example.com", "call_to_action": "SHOP_NOW"}
+    ad = {
+        "image_id": image_id,
+        "text": "Warm",
+        "headline": "New",
+        "link": "https://example.com",
+        "call_to_action": "SHOP_NOW",
+    }
     return build_call(
         "draft_campaign_plan",
         account_id=account.id,
@@ -137,7 +143,11 @@ def test_edited_draft_is_proposed_once_with_the_edited_values(member, campaign, 
 
     proposal = post_draft(member, draft).json
 
-    assert (proposal["after"], proposal["source"], count_waiting(member)) == ({"dailyBudgetMinor": 6500}, "assistant", 1)
+    assert (proposal["after"], proposal["source"], count_waiting(member)) == (
+        {"dailyBudgetMinor": 6500},
+        "assistant",
+        1,
+    )
 
 
 def test_edit_follows_the_budget_rules(member, campaign, draft):
@@ -192,7 +202,10 @@ def test_stop_refuses_the_permission(owner, graph, approved_id):
 def test_allowed_proposal_is_still_compared_with_its_baseline(applier, graph, campaign, approved_id):
     graph.edit_object(campaign.external_id, daily_budget=9000)
 
-    assert (get_refusal(post_assistant_apply(applier, approved_id)), graph.writes) == ((409, "proposal_out_of_date"), [])
+    assert (get_refusal(post_assistant_apply(applier, approved_id)), graph.writes) == (
+        (409, "proposal_out_of_date"),
+        [],
+    )
 
 
 def test_plan_with_a_photo_becomes_a_paused_campaign(member, approver, applier, graph, account, model):

@@ -38,7 +38,9 @@ def build_fragment_event(index, call_id=None, **function):
 class StubHandler(BaseHTTPRequestHandler):
     def do_POST(self):
         stub = self.server
-        stub.requests.append((self.path, self.headers, json.loads(self.rfile.read(int(self.headers["Content-Length"])))))
+        stub.requests.append(
+            (self.path, self.headers, json.loads(self.rfile.read(int(self.headers["Content-Length"]))))
+        )
         self.send_response(stub.status)
         for name, value in {"Content-Type": "text/event-stream", **stub.headers}.items():
             self.send_header(name, value)

@@ -1,6 +1,5 @@
 """Whatever the model asks for, nothing is written or leaked, and the reply says what was refused."""
 
-from datetime import timedelta
 from functools import partial
 from itertools import repeat
 
@@ -106,7 +105,8 @@ def test_ad_set_of_another_campaign_gives_no_draft(member, graph, account, campa
 
 
 @pytest.mark.parametrize(
-    "arguments", ['{"name": ', "[]", "null", '{"name": 5}', '{"org_id": "x"}', '{"name": "\\u0000"}', '{"name": "\ud800"}']
+    "arguments",
+    ['{"name": ', "[]", "null", '{"name": 5}', '{"org_id": "x"}', '{"name": "\\u0000"}', '{"name": "\ud800"}'],
 )
 def test_malformed_arguments_are_reported_to_the_model(member, model, arguments):
     reply = ask_with_calls(member, ToolCall("call_1", "find_campaigns", arguments))
@@ -146,7 +146,7 @@ def test_endless_text_is_stopped(member, model):
 
 
 def test_slow_stream_is_stopped(member, model, clock):
-    model.script([partial(clock.advance, timedelta(seconds=50)), ""] * 5)
+    model.script([partial(clock.advance, seconds=50), ""] * 5)
 
     assert ask_question(member)["failure"] == "timed_out"
 

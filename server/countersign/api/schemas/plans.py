@@ -12,7 +12,10 @@ from countersign.proposals.plans.creation import PlanRequest
 from countersign.proposals.plans.models import StepKind
 from countersign.proposals.plans.plan import (
     MAX_AD_COUNT,
+    MAX_AD_TEXT_LENGTH,
     MAX_AGE,
+    MAX_LINK_LENGTH,
+    MAX_NAME_LENGTH,
     MIN_AGE,
     CallToAction,
     CampaignPlan,
@@ -22,9 +25,6 @@ from countersign.proposals.plans.plan import (
 )
 from countersign.proposals.plans.views import StepStatus
 
-MAX_NAME_LENGTH = 200
-MAX_AD_TEXT_LENGTH = 2000
-MAX_LINK_LENGTH = 1000
 MAX_META_ID_LENGTH = 40
 AGE_RANGE = validate.Range(min=MIN_AGE, max=MAX_AGE)
 

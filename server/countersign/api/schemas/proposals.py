@@ -56,6 +56,7 @@ class ProposalSchema(ViewSchema):
     is_self_approved = fields.Boolean()
     applied_by = fields.Nested(UserReferenceSchema, allow_none=True)
     applied_at = fields.DateTime(allow_none=True)
+    assistant_apply_allowed = fields.Boolean()
     failure_code = fields.Enum(FailureCode, by_value=True, allow_none=True)
     failure_message = fields.String(allow_none=True)
 

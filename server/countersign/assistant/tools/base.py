@@ -42,6 +42,8 @@ class Tool(Generic[Arguments]):
 def get_chat_resource(membership: Membership, model: type[Resource], resource_id: UUID) -> Resource:
     """A chat belongs to one organization, so the user's other organizations are inaccessible from it."""
     resource = db.session.get(model, resource_id)
-    if not (resource and resource.org_id == membership.org_id and membership.can_access_account(resource.ad_account_id)):
+    if not (
+        resource and resource.org_id == membership.org_id and membership.can_access_account(resource.ad_account_id)
+    ):
         raise NotFoundError(f"{model.__name__} id={resource_id} was not found")
     return resource

@@ -12,6 +12,9 @@ MIN_AGE = 18
 # Meta reads this maximum as "65 and over".
 MAX_AGE = 65
 MAX_AD_COUNT = 5
+MAX_NAME_LENGTH = 200
+MAX_AD_TEXT_LENGTH = 2000
+MAX_LINK_LENGTH = 1000
 
 
 class Objective(StrEnum):
