@@ -56,12 +56,12 @@ export function useInvalidateProposals(): () => Promise<unknown> {
     Promise.all([PROPOSALS_KEY, CAMPAIGNS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
-export function useCreateProposalMutation() {
+export function useCreateProposalMutation(postRequest = createProposal) {
   const orgId = useOrgId();
   const queryClient = useQueryClient();
   const invalidateProposals = useInvalidateProposals();
   return useMutation({
-    mutationFn: createProposal,
+    mutationFn: postRequest,
     onSuccess: (proposal) => {
       queryClient.setQueryData(buildProposalKey(orgId, proposal.id), proposal);
       void invalidateProposals();

@@ -7,6 +7,8 @@ export type LiveEventName =
   | "connected"
   | "account.changed"
   | "account.synced"
+  | "assistant.changed"
+  | "assistant.progress"
   | "finding.changed"
   | "inbox.changed"
   | "membership.changed"

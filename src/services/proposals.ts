@@ -47,5 +47,6 @@ export async function createProposal(request: ChangeRequest | Schemas["PlanReque
 
 export async function sendProposalCommand(proposalId: string, command: ProposalCommand) {
   const body = command.action === "reject" ? { note: command.note } : undefined;
-  return (await apiClient.post<ProposalDetail>(`/proposals/${proposalId}/${command.action}`, body)).data;
+  const path = `/proposals/${proposalId}/${command.action.replaceAll("_", "-")}`;
+  return (await apiClient.post<ProposalDetail>(path, body)).data;
 }

@@ -103,7 +103,7 @@ def retry_reply(membership: Membership, reply: ChatMessage) -> None:
 
 
 def clear_chat(membership: Membership) -> None:
-    """Delete the messages with their drafts and photos. Proposals that were sent from them remain, with their photos."""
+    """Delete the messages with their drafts and photos. Sent proposals remain, with the photos that they use."""
     _lock_chat(membership)
     statement = delete(ChatMessage).where(build_chat_filter(membership)).returning(ChatMessage.image_id)
     image_ids = [*filter(None, db.session.scalars(statement))]

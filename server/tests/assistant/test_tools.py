@@ -22,7 +22,7 @@ def other_campaign(graph, account, campaign):
     """Spends 30 a day without purchases, while campaign spends 10 a day at a ROAS of 4."""
     other_campaign = create_campaign(graph, account, "100% Wool", daily_budget=3000)
     set_daily_insights(graph, campaign.external_id, range(1, 15), spend="10", purchases=1, purchase_value="40")
-    set_daily_insights(graph, other_campaign.external_id, range(1, 15), spend="30", impressions=1000)
+    set_daily_insights(graph, other_campaign.external_id, range(1, 15), spend="30", impressions=9000, clicks=90)
     set_daily_insights(graph, other_campaign.external_id, range(8, 15), spend="30", purchases=3, purchase_value="90")
     sync_accounts(account)
     return other_campaign

@@ -1,5 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import Send from "lucide-react-native/icons/send";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -9,6 +10,7 @@ import type { ProposalAction } from "@/services/proposals";
 
 /** In display order: the main action is last, nearest the thumb. */
 const ACTION_BUTTONS = [
+  { action: "allow_assistant_apply", labelKey: "assistant.apply.allow", variant: "outline", icon: Sparkles },
   { action: "withdraw", labelKey: "proposals.actions.withdraw", variant: "secondary", icon: undefined },
   { action: "reject", labelKey: "proposals.actions.reject", variant: "dangerOutline", icon: undefined },
   { action: "approve", labelKey: "proposals.actions.approve", variant: "primary", icon: Check },
@@ -36,7 +38,7 @@ export function ProposalActionButtons({ actions, pendingAction, isDisabled, onPr
           isLoading={pendingAction === action}
           isDisabled={isDisabled || (pendingAction !== null && pendingAction !== action)}
           onPress={() => onPress(action)}
-          style={styles.button}
+          style={action === "allow_assistant_apply" ? styles.wideButton : styles.button}
         />
       ))}
     </Row>
@@ -44,4 +46,4 @@ export function ProposalActionButtons({ actions, pendingAction, isDisabled, onPr
 }
 
 // Two buttons fit on a line, so a third one gets its own.
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "40%" } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "40%" }, wideButton: { width: "100%" } });

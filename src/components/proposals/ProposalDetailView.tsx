@@ -33,6 +33,7 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
   const [openOverlay, setOpenOverlay] = useState<"reject" | "withdraw" | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
   const isOutcomeUnknown = isTransportError(failure?.error) && query.isError;
+  const isApplyRefused = failure?.action === "apply" || failure?.action === "allow_assistant_apply";
   const isDisabled = useIsOffline() || isOutcomeUnknown;
 
   function handleAction(action: ProposalAction) {
@@ -68,7 +69,7 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
       >
         {!isOutcomeUnknown && <RefreshErrorNotice query={query} />}
         <ProposalHero proposal={proposal} />
-        <ProposalNotices proposal={proposal} isApplyRefused={failure?.action === "apply"} />
+        <ProposalNotices proposal={proposal} isApplyRefused={isApplyRefused} />
         {proposal.plan && <PlanOutcome proposal={proposal} plan={proposal.plan} />}
         <BaselineDifferences proposal={proposal} />
         <ProposalImpactSection proposal={proposal} />

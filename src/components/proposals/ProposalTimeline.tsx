@@ -1,5 +1,6 @@
 import PenLine from "lucide-react-native/icons/pen-line";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -20,6 +21,7 @@ import { STATE_APPEARANCES } from "./proposalStates";
 const EVENT_APPEARANCES = {
   ...STATE_APPEARANCES,
   created: { icon: PenLine, tone: "primary" },
+  assistant_apply_allowed: { icon: Sparkles, tone: "primary" },
   released: { icon: RotateCcw, tone: "warning" },
 } as const;
 
@@ -28,6 +30,7 @@ const EVENT_TITLE_KEYS = {
   approved: "proposals.timeline.approved",
   rejected: "proposals.timeline.rejected",
   withdrawn: "proposals.timeline.withdrawn",
+  assistant_apply_allowed: "assistant.apply.timeline",
   applying: "proposals.timeline.applying",
   released: "proposals.timeline.released",
   applied: "proposals.timeline.applied",

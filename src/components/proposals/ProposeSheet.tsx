@@ -13,7 +13,7 @@ import { QueryFallback } from "@/components/ui/QueryFallback";
 import { showToast } from "@/components/ui/showToast";
 import { useDeviceServices } from "@/device/DeviceServicesContext";
 import { useCreateProposalMutation } from "@/hooks/useProposals";
-import type { ChangeRequest, ProposalDetail } from "@/services/proposals";
+import type { ChangeRequest, createProposal, ProposalDetail } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
 
 import { BudgetField } from "./BudgetField";
@@ -33,15 +33,21 @@ const TITLE_KEYS = {
   set_daily_budget: "proposals.propose.budgetTitle",
 } as const;
 
-type ProposeSheetProps = { draft: ProposalDraft; onClose: () => void; onProposed?: (proposal: ProposalDetail) => void };
+type ProposeSheetProps = {
+  draft: ProposalDraft;
+  /** Replaces the API call that creates the proposal. */
+  postRequest?: typeof createProposal;
+  onClose: () => void;
+  onProposed?: (proposal: ProposalDetail) => void;
+};
 
 /** Open while it is mounted: `{draft && <ProposeSheet draft={draft} onClose={…} />}`. */
-export function ProposeSheet({ draft, onClose, onProposed }: ProposeSheetProps) {
+export function ProposeSheet({ draft, postRequest, onClose, onProposed }: ProposeSheetProps) {
   const { t } = useTranslation();
   const { playHaptic } = useDeviceServices();
   const isOffline = useIsOffline();
   const { campaignQuery, target, form, change } = useProposeForm(draft);
-  const mutation = useCreateProposalMutation();
+  const mutation = useCreateProposalMutation(postRequest);
   // One id for every attempt, so that a retry after a lost response cannot create a second proposal.
   const [proposalId] = useState(randomUUID);
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<ChangeRequest | null>(null);

@@ -14,6 +14,7 @@ const PROMPT_KEYS = {
   approve: "proposals.prompt.approve",
   reject: "proposals.prompt.reject",
   apply: "proposals.prompt.apply",
+  allow_assistant_apply: "assistant.apply.prompt",
 } as const;
 
 const RESULT_TOASTS = {

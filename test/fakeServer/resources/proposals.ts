@@ -40,6 +40,7 @@ export function buildProposal(overrides: Partial<ProposalDetail> = {}): Proposal
     isSelfApproved: false,
     appliedBy: null,
     appliedAt: null,
+    assistantApplyAllowed: false,
     failureCode: null,
     failureMessage: null,
     allowedActions: ["approve", "reject"],

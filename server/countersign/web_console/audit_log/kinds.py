@@ -38,6 +38,7 @@ WORDINGS = {
     "proposal.approved": Wording("{actor} approved {subject}", "check", "success"),
     "proposal.rejected": Wording("{actor} rejected {subject}", "x", "danger"),
     "proposal.withdrawn": Wording("{actor} withdrew {subject}", "undo-2"),
+    "proposal.assistant_apply_allowed": Wording("{actor} allowed the assistant to apply {subject}", "check"),
     "proposal.applying": Wording("{actor} started applying {subject}", "play"),
     "proposal.write_started": Wording("Countersign began sending {subject} to Meta", "play"),
     "proposal.released": Wording("Nothing was sent to Meta for {subject}, which stays approved", "undo-2", "warning"),
