@@ -1,15 +1,21 @@
-"""The signed-in user's profile and device sessions."""
+"""The signed-in user's profile, password, device sessions and account deletion."""
 
 from uuid import UUID
 
+from countersign.account_deletion import delete_account
+from countersign.api import rate_limits
 from countersign.api.authentication import get_request_session, get_request_user
 from countersign.api.blueprint import create_blueprint
+from countersign.api.schemas.account_deletion import AccountDeletionCheckSchema, AccountDeletionRequestSchema
 from countersign.api.schemas.base import PageQuerySchema
+from countersign.api.schemas.passwords import PasswordChangeRequestSchema
 from countersign.api.schemas.users import DevicePageSchema, SignOutResultSchema, UserSchema, UserUpdateSchema
 from countersign.auth.devices import list_device_sessions, sign_out_device, sign_out_other_devices
 from countersign.auth.models import DeviceSession, User
+from countersign.auth.password_changes import change_password
 from countersign.auth.users import update_profile
 from countersign.core.pagination import Page
+from countersign.organizations.ownership import list_solely_owned_organizations
 
 blueprint = create_blueprint("me")
 
@@ -27,6 +33,31 @@ def get_me() -> User:
 def patch_me(name: str | None = None, locale: str | None = None) -> User:
     """Change the display name or the language."""
     return update_profile(get_request_user(), name, locale)
+
+
+@blueprint.post("/me/password")
+@blueprint.arguments(PasswordChangeRequestSchema, as_kwargs=True)
+@blueprint.response(204)
+@rate_limits.limit_failed_passwords_per_session
+def post_password(current_password: str, new_password: str) -> None:
+    """Change the password and sign out every other device."""
+    change_password(get_request_session(), current_password, new_password)
+
+
+@blueprint.get("/me/deletion")
+@blueprint.response(200, AccountDeletionCheckSchema)
+def get_deletion_check() -> dict[str, object]:
+    """List the organizations that must be transferred or deleted before the account can be."""
+    return {"solely_owned_organizations": list_solely_owned_organizations(get_request_user().id)}
+
+
+@blueprint.post("/me/deletion")
+@blueprint.arguments(AccountDeletionRequestSchema, as_kwargs=True)
+@blueprint.response(204)
+@rate_limits.limit_failed_passwords_per_session
+def post_deletion(password: str) -> None:
+    """Delete the account. A sole owner gets 409 last_owner, with the organizations in the details."""
+    delete_account(get_request_user(), password)
 
 
 @blueprint.get("/me/devices")

@@ -14,8 +14,14 @@ from flask import Flask, Response, g, request
 from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
 
+from countersign.api.authentication import get_request_session
 from countersign.api.error_handlers import create_error_response
-from countersign.auth.errors import CodeAttemptsExceededError, CodeIncorrectError, InvalidCredentialsError
+from countersign.auth.errors import (
+    CodeAttemptsExceededError,
+    CodeIncorrectError,
+    InvalidCredentialsError,
+    PasswordIncorrectError,
+)
 from countersign.auth.models import EmailCode
 from countersign.auth.users import normalize_email
 from countersign.core.database import db
@@ -62,12 +68,17 @@ def get_body_email() -> str:
     body = request.get_json()
     if "email" in body:
         return normalize_email(body["email"])
-    email_code = db.session.get(EmailCode, UUID(body["signUpId"]))
-    return email_code.email if email_code else str(body["signUpId"])
+    code_id: str = body.get("signUpId") or body["resetId"]
+    email_code = db.session.get(EmailCode, UUID(code_id))
+    return email_code.email if email_code else code_id
 
 
 def get_email_and_address_key() -> str:
     return f"{get_email_key()}:{get_remote_address()}"
+
+
+def get_session_key() -> str:
+    return str(get_request_session().id)
 
 
 def get_error_code(response: Response) -> str | None:
@@ -77,7 +88,7 @@ def get_error_code(response: Response) -> str | None:
 
 
 def is_failed_login(response: Response) -> bool:
-    return get_error_code(response) == InvalidCredentialsError.code
+    return get_error_code(response) in (InvalidCredentialsError.code, PasswordIncorrectError.code)
 
 
 def is_failed_code(response: Response) -> bool:
@@ -99,6 +110,10 @@ limit_failed_logins_per_email = limiter.shared_limit(
 )
 limit_failed_logins_per_address = limiter.shared_limit(
     "100 per 15 minutes", "failed-logins", deduct_when=is_failed_login
+)
+# Per session, so that failures on a stolen device cannot stop the user from changing the password on another.
+limit_failed_passwords_per_session = limiter.shared_limit(
+    "10 per hour", "failed-passwords", key_func=get_session_key, deduct_when=is_failed_login
 )
 limit_failed_codes_per_email = limiter.shared_limit(
     "20 per hour", "failed-codes", key_func=get_email_key, deduct_when=is_failed_code

@@ -1,4 +1,5 @@
 import unicodedata
+from functools import partial
 from typing import Any
 
 from marshmallow import fields, validate
@@ -13,6 +14,9 @@ from countersign.core.locales import DEFAULT_LOCALE
 MAX_EMAIL_LENGTH = 254
 # Spaces, dashes, line breaks, and the invisible direction marks that come with text copied from a mail.
 SEPARATOR_CATEGORIES = {"Zs", "Pd", "Cc", "Cf"}
+
+NewPassword = partial(fields.String, validate=validate.Length(min=MIN_PASSWORD_LENGTH, max=MAX_PASSWORD_LENGTH))
+CurrentPassword = partial(fields.String, validate=validate.Length(min=1, max=MAX_PASSWORD_LENGTH))
 
 
 class EmailAddress(Text):
@@ -42,7 +46,7 @@ class Code(fields.String):
 class SignUpRequestSchema(RequestSchema):
     name = UserName(required=True)
     email = EmailAddress(required=True)
-    password = fields.String(required=True, validate=validate.Length(min=MIN_PASSWORD_LENGTH, max=MAX_PASSWORD_LENGTH))
+    password = NewPassword(required=True)
     locale = Locale(load_default=DEFAULT_LOCALE)
 
 
@@ -62,17 +66,20 @@ class VerifyRequestSchema(DeviceRequestSchema):
 
 class LoginRequestSchema(DeviceRequestSchema):
     email = EmailAddress(required=True)
-    password = fields.String(required=True, validate=validate.Length(min=1, max=MAX_PASSWORD_LENGTH))
+    password = CurrentPassword(required=True)
 
 
-class PendingSignUpSchema(ResponseSchema):
-    """A sign-up that waits for its code. Dumps an EmailCode."""
+class PendingCodeSchema(ResponseSchema):
+    """An operation that waits for its code. Dumps an EmailCode."""
 
-    sign_up_id = fields.UUID(attribute="id")
     email = fields.String()
     code_expires_at = fields.DateTime(attribute="expires_at")
     # A duration, so that the app's countdown does not depend on the phone's clock.
     resend_in_seconds = fields.Function(get_resend_wait_seconds, metadata={"type": "integer"})
+
+
+class PendingSignUpSchema(PendingCodeSchema):
+    sign_up_id = fields.UUID(attribute="id")
 
 
 class SessionSchema(ResponseSchema):

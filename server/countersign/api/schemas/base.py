@@ -58,7 +58,7 @@ class ErrorSchema(ResponseSchema):
 
 class UserReferenceSchema(ResponseSchema):
     id = fields.UUID()
-    name = fields.String()
+    name = fields.String(metadata={"description": "Empty if the account was deleted."})
 
 
 class OrgQuerySchema(RequestSchema):

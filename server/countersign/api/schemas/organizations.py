@@ -4,6 +4,11 @@ from countersign.api.schemas.base import PageSchema, RequestSchema, ResponseSche
 from countersign.organizations.models import Permission, Role
 
 
+class OrganizationReferenceSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
+
+
 class OrganizationSchema(ResponseSchema):
     """An organization as one member sees it. Dumps a Membership."""
 

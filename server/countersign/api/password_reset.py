@@ -1,0 +1,56 @@
+"""Password reset by emailed code. The routes take no access token, and answer the same for an unknown email."""
+
+from uuid import UUID
+
+from countersign.api import rate_limits
+from countersign.api.auth import sign_in_device
+from countersign.api.blueprint import create_blueprint
+from countersign.api.schemas.auth import SessionSchema
+from countersign.api.schemas.passwords import (
+    PasswordResetConfirmRequestSchema,
+    PasswordResetRequestSchema,
+    PasswordResetResendRequestSchema,
+    PendingPasswordResetSchema,
+)
+from countersign.auth.models import EmailCode
+from countersign.auth.password_changes import complete_password_reset, send_password_reset_code, start_password_reset
+
+blueprint = create_blueprint("password_reset", is_public=True)
+
+
+@blueprint.post("/auth/password-reset")
+@blueprint.doc(security=[])
+@blueprint.arguments(PasswordResetRequestSchema, as_kwargs=True)
+@blueprint.response(201, PendingPasswordResetSchema)
+@rate_limits.limit_bursts_per_email
+@rate_limits.limit_sent_codes_per_email
+@rate_limits.limit_code_requests_per_address
+def post_password_reset(email: str, locale: str) -> EmailCode:
+    """Start a password reset and mail its code."""
+    return start_password_reset(email, locale)
+
+
+@blueprint.post("/auth/password-reset/resend")
+@blueprint.doc(security=[])
+@blueprint.arguments(PasswordResetResendRequestSchema, as_kwargs=True)
+@blueprint.response(200, PendingPasswordResetSchema)
+@rate_limits.limit_bursts_per_email
+@rate_limits.limit_sent_codes_per_email
+@rate_limits.limit_code_requests_per_address
+def post_password_reset_resend(reset_id: UUID) -> EmailCode:
+    """Mail a new code, which replaces the previous one."""
+    return send_password_reset_code(reset_id)
+
+
+@blueprint.post("/auth/password-reset/confirm")
+@blueprint.doc(security=[])
+@blueprint.arguments(PasswordResetConfirmRequestSchema, as_kwargs=True)
+@blueprint.response(200, SessionSchema)
+@rate_limits.limit_bursts_per_email
+@rate_limits.limit_failed_codes_per_email
+@rate_limits.limit_failed_codes_per_address
+def post_password_reset_confirm(
+    reset_id: UUID, code: str, new_password: str, device_name: str, platform: str
+) -> dict[str, object]:
+    """Store the new password, sign out every device and sign this one in."""
+    return sign_in_device(complete_password_reset(reset_id, code, new_password), device_name, platform)

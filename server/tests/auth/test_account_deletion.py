@@ -1,0 +1,153 @@
+import pytest
+from sqlalchemy import Text, cast, func, select
+
+from countersign.core.database import Base, db
+from countersign.core.foreign_keys import list_foreign_keys_to
+from countersign.images.models import Image
+from tests.support.account_requests import invite_to_new_organization, post_deletion, post_reset
+from tests.support.audit import list_event_kinds
+from tests.support.factories import PASSWORD_HASH, create_member, create_user, reload_row
+from tests.support.image_requests import upload_image
+from tests.support.plan_requests import build_plan_body
+from tests.support.proposal_requests import build_pause_body, fetch_proposal, post_action, submit_proposal
+from tests.support.sign_up import EMAIL, get_error, get_last_code, post_login, post_sign_up, post_verify
+from tests.support.sockets import connect_socket
+
+NAME = "Dana Whitfield"
+
+# References that are the organization's history, and stay after a deletion. Their rows hold no personal data.
+HISTORY_COLUMNS = {
+    "batches.requested_by_id",
+    "images.uploaded_by_id",
+    "notifications.actor_id",
+    "organizations.stopped_by_id",
+    "proposals.applied_by_id",
+    "proposals.decided_by_id",
+    "proposals.proposed_by_id",
+}
+
+
+@pytest.fixture
+def leaver(organization, owner):
+    return create_member(organization, "approver", user=create_user(name=NAME, email=EMAIL))
+
+
+@pytest.fixture
+def activity(anonymous_client, leaver, member, campaign):
+    """Give leaver a proposal, a decision, a notification, an invitation and a pending password reset."""
+    post_action(leaver, submit_proposal(member, build_pause_body(campaign)), "reject")
+    submit_proposal(leaver, build_pause_body(campaign))
+    invite_to_new_organization(leaver.user)
+    post_reset(anonymous_client)
+
+
+def count_rows(table, condition):
+    return db.session.scalar(select(func.count()).select_from(table).where(condition))
+
+
+def list_tables_containing(value):
+    tables = Base.metadata.sorted_tables
+    return [table.name for table in tables if count_rows(table, cast(table.table_valued(), Text).contains(value))]
+
+
+def test_every_reference_to_users_is_deleted_or_listed_as_history(app):
+    """Give a new foreign key ondelete="CASCADE" if its rows are personal data, or add it to HISTORY_COLUMNS."""
+    columns = {str(key.parent) for key in list_foreign_keys_to("users") if key.ondelete != "CASCADE"}
+
+    assert columns == HISTORY_COLUMNS | {"memberships.user_id"}
+
+
+@pytest.mark.parametrize("personal_value", [NAME, EMAIL])
+def test_no_table_keeps_a_personal_value(leaver, activity, personal_value):
+    assert "users" in list_tables_containing(personal_value)
+
+    post_deletion(leaver.client)
+
+    assert list_tables_containing(personal_value) == []
+
+
+def test_only_history_refers_to_the_deleted_user(leaver, activity):
+    post_deletion(leaver.client)
+
+    columns = [key.parent for key in list_foreign_keys_to("users")]
+    assert {str(column) for column in columns if count_rows(column.table, column == leaver.user.id)} <= HISTORY_COLUMNS
+
+
+def test_password_hash_is_removed(leaver):
+    assert leaver.user.password_hash == PASSWORD_HASH
+
+    post_deletion(leaver.client)
+
+    assert reload_row(leaver.user).password_hash == ""
+
+
+def test_proposal_stays_with_an_anonymous_proposer(leaver, owner, campaign):
+    proposal_id = submit_proposal(leaver, build_pause_body(campaign))
+
+    post_deletion(leaver.client)
+
+    assert fetch_proposal(owner, proposal_id)["proposedBy"] == {"id": str(leaver.user.id), "name": ""}
+
+
+def test_deletion_is_audited(leaver):
+    post_deletion(leaver.client)
+
+    assert list_event_kinds(leaver.user.id) == ["member.left", "user.deleted"]
+
+
+def test_only_the_users_unreferenced_images_are_deleted(leaver, member, graph, account):
+    submit_proposal(leaver, build_plan_body(graph, account, leaver))
+    upload_image(member)
+    expected_ids = set(db.session.scalars(select(Image.id)))
+    upload_image(leaver, "red")
+
+    post_deletion(leaver.client)
+
+    assert set(db.session.scalars(select(Image.id))) == expected_ids
+
+
+def test_deletion_ends_the_session_and_closes_its_socket(leaver):
+    socket = connect_socket(leaver.client)
+
+    post_deletion(leaver.client)
+
+    assert (leaver.client.get("/me").status_code, socket.is_connected()) == (401, False)
+
+
+def test_deleted_user_cannot_sign_in(anonymous_client, leaver):
+    post_deletion(leaver.client)
+
+    assert get_error(post_login(anonymous_client)) == (401, "invalid_credentials")
+
+
+def test_address_can_sign_up_as_a_new_user(anonymous_client, mailer, leaver):
+    post_deletion(leaver.client)
+
+    sign_up_id = post_sign_up(anonymous_client).json["signUpId"]
+    new_user = post_verify(anonymous_client, sign_up_id, get_last_code(mailer)).json["user"]
+
+    assert new_user["id"] != str(leaver.user.id)
+
+
+def test_incorrect_password_deletes_nothing(leaver):
+    assert get_error(post_deletion(leaver.client, "not my password")) == (422, "password_incorrect")
+    assert len(leaver.client.get("/orgs").json["items"]) == 1
+
+
+def test_sole_owner_is_refused_and_told_which_organization(owner, organization):
+    response = post_deletion(owner.client)
+
+    assert get_error(response) == (409, "last_owner")
+    assert response.json["details"]["organizations"] == [{"id": str(organization.id), "name": organization.name}]
+
+
+def test_check_lists_solely_owned_organizations(owner, organization):
+    expected = [{"id": str(organization.id), "name": organization.name}]
+
+    assert owner.client.get("/me/deletion").json == {"solelyOwnedOrganizations": expected}
+
+
+def test_owner_can_delete_the_account_when_another_owner_remains(owner, organization):
+    create_member(organization, "owner")
+
+    assert post_deletion(owner.client).status_code == 204

@@ -1,0 +1,46 @@
+import pytest
+
+from tests.support.account_requests import invite_to_new_organization
+from tests.support.sign_up import get_error
+
+
+@pytest.fixture
+def invitation_id(member):
+    return invite_to_new_organization(member.user)
+
+
+def list_invitations(member):
+    return member.client.get("/me/invitations").json["items"]
+
+
+def list_roles(member):
+    return {organization["name"]: organization["role"] for organization in member.client.get("/orgs").json["items"]}
+
+
+def test_list_names_the_organization_role_and_inviter(member, invitation_id):
+    [invitation] = list_invitations(member)
+
+    summary = (invitation["organization"]["name"], invitation["role"], invitation["invitedBy"]["name"])
+    assert summary == ("Northwind", "approver", "Test Owner")
+
+
+def test_list_omits_invitations_to_other_addresses(admin, invitation_id):
+    assert list_invitations(admin) == []
+
+
+def test_accept_joins_with_the_invited_role(member, invitation_id):
+    member.client.post(f"/me/invitations/{invitation_id}/accept")
+
+    assert (list_roles(member)["Northwind"], list_invitations(member)) == ("approver", [])
+
+
+def test_decline_removes_the_invitation_without_joining(member, invitation_id):
+    member.client.post(f"/me/invitations/{invitation_id}/decline")
+
+    assert (list_roles(member), list_invitations(member)) == ({"Test Agency": "member"}, [])
+
+
+def test_expired_invitation_cannot_be_accepted(member, clock, invitation_id):
+    clock.advance(days=7)
+
+    assert get_error(member.client.post(f"/me/invitations/{invitation_id}/accept")) == (409, "invitation_expired")
