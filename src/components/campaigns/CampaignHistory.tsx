@@ -15,12 +15,13 @@ import { Section } from "@/components/ui/Section";
 import { useCampaignHistoryQuery } from "@/hooks/useCampaigns";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
+import { getUserName } from "@/utils/userName";
 
 function HistoryRow({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const { title, icon, tone, before, after, sentence } = describeChange(proposal, proposal.account);
   const actor = proposal.appliedBy ?? proposal.decidedBy ?? proposal.proposedBy;
-  const caption = joinLabels(formatDateTime(proposal.stateChangedAt), actor.name);
+  const caption = joinLabels(formatDateTime(proposal.stateChangedAt), getUserName(actor));
   const stateLabel = t(STATE_APPEARANCES[proposal.state].labelKey);
 
   return (

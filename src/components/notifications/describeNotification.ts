@@ -9,6 +9,7 @@ import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { i18n, type TranslationKey } from "@/locales/i18n";
 import type { Notification } from "@/services/notifications";
+import { getUserName } from "@/utils/userName";
 
 import { isKnownKind, NOTIFICATION_KINDS } from "./notificationKinds";
 
@@ -40,6 +41,11 @@ export function describeNotification(notification: Notification): Heading<string
   const { icon, tone, title } =
     (kind === "proposal_outcome" && OUTCOME_HEADINGS[parameters.proposalState]) || definition;
   const change = i18n.t(CHANGE_KEYS[parameters.proposalType] ?? "notifications.changes.other", { replace: parameters });
-  const replace = { ...parameters, orgName, change, actorName: actor?.name ?? i18n.t("notifications.formerMember") };
+  const replace = {
+    ...parameters,
+    orgName,
+    change,
+    actorName: actor ? getUserName(actor) : i18n.t("notifications.formerMember"),
+  };
   return { icon, tone, title: i18n.t(title, { replace }), body: i18n.t(definition.body, { replace }) };
 }

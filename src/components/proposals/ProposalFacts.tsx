@@ -12,6 +12,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
+import { getUserName } from "@/utils/userName";
 
 import { describeNextStep, isOpenState } from "./proposalStates";
 
@@ -27,9 +28,9 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
       <Card>
         <Column gap="md">
           <Row gap="md">
-            <Avatar name={proposedBy.name} />
+            <Avatar name={getUserName(proposedBy)} />
             <Column gap="xxs" isFlexible>
-              <AppText variant="calloutStrong">{proposedBy.name}</AppText>
+              <AppText variant="calloutStrong">{getUserName(proposedBy)}</AppText>
               <AppText variant="footnote" color="secondary">
                 {proposal.source === "assistant" ? t("proposals.detail.draftedWithAssistant", { time }) : time}
               </AppText>

@@ -5,6 +5,7 @@ import { Notice, type NoticeProps } from "@/components/ui/Notice";
 import { i18n } from "@/locales/i18n";
 import type { ProposalDetail } from "@/services/proposals";
 import { useCurrentUser } from "@/stores/sessionStore";
+import { getUserName } from "@/utils/userName";
 
 function describeFailure({ failureCode, failureMessage }: ProposalDetail): NoticeProps {
   if (failureCode === "outcome_unknown") {
@@ -35,7 +36,7 @@ function describeState(proposal: ProposalDetail, userId: string): NoticeProps | 
     case "rejected":
       return {
         tone: "neutral",
-        title: t("proposals.timeline.rejected", { name: proposal.decidedBy?.name }),
+        title: t("proposals.timeline.rejected", { name: proposal.decidedBy && getUserName(proposal.decidedBy) }),
         message: proposal.decisionNote ?? undefined,
       };
     case "failed":

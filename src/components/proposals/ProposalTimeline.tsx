@@ -15,6 +15,7 @@ import { spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { ProposalDetail } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
+import { getUserName } from "@/utils/userName";
 
 import { STATE_APPEARANCES } from "./proposalStates";
 
@@ -57,7 +58,9 @@ export function ProposalTimeline({ proposal }: { proposal: ProposalDetail }) {
                   {!isLast && <View style={styles.connector} />}
                 </View>
                 <Column gap="xxs" isFlexible style={!isLast && styles.spaced}>
-                  <AppText variant="calloutStrong">{t(EVENT_TITLE_KEYS[kind], { name: actor?.name })}</AppText>
+                  <AppText variant="calloutStrong">
+                    {t(EVENT_TITLE_KEYS[kind], { name: actor && getUserName(actor) })}
+                  </AppText>
                   <Row isWrapping>
                     <AppText variant="footnote" color="secondary">
                       {formatDateTime(createdAt)}

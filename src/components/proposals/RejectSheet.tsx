@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
 import type { Proposal } from "@/services/proposals";
+import { getUserName } from "@/utils/userName";
 
 import { ChangeSummary } from "./ChangeSummary";
 import { describeChange } from "./describeChange";
@@ -55,7 +56,7 @@ export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }:
         control={control}
         name="note"
         label={t("proposals.reject.note")}
-        hint={t("proposals.reject.noteHint", { name: proposal.proposedBy.name })}
+        hint={t("proposals.reject.noteHint", { name: getUserName(proposal.proposedBy) })}
         multiline
       />
     </FormSheet>
