@@ -42,6 +42,9 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
   const axisWidth = Math.max(...axisLabels.map(({ length }) => length)) * AXIS_CHARACTER_WIDTH + spacing.md;
   const plotWidth = width - axisWidth;
   const pointSpacing = (plotWidth - 2 * EDGE_INSET) / lastIndex;
+  const hasGaps = series.some(({ value }) => value === null);
+  // A day between two gaps has no line, so only its dot shows it.
+  const hasDots = hasGaps || series.length <= MAX_DOTTED_POINT_COUNT;
   const lineColor = tones.primary.solid;
 
   const selectIndex = (index: number) => onSelect(Math.min(Math.max(index, 0), lastIndex));
@@ -54,7 +57,7 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
     const color = hasChange ? tones.warning.solid : isPartial ? colors.fieldBorder : lineColor;
     return {
       value: value ?? undefined,
-      hideDataPoint: value === null || !(isMarked || isPartial || series.length <= MAX_DOTTED_POINT_COUNT),
+      hideDataPoint: value === null || !(isMarked || isPartial || hasDots),
       dataPointRadius: isMarked ? 5.5 : 3,
       dataPointColor: color,
       showVerticalLine: isMarked,
@@ -90,7 +93,7 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
           <View aria-hidden style={styles.drawing}>
             <LineChart
               // LineChart cannot fill the area under a line that has gaps.
-              areaChart={series.every(({ value }) => value !== null)}
+              areaChart={!hasGaps}
               disableScroll
               data={series.map(buildDataItem)}
               interpolateMissingValues={false}
