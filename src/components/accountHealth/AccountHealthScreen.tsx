@@ -15,7 +15,7 @@ import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { showToast } from "@/components/ui/showToast";
-import { useAccountsQuery } from "@/hooks/useAccounts";
+import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
 import { useSyncMutation } from "@/hooks/useMetrics";
 import { useCurrentOrganization } from "@/hooks/useOrganizations";
 import { useTheme } from "@/hooks/useTheme";
@@ -70,6 +70,7 @@ export function AccountHealthScreen() {
   const { tones } = useTheme();
   const userId = useCurrentUser().id;
   const query = useAccountsQuery(useOrgId());
+  const scopeAccounts = useScopeAccounts();
   const header = <PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("accountHealth.title")} />;
 
   if (!query.data?.items.length) {
@@ -91,7 +92,8 @@ export function AccountHealthScreen() {
   const { items, admins } = query.data;
   const groups = groupAccounts(items, query.dataUpdatedAt);
   const adminNames = admins.some(({ id }) => id === userId) ? [] : admins.map(({ name }) => name);
-  const hasFixableIssue = groups.issues.some(({ fixer }) => fixer !== null);
+  // A requested sync covers only the scope.
+  const hasFixableIssue = groupAccounts(scopeAccounts, query.dataUpdatedAt).issues.some(({ fixer }) => fixer !== null);
 
   return (
     <Screen header={header} footer={hasFixableIssue && <RequestSyncButton />} onRefresh={query.refetch}>
