@@ -78,6 +78,14 @@ test("an incomplete form names its missing fields and sends nothing", async () =
   expect(getSentBodies()).toEqual([]);
 });
 
+test("the notice beside the button repeats the error of the first field", async () => {
+  await renderApp("/plans/new");
+
+  await submitForm();
+
+  expect(screen.getAllByText("Choose an ad account.")).toHaveLength(2);
+});
+
 test("a copy sends the same values under a new id", async () => {
   await openFilledForm();
 

@@ -66,7 +66,7 @@ export function AudienceSection({ control }: { control: PlanControl }) {
       </Row>
       <Column gap="xs">
         <AppText variant="captionStrong">{t("plans.fields.categories")}</AppText>
-        <Row role="group" aria-label={t("plans.fields.categories")} gap="xs" isWrapping>
+        <Row role="group" aria-label={t("plans.fields.categories")} isWrapping>
           {CATEGORIES.map((category) => (
             <Chip
               key={category}

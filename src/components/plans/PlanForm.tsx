@@ -11,6 +11,7 @@ import { LeaveGuard } from "@/components/ui/LeaveGuard";
 import { Notice, type NoticeProps } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useIsUploadingPhoto } from "@/hooks/useImages";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { useCountriesQuery } from "@/hooks/usePlans";
 import type { AdAccount } from "@/services/accounts";
 import { getErrorMessage, hasErrorCode } from "@/services/apiError";
@@ -40,6 +41,7 @@ type PlanFormProps = PlanSubmission & { header: ReactNode; accounts: AdAccount[]
 export function PlanForm({ header, accounts, initialDraft, submitLabel, onSubmit, onSubmitted }: PlanFormProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isUploading = useIsUploadingPhoto();
   const countries = useCountriesQuery().data;
   const { form, account, optionsQuery, clearAccountAssets } = usePlanForm(initialDraft, accounts);
@@ -65,8 +67,10 @@ export function PlanForm({ header, accounts, initialDraft, submitLabel, onSubmit
   function getNotice(): NoticeProps | null {
     if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
     // The form is longer than the screen, so the first error is repeated beside the button.
-    const messages = listErrorMessages(formState.errors);
+    const messages = listErrorMessages(formState.errors, form.getValues());
     if (messages.length > 0) {
+      // Above an open keyboard, the notice would cover the field that is being corrected.
+      if (isKeyboardVisible) return null;
       return { tone: "danger", title: t("plans.form.errorCount", { count: messages.length }), message: messages[0] };
     }
     if (!mutation.error || hasErrorCode(mutation.error, "plan_invalid")) return null;

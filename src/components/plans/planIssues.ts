@@ -1,4 +1,4 @@
-import type { FieldErrors, FieldPath } from "react-hook-form";
+import { type FieldErrors, type FieldPath, get } from "react-hook-form";
 
 import { i18n } from "@/locales/i18n";
 import { hasErrorCode } from "@/services/apiError";
@@ -38,9 +38,9 @@ export function describePlanIssues(error: unknown, unit: CurrencyUnit) {
   }));
 }
 
-export function listErrorMessages({ ads, ...fieldErrors }: FieldErrors<PlanFormValues>): string[] {
-  const adErrors = Array.isArray(ads) ? ads.flatMap((errors) => Object.values<{ message?: string }>(errors ?? {})) : [];
-  return [...Object.values(fieldErrors), ...adErrors].flatMap(({ message }) =>
-    typeof message === "string" ? [message] : [],
-  );
+/** Returns the messages in the order of the fields in values, which is their order on the screen. */
+export function listErrorMessages(errors: FieldErrors<PlanFormValues>, values: PlanFormValues): string[] {
+  const adPaths = values.ads.flatMap((ad, index) => Object.keys(ad).map((name) => `ads.${index}.${name}`));
+  const paths = Object.keys(values).flatMap((name) => (name === "ads" ? adPaths : [name]));
+  return paths.flatMap((path) => get(errors, path)?.message ?? []);
 }
