@@ -42,5 +42,5 @@ export function describePlanIssues(error: unknown, unit: CurrencyUnit) {
 export function listErrorMessages(errors: FieldErrors<PlanFormValues>, values: PlanFormValues): string[] {
   const adPaths = values.ads.flatMap((ad, index) => Object.keys(ad).map((name) => `ads.${index}.${name}`));
   const paths = Object.keys(values).flatMap((name) => (name === "ads" ? adPaths : [name]));
-  return paths.flatMap((path) => get(errors, path)?.message ?? []);
+  return paths.map((path) => get(errors, `${path}.message`)).filter((message) => typeof message === "string");
 }
