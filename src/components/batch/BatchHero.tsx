@@ -1,0 +1,59 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Column";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Row } from "@/components/ui/Row";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { i18n } from "@/locales/i18n";
+import type { Batch } from "@/services/batches";
+
+import { describeProgress } from "./describeBatch";
+
+function describeStatus({ action, finishedAt, itemCount, succeededCount }: Batch, problemCount: number) {
+  const { t } = i18n;
+  if (!finishedAt) return { icon: Hourglass, tone: "primary", message: t("batch.progress.continues") } as const;
+  if (problemCount > 0) {
+    const message = t("batch.progress.problems", { count: problemCount });
+    return { icon: TriangleAlert, tone: "warning", message } as const;
+  }
+  if (succeededCount < itemCount) {
+    return { icon: Hourglass, tone: "info", message: t("proposals.notice.applying.message") } as const;
+  }
+  const message = action === "apply" ? t("batch.progress.allApplied") : t("batch.progress.allApproved");
+  return { icon: CircleCheck, tone: "success", message } as const;
+}
+
+export function BatchHero({ batch, problemCount }: { batch: Batch; problemCount: number }) {
+  const { t } = useTranslation();
+  const { icon, tone, message } = describeStatus(batch, problemCount);
+  const title = describeProgress(batch);
+  const doneCount = batch.finishedAt ? batch.succeededCount : batch.finishedCount;
+  useAnnouncement(batch.finishedAt ? title : undefined);
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <TintedIcon icon={icon} tone={tone} shape="circle" />
+        <Column gap="xxs" isFlexible>
+          <AppText variant="subtitle" isTabular>
+            {title}
+          </AppText>
+          <AppText variant="callout" color="secondary">
+            {message}
+          </AppText>
+        </Column>
+      </Row>
+      <ProgressBar
+        fraction={doneCount / Math.max(batch.itemCount, 1)}
+        tone={batch.finishedAt ? "success" : "primary"}
+        label={t("batch.progress.label")}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import Send from "lucide-react-native/icons/send";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/Button";
+import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
+import { Screen } from "@/components/ui/Screen";
+import { useBatchQuery } from "@/hooks/useBatches";
+import { markBatchSeen } from "@/stores/batchStore";
+import { formatDateTime } from "@/utils/dates";
+
+import { BatchHero } from "./BatchHero";
+import { BatchItems, hasProblem } from "./BatchItems";
+import { buildReviewLink } from "./buildReviewLink";
+
+export function BatchScreen({ batchId }: { batchId: string }) {
+  const { t } = useTranslation();
+  const query = useBatchQuery(batchId);
+  const batch = query.data;
+  const isFinished = !!batch?.finishedAt;
+
+  useEffect(() => {
+    if (isFinished) markBatchSeen(batchId);
+  }, [batchId, isFinished]);
+
+  if (!batch) {
+    return (
+      <Screen header={<PageHeader hasBackButton title={t("batch.results.title")} />}>
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const { action, items } = batch;
+  const problemItems = items.filter(hasProblem);
+  const succeededItems = items.filter(({ status }) => status === "succeeded");
+  const openItems = items.filter((item) => !hasProblem(item) && item.status !== "succeeded");
+  const applicableIds = items.filter(({ proposal }) => proposal.batchAction === "apply").map(({ proposal }) => proposal.id);
+  const canApplyNext = isFinished && applicableIds.length > 0;
+
+  const title = isFinished ? t("batch.results.title") : t("batch.progress.label");
+  const footer = (
+    <>
+      {canApplyNext && (
+        <Button
+          size="large"
+          icon={Send}
+          label={t("batch.results.applyNext", { count: applicableIds.length })}
+          onPress={() => router.replace(buildReviewLink("apply", applicableIds))}
+        />
+      )}
+      <Button
+        size="large"
+        variant={isFinished && !canApplyNext ? "primary" : "secondary"}
+        label={t("batch.backToApprovals")}
+        onPress={() => router.dismissTo("/approvals")}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<PageHeader hasBackButton eyebrow={formatDateTime(batch.createdAt)} title={title} />}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      <RefreshErrorNotice query={query} />
+      <BatchHero batch={batch} problemCount={problemItems.length} />
+      <BatchItems title={t("batch.results.problems")} items={problemItems} action={action} />
+      <BatchItems title={t("batch.results.open")} items={openItems} action={action} />
+      <BatchItems title={t("batch.results.succeeded")} items={succeededItems} action={action} />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
+import { Divider } from "@/components/ui/Divider";
+import { HeroCard } from "@/components/ui/HeroCard";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/Row";
+import type { BatchSummary } from "@/services/batches";
+import { formatBudget, formatSignedBudget } from "@/utils/money";
+
+type BudgetChange = BatchSummary["budgetChanges"][number];
+
+function CurrencyTotal({ change, isOnly }: { change: BudgetChange; isOnly: boolean }) {
+  const { t } = useTranslation();
+  const net = formatSignedBudget(change.netMinor, change);
+  const totals = t("batch.review.totals", {
+    before: formatBudget(change.beforeMinor, change),
+    after: formatBudget(change.afterMinor, change),
+  });
+  return (
+    <Row accessible aria-label={joinLabels(change.currency, net, totals)} justify="space-between" isWrapping>
+      <AppText variant={isOnly ? "display" : "headline"} color="onGradient" isTabular>
+        {net}
+      </AppText>
+      <Column gap="xxs" align="flex-end">
+        <AppText variant="captionStrong" color="onGradient">
+          {change.currency}
+        </AppText>
+        <AppText variant="caption" color="onGradientSecondary" isTabular>
+          {totals}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+/** The net change of the daily budgets, one line per currency, and what the amounts omit. */
+export function BudgetChangeHero({ summary: { budgetChanges, planCount } }: { summary: BatchSummary }) {
+  const { t } = useTranslation();
+  const lifetimeCount = budgetChanges.reduce((sum, change) => sum + change.lifetimeBudgetCount, 0);
+  const notes = [
+    budgetChanges.length > 0 && t("batch.review.netNote"),
+    lifetimeCount > 0 && t("batch.review.lifetimeNote", { count: lifetimeCount }),
+    planCount > 0 && t("batch.review.planNote", { count: planCount }),
+  ].filter((note) => note !== false);
+
+  return (
+    <HeroCard>
+      <AppText variant="calloutStrong" color="onGradientSecondary" role="heading">
+        {t("batch.review.netChange")}
+      </AppText>
+      {budgetChanges.length === 0 && (
+        <AppText variant="headline" color="onGradient">
+          {t("batch.review.noChange")}
+        </AppText>
+      )}
+      {budgetChanges.map((change) => (
+        <Fragment key={change.currency}>
+          <CurrencyTotal change={change} isOnly={budgetChanges.length === 1} />
+          <Divider isOnGradient />
+        </Fragment>
+      ))}
+      {notes.map((note) => (
+        <AppText key={note} variant="footnote" color="onGradientSecondary">
+          {note}
+        </AppText>
+      ))}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ProposalRowNote } from "@/components/proposals/ProposalRow";
+import { i18n } from "@/locales/i18n";
+import { translateErrorCode } from "@/services/apiError";
+import type { BatchAction, BatchItem, BatchProgress } from "@/services/batches";
+import { formatTime } from "@/utils/dates";
+import { formatNumber } from "@/utils/numbers";
+
+const PROGRESS_KEYS = {
+  approve: { running: "batch.progress.approving", finished: "batch.progress.approved" },
+  apply: { running: "batch.progress.applying", finished: "batch.progress.applied" },
+} as const;
+
+/** Counts the finished items while the batch runs, and the successful ones after it. */
+export function describeProgress({ action, finishedAt, finishedCount, succeededCount, itemCount }: BatchProgress) {
+  return i18n.t(PROGRESS_KEYS[action][finishedAt ? "finished" : "running"], {
+    done: formatNumber(finishedAt ? succeededCount : finishedCount),
+    total: formatNumber(itemCount),
+  });
+}
+
+function describeWait({ waitReason, waitUntil }: BatchItem): ProposalRowNote {
+  if (waitReason === "campaign_busy") return { tone: "warning", text: i18n.t("batch.item.campaignBusy") };
+  if (waitUntil) return { tone: "warning", text: i18n.t("batch.item.quota", { time: formatTime(waitUntil) }) };
+  return { tone: "neutral", text: i18n.t("batch.item.pending") };
+}
+
+function describeFailure({ proposal: { failureCode, failureMessage } }: BatchItem): string {
+  if (failureCode === "outcome_unknown") return i18n.t("proposals.notice.unconfirmed.title");
+  if (failureMessage) return i18n.t("batch.item.refusedByMeta", { message: failureMessage });
+  return i18n.t("proposals.result.failed");
+}
+
+function describeRefusal({ refusalCode }: BatchItem): string {
+  if (refusalCode === "interrupted") return i18n.t("batch.item.interrupted");
+  if (refusalCode === "batch_timed_out") return i18n.t("batch.item.timedOut");
+  return translateErrorCode(refusalCode ?? "unknown");
+}
+
+export function describeItem(item: BatchItem, action: BatchAction): ProposalRowNote {
+  const { t } = i18n;
+  switch (item.status) {
+    case "pending":
+      return describeWait(item);
+    case "running":
+      return { tone: "primary", text: t("batch.item.running") };
+    case "unconfirmed":
+      return { tone: "info", text: t("proposals.waitingFor.metaConfirmation") };
+    case "succeeded":
+      return { tone: "success", text: action === "apply" ? t("proposals.state.applied") : t("proposals.state.approved") };
+    case "failed":
+      return { tone: "danger", text: describeFailure(item) };
+    case "refused":
+      return { tone: "warning", text: describeRefusal(item) };
+  }
+}

@@ -1,0 +1,111 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/components/scope/filterAccounts";
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Row } from "@/components/ui/Row";
+import { SearchField } from "@/components/ui/SearchField";
+import { Section } from "@/components/ui/Section";
+import { Sheet } from "@/components/ui/Sheet";
+import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
+import { useProposersQuery } from "@/hooks/useProposals";
+import type { Proposal } from "@/services/proposals";
+import { useOrgId } from "@/stores/sessionStore";
+
+import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./queueFilters";
+
+const TYPES: Proposal["type"][] = ["pause", "resume", "set_daily_budget", "campaign_plan"];
+
+type OptionChipsProps<Option> = {
+  options: Option[];
+  selectedId: string | undefined;
+  onChange: (option: Option | undefined) => void;
+};
+
+/** At most one option is selected. Pressing it again clears it. */
+function OptionChips<Option extends { id: string; name: string }>(props: OptionChipsProps<Option>) {
+  const { options, selectedId, onChange } = props;
+  return (
+    <Row isWrapping style={styles.chips}>
+      {options.map((option) => (
+        <Chip
+          key={option.id}
+          role="checkbox"
+          label={option.name}
+          isSelected={option.id === selectedId}
+          onPress={() => onChange(option.id === selectedId ? undefined : option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+type FilterSheetProps = {
+  filters: QueueFilters;
+  /** Offers the accessible accounts outside the stored scope too. */
+  allAccounts: boolean;
+  onChange: (filters: QueueFilters) => void;
+  onClose: () => void;
+};
+
+export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterSheetProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const proposersQuery = useProposersQuery();
+  const accountsQuery = useAccountsQuery(useOrgId());
+  const scopeAccounts = useScopeAccounts();
+  const accounts = (allAccounts && accountsQuery.data?.items) || scopeAccounts;
+
+  const footer = (
+    <Row>
+      <Button
+        size="large"
+        variant="secondary"
+        label={t("batch.filters.clear")}
+        isDisabled={!hasFilters(filters)}
+        onPress={() => onChange({})}
+        style={styles.button}
+      />
+      <Button size="large" label={t("batch.filters.done")} onPress={onClose} style={styles.button} />
+    </Row>
+  );
+
+  return (
+    <Sheet title={t("batch.filters.title")} onClose={onClose} footer={footer}>
+      <Section variant="group" title={t("batch.filters.type")}>
+        <OptionChips
+          options={TYPES.map((id) => ({ id, name: t(TYPE_LABEL_KEYS[id]) }))}
+          selectedId={filters.type}
+          onChange={(option) => onChange({ ...filters, type: option?.id })}
+        />
+      </Section>
+      {proposersQuery.data?.length !== 0 && (
+        <Section variant="group" title={t("batch.filters.proposer")}>
+          {!proposersQuery.data && <QueryFallback query={proposersQuery} skeleton={<ListSkeleton rowCount={1} />} />}
+          <OptionChips
+            options={proposersQuery.data ?? []}
+            selectedId={filters.proposer?.id}
+            onChange={(proposer) => onChange({ ...filters, proposer })}
+          />
+        </Section>
+      )}
+      <Section variant="group" title={t("batch.filters.account")}>
+        {!accountsQuery.data && <QueryFallback query={accountsQuery} skeleton={<ListSkeleton rowCount={1} />} />}
+        {accounts.length > MAX_ACCOUNTS_WITHOUT_SEARCH && (
+          <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
+        )}
+        <OptionChips
+          options={filterAccounts(accounts, searchText)}
+          selectedId={filters.account?.id}
+          onChange={(account) => onChange({ ...filters, account })}
+        />
+      </Section>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 }, button: { flex: 1 } });

@@ -1,0 +1,76 @@
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { joinLabels } from "@/components/ui/joinLabels";
+import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
+import type { Tone } from "@/constants/theme";
+import type { Proposal } from "@/services/proposals";
+
+import { describeChange } from "./describeChange";
+
+export type ProposalRowNote = { text: string; tone: Tone };
+
+type ProposalRowProps = {
+  proposal: Proposal;
+  /** Titles the row with the change, where the screen already names the campaign. */
+  isCampaignKnown?: boolean;
+  hasReason?: boolean;
+  note?: ProposalRowNote;
+  trailing?: ReactNode;
+  onPress?: () => void;
+};
+
+/** A proposal in a few lines, for a ListCard. */
+export function ProposalRow({ proposal, isCampaignKnown, hasReason, note, trailing, onPress }: ProposalRowProps) {
+  const { t } = useTranslation();
+  const { account, campaign, adSet, proposedBy, reason } = proposal;
+  const change = describeChange(proposal, account);
+  const adSetName = adSet && t("proposals.adSetName", { name: adSet.name });
+  const title = isCampaignKnown ? change.title : campaign.name;
+  const subtitle = [!isCampaignKnown && account.name, adSetName].filter(Boolean).join(" · ");
+
+  return (
+    <ListRow
+      icon={change.icon}
+      tone={change.tone}
+      title={title}
+      subtitle={subtitle}
+      trailing={trailing}
+      onPress={onPress}
+      accessibilityLabel={joinLabels(title, subtitle, change.sentence, note?.text)}
+    >
+      <Row accessible aria-label={change.sentence} gap="xs" isWrapping>
+        {change.before !== null && (
+          <>
+            <AppText variant="callout" color="secondary" isTabular>
+              {change.before}
+            </AppText>
+            <Icon icon={ArrowRight} size={14} isDirectional />
+          </>
+        )}
+        <AppText variant="value" isTabular>
+          {change.after}
+        </AppText>
+        {change.difference && (
+          <AppText variant="footnoteStrong" color="primary" isTabular>
+            {change.difference.percent}
+          </AppText>
+        )}
+      </Row>
+      {hasReason && (
+        <AppText variant="caption" color="secondary" numberOfLines={2}>
+          {t("batch.reason", { name: proposedBy.name, reason })}
+        </AppText>
+      )}
+      {note && (
+        <AppText variant="captionStrong" color={note.tone}>
+          {note.text}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
