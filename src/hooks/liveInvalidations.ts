@@ -4,6 +4,7 @@ import { type LiveEventName, subscribeToLiveEvent } from "@/services/liveConnect
 import { coalesceCalls } from "@/utils/coalesceCalls";
 
 import { ACCOUNTS_KEY } from "./useAccounts";
+import { BATCHES_KEY } from "./useBatches";
 import { CAMPAIGNS_KEY } from "./useCampaigns";
 import { FINDINGS_KEY } from "./useFindings";
 import { METRICS_KEY } from "./useMetrics";
@@ -19,7 +20,8 @@ const INVALIDATED_KEYS: [LiveEventName, QueryKey[]][] = [
   ["organization.changed", [ORGANIZATIONS_KEY, PROPOSALS_KEY, NOTIFICATIONS_KEY]],
   ["account.changed", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY, NOTIFICATIONS_KEY]],
   ["account.synced", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY]],
-  ["proposal.changed", [PROPOSALS_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
+  ["batch.changed", [BATCHES_KEY]],
+  ["proposal.changed", [PROPOSALS_KEY, BATCHES_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
   ["finding.changed", [FINDINGS_KEY, NOTIFICATIONS_KEY]],
   ["inbox.changed", [NOTIFICATIONS_KEY]],
 ];

@@ -18,7 +18,11 @@ export const BATCHES_KEY = ["batches"] as const;
 
 const buildBatchKey = (orgId: string, batchId: string) => [...BATCHES_KEY, orgId, "detail", batchId] as const;
 
-export function useBatchSummaryQuery(action: BatchAction, proposalIds: string[], { isEnabled }: { isEnabled: boolean }) {
+export function useBatchSummaryQuery(
+  action: BatchAction,
+  proposalIds: string[],
+  { isEnabled }: { isEnabled: boolean },
+) {
   const orgId = useOrgId();
   // People decide on this data, so it is never shown from an earlier visit.
   return useQuery({

@@ -3,9 +3,11 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { hasErrorCode, isTransportError } from "@/services/apiError";
 import {
   createProposal,
+  fetchOpenProposals,
   fetchProposal,
   fetchProposalCounts,
   fetchProposals,
+  fetchProposers,
   type ProposalCommand,
   type ProposalDetail,
   type ProposalFilter,
@@ -29,6 +31,21 @@ export function useProposalsQuery(filter: ProposalFilter) {
   return usePaginatedQuery({
     queryKey: [...PROPOSALS_KEY, orgId, "list", filter],
     fetchPage: (cursor) => fetchProposals(orgId, filter, cursor),
+  });
+}
+
+export type ProposalsQuery = ReturnType<typeof useProposalsQuery>;
+
+export function useProposersQuery() {
+  const orgId = useOrgId();
+  return useQuery({ queryKey: [...PROPOSALS_KEY, orgId, "proposers"], queryFn: () => fetchProposers(orgId) });
+}
+
+export function useOpenProposalsQuery(campaignId: string) {
+  const orgId = useOrgId();
+  return useQuery({
+    queryKey: [...PROPOSALS_KEY, orgId, "open", campaignId],
+    queryFn: () => fetchOpenProposals(campaignId),
   });
 }
 

@@ -7,6 +7,7 @@ export type LiveEventName =
   | "connected"
   | "account.changed"
   | "account.synced"
+  | "batch.changed"
   | "assistant.changed"
   | "assistant.progress"
   | "finding.changed"

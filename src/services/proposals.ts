@@ -17,10 +17,22 @@ export interface ProposalFilter {
   stateGroup: StateGroup;
   /** Includes the accessible accounts outside the stored scope. */
   allAccounts: boolean;
+  accountId?: string;
+  proposedById?: string;
+  type?: Proposal["type"];
+  search?: string;
 }
 
 export async function fetchProposals(orgId: string, filter: ProposalFilter, cursor?: string) {
   return (await apiClient.get<Schemas["ProposalPage"]>("/proposals", { params: { orgId, ...filter, cursor } })).data;
+}
+
+export async function fetchProposers(orgId: string) {
+  return (await apiClient.get<Schemas["ProposerPage"]>("/proposals/proposers", { params: { orgId } })).data.items;
+}
+
+export async function fetchOpenProposals(campaignId: string) {
+  return (await apiClient.get<Schemas["ProposalPage"]>(`/campaigns/${campaignId}/open-proposals`)).data.items;
 }
 
 export async function fetchProposalCounts(orgId: string) {

@@ -13,7 +13,9 @@ export const setSelectedIds = (selectedIds: string[]) => useBatchStore.setState(
 export const endSelection = () => useBatchStore.setState({ selectedIds: null });
 
 export function deselectProposal(proposalId: string): void {
-  useBatchStore.setState(({ selectedIds }) => ({ selectedIds: selectedIds?.filter((id) => id !== proposalId) ?? null }));
+  useBatchStore.setState(({ selectedIds }) => ({
+    selectedIds: selectedIds?.filter((id) => id !== proposalId) ?? null,
+  }));
 }
 
 export function markBatchSeen(batchId: string): void {

@@ -36,6 +36,8 @@ export function RootNavigator() {
           <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
           <Stack.Screen name="campaigns/[id]" />
           <Stack.Screen name="proposals/[id]" />
+          <Stack.Screen name="batches/new" />
+          <Stack.Screen name="batches/[id]" />
           <Stack.Screen name="plans/new" />
           <Stack.Screen name="notifications" />
           <Stack.Screen name="notification-preferences" />

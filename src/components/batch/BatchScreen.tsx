@@ -39,7 +39,9 @@ export function BatchScreen({ batchId }: { batchId: string }) {
   const problemItems = items.filter(hasProblem);
   const succeededItems = items.filter(({ status }) => status === "succeeded");
   const openItems = items.filter((item) => !hasProblem(item) && item.status !== "succeeded");
-  const applicableIds = items.filter(({ proposal }) => proposal.batchAction === "apply").map(({ proposal }) => proposal.id);
+  const applicableIds = items
+    .filter(({ proposal }) => proposal.batchAction === "apply")
+    .map(({ proposal }) => proposal.id);
   const canApplyNext = isFinished && applicableIds.length > 0;
 
   const title = isFinished ? t("batch.results.title") : t("batch.progress.label");

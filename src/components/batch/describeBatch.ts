@@ -46,7 +46,10 @@ export function describeItem(item: BatchItem, action: BatchAction): ProposalRowN
     case "unconfirmed":
       return { tone: "info", text: t("proposals.waitingFor.metaConfirmation") };
     case "succeeded":
-      return { tone: "success", text: action === "apply" ? t("proposals.state.applied") : t("proposals.state.approved") };
+      return {
+        tone: "success",
+        text: action === "apply" ? t("proposals.state.applied") : t("proposals.state.approved"),
+      };
     case "failed":
       return { tone: "danger", text: describeFailure(item) };
     case "refused":

@@ -1,22 +1,37 @@
 import Layers from "lucide-react-native/icons/layers";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RecentBatches, useUnseenBatches } from "@/components/batch/RecentBatches";
+import { ReviewSelectionButton } from "@/components/batch/ReviewSelectionButton";
+import { SelectionBar } from "@/components/batch/SelectionBar";
+import { useBatchSelection } from "@/components/batch/useBatchSelection";
 import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
+import { Chip } from "@/components/ui/Chip";
 import { Notice } from "@/components/ui/Notice";
+import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
+import { SearchField } from "@/components/ui/SearchField";
 import { StatusTabs } from "@/components/ui/StatusTabs";
-import { useProposalCountsQuery } from "@/hooks/useProposals";
+import { useProposalCountsQuery, useProposalsQuery } from "@/hooks/useProposals";
 import type { StateGroup } from "@/services/proposals";
+import { setSelectedIds } from "@/stores/batchStore";
 
+import { ActiveFilterChips, FilterBar } from "./FilterBar";
 import { ProposalList } from "./ProposalList";
+import { useQueueFilters } from "./useQueueFilters";
 
 type ApprovalsScreenProps = { stateGroup: StateGroup; onChangeStateGroup: (stateGroup: StateGroup) => void };
 
 export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScreenProps) {
   const { t } = useTranslation();
   const [allAccounts, setAllAccounts] = useState(false);
+  const { filters, setFilters, searchText, setSearchText, parameters, isNarrowed, clear } = useQueueFilters(stateGroup);
+  const query = useProposalsQuery({ stateGroup, allAccounts, ...parameters });
+  const selection = useBatchSelection(stateGroup, query);
+  const unseenBatches = useUnseenBatches();
   const {
     waiting = 0,
     toApply = 0,
@@ -40,7 +55,7 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
     { value: "decided", label: t("proposals.tabs.decided") },
   ] as const;
 
-  const notice = (allAccounts || otherAccountCount > 0) && (
+  const scopeNotice = (allAccounts || otherAccountCount > 0) && (
     <Notice
       tone="primary"
       icon={Layers}
@@ -56,13 +71,50 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
     />
   );
 
+  const notice = (scopeNotice || unseenBatches.length > 0) && (
+    <>
+      {unseenBatches.length > 0 && <RecentBatches batches={unseenBatches} />}
+      {scopeNotice}
+    </>
+  );
+
+  const filterBar = (
+    <FilterBar filters={filters} allAccounts={allAccounts} onChange={setFilters}>
+      {stateGroup === "decided" && (
+        <SearchField label={t("batch.search")} value={searchText} onChangeText={setSearchText} />
+      )}
+      {selection.action && (
+        <Row justify="flex-end">
+          <Chip role="button" icon={ListChecks} label={t("batch.selection.start")} onPress={() => setSelectedIds([])} />
+        </Row>
+      )}
+    </FilterBar>
+  );
+
   return (
     <Screen
       isScrollable={false}
       header={<ScopeHeader title={t("proposals.title")} trailing={<NotificationBell />} />}
-      toolbar={<StatusTabs label={t("proposals.title")} tabs={tabs} value={stateGroup} onChange={onChangeStateGroup} />}
+      toolbar={
+        <>
+          <StatusTabs label={t("proposals.title")} tabs={tabs} value={stateGroup} onChange={onChangeStateGroup} />
+          {selection.isActive ? <SelectionBar selection={selection} /> : filterBar}
+          <ActiveFilterChips filters={filters} onChange={setFilters} />
+        </>
+      }
+      footer={
+        selection.isActive &&
+        selection.action && <ReviewSelectionButton action={selection.action} proposalIds={selection.selectedIds} />
+      }
     >
-      <ProposalList key={stateGroup} filter={{ stateGroup, allAccounts }} notice={notice} />
+      <ProposalList
+        key={stateGroup}
+        stateGroup={stateGroup}
+        query={query}
+        selection={selection}
+        notice={notice}
+        onClearFilters={isNarrowed ? clear : undefined}
+      />
     </Screen>
   );
 }

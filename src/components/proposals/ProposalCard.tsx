@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { CampaignWeekStrip, describeCampaignWeek } from "@/components/metrics/CampaignWeekStrip";
 import { AppText } from "@/components/ui/AppText";
@@ -12,7 +11,9 @@ import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
 import { joinLabels } from "@/components/ui/joinLabels";
 import { Row } from "@/components/ui/Row";
+import { SelectionMark } from "@/components/ui/SelectionMark";
 import { spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime, formatTime } from "@/utils/dates";
 
@@ -22,11 +23,22 @@ import { ExpiryCountdown } from "./ExpiryCountdown";
 import { ProposalStateBadge } from "./ProposalStateBadge";
 import { describeNextStep, isOpenState, STATE_APPEARANCES } from "./proposalStates";
 
-export const ProposalCard = memo(function ProposalCard({ proposal }: { proposal: Proposal }) {
+type ProposalCardProps = {
+  proposal: Proposal;
+  /** Set only in selection mode, where a press toggles the card instead of opening it. */
+  isSelected?: boolean;
+  onToggle?: (proposalId: string) => void;
+};
+
+export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, onToggle }: ProposalCardProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { account, campaign, adSet, proposedBy, state } = proposal;
   const change = describeChange(proposal, account);
-  const nextStep = describeNextStep(proposal);
+  const isSelecting = isSelected !== undefined;
+  const toggle = onToggle && proposal.batchAction !== null ? () => onToggle(proposal.id) : undefined;
+  const isApprovedAlone = isSelecting && !toggle && proposal.allowedActions.includes("approve");
+  const nextStep = isApprovedAlone ? { label: t("batch.selection.planAlone") } : describeNextStep(proposal);
   const isOpen = isOpenState(state);
   const accessibilityLabel = joinLabels(
     campaign.name,
@@ -43,25 +55,32 @@ export const ProposalCard = memo(function ProposalCard({ proposal }: { proposal:
   return (
     <Card
       accessibilityLabel={accessibilityLabel}
-      onPress={() => router.push(`/proposals/${proposal.id}`)}
-      style={styles.card}
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelected}
+      disabled={isSelecting && !toggle}
+      onPress={() => (isSelecting ? toggle?.() : router.push(`/proposals/${proposal.id}`))}
+      onLongPress={toggle}
+      style={[styles.card, isSelected && styles.selected, isSelecting && !toggle && styles.disabled]}
     >
-      <Column gap="xxs">
-        <Row justify="space-between">
-          <AppText variant="overline" color="secondary" numberOfLines={1} style={styles.shrinking}>
-            {account.name}
+      <Row gap="md">
+        {isSelecting && toggle && <SelectionMark role="checkbox" isSelected={isSelected} />}
+        <Column gap="xxs" isFlexible>
+          <Row justify="space-between">
+            <AppText variant="overline" color="secondary" numberOfLines={1} style={styles.shrinking}>
+              {account.name}
+            </AppText>
+            {isOpen ? <ExpiryCountdown expiresAt={proposal.expiresAt} /> : <ProposalStateBadge state={state} />}
+          </Row>
+          <AppText variant="heading" numberOfLines={2}>
+            {campaign.name}
           </AppText>
-          {isOpen ? <ExpiryCountdown expiresAt={proposal.expiresAt} /> : <ProposalStateBadge state={state} />}
-        </Row>
-        <AppText variant="heading" numberOfLines={2}>
-          {campaign.name}
-        </AppText>
-        {adSet && (
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
-            {t("proposals.adSetName", { name: adSet.name })}
-          </AppText>
-        )}
-      </Column>
+          {adSet && (
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {t("proposals.adSetName", { name: adSet.name })}
+            </AppText>
+          )}
+        </Column>
+      </Row>
       <ChangeSummary change={change} />
       <AppText variant="callout" numberOfLines={2}>
         {proposal.reason}
@@ -83,4 +102,9 @@ export const ProposalCard = memo(function ProposalCard({ proposal }: { proposal:
   );
 });
 
-const styles = StyleSheet.create({ card: { gap: spacing.md }, shrinking: { flexShrink: 1 } });
+const useStyles = createThemedStyles(({ tones }) => ({
+  card: { gap: spacing.md },
+  selected: { borderColor: tones.primary.solid, boxShadow: `0 0 0 1px ${tones.primary.solid}` },
+  disabled: { opacity: 0.6 },
+  shrinking: { flexShrink: 1 },
+}));

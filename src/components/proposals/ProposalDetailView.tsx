@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,11 +18,13 @@ import { useIsOffline } from "@/stores/connectivityStore";
 
 import { BaselineDifferences } from "./BaselineDifferences";
 import { CommandFailureNotice } from "./CommandFailureNotice";
+import { OtherOpenProposals } from "./OtherOpenProposals";
 import { ProposalActionButtons } from "./ProposalActionButtons";
 import { ProposalFacts } from "./ProposalFacts";
 import { ProposalHero } from "./ProposalHero";
 import { ProposalNotices } from "./ProposalNotices";
 import { ProposalTimeline } from "./ProposalTimeline";
+import { ProposeAgainButton } from "./ProposeAgainButton";
 import { RejectSheet } from "./RejectSheet";
 import { useProposalCommands } from "./useProposalCommands";
 
@@ -64,7 +67,7 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
     <>
       <Screen
         header={<PageHeader hasBackButton eyebrow={proposal.account.name} title={proposal.campaign.name} />}
-        footer={footer}
+        footer={proposal.canProposeAgain ? <ProposeAgainButton proposal={proposal} /> : footer}
         onRefresh={query.refetch}
       >
         {!isOutcomeUnknown && <RefreshErrorNotice query={query} />}
@@ -74,6 +77,13 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
         <BaselineDifferences proposal={proposal} />
         <ProposalImpactSection proposal={proposal} />
         <ProposalFacts proposal={proposal} />
+        {!!proposal.campaignId && (
+          <OtherOpenProposals
+            campaignId={proposal.campaignId}
+            excludedId={proposal.id}
+            onOpen={(proposalId) => router.push(`/proposals/${proposalId}`)}
+          />
+        )}
         {!!proposal.campaignId && proposal.campaignWeek && (
           <CampaignWeekSection
             campaignId={proposal.campaignId}

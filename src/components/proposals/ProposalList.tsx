@@ -2,10 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Inbox from "lucide-react-native/icons/inbox";
 import ScrollText from "lucide-react-native/icons/scroll-text";
+import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { BatchSelectionState } from "@/components/batch/useBatchSelection";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -13,9 +15,9 @@ import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { spacing } from "@/constants/theme";
-import { useInvalidateProposals, useProposalsQuery } from "@/hooks/useProposals";
+import { type ProposalsQuery, useInvalidateProposals } from "@/hooks/useProposals";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import type { Proposal, ProposalFilter } from "@/services/proposals";
+import type { Proposal, StateGroup } from "@/services/proposals";
 import { formatDay } from "@/utils/dates";
 
 import { ProposalCard } from "./ProposalCard";
@@ -25,6 +27,12 @@ const EMPTY_STATES = {
   waiting: { icon: CheckCheck, title: "proposals.empty.waiting.title", message: "proposals.empty.waiting.message" },
   to_apply: { icon: Inbox, title: "proposals.empty.toApply.title", message: "proposals.empty.toApply.message" },
   decided: { icon: ScrollText, title: "proposals.empty.decided.title", message: "proposals.empty.decided.message" },
+} as const;
+
+const NO_MATCHES = {
+  icon: SearchX,
+  title: "batch.filters.empty.title",
+  message: "batch.filters.empty.message",
 } as const;
 
 /** dayHeading is set on the first proposal of each day in Decided. */
@@ -38,24 +46,36 @@ function groupByDay(proposals: Proposal[]): ProposalListItem[] {
   }));
 }
 
-function renderItem({ item }: { item: ProposalListItem }) {
-  return (
-    <View style={styles.item}>
-      {!!item.dayHeading && <SectionHeading variant="group" title={item.dayHeading} />}
-      <ProposalCard proposal={item.proposal} />
-    </View>
-  );
-}
+type ProposalListProps = {
+  stateGroup: StateGroup;
+  query: ProposalsQuery;
+  selection: BatchSelectionState;
+  notice: ReactNode;
+  /** Set while a filter or a search narrows the list. */
+  onClearFilters?: () => void;
+};
 
-export function ProposalList({ filter, notice }: { filter: ProposalFilter; notice: ReactNode }) {
+export function ProposalList({ stateGroup, query, selection, notice, onClearFilters }: ProposalListProps) {
   const { t } = useTranslation();
-  const query = useProposalsQuery(filter);
   const refreshProps = usePullToRefresh(useInvalidateProposals());
-  const emptyState = EMPTY_STATES[filter.stateGroup];
+  const emptyState = onClearFilters ? NO_MATCHES : EMPTY_STATES[stateGroup];
   const items = useMemo(() => {
     const proposals = query.items ?? [];
-    return filter.stateGroup === "decided" ? groupByDay(proposals) : proposals.map((proposal) => ({ proposal }));
-  }, [query.items, filter.stateGroup]);
+    return stateGroup === "decided" ? groupByDay(proposals) : proposals.map((proposal) => ({ proposal }));
+  }, [query.items, stateGroup]);
+
+  function renderItem({ item: { proposal, dayHeading } }: { item: ProposalListItem }) {
+    return (
+      <View style={styles.item}>
+        {!!dayHeading && <SectionHeading variant="group" title={dayHeading} />}
+        <ProposalCard
+          proposal={proposal}
+          isSelected={selection.isActive ? selection.selectedIds.includes(proposal.id) : undefined}
+          onToggle={selection.toggle}
+        />
+      </View>
+    );
+  }
 
   return (
     <FlashList<ProposalListItem>
@@ -63,6 +83,8 @@ export function ProposalList({ filter, notice }: { filter: ProposalFilter; notic
       data={items}
       keyExtractor={(item) => item.proposal.id}
       renderItem={renderItem}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onEndReached={query.loadMore}
       // The default would scroll to keep the first card in place, and hide a proposal that arrives above it.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -75,7 +97,12 @@ export function ProposalList({ filter, notice }: { filter: ProposalFilter; notic
       }
       ListEmptyComponent={
         query.items ? (
-          <EmptyState icon={emptyState.icon} title={t(emptyState.title)} message={t(emptyState.message)} />
+          <EmptyState
+            icon={emptyState.icon}
+            title={t(emptyState.title)}
+            message={t(emptyState.message)}
+            action={onClearFilters && { label: t("batch.filters.empty.clear"), onPress: onClearFilters }}
+          />
         ) : (
           <QueryFallback query={query} skeleton={<ProposalListSkeleton />} />
         )

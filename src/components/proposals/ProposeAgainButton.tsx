@@ -10,7 +10,15 @@ import type { Proposal } from "@/services/proposals";
 import { type ProposalDraft, ProposeSheet } from "./ProposeSheet";
 
 /** Returns null for a plan, which has its own form. */
-function buildDraft({ type, campaignId, adSetId, after, reason, createdAt, expiresAt }: Proposal): ProposalDraft | null {
+function buildDraft({
+  type,
+  campaignId,
+  adSetId,
+  after,
+  reason,
+  createdAt,
+  expiresAt,
+}: Proposal): ProposalDraft | null {
   if (type === "campaign_plan" || campaignId === null) return null;
   const expiresInHours = Math.max(differenceInHours(expiresAt, createdAt, { roundingMethod: "round" }), 1);
   return { type, campaignId, adSetId, dailyBudgetMinor: after.dailyBudgetMinor, reason, expiresInHours };

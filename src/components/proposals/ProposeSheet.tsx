@@ -22,6 +22,7 @@ import { describeChange } from "./describeChange";
 import { describeProposeError } from "./describeProposeError";
 import { ExpiryField } from "./ExpiryField";
 import { isLargeIncrease, LargeIncreaseDialog } from "./LargeIncreaseDialog";
+import { OtherOpenProposals } from "./OtherOpenProposals";
 import type { ProposeFormOutput } from "./proposeSchema";
 import { type ProposalDraft, useProposeForm } from "./useProposeForm";
 
@@ -108,6 +109,7 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
         {target && change && (
           <>
             <ChangeSummary change={describeChange(change, target.unit)} />
+            <OtherOpenProposals campaignId={draft.campaignId} excludedId={proposalId} />
             {draft.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
             <FormTextField
               control={form.control}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { type PressableProps, type StyleProp, View, type ViewStyle } from "react-native";
 
 import { radii, shadows, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -8,13 +8,15 @@ import { Touchable } from "./Touchable";
 type PressProps =
   { onPress: () => void; accessibilityLabel: string } | { onPress?: undefined; accessibilityLabel?: undefined };
 
-type CardProps = PressProps & { style?: StyleProp<ViewStyle>; children: ReactNode };
+type ControlProps = Pick<PressableProps, "onLongPress" | "role" | "aria-checked" | "disabled">;
 
-export function Card({ onPress, accessibilityLabel, style, children }: CardProps) {
+type CardProps = PressProps & ControlProps & { style?: StyleProp<ViewStyle>; children: ReactNode };
+
+export function Card({ onPress, accessibilityLabel, style, children, ...controlProps }: CardProps) {
   const styles = useStyles();
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
-    <Touchable label={accessibilityLabel} onPress={() => onPress()} style={[styles.card, style]}>
+    <Touchable {...controlProps} label={accessibilityLabel} onPress={() => onPress()} style={[styles.card, style]}>
       {children}
     </Touchable>
   );

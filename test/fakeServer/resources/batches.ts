@@ -15,7 +15,15 @@ export const batchesState = defineState(() => ({
 export function buildBatchItem(proposalId: string, overrides: Partial<BatchItem> = {}): BatchItem {
   const proposal = findById(proposalsState.proposals, proposalId);
   const { adsManagerUrl } = proposal;
-  return { proposal, adsManagerUrl, status: "succeeded", refusalCode: null, waitReason: null, waitUntil: null, ...overrides };
+  return {
+    proposal,
+    adsManagerUrl,
+    status: "succeeded",
+    refusalCode: null,
+    waitReason: null,
+    waitUntil: null,
+    ...overrides,
+  };
 }
 
 /** Stores a batch, or replaces the one with the same id. It is finished unless an item is pending. */
@@ -41,7 +49,11 @@ export function runBatch({ id, action, proposalIds }: BatchSelection & { id: str
     if (action === "apply") setProposalState(proposalId, "applied");
     else setProposalState(proposalId, "approved", { allowedActions: ["apply"], batchAction: "apply" });
   }
-  return putBatch(id, action, proposalIds.map((proposalId) => buildBatchItem(proposalId)));
+  return putBatch(
+    id,
+    action,
+    proposalIds.map((proposalId) => buildBatchItem(proposalId)),
+  );
 }
 
 export const routes = [

@@ -109,7 +109,12 @@ const countOutsideScope = (stateGroup: StateGroup) =>
 
 export const routes = [
   defineRoute("get", "/proposals", ({ query }) =>
-    selectPage(listProposals(query.stateGroup, query.allAccounts), query.cursor),
+    selectPage(
+      listProposals(query.stateGroup, query.allAccounts).filter(
+        ({ type, reason }) => type === (query.type ?? type) && reason.includes(query.search ?? ""),
+      ),
+      query.cursor,
+    ),
   ),
   defineRoute("get", "/campaigns/{campaign_id}/history", ({ pathParams, query }) =>
     selectPage(

@@ -1,0 +1,168 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { batchesState, buildBatchItem, putBatch, runBatch } from "../fakeServer/resources/batches";
+import { addProposal } from "../fakeServer/resources/proposals";
+import { defineRoute, FakeApiError } from "../fakeServer/route";
+import { getSocket } from "../support/fakeSocket";
+import { ORG_ID } from "../support/identity";
+import { pressButton } from "../support/interactions";
+import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
+
+const REVIEW_PATH = "/batches/new?action=approve&ids=proposal-1,proposal-2";
+
+function addWaitingProposals(count: number): void {
+  for (let number = 1; number <= count; number++) {
+    const campaign = { name: `Campaign ${number}`, externalId: String(number) };
+    addProposal({ id: `proposal-${number}`, campaign, batchAction: "approve" });
+  }
+}
+
+const getBatchRequests = () => fakeServer.getRequests("post", "/batches");
+
+test("selected proposals are approved with one device check", async () => {
+  addWaitingProposals(2);
+  const { services } = await renderApp("/approvals");
+
+  await pressButton("Select");
+  await pressButton("Select all");
+  await pressButton("Review 2 proposals");
+  await pressButton("Approve 2 proposals");
+
+  expect(await screen.findByText("2 of 2 approved")).toBeOnTheScreen();
+  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(getBatchRequests()).toMatchObject([
+    { body: { action: "approve", proposalIds: ["proposal-1", "proposal-2"] } },
+  ]);
+});
+
+test("a long press starts the selection with that card", async () => {
+  addWaitingProposals(2);
+  await renderApp("/approvals");
+
+  fireEvent(await screen.findByRole("button", { name: /^Campaign 2/ }), "longPress");
+
+  expect(await screen.findByRole("checkbox", { name: /^Campaign 2/ })).toBeChecked();
+  expect(screen.getByRole("checkbox", { name: /^Campaign 1/ })).not.toBeChecked();
+});
+
+test("Select all reads further pages and stops at 50", async () => {
+  addWaitingProposals(55);
+  await renderApp("/approvals");
+
+  await pressButton("Select");
+  await pressButton("Select all");
+  await advanceTime(200);
+
+  expect(await screen.findByText("50 selected")).toBeOnTheScreen();
+});
+
+test("Select is absent if no proposal allows a batch action", async () => {
+  addProposal();
+  await renderApp("/approvals");
+  await screen.findByText("Winter Boots", { exact: false });
+
+  expect(screen.queryByRole("button", { name: "Select" })).toBeNull();
+});
+
+test("the summary shows the net change, omitted lifetime budgets and conflicts", async () => {
+  addWaitingProposals(2);
+  const amounts = { beforeMinor: 100_000, afterMinor: 125_000, netMinor: 25_000 };
+  batchesState.budgetChanges = [{ currency: "USD", currencyOffset: 100, lifetimeBudgetCount: 1, ...amounts }];
+  batchesState.issues = { "proposal-2": "conflict" };
+
+  await renderApp(REVIEW_PATH);
+
+  expect(await screen.findByText("+$250")).toBeOnTheScreen();
+  expect(screen.getByText(/1 lifetime budget starts or stops/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Conflicts with another/)).toBeOnTheScreen();
+});
+
+test("a proposal removed from the summary is not sent", async () => {
+  addWaitingProposals(2);
+  await renderApp(REVIEW_PATH);
+
+  await pressButton("Remove Campaign 1 from the selection");
+  await advanceTime(100);
+  await pressButton("Approve 1 proposal");
+
+  expect(getBatchRequests()).toMatchObject([{ body: { proposalIds: ["proposal-2"] } }]);
+});
+
+test("a cancelled device check makes no call", async () => {
+  addWaitingProposals(2);
+  const { services } = await renderApp(REVIEW_PATH);
+  services.authenticate.mockResolvedValue("cancelled");
+
+  await pressButton("Approve 2 proposals");
+
+  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(getBatchRequests()).toEqual([]);
+});
+
+test("a batch cannot be sent offline", async () => {
+  addWaitingProposals(2);
+  await renderApp(REVIEW_PATH);
+  await screen.findByText("2 changes");
+
+  await setAirplaneMode(true);
+
+  expect(screen.getByRole("button", { name: "Approve 2 proposals" })).toBeDisabled();
+});
+
+test("a lost response shows the stored batch", async () => {
+  addWaitingProposals(2);
+  fakeServer.override(
+    defineRoute("post", "/batches", ({ body }) => {
+      runBatch(body);
+      throw new FakeApiError(504, "timeout");
+    }),
+  );
+  await renderApp(REVIEW_PATH);
+
+  await pressButton("Approve 2 proposals");
+
+  expect(await screen.findByText("2 of 2 approved")).toBeOnTheScreen();
+  expect(getBatchRequests()).toHaveLength(1);
+});
+
+test("a retry after a request that did not arrive uses the same id", async () => {
+  addWaitingProposals(2);
+  fakeServer.override(
+    defineRoute("post", "/batches", () => {
+      throw new FakeApiError(504, "timeout");
+    }),
+  );
+  await renderApp(REVIEW_PATH);
+
+  await pressButton("Approve 2 proposals");
+  await screen.findByText(/nothing has started/);
+  await pressButton("Approve 2 proposals");
+
+  const [first, second] = getBatchRequests();
+  expect(second.body).toEqual(first.body);
+});
+
+test("Approvals links to a running batch, whose results follow live events", async () => {
+  addWaitingProposals(2);
+  putBatch("batch-1", "apply", [buildBatchItem("proposal-1"), buildBatchItem("proposal-2", { status: "pending" })]);
+  await renderApp("/approvals");
+  await pressButton("Applying: 1 of 2");
+  await screen.findByText("Queued");
+
+  const refusedItem = buildBatchItem("proposal-2", { status: "refused", refusalCode: "writes_stopped" });
+  putBatch("batch-1", "apply", [buildBatchItem("proposal-1"), refusedItem]);
+  getSocket().receiveEvent("batch.changed", { orgId: ORG_ID, subjectId: "batch-1" });
+  await advanceTime(200);
+
+  expect(await screen.findByText(/^Writes stopped by admin/)).toBeOnTheScreen();
+});
+
+test("a refused pause says that the campaign may still be spending", async () => {
+  addProposal({ type: "pause", before: { status: "ACTIVE" }, after: { status: "PAUSED" }, state: "expired" });
+  putBatch("batch-1", "apply", [buildBatchItem("proposal-1", { status: "refused", refusalCode: "proposal_expired" })]);
+
+  await renderApp("/batches/batch-1");
+
+  expect(await screen.findByText("This campaign may still be spending")).toBeOnTheScreen();
+});
