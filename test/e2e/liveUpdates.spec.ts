@@ -37,13 +37,21 @@ async function proposePause(): Promise<void> {
   });
 }
 
+async function countWaitingProposals(): Promise<number> {
+  const { api, orgId } = await signIn("approver");
+  return (await api.get("/proposals/counts", { params: { orgId } })).data.waiting;
+}
+
+const getWaitingTab = (page: Page, count: number) => page.getByRole("tab", { name: `Waiting, ${count}` });
+
 const waitForSystemNotification = async (page: Page) =>
   (await page.waitForEvent("console", (message) => message.text().startsWith("Notification:"))).text();
 
 test("a proposal from one device appears on the approver's device without a refresh", async ({ openApp }) => {
   const { page: approver } = await openConnectedApp(openApp, "approver", "/approvals");
   const { page: proposer } = await openConnectedApp(openApp, "member", "/campaigns");
-  await expect(approver.getByRole("tab", { name: "Waiting, 4" })).toBeVisible();
+  const initialCount = await countWaitingProposals();
+  await expect(getWaitingTab(approver, initialCount)).toBeVisible();
   const notification = waitForSystemNotification(approver);
 
   await proposer.getByPlaceholder(/Search/).fill(CAMPAIGN_NAME);
@@ -52,7 +60,7 @@ test("a proposal from one device appears on the approver's device without a refr
   await proposer.getByRole("textbox", { name: /Reason/ }).fill("Out of stock");
   await proposer.getByRole("button", { name: "Send for approval" }).click();
 
-  await expect(approver.getByRole("tab", { name: "Waiting, 5" })).toBeVisible();
+  await expect(getWaitingTab(approver, initialCount + 1)).toBeVisible();
   await expect(approver.getByText(CAMPAIGN_NAME)).toBeAttached();
   expect(await notification).toContain(`Mei Tanaka asked for approval | Pause “${CAMPAIGN_NAME}”`);
 });
@@ -87,12 +95,13 @@ test("the stop banner appears on another member's device", async ({ openApp }) =
 
 test("a proposal made while the web processes are cut off from Redis still appears", async ({ openApp }) => {
   const { page, socket } = await openConnectedApp(openApp, "approver", "/approvals");
+  const initialCount = await countWaitingProposals();
 
   execFileSync("redis-cli", ["-u", getEnvironment().redisUrl, "client", "kill", "type", "pubsub"]);
   await proposePause();
 
   await expect.poll(() => socket?.isClosed()).toBe(true);
-  await expect(page.getByRole("tab", { name: "Waiting, 5" })).toBeVisible();
+  await expect(getWaitingTab(page, initialCount + 1)).toBeVisible();
 });
 
 test("the inbox opens a proposal", async ({ openApp }) => {
