@@ -1,0 +1,100 @@
+from decimal import Decimal
+
+import pytest
+
+from countersign.findings.rules import list_rules
+from countersign.web_console.forms.decimal_input import parse_decimal
+from tests.support.ad_factories import create_account, create_campaign
+from tests.support.console import get_text, sign_in
+from tests.support.factories import reload_row, update_row
+from tests.support.insights import set_daily_insights, sync_accounts
+
+RULE_FIELDS = {
+    "name": "High spend",
+    "metric": "spend",
+    "comparison": "above",
+    "threshold": "100",
+    "window": "3d",
+    "account_access": "all",
+}
+
+
+@pytest.fixture
+def spending_campaigns(graph, organization, account, campaign):
+    other_campaign = create_campaign(graph, create_account(graph, organization, "Other account"), "Other campaign")
+    for external_id in (campaign.external_id, other_campaign.external_id):
+        set_daily_insights(graph, external_id, range(1, 4), spend="50")
+    sync_accounts(account, other_campaign.account)
+
+
+def post_rule(actor, path="/alert-rules/new", **overrides):
+    return sign_in(actor).post(path, follow_redirects=True, **RULE_FIELDS | overrides)
+
+
+@pytest.mark.usefixtures("spending_campaigns")
+def test_preview_lists_the_campaigns_and_saves_nothing(admin):
+    text = get_text(post_rule(admin))
+
+    assert "2 campaigns Other campaign Other account $150.00" in text
+    assert list_rules(admin.membership) == []
+
+
+@pytest.mark.usefixtures("spending_campaigns")
+def test_preview_of_a_limited_member_covers_only_their_account(member, account):
+    update_row(member.membership, account_ids=[account.id])
+
+    text = get_text(post_rule(member))
+
+    assert ("1 campaign Test campaign" in text, "Other" in text) == (True, False)
+
+
+@pytest.mark.usefixtures("spending_campaigns")
+def test_fired_alert_is_named_in_the_audit_log(admin):
+    post_rule(admin, save="")
+
+    assert "raised the alert “High spend” on “Test campaign”" in get_text(sign_in(admin).get("/audit-log"))
+
+
+def test_saved_rule_is_listed_in_words(admin, account):
+    assert "Spend above $1,250.50 · Last 3 days" in get_text(post_rule(admin, threshold="1.250,50", save=""))
+
+
+def test_edit_changes_the_rule(admin, account):
+    post_rule(admin, save="")
+    [rule] = list_rules(admin.membership)
+
+    post_rule(admin, f"/alert-rules/{rule.id}", threshold="250", save="")
+
+    assert reload_row(rule).threshold == 250
+
+
+def test_rule_can_be_turned_off(admin, account):
+    post_rule(admin, save="")
+    [rule] = list_rules(admin.membership)
+
+    sign_in(admin).post(f"/alert-rules/{rule.id}/disable")
+
+    assert reload_row(rule).is_enabled is False
+
+
+def test_violation_is_explained(admin, account):
+    assert "Today works only for" in get_text(post_rule(admin, metric="roas", window="today", save=""))
+
+
+@pytest.mark.parametrize(
+    "text", ["1234.5", " 1234,5 ", "1,234.50", "1.234,5", "1 234,5", "1'234.5", "١٢٣٤\u066b\u0665"]
+)
+def test_number_is_read_as_typed(text):
+    assert parse_decimal(text) == Decimal("1234.5")
+
+
+@pytest.mark.parametrize("text", ["1,234", "1.234"])
+def test_ambiguous_number_is_refused(text):
+    with pytest.raises(ValueError, match="two ways"):
+        parse_decimal(text)
+
+
+@pytest.mark.parametrize("text", ["", "-1", "NaN", "1e5", "1,2,3", "1,234,5", "1 2", "9" * 41])
+def test_other_text_is_refused(text):
+    with pytest.raises(ValueError, match="Enter a number"):
+        parse_decimal(text)
