@@ -14,6 +14,8 @@ from countersign.organizations.models import Permission, Role
 
 # static/console.js stores the browser's time zone in this cookie.
 TIMEZONE_COOKIE = "countersign_timezone"
+# Stands in for the name of a deleted user, which is empty.
+DELETED_USER_NAME = "Deleted user"
 
 ROLE_DESCRIPTIONS = {
     Role.OWNER: "Everything, including managing owners and deleting the organization.",

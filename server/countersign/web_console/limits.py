@@ -6,20 +6,22 @@ functions return context managers that count per user: anyone can sign up, so th
 
 from collections.abc import Callable
 from contextlib import AbstractContextManager
+from typing import TypeVar
 
 from countersign.api import rate_limits
 from countersign.api.rate_limits import limiter
-from countersign.auth.login import authenticate_user
 from countersign.auth.models import EmailCode, User
 from countersign.web_console.login_session import get_login_user
+
+Result = TypeVar("Result")
 
 
 @rate_limits.limit_bursts_per_email
 @rate_limits.limit_failed_logins_per_email_and_address
 @rate_limits.limit_failed_logins_per_email
 @rate_limits.limit_failed_logins_per_address
-def attempt_login(email: str, password: str) -> User:
-    return authenticate_user(email, password)
+def attempt_password(check_password: Callable[[], Result]) -> Result:
+    return check_password()
 
 
 @rate_limits.limit_bursts_per_email

@@ -23,6 +23,7 @@ RULE_FIELDS = {
 def spending_campaigns(graph, organization, account, campaign):
     other_campaign = create_campaign(graph, create_account(graph, organization, "Other account"), "Other campaign")
     for external_id in (campaign.external_id, other_campaign.external_id):
+        graph.add_ad_set(external_id, "Broad")
         set_daily_insights(graph, external_id, range(1, 4), spend="50")
     sync_accounts(account, other_campaign.account)
 

@@ -16,7 +16,13 @@ from countersign.core.pagination import Page
 from countersign.organizations.models import Membership
 from countersign.proposals.models import FailureCode, Proposal
 from countersign.web_console.audit_log.kinds import STOP_KINDS, Wording, get_wording
-from countersign.web_console.audit_log.subjects import describe_proposal, load_names, load_proposals, load_subject_names
+from countersign.web_console.audit_log.subjects import (
+    USER_NAME,
+    describe_proposal,
+    load_names,
+    load_proposals,
+    load_subject_names,
+)
 from countersign.web_console.formatting import UNREADABLE_REASON_TEXTS
 
 SYSTEM_ACTOR_NAME = "Countersign"
@@ -60,13 +66,13 @@ def list_people(org_id: UUID) -> Sequence[User]:
         AuditEvent.org_id == org_id, AuditEvent.kind.in_(["member.removed", "member.left"])
     )
     statement = select(User).where(User.id.in_(current_ids.union(former_ids)))
-    return db.session.scalars(statement.order_by(func.lower(User.name), User.id)).all()
+    return db.session.scalars(statement.order_by(func.lower(USER_NAME), User.id)).all()
 
 
 def list_entries(membership: Membership, audit_filter: AuditFilter, cursor: str | None, limit: int) -> Page[AuditEntry]:
     page = list_audit_events(build_visibility_filter(membership), audit_filter, cursor, limit)
     accounts = {account.id: account for account in list_accounts(membership)}
-    actor_names = load_names(User.id, User.name, [event.actor_id for event in page.items if event.actor_id])
+    actor_names = load_names(User.id, USER_NAME, [event.actor_id for event in page.items if event.actor_id])
     subject_names, proposals = load_subject_names(page.items), load_proposals(page.items)
 
     def build_entry(event: AuditEvent) -> AuditEntry:

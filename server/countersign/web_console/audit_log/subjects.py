@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from babel.numbers import format_currency
-from sqlalchemy import select
+from sqlalchemy import SQLColumnExpression, func, select
 from sqlalchemy.orm import QueryableAttribute, joinedload
 
 from countersign.ad_accounts.models import AdAccount, BusinessManager
@@ -15,9 +15,11 @@ from countersign.core.database import build_id_filter, db
 from countersign.findings.models import AlertRule, Finding, FindingCode
 from countersign.organizations.models import Invitation
 from countersign.proposals.models import Proposal, ProposalType
+from countersign.web_console.formatting import DELETED_USER_NAME
 
 Names = dict[UUID, str]
 
+USER_NAME = func.coalesce(func.nullif(User.name, ""), DELETED_USER_NAME)
 FINDING_LABELS = {
     FindingCode.SPEND_WITHOUT_PURCHASES: "Spend without purchases",
     FindingCode.SPEND_SPIKE: "Spend spike",
@@ -28,7 +30,9 @@ FINDING_LABELS = {
 }
 
 
-def load_names(id_column: QueryableAttribute[UUID], name_column: QueryableAttribute[str], ids: Sequence[UUID]) -> Names:
+def load_names(
+    id_column: QueryableAttribute[UUID], name_column: SQLColumnExpression[str], ids: Sequence[UUID]
+) -> Names:
     return {
         row[0]: row[1]
         for row in db.session.execute(select(id_column, name_column).where(build_id_filter(id_column, ids)))
@@ -38,7 +42,7 @@ def load_names(id_column: QueryableAttribute[UUID], name_column: QueryableAttrib
 def load_invitee_names(invitation_ids: Sequence[UUID]) -> Names:
     """An answered invitation is deleted, and is then named after the user who answered it."""
     answers = (
-        select(AuditEvent.subject_id, User.name)
+        select(AuditEvent.subject_id, USER_NAME)
         .join(User, User.id == AuditEvent.actor_id)
         .where(build_id_filter(AuditEvent.subject_id, invitation_ids))
         .where(AuditEvent.kind.in_(["invitation.accepted", "invitation.declined"]))
@@ -64,7 +68,7 @@ NAME_LOADERS: dict[str, Callable[[Sequence[UUID]], Names]] = {
     "finding": load_finding_names,
     "business_manager": lambda ids: load_names(BusinessManager.id, BusinessManager.name, ids),
     "invitation": load_invitee_names,
-    "member": lambda ids: load_names(User.id, User.name, ids),
+    "member": lambda ids: load_names(User.id, USER_NAME, ids),
 }
 
 

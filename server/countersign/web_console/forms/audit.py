@@ -10,7 +10,7 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.audit.queries import AuditFilter
 from countersign.auth.models import User
 from countersign.web_console.audit_log.kinds import EVENT_GROUPS
-from countersign.web_console.formatting import get_viewer_timezone
+from countersign.web_console.formatting import DELETED_USER_NAME, get_viewer_timezone
 from countersign.web_console.forms.base import build_choices
 
 MIN_DATE, MAX_DATE = date(2000, 1, 1), date(2999, 12, 31)
@@ -33,7 +33,9 @@ class AuditFilterForm(Form):
     def __init__(self, accounts: Sequence[AdAccount], people: Sequence[User]) -> None:
         super().__init__(request.args)
         self.account.choices = build_choices({"": "All accounts", **{account.id: account.name for account in accounts}})
-        self.person.choices = build_choices({"": "Everyone", **{user.id: user.name for user in people}})
+        self.person.choices = build_choices(
+            {"": "Everyone", **{user.id: user.name or DELETED_USER_NAME for user in people}}
+        )
         self.kind.choices = build_choices(
             {"": "All events", **{name: group.label for name, group in EVENT_GROUPS.items()}}
         )

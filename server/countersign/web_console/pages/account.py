@@ -2,16 +2,21 @@
 
 from uuid import UUID
 
-from flask import flash, redirect, url_for
+from flask import flash, g, redirect, session, url_for
 from flask.typing import ResponseReturnValue
 
+from countersign.account_deletion import delete_account
 from countersign.api.schemas.base import MAX_PAGE_SIZE
 from countersign.auth.devices import list_device_sessions, sign_out_device, sign_out_other_devices
+from countersign.auth.password_changes import change_password
 from countersign.auth.users import update_profile
+from countersign.organizations.ownership import list_solely_owned_organizations
 from countersign.web_console.blueprints import create_user_blueprint
 from countersign.web_console.formatting import format_count
-from countersign.web_console.forms.auth import ProfileForm
+from countersign.web_console.forms.auth import ChangePasswordForm, DeleteAccountForm, ProfileForm
+from countersign.web_console.limits import attempt_password
 from countersign.web_console.login_session import get_login_session, get_login_user
+from countersign.web_console.refusals import report_refusal
 from countersign.web_console.rendering import render_page
 
 blueprint = create_user_blueprint("account", "/account")
@@ -39,3 +44,29 @@ def post_sign_out_device(device_id: UUID) -> ResponseReturnValue:
 def post_sign_out_others() -> ResponseReturnValue:
     flash(f"Signed out {format_count(sign_out_other_devices(get_login_session()), 'device')}.", "success")
     return redirect(url_for(".show_account"))
+
+
+@blueprint.route("/password", methods=["GET", "POST"])
+def edit_password() -> ResponseReturnValue:
+    form = ChangePasswordForm()
+    if form.validate_on_submit():
+        g.attempt_email = get_login_user().email
+        current_password, new_password = form.data["current_password"], form.data["new_password"]
+        with report_refusal(form, password_incorrect="current_password"):
+            attempt_password(lambda: change_password(get_login_session(), current_password, new_password))
+            flash("Your password was changed, and your other devices were signed out.", "success")
+            return redirect(url_for(".show_account"))
+    return render_page("account/password", form=form)
+
+
+@blueprint.route("/delete", methods=["GET", "POST"])
+def confirm_deletion() -> ResponseReturnValue:
+    form, user = DeleteAccountForm(), get_login_user()
+    if form.validate_on_submit():
+        g.attempt_email = user.email
+        with report_refusal(form, password_incorrect="password"):
+            attempt_password(lambda: delete_account(user, form.data["password"]))
+            session.clear()
+            flash("Your account was deleted.", "success")
+            return redirect(url_for("console.auth.sign_in"))
+    return render_page("account/delete", form=form, owned_organizations=list_solely_owned_organizations(user.id))

@@ -28,4 +28,14 @@
     {% endfor %}
   </ul>
 </section>
+<ul class="card flush rows">
+  <li class="row wrapping">
+    {{ ui.row_text("Password", "Changing it signs out your other devices.") }}
+    <a class="button" href="{{ url_for('.edit_password') }}">Change password</a>
+  </li>
+  <li class="row wrapping">
+    {{ ui.row_text("Delete your account", "Removes your personal data from every organization.") }}
+    <a class="button danger-outline" href="{{ url_for('.confirm_deletion') }}">Delete account</a>
+  </li>
+</ul>
 {% endblock %}

@@ -9,6 +9,7 @@
 {{ forms.email_field(form.email, autofocus=true) }}
 {{ forms.secret_field(form.password, "current-password") }}
 <button class="button primary-solid">Sign in</button>
+<a class="button quiet" href="{{ url_for('.forgot_password', next=get_next_url()) }}">Forgot password?</a>
 {% endcall %}
 {% endblock %}
 {% block footer %}New to Countersign? <a href="{{ url_for('.sign_up', next=get_next_url()) }}">Create an account</a>{% endblock %}
