@@ -60,6 +60,12 @@ def test_account_of_another_organization_cannot_be_granted(graph, admin, member)
     assert post_access(sign_in(admin), member, "member", [other_account.id]).status_code == 422
 
 
+def test_form_of_a_limited_member_shows_their_accounts_as_selected(admin, member, account):
+    update_row(member.membership, account_ids=[account.id])
+
+    assert f'value="{account.id}" checked' in sign_in(admin).get(f"/members/{member.user.id}").text
+
+
 def test_empty_account_selection_is_refused(admin, member):
     assert "Select at least one account" in get_text(post_access(sign_in(admin), member, "member", []))
 

@@ -20,7 +20,9 @@ class AccountSelectionForm(ConsoleForm):
     account_ids = SelectMultipleField("Selected accounts", coerce=UUID)
 
     def __init__(self, accounts: Sequence[AdAccount], **initial_values: Any) -> None:
-        initial_values["account_access"] = "all" if initial_values.get("account_ids") is None else "selected"
+        account_ids = initial_values.get("account_ids")
+        initial_values["account_access"] = "all" if account_ids is None else "selected"
+        initial_values["account_ids"] = [*map(str, account_ids or [])]
         super().__init__(data=None if self.is_submitted() else initial_values)
         self.accounts = accounts
         self.account_ids.choices = build_choices({account.id: account.name for account in accounts})
