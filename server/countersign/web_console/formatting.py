@@ -70,4 +70,4 @@ def format_count(count: int, noun: str) -> str:
 
 
 def get_initials(name: str) -> str:
-    return "".join(word[0] for word in name.split()[:2]).upper()
+    return "".join([word[0] for word in name.split() if word[0].isalnum()][:2]).upper() or name[:1]

@@ -82,7 +82,11 @@ dialog .button { width: 100%; }
   .row.wrapping > .actions { margin-left: 46px; gap: 0 4px; }
   .audit-row { display: grid; grid-template-columns: auto minmax(0, 1fr); align-items: start; row-gap: 2px; }
   .audit-row time { grid-column: 2; }
-  .tiles { gap: 12px; }
+  .row:has(> .badge) { display: grid; grid-template-columns: auto minmax(0, 1fr) auto; row-gap: 6px; }
+  .row > .badge { grid-area: 2 / 2; justify-self: start; }
+  .tiles { gap: 12px; grid-template-columns: repeat(2, minmax(0, 1fr)); }
   .tile { padding: 16px; }
+  .tile:last-child { grid-column: 1 / -1; }
+  .tile .tinted-icon { display: none; }
   progress { flex-grow: 1; }
 }

@@ -46,6 +46,12 @@ function markFormBusy(event) {
   if (submitter.dataset.busyLabel) submitter.textContent = submitter.dataset.busyLabel;
 }
 
+/** On a phone the sections are one row that scrolls sideways. */
+function centerCurrentSection() {
+  const link = document.querySelector("nav [aria-current]");
+  link?.parentElement.scrollTo({ left: link.offsetLeft - (window.innerWidth - link.offsetWidth) / 2 });
+}
+
 function closeSwitcher() {
   document.querySelector(".switcher")?.removeAttribute("open");
 }
@@ -68,6 +74,6 @@ document.addEventListener("submit", markFormBusy);
 window.addEventListener("pageshow", (event) => event.persisted && location.reload());
 
 storeTimezone();
-document.querySelector("nav [aria-current]")?.scrollIntoView({ block: "nearest", inline: "center" });
+centerCurrentSection();
 document.querySelector("[aria-invalid], fieldset:has(> .field-error) input")?.focus();
 setTimeout(refreshRegion, REFRESH_INTERVAL_MS);

@@ -23,7 +23,7 @@
 /* 16 px, because iOS zooms in on a field with smaller text. */
 input:not([type="radio"], [type="checkbox"]), select, textarea { display: block; width: 100%; min-width: 0; min-height: 44px; padding: 9px 14px; border: 1px solid var(--field-border); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; font-size: 1rem; }
 input:not([type="radio"], [type="checkbox"]):focus, select:focus, textarea:focus { border-color: var(--primary); outline: 1px solid var(--primary); outline-offset: -2px; box-shadow: 0 0 0 4px var(--focus-ring); }
-.field > :is(input, select, textarea)[aria-invalid] { border-color: var(--danger); outline-color: var(--danger); }
+.field > :is(input, select, textarea)[aria-invalid] { --focus-ring: var(--invalid-ring); border-color: var(--danger); outline-color: var(--danger); }
 ::placeholder { color: var(--text-secondary); }
 textarea { resize: vertical; }
 select { padding-right: 30px; background: url("select-arrow.svg") right 10px center / 16px no-repeat var(--surface); text-overflow: ellipsis; appearance: none; }

@@ -1,6 +1,6 @@
 /* Fonts, colours and element defaults. The colours are those of the app, in src/constants/colors.ts. */
 
-/* Later faces take precedence, so the other subsets load only for characters that the Latin one lacks. */
+/* Later faces take precedence, so the Latin subset serves the characters that it shares with the others. */
 @font-face {
   font-family: Inter;
   font-weight: 100 900;
@@ -33,7 +33,10 @@
   --divider: #e9eef5;
   --field-border: #8291a7;
   --focus-ring: rgb(79 70 229 / 16%);
+  --invalid-ring: rgb(239 68 68 / 18%);
   --primary: #4f46e5;
+  --selected: #eef2ff;
+  --on-selected: #4338ca;
   --danger: #b91c1c;
   --danger-fill: #dc2626;
   --on-gradient: #ffffff;
@@ -51,7 +54,6 @@
 .warning { --tint: #fef3c7; --on-tint: #b45309; }
 .info { --tint: #e0f2fe; --on-tint: #0369a1; }
 .neutral { --tint: #e9eef5; --on-tint: #475569; }
-:root { --selected: #eef2ff; --on-selected: #4338ca; }
 
 @media (prefers-color-scheme: dark) {
   :root {
