@@ -2,7 +2,7 @@
 
 An agency shares one client address, so successful logins are not counted and the limits per address are high.
 The keys read the request body: apply the decorators below the route's argument validation.
-The console has no JSON bodies, and sets g.attempt_email and g.error_code instead.
+The console has no JSON bodies, and sets g.attempt_email, g.device_session and g.error_code instead.
 """
 
 import math
@@ -78,7 +78,8 @@ def get_email_and_address_key() -> str:
 
 
 def get_session_key() -> str:
-    return str(get_request_session().id)
+    device_session = g.get("device_session") or get_request_session()
+    return str(device_session.id)
 
 
 def get_error_code(response: Response) -> str | None:

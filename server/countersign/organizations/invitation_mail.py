@@ -1,8 +1,11 @@
 """Delivery of invitation mail. An invitation stays pending until the SMTP server has accepted or rejected it."""
 
-from sqlalchemy import func, select, update
+from uuid import UUID
+
+from sqlalchemy import select, update
 
 from countersign.auth.users import find_user_by_email
+from countersign.core.advisory_locks import try_advisory_lock
 from countersign.core.console_url import build_console_url
 from countersign.core.database import db
 from countersign.core.mail import EmailUndeliverableError, MailUnavailableError, send_mail
@@ -12,17 +15,20 @@ from countersign.organizations.models import Invitation, MailStatus
 
 
 def send_pending_invitations() -> None:
-    is_pending = Invitation.mail_status == MailStatus.PENDING
-    for invitation_id in db.session.scalars(
-        select(Invitation.id).where(is_pending).order_by(Invitation.created_at)
-    ).all():
-        # An advisory lock, because a row lock would make an accept or revoke request wait for the SMTP server.
-        lock_key = func.hashtextextended(f"invitation:{invitation_id}", 0)
-        if db.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
-            statement = select(Invitation).where(Invitation.id == invitation_id, is_pending)
-            if invitation := db.session.scalar(statement.execution_options(populate_existing=True)):
-                send_invitation(invitation)
-        db.session.commit()
+    """Try each pending invitation once. A concurrent run returns at once, so an outage occupies only one worker."""
+    # An advisory lock, because row locks would make an accept or revoke request wait for the SMTP server.
+    with try_advisory_lock("invitation-mail") as is_locked:
+        attempted_ids: list[UUID] = []
+        while is_locked and (invitation := find_next_pending_invitation(attempted_ids)):
+            attempted_ids.append(invitation.id)
+            send_invitation(invitation)
+            db.session.commit()
+
+
+def find_next_pending_invitation(excluded_ids: list[UUID]) -> Invitation | None:
+    statement = select(Invitation).filter_by(mail_status=MailStatus.PENDING).where(Invitation.id.not_in(excluded_ids))
+    statement = statement.order_by(Invitation.created_at).limit(1)
+    return db.session.scalar(statement.execution_options(populate_existing=True))
 
 
 def send_invitation(invitation: Invitation) -> None:

@@ -1,27 +1,30 @@
 """Rate limits of the console.
 
-The attempt_ functions share their counters with the API's sign-in routes, and need g.attempt_email. The limit_
-functions return context managers that count per user: anyone can sign up, so they bound mail and Meta requests.
+The attempt_ functions share their counters with the API's routes; those per email need g.attempt_email.
+The limit_ functions are context managers that count per user. They bound mail and requests to Meta.
 """
 
 from collections.abc import Callable
 from contextlib import AbstractContextManager
-from typing import TypeVar
 
 from countersign.api import rate_limits
 from countersign.api.rate_limits import limiter
+from countersign.auth.login import authenticate_user
 from countersign.auth.models import EmailCode, User
 from countersign.web_console.login_session import get_login_user
-
-Result = TypeVar("Result")
 
 
 @rate_limits.limit_bursts_per_email
 @rate_limits.limit_failed_logins_per_email_and_address
 @rate_limits.limit_failed_logins_per_email
 @rate_limits.limit_failed_logins_per_address
-def attempt_password(check_password: Callable[[], Result]) -> Result:
-    return check_password()
+def attempt_login(email: str, password: str) -> User:
+    return authenticate_user(email, password)
+
+
+@rate_limits.limit_failed_passwords_per_session
+def attempt_password(confirm_password: Callable[[], object]) -> None:
+    confirm_password()
 
 
 @rate_limits.limit_bursts_per_email

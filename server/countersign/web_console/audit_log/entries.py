@@ -23,7 +23,7 @@ from countersign.web_console.audit_log.subjects import (
     load_proposals,
     load_subject_names,
 )
-from countersign.web_console.formatting import UNREADABLE_REASON_TEXTS
+from countersign.web_console.formatting import UNREADABLE_REASON_TEXTS, format_count
 
 SYSTEM_ACTOR_NAME = "Countersign"
 FAILURE_TEXTS = {
@@ -101,6 +101,8 @@ def build_note(event: AuditEvent, proposal: Proposal | None, accounts: dict[UUID
             return proposal.decision_note or ""
         case "proposal.failed":
             return str(details.get("message") or FAILURE_TEXTS.get(details["code"], ""))
+        case "batch.started":
+            return f"{details['action'].capitalize()}: {format_count(details['proposal_count'], 'proposal')}"
         case "member.added" | "invitation.created":
             return f"Role: {details['role']}"
         case "member.updated":

@@ -21,7 +21,7 @@ class Wording:
 
 STOP_KINDS = (STOPPED_AUDIT_KIND, LIFTED_AUDIT_KIND)
 EVENT_GROUPS = {
-    "proposals": EventGroup("All proposal events", ("proposal.",)),
+    "proposals": EventGroup("All proposal events", ("proposal.", "batch.")),
     "proposed": EventGroup("Proposed", ("proposal.created",)),
     "approved": EventGroup("Approved", ("proposal.approved",)),
     "rejected": EventGroup("Rejected", ("proposal.rejected",)),
@@ -46,6 +46,9 @@ WORDINGS = {
     "proposal.failed": Wording("Applying {subject} failed", "triangle-alert", "danger"),
     "proposal.expired": Wording("Time ran out for {subject}", "clock", "warning"),
     "proposal.out_of_date": Wording("A change at Meta made {subject} out of date", "clock", "warning"),
+    "proposal.assistant_apply_allowed": Wording("{actor} allowed the assistant to apply {subject}", "key-round"),
+    "batch.started": Wording("{actor} acted on several proposals at once", "check-check"),
+    "batch.finished": Wording("Countersign finished a batch of proposals", "check-check"),
     STOPPED_AUDIT_KIND: Wording("{actor} stopped all writes to Meta", "octagon-x", "danger"),
     LIFTED_AUDIT_KIND: Wording("{actor} lifted the emergency stop", "play", "success"),
     "organization.created": Wording("{actor} created the organization", "building-2", "primary"),

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from flask import flash, g, redirect, session, url_for
+from flask import flash, redirect, session, url_for
 from flask.typing import ResponseReturnValue
 
 from countersign.account_deletion import delete_account
@@ -50,7 +50,6 @@ def post_sign_out_others() -> ResponseReturnValue:
 def edit_password() -> ResponseReturnValue:
     form = ChangePasswordForm()
     if form.validate_on_submit():
-        g.attempt_email = get_login_user().email
         current_password, new_password = form.data["current_password"], form.data["new_password"]
         with report_refusal(form, password_incorrect="current_password"):
             attempt_password(lambda: change_password(get_login_session(), current_password, new_password))
@@ -63,7 +62,6 @@ def edit_password() -> ResponseReturnValue:
 def confirm_deletion() -> ResponseReturnValue:
     form, user = DeleteAccountForm(), get_login_user()
     if form.validate_on_submit():
-        g.attempt_email = user.email
         with report_refusal(form, password_incorrect="password"):
             attempt_password(lambda: delete_account(user, form.data["password"]))
             session.clear()

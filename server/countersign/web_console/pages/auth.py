@@ -8,13 +8,12 @@ from flask.typing import ResponseReturnValue
 
 from countersign.auth.devices import sign_out_device
 from countersign.auth.errors import EmailNotVerifiedError
-from countersign.auth.login import authenticate_user
 from countersign.auth.models import EmailCode
 from countersign.auth.password_changes import complete_password_reset, send_password_reset_code, start_password_reset
 from countersign.auth.sign_up import complete_sign_up, send_sign_up_code, start_sign_up
 from countersign.core.locales import DEFAULT_LOCALE
 from countersign.web_console.forms.auth import ForgotPasswordForm, ResetPasswordForm, SignInForm, SignUpForm, VerifyForm
-from countersign.web_console.limits import attempt_code, attempt_code_mail, attempt_password
+from countersign.web_console.limits import attempt_code, attempt_code_mail, attempt_login
 from countersign.web_console.login_session import (
     get_login_session,
     get_next_url,
@@ -42,7 +41,7 @@ def sign_in() -> ResponseReturnValue:
         g.attempt_email = form.data["email"]
         with report_refusal(form):
             try:
-                return start_login(attempt_password(lambda: authenticate_user(**form.data)))
+                return start_login(attempt_login(**form.data))
             except EmailNotVerifiedError as error:
                 return await_code(SIGN_UP_KEY, error.details["sign_up_id"], ".verify_email")
     return render_page("auth/sign_in", form=form)
