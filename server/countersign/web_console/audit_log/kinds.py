@@ -46,7 +46,6 @@ WORDINGS = {
     "proposal.failed": Wording("Applying {subject} failed", "triangle-alert", "danger"),
     "proposal.expired": Wording("Time ran out for {subject}", "clock", "warning"),
     "proposal.out_of_date": Wording("A change at Meta made {subject} out of date", "clock", "warning"),
-    "proposal.assistant_apply_allowed": Wording("{actor} allowed the assistant to apply {subject}", "key-round"),
     "batch.started": Wording("{actor} acted on several proposals at once", "check-check"),
     "batch.finished": Wording("Countersign finished a batch of proposals", "check-check"),
     STOPPED_AUDIT_KIND: Wording("{actor} stopped all writes to Meta", "octagon-x", "danger"),
