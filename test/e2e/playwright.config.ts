@@ -3,7 +3,9 @@ import { execSync } from "node:child_process";
 
 function findChromium(): string {
   try {
-    return process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim();
+    // The headless shell opens a browser context in less than half the time of the full browser.
+    const lookup = "command -v chromium-headless-shell || command -v chromium";
+    return process.env.CHROMIUM_PATH ?? execSync(lookup, { encoding: "utf8" }).trim();
   } catch {
     throw new Error("chromium is not on PATH: install it, or set CHROMIUM_PATH");
   }
