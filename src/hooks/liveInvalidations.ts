@@ -7,6 +7,7 @@ import { ACCOUNTS_KEY } from "./useAccounts";
 import { BATCHES_KEY } from "./useBatches";
 import { CAMPAIGNS_KEY } from "./useCampaigns";
 import { FINDINGS_KEY } from "./useFindings";
+import { INVITATIONS_KEY } from "./useInvitations";
 import { METRICS_KEY } from "./useMetrics";
 import { NOTIFICATIONS_KEY } from "./useNotifications";
 import { ORGANIZATIONS_KEY } from "./useOrganizations";
@@ -23,6 +24,7 @@ const INVALIDATED_KEYS: [LiveEventName, QueryKey[]][] = [
   ["batch.changed", [BATCHES_KEY]],
   ["proposal.changed", [PROPOSALS_KEY, BATCHES_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
   ["finding.changed", [FINDINGS_KEY, NOTIFICATIONS_KEY]],
+  ["invitation.changed", [INVITATIONS_KEY]],
   ["inbox.changed", [NOTIFICATIONS_KEY]],
 ];
 

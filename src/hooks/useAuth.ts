@@ -10,7 +10,7 @@ import type { Schemas } from "@/types/schemas";
 type SignUpRequest = Schemas["SignUpRequest"];
 
 /** Removes a mutation's variables, which hold the password, from memory once its screen closes. */
-const PASSWORD_GC_TIME_MS = 0;
+export const PASSWORD_GC_TIME_MS = 0;
 
 export function useSignInMutation() {
   const { deviceName, platform } = useDeviceServices();

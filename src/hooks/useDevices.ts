@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { fetchDevices, postSignOutOthers } from "@/services/devices";
+import { deleteDevice, fetchDevices, postSignOutOthers } from "@/services/devices";
 
 export const DEVICES_KEY = ["devices"] as const;
 
@@ -12,6 +12,14 @@ export function useSignOutOthersMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: postSignOutOthers,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_KEY }),
+  });
+}
+
+export function useSignOutDeviceMutation(deviceId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteDevice(deviceId),
     onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_KEY }),
   });
 }

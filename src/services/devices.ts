@@ -12,3 +12,7 @@ export function fetchDevices(): Promise<Device[]> {
 export async function postSignOutOthers(): Promise<void> {
   await apiClient.post("/me/devices/sign-out-others");
 }
+
+export async function deleteDevice(deviceId: string): Promise<void> {
+  await apiClient.delete(`/me/devices/${deviceId}`);
+}

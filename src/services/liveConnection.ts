@@ -12,6 +12,7 @@ export type LiveEventName =
   | "assistant.progress"
   | "finding.changed"
   | "inbox.changed"
+  | "invitation.changed"
   | "membership.changed"
   | "notification.pushed"
   | "organization.changed"

@@ -88,3 +88,13 @@ test("disables Sign out others offline", async () => {
 
   expect(screen.getByRole("button", { name: "Sign out others" })).toBeDisabled();
 });
+
+test("signs out a single device and keeps the others", async () => {
+  await renderApp("/devices");
+
+  await pressButton("Sign out Pixel 10");
+  await pressButton("Sign out");
+
+  expect(await screen.findByText("Pixel 10 signed out")).toBeOnTheScreen();
+  expect(screen.getByText("Signed in on 2 devices")).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ from countersign.core.database import Base, db
 from countersign.core.foreign_keys import list_foreign_keys_to
 from countersign.images.models import Image
 from tests.support.account_requests import invite_to_new_organization, post_deletion, post_reset
+from tests.support.assistant_requests import ask_question
 from tests.support.audit import list_event_kinds
 from tests.support.factories import PASSWORD_HASH, create_member, create_user, reload_row
 from tests.support.image_requests import upload_image
@@ -34,9 +35,10 @@ def leaver(organization, owner):
 
 @pytest.fixture
 def activity(anonymous_client, leaver, member, campaign):
-    """Give leaver a proposal, a decision, a notification, an invitation and a pending password reset."""
+    """Give leaver a proposal, a decision, a notification, a chat, an invitation and a pending password reset."""
     post_action(leaver, submit_proposal(member, build_pause_body(campaign)), "reject")
     submit_proposal(leaver, build_pause_body(campaign))
+    ask_question(leaver, f"Which proposals are by {NAME}?")
     invite_to_new_organization(leaver.user)
     post_reset(anonymous_client)
 

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 
+import { useMembershipCleanup } from "@/components/account/useMembershipCleanup";
 import { NotificationHost } from "@/components/notifications/NotificationHost";
 import { StopBanner } from "@/components/settings/StopBanner";
 import { ScreenBannerContext } from "@/components/ui/ScreenBannerContext";
@@ -21,6 +22,7 @@ export function RootNavigator() {
   const isSignedIn = useSessionStore((state) => state.accessToken !== null);
   const hasOrganization = useSessionStore((state) => state.orgId !== null);
   useSignedOutToast();
+  useMembershipCleanup();
 
   return (
     <ScreenBannerContext value={SCREEN_BANNERS}>
@@ -31,6 +33,8 @@ export function RootNavigator() {
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="scope" />
+          <Stack.Screen name="account" />
+          <Stack.Screen name="delete-account" />
         </Stack.Protected>
         <Stack.Protected guard={hasOrganization}>
           <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { AppText } from "@/components/ui/AppText";
@@ -24,7 +25,7 @@ const pendingSignUpSchema = z.object({ signUpId: z.string(), email: z.string(), 
 export function SignInScreen() {
   const { t } = useTranslation();
   const signIn = useSignInMutation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(z.object({ email: buildEmailSchema(t), password: buildPasswordSchema(t) })),
     defaultValues: { email: "", password: "" },
   });
@@ -62,9 +63,16 @@ export function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
+      <Button
+        label={t("account.reset.link")}
+        variant="text"
+        size="small"
+        onPress={() => router.push({ pathname: "/reset-password", params: { email: getValues("email") } })}
+        style={styles.resetLink}
+      />
       {signIn.error && <Notice tone="danger" message={getErrorMessage(signIn.error)} />}
       <Button label={t("auth.signIn.submit")} size="large" isLoading={signIn.isPending} onPress={submitForm} />
-      <Column gap="md" style={{ marginTop: spacing.lg }}>
+      <Column gap="md" style={styles.signUp}>
         <AppText variant="callout" color="secondary" isCentered>
           {t("auth.signIn.noAccount")}
         </AppText>
@@ -78,3 +86,8 @@ export function SignInScreen() {
     </AuthFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  resetLink: { alignSelf: "flex-end", marginVertical: -spacing.sm, marginEnd: -spacing.md },
+  signUp: { marginTop: spacing.lg },
+});

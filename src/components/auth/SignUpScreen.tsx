@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import User from "lucide-react-native/icons/user";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -16,8 +16,8 @@ import { getErrorMessage, hasErrorCode } from "@/services/apiError";
 
 import { AuthFrame } from "./AuthFrame";
 import { EMAIL_FIELD_PROPS } from "./emailFieldProps";
-import { buildEmailSchema, buildNameSchema, buildNewPasswordSchema, MIN_PASSWORD_LENGTH } from "./formSchemas";
-import { PasswordStrengthMeter } from "./PasswordStrengthMeter";
+import { buildEmailSchema, buildNameSchema, buildNewPasswordSchema } from "./formSchemas";
+import { NewPasswordField } from "./NewPasswordField";
 
 const isEmailError = (error: Error): boolean => hasErrorCode(error, "email_already_used", "email_undeliverable");
 
@@ -30,7 +30,6 @@ export function SignUpScreen() {
     ),
     defaultValues: { name: "", email: "", password: "" },
   });
-  const password = useWatch({ control, name: "password" });
 
   const submitForm = handleSubmit((profile) => {
     if (signUp.isPending) return;
@@ -66,22 +65,15 @@ export function SignUpScreen() {
         placeholder={t("auth.placeholders.email")}
         onSubmitEditing={() => setFocus("password")}
       />
-      <Column gap="xs">
-        <FormTextField
-          control={control}
-          name="password"
-          label={t("auth.fields.password")}
-          placeholder={t("auth.placeholders.newPassword")}
-          hint={password === "" ? t("auth.strength.hint", { limit: MIN_PASSWORD_LENGTH }) : undefined}
-          variant="inset"
-          icon={Lock}
-          isPassword
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={() => submitForm()}
-        />
-        <PasswordStrengthMeter password={password} />
-      </Column>
+      <NewPasswordField
+        control={control}
+        name="password"
+        label={t("auth.fields.password")}
+        placeholder={t("auth.placeholders.newPassword")}
+        variant="inset"
+        icon={Lock}
+        onSubmitEditing={() => submitForm()}
+      />
       {signUp.error && !isEmailError(signUp.error) && <Notice tone="danger" message={getErrorMessage(signUp.error)} />}
       <Column>
         <Button label={t("auth.signUp.submit")} size="large" isLoading={signUp.isPending} onPress={submitForm} />

@@ -10,12 +10,13 @@ import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { showToast } from "@/components/ui/showToast";
 import { useResendCodeMutation, useVerifyCodeMutation } from "@/hooks/useAuth";
-import { getErrorMessage, hasErrorCode } from "@/services/apiError";
+import { getErrorMessage } from "@/services/apiError";
 import type { SignUpAttempt } from "@/stores/signUpStore";
 
 import { AuthFrame } from "./AuthFrame";
 import { CodeField } from "./CodeField";
 import { buildCodeSchema, CODE_LENGTH } from "./formSchemas";
+import { isCodeRejected } from "./isCodeRejected";
 import { ResendCodeButton } from "./ResendCodeButton";
 
 export function VerifyCodeScreen({ attempt }: { attempt: SignUpAttempt }) {
@@ -29,8 +30,7 @@ export function VerifyCodeScreen({ attempt }: { attempt: SignUpAttempt }) {
   });
 
   function showFailure(error: Error) {
-    // After any other failure the code may be right, so it stays for a retry.
-    if (hasErrorCode(error, "code_incorrect", "code_expired", "code_attempts_exceeded")) setValue("code", "");
+    if (isCodeRejected(error)) setValue("code", "");
     setError("code", { message: getErrorMessage(error) }, { shouldFocus: true });
   }
 

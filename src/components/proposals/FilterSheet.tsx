@@ -15,6 +15,7 @@ import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
 import { useProposersQuery } from "@/hooks/useProposals";
 import type { Proposal } from "@/services/proposals";
 import { useOrgId } from "@/stores/sessionStore";
+import { getUserName } from "@/utils/userName";
 
 import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./queueFilters";
 
@@ -87,7 +88,7 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
         <Section variant="group" title={t("batch.filters.proposer")}>
           {!proposersQuery.data && <QueryFallback query={proposersQuery} skeleton={<ListSkeleton rowCount={1} />} />}
           <OptionChips
-            options={proposersQuery.data ?? []}
+            options={proposersQuery.data?.map((user) => ({ ...user, name: getUserName(user) })) ?? []}
             selectedId={filters.proposer?.id}
             onChange={(proposer) => onChange({ ...filters, proposer })}
           />

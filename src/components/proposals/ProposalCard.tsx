@@ -16,6 +16,7 @@ import { spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime, formatTime } from "@/utils/dates";
+import { getUserName } from "@/utils/userName";
 
 import { ChangeSummary } from "./ChangeSummary";
 import { describeChange } from "./describeChange";
@@ -47,7 +48,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
     change.sentence,
     proposal.reason,
     proposal.campaignWeek && describeCampaignWeek(proposal.campaignWeek, account),
-    t("proposals.timeline.created", { name: proposedBy.name }),
+    t("proposals.timeline.created", { name: getUserName(proposedBy) }),
     nextStep?.label ?? t(STATE_APPEARANCES[state].labelKey),
     isOpen && t("proposals.expiresAt", { time: formatDateTime(proposal.expiresAt) }),
   );
@@ -88,9 +89,9 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
       {proposal.campaignWeek && <CampaignWeekStrip totals={proposal.campaignWeek} unit={account} />}
       <Row justify="space-between" isWrapping>
         <Row style={styles.shrinking}>
-          <Avatar name={proposedBy.name} size={24} />
+          <Avatar name={getUserName(proposedBy)} size={24} />
           <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.shrinking}>
-            {proposedBy.name}
+            {getUserName(proposedBy)}
           </AppText>
           {proposal.source === "assistant" && <Badge icon={Sparkles} tone="primary" label={t("proposals.assistant")} />}
         </Row>

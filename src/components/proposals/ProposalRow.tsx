@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import type { Tone } from "@/constants/theme";
 import type { Proposal } from "@/services/proposals";
+import { getUserName } from "@/utils/userName";
 
 import { describeChange } from "./describeChange";
 
@@ -63,7 +64,7 @@ export function ProposalRow({ proposal, isCampaignKnown, hasReason, note, traili
       </Row>
       {hasReason && (
         <AppText variant="caption" color="secondary" numberOfLines={2}>
-          {t("batch.reason", { name: proposedBy.name, reason })}
+          {t("batch.reason", { name: getUserName(proposedBy), reason })}
         </AppText>
       )}
       {note && (

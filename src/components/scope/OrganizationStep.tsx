@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import Building2 from "lucide-react-native/icons/building-2";
 import { useTranslation } from "react-i18next";
 
+import { PendingInvitations } from "@/components/account/PendingInvitations";
 import { ROLE_LABEL_KEYS } from "@/components/settings/ProfileHero";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -8,6 +10,7 @@ import { Column } from "@/components/ui/Column";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SelectableRow } from "@/components/ui/SelectableRow";
+import { useInvitationsQuery } from "@/hooks/useInvitations";
 import { useOrganizationsQuery } from "@/hooks/useOrganizations";
 
 import { CheckAgainButton } from "./CheckAgainButton";
@@ -23,14 +26,33 @@ export function OrganizationStep({ selectedId, onSelect, onChangeStep }: Organiz
   const { t } = useTranslation();
   const query = useOrganizationsQuery();
   const frameProps = { step: "organization", onChangeStep } as const;
+  const invitationsQuery = useInvitationsQuery();
+  const hasInvitations = !!invitationsQuery.data?.length;
+
+  /** Resolves with the number of organizations and invitations. */
+  async function refetchChoices() {
+    const [organizations, invitations] = await Promise.all([query.refetch(), invitationsQuery.refetch()]);
+    return {
+      data: (organizations.data?.length ?? 0) + (invitations.data?.length ?? 0),
+      error: organizations.error ?? invitations.error,
+    };
+  }
 
   if (query.data?.length === 0) {
+    const footer = (
+      <>
+        {!hasInvitations && (
+          <CheckAgainButton
+            query={{ isFetching: query.isFetching, refetch: refetchChoices }}
+            isReady={(count) => count > 0}
+          />
+        )}
+        <Button variant="text" label={t("account.manage")} onPress={() => router.push("/account")} />
+      </>
+    );
     return (
-      <ScopeFrame
-        {...frameProps}
-        title={t("scope.setup.title")}
-        footer={<CheckAgainButton query={query} isReady={(organizations) => organizations.length > 0} />}
-      >
+      <ScopeFrame {...frameProps} title={t("scope.setup.title")} footer={footer}>
+        <PendingInvitations onAccepted={onSelect} />
         <SetupSteps missing="organization" />
       </ScopeFrame>
     );
@@ -66,6 +88,7 @@ export function OrganizationStep({ selectedId, onSelect, onChangeStep }: Organiz
       ) : (
         <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />
       )}
+      {query.data && <PendingInvitations onAccepted={onSelect} />}
     </ScopeFrame>
   );
 }

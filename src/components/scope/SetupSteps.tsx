@@ -7,7 +7,7 @@ import { Column } from "@/components/ui/Column";
 import { HeroCard } from "@/components/ui/HeroCard";
 import { Notice } from "@/components/ui/Notice";
 import { NumberedSteps } from "@/components/ui/NumberedSteps";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useConsoleUrl } from "@/hooks/useServerInfo";
 import { useCurrentUser } from "@/stores/sessionStore";
 
 const SETUP_TEXT_KEYS = {
@@ -26,7 +26,7 @@ const SETUP_TEXT_KEYS = {
 export function SetupSteps({ missing }: { missing: keyof typeof SETUP_TEXT_KEYS }) {
   const { t } = useTranslation();
   const { email } = useCurrentUser();
-  const address = `${useDeviceServices().apiUrl}/console`;
+  const address = useConsoleUrl() ?? t("scope.setup.unknownAddress");
   const { title, message, steps } = SETUP_TEXT_KEYS[missing];
 
   return (

@@ -7,6 +7,8 @@ import type { TranslationKey } from "@/locales/i18n";
 import type { Device } from "@/services/devices";
 import { formatTimeAgo } from "@/utils/dates";
 
+import { SignOutDeviceButton } from "./SignOutDeviceButton";
+
 const PLATFORM_LABEL_KEYS: Partial<Record<string, TranslationKey>> = {
   ios: "settings.devices.platforms.ios",
   android: "settings.devices.platforms.android",
@@ -24,6 +26,7 @@ export function DeviceRow({ device }: { device: Device }) {
       tone={device.current ? "success" : "neutral"}
       title={device.deviceName}
       subtitle={`${labelKey ? t(labelKey) : device.platform} · ${activity}`}
+      trailing={!device.current && <SignOutDeviceButton device={device} />}
     />
   );
 }

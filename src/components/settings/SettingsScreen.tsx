@@ -1,7 +1,9 @@
 import { router } from "expo-router";
+import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { useTranslation } from "react-i18next";
 
+import { PendingInvitations } from "@/components/account/PendingInvitations";
 import { AccountHealthRow } from "@/components/accountHealth/AccountHealthRow";
 import { FindingsSettingsRow } from "@/components/findings/FindingsSettingsRow";
 import { PreferencesLinkRow } from "@/components/notifications/PreferencesLinkRow";
@@ -10,7 +12,9 @@ import { ListRow } from "@/components/ui/ListRow";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
+import { useInvitationsQuery } from "@/hooks/useInvitations";
 import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrganizations";
+import { useProfileQuery } from "@/hooks/useProfile";
 
 import { EmergencyStopRow } from "./EmergencyStopRow";
 import { ProfileHero } from "./ProfileHero";
@@ -20,11 +24,13 @@ import { ThemeRow } from "./ThemeRow";
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { refetch } = useOrganizationsQuery();
+  const queries = [useOrganizationsQuery(), useInvitationsQuery(), useProfileQuery()];
+  const refetch = () => Promise.all(queries.map((query) => query.refetch()));
   const organization = useCurrentOrganization();
   return (
     <Screen header={<PageHeader eyebrow={t("common.appName")} title={t("settings.title")} />} onRefresh={refetch}>
       <ProfileHero organization={organization} />
+      <PendingInvitations />
       <Section variant="group" title={t("settings.groups.workspace")}>
         <ListCard>
           <ScopeRow organization={organization} />
@@ -34,6 +40,12 @@ export function SettingsScreen() {
       </Section>
       <Section variant="group" title={t("settings.groups.account")}>
         <ListCard>
+          <ListRow
+            icon={CircleUserRound}
+            title={t("account.title")}
+            subtitle={t("account.summary")}
+            onPress={() => router.push("/account")}
+          />
           <ListRow
             icon={MonitorSmartphone}
             tone="info"

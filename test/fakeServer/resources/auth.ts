@@ -8,7 +8,7 @@ export const EMAILED_CODE = "482915";
 export const SIGN_UP_ID = "00000000-0000-4000-8000-000000000010";
 export const NEW_USER_EMAIL = "noor@example.com";
 
-const SESSION: Schemas["Session"] = {
+export const SESSION: Schemas["Session"] = {
   accessToken: ACCESS_TOKEN,
   user: { ...CURRENT_USER, emailVerified: true, locale: "en", createdAt: "2027-01-01T09:00:00Z" },
 };

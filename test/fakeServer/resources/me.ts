@@ -8,7 +8,7 @@ const HOUR_MS = 60 * 60 * 1000;
 
 export function buildDevice(deviceName: string, overrides: Partial<Schemas["Device"]> = {}): Schemas["Device"] {
   return {
-    id: deviceName,
+    id: deviceName.replaceAll(" ", "-"),
     userId: CURRENT_USER.id,
     deviceName,
     platform: "ios",
@@ -29,6 +29,10 @@ export const devicesState = defineState(() => ({
 
 export const routes = [
   defineRoute("get", "/me/devices", () => ({ items: devicesState.devices, nextCursor: null })),
+  defineRoute("delete", "/me/devices/{device_id}", ({ pathParams }) => {
+    devicesState.devices = devicesState.devices.filter(({ id }) => id !== pathParams.device_id);
+    return undefined;
+  }),
   defineRoute("post", "/me/devices/sign-out-others", () => {
     const signedOutCount = devicesState.devices.length - 1;
     devicesState.devices = devicesState.devices.filter((device) => device.current);

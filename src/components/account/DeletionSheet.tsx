@@ -1,0 +1,62 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { buildPasswordSchema } from "@/components/auth/formSchemas";
+import { AppText } from "@/components/ui/AppText";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { showToast } from "@/components/ui/showToast";
+import { useDeleteAccountMutation } from "@/hooks/useProfile";
+import { getErrorMessage } from "@/services/apiError";
+
+import { isPasswordRejected } from "./isPasswordRejected";
+import { SheetSubmitFooter } from "./SheetSubmitFooter";
+
+export function DeletionSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const deleteAccount = useDeleteAccountMutation();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(z.object({ password: buildPasswordSchema(t) })),
+    defaultValues: { password: "" },
+  });
+
+  // Success removes this sheet, and the callbacks of mutate() do not run after an unmount.
+  const submitForm = handleSubmit(async ({ password }) => {
+    if (deleteAccount.isPending) return;
+    try {
+      await deleteAccount.mutateAsync(password);
+      showToast({ title: t("account.deletion.done") });
+    } catch (error) {
+      if (isPasswordRejected(error)) setError("password", { message: getErrorMessage(error) }, { shouldFocus: true });
+    }
+  });
+
+  return (
+    <FormSheet
+      title={t("account.deletion.confirmTitle")}
+      isSubmitting={deleteAccount.isPending}
+      onClose={onClose}
+      footer={
+        <SheetSubmitFooter
+          label={t("account.deletion.confirm")}
+          variant="danger"
+          error={deleteAccount.error}
+          isPending={deleteAccount.isPending}
+          onSubmit={submitForm}
+        />
+      }
+    >
+      <AppText color="secondary">{t("account.deletion.confirmMessage")}</AppText>
+      <FormTextField
+        control={control}
+        name="password"
+        label={t("account.deletion.password")}
+        isPassword
+        autoComplete="current-password"
+        enterKeyHint="done"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { buildNameSchema } from "@/components/auth/formSchemas";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { showToast } from "@/components/ui/showToast";
+import { useRenameMutation } from "@/hooks/useProfile";
+
+import { SheetSubmitFooter } from "./SheetSubmitFooter";
+
+export function NameSheet({ currentName, onClose }: { currentName: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const rename = useRenameMutation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ name: buildNameSchema(t) })),
+    defaultValues: { name: currentName },
+  });
+
+  const submitForm = handleSubmit(({ name }) => {
+    if (rename.isPending) return;
+    rename.mutate(name, {
+      onSuccess: () => {
+        showToast({ title: t("account.name.saved") });
+        onClose();
+      },
+    });
+  });
+
+  return (
+    <FormSheet
+      title={t("account.name.title")}
+      hasUnsavedInput={formState.isDirty}
+      isSubmitting={rename.isPending}
+      onClose={onClose}
+      footer={
+        <SheetSubmitFooter
+          label={t("account.name.save")}
+          error={rename.error}
+          isPending={rename.isPending}
+          onSubmit={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("auth.fields.name")}
+        hint={t("account.name.hint")}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+    </FormSheet>
+  );
+}

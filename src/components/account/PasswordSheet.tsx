@@ -1,0 +1,76 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { buildNewPasswordSchema, buildPasswordSchema } from "@/components/auth/formSchemas";
+import { NewPasswordField } from "@/components/auth/NewPasswordField";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { showToast } from "@/components/ui/showToast";
+import { usePasswordChangeMutation } from "@/hooks/useProfile";
+import { getErrorMessage } from "@/services/apiError";
+
+import { isPasswordRejected } from "./isPasswordRejected";
+import { SheetSubmitFooter } from "./SheetSubmitFooter";
+
+export function PasswordSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const changePassword = usePasswordChangeMutation();
+  const { control, handleSubmit, formState, setError, setFocus } = useForm({
+    resolver: zodResolver(
+      z.object({ currentPassword: buildPasswordSchema(t), newPassword: buildNewPasswordSchema(t) }),
+    ),
+    defaultValues: { currentPassword: "", newPassword: "" },
+  });
+
+  const submitForm = handleSubmit((passwords) => {
+    if (changePassword.isPending) return;
+    changePassword.mutate(passwords, {
+      onSuccess: () => {
+        showToast({ title: t("account.password.changed"), message: t("account.password.othersSignedOut") });
+        onClose();
+      },
+      onError: (error) => {
+        if (isPasswordRejected(error)) {
+          setError("currentPassword", { message: getErrorMessage(error) }, { shouldFocus: true });
+        }
+      },
+    });
+  });
+
+  return (
+    <FormSheet
+      title={t("account.password.title")}
+      subtitle={t("account.password.summary")}
+      hasUnsavedInput={formState.isDirty}
+      isSubmitting={changePassword.isPending}
+      onClose={onClose}
+      footer={
+        <SheetSubmitFooter
+          label={t("account.password.title")}
+          error={changePassword.error}
+          isPending={changePassword.isPending}
+          onSubmit={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="currentPassword"
+        label={t("account.password.current")}
+        isPassword
+        autoComplete="current-password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("newPassword")}
+      />
+      <NewPasswordField
+        control={control}
+        name="newPassword"
+        label={t("account.password.new")}
+        onSubmitEditing={() => submitForm()}
+      />
+    </FormSheet>
+  );
+}

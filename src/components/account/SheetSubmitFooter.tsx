@@ -1,0 +1,27 @@
+import { Button, type ButtonVariant } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { getErrorMessage, translateErrorCode } from "@/services/apiError";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+import { isPasswordRejected } from "./isPasswordRejected";
+
+type SheetSubmitFooterProps = {
+  label: string;
+  variant?: ButtonVariant;
+  /** An incorrect password is not shown here, but beside its field. */
+  error: Error | null;
+  isPending: boolean;
+  onSubmit: () => void;
+};
+
+/** The submit button, with why it is disabled or failed. The sheet covers the offline banner. */
+export function SheetSubmitFooter({ error, isPending, onSubmit, ...buttonProps }: SheetSubmitFooterProps) {
+  const isOffline = useIsOffline();
+  return (
+    <>
+      {isOffline && <Notice tone="warning" message={translateErrorCode("network_error")} />}
+      {error && !isOffline && !isPasswordRejected(error) && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <Button {...buttonProps} size="large" isDisabled={isOffline} isLoading={isPending} onPress={onSubmit} />
+    </>
+  );
+}

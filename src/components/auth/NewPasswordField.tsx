@@ -1,0 +1,29 @@
+import type { ComponentProps } from "react";
+import { type FieldValues, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Column } from "@/components/ui/Column";
+import { FormTextField } from "@/components/ui/FormTextField";
+
+import { MIN_PASSWORD_LENGTH } from "./formSchemas";
+import { PasswordStrengthMeter } from "./PasswordStrengthMeter";
+
+/** The last field of a form that sets a password, with the length rule and a strength meter. */
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: ComponentProps<typeof FormTextField<Values, Output>>,
+) {
+  const { t } = useTranslation();
+  const password: string = useWatch({ control: props.control, name: props.name });
+  return (
+    <Column gap="xs">
+      <FormTextField
+        {...props}
+        hint={password === "" ? t("auth.strength.hint", { limit: MIN_PASSWORD_LENGTH }) : undefined}
+        isPassword
+        autoComplete="new-password"
+        enterKeyHint="go"
+      />
+      <PasswordStrengthMeter password={password} />
+    </Column>
+  );
+}

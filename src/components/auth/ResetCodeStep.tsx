@@ -1,0 +1,110 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import Lock from "lucide-react-native/icons/lock";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Column";
+import { Notice } from "@/components/ui/Notice";
+import { showToast } from "@/components/ui/showToast";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { type ResetAttempt, useConfirmResetMutation, useResendResetCodeMutation } from "@/hooks/usePasswordReset";
+import { getErrorMessage } from "@/services/apiError";
+
+import { AuthFrame } from "./AuthFrame";
+import { CodeField } from "./CodeField";
+import { buildCodeSchema, buildNewPasswordSchema, CODE_LENGTH } from "./formSchemas";
+import { isCodeRejected } from "./isCodeRejected";
+import { NewPasswordField } from "./NewPasswordField";
+import { ResendCodeButton } from "./ResendCodeButton";
+
+type ResetCodeStepProps = { attempt: ResetAttempt; onCodeSent: (attempt: ResetAttempt) => void; onBack: () => void };
+
+export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProps) {
+  const { t } = useTranslation();
+  const confirmReset = useConfirmResetMutation(attempt.resetId);
+  const resendCode = useResendResetCodeMutation(attempt.resetId);
+  const { control, handleSubmit, resetField, setError, setFocus, setValue } = useForm({
+    resolver: zodResolver(z.object({ code: buildCodeSchema(t), newPassword: buildNewPasswordSchema(t) })),
+    defaultValues: { code: "", newPassword: "" },
+  });
+  useAndroidBack(onBack);
+
+  const submitForm = handleSubmit(async (values) => {
+    if (confirmReset.isPending) return;
+    try {
+      await confirmReset.mutateAsync(values);
+      showToast({ title: t("account.password.changed"), message: t("account.password.othersSignedOut") });
+    } catch (error) {
+      if (!isCodeRejected(error)) return;
+      setValue("code", "");
+      setError("code", { message: getErrorMessage(error) }, { shouldFocus: true });
+    }
+  });
+
+  function requestNewCode() {
+    resendCode.mutate(undefined, {
+      onSuccess: (newAttempt) => {
+        onCodeSent(newAttempt);
+        resetField("code");
+        showToast({ title: t("auth.verify.resent") });
+      },
+      onError: (error) => showToast({ tone: "danger", title: getErrorMessage(error) }),
+    });
+  }
+
+  return (
+    <AuthFrame
+      title={t("auth.verify.title")}
+      subtitle={t("account.reset.codeSubtitle")}
+      emailAddress={attempt.email}
+      onBack={onBack}
+    >
+      <Controller
+        control={control}
+        name="code"
+        render={({ field, fieldState }) => (
+          <CodeField
+            ref={field.ref}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={(code) => {
+              field.onChange(code);
+              if (code.length === CODE_LENGTH) setFocus("newPassword");
+            }}
+          />
+        )}
+      />
+      <NewPasswordField
+        control={control}
+        name="newPassword"
+        label={t("account.password.new")}
+        placeholder={t("auth.placeholders.newPassword")}
+        variant="inset"
+        icon={Lock}
+        onSubmitEditing={() => submitForm()}
+      />
+      {confirmReset.error && !isCodeRejected(confirmReset.error) && (
+        <Notice tone="danger" message={getErrorMessage(confirmReset.error)} />
+      )}
+      <Column>
+        <Button
+          label={t("account.reset.submit")}
+          size="large"
+          isLoading={confirmReset.isPending}
+          onPress={submitForm}
+        />
+        <ResendCodeButton
+          availableAt={attempt.resendAvailableAt}
+          isLoading={resendCode.isPending}
+          onPress={requestNewCode}
+        />
+      </Column>
+      <AppText variant="caption" color="secondary" isCentered>
+        {t("auth.verify.validity")}
+      </AppText>
+    </AuthFrame>
+  );
+}

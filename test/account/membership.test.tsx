@@ -1,0 +1,131 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { queryClient } from "@/services/queryClient";
+import { useSessionStore } from "@/stores/sessionStore";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { accountState, buildInvitation, CONSOLE_URL } from "../fakeServer/resources/account";
+import { accountsState, buildBusinessManager } from "../fakeServer/resources/accounts";
+import { buildOrganization, organizationsState, updateOrganization } from "../fakeServer/resources/organizations";
+import { FakeApiError } from "../fakeServer/route";
+import { getSocket } from "../support/fakeSocket";
+import { ORG_ID } from "../support/identity";
+import { pressButton } from "../support/interactions";
+import { advanceTime, renderApp } from "../support/renderApp";
+
+async function receiveEvent(eventName: string) {
+  getSocket().receiveEvent(eventName);
+  await advanceTime(500);
+}
+
+async function openSettingsWithInvitation() {
+  accountState.invitations = [buildInvitation()];
+  await renderApp("/settings");
+  await screen.findByText("Ada Okafor invited you");
+}
+
+async function removeFromOrganization() {
+  await renderApp("/campaigns");
+  await screen.findByText("Harborlight Media");
+  organizationsState.organizations = [];
+  await receiveEvent("membership.changed");
+}
+
+const listOrganizationQueries = () =>
+  queryClient.getQueriesData({ predicate: ({ queryKey }) => queryKey.includes(ORG_ID) });
+
+test("accepting an invitation in the picker selects its organization", async () => {
+  accountState.invitations = [buildInvitation()];
+  await renderApp("/scope", { orgId: null });
+
+  await pressButton("Accept the invitation to Northwind Studio");
+
+  expect(await screen.findByRole("radio", { name: /Northwind Studio/, checked: true })).toBeOnTheScreen();
+});
+
+test("a new invitation appears without a refresh", async () => {
+  organizationsState.organizations = [];
+  await renderApp("/scope", { orgId: null });
+  await screen.findByText("Get set up");
+
+  accountState.invitations = [buildInvitation()];
+  await receiveEvent("invitation.changed");
+
+  expect(await screen.findByText("Northwind Studio")).toBeOnTheScreen();
+});
+
+test("declining an invitation in Settings removes it", async () => {
+  await openSettingsWithInvitation();
+
+  await pressButton("Decline the invitation to Northwind Studio");
+  await pressButton("Decline");
+
+  expect(await screen.findByText("Invitation declined")).toBeOnTheScreen();
+  expect(screen.queryByText("Ada Okafor invited you")).toBeNull();
+});
+
+test("an expired invitation says to ask for a new one", async () => {
+  fakeServer.fail("post", "/me/invitations/{invitation_id}/accept", new FakeApiError(409, "invitation_expired"));
+  await openSettingsWithInvitation();
+
+  await pressButton(/^Accept the invitation/);
+
+  expect(await screen.findByText(/invitation has expired/)).toBeOnTheScreen();
+});
+
+test("the setup steps name the server's console address", async () => {
+  organizationsState.organizations = [];
+
+  await renderApp("/scope", { orgId: null });
+
+  expect(await screen.findByText(`On a computer, sign in at ${CONSOLE_URL}`)).toBeOnTheScreen();
+});
+
+test("the picker replaces the setup steps when the connection arrives", async () => {
+  accountsState.businessManagers = [];
+  await renderApp("/scope", { orgId: null });
+  await screen.findByRole("radio");
+  await pressButton("Continue");
+  await screen.findByText("Connect a business manager");
+
+  accountsState.businessManagers = [buildBusinessManager()];
+  await receiveEvent("account.changed");
+
+  expect(await screen.findByText("Connected to Meta")).toBeOnTheScreen();
+});
+
+test("the header switches to another organization", async () => {
+  organizationsState.organizations.push(buildOrganization({ id: "organization-2", name: "Northwind Studio" }));
+  await renderApp("/campaigns");
+
+  await pressButton(/^Change ad accounts/);
+  fireEvent.press(await screen.findByRole("radio", { name: /Northwind Studio/ }));
+  await pressButton("Continue");
+  await screen.findByText("Connected to Meta");
+  await pressButton("Continue");
+  await pressButton(/^Work on/);
+
+  expect(useSessionStore.getState().orgId).toBe("organization-2");
+  expect(screen).toHavePathname("/campaigns");
+});
+
+test("a removed member lands in the picker and is told why", async () => {
+  await removeFromOrganization();
+
+  expect(await screen.findByText("You’re no longer in Harborlight Media")).toBeOnTheScreen();
+  expect(screen).toHavePathname("/scope");
+});
+
+test("a removed member's cached data of that organization is deleted", async () => {
+  await removeFromOrganization();
+
+  expect(listOrganizationQueries()).toEqual([]);
+});
+
+test("a deleted account is named Deleted user", async () => {
+  updateOrganization({ writeStopped: true, stoppedBy: { id: "user-9", name: "" }, stoppedAt: "2027-01-01T09:00:00Z" });
+
+  await renderApp("/account");
+
+  expect(await screen.findByText(/Deleted user, since/)).toBeOnTheScreen();
+});

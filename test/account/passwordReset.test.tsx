@@ -1,0 +1,74 @@
+import { screen } from "expo-router/testing-library";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { EMAILED_CODE } from "../fakeServer/resources/auth";
+import { FakeApiError } from "../fakeServer/route";
+import { CURRENT_USER } from "../support/identity";
+import { fillField, pressButton } from "../support/interactions";
+import { advanceTime, renderApp } from "../support/renderApp";
+
+const NEW_PASSWORD = "lamp river october";
+
+async function requestCode() {
+  await renderApp("/sign-in", { isSignedIn: false });
+  await fillField("Email", " Dana@Example.com ");
+  await pressButton("Forgot password?");
+  await pressButton("Send code");
+}
+
+async function submitReset(code: string, newPassword = NEW_PASSWORD) {
+  await fillField("6-digit code", code);
+  await fillField("New password", newPassword);
+  await pressButton("Save password and sign in");
+}
+
+test("requests the code for the address typed at sign-in", async () => {
+  await requestCode();
+
+  const [{ body }] = fakeServer.getRequests("post", "/auth/password-reset");
+  expect(body).toEqual({ email: CURRENT_USER.email, locale: "en" });
+});
+
+test("the emailed code and a new password sign the user in", async () => {
+  await requestCode();
+
+  await submitReset(EMAILED_CODE);
+
+  expect(await screen.findByText("Password changed")).toBeOnTheScreen();
+  expect(screen).toHavePathname("/scope");
+});
+
+test("an incorrect code keeps the typed password", async () => {
+  await requestCode();
+
+  await submitReset("000000");
+
+  expect(await screen.findByText(/Attempts left: 4/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(NEW_PASSWORD)).toBeOnTheScreen();
+});
+
+test("a short password is not sent", async () => {
+  await requestCode();
+
+  await submitReset(EMAILED_CODE, "short");
+
+  expect(await screen.findByText("Use at least 8 characters.")).toBeOnTheScreen();
+  expect(fakeServer.getRequests("post", "/auth/password-reset/confirm")).toEqual([]);
+});
+
+test("a mail outage is shown on the email step", async () => {
+  fakeServer.fail("post", "/auth/password-reset", new FakeApiError(503, "mail_unavailable"));
+
+  await requestCode();
+
+  expect(await screen.findByText(/couldn’t send the email/)).toBeOnTheScreen();
+});
+
+test("a new code can be requested after the cooldown", async () => {
+  await requestCode();
+  await advanceTime(61_000);
+
+  await pressButton("Send a new code");
+
+  expect(await screen.findByText("New code sent")).toBeOnTheScreen();
+});
