@@ -1,0 +1,5 @@
+import { AssistantScreen } from "@/components/assistant/AssistantScreen";
+
+export default function AssistantRoute() {
+  return <AssistantScreen />;
+}

@@ -1,0 +1,90 @@
+import { useState } from "react";
+
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Screen } from "@/components/ui/Screen";
+import { showToast } from "@/components/ui/showToast";
+import { useReplyActionMutation } from "@/hooks/useAssistant";
+import { getErrorMessage } from "@/services/apiError";
+import type { ReplyAction } from "@/services/assistant";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+import { AssistantHeader } from "./AssistantHeader";
+import { ChatOptions } from "./ChatOptions";
+import { ChatSkeleton } from "./ChatSkeleton";
+import { ChatStart } from "./ChatStart";
+import { ChatThread } from "./ChatThread";
+import { Composer } from "./Composer";
+import { ConsentDialog } from "./ConsentDialog";
+import { useLiveMessages } from "./useLiveMessages";
+import { useQuestionForm } from "./useQuestionForm";
+
+export function ChatScreen({ providerName, hasConsent }: { providerName: string; hasConsent: boolean }) {
+  const isOffline = useIsOffline();
+  const { query, messages, unfinishedReplyId } = useLiveMessages();
+  const form = useQuestionForm();
+  const replyMutation = useReplyActionMutation();
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const [awaitingConsent, setAwaitingConsent] = useState<{ run: () => void } | null>(null);
+  const hasMessages = !!messages?.length;
+
+  function runWithConsent(run: () => void) {
+    if (hasConsent) run();
+    else setAwaitingConsent({ run });
+  }
+
+  function sendReplyAction(replyId: string, action: ReplyAction) {
+    replyMutation.mutate(
+      { replyId, action },
+      { onError: (error) => showToast({ tone: "danger", title: getErrorMessage(error) }) },
+    );
+  }
+
+  const composer = messages && (
+    <Composer
+      form={form}
+      onSubmit={() => runWithConsent(form.submit)}
+      onStop={unfinishedReplyId ? () => sendReplyAction(unfinishedReplyId, "cancel") : undefined}
+    />
+  );
+
+  return (
+    <>
+      <Screen
+        header={<AssistantHeader onOpenOptions={() => setAreOptionsOpen(true)} />}
+        footer={composer}
+        isScrollable={!hasMessages}
+      >
+        {!messages && <QueryFallback query={query} skeleton={<ChatSkeleton />} />}
+        {messages?.length === 0 && (
+          <ChatStart
+            isDisabled={isOffline || form.isSending}
+            onAsk={(suggestion) => runWithConsent(() => form.sendSuggestion(suggestion))}
+          />
+        )}
+        {hasMessages && (
+          <ChatThread
+            messages={messages}
+            query={query}
+            isRetrying={replyMutation.isPending}
+            onRetry={(replyId) => runWithConsent(() => sendReplyAction(replyId, "retry"))}
+          />
+        )}
+      </Screen>
+      {areOptionsOpen && (
+        <ChatOptions
+          providerName={providerName}
+          hasConsent={hasConsent}
+          hasMessages={hasMessages}
+          onClose={() => setAreOptionsOpen(false)}
+        />
+      )}
+      {awaitingConsent && (
+        <ConsentDialog
+          providerName={providerName}
+          onGranted={awaitingConsent.run}
+          onClose={() => setAwaitingConsent(null)}
+        />
+      )}
+    </>
+  );
+}

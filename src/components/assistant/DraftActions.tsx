@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import Send from "lucide-react-native/icons/send";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { describeProposeError } from "@/components/proposals/describeProposeError";
+import { isLargeIncrease, LargeIncreaseDialog } from "@/components/proposals/LargeIncreaseDialog";
+import { ProposeSheet } from "@/components/proposals/ProposeSheet";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Row } from "@/components/ui/Row";
+import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useInvalidateAssistant, type useSendDraftMutation } from "@/hooks/useAssistant";
+import { getErrorMessage } from "@/services/apiError";
+import { type Draft, sendEditedDraft } from "@/services/assistant";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+type DraftActionsProps = { draft: Draft; mutation: ReturnType<typeof useSendDraftMutation> };
+
+export function DraftActions({ draft, mutation }: DraftActionsProps) {
+  const { t } = useTranslation();
+  const { playHaptic } = useDeviceServices();
+  const isOffline = useIsOffline();
+  const invalidateAssistant = useInvalidateAssistant();
+  const [openOverlay, setOpenOverlay] = useState<"edit" | "largeIncrease" | null>(null);
+  const closeOverlay = () => setOpenOverlay(null);
+  const { type, campaignId } = draft;
+  // Null for a plan.
+  const change = type !== "campaign_plan" && campaignId ? { ...draft, type, campaignId } : null;
+
+  function send() {
+    closeOverlay();
+    mutation.mutate(undefined, { onSuccess: () => playHaptic("success") });
+  }
+
+  if (!draft.canSend) return <Notice tone="warning" message={t("assistant.draft.notAllowed")} />;
+  return (
+    <>
+      {mutation.error && (
+        <Notice
+          tone="danger"
+          message={
+            change ? describeProposeError(mutation.error, change.type, draft.account) : getErrorMessage(mutation.error)
+          }
+        />
+      )}
+      <Row isWrapping>
+        <Button
+          variant="secondary"
+          label={t("assistant.draft.edit")}
+          accessibilityLabel={t("assistant.draft.editLabel", { name: draft.campaign.name })}
+          isDisabled={isOffline || mutation.isPending}
+          onPress={() => (change ? setOpenOverlay("edit") : router.push(`/drafts/${draft.id}`))}
+          style={styles.button}
+        />
+        <Button
+          icon={Send}
+          label={t("proposals.propose.submit")}
+          isLoading={mutation.isPending}
+          isDisabled={isOffline}
+          onPress={() => (change && isLargeIncrease(change) ? setOpenOverlay("largeIncrease") : send())}
+          style={styles.button}
+        />
+      </Row>
+      {change && openOverlay === "largeIncrease" && (
+        <LargeIncreaseDialog change={change} unit={draft.account} onConfirm={send} onCancel={closeOverlay} />
+      )}
+      {change && openOverlay === "edit" && (
+        <ProposeSheet
+          draft={{ ...change, dailyBudgetMinor: draft.after.dailyBudgetMinor }}
+          postRequest={(request) => sendEditedDraft(draft.id, request)}
+          onProposed={() => void invalidateAssistant()}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

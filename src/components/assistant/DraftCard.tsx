@@ -1,0 +1,27 @@
+import PenLine from "lucide-react-native/icons/pen-line";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/ui/Badge";
+import { useSendDraftMutation } from "@/hooks/useAssistant";
+import type { Draft } from "@/services/assistant";
+
+import { DraftActions } from "./DraftActions";
+import { DraftFrame } from "./DraftFrame";
+import { SentDraftCard } from "./SentDraftCard";
+
+export function DraftCard({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const mutation = useSendDraftMutation(draft.id);
+  const proposalId = draft.proposalId ?? mutation.data?.id;
+
+  if (proposalId) return <SentDraftCard proposalId={proposalId} />;
+  return (
+    <DraftFrame
+      change={draft}
+      plan={draft.plan}
+      badge={<Badge icon={PenLine} tone="primary" label={t("assistant.draft.badge")} />}
+    >
+      <DraftActions draft={draft} mutation={mutation} />
+    </DraftFrame>
+  );
+}

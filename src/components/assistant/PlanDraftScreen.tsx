@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+
+import { PlanFormScreen } from "@/components/plans/PlanFormScreen";
+import { navigateBack } from "@/components/ui/BackButton";
+import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Screen } from "@/components/ui/Screen";
+import { showToast } from "@/components/ui/showToast";
+import { useDraftQuery, useInvalidateAssistant } from "@/hooks/useAssistant";
+import { useCreateProposalMutation } from "@/hooks/useProposals";
+import { sendEditedDraft } from "@/services/assistant";
+
+/** The plan form with the values of a draft. Submitting it sends that draft. */
+export function PlanDraftScreen({ draftId }: { draftId: string }) {
+  const { t } = useTranslation();
+  const query = useDraftQuery(draftId);
+  const mutation = useCreateProposalMutation((request) => sendEditedDraft(draftId, request));
+  const invalidateAssistant = useInvalidateAssistant();
+
+  function returnToChat() {
+    void invalidateAssistant();
+    showToast({ title: t("proposals.propose.sent"), message: t("proposals.propose.sentMessage") });
+    navigateBack();
+  }
+
+  if (query.data) {
+    const { adAccountId, plan, reason } = query.data;
+    return (
+      <PlanFormScreen
+        initialDraft={{ adAccountId, after: plan ?? undefined, reason }}
+        submitLabel={t("proposals.propose.submit")}
+        onSubmit={(values) => mutation.mutateAsync({ ...values, id: draftId, type: "campaign_plan" })}
+        onSubmitted={returnToChat}
+      />
+    );
+  }
+  return (
+    <Screen header={<PageHeader hasBackButton eyebrow={t("plans.eyebrow")} title={t("plans.title")} />}>
+      <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+    </Screen>
+  );
+}

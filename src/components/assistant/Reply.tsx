@@ -1,0 +1,84 @@
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
+import { Notice } from "@/components/ui/Notice";
+import { Row } from "@/components/ui/Row";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { radii, spacing } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { type ChatMessage, isUnfinished } from "@/services/assistant";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+import { DraftCard } from "./DraftCard";
+import { ACTIVITY_KEYS, FAILURE_KEYS, NOTICE_KEYS } from "./replyLabels";
+import { ReplyMarkdown } from "./ReplyMarkdown";
+
+type ReplyProps = {
+  reply: ChatMessage;
+  /** Only the latest reply can be retried. */
+  retry?: { isPending: boolean; onRetry: (replyId: string) => void };
+};
+
+export function Reply({ reply, retry }: ReplyProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const [wasUnfinishedAtMount] = useState(isUnfinished(reply));
+  useAnnouncement(wasUnfinishedAtMount && reply.state === "complete" ? t("assistant.reply.ready") : undefined);
+
+  const isLookingUp = isUnfinished(reply) && (!reply.text || reply.activity !== null);
+  const canRetry = retry && !retry.isPending && !isOffline;
+  const retryAction = canRetry ? { label: t("common.retry"), onPress: () => retry.onRetry(reply.id) } : undefined;
+
+  return (
+    <Column>
+      {(isLookingUp || !!reply.text) && (
+        <Row align="flex-start">
+          <TintedIcon icon={Sparkles} size={32} shape="circle" />
+          <View style={styles.bubble}>
+            {!!reply.text && <ReplyMarkdown text={reply.text} />}
+            {isLookingUp && (
+              <Row style={styles.activity}>
+                <ActivityIndicator size={16} />
+                <AppText variant="callout" color="secondary" style={styles.activityText}>
+                  {t(ACTIVITY_KEYS[reply.activity ?? "thinking"])}
+                </AppText>
+              </Row>
+            )}
+          </View>
+        </Row>
+      )}
+      {reply.notices.map((notice) => (
+        <Notice key={notice} tone="warning" message={t(NOTICE_KEYS[notice])} />
+      ))}
+      {reply.failure && (
+        <Notice tone="danger" isAnnounced={!!retry} message={t(FAILURE_KEYS[reply.failure])} action={retryAction} />
+      )}
+      {reply.state === "cancelled" && <Notice tone="neutral" message={t("assistant.reply.stopped")} action={retryAction} />}
+      {reply.drafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} />
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bubble: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+    borderTopStartRadius: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.muted,
+  },
+  activity: { paddingVertical: spacing.xs },
+  activityText: { flexShrink: 1 },
+}));

@@ -1,0 +1,102 @@
+import { screen } from "expo-router/testing-library";
+
+import type { Draft } from "@/services/assistant";
+
+import { fakeServer } from "../fakeServer/fakeServer";
+import { addMessage, buildDraft } from "../fakeServer/resources/assistant";
+import { addProposal, setProposalState } from "../fakeServer/resources/proposals";
+import { FakeApiError } from "../fakeServer/route";
+import { getSocket } from "../support/fakeSocket";
+import { fillField, pressButton } from "../support/interactions";
+import { advanceTime, renderApp } from "../support/renderApp";
+
+const SEND_PATH = "/assistant/drafts/{draft_id}/send";
+const APPLY_PATH = "/proposals/{proposal_id}/allow-assistant-apply";
+const ALLOW_LABEL = "Allow assistant to apply";
+
+function renderDraft(overrides: Partial<Draft> = {}) {
+  addMessage({ text: "I set it to $5.", drafts: [buildDraft(overrides)] });
+  return renderApp("/assistant");
+}
+
+function addApprovedProposal() {
+  return addProposal({ state: "approved", source: "assistant", allowedActions: ["apply", "allow_assistant_apply"] });
+}
+
+test("the card shows the server's values, not the reply's", async () => {
+  await renderDraft();
+
+  expect(await screen.findByText("$1,250")).toBeOnTheScreen();
+});
+
+test("a sent draft follows the state of its proposal", async () => {
+  await renderDraft();
+  await pressButton("Send for approval");
+  expect(await screen.findByText("Waiting")).toBeOnTheScreen();
+
+  setProposalState("draft-1", "rejected");
+  getSocket().receiveEvent("proposal.changed");
+  await advanceTime(200);
+
+  expect(await screen.findByText("Rejected")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Send for approval" })).toBeNull();
+});
+
+test("a doubled budget is sent only after a confirmation", async () => {
+  await renderDraft({ after: { dailyBudgetMinor: 200_000 } });
+  await pressButton("Send for approval");
+  expect(fakeServer.getRequests("post", SEND_PATH)).toHaveLength(0);
+
+  await pressButton(/\$2,000/);
+
+  expect(fakeServer.getRequests("post", SEND_PATH)).toHaveLength(1);
+});
+
+test("a stale draft shows the current budget", async () => {
+  const details = { status: "ACTIVE", dailyBudgetMinor: 90_000 };
+  fakeServer.fail("post", SEND_PATH, new FakeApiError(409, "campaign_changed", details));
+  await renderDraft();
+
+  await pressButton("Send for approval");
+
+  expect(await screen.findByText(/\$900/)).toBeOnTheScreen();
+});
+
+test("an edited draft is sent with the new amount, which the card then shows", async () => {
+  await renderDraft();
+  await pressButton(/^Edit draft/);
+  await fillField(/^New daily budget/, "1100");
+
+  await pressButton("Send for approval");
+
+  expect(await screen.findByText("Waiting")).toBeOnTheScreen();
+  expect(screen.getByText("$1,100")).toBeOnTheScreen();
+  expect(fakeServer.getRequests("post", "/proposals")).toEqual([]);
+});
+
+test("a user who may not propose cannot send", async () => {
+  await renderDraft({ canSend: false });
+
+  expect(await screen.findByText(/no longer have permission/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Send for approval" })).toBeNull();
+});
+
+test("an applier allows the assistant to apply from the card", async () => {
+  const { services } = await renderDraft({ proposalId: addApprovedProposal().id });
+
+  await pressButton(ALLOW_LABEL);
+
+  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(fakeServer.getRequests("post", APPLY_PATH)).toHaveLength(1);
+  expect(screen.queryByRole("button", { name: ALLOW_LABEL })).toBeNull();
+});
+
+test("a cancelled device check in Proposal detail sends no permission", async () => {
+  const { services } = await renderApp(`/proposals/${addApprovedProposal().id}`);
+  services.authenticate.mockResolvedValue("cancelled");
+
+  await pressButton(ALLOW_LABEL);
+
+  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(fakeServer.getRequests("post", APPLY_PATH)).toEqual([]);
+});
