@@ -14,6 +14,7 @@ from countersign.assistant.models import Draft
 from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter, get_accessible_resource
+from countersign.organizations.live_events import emit_to_user
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.creation import ChangeRequest, create_proposal
 from countersign.proposals.models import Proposal, ProposalSource, ProposalType
@@ -103,5 +104,9 @@ def send_edited_draft(user_id: UUID, draft_id: UUID, request: ChangeRequest | Pl
 
 def _propose(user_id: UUID, request: ChangeRequest | PlanRequest) -> Proposal:
     if isinstance(request, PlanRequest):
-        return create_plan_proposal(user_id, request, ProposalSource.ASSISTANT)
-    return create_proposal(user_id, request, ProposalSource.ASSISTANT)
+        proposal = create_plan_proposal(user_id, request, ProposalSource.ASSISTANT)
+    else:
+        proposal = create_proposal(user_id, request, ProposalSource.ASSISTANT)
+    emit_to_user("assistant.changed", user_id, proposal.org_id)
+    db.session.commit()
+    return proposal

@@ -70,7 +70,9 @@ export function ChatOptions({ providerName, hasConsent, hasMessages, onClose }: 
               title={t("assistant.options.revoke")}
               subtitle={t("assistant.options.revokeHint")}
               hasChevron={false}
-              onPress={isOffline ? undefined : () => revokeMutation.mutate(undefined, { onSuccess: announceRevocation })}
+              onPress={
+                isOffline ? undefined : () => revokeMutation.mutate(undefined, { onSuccess: announceRevocation })
+              }
             />
           )}
         </ListCard>

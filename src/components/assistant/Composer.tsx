@@ -51,7 +51,12 @@ export function Composer({ form, onSubmit, onStop }: ComposerProps) {
             {t(form.isUploading ? "assistant.composer.uploading" : "assistant.composer.photo")}
           </AppText>
           {!form.isUploading && (
-            <IconButton icon={X} variant="plain" label={t("assistant.composer.removePhoto")} onPress={form.removePhoto} />
+            <IconButton
+              icon={X}
+              variant="plain"
+              label={t("assistant.composer.removePhoto")}
+              onPress={form.removePhoto}
+            />
           )}
         </Row>
       )}

@@ -60,7 +60,9 @@ export function Reply({ reply, retry }: ReplyProps) {
       {reply.failure && (
         <Notice tone="danger" isAnnounced={!!retry} message={t(FAILURE_KEYS[reply.failure])} action={retryAction} />
       )}
-      {reply.state === "cancelled" && <Notice tone="neutral" message={t("assistant.reply.stopped")} action={retryAction} />}
+      {reply.state === "cancelled" && (
+        <Notice tone="neutral" message={t("assistant.reply.stopped")} action={retryAction} />
+      )}
       {reply.drafts.map((draft) => (
         <DraftCard key={draft.id} draft={draft} />
       ))}

@@ -21,7 +21,9 @@ export function useLiveMessages() {
   const unfinishedReplyId = items?.find(isUnfinished)?.id;
 
   useLiveEvent<ReplyProgress>("assistant.progress", (event) =>
-    setProgress((latest) => (latest?.subjectId === event.subjectId && latest.revision > event.revision ? latest : event)),
+    setProgress((latest) =>
+      latest?.subjectId === event.subjectId && latest.revision > event.revision ? latest : event,
+    ),
   );
   useEffect(() => {
     if (!unfinishedReplyId || isOffline) return;

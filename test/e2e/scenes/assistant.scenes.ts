@@ -121,13 +121,17 @@ defineScene("assistant-not-set-up", async (openApp) => {
 });
 
 defineScene("assistant-loading", async (openApp) => {
-  const page = await openApp("member", "/assistant", { beforeLoad: (page) => delayRequests(page, "/assistant/messages") });
+  const page = await openApp("member", "/assistant", {
+    beforeLoad: (page) => delayRequests(page, "/assistant/messages"),
+  });
   await page.getByRole("button", { name: "Assistant options" }).waitFor();
   return page;
 });
 
 defineScene("assistant-error", async (openApp) => {
-  const page = await openApp("member", "/assistant", { beforeLoad: (page) => failRequests(page, "/assistant/messages") });
+  const page = await openApp("member", "/assistant", {
+    beforeLoad: (page) => failRequests(page, "/assistant/messages"),
+  });
   await page.getByRole("button", { name: "Try again" }).waitFor();
   return page;
 });
