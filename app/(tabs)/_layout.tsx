@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import ChartSpline from "lucide-react-native/icons/chart-spline";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Settings from "lucide-react-native/icons/settings";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import Stamp from "lucide-react-native/icons/stamp";
 import { useTranslation } from "react-i18next";
 
@@ -26,6 +27,13 @@ export default function TabsLayout() {
           title: t("navigation.tabs.approvals"),
           tabBarIcon: ({ color, size }) => <Stamp color={color} size={size} />,
           tabBarBadge: approvalsBadge,
+        }}
+      />
+      <Tabs.Screen
+        name="assistant"
+        options={{
+          title: t("navigation.tabs.assistant"),
+          tabBarIcon: ({ color, size }) => <Sparkles color={color} size={size} />,
         }}
       />
       <Tabs.Screen

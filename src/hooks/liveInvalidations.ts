@@ -4,6 +4,7 @@ import { type LiveEventName, subscribeToLiveEvent } from "@/services/liveConnect
 import { coalesceCalls } from "@/utils/coalesceCalls";
 
 import { ACCOUNTS_KEY } from "./useAccounts";
+import { ASSISTANT_KEY } from "./useAssistant";
 import { BATCHES_KEY } from "./useBatches";
 import { CAMPAIGNS_KEY } from "./useCampaigns";
 import { FINDINGS_KEY } from "./useFindings";
@@ -25,6 +26,7 @@ const INVALIDATED_KEYS: [LiveEventName, QueryKey[]][] = [
   ["proposal.changed", [PROPOSALS_KEY, BATCHES_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
   ["finding.changed", [FINDINGS_KEY, NOTIFICATIONS_KEY]],
   ["invitation.changed", [INVITATIONS_KEY]],
+  ["assistant.changed", [ASSISTANT_KEY]],
   ["inbox.changed", [NOTIFICATIONS_KEY]],
 ];
 

@@ -23,7 +23,7 @@ export function useLiveUpdates(): void {
 }
 
 /** Calls listener for each event while the component is mounted. To refetch a query, use liveInvalidations instead. */
-export function useLiveEvent(eventName: LiveEventName, listener: (event: LiveEvent) => void): void {
+export function useLiveEvent<Data extends LiveEvent>(eventName: LiveEventName, listener: (event: Data) => void): void {
   const handleEvent = useEffectEvent(listener);
-  useEffect(() => subscribeToLiveEvent(eventName, (event) => handleEvent(event)), [eventName]);
+  useEffect(() => subscribeToLiveEvent(eventName, (event) => handleEvent(event as Data)), [eventName]);
 }

@@ -43,6 +43,7 @@ export function RootNavigator() {
           <Stack.Screen name="batches/new" />
           <Stack.Screen name="batches/[id]" />
           <Stack.Screen name="plans/new" />
+          <Stack.Screen name="drafts/[id]" />
           <Stack.Screen name="notifications" />
           <Stack.Screen name="notification-preferences" />
           <Stack.Screen name="findings" />
