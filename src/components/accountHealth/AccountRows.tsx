@@ -23,7 +23,7 @@ export function AccountRows({ accounts, isRateLimited, trailing }: AccountRowsPr
       ? t("accountHealth.updated", { time: formatTimeAgo(lastSyncedAt) })
       : t("accountHealth.neverUpdated");
     if (!isRateLimited || !syncDeferredUntil) return lastSync;
-    return `${lastSync} · ${t("accountHealth.resumesAt", { time: formatTime(syncDeferredUntil) })}`;
+    return `${lastSync}\n${t("accountHealth.resumesAt", { time: formatTime(syncDeferredUntil) })}`;
   }
 
   return (

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -38,24 +38,25 @@ export function FindingRow({ finding, handlers, isOnCampaignScreen = false }: Fi
       <Row gap="md">
         <TintedIcon icon={icon} tone={suppressedUntil ? "neutral" : tone} size={36} />
         <Column gap="xxs" isFlexible>
-          <Row isWrapping>
-            <AppText variant="bodyStrong" style={styles.title}>
-              {title}
-            </AppText>
-            {!!alertLabel && <Badge tone="primary" label={alertLabel} />}
-          </Row>
+          <AppText variant="bodyStrong">{title}</AppText>
           {!isOnCampaignScreen && (
-            <AppText variant="caption" color="secondary" numberOfLines={2}>
-              {`${campaign.name} · ${account.name}`}
-            </AppText>
+            <View>
+              <AppText variant="captionStrong" color="secondary" numberOfLines={2}>
+                {campaign.name}
+              </AppText>
+              <AppText variant="footnote" color="secondary" numberOfLines={1}>
+                {account.name}
+              </AppText>
+            </View>
           )}
         </Column>
         {!isOnCampaignScreen && <Icon icon={ChevronRight} isDirectional />}
       </Row>
       <AppText variant="callout">{sentence}</AppText>
-      {!!snoozeLabel && (
-        <Row>
-          <Badge icon={AlarmClock} label={snoozeLabel} />
+      {!!(alertLabel || snoozeLabel) && (
+        <Row isWrapping>
+          {!!alertLabel && <Badge tone="primary" label={alertLabel} />}
+          {!!snoozeLabel && <Badge icon={AlarmClock} label={snoozeLabel} />}
         </Row>
       )}
     </Column>
@@ -80,5 +81,4 @@ export function FindingRow({ finding, handlers, isOnCampaignScreen = false }: Fi
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.md },
-  title: { flexShrink: 1 },
 });
