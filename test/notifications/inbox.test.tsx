@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import type { Notification } from "@/services/notifications";
 
@@ -27,6 +28,7 @@ describe("the inbox", () => {
     [{}, "Mika Chen asked for approval"],
     [{}, "New daily budget for “Spring Sale” in Northwind"],
     [{ actor: null }, "A former teammate asked for approval"],
+    [{ actor: { id: "deleted", name: "" } }, "Deleted user asked for approval"],
     [{ isResolved: true }, "No action needed"],
     [{ kind: "proposal_outcome", parameters: { proposalState: "rejected" } }, "Mika Chen rejected your proposal"],
     [{ kind: "writes_stopped" }, "No change can be applied in Harborlight Media. Ads keep running."],
@@ -117,6 +119,7 @@ describe("preferences", () => {
     await turnSwitchOff();
 
     expect(await screen.findByText("Couldn’t save that setting")).toBeOnTheScreen();
-    expect(await findSwitch()).toBeChecked();
+    // toBeChecked does not read Android's native switch.
+    expect(await findSwitch()).toHaveProp(Platform.select({ android: "on", default: "value" }), true);
   });
 });
