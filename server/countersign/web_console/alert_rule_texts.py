@@ -20,13 +20,15 @@ WINDOW_LABELS = {
     AlertWindow.LAST_7_DAYS: "Last 7 days",
     AlertWindow.LAST_30_DAYS: "Last 30 days",
 }
-UNIT_SUFFIXES = {AlertMetric.ROAS: "×", AlertMetric.CTR: "%"}
+RATIO_SUFFIXES = {AlertMetric.ROAS: "×", AlertMetric.CTR: "%"}
 
 
 def format_metric(value: Decimal, metric: AlertMetric, currency: str | None) -> str:
     if metric in MONEY_METRICS and currency:
         return format_currency(value, currency, locale="en")
-    return format_decimal(value, "#,##0.##", locale="en") + UNIT_SUFFIXES.get(metric, "")
+    if metric in RATIO_SUFFIXES:
+        return format_decimal(value, "#,##0.00", locale="en") + RATIO_SUFFIXES[metric]
+    return format_decimal(value, locale="en")
 
 
 def describe_condition(rule: AlertRule) -> str:

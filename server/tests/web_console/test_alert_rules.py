@@ -78,6 +78,11 @@ def test_rule_can_be_turned_off(admin, account):
     assert reload_row(rule).is_enabled is False
 
 
+@pytest.mark.parametrize(("button", "status_code"), [({}, 200), ({"save": ""}, 422)])
+def test_only_saving_needs_a_name(admin, account, button, status_code):
+    assert post_rule(admin, name=" ", **button).status_code == status_code
+
+
 def test_violation_is_explained(admin, account):
     assert "Today works only for" in get_text(post_rule(admin, metric="roas", window="today", save=""))
 

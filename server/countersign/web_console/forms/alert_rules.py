@@ -30,7 +30,10 @@ class AlertRuleForm(AccountSelectionForm):
     """Reads the input. validate_rule checks it, and show_violations reports the result."""
 
     name = SchemaField(
-        "Name", Text(max_length=MAX_NAME_LENGTH), NAME_ERROR_TEXT, description="Shown on the alert in the app."
+        "Name",
+        Text(min_length=0, max_length=MAX_NAME_LENGTH),
+        NAME_ERROR_TEXT,
+        description="Shown on the alert in the app.",
     )
     metric = SelectField("Metric", coerce=AlertMetric, choices=build_choices(METRIC_LABELS))
     comparison = SelectField(

@@ -1,5 +1,6 @@
 """Every member can read and preview the rules of their accounts. The services let only admins change them."""
 
+from dataclasses import replace
 from uuid import UUID
 
 from flask import flash, redirect, request, url_for
@@ -47,7 +48,7 @@ def post_rule_state(rule_id: UUID, action: str) -> ResponseReturnValue:
 
 
 def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
-    """Save if the form's Save button was pressed, and otherwise preview."""
+    """Save if the form's Save button was pressed, and otherwise preview, which needs no name."""
     membership = get_page_membership()
     form, matches = AlertRuleForm(list_accounts(membership), rule), None
     if form.validate_on_submit():
@@ -55,7 +56,7 @@ def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
             try:
                 if "save" in request.form:
                     return save_rule(rule, form.build_draft())
-                matches = preview_rule(membership, form.build_draft())
+                matches = preview_rule(membership, replace(form.build_draft(), name="Preview"))
             except InvalidAlertRuleError as error:
                 form.show_violations(error.violations)
     return render_page(

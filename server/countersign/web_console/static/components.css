@@ -30,7 +30,7 @@ a.row:hover, a.row:active { background: var(--muted); }
 a.row:focus-visible { outline-offset: -2px; }
 .row-text { display: grid; flex: 1; min-width: 0; }
 .row-text .secondary { font-size: 0.8125rem; font-weight: 400; }
-.audit-row time { flex: none; font-size: 0.8125rem; font-variant-numeric: tabular-nums; }
+.audit-row time { flex: none; margin-left: 16px; font-size: 0.8125rem; font-variant-numeric: tabular-nums; }
 .amount { flex: none; font-variant-numeric: tabular-nums; }
 .member-access { display: grid; grid-template-columns: 96px 170px 96px; align-items: center; gap: 4px 12px; font-size: 0.8125rem; }
 
@@ -81,7 +81,7 @@ dialog .button { width: 100%; }
   .row.wrapping .row-text { flex-basis: 70%; }
   .row.wrapping > .actions { margin-left: 46px; gap: 0 4px; }
   .audit-row { display: grid; grid-template-columns: auto minmax(0, 1fr); align-items: start; row-gap: 2px; }
-  .audit-row time { grid-column: 2; }
+  .audit-row time { grid-column: 2; margin-left: 0; }
   .row:has(> .badge) { display: grid; grid-template-columns: auto minmax(0, 1fr) auto; row-gap: 6px; }
   .row > .badge { grid-area: 2 / 2; justify-self: start; }
   .tiles { gap: 12px; grid-template-columns: repeat(2, minmax(0, 1fr)); }

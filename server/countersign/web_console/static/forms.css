@@ -1,4 +1,4 @@
-.button, .icon-button { display: inline-flex; flex: none; align-items: center; justify-content: center; gap: 8px; min-height: 44px; padding: 0 18px; border: 1px solid var(--border); border-radius: 999px; background: var(--surface); color: var(--text); font: inherit; font-size: 0.875rem; font-weight: 600; white-space: nowrap; cursor: pointer; }
+.button, .icon-button { display: inline-flex; flex: none; align-items: center; justify-content: center; gap: 8px; min-height: 44px; padding: 0 18px; border: 1px solid var(--button-border); border-radius: 999px; background: var(--surface); color: var(--text); font: inherit; font-size: 0.875rem; font-weight: 600; white-space: nowrap; cursor: pointer; }
 .button:hover, .icon-button:hover { background: var(--muted); }
 .button:active, .icon-button:active { opacity: 0.75; }
 .button:disabled, .button[aria-disabled] { opacity: 0.55; pointer-events: none; }
@@ -37,9 +37,13 @@ select { padding-right: 30px; background: url("select-arrow.svg") right 10px cen
 .choice:hover { background: var(--muted); }
 .choice:has(:checked) { border-color: var(--primary); background: var(--selected); }
 .choice:has(:disabled) { background: none; cursor: not-allowed; }
-.choice input { flex: none; width: 18px; height: 18px; margin: 0; accent-color: var(--primary); }
+.choice input { display: grid; flex: none; place-items: center; width: 20px; height: 20px; margin: 0; border: 1.5px solid var(--field-border); border-radius: 6px; background: var(--surface); appearance: none; }
+.choice input[type="radio"] { border-radius: 50%; }
+.choice input[type="radio"]:checked { border: 6px solid var(--primary); }
+.choice input[type="checkbox"]:checked { border-color: var(--primary); background: var(--primary); }
+.choice input[type="checkbox"]:checked::after { content: ""; width: 6px; height: 11px; border: solid var(--surface); border-width: 0 2px 2px 0; transform: translateY(-1px) rotate(45deg); }
 .choice strong { font-size: 0.875rem; }
-.choices.scrolling { gap: 0; max-height: 340px; overflow-y: auto; border: 1px solid var(--border); border-radius: 14px; }
+.choices.scrolling { grid-auto-rows: max-content; gap: 0; max-height: 336px; overflow-y: auto; border: 1px solid var(--border); border-radius: 14px; }
 .choices.scrolling .choice { border-width: 0 0 1px; border-color: var(--divider); border-radius: 0; }
 
 form:not(:has([name="metric"] > :is([value="spend"], [value="cost_per_purchase"]):checked)) .currency-field,

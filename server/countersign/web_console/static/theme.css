@@ -31,6 +31,7 @@
   --text-secondary: #5b6b82;
   --border: #e2e8f0;
   --divider: #e9eef5;
+  --button-border: #cbd5e1;
   --field-border: #8291a7;
   --focus-ring: rgb(79 70 229 / 16%);
   --invalid-ring: rgb(239 68 68 / 18%);
@@ -64,6 +65,7 @@
     --text-secondary: #a3b1c6;
     --border: #1f3a61;
     --divider: #1a3358;
+    --button-border: #3d5a82;
     --field-border: #6b7c94;
     --focus-ring: rgb(129 140 248 / 24%);
     --primary: #a5b4fc;
