@@ -25,12 +25,12 @@ function defineConsoleScene(name: string, role: Role | undefined, ...steps: Step
   for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     defineScene(`console-${name}-${device}`, async (openApp) => {
       const page = await openConsole(openApp, role);
+      await page.setViewportSize(viewport);
       for (const step of steps) {
         await (typeof step === "function" ? step(page) : clickLink(page, step));
         await page.waitForLoadState();
       }
       await page.mouse.move(0, 0);
-      await page.setViewportSize(viewport);
       const pageHeight = await page.evaluate(() => document.documentElement.scrollHeight);
       await page.setViewportSize({ width: viewport.width, height: Math.min(pageHeight, MAX_CAPTURE_HEIGHT) });
       await page.evaluate(() => window.scrollTo(0, 0));

@@ -79,6 +79,7 @@ dialog .button { width: 100%; }
   .row { gap: 8px 12px; }
   .row.wrapping { flex-wrap: wrap; }
   .row.wrapping .row-text { flex-basis: 70%; }
+  .row.wrapping .row-text:first-child { flex-basis: 100%; }
   .row.wrapping > .actions { margin-left: 46px; gap: 0 4px; }
   .audit-row { display: grid; grid-template-columns: auto minmax(0, 1fr); align-items: start; row-gap: 2px; }
   .audit-row time { grid-column: 2; margin-left: 0; }
