@@ -27,6 +27,8 @@ def init_security(app: Flask, settings: Settings) -> None:
         SESSION_COOKIE_SAMESITE="Lax",
         SESSION_COOKIE_SECURE=settings.public_url.startswith("https:"),
         PERMANENT_SESSION_LIFETIME=IDLE_TIMEOUT,
+        # Every page of an organization renews the cookie. A static file must not overwrite it with older contents.
+        SESSION_REFRESH_EACH_REQUEST=False,
         WTF_CSRF_CHECK_DEFAULT=False,
         # The token lasts as long as the cookie, so that a form left open overnight keeps its input.
         WTF_CSRF_TIME_LIMIT=None,

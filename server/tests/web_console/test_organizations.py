@@ -6,6 +6,7 @@ from countersign.sync.refresh import sync_organization
 from tests.support.ad_factories import create_account, create_ad_set
 from tests.support.console import get_text, sign_in, sign_in_user
 from tests.support.factories import create_member, create_organization, create_user, update_row
+from tests.support.plan_requests import build_plan_body
 from tests.support.proposal_requests import build_pause_body, post_action, set_write_stop, submit_approved_proposal
 
 
@@ -70,6 +71,14 @@ def test_deletion_erases_every_row_of_the_organization_except_audit_events(graph
     assert [table.name for table in tables if db.session.scalar(select(func.count()).select_from(table))] == [
         "audit_events"
     ]
+
+
+def test_deletion_includes_a_plan_and_its_images(graph, owner, organization, account):
+    post_action(owner, submit_approved_proposal(owner, owner, build_plan_body(graph, account, owner)), "apply")
+
+    sign_in(owner).post("/settings/delete", name="Test Agency")
+
+    assert owner.client.get(f"/orgs/{organization.id}").status_code == 404
 
 
 def test_deletion_is_refused_while_a_proposal_is_applying(owner, campaign):

@@ -6,7 +6,7 @@ from countersign.organizations.lifecycle import delete_organization, rename_orga
 from countersign.organizations.member_changes import leave_organization, transfer_ownership
 from countersign.organizations.members import list_members
 from countersign.organizations.ownership import is_last_owner
-from countersign.proposals.deletion_guard import require_no_running_apply
+from countersign.proposals.deletion import delete_proposals
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.forms.base import build_choices
 from countersign.web_console.forms.organizations import DeleteOrganizationForm, OrganizationForm, TransferForm
@@ -60,7 +60,7 @@ def confirm_deletion() -> ResponseReturnValue:
     form = DeleteOrganizationForm(membership.organization.name)
     if form.validate_on_submit():
         with report_refusal(form):
-            require_no_running_apply(membership.org_id)
+            delete_proposals(membership.org_id)
             delete_organization(membership)
             flash(f"{form.organization_name} was deleted.", "success")
             return redirect(url_for("console.home.show_home"))

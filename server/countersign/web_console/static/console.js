@@ -18,6 +18,8 @@ async function refreshRegion() {
     const currentRegion = page.getElementById(region.id);
     if (currentRegion) region.replaceWith(currentRegion);
     else location.reload();
+  } catch {
+    // The network failed: the region keeps its content until the next attempt.
   } finally {
     setTimeout(refreshRegion, REFRESH_INTERVAL_MS);
   }
