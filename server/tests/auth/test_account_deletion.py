@@ -7,7 +7,7 @@ from countersign.images.models import Image
 from tests.support.account_requests import invite_to_new_organization, post_deletion, post_reset
 from tests.support.assistant_requests import ask_question
 from tests.support.audit import list_event_kinds
-from tests.support.factories import PASSWORD_HASH, create_member, create_user, reload_row
+from tests.support.factories import PASSWORD_HASH, create_member, create_signed_in_client, create_user, reload_row
 from tests.support.image_requests import upload_image
 from tests.support.plan_requests import build_plan_body
 from tests.support.proposal_requests import build_pause_body, fetch_proposal, post_action, submit_proposal
@@ -114,6 +114,12 @@ def test_deletion_ends_the_session_and_closes_its_socket(leaver):
     post_deletion(leaver.client)
 
     assert (leaver.client.get("/me").status_code, socket.is_connected()) == (401, False)
+
+
+def test_session_created_after_the_deletion_is_refused(leaver):
+    post_deletion(leaver.client)
+
+    assert create_signed_in_client(leaver.user).get("/me").status_code == 401
 
 
 def test_deleted_user_cannot_sign_in(anonymous_client, leaver):
