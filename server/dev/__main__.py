@@ -1,4 +1,4 @@
-"""Runs the API, a Celery worker with its scheduler, FakeGraphApi and a mail inbox, until SIGINT or SIGTERM."""
+"""Runs the API, two Celery workers and their scheduler, FakeGraphApi and a mail inbox, until SIGINT or SIGTERM."""
 
 import logging
 import os
@@ -14,6 +14,7 @@ from threading import Event
 import flask_migrate
 from flask import Flask
 
+from countersign.core.tasks import DEFAULT_QUEUE, TASK_PATTERNS_BY_QUEUE
 from dev.application import API_PORT, FAKE_GRAPH_API_PORT, create_dev_app
 from dev.graph_state import load_cached_objects
 from dev.mail_inbox import MailInbox
@@ -51,7 +52,10 @@ def run_servers() -> None:
 
         environment = {"SMTP_PORT": str(inbox.smtp_port), "MAIL_INBOX_PATH": str(inbox.path)}
         commands = {
-            "The Celery worker": build_worker_command(state_directory / "schedule"),
+            "The Celery worker for proposals": build_worker_command(
+                ",".join(TASK_PATTERNS_BY_QUEUE), "--beat", f"--schedule={state_directory / 'schedule'}"
+            ),
+            "The default Celery worker": build_worker_command(DEFAULT_QUEUE),
             "gunicorn": build_api_command(),
         }
         processes = {name: stack.enter_context(run_module(command, environment)) for name, command in commands.items()}
@@ -72,11 +76,11 @@ def prepare_database(app: Flask, graph: FakeGraphApi, clock: SeedClock) -> None:
         load_cached_objects(graph)
 
 
-def build_worker_command(schedule_path: Path) -> list[str]:
+def build_worker_command(queues: str, *options: str) -> list[str]:
     return [
         *("celery", "--app=dev.worker:celery", "--quiet", "worker"),
         *("--pool=threads", "--concurrency=4", "--without-gossip", "--without-mingle", "--without-heartbeat"),
-        *("--beat", f"--schedule={schedule_path}"),
+        *(f"--queues={queues}", f"--hostname={queues.replace(',', '-')}@%h", *options),
     ]
 
 
