@@ -72,13 +72,13 @@ def stream_completion(settings: Settings, request: ModelRequest) -> Generator[st
 
 def create_client(settings: Settings) -> openai.OpenAI:
     """The client sends each request once, and only to assistant_base_url."""
-    request_hooks = [partial(replace_headers, settings.assistant_api_key)]
+    request_hook = partial(replace_headers, settings.assistant_api_key)
     return openai.OpenAI(
         base_url=settings.assistant_base_url,
         api_key="set-by-replace-headers",
         max_retries=0,
         timeout=openai.Timeout(settings.assistant_timeout_seconds, connect=CONNECT_TIMEOUT_SECONDS),
-        http_client=openai.DefaultHttpxClient(follow_redirects=False, event_hooks={"request": request_hooks}),
+        http_client=openai.DefaultHttpxClient(follow_redirects=False, event_hooks={"request": [request_hook]}),
     )
 
 
