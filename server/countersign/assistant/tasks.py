@@ -10,12 +10,12 @@ from countersign.assistant.reply_writer import run_reply_attempt
 logger = logging.getLogger(__name__)
 
 
-@shared_task(name="write-assistant-reply")
+@shared_task(name="assistant.write-reply")
 def write_reply(reply_id: str, attempt_id: str) -> None:
     run_reply_attempt(UUID(reply_id), UUID(attempt_id))
 
 
-@shared_task(name="recover-assistant-replies")
+@shared_task(name="assistant.recover-replies")
 def recover_replies() -> None:
     if row_count := fail_stalled_replies(true()):
         logger.warning("Ended stalled assistant replies: row_count=%d", row_count)

@@ -29,7 +29,7 @@ questions, and these requests in English:
 
 
 class DemoModel:
-    provider_name = "Demo model on this computer"
+    provider_name = "Local Demo Model"
 
     def stream_turn(self, request: ModelRequest) -> Generator[str | ToolCall]:
         output = choose_output(request)

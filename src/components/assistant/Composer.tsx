@@ -1,6 +1,6 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import ImagePlus from "lucide-react-native/icons/image-plus";
-import Square from "lucide-react-native/icons/square";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -72,6 +72,7 @@ export function Composer({ form, onSubmit, onStop }: ComposerProps) {
           />
           <BareTextInput
             multiline
+            numberOfLines={form.text ? undefined : 1}
             aria-label={t("assistant.composer.label")}
             placeholder={t(isOffline ? "assistant.composer.offlinePlaceholder" : "assistant.composer.placeholder")}
             value={form.text}
@@ -89,7 +90,7 @@ export function Composer({ form, onSubmit, onStop }: ComposerProps) {
           {form.isSending ? (
             <ActivityIndicator size={20} color={colors.onGradient} />
           ) : (
-            <Icon icon={onStop ? Square : ArrowUp} size={22} color={colors.onGradient} />
+            <Icon icon={onStop ? CircleStop : ArrowUp} size={24} color={colors.onGradient} />
           )}
         </Touchable>
       </Row>
@@ -98,7 +99,8 @@ export function Composer({ form, onSubmit, onStop }: ComposerProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, gradients }) => ({
-  controls: { alignItems: "flex-end" },
+  // The margin clears the raised tab.
+  controls: { alignItems: "flex-end", marginBottom: spacing.xs },
   field: {
     flex: 1,
     minHeight: CONTROL_SIZE,

@@ -70,7 +70,7 @@ export function Reply({ reply, retry }: ReplyProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   bubble: {
     flexShrink: 1,
     paddingHorizontal: spacing.md,
@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     borderTopStartRadius: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.cardBorder,
+    borderColor: isDark ? colors.cardBorder : colors.border,
     backgroundColor: colors.muted,
   },
   activity: { paddingVertical: spacing.xs },
