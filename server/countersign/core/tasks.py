@@ -15,6 +15,7 @@ DEFAULT_QUEUE = "default"
 TASK_PATTERNS_BY_QUEUE = {
     "proposals": ("proposals.*", "plans.*", "notifications.deliver-pushes"),
     "batches": ("batches.*",),
+    "assistant": ("assistant.*",),
 }
 
 logger = logging.getLogger(__name__)

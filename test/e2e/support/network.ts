@@ -32,6 +32,10 @@ export async function disconnectServer(page: Page): Promise<void> {
 
 export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
   await page.context().setOffline(isEnabled);
+  // NetInfo listens for this event, which Chromium's headless shell does not send.
+  await page.evaluate(() =>
+    (navigator as Navigator & { connection: EventTarget }).connection.dispatchEvent(new Event("change")),
+  );
 }
 
 /** Returns an array that collects "METHOD /path" for each API request that page makes from now on. */
