@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Building2 from "lucide-react-native/icons/building-2";
+import UsersRound from "lucide-react-native/icons/users-round";
 import { useTranslation } from "react-i18next";
 
 import { PendingInvitations } from "@/components/account/PendingInvitations";
@@ -7,6 +8,7 @@ import { ROLE_LABEL_KEYS } from "@/components/settings/ProfileHero";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
+import { IntroductionCard } from "@/components/ui/IntroductionCard";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SelectableRow } from "@/components/ui/SelectableRow";
@@ -52,8 +54,15 @@ export function OrganizationStep({ selectedId, onSelect, onChangeStep }: Organiz
     );
     return (
       <ScopeFrame {...frameProps} title={t("scope.setup.title")} footer={footer}>
+        {hasInvitations && (
+          <IntroductionCard
+            icon={UsersRound}
+            title={t("account.invitations.welcomeTitle")}
+            message={t("account.invitations.welcomeMessage")}
+          />
+        )}
         <PendingInvitations onAccepted={onSelect} />
-        <SetupSteps missing="organization" />
+        {!hasInvitations && <SetupSteps missing="organization" />}
       </ScopeFrame>
     );
   }
