@@ -36,7 +36,7 @@ test("the search narrows Decided", async () => {
   addProposal({ id: "proposal-2", state: "applied", reason: "Out of stock." });
   await renderApp("/approvals?tab=decided");
 
-  await fillField("Search campaign or reason", " stock ");
+  await fillField("Search proposals", " stock ");
   await advanceTime(400);
 
   expect(await screen.findByText("Out of stock.")).toBeOnTheScreen();

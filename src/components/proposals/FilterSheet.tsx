@@ -11,6 +11,7 @@ import { Row } from "@/components/ui/Row";
 import { SearchField } from "@/components/ui/SearchField";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
+import { spacing } from "@/constants/theme";
 import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
 import { useProposersQuery } from "@/hooks/useProposals";
 import type { Proposal } from "@/services/proposals";
@@ -31,7 +32,7 @@ type OptionChipsProps<Option> = {
 function OptionChips<Option extends { id: string; name: string }>(props: OptionChipsProps<Option>) {
   const { options, selectedId, onChange } = props;
   return (
-    <Row isWrapping style={styles.chips}>
+    <Row gap="xxs" isWrapping style={styles.chips}>
       {options.map((option) => (
         <Chip
           key={option.id}
@@ -109,4 +110,4 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, button: { flex: 1 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm }, button: { flex: 1 } });
