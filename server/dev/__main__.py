@@ -25,6 +25,8 @@ from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 SERVER_DIRECTORY = Path(__file__).parent.parent
 POLL_INTERVAL_SECONDS = 0.2
 STOP_TIMEOUT_SECONDS = 10
+PROPOSAL_QUEUES = ("proposals", "batches")
+OTHER_QUEUES = [queue for queue in (DEFAULT_QUEUE, *TASK_PATTERNS_BY_QUEUE) if queue not in PROPOSAL_QUEUES]
 
 logger = logging.getLogger("dev")
 
@@ -53,9 +55,9 @@ def run_servers() -> None:
         environment = {"SMTP_PORT": str(inbox.smtp_port), "MAIL_INBOX_PATH": str(inbox.path)}
         commands = {
             "The Celery worker for proposals": build_worker_command(
-                ",".join(TASK_PATTERNS_BY_QUEUE), "--beat", f"--schedule={state_directory / 'schedule'}"
+                ",".join(PROPOSAL_QUEUES), "--beat", f"--schedule={state_directory / 'schedule'}"
             ),
-            "The default Celery worker": build_worker_command(DEFAULT_QUEUE),
+            "The default Celery worker": build_worker_command(",".join(OTHER_QUEUES)),
             "gunicorn": build_api_command(),
         }
         processes = {name: stack.enter_context(run_module(command, environment)) for name, command in commands.items()}
