@@ -4,10 +4,12 @@ import * as Device from "expo-device";
 import { Platform } from "react-native";
 
 import type { DeviceServices } from "@/device/DeviceServices";
+import { setLayoutDirection } from "@/device/layoutDirection";
 
 import { showFakeDeviceCheck } from "./FakeDeviceCheckPrompt";
 import { pickDevPhoto } from "./pickDevPhoto";
 import { fakeNotificationServices } from "./fakeNotificationServices";
+import { setDocumentDirection } from "./setDocumentDirection";
 
 declare global {
   /** Set by the end-to-end tests, whose API listens on a free port. */
@@ -29,6 +31,7 @@ export function createFakeDeviceServices(): DeviceServices {
     notifications: fakeNotificationServices,
     authenticate: showFakeDeviceCheck,
     pickPhoto: pickDevPhoto,
+    setLayoutDirection: Platform.select({ native: setLayoutDirection, default: setDocumentDirection }),
     playHaptic: (kind) => console.debug(`Haptic feedback: kind=${kind}`),
     reportError: (error) => console.error(error),
   };

@@ -1,9 +1,10 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
-import { TextInput } from "react-native";
+import { TextInput, View } from "react-native";
 
 import { createRootComponent } from "@/createRootComponent";
+import { useLanguage } from "@/hooks/useLanguage";
 
 import { createFakeDeviceServices } from "./createFakeDeviceServices";
 import { FakeDeviceCheckPrompt } from "./FakeDeviceCheckPrompt";
@@ -14,11 +15,13 @@ TextInput.State.currentlyFocusedInput ??= () => null as never;
 const Root = createRootComponent(createFakeDeviceServices());
 
 function DevRoot() {
+  // react-native-web resolves start and end from this prop. A phone ignores it.
+  const webProps = { lang: useLanguage() };
   return (
-    <>
+    <View {...webProps} style={{ flex: 1 }}>
       <Root />
       <FakeDeviceCheckPrompt />
-    </>
+    </View>
   );
 }
 

@@ -1,3 +1,5 @@
+import type { TextDirection } from "@/locales/languages";
+
 import type { NotificationServices } from "./NotificationServices";
 
 export type DeviceCheckResult = "success" | "cancelled" | "lockout" | "no_passcode" | "failed";
@@ -32,6 +34,8 @@ export interface DeviceServices {
   authenticate(prompt: DeviceCheckPrompt): Promise<DeviceCheckResult>;
   /** Shows the system's photo picker. Resolves to null if the user cancels. */
   pickPhoto(): Promise<PickedPhoto | null>;
+  /** Reloads the app if it is laid out in the other direction. */
+  setLayoutDirection(direction: TextDirection): Promise<void>;
   playHaptic(kind: HapticKind): void;
   reportError(error: unknown): void;
 }

@@ -6,6 +6,7 @@ import { reportError, startCrashReporting } from "./crashReporting";
 import { createNotificationServices } from "./createNotificationServices";
 import type { DeviceServices } from "./DeviceServices";
 import { playHaptic } from "./haptics";
+import { setLayoutDirection } from "./layoutDirection";
 import { authenticate } from "./localAuthentication";
 import { pickPhoto } from "./photoPicker";
 import { secureStorage } from "./secureStorage";
@@ -25,6 +26,7 @@ export function createDeviceServices(): DeviceServices {
     notifications: createNotificationServices(),
     authenticate,
     pickPhoto,
+    setLayoutDirection,
     playHaptic,
     reportError,
   };

@@ -4,6 +4,8 @@ export interface SessionUser {
   id: string;
   name: string;
   email: string;
+  /** The language of the user's mail. */
+  locale: string;
 }
 
 export interface SessionState {

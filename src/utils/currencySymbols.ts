@@ -32,6 +32,13 @@ const CURRENCIES_BY_SYMBOL = new Map(
     rm: "MYR",
     rp: "IDR",
     zł: "PLN",
+    vnđ: "VND",
+    دإ: "AED",
+    درهم: "AED MAD",
+    رس: "SAR",
+    ريال: "QAR SAR",
+    جم: "EGP",
+    جنيه: "EGP",
   }),
 );
 

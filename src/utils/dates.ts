@@ -2,21 +2,22 @@ import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from "
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { formatDuration } from "date-fns/formatDuration";
-import { intlFormat } from "date-fns/intlFormat";
 import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
 import { parseISO } from "date-fns/parseISO";
 
-import { i18n } from "@/locales/i18n";
+import { getLanguage, i18n } from "@/locales/i18n";
+import { LANGUAGES } from "@/locales/languages";
+import { loadResources } from "@/locales/resources";
 
-import { getDateLocale } from "./dateLocales";
 import { formatNumber } from "./numbers";
 
 /** An ISO 8601 text, epoch milliseconds or a Date. A text without a time is that day in the device's time zone. */
 export type DateInput = string | number | Date;
 
 const convertToDate = (date: DateInput): Date => (typeof date === "string" ? parseISO(date) : new Date(date));
+const getDateLocale = () => loadResources(getLanguage()).dateLocale;
 
 /** "9:15 AM" */
 export function formatTime(date: DateInput): string {
@@ -26,8 +27,8 @@ export function formatTime(date: DateInput): string {
 /** "Jan 10", with the year if it is not the current one. */
 export function formatDate(date: DateInput): string {
   const value = convertToDate(date);
-  const year = isThisYear(value) ? undefined : "numeric";
-  return intlFormat(value, { year, month: "short", day: "numeric" }, { locale: i18n.language });
+  const { withoutYear, withYear } = LANGUAGES[getLanguage()].datePatterns;
+  return format(value, isThisYear(value) ? withoutYear : withYear, { locale: getDateLocale() });
 }
 
 /** "Today", "Yesterday" or the date. */

@@ -1,3 +1,6 @@
+import { isolateText } from "@/locales/bidi";
+import { getLanguage } from "@/locales/i18n";
+
 import { formatCompactNumber, formatDecimal, formatSigned, MISSING_VALUE } from "./numbers";
 
 /** An ad account's currency. A budget integer is the major amount multiplied by currencyOffset. */
@@ -14,7 +17,8 @@ export function getFractionDigits({ currencyOffset }: CurrencyUnit): number {
 
 /** Formats an amount in major units, such as spend. */
 export function formatMoney(amount: number, unit: CurrencyUnit, fractionDigits = getFractionDigits(unit)): string {
-  return formatDecimal(amount, fractionDigits, { style: "currency", currency: unit.currency });
+  const text = formatDecimal(amount, fractionDigits, { style: "currency", currency: unit.currency });
+  return isolateText(text, getLanguage());
 }
 
 /** Formats an amount in major units as "$1.2K". */

@@ -1,24 +1,16 @@
-import { i18n } from "@/locales/i18n";
+import { isolateText, markDirection } from "@/locales/bidi";
+import { getLanguage } from "@/locales/i18n";
+import { LANGUAGES } from "@/locales/languages";
+import { getNumberFormat } from "@/locales/numberFormat";
 
 /** Shown for a value that does not exist, such as a ratio with a zero denominator. */
 export const MISSING_VALUE = "–";
 
 const MINUS_SIGN = "−";
-const COMPACT_UNITS = [
-  { size: 1e9, labelKey: "formats.billions" },
-  { size: 1e6, labelKey: "formats.millions" },
-  { size: 1e3, labelKey: "formats.thousands" },
-] as const;
-
-// Constructing an Intl.NumberFormat costs far more than formatting with it, and lists format every row.
-const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Formats value in the active language. */
 export function formatNumber(value: number, options: Intl.NumberFormatOptions = {}): string {
-  const cacheKey = `${i18n.language} ${JSON.stringify(options)}`;
-  const numberFormat = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(i18n.language, options);
-  numberFormats.set(cacheKey, numberFormat);
-  return numberFormat.format(value);
+  return getNumberFormat(getLanguage(), options).format(value);
 }
 
 export function formatDecimal(value: number, fractionDigits: number, options: Intl.NumberFormatOptions = {}): string {
@@ -29,29 +21,37 @@ export function formatDecimal(value: number, fractionDigits: number, options: In
   });
 }
 
-/** Formats 1234 as "1.2K". Hermes ignores notation="compact" on iOS. */
-export function formatCompactNumber(value: number, options: Intl.NumberFormatOptions = {}): string {
-  // The threshold sends a value that would round to "1,000K" to the next unit.
-  const unit = COMPACT_UNITS.find(({ size }) => Math.abs(value) >= size * 0.9995);
-  const scaledValue = value / (unit?.size ?? 1);
-  const digits = { minimumFractionDigits: 0, maximumFractionDigits: Math.abs(scaledValue) < 100 ? 1 : 0 };
-  const text = formatNumber(scaledValue, { ...options, ...digits });
-  if (!unit) return text;
+/** Returns the largest compact unit that magnitude reaches once rounded, so that 999,999 is "1M", not "1,000K". */
+function findCompactUnit(magnitude: number): { size: number; suffix: string } {
+  let unit = { size: 1, suffix: "" };
+  for (const [exponent, suffix] of Object.entries(LANGUAGES[getLanguage()].compactSuffixes)) {
+    const size = 10 ** Number(exponent);
+    if (Math.round(magnitude / unit.size) * unit.size >= size) unit = { size, suffix };
+  }
+  return unit;
+}
 
-  const numberText = formatNumber(Math.abs(scaledValue), digits);
-  return text.replace(numberText, i18n.t(unit.labelKey, { value: numberText }));
+/** Formats 12345 as "12.3K" or "1.2万". Hermes ignores notation="compact" on iOS. */
+export function formatCompactNumber(value: number, options: Intl.NumberFormatOptions = {}): string {
+  const language = getLanguage();
+  const { size, suffix } = findCompactUnit(Math.abs(value));
+  const digits = { minimumFractionDigits: 0, maximumFractionDigits: Math.abs(value / size) < 100 ? 1 : 0 };
+  const text = formatNumber(value / size, { ...options, ...digits });
+  if (LANGUAGES[language].direction === "rtl") return markDirection(isolateText(text, language) + suffix, language);
+  // The suffix follows the last digit, and precedes a trailing currency symbol.
+  return text.replace(/\d(?=\D*$)/, (lastDigit) => lastDigit + suffix);
 }
 
 /** Formats ratio=0.125 as "12.5%". */
 export function formatPercent(ratio: number, maximumFractionDigits = 1): string {
-  return formatNumber(ratio, { style: "percent", maximumFractionDigits });
+  return isolateText(formatNumber(ratio, { style: "percent", maximumFractionDigits }), getLanguage());
 }
 
 /** Prefixes the formatted magnitude with its sign, unless it rounds to zero. Hermes ignores signDisplay on iOS. */
 export function formatSigned(value: number, formatMagnitude: (magnitude: number) => string): string {
   const text = formatMagnitude(Math.abs(value));
   if (text === formatMagnitude(0)) return text;
-  return `${value < 0 ? MINUS_SIGN : "+"}${text}`;
+  return isolateText(`${value < 0 ? MINUS_SIGN : "+"}${text}`, getLanguage());
 }
 
 /** Formats ratio=0.25 as "+25%". */

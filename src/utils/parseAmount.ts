@@ -20,7 +20,7 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Converts digits to ASCII, drops direction marks, and reduces separators to ".", ",", "٫" and one space. */
 function normalizeAmountText(text: string): string {
   return normalizeDigits(text)
-    .replace(/[\u200e\u200f\u061c]/g, "")
+    .replace(/[\u200e\u200f\u061c\u2066-\u2069]/g, "")
     .replace(/[，،]/g, ",")
     .replace(/[．。]/g, ".")
     .replace(/＄/g, "$")
@@ -71,7 +71,7 @@ export function parseAmount(text: string, unit: CurrencyUnit): ParsedAmount {
   const symbolError = checkSymbol(prefix, unit) ?? checkSymbol(suffix, unit);
   if (symbolError) return { error: symbolError };
   // The period in "kr.50" is a decimal point or the end of an abbreviation.
-  if (/[a-z]$/i.test(prefix) && numberText.startsWith(".")) return { error: "ambiguous" };
+  if (/\p{L}$/u.test(prefix) && numberText.startsWith(".")) return { error: "ambiguous" };
 
   const digits = splitNumber(numberText.trim());
   if (typeof digits === "string") return { error: digits };

@@ -21,6 +21,7 @@ export function createMockDeviceServices() {
     },
     authenticate: jest.fn().mockResolvedValue("success"),
     pickPhoto: jest.fn().mockResolvedValue({ file: new Blob(["photo"]), byteCount: 5 }),
+    setLayoutDirection: jest.fn().mockResolvedValue(undefined),
     playHaptic: jest.fn(),
     reportError: jest.fn(),
   });

@@ -6,4 +6,5 @@ export const CURRENT_USER: SessionUser = {
   id: "00000000-0000-4000-8000-000000000002",
   name: "Dana Whitfield",
   email: "dana@example.com",
+  locale: "en",
 };

@@ -1,11 +1,11 @@
-import "@/locales/i18n";
-
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { i18n } from "@/locales/i18n";
 import { apiClient } from "@/services/apiClient";
 import { queryClient } from "@/services/queryClient";
 
 import { fakeServer } from "../fakeServer/fakeServer";
+import { setDeviceLanguages } from "./localizationMock";
 import { resetStores } from "./zustandMock";
 
 jest.mock("zustand", () => jest.requireActual("./zustandMock").zustandMock);
@@ -17,6 +17,7 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...jest.requireActual("@gorhom/bottom-sheet/mock") }));
 jest.mock("socket.io-client", () => jest.requireActual("./fakeSocket"));
+jest.mock("expo-localization", () => jest.requireActual("./localizationMock"));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
 // FlashList's own jestSetup makes the component undefined in version 2.0.2, so only its measurements are replaced.
@@ -28,11 +29,15 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 apiClient.defaults.adapter = fakeServer.adapter;
+// Tables of test cases are built before the first beforeEach.
+void i18n.changeLanguage("en");
 
 beforeEach(async () => {
   jest.clearAllMocks();
   resetStores();
   fakeServer.reset();
+  setDeviceLanguages("en-US");
+  await i18n.changeLanguage("en");
   await AsyncStorage.clear();
 });
 

@@ -5,8 +5,6 @@ import { computeChangeRatio, formatCompactNumber, formatSignedPercent } from "@/
 
 const USD = { currency: "USD", currencyOffset: 100 };
 
-afterEach(() => i18n.changeLanguage("en"));
-
 describe("money", () => {
   test.each([
     [5000, "USD", 100, "$50"],

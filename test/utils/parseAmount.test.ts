@@ -1,4 +1,5 @@
 import { i18n } from "@/locales/i18n";
+import { LANGUAGE_CODES } from "@/locales/languages";
 import { formatBudget, formatBudgetInput } from "@/utils/money";
 import { parseAmount } from "@/utils/parseAmount";
 
@@ -6,8 +7,6 @@ const USD = { currency: "USD", currencyOffset: 100 };
 const EUR = { currency: "EUR", currencyOffset: 100 };
 const JPY = { currency: "JPY", currencyOffset: 1 };
 const HUF = { currency: "HUF", currencyOffset: 1 };
-
-afterEach(() => i18n.changeLanguage("en"));
 
 test.each([
   ["50", USD, 5000],
@@ -73,7 +72,7 @@ test("a single separator groups thousands only if the active language groups wit
   expect(parseAmount("1,234", EUR)).toEqual({ error: "ambiguous" });
 });
 
-test.each(["en", "de", "es", "fr", "hi", "ja", "ar-EG"])("reads back the budgets formatted in %s", async (language) => {
+test.each(LANGUAGE_CODES)("reads back the budgets formatted in %s", async (language) => {
   await i18n.changeLanguage(language);
 
   for (const unit of [USD, EUR, JPY, HUF]) {

@@ -7,13 +7,15 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { UiProvider } from "@/components/ui/UiProvider";
 import { FONT_ASSETS } from "@/constants/fonts";
 import { useAppStartup } from "@/hooks/useAppStartup";
+import { useLanguageStartup } from "@/hooks/useLanguage";
 import { queryClient } from "@/services/queryClient";
 
-/** Keeps the splash screen until the fonts, the session and the cached queries are loaded. */
+/** Keeps the splash screen until the fonts, the language, the session and the cached queries are loaded. */
 export function AppProviders({ children }: PropsWithChildren) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isRestored = useAppStartup();
-  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+  const isLanguageRestored = useLanguageStartup();
+  const isReady = isRestored && isLanguageRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) void hideAsync();

@@ -4,6 +4,7 @@ import { useMembershipCleanup } from "@/components/account/useMembershipCleanup"
 import { NotificationHost } from "@/components/notifications/NotificationHost";
 import { StopBanner } from "@/components/settings/StopBanner";
 import { ScreenBannerContext } from "@/components/ui/ScreenBannerContext";
+import { useProfileLanguageSync } from "@/hooks/useLanguage";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { ScreenErrorScreen } from "./ErrorScreens";
@@ -23,6 +24,7 @@ export function RootNavigator() {
   const hasOrganization = useSessionStore((state) => state.orgId !== null);
   useSignedOutToast();
   useMembershipCleanup();
+  useProfileLanguageSync();
 
   return (
     <ScreenBannerContext value={SCREEN_BANNERS}>

@@ -11,6 +11,8 @@ import { Row } from "@/components/ui/Row";
 import { DIAGONAL_GRADIENT, spacing } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
+import { LanguageButton } from "./LanguageButton";
+
 export const FORM_OVERLAP = 30;
 
 export function AuthHeader({ isCompact, onBack }: { isCompact: boolean; onBack?: () => void }) {
@@ -35,11 +37,9 @@ export function AuthHeader({ isCompact, onBack }: { isCompact: boolean; onBack?:
           </AppText>
         )}
       </View>
-      {onBack && (
-        <View style={[styles.backButton, { top: insets.top + spacing.md }]}>
-          <BackButton variant="onGradient" onPress={onBack} />
-        </View>
-      )}
+      <View style={[styles.action, { top: insets.top + spacing.md }, onBack ? styles.atStart : styles.atEnd]}>
+        {onBack ? <BackButton variant="onGradient" onPress={onBack} /> : <LanguageButton />}
+      </View>
       <View style={styles.layer} />
     </LinearGradient>
   );
@@ -49,7 +49,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { overflow: "hidden" },
   brand: { alignItems: "center", gap: spacing.xs, paddingTop: 60, paddingBottom: 40, paddingHorizontal: spacing.xxl },
   compactBrand: { paddingTop: spacing.xl, paddingBottom: spacing.xl },
-  backButton: { position: "absolute", start: spacing.md },
+  action: { position: "absolute" },
+  atStart: { start: spacing.md },
+  atEnd: { end: spacing.md },
   layer: {
     height: FORM_OVERLAP + spacing.md,
     marginHorizontal: 18,

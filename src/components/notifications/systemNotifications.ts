@@ -7,6 +7,7 @@ import { apiClient } from "@/services/apiClient";
 import { fetchPushableNotifications, type Notification } from "@/services/notifications";
 import { deletePersistedQueries } from "@/services/queryPersistence";
 import { restoreSession, SESSION_STORAGE_KEY } from "@/services/sessionPersistence";
+import { restoreLanguage } from "@/stores/languageStore";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { describeNotification } from "./describeNotification";
@@ -57,9 +58,10 @@ export async function stopSystemNotifications(device: NotificationServices): Pro
   ]);
 }
 
-/** The background task. No component is mounted when the system starts the app for it, so it restores the session. */
+/** The background task. The system can start the app for it with no component to restore the session and language. */
 export async function pollNotifications(services: DeviceServices): Promise<void> {
   apiClient.defaults.baseURL = services.apiUrl;
+  await restoreLanguage(services.reportError);
   if (!useSessionStore.getState().accessToken) await restoreSession(services);
   const { user } = useSessionStore.getState();
   try {

@@ -17,6 +17,7 @@ import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrgani
 import { useProfileQuery } from "@/hooks/useProfile";
 
 import { EmergencyStopRow } from "./EmergencyStopRow";
+import { LanguageRow } from "./LanguageRow";
 import { ProfileHero } from "./ProfileHero";
 import { ScopeRow } from "./ScopeRow";
 import { SignOutRow } from "./SignOutRow";
@@ -54,6 +55,7 @@ export function SettingsScreen() {
             onPress={() => router.push("/devices")}
           />
           <PreferencesLinkRow />
+          <LanguageRow />
           <ThemeRow />
         </ListCard>
       </Section>

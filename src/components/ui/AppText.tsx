@@ -2,6 +2,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import type { Theme, Tone } from "@/constants/theme";
 import { MAX_FONT_SCALE, type TextVariant, typography } from "@/constants/typography";
+import { useIsRtl } from "@/hooks/useIsRtl";
 import { useTheme } from "@/hooks/useTheme";
 
 export type TextColor = "default" | "secondary" | "onGradient" | "onGradientSecondary" | Tone;
@@ -15,6 +16,8 @@ type AppTextProps = TextProps & {
 };
 
 const LARGE_FONT_SIZE = 22;
+// In a right-to-left layout "left" is the start edge, also for a Latin name. Spacing would break joined Arabic letters.
+const RTL_STYLE = { textAlign: "left", letterSpacing: 0 } as const;
 
 function getTextColor({ colors, tones, isDark }: Theme, color: TextColor): string {
   switch (color) {
@@ -39,6 +42,7 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const theme = useTheme();
+  const isRtl = useIsRtl();
   const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <Text
@@ -47,6 +51,7 @@ export function AppText({
       style={[
         typography[variant],
         { color: getTextColor(theme, color) },
+        isRtl && RTL_STYLE,
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,

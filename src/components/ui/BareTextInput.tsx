@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { MIN_TOUCH_TARGET } from "@/constants/theme";
 import { MAX_FONT_SCALE, typography } from "@/constants/typography";
+import { useIsRtl } from "@/hooks/useIsRtl";
 import { useTheme } from "@/hooks/useTheme";
 import { SheetContext } from "./SheetContext";
 
@@ -16,6 +17,7 @@ const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
 /** A themed input without a frame or label. It works on a screen and in a sheet. */
 export function BareTextInput({ style, ...inputProps }: BareTextInputProps) {
   const { colors, tones, isDark } = useTheme();
+  const isRtl = useIsRtl();
   const Input = use(SheetContext) ? SheetTextInput : TextInput;
   return (
     <Input
@@ -24,7 +26,7 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps) {
       keyboardAppearance={isDark ? "dark" : "light"}
       maxFontSizeMultiplier={MAX_FONT_SCALE.default}
       {...inputProps}
-      style={[styles.input, { color: colors.text }, style]}
+      style={[styles.input, { color: colors.text }, isRtl && styles.rightAligned, style]}
     />
   );
 }
@@ -39,4 +41,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  // Unlike Text, TextInput does not swap left and right.
+  rightAligned: { textAlign: "right" },
 });

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -31,6 +32,7 @@ export const SCREEN_CONTENT_PADDING = {
 
 export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh, children }: ScreenProps) {
   const { colors, tones } = useTheme();
+  const { language } = useTranslation().i18n;
   const insets = useSafeAreaInsets();
   const banners = use(ScreenBannerContext);
   const refreshProps = usePullToRefresh(onRefresh);
@@ -38,8 +40,9 @@ export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
 
+  // The key remounts memoized rows, whose text and amounts were formatted in the previous language.
   return (
-    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+    <View key={language} style={[styles.fill, { backgroundColor: colors.page }]}>
       <PageBackground />
       {/* Android is edge-to-edge and does not resize the window, so it needs padding too. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
