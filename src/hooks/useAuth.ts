@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 
 import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { getLanguage } from "@/locales/i18n";
 import { postLogin, postLogout, postResend, postSignUp, postVerify } from "@/services/auth";
 import { endSession, startSession } from "@/stores/sessionStore";
 import { clearSignUpAttempt, setSignUpAttempt } from "@/stores/signUpStore";
@@ -23,9 +23,8 @@ export function useSignInMutation() {
 }
 
 export function useSignUpMutation() {
-  const locale = useTranslation().i18n.language as SignUpRequest["locale"];
   return useMutation({
-    mutationFn: (profile: Omit<SignUpRequest, "locale">) => postSignUp({ ...profile, locale }),
+    mutationFn: (profile: Omit<SignUpRequest, "locale">) => postSignUp({ ...profile, locale: getLanguage() }),
     onSuccess: setSignUpAttempt,
     gcTime: PASSWORD_GC_TIME_MS,
   });

@@ -1,10 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 
 import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { getLanguage } from "@/locales/i18n";
 import { type PendingReset, postPasswordReset, postResetConfirm, postResetResend } from "@/services/passwordReset";
 import { startSession } from "@/stores/sessionStore";
-import type { Schemas } from "@/types/schemas";
 
 import { PASSWORD_GC_TIME_MS } from "./useAuth";
 
@@ -20,8 +19,9 @@ function convertToAttempt({ resetId, email, resendInSeconds }: PendingReset): Re
 }
 
 export function useStartResetMutation() {
-  const locale = useTranslation().i18n.language as Schemas["PasswordResetRequest"]["locale"];
-  return useMutation({ mutationFn: (email: string) => postPasswordReset({ email, locale }).then(convertToAttempt) });
+  return useMutation({
+    mutationFn: (email: string) => postPasswordReset({ email, locale: getLanguage() }).then(convertToAttempt),
+  });
 }
 
 export function useResendResetCodeMutation(resetId: string) {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { type Country, fetchCountries, fetchPlanOptions } from "@/services/plans";
 import { useOrgId } from "@/stores/sessionStore";
+import { formatList } from "@/utils/lists";
 
 // Each read of the options uses the ad account's request quota at Meta.
 const OPTIONS_STALE_TIME_MS = 5 * 60 * 1000;
@@ -37,7 +38,6 @@ export function findCountryName(countries: Country[] | undefined, code: string):
 }
 
 export function useCountryNames(codes: string[]): string {
-  const { t } = useTranslation();
   const countries = useCountriesQuery().data;
-  return codes.map((code) => findCountryName(countries, code)).join(t("plans.listSeparator"));
+  return formatList(codes.map((code) => findCountryName(countries, code)));
 }

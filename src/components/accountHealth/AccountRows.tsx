@@ -7,7 +7,6 @@ import { Divider } from "@/components/ui/Divider";
 import { ListRow } from "@/components/ui/ListRow";
 import type { AdAccount } from "@/services/accounts";
 import { formatTime, formatTimeAgo } from "@/utils/dates";
-import { formatNumber } from "@/utils/numbers";
 
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -37,7 +36,7 @@ export function AccountRows({ accounts, isRateLimited, trailing }: AccountRowsPr
       {visibleAccounts.length < accounts.length && (
         <Button
           variant="text"
-          label={t("accountHealth.showAll", { total: formatNumber(accounts.length) })}
+          label={t("accountHealth.showAll", { count: accounts.length })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -9,6 +9,7 @@ import { NumberedSteps } from "@/components/ui/NumberedSteps";
 import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { spacing } from "@/constants/theme";
+import { formatList } from "@/utils/lists";
 
 import { AccountRows } from "./AccountRows";
 import type { IssueGroup } from "./groupAccounts";
@@ -64,7 +65,7 @@ export function IssueCard({ group, adminNames }: { group: IssueGroup; adminNames
             <AppText variant="bodyStrong">{t(FIXER_KEYS[group.fixer])}</AppText>
             {adminNames.length > 0 && (
               <AppText variant="caption" color="secondary">
-                {t("accountHealth.fixers.askAdmins", { names: adminNames.join(", ") })}
+                {t("accountHealth.fixers.askAdmins", { names: formatList(adminNames) })}
               </AppText>
             )}
           </Column>

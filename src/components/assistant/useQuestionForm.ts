@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useQuestionMutation } from "@/hooks/useAssistant";
 import { usePhotoUploadMutation } from "@/hooks/useImages";
+import { getLanguage } from "@/locales/i18n";
 import { getErrorMessage } from "@/services/apiError";
 import { MAX_MESSAGE_LENGTH, type Question } from "@/services/assistant";
 import { useOrgId } from "@/stores/sessionStore";
@@ -13,7 +14,7 @@ export type QuestionForm = ReturnType<typeof useQuestionForm>;
 
 /** The composer's text and photo, which stay until the server has stored them. */
 export function useQuestionForm() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const orgId = useOrgId();
   const mutation = useQuestionMutation();
   const upload = usePhotoUploadMutation();
@@ -27,7 +28,7 @@ export function useQuestionForm() {
     // Repeating a failed question repeats its id, so that a lost response cannot ask twice.
     const failed = mutation.isError ? mutation.variables : undefined;
     const isRepeated = failed?.text === content.text && failed.imageId === content.imageId;
-    const locale = i18n.language as Question["locale"];
+    const locale = getLanguage();
     upload.reset();
     mutation.mutate(isRepeated ? failed : { id: randomUUID(), orgId, locale, ...content }, { onSuccess });
   }

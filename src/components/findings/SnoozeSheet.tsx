@@ -15,6 +15,7 @@ import { getErrorMessage } from "@/services/apiError";
 import type { Finding } from "@/services/findings";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { formatDateTime } from "@/utils/dates";
+import { joinDetails } from "@/utils/lists";
 
 import { describeFinding } from "./describeFinding";
 
@@ -55,7 +56,7 @@ export function SnoozeSheet({ finding, onClose }: { finding: Finding; onClose: (
   return (
     <Sheet
       title={t("findings.snooze.title")}
-      subtitle={`${describeFinding(finding).title} · ${finding.campaign.name}`}
+      subtitle={joinDetails(describeFinding(finding).title, finding.campaign.name)}
       footer={footer}
       onClose={onClose}
     >

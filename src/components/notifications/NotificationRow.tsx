@@ -13,6 +13,7 @@ import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Notification } from "@/services/notifications";
 import { formatTime } from "@/utils/dates";
+import { joinDetails } from "@/utils/lists";
 
 import { describeNotification } from "./describeNotification";
 import { openNotificationLink } from "./notificationLinks";
@@ -25,7 +26,7 @@ export function NotificationRow({ notification, hasOrganizationName }: Notificat
   const { icon, tone, title, body } = describeNotification(notification);
   const isUnread = notification.readAt === null;
   const time = formatTime(notification.createdAt);
-  const caption = hasOrganizationName ? `${time} · ${notification.orgName}` : time;
+  const caption = joinDetails(time, hasOrganizationName && notification.orgName);
   const unreadLabel = isUnread ? t("notifications.tabs.unread") : undefined;
   const resolvedLabel = notification.isResolved ? t("notifications.resolved") : undefined;
 

@@ -14,6 +14,7 @@ import { useCountryNames } from "@/hooks/usePlans";
 import type { PlanDetail } from "@/services/plans";
 import type { ProposalDetail } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
+import { formatList } from "@/utils/lists";
 import { formatBudget } from "@/utils/money";
 
 import { AdPreview } from "./AdPreview";
@@ -48,10 +49,7 @@ export function PlanDetails({ proposal, plan }: { proposal: ProposalDetail; plan
         <ListCard>
           <LabelValueRow label={t("plans.fields.countries")} value={countryNames} />
           <LabelValueRow label={t("plans.fields.ages")} value={formatAgeRange(values)} />
-          <LabelValueRow
-            label={t("plans.fields.categories")}
-            value={categoryNames.join(t("plans.listSeparator")) || t("plans.none")}
-          />
+          <LabelValueRow label={t("plans.fields.categories")} value={formatList(categoryNames) || t("plans.none")} />
           {!!values.dsaBeneficiary && (
             <LabelValueRow label={t("plans.fields.beneficiary")} value={values.dsaBeneficiary} />
           )}

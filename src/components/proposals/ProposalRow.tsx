@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import type { Tone } from "@/constants/theme";
 import type { Proposal } from "@/services/proposals";
+import { joinDetails } from "@/utils/lists";
 import { getUserName } from "@/utils/userName";
 
 import { describeChange } from "./describeChange";
@@ -32,7 +33,7 @@ export function ProposalRow({ proposal, isCampaignKnown, hasReason, note, traili
   const change = describeChange(proposal, account);
   const adSetName = adSet && t("proposals.adSetName", { name: adSet.name });
   const title = isCampaignKnown ? change.title : campaign.name;
-  const subtitle = [!isCampaignKnown && account.name, adSetName].filter(Boolean).join(" · ");
+  const subtitle = joinDetails(!isCampaignKnown && account.name, adSetName);
 
   return (
     <ListRow

@@ -6,6 +6,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import type { TranslationKey } from "@/locales/i18n";
 import type { Device } from "@/services/devices";
 import { formatTimeAgo } from "@/utils/dates";
+import { joinDetails } from "@/utils/lists";
 
 import { SignOutDeviceButton } from "./SignOutDeviceButton";
 
@@ -25,7 +26,7 @@ export function DeviceRow({ device }: { device: Device }) {
       iconSize={44}
       tone={device.current ? "success" : "neutral"}
       title={device.deviceName}
-      subtitle={`${labelKey ? t(labelKey) : device.platform} · ${activity}`}
+      subtitle={joinDetails(labelKey ? t(labelKey) : device.platform, activity)}
       trailing={!device.current && <SignOutDeviceButton device={device} />}
     />
   );

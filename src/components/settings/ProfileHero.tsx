@@ -8,6 +8,7 @@ import { HeroCard } from "@/components/ui/HeroCard";
 import { Row } from "@/components/ui/Row";
 import type { Organization } from "@/services/organizations";
 import { useCurrentUser } from "@/stores/sessionStore";
+import { joinDetails } from "@/utils/lists";
 
 export const ROLE_LABEL_KEYS = {
   owner: "settings.roles.owner",
@@ -62,7 +63,7 @@ export function ProfileHero({ organization }: { organization: Organization | und
             <ProfileFact label={t("settings.role")} value={t(ROLE_LABEL_KEYS[organization.role])} />
             <ProfileFact
               label={t("settings.permissions.title")}
-              value={permissionLabels.join(" · ") || t("settings.permissions.none")}
+              value={joinDetails(...permissionLabels) || t("settings.permissions.none")}
             />
           </Row>
         </>

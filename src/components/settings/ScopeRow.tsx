@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
 import type { Organization } from "@/services/organizations";
+import { joinDetails } from "@/utils/lists";
 
 export function ScopeRow({ organization }: { organization: Organization | undefined }) {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function ScopeRow({ organization }: { organization: Organization | undefi
     <ListRow
       icon={Building2}
       title={t("settings.scope.title")}
-      subtitle={organization && `${organization.name} · ${accountSummary}`}
+      subtitle={organization && joinDetails(organization.name, accountSummary)}
       onPress={() => router.push("/scope")}
     />
   );
