@@ -27,7 +27,7 @@ async function submitDeletion(password: string) {
   await renderApp("/delete-account");
   await pressButton("Delete account");
   await fillField("Your password", password);
-  await pressButton("Delete for good");
+  await pressButton("Delete permanently");
 }
 
 test("shows the saved display name", async () => {

@@ -32,7 +32,7 @@ test("a deleted account cannot sign in, and its proposal stays with an anonymous
 
   await clickButton(page, "Delete account");
   await getField(page, "Your password").fill(getLogin("member").password);
-  await clickButton(page, "Delete for good");
+  await clickButton(page, "Delete permanently");
   await expect(page).toHaveURL("/sign-in");
   await submitSignInForm(page, getLogin("member"));
 

@@ -20,7 +20,7 @@ async function renderFirstCheck(overrides: Partial<ImpactCheck>) {
 test("a computed check compares spend and ROAS with the baseline, next to a pending one", async () => {
   await renderFirstCheck(COMPUTED);
 
-  for (const text of ["$500.00", "vs $400.00 before", "2.70×", "vs 3.00× before", "−10%", "Measuring"]) {
+  for (const text of ["$500.00", "vs. $400.00 before", "2.70×", "vs. 3.00× before", "−10%", "Measuring"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByText(/^Approximate/)).toBeOnTheScreen();

@@ -83,7 +83,7 @@ describe("Campaigns", () => {
 
     await fillField("Search campaigns", "zzzz");
 
-    expect(await screen.findByText("No campaign found")).toBeOnTheScreen();
+    expect(await screen.findByText("No matching campaigns")).toBeOnTheScreen();
   });
 });
 

@@ -122,7 +122,7 @@ test("a scope without accounts offers to choose some", async () => {
 
   await renderApp("/today");
 
-  expect(await screen.findByRole("button", { name: "Choose accounts" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Choose ad accounts" })).toBeOnTheScreen();
 });
 
 test("a timeout offers a retry", async () => {

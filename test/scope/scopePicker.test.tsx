@@ -53,7 +53,7 @@ test("starts from the stored scope", async () => {
 test("requires at least one account", async () => {
   await openAccountsStep();
 
-  await pressButton("Clear all");
+  await pressButton("Deselect all");
 
   expect(screen.getByRole("button", { name: "Select an account" })).toBeDisabled();
 });
