@@ -37,7 +37,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     init_runtime(app, settings, adapters)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    register_periodic_tasks(init_celery(app, settings))
+    register_periodic_tasks(init_celery(app, settings), settings)
     Mail(app)
     init_rate_limits(app, settings)
     init_api(app)

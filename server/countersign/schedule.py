@@ -7,6 +7,7 @@ from celery import Celery, Task
 
 from countersign.assistant.tasks import recover_replies
 from countersign.auth.tasks import prune_email_codes
+from countersign.core.settings import Settings
 from countersign.images.tasks import prune_images
 from countersign.impact.tasks import enqueue_captures
 from countersign.metrics.tasks import roll_over_periods
@@ -19,10 +20,8 @@ from countersign.sync.tasks import enqueue_due_syncs
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
-    (recover_applies, timedelta(seconds=30)),
     (continue_batches, timedelta(seconds=10)),
     (recover_replies, timedelta(seconds=30)),
-    (continue_plans, timedelta(seconds=30)),
     (enqueue_captures, timedelta(seconds=30)),
     (prune_images, timedelta(hours=1)),
     (enqueue_due_syncs, timedelta(seconds=30)),
@@ -35,10 +34,12 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (prune_invitations, timedelta(hours=1)),
     (prune_email_codes, timedelta(hours=1)),
 ]
+RECOVERY_TASKS = (recover_applies, continue_plans)
 
 
-def register_periodic_tasks(celery: Celery) -> None:
+def register_periodic_tasks(celery: Celery, settings: Settings) -> None:
+    recovery_interval = timedelta(seconds=settings.apply_recovery_seconds)
     celery.conf.beat_schedule = {
         task.name: {"task": task.name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
-        for task, interval in PERIODIC_TASKS
+        for task, interval in [*PERIODIC_TASKS, *((task, recovery_interval) for task in RECOVERY_TASKS)]
     }

@@ -30,7 +30,13 @@ class Settings(BaseSettings):
     # An apply makes up to three reads and one write, and must answer within the app's 15 s timeout.
     meta_read_timeout_seconds: float = 3
     meta_write_timeout_seconds: float = 5
+    # Long enough for an image upload. A worker does not look for another worker's object before this has passed.
+    meta_plan_timeout_seconds: float = Field(default=60, gt=0)
     meta_sync_timeout_seconds: float = 60
+
+    # Recovery runs at this interval, and takes over an apply of this age. Longer than a live apply request.
+    apply_recovery_seconds: float = Field(default=30, gt=0)
+    apply_verification_seconds: float = Field(default=900, gt=0)
 
     # There is no default provider: without an address, the assistant is not set up.
     assistant_base_url: str = ""

@@ -6,13 +6,13 @@ started step without an id is never sent again. A read finds its object, or the 
 
 import logging
 from collections.abc import Callable
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import partial
 from uuid import UUID
 
 from countersign.ad_accounts.graph_client import create_graph_client
 from countersign.core.database import db
-from countersign.core.runtime import get_now
+from countersign.core.runtime import get_now, get_settings
 from countersign.meta_api import writes
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
@@ -25,12 +25,9 @@ from countersign.proposals.plans.models import PlanStep, StepKind
 from countersign.proposals.plans.parameters import build_ad, build_ad_set, build_campaign, build_creative
 from countersign.proposals.plans.steps import PlanProgress, load_progress
 from countersign.proposals.plans.verification import find_created_id, verify_plan
-from countersign.proposals.recovery import VERIFICATION_PERIOD
+from countersign.proposals.recovery import get_verification_deadline
 
 logger = logging.getLogger(__name__)
-
-# Long enough for an image upload. A worker does not look for another worker's object before this has passed.
-REQUEST_TIMEOUT = timedelta(seconds=60)
 
 
 def run_plan_attempt(proposal_id: UUID, attempt_id: UUID) -> None:
@@ -53,7 +50,7 @@ def advance_plan(proposal_id: UUID, attempt_id: UUID) -> bool:
         return False
     if step.write_started_at is None:
         return send_step(progress, step, attempt_id)
-    if get_now() - step.write_started_at < REQUEST_TIMEOUT:
+    if (get_now() - step.write_started_at).total_seconds() < get_settings().meta_plan_timeout_seconds:
         return False
     return resolve_step(progress, step)
 
@@ -116,7 +113,7 @@ def confirm_plan(progress: PlanProgress) -> None:
 
 
 def fail_after_verification_period(progress: PlanProgress) -> None:
-    if get_now() > get_last_write_time(progress) + VERIFICATION_PERIOD:
+    if get_now() > get_verification_deadline(get_last_write_time(progress)):
         fail_proposal(progress.proposal.id, FailureCode.OUTCOME_UNKNOWN)
 
 
@@ -126,6 +123,6 @@ def get_last_write_time(progress: PlanProgress) -> datetime:
 
 def prepare_client(progress: PlanProgress) -> GraphClient:
     """Create the client and end the transaction, so that no connection is held while Meta answers."""
-    client = create_graph_client(progress.proposal.account.business_manager, REQUEST_TIMEOUT.total_seconds())
+    client = create_graph_client(progress.proposal.account.business_manager, get_settings().meta_plan_timeout_seconds)
     db.session.commit()
     return client
