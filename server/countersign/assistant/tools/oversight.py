@@ -1,0 +1,118 @@
+"""Tools that read external changes, monthly budgets and the change report."""
+
+from dataclasses import asdict
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from countersign.assistant.tools.base import MAX_ROW_COUNT, RowLimit, ToolArguments, get_chat_resource
+from countersign.assistant.tools.history import describe_proposal
+from countersign.assistant.tools.values import convert_to_major
+from countersign.campaigns.models import Campaign
+from countersign.core.database import JsonObject
+from countersign.organizations.models import Membership
+from countersign.oversight.budgets import get_accessible_account, list_scope_budgets
+from countersign.oversight.change_projections import project_proposals
+from countersign.oversight.external_changes import ChangeFilter, list_external_changes
+from countersign.oversight.models import ExternalChange
+from countersign.oversight.projection import get_month
+from countersign.oversight.report import load_change_report
+from countersign.proposals.models import Proposal
+
+
+class ExternalChangeArguments(ToolArguments):
+    campaign_id: UUID | None = None
+    state: ChangeFilter = ChangeFilter.ALL
+    limit: RowLimit = 10
+
+
+class MonthlyBudgetArguments(ToolArguments):
+    limit: RowLimit = 10
+
+
+class ProjectionArguments(ToolArguments):
+    proposal_id: UUID
+
+
+class ReportArguments(ToolArguments):
+    account_id: UUID
+    year: Annotated[int, Field(ge=2000, le=2999)]
+    month: Annotated[int, Field(ge=1, le=12)]
+
+
+def get_external_changes(membership: Membership, arguments: ExternalChangeArguments) -> JsonObject:
+    """List changes made in Meta without an approved proposal, latest first. The state open means unacknowledged."""
+    if arguments.campaign_id:
+        get_chat_resource(membership, Campaign, arguments.campaign_id)
+    page = list_external_changes(membership, cursor=None, **arguments.model_dump())
+    rows = [_describe_change(view.row, view.revert.proposal) for view in page.items]
+    return {"changes": rows, "open_count": page.open_count, "has_more": page.next_cursor is not None}
+
+
+def get_monthly_budgets(membership: Membership, arguments: MonthlyBudgetArguments) -> JsonObject:
+    """List monthly budgets with the spend so far and the projected month-end spend, most at risk first."""
+    page = list_scope_budgets(membership, None, arguments.limit)
+    rows = [
+        {
+            "account": budget.account.name,
+            "currency": budget.account.currency,
+            "last_day": budget.last_day,
+            "monthly_budget": budget.amount,
+            "spend": budget.spend,
+            "projected_spend": budget.projected_spend,
+        }
+        for budget in page.items
+    ]
+    return {"budgets": rows, "has_more": page.next_cursor is not None}
+
+
+def get_budget_projection(membership: Membership, arguments: ProjectionArguments) -> JsonObject:
+    """Project month-end spend before and after an open proposal. Empty if its account has no monthly budget."""
+    rows = [
+        {"currency": row.account.currency, "monthly_budget": row.amount, "before": row.before, "after": row.after}
+        for row in project_proposals(membership, [arguments.proposal_id])
+    ]
+    return {"projections": rows}
+
+
+def get_change_report(membership: Membership, arguments: ReportArguments) -> JsonObject:
+    """Summarize an account's month: its latest approved and external changes, and the share approved first."""
+    account = get_accessible_account(membership, arguments.account_id)
+    report = load_change_report(account, get_month(date(arguments.year, arguments.month, 1)))
+    return {
+        "applied_count": report.applied_count,
+        "external_count": len(report.external_entries),
+        "approved_first_percent": report.approved_percent,
+        "approved_changes": [
+            describe_proposal(entry.proposal) | {"is_revert": entry.is_revert, "checks": [*map(asdict, entry.checks)]}
+            for entry in report.approved_entries[-MAX_ROW_COUNT:]
+        ],
+        "external_changes": [
+            _describe_change(entry.change, entry.revert) for entry in report.external_entries[-MAX_ROW_COUNT:]
+        ],
+    }
+
+
+def _describe_change(change: ExternalChange, revert: Proposal | None) -> JsonObject:
+    def describe_values(values: JsonObject) -> JsonObject:
+        return {
+            name.removesuffix("_minor"): value if name == "status" else convert_to_major(change.account, value)
+            for name, value in values.items()
+        }
+
+    return {
+        "kind": change.kind.removesuffix("_minor"),
+        "account": change.account.name,
+        "currency": change.account.currency,
+        "campaign_id": change.campaign_id,
+        "campaign_name": change.campaign.name,
+        "ad_set_name": change.ad_set and change.ad_set.name,
+        "before": describe_values(change.before),
+        "after": describe_values(change.after),
+        "changed_by": change.actor_name,
+        "changed_at" if change.is_time_exact else "noticed_at": change.changed_at,
+        "acknowledged_by": change.acknowledged_by and change.acknowledged_by.name,
+        "revert_state": revert and revert.state,
+    }
