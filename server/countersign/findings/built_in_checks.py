@@ -70,7 +70,7 @@ def _check_spend_without_purchases(activity: CampaignActivity, days: DayRange, b
 
 def _check_roas_drop(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
     recent = activity.sum_days(days)
-    if recent.roas is None or not baseline.roas or not _has_comparable_volume(recent, baseline):
+    if recent.roas is None or not baseline.roas or not has_comparable_volume(recent, baseline):
         return None
     if recent.roas > MAX_ROAS_FACTOR * baseline.roas:
         return None
@@ -79,14 +79,14 @@ def _check_roas_drop(activity: CampaignActivity, days: DayRange, baseline: Total
 
 def _check_cost_per_purchase_spike(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
     recent = activity.sum_days(days)
-    if not recent.cost_per_purchase or not baseline.cost_per_purchase or not _has_comparable_volume(recent, baseline):
+    if not recent.cost_per_purchase or not baseline.cost_per_purchase or not has_comparable_volume(recent, baseline):
         return None
     if recent.cost_per_purchase < MIN_COST_FACTOR * baseline.cost_per_purchase:
         return None
     return Evidence(days.first_day, days.last_day, recent.cost_per_purchase, baseline.cost_per_purchase)
 
 
-def _has_comparable_volume(recent: Totals, baseline: Totals) -> bool:
+def has_comparable_volume(recent: Totals, baseline: Totals) -> bool:
     """Whether the baseline has MIN_COMPARED_PURCHASES, and the recent spend would have bought as many at its cost."""
     has_enough_spend = recent.spend * baseline.purchases >= MIN_COMPARED_PURCHASES * baseline.spend
     return baseline.purchases >= MIN_COMPARED_PURCHASES and has_enough_spend

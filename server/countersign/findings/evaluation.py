@@ -1,6 +1,6 @@
 """Brings an account's findings in line with its stored campaigns and metrics. It never calls Meta."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
@@ -12,7 +12,7 @@ from countersign.core.runtime import get_now
 from countersign.findings.activity import load_campaign_activities
 from countersign.findings.built_in_checks import PAST_DAY_COUNT, run_built_in_checks
 from countersign.findings.lifecycle import announce_finding_changes, clear_finding, fire_finding
-from countersign.findings.models import PRIORITIES_BY_CODE, AlertRule, Finding, FindingCode
+from countersign.findings.models import OVERSIGHT_CODES, PRIORITIES_BY_CODE, AlertRule, Finding, FindingCode
 from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, is_account_covered
 from countersign.findings.verdicts import Evidence, NoEvidence, Verdict
 from countersign.metrics.rollups import lock_account_metrics
@@ -21,7 +21,7 @@ from countersign.notifications.kinds import NotificationKind
 
 
 class FindingKey(NamedTuple):
-    campaign_id: UUID
+    campaign_id: UUID | None
     code: FindingCode
     rule_id: UUID | None = None
 
@@ -30,7 +30,13 @@ def evaluate_findings(account: AdAccount) -> None:
     """Fire, update and clear the account's findings. A repeated call changes nothing. The caller commits."""
     lock_account_metrics(account.id)
     verdicts = _collect_verdicts(account, _lock_enabled_rules(account))
-    statement = select(Finding).filter_by(ad_account_id=account.id).execution_options(populate_existing=True)
+    store_verdicts(account, verdicts, [code for code in FindingCode if code not in OVERSIGHT_CODES])
+
+
+def store_verdicts(account: AdAccount, verdicts: Mapping[FindingKey, Verdict], codes: Sequence[FindingCode]) -> None:
+    """Update the account's findings that have one of codes. The caller holds lock_account_metrics, and commits."""
+    statement = select(Finding).where(Finding.ad_account_id == account.id, Finding.code.in_(codes))
+    statement = statement.execution_options(populate_existing=True)
     findings = {FindingKey(row.campaign_id, row.code, row.rule_id): row for row in db.session.scalars(statement)}
 
     # A key has no verdict if its campaign stopped running or its rule no longer covers the account.

@@ -24,13 +24,14 @@ def record_finding_event(
     finding: Finding, verb: str, actor_id: UUID | None = None, details: JsonObject | None = None
 ) -> None:
     rule_id = finding.rule_id and str(finding.rule_id)
+    campaign_id = finding.campaign_id and str(finding.campaign_id)
     record_audit_event(
         f"finding.{verb}",
         subject_id=finding.id,
         actor_id=actor_id,
         org_id=finding.org_id,
         ad_account_id=finding.ad_account_id,
-        details={"code": finding.code, "campaign_id": str(finding.campaign_id), "rule_id": rule_id} | (details or {}),
+        details={"code": finding.code, "campaign_id": campaign_id, "rule_id": rule_id} | (details or {}),
     )
 
 

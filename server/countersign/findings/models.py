@@ -3,9 +3,10 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, select, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import Campaign
 from countersign.core.database import Base, UuidPrimaryKey
 from countersign.proposals.models import OPEN_STATES, Proposal
@@ -66,11 +67,15 @@ class FindingCode(StrEnum):
     SPEND_SPIKE = "spend_spike"
     ROAS_DROP = "roas_drop"
     COST_PER_PURCHASE_SPIKE = "cost_per_purchase_spike"
+    ROAS_DROP_AFTER_CHANGE = "roas_drop_after_change"
+    BUDGET_OVERRUN = "budget_overrun"
     ALERT_RULE = "alert_rule"
     REJECTED_ADS = "rejected_ads"
     NO_DELIVERY = "no_delivery"
 
 
+# The oversight package evaluates these.
+OVERSIGHT_CODES = (FindingCode.ROAS_DROP_AFTER_CHANGE, FindingCode.BUDGET_OVERRUN)
 PRIORITIES_BY_CODE = {code: priority for priority, code in enumerate(reversed(FindingCode))}
 
 
@@ -85,6 +90,9 @@ class Finding(Base):
     __tablename__ = "findings"
     __table_args__ = (
         Index("uq_findings_condition", "campaign_id", "code", text("COALESCE(rule_id, campaign_id)"), unique=True),
+        Index(
+            "uq_findings_account", "ad_account_id", "code", unique=True, postgresql_where=text("campaign_id IS NULL")
+        ),
         Index("ix_findings_open", "org_id", "priority", "fired_at", "id", postgresql_where=text("cleared_at IS NULL")),
         CheckConstraint("(code = 'alert_rule') = (rule_id IS NOT NULL)", name="rule_if_alert"),
     )
@@ -92,7 +100,8 @@ class Finding(Base):
     id: Mapped[UuidPrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
     ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), index=True)
-    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"))
+    # None for a condition of the whole account.
+    campaign_id: Mapped[UUID | None] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"))
     code: Mapped[FindingCode]
     rule_id: Mapped[UUID | None] = mapped_column(ForeignKey("alert_rules.id", ondelete="CASCADE"), index=True)
     priority: Mapped[int]
@@ -107,6 +116,8 @@ class Finding(Base):
     reference_value: Mapped[Decimal | None]
     ad_name: Mapped[str | None]
     review_feedback: Mapped[str | None]
+    proposal_id: Mapped[UUID | None] = mapped_column(ForeignKey("proposals.id", ondelete="CASCADE"), index=True)
+    has_other_changes: Mapped[bool] = mapped_column(server_default=false())
 
     open_proposal_id: Mapped[UUID | None] = column_property(
         select(Proposal.id)
@@ -118,7 +129,8 @@ class Finding(Base):
         deferred=True,
     )
 
-    campaign: Mapped[Campaign] = relationship()
+    account: Mapped[AdAccount] = relationship()
+    campaign: Mapped[Campaign | None] = relationship()
     rule: Mapped[AlertRule | None] = relationship()
 
     @property

@@ -36,7 +36,6 @@ class FindingAction(StrEnum):
 @dataclass(frozen=True)
 class FindingView:
     row: Finding
-    account: AdAccount
     suppressed_until: datetime | None
     suggested_change: SuggestedChange | None
     allowed_actions: list[FindingAction]
@@ -56,10 +55,10 @@ def list_findings(
     # A pause hides its findings before the next evaluation clears them. An unreadable account has no current data.
     statement = (
         select(Finding)
-        .join(Finding.campaign)
-        .join(Campaign.account)
+        .outerjoin(Finding.campaign)
+        .join(Finding.account)
         .where(build_filter(viewer, Finding.org_id, Finding.ad_account_id), Finding.cleared_at.is_(None))
-        .where(Campaign.status == ObjectStatus.ACTIVE, AdAccount.readable)
+        .where(Finding.campaign_id.is_(None) | (Campaign.status == ObjectStatus.ACTIVE), AdAccount.readable)
     )
     if campaign_id:
         statement = statement.where(Finding.campaign_id == campaign_id)
@@ -72,7 +71,8 @@ def list_findings(
     if state is not FindingFilter.ALL:
         statement = statement.where(is_suppressed if state is FindingFilter.SUPPRESSED else ~is_suppressed)
     statement = statement.options(
-        contains_eager(Finding.campaign).contains_eager(Campaign.account),
+        contains_eager(Finding.campaign),
+        contains_eager(Finding.account),
         joinedload(Finding.rule),
         undefer(Finding.open_proposal_id),
     )
@@ -86,7 +86,6 @@ def _build_view(finding: Finding, viewer: Membership, now: datetime) -> FindingV
     action = FindingAction.UNSUPPRESS if is_suppressed else FindingAction.SUPPRESS
     return FindingView(
         row=finding,
-        account=finding.campaign.account,
         suppressed_until=finding.suppressed_until if is_suppressed else None,
         suggested_change=suggest_change(finding, viewer),
         allowed_actions=[action] if viewer.has_permission(SUPPRESSION_PERMISSION) else [],

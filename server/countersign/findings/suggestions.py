@@ -27,7 +27,9 @@ class SuggestedChange:
 
 def suggest_change(finding: Finding, viewer: Membership) -> SuggestedChange | None:
     """Return None if no change fits, viewer may not propose it, or the campaign already has an open proposal."""
-    campaign, account = finding.campaign, finding.campaign.account
+    campaign, account = finding.campaign, finding.account
+    if campaign is None:
+        return None
     allowed_changes = [] if finding.open_proposal_id else list_allowed_changes(viewer, account, campaign)
     if finding.code is FindingCode.SPEND_WITHOUT_PURCHASES:
         return SuggestedChange(ProposalType.PAUSE) if ProposalType.PAUSE in allowed_changes else None

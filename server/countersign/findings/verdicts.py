@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import Enum, auto
+from uuid import UUID
 
 
 @dataclass(frozen=True)
@@ -16,6 +17,9 @@ class Evidence:
     reference_value: Decimal | None = None
     ad_name: str | None = None
     review_feedback: str | None = None
+    # The applied change that was measured, and whether the campaign had another change in those days.
+    proposal_id: UUID | None = None
+    has_other_changes: bool = False
 
 
 class NoEvidence(Enum):

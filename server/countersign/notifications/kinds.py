@@ -10,6 +10,7 @@ class NotificationKind(StrEnum):
     PROPOSAL_FAILED = "proposal_failed"
     PROPOSAL_OUTCOME = "proposal_outcome"
     ALERT_FIRED = "alert_fired"
+    EXTERNAL_CHANGE = "external_change"
     ACCOUNT_UNREADABLE = "account_unreadable"
     WRITES_STOPPED = "writes_stopped"
     STOP_LIFTED = "stop_lifted"

@@ -45,7 +45,9 @@ def _check_impact(proposal: Proposal, check: CheckView) -> Evidence | None:
     if check.roas_after is None or not check.roas_baseline or check.roas_after > MAX_ROAS_FACTOR * check.roas_baseline:
         return None
     target, timezone_name = get_target(proposal), proposal.account.timezone_name
-    if target.campaign.status != ObjectStatus.ACTIVE or not has_values(target.ad_set or target.campaign, proposal.after):
+    if target.campaign.status != ObjectStatus.ACTIVE or not has_values(
+        target.ad_set or target.campaign, proposal.after
+    ):
         return None
     apply_day = get_local_day(timezone_name, proposal.state_changed_at)
     baseline_days = DayRange.ending_on(apply_day - timedelta(days=1), BASELINE_DAY_COUNT)

@@ -54,7 +54,9 @@ def _list_invalidating_changes(proposal: Proposal) -> tuple[list[Proposal], list
         Proposal.campaign_id == proposal.campaign_id, Proposal.applied_at > start, Proposal.write_started_at <= end
     )
     external_changes = CHANGES_WITH_NAMES.where(
-        ExternalChange.campaign_id == proposal.campaign_id, ExternalChange.read_at > start, ExternalChange.read_at <= end
+        ExternalChange.campaign_id == proposal.campaign_id,
+        ExternalChange.read_at > start,
+        ExternalChange.read_at <= end,
     )
     return (
         [

@@ -59,7 +59,9 @@ def build_revert_status(original: Original, revert: Proposal | None, viewer: Mem
     change, target = get_revert_change(original), original.ad_set or original.campaign
     if revert or change is None or target is None:
         return RevertStatus(revert, None)
-    is_restored = change.type is ProposalType.SET_DAILY_BUDGET and change.daily_budget_minor == target.daily_budget_minor
+    is_restored = (
+        change.type is ProposalType.SET_DAILY_BUDGET and change.daily_budget_minor == target.daily_budget_minor
+    )
     is_allowed = change.type in list_allowed_changes(viewer, original.account, target)
     return RevertStatus(None, change if is_allowed and not is_restored else None)
 

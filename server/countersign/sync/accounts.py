@@ -14,6 +14,9 @@ from countersign.impact.checks import compute_due_checks
 from countersign.meta_api.accounts import fetch_account
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
+from countersign.oversight.budgets import refresh_projection
+from countersign.oversight.detection import detect_external_changes
+from countersign.oversight.impact_findings import evaluate_impact_findings
 from countersign.sync.failures import reschedule_failed_sync
 from countersign.sync.insights import sync_insights
 from countersign.sync.locking import claim_due_sync
@@ -32,6 +35,7 @@ SYNC_STEPS: list[Callable[[AdAccount, GraphClient], None]] = [
     sync_account_details,
     sync_structure,
     sync_missing_objects,
+    detect_external_changes,
     sync_insights,
 ]
 
@@ -68,6 +72,8 @@ def _analyze_stored_data(account: AdAccount) -> None:
     if account.readable:
         evaluate_findings(account)
         compute_due_checks(account)
+        evaluate_impact_findings(account)
+        refresh_projection(account)
         db.session.commit()
 
 

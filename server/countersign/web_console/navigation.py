@@ -30,6 +30,8 @@ SECTIONS = [
     Section("Connections", "plug", "console.connections.show_connections", is_admin_only=True),
     Section("Members", "users", "console.members.show_members", is_admin_only=True),
     Section("Alert rules", "bell-ring", "console.alert_rules.show_rules"),
+    Section("Monthly budgets", "wallet", "console.budgets.show_budgets"),
+    Section("Change reports", "file-text", "console.reports.show_accounts"),
     Section("Audit log", "scroll-text", "console.audit.show_audit_log"),
     Section("Settings", "settings", "console.settings.show_settings"),
 ]

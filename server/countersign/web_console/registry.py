@@ -12,6 +12,7 @@ from countersign.core.runtime import get_now
 from countersign.core.settings import Settings
 from countersign.organizations.models import ADMIN_ROLES, DEFAULT_PERMISSIONS
 from countersign.web_console import formatting
+from countersign.web_console.change_texts import format_money
 from countersign.web_console.login_session import get_next_url, load_login
 from countersign.web_console.navigation import load_navigation
 from countersign.web_console.pages import (
@@ -19,10 +20,12 @@ from countersign.web_console.pages import (
     alert_rules,
     audit,
     auth,
+    budgets,
     connections,
     home,
     members,
     overview,
+    reports,
     settings,
 )
 from countersign.web_console.rendering import render_error
@@ -33,16 +36,19 @@ BLUEPRINTS = [
     alert_rules.blueprint,
     audit.blueprint,
     auth.blueprint,
+    budgets.blueprint,
     connections.blueprint,
     home.blueprint,
     members.blueprint,
     overview.blueprint,
+    reports.blueprint,
     settings.blueprint,
 ]
 TEMPLATE_FILTERS = {
     "date": formatting.format_date,
     "time": formatting.format_time,
     "relative_time": formatting.format_relative_time,
+    "money": format_money,
     "count_of": formatting.format_count,
     "initials": formatting.get_initials,
 }

@@ -35,6 +35,7 @@ def list_findings(_match: re.Match[str], _question: str) -> Steps:
     lines = [
         f"- {format_campaign_link(finding['campaign'])}: {finding['code'].replace('_', ' ').replace('roas', 'ROAS')}"
         for finding in result["findings"]
+        if finding["campaign"]
     ]
     return format_list("These campaigns need attention, most urgent first:", lines, "Nothing needs attention.")
 

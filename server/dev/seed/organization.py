@@ -17,6 +17,7 @@ from dev.agency import BUSINESS_ID, BUSINESS_NAME, fill_agency
 from dev.seed.clock import SeedClock
 from dev.seed.findings import seed_alert_rule
 from dev.seed.notifications import settle_notifications
+from dev.seed.oversight import prepare_external_edit, seed_external_edit, seed_monthly_budgets
 from dev.seed.plans import seed_plan
 from dev.seed.proposals import prepare_campaigns, seed_proposals
 from dev.seed.scenarios import SCENARIOS
@@ -40,6 +41,7 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     """clock must be the clock of both the application and graph."""
     fill_agency(graph)
     prepare_campaigns(graph)
+    prepare_external_edit(graph)
     clock.set_hours_ago(max(scenario.hours_ago for scenario in SCENARIOS) + 1)
 
     users = _create_users()
@@ -52,10 +54,12 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     sync_organization(organization.id)
 
     seed_proposals(graph, clock, users)
+    seed_external_edit(graph, clock)
     clock.set_hours_ago(0)
     seed_plan(users[Role.MEMBER])
     seed_alert_rule(organization.id, owner.id)
     sync_organization(organization.id)
+    seed_monthly_budgets(organization.id, owner.id)
     settle_notifications()
 
 

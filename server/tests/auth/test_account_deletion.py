@@ -19,6 +19,7 @@ NAME = "Dana Whitfield"
 # References that are the organization's history, and stay after a deletion. Their rows hold no personal data.
 HISTORY_COLUMNS = {
     "batches.requested_by_id",
+    "external_changes.acknowledged_by_id",
     "images.uploaded_by_id",
     "notifications.actor_id",
     "organizations.stopped_by_id",

@@ -17,7 +17,7 @@ def fetch_amounts(member):
     return [item["amount"] for item in fetch_json(member, "/monthly-budgets", orgId=member.membership.org_id)["items"]]
 
 
-@pytest.mark.parametrize("text", ["12500.50", " 12.500,50 ", "12,500.5", "١٢٥٠٠٫٥"])
+@pytest.mark.parametrize("text", ["12500.50", " 12.500,50 ", "12,500.5", "\u0661\u0662\u0665\u0660\u0660\u066b\u0665"])
 def test_budget_is_saved_as_typed(account, admin, text):
     sign_in(admin).post(f"/budgets/{account.id}", amount=text)
 

@@ -120,7 +120,9 @@ def test_write_that_the_sync_reads_before_verification_is_not_reported(graph, ac
     assert (reload_row(synced_campaign).daily_budget_minor, fetch_external_changes(owner)) == (7000, [])
 
 
-def test_write_that_takes_effect_after_failing_as_unknown_is_not_reported(graph, clock, account, synced_campaign, owner):
+def test_write_that_takes_effect_after_failing_as_unknown_is_not_reported(
+    graph, clock, account, synced_campaign, owner
+):
     graph.add_fault(method="POST", error="server_error")
     proposal_id = apply_change(owner, build_budget_body(synced_campaign))["id"]
     clock.advance(minutes=16)

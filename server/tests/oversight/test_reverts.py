@@ -66,7 +66,10 @@ def test_change_of_another_value_or_campaign_is_refused(graph, account, campaign
     other_campaign = create_campaign(graph, account, "Other", daily_budget=7000)
 
     for body in (build_pause_body(campaign), build_budget_body(other_campaign, 5000)):
-        assert get_refusal(member.client.post(f"/proposals/{original_id}/revert", json=body)) == (422, "revert_mismatch")
+        assert get_refusal(member.client.post(f"/proposals/{original_id}/revert", json=body)) == (
+            422,
+            "revert_mismatch",
+        )
 
 
 def test_applied_revert_of_an_external_change_restores_the_value(graph, account, campaign, owner):

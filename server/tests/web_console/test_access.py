@@ -61,6 +61,12 @@ CASES = [
     Case("GET", "/alert-rules/{rule_id}", ALL_ROLES),
     Case("POST", "/alert-rules/{rule_id}", fields=RULE_FIELDS | {"save": ""}),
     Case("POST", "/alert-rules/{rule_id}/disable"),
+    Case("GET", "/budgets", ALL_ROLES),
+    Case("GET", "/budgets/{account_id}"),
+    Case("POST", "/budgets/{account_id}", fields={"amount": "5000"}),
+    Case("POST", "/budgets/{account_id}/remove"),
+    Case("GET", "/reports", ALL_ROLES),
+    Case("GET", "/reports/{account_id}", ALL_ROLES),
     Case("GET", "/connections"),
     Case("GET", "/connections/new"),
     Case("POST", "/connections/new", fields=CONNECTION_FIELDS),
@@ -100,6 +106,7 @@ def ids(owner, member, account, campaign):
     )
     return {
         "user_id": member.user.id,
+        "account_id": account.id,
         "bm_id": account.bm_id,
         "business_id": account.business_manager.external_id,
         "invitation_id": list_organization_invitations(account.org_id)[0].id,

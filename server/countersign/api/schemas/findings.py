@@ -39,9 +39,9 @@ class SuggestedChangeSchema(ResponseSchema):
 class FindingSchema(ViewSchema):
     id = fields.UUID()
     ad_account_id = fields.UUID()
-    campaign_id = fields.UUID()
+    campaign_id = fields.UUID(allow_none=True, metadata={"description": "Null for a finding on the whole account."})
     account = fields.Nested(ProposalAccountSchema)
-    campaign = fields.Nested(ProposalObjectSchema)
+    campaign = fields.Nested(ProposalObjectSchema, allow_none=True)
     kind = fields.Enum(FindingKind, by_value=True)
     code = fields.Enum(FindingCode, by_value=True)
     rule = fields.Nested(FindingRuleSchema, allow_none=True)
@@ -55,6 +55,8 @@ class FindingSchema(ViewSchema):
     ad_name = fields.String(allow_none=True)
     review_feedback = fields.String(allow_none=True)
 
+    proposal_id = fields.UUID(allow_none=True, metadata={"description": "The applied change that was measured."})
+    has_other_changes = fields.Boolean()
     open_proposal_id = fields.UUID(allow_none=True)
     suggested_change = fields.Nested(SuggestedChangeSchema, allow_none=True)
     allowed_actions = fields.List(fields.Enum(FindingAction, by_value=True))

@@ -49,15 +49,15 @@ def get_impact_checks(membership: Membership, arguments: ImpactArguments) -> Jso
     if arguments.campaign_id:
         condition = Proposal.campaign_id == get_chat_resource(membership, Campaign, arguments.campaign_id).id
     page = list_change_impacts(condition, cursor=None, limit=arguments.limit)
-    rows = [_describe_proposal(impact.row) | {"checks": [*map(asdict, impact.checks)]} for impact in page.items]
+    rows = [describe_proposal(impact.row) | {"checks": [*map(asdict, impact.checks)]} for impact in page.items]
     return {"changes": rows, "has_more": page.next_cursor is not None}
 
 
 def _describe_page(page: Page[Proposal]) -> JsonObject:
-    return {"proposals": [*map(_describe_proposal, page.items)], "has_more": page.next_cursor is not None}
+    return {"proposals": [*map(describe_proposal, page.items)], "has_more": page.next_cursor is not None}
 
 
-def _describe_proposal(proposal: Proposal) -> JsonObject:
+def describe_proposal(proposal: Proposal) -> JsonObject:
     return {
         "proposal_id": proposal.id,
         "type": proposal.type,

@@ -122,7 +122,8 @@ def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObj
     )
     rows = [
         {
-            "campaign": describe_campaign(finding.campaign),
+            "account": finding.account.name,
+            "campaign": finding.campaign and describe_campaign(finding.campaign),
             "code": finding.code,
             "rule": finding.rule and {"name": finding.rule.name, "metric": finding.rule.metric},
             "first_day": finding.first_day,
@@ -131,6 +132,8 @@ def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObj
             "reference_value": finding.reference_value,
             "ad_name": finding.ad_name,
             "review_feedback": finding.review_feedback,
+            "measured_proposal_id": finding.proposal_id,
+            "has_other_changes_in_window": finding.has_other_changes,
         }
         for finding in (view.row for view in page.items)
     ]

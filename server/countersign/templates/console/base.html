@@ -12,6 +12,7 @@
   {% for name in ("theme", "layout", "components", "forms") %}
   <link rel="stylesheet" href="{{ url_for('console.static', filename=name ~ '.css') }}">
   {% endfor %}
+  {% block head %}{% endblock %}
   <script type="module" src="{{ url_for('console.static', filename='console.js') }}"></script>
 </head>
 <body>{% block body %}{% endblock %}</body>

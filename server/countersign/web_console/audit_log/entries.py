@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -23,6 +24,7 @@ from countersign.web_console.audit_log.subjects import (
     load_proposals,
     load_subject_names,
 )
+from countersign.web_console.change_texts import format_money
 from countersign.web_console.formatting import UNREADABLE_REASON_TEXTS, format_count
 
 SYSTEM_ACTOR_NAME = "Countersign"
@@ -110,6 +112,9 @@ def build_note(event: AuditEvent, proposal: Proposal | None, accounts: dict[UUID
             return " ".join(
                 f"{name}: {before[name]} → {after[name]}." for name in before if before[name] != after[name]
             )
+        case "ad_account.monthly_budget_changed" if account := accounts.get(event.subject_id):
+            amounts = (details["before"], details["after"])
+            return " → ".join(format_money(Decimal(amount), account) if amount else "None" for amount in amounts)
         case "ad_account.status_changed":
             return f"Status: {details['previous_status']} → {details['status']}.".replace("_", " ")
         case "ad_account.became_unreadable" | "business_manager.became_unreadable":

@@ -1,10 +1,8 @@
 """The names of the objects that audit events refer to. Each function makes a fixed number of queries."""
 
 from collections.abc import Callable, Sequence
-from decimal import Decimal
 from uuid import UUID
 
-from babel.numbers import format_currency
 from sqlalchemy import SQLColumnExpression, func, select
 from sqlalchemy.orm import QueryableAttribute, joinedload
 
@@ -14,7 +12,10 @@ from countersign.auth.models import User
 from countersign.core.database import build_id_filter, db
 from countersign.findings.models import AlertRule, Finding, FindingCode
 from countersign.organizations.models import Invitation
+from countersign.oversight.external_changes import CHANGES_WITH_NAMES
+from countersign.oversight.models import ExternalChange
 from countersign.proposals.models import Proposal, ProposalType
+from countersign.web_console.change_texts import describe_external_change, format_budget
 from countersign.web_console.formatting import DELETED_USER_NAME
 
 Names = dict[UUID, str]
@@ -25,6 +26,8 @@ FINDING_LABELS = {
     FindingCode.SPEND_SPIKE: "Spend spike",
     FindingCode.ROAS_DROP: "ROAS drop",
     FindingCode.COST_PER_PURCHASE_SPIKE: "Cost per purchase spike",
+    FindingCode.ROAS_DROP_AFTER_CHANGE: "ROAS drop after a change",
+    FindingCode.BUDGET_OVERRUN: "Projected overrun",
     FindingCode.REJECTED_ADS: "Rejected ads",
     FindingCode.NO_DELIVERY: "No delivery",
 }
@@ -53,18 +56,26 @@ def load_invitee_names(invitation_ids: Sequence[UUID]) -> Names:
 
 def load_finding_names(finding_ids: Sequence[UUID]) -> Names:
     statement = select(Finding).where(build_id_filter(Finding.id, finding_ids))
-    findings = db.session.scalars(statement.options(joinedload(Finding.campaign), joinedload(Finding.rule)))
+    findings = db.session.scalars(
+        statement.options(*map(joinedload, (Finding.account, Finding.campaign, Finding.rule)))
+    )
     return {finding.id: describe_finding(finding) for finding in findings}
 
 
 def describe_finding(finding: Finding) -> str:
     name = f"alert “{finding.rule.name}”" if finding.rule else f"finding “{FINDING_LABELS[finding.code]}”"
-    return f"the {name} on “{finding.campaign.name}”"
+    return f"the {name} on “{(finding.campaign or finding.account).name}”"
+
+
+def load_external_change_names(change_ids: Sequence[UUID]) -> Names:
+    changes = db.session.scalars(CHANGES_WITH_NAMES.where(build_id_filter(ExternalChange.id, change_ids)))
+    return {change.id: describe_external_change(change) for change in changes}
 
 
 NAME_LOADERS: dict[str, Callable[[Sequence[UUID]], Names]] = {
     "ad_account": lambda ids: load_names(AdAccount.id, AdAccount.name, ids),
     "alert_rule": lambda ids: load_names(AlertRule.id, AlertRule.name, ids),
+    "external_change": load_external_change_names,
     "finding": load_finding_names,
     "business_manager": lambda ids: load_names(BusinessManager.id, BusinessManager.name, ids),
     "invitation": load_invitee_names,
@@ -107,7 +118,3 @@ def describe_proposal(proposal: Proposal) -> str:
                 for value in (proposal.before, proposal.after)
             )
             return f"the daily budget change from {before} to {after} for {target}"
-
-
-def format_budget(amount_minor: int, account: AdAccount) -> str:
-    return format_currency(Decimal(amount_minor) / (account.currency_offset or 1), account.currency, locale="en")

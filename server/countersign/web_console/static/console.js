@@ -61,6 +61,7 @@ function closeSwitcher() {
 document.addEventListener("click", ({ target }) => {
   const dialogId = target.closest("[data-dialog]")?.dataset.dialog;
   if (dialogId) document.getElementById(dialogId).showModal();
+  if (target.closest("[data-print]")) window.print();
   if (!target.closest(".switcher")) closeSwitcher();
 });
 document.addEventListener("keydown", (event) => {

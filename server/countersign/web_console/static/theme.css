@@ -56,7 +56,7 @@
 .info { --tint: #e0f2fe; --on-tint: #0369a1; }
 .neutral { --tint: #e9eef5; --on-tint: #475569; }
 
-@media (prefers-color-scheme: dark) {
+@media screen and (prefers-color-scheme: dark) {
   :root {
     --page: #0b1830;
     --surface: #0f213d;

@@ -1,0 +1,5 @@
+import { ExternalChangesScreen } from "@/components/oversight/ExternalChangesScreen";
+
+export default function ExternalChangesRoute() {
+  return <ExternalChangesScreen />;
+}

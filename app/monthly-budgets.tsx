@@ -1,0 +1,5 @@
+import { MonthlyBudgetsScreen } from "@/components/oversight/MonthlyBudgetsScreen";
+
+export default function MonthlyBudgetsRoute() {
+  return <MonthlyBudgetsScreen />;
+}

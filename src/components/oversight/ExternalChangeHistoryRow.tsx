@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { ListRow } from "@/components/ui/ListRow";
+import type { ExternalChange } from "@/services/oversight";
+
+import { describeExternalChange } from "./describeExternalChange";
+import { ValueChange } from "./ValueChange";
+
+/** An external change without actions, for a ListCard on a screen that names its campaign. */
+export function ExternalChangeHistoryRow({ change }: { change: ExternalChange }) {
+  const { t } = useTranslation();
+  const { icon, title, before, after, sentence, attribution } = describeExternalChange(change);
+
+  return (
+    <ListRow
+      icon={icon}
+      tone="warning"
+      title={title}
+      subtitle={change.adSet ? t("proposals.adSetName", { name: change.adSet.name }) : undefined}
+      trailing={<Badge tone="warning" label={t("oversight.changes.badge")} />}
+    >
+      <ValueChange before={before} after={after} sentence={sentence} variant="value" />
+      <AppText variant="footnote" color="secondary">
+        {attribution}
+      </AppText>
+    </ListRow>
+  );
+}

@@ -1,0 +1,53 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { Screen } from "@/components/ui/Screen";
+import { StatusTabs } from "@/components/ui/StatusTabs";
+import { useCurrentOrganization } from "@/hooks/useOrganizations";
+import { useExternalChangesQuery } from "@/hooks/useOversight";
+
+import { ExternalChangeRow } from "./ExternalChangeRow";
+import { OversightList } from "./OversightList";
+import { useExternalChangeActions } from "./useExternalChangeActions";
+
+const EMPTY_STATE_KEYS = {
+  open: { title: "oversight.changes.empty.open.title", message: "oversight.changes.empty.open.message" },
+  all: { title: "oversight.changes.empty.all.title", message: "oversight.changes.empty.all.message" },
+} as const;
+
+export function ExternalChangesScreen() {
+  const { t } = useTranslation();
+  const [state, setState] = useState<keyof typeof EMPTY_STATE_KEYS>("open");
+  const query = useExternalChangesQuery({ state });
+  // The first tab's query stays mounted, so that its count does not disappear while the other tab loads.
+  const openCount = useExternalChangesQuery({ state: "open" }).data?.pages[0].openCount;
+  const { handlers, revertSheet } = useExternalChangeActions();
+  const title = t("oversight.changes.title");
+  const emptyKeys = EMPTY_STATE_KEYS[state];
+  const tabs = [
+    { value: "open", label: t("oversight.changes.tabs.open"), count: openCount },
+    { value: "all", label: t("oversight.changes.tabs.all") },
+  ] as const;
+
+  return (
+    <>
+      <Screen
+        isScrollable={false}
+        header={<PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={title} />}
+        toolbar={<StatusTabs label={title} tabs={tabs} value={state} onChange={setState} />}
+      >
+        <OversightList
+          key={state}
+          query={query}
+          getKey={(change) => change.id}
+          renderRow={(change) => <ExternalChangeRow change={change} handlers={handlers} />}
+          emptyState={<EmptyState icon={ShieldCheck} title={t(emptyKeys.title)} message={t(emptyKeys.message)} />}
+        />
+      </Screen>
+      {revertSheet}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Column";
+import { ListCard } from "@/components/ui/ListCard";
+import { Section } from "@/components/ui/Section";
+import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
+import { spacing } from "@/constants/theme";
+import type { ChangeProjection } from "@/services/oversight";
+
+import { BudgetBar } from "./BudgetBar";
+import { formatMonthlyAmount, formatOverrun } from "./formatMonthlyAmount";
+import { ProjectionMethod } from "./ProjectionMethod";
+import { ValueChange } from "./ValueChange";
+
+type ProjectionRowProps = { projection: ChangeProjection; hasAccountName: boolean; isStale: boolean };
+
+function ProjectionRow({ projection, hasAccountName, isStale }: ProjectionRowProps) {
+  const { t } = useTranslation();
+  const { account, amount, isOverrun, approvedCount } = projection;
+  const [budget, before, after] = [amount, projection.before, projection.after].map((value) =>
+    formatMonthlyAmount(value, account),
+  );
+
+  return (
+    <Column aria-busy={isStale} style={[styles.row, isStale && styles.stale]}>
+      {hasAccountName && <AppText variant="bodyStrong">{account.name}</AppText>}
+      <ValueChange
+        before={before === after ? null : before}
+        after={after}
+        sentence={t("oversight.projection.sentence", { before, after })}
+        color={isOverrun ? "warning" : "default"}
+      />
+      <BudgetBar
+        budget={amount}
+        solidAmount={Math.min(projection.before, projection.after)}
+        faintAmount={Math.max(projection.before, projection.after)}
+        tone={isOverrun ? "warning" : "primary"}
+      />
+      <Column gap="xxs">
+        <AppText variant={isOverrun ? "captionStrong" : "caption"} color={isOverrun ? "warning" : "secondary"}>
+          {isOverrun
+            ? t("oversight.projection.over", { budget, amount: formatOverrun(projection.after, amount, account) })
+            : t("oversight.projection.within", { budget })}
+        </AppText>
+        {approvedCount > 0 && (
+          <AppText variant="caption" color="secondary">
+            {t("oversight.projection.approvedCount", { count: approvedCount })}
+          </AppText>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+type ProjectionSectionProps = {
+  query: UseQueryResult<ChangeProjection[]>;
+  variant?: "section" | "group";
+  hasAccountNames?: boolean;
+  /** Dims figures that belong to an earlier input. */
+  isStale?: boolean;
+};
+
+/** Month-end spend before and after a change. It is hidden for accounts without a monthly budget. */
+export function ProjectionSection({ query, variant, hasAccountNames = false, isStale = false }: ProjectionSectionProps) {
+  const { t } = useTranslation();
+  if (!query.data?.length) return <SectionErrorNotice query={query} title={t("oversight.projection.loadFailed")} />;
+
+  return (
+    <Section variant={variant} title={t("oversight.projection.title")}>
+      <ListCard>
+        {query.data.map((projection) => (
+          <ProjectionRow
+            key={projection.adAccountId}
+            projection={projection}
+            hasAccountName={hasAccountNames}
+            isStale={isStale}
+          />
+        ))}
+        <ProjectionMethod />
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: spacing.lg }, stale: { opacity: 0.5 } });
