@@ -49,6 +49,8 @@ export function RootNavigator() {
           <Stack.Screen name="notifications" />
           <Stack.Screen name="notification-preferences" />
           <Stack.Screen name="findings" />
+          <Stack.Screen name="external-changes" />
+          <Stack.Screen name="monthly-budgets" />
           <Stack.Screen name="account-health" />
           <Stack.Screen name="devices" />
           <Stack.Screen name="emergency-stop" />

@@ -6,6 +6,7 @@ import Send from "lucide-react-native/icons/send";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ProposalProjection } from "@/components/oversight/ProposalProjection";
 import { CommandFailureNotice } from "@/components/proposals/CommandFailureNotice";
 import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";
@@ -123,6 +124,7 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
     <Screen header={header} footer={footer} onRefresh={query.refetch}>
       {!failure && <RefreshErrorNotice query={query} />}
       <BudgetChangeHero summary={query.data} />
+      <ProposalProjection proposalIds={validItems.map(({ proposal }) => proposal.id)} hasAccountNames />
       <SummaryItems
         title={t("batch.review.issues")}
         items={items.filter(({ issue }) => issue !== null)}

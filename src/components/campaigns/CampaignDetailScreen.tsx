@@ -8,6 +8,7 @@ import { PeriodChips } from "@/components/metrics/PeriodChips";
 import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
 import { SpendHero } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
+import { ExternalChangesSection } from "@/components/oversight/ExternalChangesSection";
 import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
 import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -69,6 +70,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
         )}
         <CampaignBudgetCard campaign={campaign} />
         <CampaignNotices campaign={campaign} />
+        <ExternalChangesSection campaignId={campaignId} />
         <FindingsSection campaignId={campaignId} />
         {report && (
           <>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { ExternalChangeHistoryRow } from "@/components/oversight/ExternalChangeHistoryRow";
 import { describeChange } from "@/components/proposals/describeChange";
 import { ProposalStateBadge } from "@/components/proposals/ProposalStateBadge";
 import { STATE_APPEARANCES } from "@/components/proposals/proposalStates";
@@ -12,7 +13,10 @@ import { ListRow } from "@/components/ui/ListRow";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Section } from "@/components/ui/Section";
+import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
 import { useCampaignHistoryQuery } from "@/hooks/useCampaigns";
+import { useExternalChangesQuery } from "@/hooks/useOversight";
+import type { ExternalChange } from "@/services/oversight";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
 import { getUserName } from "@/utils/userName";
@@ -42,29 +46,52 @@ function HistoryRow({ proposal }: { proposal: Proposal }) {
   );
 }
 
-/** The campaign's decided proposals, latest first. */
+const getTime = (entry: Proposal | ExternalChange): number =>
+  Date.parse("changedAt" in entry ? entry.changedAt : entry.stateChangedAt);
+
+type HistorySource = { items?: (Proposal | ExternalChange)[]; hasNextPage: boolean };
+
+/** Merges the sources latest first, down to the time that every source has been loaded to. */
+function mergeHistory(sources: HistorySource[]): (Proposal | ExternalChange)[] {
+  const loadedTimes = sources.map(({ items = [], hasNextPage }) => (hasNextPage ? Math.min(...items.map(getTime)) : 0));
+  return sources
+    .flatMap(({ items = [] }) => items)
+    .filter((entry) => getTime(entry) >= Math.max(...loadedTimes))
+    .sort((first, second) => getTime(second) - getTime(first));
+}
+
+/** The campaign's decided proposals and external changes, latest first. */
 export function CampaignHistory({ campaignId }: { campaignId: string }) {
   const { t } = useTranslation();
-  const query = useCampaignHistoryQuery(campaignId);
+  const proposalQuery = useCampaignHistoryQuery(campaignId);
+  const changeQuery = useExternalChangesQuery({ state: "all", campaignId });
+  const queries = [proposalQuery, changeQuery];
+  const entries = mergeHistory(queries);
+  const hasNextPageError = queries.some((query) => query.isFetchNextPageError);
 
   return (
     <Section title={t("today.campaigns.history")}>
-      {query.items ? (
+      {proposalQuery.items ? (
         <ListCard>
-          {query.items.length === 0 && <ListRow title={t("today.campaigns.noHistory")} titleColor="secondary" />}
-          {query.items.map((proposal) => (
-            <HistoryRow key={proposal.id} proposal={proposal} />
-          ))}
+          {entries.length === 0 && <ListRow title={t("today.campaigns.noHistory")} titleColor="secondary" />}
+          {entries.map((entry) =>
+            "changedAt" in entry ? (
+              <ExternalChangeHistoryRow key={entry.id} change={entry} />
+            ) : (
+              <HistoryRow key={entry.id} proposal={entry} />
+            ),
+          )}
         </ListCard>
       ) : (
-        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />
+        <QueryFallback query={proposalQuery} skeleton={<ListSkeleton rowCount={2} />} />
       )}
-      {query.hasNextPage && (
+      <SectionErrorNotice query={changeQuery} title={t("oversight.changes.loadFailed")} />
+      {queries.some((query) => query.hasNextPage) && (
         <Button
           variant="secondary"
-          label={t(query.isFetchNextPageError ? "common.retryNextPage" : "today.campaigns.showOlder")}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.loadMore}
+          label={t(hasNextPageError ? "common.retryNextPage" : "today.campaigns.showOlder")}
+          isLoading={queries.some((query) => query.isFetchingNextPage)}
+          onPress={() => queries.forEach((query) => query.loadMore())}
         />
       )}
     </Section>

@@ -4,6 +4,8 @@ import AlarmClockOff from "lucide-react-native/icons/alarm-clock-off";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
+import { FindingRevertButton } from "@/components/oversight/FindingRevertButton";
+import type { RevertDraft } from "@/components/oversight/useRevertSheet";
 import { CHANGE_ICONS } from "@/components/proposals/describeChange";
 import { Button } from "@/components/ui/Button";
 import { joinLabels } from "@/components/ui/joinLabels";
@@ -12,8 +14,11 @@ import type { Finding } from "@/services/findings";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { formatBudget } from "@/utils/money";
 
+import { describeFinding } from "./describeFinding";
+
 export interface FindingHandlers {
   onPropose: (finding: Finding) => void;
+  onProposeRevert: (revert: RevertDraft) => void;
   onSuppress: (finding: Finding) => void;
   onUnsuppress: (finding: Finding) => void;
   /** The finding whose unsuppression is in flight. */
@@ -26,8 +31,9 @@ export function FindingButtons({ finding, title, handlers, hasProposalLink }: Fi
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { suggestedChange, openProposalId, allowedActions } = finding;
+  const context = joinLabels(title, (finding.campaign ?? finding.account).name);
   const buildProps = (label: string) =>
-    ({ label, accessibilityLabel: joinLabels(label, title, finding.campaign.name), size: "small" }) as const;
+    ({ label, accessibilityLabel: joinLabels(label, context), size: "small" }) as const;
   const proposeLabel = suggestedChange?.dailyBudgetMinor
     ? t("findings.proposeBudget", { budget: formatBudget(suggestedChange.dailyBudgetMinor, finding.account) })
     : t("findings.proposePause");
@@ -43,7 +49,15 @@ export function FindingButtons({ finding, title, handlers, hasProposalLink }: Fi
           onPress={() => handlers.onPropose(finding)}
         />
       )}
-      {hasProposalLink && !!openProposalId && (
+      {!!finding.proposalId && (
+        <FindingRevertButton
+          proposalId={finding.proposalId}
+          reason={describeFinding(finding).sentence}
+          context={context}
+          onPropose={handlers.onProposeRevert}
+        />
+      )}
+      {hasProposalLink && !!openProposalId && !finding.proposalId && (
         <Button
           {...buildProps(t("findings.viewProposal"))}
           variant="outline"

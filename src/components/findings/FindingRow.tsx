@@ -68,8 +68,8 @@ export function FindingRow({ finding, handlers, isOnCampaignScreen = false }: Fi
         summary
       ) : (
         <Touchable
-          label={joinLabels(alertLabel, title, campaign.name, account.name, sentence, snoozeLabel)}
-          onPress={() => router.push(`/campaigns/${finding.campaignId}`)}
+          label={joinLabels(alertLabel, title, campaign?.name, account.name, sentence, snoozeLabel)}
+          onPress={() => router.push(campaign ? `/campaigns/${finding.campaignId}` : "/monthly-budgets")}
         >
           {summary}
         </Touchable>

@@ -56,7 +56,7 @@ export function SnoozeSheet({ finding, onClose }: { finding: Finding; onClose: (
   return (
     <Sheet
       title={t("findings.snooze.title")}
-      subtitle={joinDetails(describeFinding(finding).title, finding.campaign.name)}
+      subtitle={joinDetails(describeFinding(finding).title, (finding.campaign ?? finding.account).name)}
       footer={footer}
       onClose={onClose}
     >

@@ -5,6 +5,7 @@ import Flame from "lucide-react-native/icons/flame";
 import ShoppingCart from "lucide-react-native/icons/shopping-cart";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
+import Wallet from "lucide-react-native/icons/wallet";
 
 import { formatMetric, getMetricLabel, type Metric } from "@/components/metrics/metricDefinitions";
 import type { IconComponent } from "@/components/ui/Icon";
@@ -59,6 +60,20 @@ const METRIC_FINDINGS = {
     titleKey: "findings.costPerPurchaseSpike.title",
     sentenceKey: "findings.costPerPurchaseSpike.sentence",
   },
+  roas_drop_after_change: {
+    icon: TrendingDown,
+    tone: "warning",
+    metric: "roas",
+    titleKey: "oversight.findings.roasDrop.title",
+    sentenceKey: "oversight.findings.roasDrop.sentence",
+  },
+  budget_overrun: {
+    icon: Wallet,
+    tone: "warning",
+    metric: "spend",
+    titleKey: "oversight.findings.overrun.title",
+    sentenceKey: "oversight.findings.overrun.sentence",
+  },
   no_delivery: {
     icon: EyeOff,
     tone: "info",
@@ -112,5 +127,8 @@ export function describeFinding(finding: Finding): FindingDescription {
   // Only an alert has the code alert_rule, and an alert always has a rule.
   const { icon, tone, metric, titleKey, sentenceKey } = METRIC_FINDINGS[finding.code as MetricFindingCode];
   const parameters = formatParameters(finding, metric);
-  return { icon, tone, title: i18n.t(titleKey, parameters), sentence: i18n.t(sentenceKey, parameters) };
+  const sentence = finding.hasOtherChanges
+    ? i18n.t("oversight.findings.roasDrop.sentenceWithOtherChanges", parameters)
+    : i18n.t(sentenceKey, parameters);
+  return { icon, tone, title: i18n.t(titleKey, parameters), sentence };
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useRevertSheet } from "@/components/oversight/useRevertSheet";
 import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
 import { showToast } from "@/components/ui/showToast";
 import { useUnsuppressFindingMutation } from "@/hooks/useFindings";
@@ -13,7 +14,7 @@ import { SnoozeSheet } from "./SnoozeSheet";
 
 function buildProposalDraft(finding: Finding): ProposalDraft | null {
   const change = finding.suggestedChange;
-  if (!change) return null;
+  if (!change || !finding.campaignId) return null;
   const { type, dailyBudgetMinor } = change;
   const reason = describeFinding(finding).sentence;
   return { campaignId: finding.campaignId, type, dailyBudgetMinor: dailyBudgetMinor ?? undefined, reason };
@@ -24,10 +25,12 @@ export function useFindingActions(): { handlers: FindingHandlers; sheets: ReactN
   const { t } = useTranslation();
   const [draft, setDraft] = useState<ProposalDraft | null>(null);
   const [findingToSuppress, setFindingToSuppress] = useState<Finding | null>(null);
+  const { openRevertSheet, revertSheet } = useRevertSheet();
   const unsuppression = useUnsuppressFindingMutation();
 
   const handlers: FindingHandlers = {
     onPropose: (finding) => setDraft(buildProposalDraft(finding)),
+    onProposeRevert: openRevertSheet,
     onSuppress: setFindingToSuppress,
     onUnsuppress: ({ id }) =>
       unsuppression.mutate(id, {
@@ -40,6 +43,7 @@ export function useFindingActions(): { handlers: FindingHandlers; sheets: ReactN
   const sheets = (
     <>
       {draft && <ProposeSheet draft={draft} onClose={() => setDraft(null)} />}
+      {revertSheet}
       {findingToSuppress && <SnoozeSheet finding={findingToSuppress} onClose={() => setFindingToSuppress(null)} />}
     </>
   );

@@ -6,6 +6,7 @@ import CirclePlay from "lucide-react-native/icons/circle-play";
 import OctagonPause from "lucide-react-native/icons/octagon-pause";
 import Rocket from "lucide-react-native/icons/rocket";
 import ScrollText from "lucide-react-native/icons/scroll-text";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Stamp from "lucide-react-native/icons/stamp";
 import Unplug from "lucide-react-native/icons/unplug";
 
@@ -80,6 +81,15 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     preferenceTitle: "notifications.kinds.alertFired.preferenceTitle",
     preferenceDescription: "notifications.kinds.alertFired.preferenceDescription",
     buildHref: () => "/findings",
+  },
+  external_change: {
+    icon: ShieldAlert,
+    tone: "warning",
+    title: "notifications.kinds.externalChange.title",
+    body: "notifications.kinds.externalChange.body",
+    preferenceTitle: "notifications.kinds.externalChange.preferenceTitle",
+    preferenceDescription: "notifications.kinds.externalChange.preferenceDescription",
+    buildHref: () => "/external-changes",
   },
   account_unreadable: {
     icon: Unplug,

@@ -25,5 +25,12 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   track: { height: 8, marginVertical: 3, borderRadius: radii.pill, backgroundColor: tones.neutral.tint },
   fill: { position: "absolute", top: 0, bottom: 0, start: 0, borderRadius: radii.pill },
   faint: { opacity: 0.35 },
-  marker: { position: "absolute", top: -3, bottom: -3, width: 2, borderRadius: radii.pill, backgroundColor: colors.text },
+  marker: {
+    position: "absolute",
+    top: -3,
+    bottom: -3,
+    width: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
 }));

@@ -16,6 +16,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 import type { ExternalChange } from "@/services/oversight";
 import { useIsOffline } from "@/stores/connectivityStore";
+import { joinDetails } from "@/utils/lists";
 import { getUserName } from "@/utils/userName";
 
 import { describeExternalChange } from "./describeExternalChange";
@@ -36,10 +37,9 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
   const { icon, title, before, after, sentence, attribution } = describeExternalChange(change);
   const { id, campaignId, adSetId, campaign, adSet, account, acknowledgedBy } = change;
   const adSetName = adSet && t("proposals.adSetName", { name: adSet.name });
-  const subtitle = (isOnCampaignScreen ? [adSetName] : [campaign.name, adSetName, account.name])
-    .filter(Boolean)
-    .join(" · ");
-  const acknowledgement = acknowledgedBy && t("oversight.changes.acknowledgedBy", { name: getUserName(acknowledgedBy) });
+  const subtitle = isOnCampaignScreen ? adSetName : joinDetails(campaign.name, adSetName, account.name);
+  const acknowledgement =
+    acknowledgedBy && t("oversight.changes.acknowledgedBy", { name: getUserName(acknowledgedBy) });
   const context = joinLabels(title, campaign.name);
 
   const summary = (

@@ -18,7 +18,10 @@ export function ExternalChangesSection({ campaignId }: { campaignId?: string }) 
   const query = useExternalChangesQuery({ state: "open", campaignId, limit: ROW_COUNT });
   const { handlers, revertSheet } = useExternalChangeActions();
   const total = formatNumber(query.data?.pages[0].openCount ?? 0);
-  const listAction = { label: t("oversight.changes.seeAll", { total }), onPress: () => router.push("/external-changes") };
+  const listAction = {
+    label: t("oversight.changes.seeAll", { total }),
+    onPress: () => router.push("/external-changes"),
+  };
   const hasListAction = !campaignId || query.hasNextPage;
 
   return (
@@ -28,7 +31,12 @@ export function ExternalChangesSection({ campaignId }: { campaignId?: string }) 
         <Section title={t("oversight.changes.title")} action={hasListAction ? listAction : undefined}>
           <ListCard>
             {query.items.map((change) => (
-              <ExternalChangeRow key={change.id} change={change} handlers={handlers} isOnCampaignScreen={!!campaignId} />
+              <ExternalChangeRow
+                key={change.id}
+                change={change}
+                handlers={handlers}
+                isOnCampaignScreen={!!campaignId}
+              />
             ))}
           </ListCard>
         </Section>

@@ -19,7 +19,9 @@ export function MonthlyBudgetsScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={<PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("oversight.budgets.title")} />}
+      header={
+        <PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("oversight.budgets.title")} />
+      }
     >
       <OversightList
         query={query}

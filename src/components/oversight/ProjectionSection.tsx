@@ -64,7 +64,12 @@ type ProjectionSectionProps = {
 };
 
 /** Month-end spend before and after a change. It is hidden for accounts without a monthly budget. */
-export function ProjectionSection({ query, variant, hasAccountNames = false, isStale = false }: ProjectionSectionProps) {
+export function ProjectionSection({
+  query,
+  variant,
+  hasAccountNames = false,
+  isStale = false,
+}: ProjectionSectionProps) {
   const { t } = useTranslation();
   if (!query.data?.length) return <SectionErrorNotice query={query} title={t("oversight.projection.loadFailed")} />;
 

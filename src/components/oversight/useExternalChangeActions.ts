@@ -24,7 +24,11 @@ export function useExternalChangeActions(): { handlers: ExternalChangeHandlers; 
       mutation.mutate(changeId, {
         onSuccess: () => showToast({ title: t("oversight.changes.acknowledged") }),
         onError: (error) =>
-          showToast({ tone: "danger", title: t("oversight.changes.acknowledgeFailed"), message: getErrorMessage(error) }),
+          showToast({
+            tone: "danger",
+            title: t("oversight.changes.acknowledgeFailed"),
+            message: getErrorMessage(error),
+          }),
       }),
     onProposeRevert: openRevertSheet,
     pendingChangeId: mutation.isPending ? mutation.variables : undefined,

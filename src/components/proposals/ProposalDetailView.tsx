@@ -6,6 +6,8 @@ import { useTranslation } from "react-i18next";
 
 import { ProposalImpactSection } from "@/components/impact/ProposalImpactSection";
 import { CampaignWeekSection } from "@/components/metrics/CampaignWeekSection";
+import { ProposalProjection } from "@/components/oversight/ProposalProjection";
+import { RelatedChangesSection } from "@/components/oversight/RelatedChangesSection";
 import { PlanDetails } from "@/components/plans/PlanDetails";
 import { PlanOutcome } from "@/components/plans/PlanOutcome";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
@@ -23,6 +25,7 @@ import { ProposalActionButtons } from "./ProposalActionButtons";
 import { ProposalFacts } from "./ProposalFacts";
 import { ProposalHero } from "./ProposalHero";
 import { ProposalNotices } from "./ProposalNotices";
+import { isOpenState } from "./proposalStates";
 import { ProposalTimeline } from "./ProposalTimeline";
 import { ProposeAgainButton } from "./ProposeAgainButton";
 import { RejectSheet } from "./RejectSheet";
@@ -76,7 +79,9 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
         {proposal.plan && <PlanOutcome proposal={proposal} plan={proposal.plan} />}
         <BaselineDifferences proposal={proposal} />
         <ProposalImpactSection proposal={proposal} />
+        {!!proposal.campaignId && <RelatedChangesSection proposal={proposal} campaignId={proposal.campaignId} />}
         <ProposalFacts proposal={proposal} />
+        {!!proposal.campaignId && isOpenState(proposal.state) && <ProposalProjection proposalIds={[proposal.id]} />}
         {!!proposal.campaignId && (
           <OtherOpenProposals
             campaignId={proposal.campaignId}

@@ -4,6 +4,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DraftProjection } from "@/components/oversight/DraftProjection";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
@@ -111,6 +112,7 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
             <ChangeSummary change={describeChange(change, target.unit)} />
             <OtherOpenProposals campaignId={draft.campaignId} excludedId={proposalId} />
             {draft.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
+            <DraftProjection campaignId={draft.campaignId} adSetId={draft.adSetId} after={change.after} />
             <FormTextField
               control={form.control}
               name="reason"

@@ -7,6 +7,7 @@ import { PendingInvitations } from "@/components/account/PendingInvitations";
 import { AccountHealthRow } from "@/components/accountHealth/AccountHealthRow";
 import { FindingsSettingsRow } from "@/components/findings/FindingsSettingsRow";
 import { PreferencesLinkRow } from "@/components/notifications/PreferencesLinkRow";
+import { ExternalChangesSettingsRow, MonthlyBudgetsSettingsRow } from "@/components/oversight/OversightSettingsRows";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -37,6 +38,8 @@ export function SettingsScreen() {
           <ScopeRow organization={organization} />
           <AccountHealthRow />
           <FindingsSettingsRow />
+          <ExternalChangesSettingsRow />
+          <MonthlyBudgetsSettingsRow />
         </ListCard>
       </Section>
       <Section variant="group" title={t("settings.groups.account")}>

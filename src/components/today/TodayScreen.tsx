@@ -10,6 +10,8 @@ import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
 import { SpendHero } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
 import { NotificationBell } from "@/components/notifications/NotificationBell";
+import { ExternalChangesSection } from "@/components/oversight/ExternalChangesSection";
+import { MonthlyBudgetsSection } from "@/components/oversight/MonthlyBudgetsSection";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -76,7 +78,9 @@ export function TodayScreen() {
       <DecisionShortcuts />
       {query.isPending && <ReportSkeleton part="trend" />}
       {summary && unit && <TrendCard trend={summary.trend} unit={unit} />}
+      <ExternalChangesSection />
       <FindingsSection />
+      <MonthlyBudgetsSection />
       {summary && unit && <EfficiencyTiles report={summary} unit={unit} />}
     </Screen>
   );

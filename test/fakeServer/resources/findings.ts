@@ -28,6 +28,8 @@ export function addFinding(overrides: Partial<Finding> = {}): Finding {
     referenceValue: 3,
     adName: null,
     reviewFeedback: null,
+    proposalId: null,
+    hasOtherChanges: false,
     openProposalId: null,
     suggestedChange: { type: "set_daily_budget", dailyBudgetMinor: 80_000 },
     allowedActions: ["suppress"],
