@@ -20,7 +20,7 @@ test.each<[RegExp, Partial<ExternalChange>]>([
     { kind: "status", before: { status: "ACTIVE" }, after: { status: "PAUSED" }, actorName: null, isTimeExact: false },
   ],
   [
-    /^New campaign, Active, \$900 lifetime/,
+    /^New campaign, Active · \$900 lifetime/,
     { kind: "creation", before: {}, after: { status: "ACTIVE", dailyBudgetMinor: null, lifetimeBudgetMinor: 90_000 } },
   ],
 ])("Today describes an external change as %s", async (name, overrides) => {

@@ -42,11 +42,13 @@ export function FindingRow({ finding, handlers, isOnCampaignScreen = false }: Fi
           {!isOnCampaignScreen && (
             <View>
               <AppText variant="captionStrong" color="secondary" numberOfLines={2}>
-                {campaign.name}
+                {(campaign ?? account).name}
               </AppText>
-              <AppText variant="footnote" color="secondary" numberOfLines={1}>
-                {account.name}
-              </AppText>
+              {campaign && (
+                <AppText variant="footnote" color="secondary" numberOfLines={1}>
+                  {account.name}
+                </AppText>
+              )}
             </View>
           )}
         </Column>

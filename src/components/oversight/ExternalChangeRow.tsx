@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -37,7 +37,7 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
   const { icon, title, before, after, sentence, attribution } = describeExternalChange(change);
   const { id, campaignId, adSetId, campaign, adSet, account, acknowledgedBy } = change;
   const adSetName = adSet && t("proposals.adSetName", { name: adSet.name });
-  const subtitle = isOnCampaignScreen ? adSetName : joinDetails(campaign.name, adSetName, account.name);
+  const details = joinDetails(adSetName, !isOnCampaignScreen && account.name);
   const acknowledgement =
     acknowledgedBy && t("oversight.changes.acknowledgedBy", { name: getUserName(acknowledgedBy) });
   const context = joinLabels(title, campaign.name);
@@ -48,11 +48,18 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
         <TintedIcon icon={icon} tone={acknowledgedBy ? "neutral" : "warning"} size={36} />
         <Column gap="xxs" isFlexible>
           <AppText variant="bodyStrong">{title}</AppText>
-          {!!subtitle && (
-            <AppText variant="caption" color="secondary" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          )}
+          <View>
+            {!isOnCampaignScreen && (
+              <AppText variant="captionStrong" color="secondary" numberOfLines={2}>
+                {campaign.name}
+              </AppText>
+            )}
+            {!!details && (
+              <AppText variant="footnote" color="secondary" numberOfLines={2}>
+                {details}
+              </AppText>
+            )}
+          </View>
         </Column>
         {!isOnCampaignScreen && <Icon icon={ChevronRight} isDirectional />}
       </Row>
@@ -76,7 +83,7 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
         summary
       ) : (
         <Touchable
-          label={joinLabels(sentence, subtitle, attribution, acknowledgement)}
+          label={joinLabels(sentence, campaign.name, details, attribution, acknowledgement)}
           onPress={() => router.push(`/campaigns/${campaignId}`)}
         >
           {summary}

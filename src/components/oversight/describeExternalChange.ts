@@ -8,6 +8,7 @@ import { joinLabels } from "@/components/ui/joinLabels";
 import { i18n } from "@/locales/i18n";
 import type { ExternalChange } from "@/services/oversight";
 import { formatDateTime } from "@/utils/dates";
+import { joinDetails } from "@/utils/lists";
 import { type CurrencyUnit, formatBudget } from "@/utils/money";
 
 export interface ExternalChangeDescription {
@@ -38,7 +39,7 @@ function formatValue({ status, dailyBudgetMinor, lifetimeBudgetMinor }: Values, 
 }
 
 function formatNewCampaign({ status, dailyBudgetMinor, lifetimeBudgetMinor }: Values, unit: CurrencyUnit): string {
-  return joinLabels(
+  return joinDetails(
     status && getStatusLabel(status),
     !!dailyBudgetMinor && i18n.t("plans.amountPerDay", { amount: formatBudget(dailyBudgetMinor, unit) }),
     !!lifetimeBudgetMinor &&

@@ -36,7 +36,8 @@ defineScene("oversight-changes-all", async (openApp) => {
 });
 
 defineScene("oversight-changes-empty", async (openApp) => {
-  const beforeLoad = (page: Page) => stubRequests(page, "/external-changes", { items: [], nextCursor: null, openCount: 0 });
+  const beforeLoad = (page: Page) =>
+    stubRequests(page, "/external-changes", { items: [], nextCursor: null, openCount: 0 });
   const page = await openApp("admin", "/external-changes", { beforeLoad });
   await page.getByText("Nothing to review").waitFor();
   return page;
@@ -86,5 +87,8 @@ defineScene("oversight-applied-revert", async (openApp) => {
 defineScene("oversight-campaign-history", async (openApp) => {
   const session = await signIn("member");
   const { campaign } = await findProposal(session, "out_of_date");
-  return scrollToHeading(await openApp(session, `/campaigns/${(await findCampaign(session, campaign.name)).id}`), "History");
+  return scrollToHeading(
+    await openApp(session, `/campaigns/${(await findCampaign(session, campaign.name)).id}`),
+    "Change history",
+  );
 });
