@@ -116,3 +116,10 @@ defineConsoleScene("settings", "owner", "Settings");
 defineConsoleScene("delete-organization", "owner", "Settings", "Delete");
 defineConsoleScene("account", "owner", "Your account");
 defineConsoleScene("not-found", "owner", (page) => page.goto(`${page.url()}/unknown`));
+defineConsoleScene("budgets", "owner", "Monthly budgets");
+defineConsoleScene("budget-edit", "owner", "Monthly budgets", "Edit Lumeva Skincare");
+defineConsoleScene("reports", "owner", "Change reports");
+defineConsoleScene("report", "owner", "Change reports", /Möbelwerk Lindau/);
+defineConsoleScene("report-print", "owner", "Change reports", /Möbelwerk Lindau/, (page) =>
+  page.emulateMedia({ media: "print" }),
+);
