@@ -7,3 +7,20 @@ worker_class = "gevent"
 control_socket_disable = True
 # Longer than the idle timeout of clients and proxies, so that a connection is not closed just as a request reuses it.
 keepalive = 75
+# After SIGTERM, requests in flight have this many seconds. An apply takes at most 15.
+graceful_timeout = 30
+# The application logs each request. If --access-logfile is passed too, it omits the query string and the referrer.
+access_log_format = '%(h)s %(t)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-id}o)s'
+
+
+def post_worker_init(worker):
+    """Close the WebSockets when a shutdown begins. They never end, so each would last until graceful_timeout."""
+    # Imported in the worker, after gevent has patched the standard library.
+    import gevent
+
+    def close_sockets_at_shutdown():
+        while worker.alive:
+            gevent.sleep(0.5)
+        worker.wsgi.extensions["socketio"].server.eio.disconnect()
+
+    gevent.spawn(close_sockets_at_shutdown)

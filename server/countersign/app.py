@@ -15,11 +15,13 @@ from countersign.core.database import db
 from countersign.core.runtime import init_runtime
 from countersign.core.settings import Settings
 from countersign.core.tasks import init_celery
+from countersign.observability.request_log import init_request_log
 from countersign.schedule import register_periodic_tasks
 from countersign.web_console.registry import init_console
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_JSON_BODY_BYTES = 256 * 1024
+CONNECT_TIMEOUT_SECONDS = 10
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
@@ -31,10 +33,11 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
+            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
         },
     )
     init_runtime(app, settings, adapters)
+    init_request_log(app)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     register_periodic_tasks(init_celery(app, settings), settings)

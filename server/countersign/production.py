@@ -1,6 +1,6 @@
 """Construction of the application that wsgi.py and worker.py run."""
 
-import logging
+import re
 import sys
 from datetime import UTC, datetime
 from email.utils import parseaddr
@@ -20,9 +20,13 @@ from countersign.core.redis_relay import RedisSocketRelay
 from countersign.core.settings import Settings
 from countersign.core.smtp_mailer import SmtpMailer
 from countersign.notifications.push import SocketPushSender
+from countersign.observability.error_reports import init_error_reports
+from countersign.observability.logs import configure_logging
+from countersign.observability.task_ids import init_task_ids
 
 # gunicorn stops when a worker exits with this status. After any other status it restarts the worker without limit.
 APP_LOAD_ERROR_STATUS = 4
+SENTRY_DSN_PATTERN = re.compile(r"https?://\S+@\S+/\d+")
 URL_SCHEMES = {
     "database_url": ("postgresql", "postgresql+psycopg"),
     "redis_url": ("redis", "rediss"),
@@ -43,6 +47,13 @@ class ProductionSettings(Settings):
         if urlsplit(url.get_secret_value() if isinstance(url, SecretStr) else url).scheme not in schemes:
             raise ValueError(f"must start with {' or '.join(f'{scheme}://' for scheme in schemes)}")
         return url
+
+    @field_validator("sentry_dsn")
+    @classmethod
+    def validate_sentry_dsn(cls, dsn: SecretStr | None) -> SecretStr | None:
+        if dsn and not SENTRY_DSN_PATTERN.fullmatch(dsn.get_secret_value()):
+            raise ValueError("must have the form https://KEY@HOST/PROJECT_ID")
+        return dsn
 
     @field_validator("mail_sender")
     @classmethod
@@ -69,7 +80,9 @@ class ProductionSettings(Settings):
 
 def create_production_app() -> Flask:
     settings = load_settings()
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    configure_logging()
+    init_task_ids()
+    init_error_reports(settings)
     adapters = Adapters(
         mailer=SmtpMailer(settings),
         push_sender=SocketPushSender(),

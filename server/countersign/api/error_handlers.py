@@ -1,9 +1,13 @@
 """Conversion of exceptions to the JSON error body."""
 
+import logging
 from typing import Any
 
-from flask import Flask, Response, jsonify
-from werkzeug.exceptions import HTTPException, UnprocessableEntity
+from flask import Flask, Response, current_app, jsonify
+from flask.typing import ResponseReturnValue
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException, ServiceUnavailable, UnprocessableEntity
 
 from countersign.api.schemas.base import convert_to_camel_case
 from countersign.core.errors import ApiError
@@ -15,13 +19,19 @@ HTTP_ERROR_CODES = {
     413: "request_too_large",
     429: "rate_limited",
     500: "server_error",
+    503: "service_unavailable",
 }
+DATABASE_RETRY_SECONDS = 5
+
+logger = logging.getLogger(__name__)
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(UnprocessableEntity, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_error)
+    app.register_error_handler(OperationalError, handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, handle_database_outage)
 
 
 def create_error_response(status_code: int, code: str, message: str, **details: Any) -> Response:
@@ -39,6 +49,13 @@ def handle_validation_error(error: UnprocessableEntity) -> Response:
     """Report the messages per field. webargs attaches them as data, grouped by request location."""
     [field_messages] = error.data["messages"].values()  # type: ignore[attr-defined]
     return create_error_response(422, "validation_failed", f"Invalid fields: {field_messages}", fields=field_messages)
+
+
+def handle_database_outage(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:
+    """Dispatch a 503 to the handler of the request's blueprint, so that the console renders it as a page."""
+    logger.error("PostgreSQL did not complete the request: %s", error)
+    outage = ServiceUnavailable("The database is unavailable", retry_after=DATABASE_RETRY_SECONDS)
+    return current_app.handle_http_exception(outage)
 
 
 def handle_http_error(error: HTTPException) -> Response:

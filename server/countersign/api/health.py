@@ -1,6 +1,7 @@
 from countersign.api.blueprint import create_blueprint
 from countersign.api.schemas.health import HealthSchema, ServerInfoSchema
 from countersign.core.console_url import build_console_url
+from countersign.operations.readiness import require_migrated_database
 
 blueprint = create_blueprint("health", is_public=True)
 
@@ -10,6 +11,15 @@ blueprint = create_blueprint("health", is_public=True)
 @blueprint.response(200, HealthSchema)
 def get_health() -> dict[str, str]:
     """Report that the web process answers. Uses neither PostgreSQL nor Redis."""
+    return {"status": "ok"}
+
+
+@blueprint.get("/health/ready")
+@blueprint.doc(security=[])
+@blueprint.response(200, HealthSchema)
+def get_readiness() -> dict[str, str]:
+    """Report that PostgreSQL answers and is migrated, or answer 503. Requests succeed without Redis."""
+    require_migrated_database()
     return {"status": "ok"}
 
 

@@ -15,13 +15,14 @@ from countersign.auth.email_codes import (
 )
 from countersign.auth.errors import CodeRequestNotFoundError, PasswordIncorrectError
 from countersign.auth.models import CodePurpose, DeviceSession, EmailCode, User
-from countersign.auth.passwords import hash_password, verify_password
+from countersign.auth.passwords import hash_password, lock_unchanged_password, verify_password
 from countersign.auth.users import find_user_by_email, normalize_email
 from countersign.core.database import db
 
 
 def require_password(user: User, password: str) -> None:
-    if not verify_password(user.password_hash, password):
+    """The password stays the same until the caller's transaction ends."""
+    if not (verify_password(user.password_hash, password) and lock_unchanged_password(user)):
         raise PasswordIncorrectError(f"Incorrect password for user id={user.id}")
 
 
@@ -58,6 +59,8 @@ def complete_password_reset(reset_id: UUID, code: str, new_password: str) -> Use
 
 def _store_password(user: User, password: str, event_kind: str, *session_conditions: ColumnElement[bool]) -> None:
     user.password_hash = hash_password(password)
+    # The UPDATE waits for a login that holds the row lock, so that the revocation includes its session.
+    db.session.flush()
     record_audit_event(event_kind, subject_id=user.id, actor_id=user.id)
     revoke_sessions(user.id, *session_conditions, actor_id=user.id)
     delete_email_codes(CodePurpose.PASSWORD_RESET, user.email)

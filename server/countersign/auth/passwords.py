@@ -4,7 +4,11 @@ import secrets
 import unicodedata
 from functools import cache
 
+from sqlalchemy import select
 from werkzeug.security import check_password_hash, generate_password_hash
+
+from countersign.auth.models import User
+from countersign.core.database import db
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
@@ -17,6 +21,15 @@ def hash_password(password: str) -> str:
 def verify_password(password_hash: str | None, password: str) -> bool:
     """Compute one hash even if password_hash is None, so that the duration does not reveal an unknown email."""
     return check_password_hash(password_hash or get_dummy_hash(), unicodedata.normalize("NFKC", password))
+
+
+def lock_unchanged_password(user: User) -> bool:
+    """Lock the row of user, and return whether it still has the password hash that this request loaded.
+
+    Verification is slow and holds no lock, so a reset or change can commit during it.
+    """
+    statement = select(User.password_hash).filter_by(id=user.id).with_for_update(key_share=True)
+    return db.session.scalar(statement) == user.password_hash
 
 
 @cache

@@ -7,7 +7,9 @@ from flask_jwt_extended import create_access_token
 from sqlalchemy import ColumnElement
 
 from countersign.audit.events import record_audit_event
+from countersign.auth.errors import InvalidCredentialsError
 from countersign.auth.models import DeviceSession, User
+from countersign.auth.passwords import lock_unchanged_password
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 
@@ -17,6 +19,9 @@ LAST_SEEN_RESOLUTION = timedelta(minutes=5)
 
 
 def create_device_session(user: User, device_name: str, platform: str) -> DeviceSession:
+    """A concurrent password change either precedes the lock and refuses this login, or follows and revokes it."""
+    if not lock_unchanged_password(user):
+        raise InvalidCredentialsError("The email or password is incorrect")
     now = get_now()
     device_session = DeviceSession(
         id=uuid4(), user=user, device_name=device_name, platform=platform, created_at=now, last_seen_at=now

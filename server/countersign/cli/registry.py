@@ -3,12 +3,14 @@
 from click import Command
 from flask import Flask
 
-from countersign.cli import business_managers, organizations
+from countersign.cli import business_managers, operations, organizations
 
 COMMANDS: list[Command] = [
     business_managers.run_connect_business_manager,
     business_managers.run_disconnect_business_manager,
     business_managers.run_sync,
+    operations.run_after_restore,
+    operations.run_rotate_encryption_key,
     organizations.run_add_member,
     organizations.run_create_organization,
     organizations.run_list_organizations,

@@ -16,6 +16,8 @@ class Settings(BaseSettings):
     public_url: str
     # The number of reverse proxies that append to X-Forwarded-For. With 0, the header is ignored.
     trusted_proxy_count: int = Field(default=0, ge=0)
+    # Without it, no error report is sent.
+    sentry_dsn: SecretStr | None = None
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)

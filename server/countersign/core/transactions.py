@@ -8,6 +8,7 @@ from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
 from countersign.core.database import db
+from countersign.core.request_ids import current_request_id
 from countersign.core.runtime import get_adapters
 
 CALLBACKS_KEY = "after_commit_callbacks"
@@ -31,7 +32,8 @@ def run_after_commit(callback: Callable[[], None]) -> None:
 @event.listens_for(db.session, "after_commit")
 def submit_callbacks(session: Session) -> None:
     if not session.in_nested_transaction() and (callbacks := session.info.pop(CALLBACKS_KEY, None)):
-        get_adapters().executor.submit(run_callbacks, list(callbacks), time.monotonic() + MAX_QUEUE_SECONDS)
+        deadline = time.monotonic() + MAX_QUEUE_SECONDS
+        get_adapters().executor.submit(run_callbacks, list(callbacks), deadline, current_request_id.get())
 
 
 @event.listens_for(db.session, "after_transaction_end")
@@ -40,7 +42,8 @@ def discard_callbacks(session: Session, transaction: SessionTransaction) -> None
         session.info.pop(CALLBACKS_KEY, None)
 
 
-def run_callbacks(callbacks: list[Callable[[], None]], deadline: float) -> None:
+def run_callbacks(callbacks: list[Callable[[], None]], deadline: float, request_id: str | None = None) -> None:
+    current_request_id.set(request_id)
     for index, callback in enumerate(callbacks):
         if time.monotonic() > deadline:
             logger.warning("Skipped after-commit callbacks past their deadline: count=%d", len(callbacks) - index)

@@ -15,6 +15,7 @@ ERROR_PAGES = {
     404: ("Page not found", "It may have been removed, or it belongs to an organization that you aren’t in."),
     413: ("That was too much to send", "Go back, shorten the text and try again."),
     500: ("Something went wrong", "The server couldn’t finish this request. Try again in a moment."),
+    503: ("Countersign is unavailable", "The server can’t reach its database. Try again in a few minutes."),
 }
 DEFAULT_ERROR_PAGE = ("This request didn’t work", "Go back, reload the page and try again.")
 

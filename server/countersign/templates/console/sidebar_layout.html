@@ -40,7 +40,7 @@
   <main id="main" class="stack {% block width %}{% endblock %}">
     {% if g.membership and g.membership.organization.write_stopped %}
     {% set organization = g.membership.organization %}
-    {% call ui.notice("danger") %}<strong>Writes stopped by {{ organization.stopped_by.name or DELETED_USER_NAME }}</strong> {{ organization.stopped_at|relative_time }}. Ads keep running. An owner or admin can lift the stop in the app.{% endcall %}
+    {% call ui.notice("danger") %}<strong>Writes stopped {% if organization.stopped_by %}by {{ organization.stopped_by.name or DELETED_USER_NAME }}{% else %}after a database restore{% endif %}</strong> {{ organization.stopped_at|relative_time }}. Ads keep running. An owner or admin can lift the stop in the app.{% endcall %}
     {% endif %}
     {{ ui.flashed_notices() }}
     {% block content %}{% endblock %}

@@ -3,6 +3,7 @@ from tests.access.route_case import Ownership, RouteCase
 
 CASES = [
     RouteCase("GET /health", Ownership.PUBLIC),
+    RouteCase("GET /health/ready", Ownership.PUBLIC),
     RouteCase("GET /server-info", Ownership.PUBLIC),
     RouteCase("POST /auth/signup", Ownership.PUBLIC),
     RouteCase("POST /auth/resend", Ownership.PUBLIC),

@@ -1,0 +1,1 @@
+"""Logs and error reports of the production processes."""

@@ -1,0 +1,1 @@
+"""Procedures for the operator of the server, which span every organization."""
