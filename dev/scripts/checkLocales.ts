@@ -5,14 +5,13 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { en as english } from "@/locales/en";
 import { LANGUAGE_CODES } from "@/locales/languages";
 
 import { type Catalog, findCatalogProblems, listBaseKeys } from "./locales/catalogProblems";
 import { findLiteralTexts, findUnusedKeys, parseSource } from "./locales/sourceProblems";
 
 const readText = (path: string): string => readFileSync(path, "utf8");
-const readCatalog = (path: string): Catalog => (path === "src/locales/en.json" ? english : JSON.parse(readText(path)));
+const readCatalog = (path: string): Catalog => JSON.parse(readText(path));
 
 function listFiles(directory: string, pattern: RegExp): string[] {
   const paths = readdirSync(directory, { recursive: true, encoding: "utf8" });

@@ -10,7 +10,7 @@ interface LanguageResources {
 }
 
 const LOADERS: Record<Language, () => LanguageResources> = {
-  en: () => ({ catalog: require("./en").en, dateLocale: require("date-fns/locale/en-US").enUS }),
+  en: () => ({ catalog: require("./en.json"), dateLocale: require("date-fns/locale/en-US").enUS }),
   es: () => ({ catalog: require("./es.json"), dateLocale: require("date-fns/locale/es").es }),
   "pt-BR": () => ({ catalog: require("./pt-BR.json"), dateLocale: require("date-fns/locale/pt-BR").ptBR }),
   fr: () => ({ catalog: require("./fr.json"), dateLocale: require("date-fns/locale/fr").fr }),

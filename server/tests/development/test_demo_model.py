@@ -7,7 +7,7 @@ from dev.demo_model.model import HELP_TEXT, choose_output
 from tests.support.assistant_requests import ask_question
 from tests.support.insights import set_daily_insights, sync_accounts
 
-APP_TEXT = json.loads((Path(__file__).parents[3] / "src/locales/en/assistant.json").read_text(encoding="utf-8"))
+APP_TEXT = json.loads((Path(__file__).parents[3] / "src/locales/en.json").read_text(encoding="utf-8"))["assistant"]
 
 
 @pytest.fixture(autouse=True)
