@@ -31,7 +31,6 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
-    // Each screenshots-<variant> project captures every scene into screenshots/<variant>/.
-    { name: "screenshots-default", testMatch: "*.scenes.ts", use: { deviceScaleFactor: 2 } },
+    { name: "screenshots", testMatch: "*.scenes.ts", use: { deviceScaleFactor: 2, screenshot: "off" } },
   ],
 });

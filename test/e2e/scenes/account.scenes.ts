@@ -4,6 +4,7 @@ import { getLogin, signIn } from "../support/apiSession";
 import { clickButton, getField } from "../support/forms";
 import { stubRequests } from "../support/network";
 import { defineScene } from "../support/scene";
+import { defineScreen } from "../support/screenScenes";
 
 const INVITATION = {
   id: "invitation-1",
@@ -15,26 +16,36 @@ const INVITATION = {
 
 const stubInvitations = (page: Page) => stubRequests(page, "/me/invitations", { items: [INVITATION] });
 
-defineScene("account-reset-email", async (openApp) => {
-  const page = await openApp(null, "/reset-password");
-  await page.getByText("Send code").waitFor();
-  return page;
+defineScreen("account", { open: (openApp) => openApp("approver", "/account"), readyText: "Display name" });
+
+defineScreen("account-deletion", {
+  open: (openApp) => openApp("approver", "/delete-account"),
+  readyText: "This can’t be undone",
+  dataPath: "/me/deletion",
 });
 
-defineScene("account-reset-code", async (openApp) => {
-  const page = await openApp(null, "/reset-password");
-  await getField(page, "Email").fill(getLogin("member").email);
-  await clickButton(page, "Send code");
-  await getField(page, "6-digit code").fill("482915");
-  await getField(page, "New password").fill("lamp river october");
-  return page;
-});
+defineScene(
+  "account-reset-email",
+  async (openApp) => {
+    const page = await openApp(null, "/reset-password");
+    await page.getByText("Send code").waitFor();
+    return page;
+  },
+  { isMain: true },
+);
 
-defineScene("account-overview", async (openApp) => {
-  const page = await openApp("approver", "/account");
-  await page.getByText("Display name").waitFor();
-  return page;
-});
+defineScene(
+  "account-reset-code",
+  async (openApp) => {
+    const page = await openApp(null, "/reset-password");
+    await getField(page, "Email").fill(getLogin("member").email);
+    await clickButton(page, "Send code");
+    await getField(page, "6-digit code").fill("482915");
+    await getField(page, "New password").fill("lamp river october");
+    return page;
+  },
+  { isMain: true },
+);
 
 defineScene("account-password-incorrect", async (openApp) => {
   const page = await openApp("approver", "/account");
@@ -43,12 +54,6 @@ defineScene("account-password-incorrect", async (openApp) => {
   await getField(page, "New password").fill("lamp river october");
   await clickButton(page, "Change password");
   await page.getByText("That password isn’t right.").waitFor();
-  return page;
-});
-
-defineScene("account-deletion", async (openApp) => {
-  const page = await openApp("approver", "/delete-account");
-  await page.getByText("This can’t be undone").waitFor();
   return page;
 });
 

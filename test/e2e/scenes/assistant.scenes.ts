@@ -4,9 +4,10 @@ import type { Schemas } from "../../../src/types/schemas";
 import { signIn } from "../support/apiSession";
 import { attachPhoto, openChat, REPLY_TIMEOUT, sendMessage, waitForDraft } from "../support/assistant";
 import { clickButton, getField } from "../support/forms";
-import { delayRequests, failRequests, setAirplaneMode, stubRequests } from "../support/network";
+import { stubRequests } from "../support/network";
 import { CAMPAIGN_NAME } from "../support/proposals";
 import { defineScene } from "../support/scene";
+import { defineScreen } from "../support/screenScenes";
 import type { OpenApp } from "../support/test";
 
 /** Opens a chat of these messages, oldest first, for states that the demo model does not produce. */
@@ -25,6 +26,15 @@ async function openBudgetDraft(openApp: OpenApp): Promise<Page> {
   return page;
 }
 
+async function openPlanDraft(openApp: OpenApp): Promise<Page> {
+  const page = await openChat(openApp, "member");
+  await attachPhoto(page);
+  await sendMessage(page, "Plan a campaign for Alder & Pine Outdoor");
+  await waitForDraft(page);
+  await page.getByText(/United States/).waitFor();
+  return page;
+}
+
 async function openApprovedDraft(openApp: OpenApp): Promise<Page> {
   const page = await openBudgetDraft(openApp);
   const response = page.waitForResponse((response) => response.url().endsWith("/send") && response.status() === 201);
@@ -34,10 +44,10 @@ async function openApprovedDraft(openApp: OpenApp): Promise<Page> {
   return page;
 }
 
-defineScene("assistant-start", async (openApp) => {
-  const page = await openApp("member", "/assistant");
-  await page.getByText("What would you like to know?").waitFor();
-  return page;
+defineScreen("assistant", {
+  open: (openApp) => openApp("member", "/assistant"),
+  readyText: "What would you like to know?",
+  dataPath: "/assistant/messages",
 });
 
 defineScene("assistant-consent", async (openApp) => {
@@ -57,7 +67,7 @@ defineScene("assistant-answers", async (openApp) => {
   return page;
 });
 
-defineScene("assistant-draft", openBudgetDraft);
+defineScene("assistant-draft", openBudgetDraft, { isMain: true });
 
 defineScene("assistant-draft-approved", openApprovedDraft);
 
@@ -68,12 +78,12 @@ defineScene("assistant-proposal-detail", async (openApp) => {
   return page;
 });
 
-defineScene("assistant-plan", async (openApp) => {
-  const page = await openChat(openApp, "member");
-  await attachPhoto(page);
-  await sendMessage(page, "Plan a campaign for Alder & Pine Outdoor");
-  await waitForDraft(page);
-  await page.getByText(/United States/).waitFor();
+defineScene("assistant-plan", openPlanDraft);
+
+defineScene("assistant-plan-form", async (openApp) => {
+  const page = await openPlanDraft(openApp);
+  await page.getByRole("button", { name: /^Edit draft/ }).click();
+  await page.getByText("Identity and tracking").waitFor();
   return page;
 });
 
@@ -105,33 +115,10 @@ defineScene("assistant-options", async (openApp) => {
   return page;
 });
 
-defineScene("assistant-offline", async (openApp) => {
-  const page = await openBudgetDraft(openApp);
-  await setAirplaneMode(page, true);
-  await page.getByPlaceholder("Available when you’re online").waitFor();
-  return page;
-});
-
 defineScene("assistant-not-set-up", async (openApp) => {
   const page = await openApp("member", "/assistant", {
     beforeLoad: (page) => stubRequests(page, "/assistant", { providerName: null, hasConsent: false }),
   });
   await page.getByText("The assistant isn’t set up").waitFor();
-  return page;
-});
-
-defineScene("assistant-loading", async (openApp) => {
-  const page = await openApp("member", "/assistant", {
-    beforeLoad: (page) => delayRequests(page, "/assistant/messages"),
-  });
-  await page.getByRole("button", { name: "Assistant options" }).waitFor();
-  return page;
-});
-
-defineScene("assistant-error", async (openApp) => {
-  const page = await openApp("member", "/assistant", {
-    beforeLoad: (page) => failRequests(page, "/assistant/messages"),
-  });
-  await page.getByRole("button", { name: "Try again" }).waitFor();
   return page;
 });

@@ -10,11 +10,15 @@ async function openVerifyScreen(openApp: OpenApp) {
   return page;
 }
 
-defineScene("sign-in", async (openApp) => {
-  const page = await openApp(null);
-  await page.getByText("Welcome back").waitFor();
-  return page;
-});
+defineScene(
+  "sign-in",
+  async (openApp) => {
+    const page = await openApp(null);
+    await page.getByText("Welcome back").waitFor();
+    return page;
+  },
+  { isMain: true },
+);
 
 defineScene("sign-in-error", async (openApp) => {
   const page = await openApp(null);
@@ -23,11 +27,15 @@ defineScene("sign-in-error", async (openApp) => {
   return page;
 });
 
-defineScene("sign-up", async (openApp) => {
-  const page = await openApp(null, "/sign-up");
-  await fillSignUpForm(page);
-  return page;
-});
+defineScene(
+  "sign-up",
+  async (openApp) => {
+    const page = await openApp(null, "/sign-up");
+    await fillSignUpForm(page);
+    return page;
+  },
+  { isMain: true },
+);
 
 defineScene("sign-up-invalid", async (openApp) => {
   const page = await openApp(null, "/sign-up");
@@ -37,11 +45,15 @@ defineScene("sign-up-invalid", async (openApp) => {
   return page;
 });
 
-defineScene("verify-code", async (openApp) => {
-  const page = await openVerifyScreen(openApp);
-  await getField(page, "6-digit code").fill("482");
-  return page;
-});
+defineScene(
+  "verify-code",
+  async (openApp) => {
+    const page = await openVerifyScreen(openApp);
+    await getField(page, "6-digit code").fill("482");
+    return page;
+  },
+  { isMain: true },
+);
 
 defineScene("verify-code-error", async (openApp) => {
   const page = await openVerifyScreen(openApp);

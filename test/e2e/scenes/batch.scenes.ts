@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { signIn } from "../support/apiSession";
-import { postBatch, replaceOpenProposals, reviewAll } from "../support/batches";
+import { postBatch, replaceOpenProposals } from "../support/batches";
 import { graphApi } from "../support/fakes";
 import { clickButton } from "../support/forms";
-import { failRequests } from "../support/network";
 import { moveExpiryToPast } from "../support/proposals";
 import { defineScene } from "../support/scene";
+import { defineScreen, waitForText } from "../support/screenScenes";
 
 async function addApprovedProposals(count: number) {
   const proposals = await replaceOpenProposals(count);
@@ -14,43 +14,48 @@ async function addApprovedProposals(count: number) {
   return proposals;
 }
 
-defineScene("batch-selection", async (openApp) => {
-  const page = await openApp("admin", "/approvals");
-  await clickButton(page, "Select");
-  await page.getByRole("checkbox", { disabled: false }).first().click();
-  await page.getByText("1 selected").waitFor();
-  return page;
+defineScreen("batch-summary", {
+  async open(openApp) {
+    const proposalIds = (await replaceOpenProposals(6)).map(({ id }) => id);
+    return openApp("admin", `/batches/new?action=approve&ids=${proposalIds.join(",")}`);
+  },
+  readyText: "6 changes",
+  dataPath: "/batches/summary",
+  hasStoppedState: true,
 });
 
-defineScene("batch-summary", async (openApp) => {
-  await replaceOpenProposals(6);
-  const page = await openApp("admin", "/approvals");
-  await reviewAll(page, 6);
-  await page.getByText("6 changes").waitFor();
-  return page;
+defineScreen("batch-results", {
+  async open(openApp) {
+    const [proposals, session] = [await addApprovedProposals(5), await signIn("admin")];
+    moveExpiryToPast(proposals[1].id);
+    await graphApi.addFault({ method: "POST", path: `*${proposals[2].campaign.externalId}`, error: "budget_too_low" });
+    return openApp(session, `/batches/${(await postBatch(session, "apply", proposals)).id}`);
+  },
+  readyText: "3 of 5 applied",
+  dataPath: /^\/batches\/./,
 });
 
-defineScene("batch-summary-error", async (openApp) => {
-  const path = "/batches/new?action=approve&ids=1";
-  const page = await openApp("admin", path, { beforeLoad: (page) => failRequests(page, "/batches/summary") });
-  await page.getByRole("button", { name: "Try again" }).waitFor();
-  return page;
-});
+defineScene("batch-summary-empty", async (openApp) =>
+  waitForText(await openApp("admin", "/batches/new?action=approve"), "Nothing selected"),
+);
+
+defineScene(
+  "batch-selection",
+  async (openApp) => {
+    const page = await openApp("admin", "/approvals");
+    await clickButton(page, "Select");
+    await page.getByRole("checkbox", { disabled: false }).first().click();
+    await page.getByText("1 selected").waitFor();
+    return page;
+  },
+  { isMain: true },
+);
 
 defineScene("batch-progress", async (openApp) => {
   const [proposals, session] = [await addApprovedProposals(5), await signIn("admin")];
   await graphApi.addFault({ method: "GET", path: "*act_*", error: "rate_limited", skip_count: 2, count: null });
   const page = await openApp(session, `/batches/${(await postBatch(session, "apply", proposals)).id}`);
   await page.getByText("request limit").first().waitFor();
-  return page;
-});
-
-defineScene("batch-results", async (openApp) => {
-  const [proposals, session] = [await addApprovedProposals(5), await signIn("admin")];
-  moveExpiryToPast(proposals[1].id);
-  await graphApi.addFault({ method: "POST", path: `*${proposals[2].campaign.externalId}`, error: "budget_too_low" });
-  const page = await openApp(session, `/batches/${(await postBatch(session, "apply", proposals)).id}`);
-  await page.getByText("3 of 5 applied").waitFor();
   return page;
 });
 

@@ -1,14 +1,22 @@
+import { randomUUID } from "node:crypto";
+
 import { signIn } from "../support/apiSession";
-import { delayRequests, failRequests, stubRequests } from "../support/network";
+import { runSql } from "../support/database";
+import { getEnvironment } from "../support/environment";
 import { CAMPAIGN_NAME, findCampaign } from "../support/proposals";
 import { defineScene } from "../support/scene";
+import { defineScreen, EMPTY_PAGE, waitForText } from "../support/screenScenes";
 import { expect, type OpenApp } from "../support/test";
 
-async function openCampaign(openApp: OpenApp, name = CAMPAIGN_NAME) {
+const READY_TEXT = "vs. previous 7 days";
+
+async function navigateToCampaign(openApp: OpenApp, name = CAMPAIGN_NAME) {
   const session = await signIn("member");
-  const page = await openApp(session, `/campaigns/${(await findCampaign(session, name)).id}`);
-  await page.getByText("vs. previous 7 days").waitFor();
-  return page;
+  return openApp(session, `/campaigns/${(await findCampaign(session, name)).id}`);
+}
+
+async function openCampaign(openApp: OpenApp, name = CAMPAIGN_NAME) {
+  return waitForText(await navigateToCampaign(openApp, name), READY_TEXT);
 }
 
 async function openBudgetSheet(openApp: OpenApp, amountText: string) {
@@ -20,11 +28,28 @@ async function openBudgetSheet(openApp: OpenApp, amountText: string) {
   return page;
 }
 
-defineScene("campaigns-list", async (openApp) => {
-  const page = await openApp("member", "/campaigns");
-  await page.getByText(/\d purchases/).first().waitFor();
-  return page;
+defineScreen("campaigns", {
+  open: (openApp) => openApp("member", "/campaigns"),
+  readyText: /\d purchases/,
+  dataPath: "/campaigns",
+  empty: { response: EMPTY_PAGE, title: "No campaigns yet" },
 });
+
+defineScreen("campaign", {
+  open: navigateToCampaign,
+  readyText: READY_TEXT,
+  dataPath: /^\/campaigns\/./,
+  hasStoppedState: true,
+});
+
+defineScene("campaign-no-permission", async (openApp) => {
+  runSql(getEnvironment().databaseName, "UPDATE memberships SET perms = '{}' WHERE role = 'member'");
+  return waitForText(await openCampaign(openApp), "Your role can’t propose changes");
+});
+
+defineScene("campaign-no-access", async (openApp) =>
+  waitForText(await openApp("member", `/campaigns/${randomUUID()}`), "This isn’t available"),
+);
 
 defineScene("campaigns-account-filter", async (openApp) => {
   const page = await openApp("member", "/campaigns");
@@ -33,29 +58,8 @@ defineScene("campaigns-account-filter", async (openApp) => {
   return page;
 });
 
-defineScene("campaigns-loading", async (openApp) => {
-  const page = await openApp("member", "/campaigns", { beforeLoad: (page) => delayRequests(page, "/campaigns") });
-  await page.getByRole("progressbar").waitFor();
-  return page;
-});
-
-defineScene("campaigns-empty", async (openApp) => {
-  const page = await openApp("member", "/campaigns", {
-    beforeLoad: (page) => stubRequests(page, "/campaigns", { items: [], nextCursor: null }),
-  });
-  await page.getByText("No campaigns yet").waitFor();
-  return page;
-});
-
-defineScene("campaigns-error", async (openApp) => {
-  const page = await openApp("member", "/campaigns", { beforeLoad: (page) => failRequests(page, "/campaigns") });
-  await page.getByText("Couldn’t load this").waitFor();
-  return page;
-});
-
-defineScene("campaign-detail", (openApp) => openCampaign(openApp));
-defineScene("campaign-detail-ad-set-budgets", (openApp) => openCampaign(openApp, "Home Office | Prospecting"));
-defineScene("campaign-detail-lifetime-budget", (openApp) => openCampaign(openApp, "Indoor Trainers"));
+defineScene("campaign-ad-set-budgets", (openApp) => openCampaign(openApp, "Home Office | Prospecting"));
+defineScene("campaign-lifetime-budget", (openApp) => openCampaign(openApp, "Indoor Trainers"));
 
 defineScene("propose-pause", async (openApp) => {
   const page = await openCampaign(openApp);
@@ -64,7 +68,7 @@ defineScene("propose-pause", async (openApp) => {
   return page;
 });
 
-defineScene("propose-budget", (openApp) => openBudgetSheet(openApp, "1.020,50"));
+defineScene("propose-budget", (openApp) => openBudgetSheet(openApp, "1020"), { isMain: true });
 
 defineScene("propose-ambiguous-amount", async (openApp) => {
   const page = await openBudgetSheet(openApp, "1.020");

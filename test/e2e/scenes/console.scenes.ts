@@ -13,30 +13,33 @@ import {
 import { runSql } from "../support/database";
 import { getEnvironment } from "../support/environment";
 import { clickButton, fillSignUpForm, submitSignInForm } from "../support/forms";
-import { defineScene } from "../support/scene";
+import { capturePage, sceneTest } from "../support/scene";
 
 const VIEWPORTS = { laptop: LAPTOP_VIEWPORT, phone: { width: 390, height: 844 } };
 const MAX_CAPTURE_HEIGHT = 1800;
 
 type Step = string | RegExp | ((page: Page) => Promise<unknown>);
 
-/** Declares a scene for each viewport. A text or pattern in steps is the name of a link to follow. */
+/** Declares a scene in each viewport and theme. A text or pattern in steps is the name of a link to follow. */
 function defineConsoleScene(name: string, role: Role | undefined, ...steps: Step[]): void {
-  for (const [device, viewport] of Object.entries(VIEWPORTS)) {
-    defineScene(`console-${name}-${device}`, async (openApp) => {
-      const page = await openConsole(openApp, role);
+  sceneTest(`console-${name}`, async ({ openApp }) => {
+    const page = await openConsole(openApp, role);
+    for (const step of steps) {
+      await (typeof step === "function" ? step(page) : clickLink(page, step));
+      await page.waitForLoadState();
+    }
+    await page.mouse.move(0, 0);
+    for (const [device, viewport] of Object.entries(VIEWPORTS)) {
       await page.setViewportSize(viewport);
-      for (const step of steps) {
-        await (typeof step === "function" ? step(page) : clickLink(page, step));
-        await page.waitForLoadState();
-      }
-      await page.mouse.move(0, 0);
       const pageHeight = await page.evaluate(() => document.documentElement.scrollHeight);
       await page.setViewportSize({ width: viewport.width, height: Math.min(pageHeight, MAX_CAPTURE_HEIGHT) });
       await page.evaluate(() => window.scrollTo(0, 0));
-      return page;
-    });
-  }
+      for (const colorScheme of ["light", "dark"] as const) {
+        await page.emulateMedia({ colorScheme });
+        await capturePage(page, `${name}-${device}-${colorScheme}`, "console");
+      }
+    }
+  });
 }
 
 const pressButton = (name: string) => (page: Page) => clickButton(page, name);

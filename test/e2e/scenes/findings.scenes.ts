@@ -5,8 +5,9 @@ import type { Schemas } from "@/types/schemas";
 
 import { signIn } from "../support/apiSession";
 import { clickButton } from "../support/forms";
-import { delayRequests, failRequests, setAirplaneMode, stubRequests } from "../support/network";
+import { stubRequests } from "../support/network";
 import { defineScene } from "../support/scene";
+import { defineScreen, EMPTY_PAGE } from "../support/screenScenes";
 import { expect, type OpenApp } from "../support/test";
 
 async function scrollToHeading(page: Page, name: string): Promise<Page> {
@@ -39,15 +40,18 @@ async function openAccountHealth(openApp: OpenApp, overrides: Partial<Schemas["A
   return page;
 }
 
-defineScene("findings-today", async (openApp) => scrollToHeading(await openApp("member", "/today"), "Findings"));
+defineScreen("findings", {
+  open: (openApp) => openApp("member", "/findings"),
+  readyText: "Spend without purchases",
+  dataPath: "/findings",
+  empty: { response: { ...EMPTY_PAGE, activeCount: 0, suppressedCount: 0 }, title: "Nothing needs attention" },
+});
 
-defineScene("findings-list", openFindings);
-
-defineScene("findings-list-end", async (openApp) => {
-  const page = await openFindings(openApp);
-  await page.getByText("Purchases above target cost").first().scrollIntoViewIfNeeded();
-  await page.getByText("Active without delivery").evaluate((title) => title.scrollIntoView());
-  return page;
+defineScreen("account-health", {
+  open: (openApp) => openApp("member", "/account-health"),
+  readyText: "Permission missing",
+  dataPath: "/accounts",
+  empty: { response: EMPTY_PAGE, title: "No ad accounts yet" },
 });
 
 defineScene("findings-snooze", async (openApp) => {
@@ -66,28 +70,14 @@ defineScene("findings-snoozed", async (openApp) => {
   return page;
 });
 
-defineScene("findings-empty", async (openApp) => {
-  const emptyPage = { items: [], nextCursor: null, activeCount: 0, suppressedCount: 0 };
-  const page = await openApp("member", "/findings", {
-    beforeLoad: (page) => stubRequests(page, "/findings", emptyPage),
-  });
-  await page.getByText("Nothing needs attention").waitFor();
-  return page;
-});
-
-defineScene("findings-offline", async (openApp) => {
-  const page = await openFindings(openApp);
-  await setAirplaneMode(page, true);
-  await expect(page.getByRole("button", { name: /^Snooze, Spend up/ })).toBeDisabled();
-  return page;
-});
-
 defineScene("findings-campaign", async (openApp) =>
   scrollToHeading(await openCampaign(openApp, "Vitamin C Serum | Prospecting"), "Findings"),
 );
 
-defineScene("impact-campaign", async (openApp) =>
-  scrollToHeading(await openCampaign(openApp, "Modular Sofa | Launch"), "Impact"),
+defineScene(
+  "impact-campaign",
+  async (openApp) => scrollToHeading(await openCampaign(openApp, "Modular Sofa | Launch"), "Impact"),
+  { isMain: true },
 );
 
 defineScene("impact-proposal", async (openApp) => {
@@ -101,28 +91,10 @@ defineScene("impact-proposal", async (openApp) => {
   return page;
 });
 
-defineScene("account-health", async (openApp) => {
-  const page = await openApp("member", "/account-health");
-  await page.getByText("Permission missing").waitFor();
-  return page;
-});
-
 defineScene("account-health-healthy", (openApp) => openAccountHealth(openApp, []));
 
 defineScene("account-health-restricted", async (openApp) => {
   const syncDeferredUntil = addMinutes(Date.now(), 20).toISOString();
   const page = await openAccountHealth(openApp, [{ accountStatus: "disabled" }, { syncDeferredUntil }]);
   return scrollToHeading(page, "Disabled by Meta");
-});
-
-defineScene("account-health-loading", async (openApp) => {
-  const page = await openApp("member", "/account-health", { beforeLoad: (page) => delayRequests(page, "/accounts") });
-  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
-  return page;
-});
-
-defineScene("account-health-error", async (openApp) => {
-  const page = await openApp("member", "/account-health", { beforeLoad: (page) => failRequests(page, "/accounts") });
-  await page.getByRole("button", { name: "Try again" }).waitFor();
-  return page;
 });

@@ -3,9 +3,10 @@ import type { Page } from "@playwright/test";
 import type { Schemas } from "../../../src/types/schemas";
 import { signIn } from "../support/apiSession";
 import { clickButton } from "../support/forms";
-import { delayRequests, failRequests, setAirplaneMode, stubRequests } from "../support/network";
+import { stubRequests } from "../support/network";
 import { findProposal } from "../support/proposals";
 import { defineScene } from "../support/scene";
+import { defineScreen } from "../support/screenScenes";
 import { expect, type OpenApp } from "../support/test";
 
 type Summary = Schemas["MetricsSummary"];
@@ -33,7 +34,12 @@ async function openChangedCampaign(openApp: OpenApp) {
   return page;
 }
 
-defineScene("today", openToday);
+defineScreen("today", {
+  open: (openApp) => openApp("approver", "/today"),
+  readyText: "Daily trend",
+  dataPath: SUMMARY_PATH,
+  hasStoppedState: true,
+});
 
 defineScene("today-so-far", async (openApp) => {
   const page = await openToday(openApp);
@@ -105,25 +111,6 @@ defineScene("today-no-delivery", async (openApp) => {
 defineScene("today-empty", async (openApp) => {
   const page = await openChangedSummary(openApp, (summary) => ({ ...summary, currency: null, currencies: [] }));
   await page.getByText("No ad accounts yet").waitFor();
-  return page;
-});
-
-defineScene("today-loading", async (openApp) => {
-  const page = await openApp("approver", "/today", { beforeLoad: (page) => delayRequests(page, SUMMARY_PATH) });
-  await page.getByRole("button", { name: /^Waiting, \d/ }).waitFor();
-  return page;
-});
-
-defineScene("today-error", async (openApp) => {
-  const page = await openApp("approver", "/today", { beforeLoad: (page) => failRequests(page, SUMMARY_PATH) });
-  await page.getByText("Couldn’t load this").waitFor();
-  return page;
-});
-
-defineScene("today-offline", async (openApp) => {
-  const page = await openToday(openApp);
-  await setAirplaneMode(page, true);
-  await page.getByText("You’re offline").waitFor();
   return page;
 });
 

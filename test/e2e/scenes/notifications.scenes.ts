@@ -1,24 +1,29 @@
 import type { Page } from "@playwright/test";
 
 import { signIn } from "../support/apiSession";
-import { delayRequests, failRequests, setAirplaneMode, stubRequests } from "../support/network";
+import { stubRequests } from "../support/network";
+import { stopWrites } from "../support/proposals";
 import { defineScene } from "../support/scene";
+import { defineScreen, waitForText } from "../support/screenScenes";
 
 const setPermission = (permission: string) => async (page: Page) => {
   await page.addInitScript((value) => localStorage.setItem("fakeNotificationPermission", value), permission);
 };
 
-const waitForText = (page: Page, text: string | RegExp) => page.getByText(text).first().waitFor();
+defineScreen("notifications-inbox", {
+  open: (openApp) => openApp("owner", "/notifications"),
+  readyText: "asked for approval",
+  dataPath: "/notifications",
+});
 
-defineScene("notifications-inbox", async (openApp) => {
-  const page = await openApp("owner", "/notifications");
-  await waitForText(page, /asked for approval/);
-  return page;
+defineScreen("notifications-preferences", {
+  open: (openApp) => openApp("approver", "/notification-preferences"),
+  readyText: "Ready to apply",
+  dataPath: "/me/notification-preferences",
 });
 
 defineScene("notifications-inbox-proposer", async (openApp) => {
-  const { api, orgId } = await signIn("admin");
-  await api.post(`/orgs/${orgId}/stop`, { writeStopped: true });
+  await stopWrites();
   const page = await openApp("member", "/notifications");
   await waitForText(page, /stopped all writes/);
   return page;
@@ -35,30 +40,6 @@ defineScene("notifications-inbox-empty", async (openApp) => {
   return page;
 });
 
-defineScene("notifications-inbox-loading", async (openApp) => {
-  const page = await openApp("member", "/notifications", {
-    beforeLoad: (loadingPage) => delayRequests(loadingPage, "/notifications"),
-  });
-  await page.getByLabel("Loading").waitFor();
-  return page;
-});
-
-defineScene("notifications-inbox-error", async (openApp) => {
-  const page = await openApp("member", "/notifications", {
-    beforeLoad: (loadingPage) => failRequests(loadingPage, "/notifications"),
-  });
-  await waitForText(page, "Couldn’t load this");
-  return page;
-});
-
-defineScene("notifications-inbox-offline", async (openApp) => {
-  const page = await openApp("approver", "/notifications");
-  await waitForText(page, /asked for approval/);
-  await setAirplaneMode(page, true);
-  await waitForText(page, "You’re offline");
-  return page;
-});
-
 defineScene("notifications-permission-prompt", async (openApp) => {
   const page = await openApp("approver", "/approvals", { beforeLoad: setPermission("undetermined") });
   await page.getByRole("button", { name: "Not now" }).click({ trial: true });
@@ -69,12 +50,6 @@ defineScene("notifications-permission-prompt", async (openApp) => {
 defineScene("notifications-permission-denied", async (openApp) => {
   const page = await openApp("approver", "/notifications", { beforeLoad: setPermission("denied") });
   await waitForText(page, /asked for approval/);
-  return page;
-});
-
-defineScene("notifications-preferences", async (openApp) => {
-  const page = await openApp("approver", "/notification-preferences");
-  await waitForText(page, "Ready to apply");
   return page;
 });
 

@@ -3,10 +3,13 @@ import type { Page } from "@playwright/test";
 import { signIn } from "../support/apiSession";
 import { graphApi } from "../support/fakes";
 import { clickButton } from "../support/forms";
-import { failRequests, setAirplaneMode } from "../support/network";
+import { failRequests } from "../support/network";
 import { findProposal } from "../support/proposals";
 import { defineScene } from "../support/scene";
+import { defineScreen, EMPTY_PAGE } from "../support/screenScenes";
 import type { OpenApp } from "../support/test";
+
+const FORM_PATH = "/plans/new?copyOf=";
 
 async function scrollToHeading(page: Page, name: string): Promise<Page> {
   await page.getByRole("heading", { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
@@ -16,13 +19,8 @@ async function scrollToHeading(page: Page, name: string): Promise<Page> {
 /** Opens the screen whose path is pathPrefix followed by the id of the seeded plan. */
 async function openSeededPlan(openApp: OpenApp, pathPrefix: string): Promise<Page> {
   const session = await signIn("admin");
-  const page = await openApp(session, pathPrefix + (await findProposal(session, "waiting", "campaign_plan")).id);
-  await page.getByText("Alder & Pine Outdoor").nth(2).waitFor();
-  await page.getByRole("img", { name: "The ad’s photo" }).first().waitFor();
-  return page;
+  return openApp(session, pathPrefix + (await findProposal(session, "waiting", "campaign_plan")).id);
 }
-
-const openFilledForm = (openApp: OpenApp) => openSeededPlan(openApp, "/plans/new?copyOf=");
 
 async function applySeededPlan(openApp: OpenApp, expectedText: string, fault?: object): Promise<Page> {
   const session = await signIn("admin");
@@ -35,12 +33,17 @@ async function applySeededPlan(openApp: OpenApp, expectedText: string, fault?: o
   return page;
 }
 
-defineScene("plan-form", openFilledForm);
-defineScene("plan-form-audience", async (openApp) => scrollToHeading(await openFilledForm(openApp), "Audience"));
-defineScene("plan-form-ad", async (openApp) => scrollToHeading(await openFilledForm(openApp), "Ads"));
+defineScreen("plan-form", {
+  open: (openApp) => openSeededPlan(openApp, FORM_PATH),
+  readyText: "Sponsored",
+  dataPath: "/accounts",
+  empty: { response: EMPTY_PAGE, title: "No ad account to plan for" },
+});
+
+defineScreen("plan-waiting", { open: (openApp) => openSeededPlan(openApp, "/proposals/"), readyText: "Sponsored" });
 
 defineScene("plan-form-countries", async (openApp) => {
-  const page = await openFilledForm(openApp);
+  const page = await openSeededPlan(openApp, FORM_PATH);
   await page.getByRole("button", { name: "Countries" }).click();
   await page.getByLabel("Search countries").fill("united");
   await page.getByRole("checkbox", { name: "United Kingdom" }).click();
@@ -62,20 +65,6 @@ defineScene("plan-form-options-error", async (openApp) => {
   return scrollToHeading(page, "Identity and tracking");
 });
 
-defineScene("plan-form-offline", async (openApp) => {
-  const page = await openFilledForm(openApp);
-  await setAirplaneMode(page, true);
-  await page.getByText("You can send this once you’re back online.").waitFor();
-  return page;
-});
-
-defineScene("plan-waiting", (openApp) => openSeededPlan(openApp, "/proposals/"));
-defineScene("plan-waiting-values", async (openApp) =>
-  scrollToHeading(await openSeededPlan(openApp, "/proposals/"), "Campaign"),
-);
-defineScene("plan-waiting-ads", async (openApp) =>
-  scrollToHeading(await openSeededPlan(openApp, "/proposals/"), "Ads"),
-);
 defineScene("plan-applying", (openApp) =>
   applySeededPlan(openApp, "Step 6 of 8", { path: "*/adsets", error: "server_error" }),
 );

@@ -1,30 +1,55 @@
+import { randomUUID } from "node:crypto";
+
 import { type Role, signIn } from "../support/apiSession";
 import { confirmDeviceCheck } from "../support/fakes";
-import { delayRequests, failRequests, setAirplaneMode, stubRequests } from "../support/network";
-import { findProposal } from "../support/proposals";
+import { stubRequests } from "../support/network";
+import { findProposal, stopWrites } from "../support/proposals";
 import { defineScene } from "../support/scene";
+import { defineScreen, waitForText } from "../support/screenScenes";
 import { expect, type OpenApp } from "../support/test";
 
-async function openProposal(openApp: OpenApp, role: Role, state: string, type?: string) {
+async function navigateToProposal(openApp: OpenApp, role: Role, state: string, type?: string) {
   const session = await signIn(role);
-  const page = await openApp(session, `/proposals/${(await findProposal(session, state, type)).id}`);
+  return openApp(session, `/proposals/${(await findProposal(session, state, type)).id}`);
+}
+
+async function openProposal(openApp: OpenApp, role: Role, state: string, type?: string) {
+  const page = await navigateToProposal(openApp, role, state, type);
   await page.getByRole("heading", { name: "History" }).waitFor();
   return page;
 }
 
-for (const tab of ["waiting", "to_apply", "decided"]) {
+defineScreen("approvals", {
+  open: (openApp) => openApp("admin", "/approvals"),
+  readyText: "Needs your decision",
+  dataPath: /^\/proposals/,
+  hasStoppedState: true,
+});
+
+defineScreen("proposal", {
+  open: (openApp) => navigateToProposal(openApp, "admin", "waiting", "set_daily_budget"),
+  readyText: "History",
+  dataPath: /^\/proposals\/./,
+  hasStoppedState: true,
+});
+
+defineScene("approvals-no-permission", async (openApp) =>
+  waitForText(await openApp("member", "/approvals"), "Waiting for an approver"),
+);
+
+defineScene("proposal-no-permission", (openApp) => openProposal(openApp, "applier", "waiting", "pause"));
+
+defineScene("proposal-no-access", async (openApp) =>
+  waitForText(await openApp("member", `/proposals/${randomUUID()}`), "This isn’t available"),
+);
+
+for (const tab of ["to_apply", "decided"]) {
   defineScene(`approvals-${tab.replace("_", "-")}`, async (openApp) => {
     const page = await openApp("admin", `/approvals?tab=${tab}`);
     await page.getByRole("button", { name: "Proposed by" }).first().waitFor();
     return page;
   });
 }
-
-defineScene("approvals-loading", async (openApp) => {
-  const page = await openApp("admin", "/approvals", { beforeLoad: (page) => delayRequests(page, /^\/proposals/) });
-  await page.getByRole("progressbar").waitFor();
-  return page;
-});
 
 defineScene("approvals-empty", async (openApp) => {
   const page = await openApp("admin", "/approvals", {
@@ -42,14 +67,6 @@ defineScene("approvals-empty", async (openApp) => {
   return page;
 });
 
-defineScene("approvals-error", async (openApp) => {
-  const page = await openApp("admin", "/approvals", { beforeLoad: (page) => failRequests(page, /^\/proposals/) });
-  await page.getByText("Couldn’t load this").waitFor();
-  return page;
-});
-
-defineScene("proposal-waiting", (openApp) => openProposal(openApp, "admin", "waiting", "set_daily_budget"));
-
 for (const state of ["approved", "applying", "applied", "rejected", "failed", "expired", "out_of_date"]) {
   defineScene(`proposal-${state.replaceAll("_", "-")}`, (openApp) => openProposal(openApp, "applier", state));
 }
@@ -61,19 +78,11 @@ defineScene("proposal-reject-sheet", async (openApp) => {
   return page;
 });
 
-defineScene("proposal-writes-stopped", async (openApp) => {
-  const { api, orgId } = await signIn("admin");
-  await api.post(`/orgs/${orgId}/stop`, { writeStopped: true });
+defineScene("proposal-apply-refused", async (openApp) => {
+  await stopWrites();
   const page = await openProposal(openApp, "applier", "approved", "pause");
   await page.getByRole("button", { name: "Apply" }).click();
   await confirmDeviceCheck(page);
   await page.getByText("Nothing was sent to Meta.").waitFor();
-  return page;
-});
-
-defineScene("proposal-offline", async (openApp) => {
-  const page = await openProposal(openApp, "approver", "waiting");
-  await setAirplaneMode(page, true);
-  await page.getByText("You’re offline").waitFor();
   return page;
 });

@@ -1,9 +1,8 @@
 import { signIn } from "../support/apiSession";
 import { stubRequests } from "../support/network";
 import { defineScene } from "../support/scene";
+import { defineScreen, EMPTY_PAGE, waitForText } from "../support/screenScenes";
 import type { OpenApp } from "../support/test";
-
-const EMPTY_PAGE = { items: [], nextCursor: null };
 
 async function openScopePicker(openApp: OpenApp, emptyPath?: string) {
   return openApp({ ...(await signIn("approver")), orgId: null }, "/scope", {
@@ -11,26 +10,31 @@ async function openScopePicker(openApp: OpenApp, emptyPath?: string) {
   });
 }
 
-defineScene("scope-organization", async (openApp) => {
-  const page = await openScopePicker(openApp);
-  await page.getByRole("radio").waitFor();
-  return page;
-});
-
-defineScene("scope-accounts", async (openApp) => {
+async function openBusinessManagerStep(openApp: OpenApp) {
   const page = await openScopePicker(openApp);
   await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByText("Connected to Meta").waitFor();
-  await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByRole("checkbox").nth(2).click();
-  return page;
+  return waitForText(page, "Connected to Meta");
+}
+
+defineScreen("scope-organization", {
+  open: openScopePicker,
+  readyText: "Choose the team you work with",
+  dataPath: "/orgs",
+  empty: { response: EMPTY_PAGE, title: "Check again" },
 });
 
-defineScene("scope-no-organization", async (openApp) => {
-  const page = await openScopePicker(openApp, "/orgs");
-  await page.getByText("Check again").waitFor();
-  return page;
-});
+defineScene("scope-business-manager", openBusinessManagerStep);
+
+defineScene(
+  "scope-accounts",
+  async (openApp) => {
+    const page = await openBusinessManagerStep(openApp);
+    await page.getByRole("button", { name: "Continue" }).click();
+    await page.getByRole("checkbox").nth(2).click();
+    return page;
+  },
+  { isMain: true },
+);
 
 defineScene("scope-no-connection", async (openApp) => {
   const page = await openScopePicker(openApp, "/business-managers");

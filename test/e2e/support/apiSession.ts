@@ -5,6 +5,7 @@ import axios, { type AxiosInstance } from "axios";
 
 import { getEnvironment } from "./environment";
 import { ROOT_DIRECTORY } from "./paths";
+import { recordRequest } from "./serverState";
 
 export type Role = "owner" | "admin" | "approver" | "applier" | "member";
 
@@ -29,8 +30,15 @@ export function getLogin(role: Role): Login {
   return login;
 }
 
-export const createHttpClient = (baseURL: string): AxiosInstance =>
-  axios.create({ baseURL, proxy: false, paramsSerializer: { indexes: null } });
+export function createHttpClient(baseURL: string): AxiosInstance {
+  const client = axios.create({ baseURL, proxy: false, paramsSerializer: { indexes: null } });
+  client.interceptors.request.use((request) => {
+    // A sign-in only adds a device session. The scenes that list sessions reset the server themselves.
+    if (request.url !== "/auth/login") recordRequest(request.method ?? "get");
+    return request;
+  });
+  return client;
+}
 
 /** Starts a new device session for the seeded user with role. */
 export async function signIn(role: Role, deviceName = "iPhone 16"): Promise<ApiSession> {

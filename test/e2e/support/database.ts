@@ -1,5 +1,7 @@
 import { execFileSync } from "node:child_process";
 
+import { serverState } from "./serverState";
+
 const SERVER_URL = process.env.DATABASE_URL ?? "postgresql:///countersign_dev";
 
 /** Returns the URL of databaseName on the PostgreSQL server of DATABASE_URL. */
@@ -11,6 +13,7 @@ export function buildDatabaseUrl(databaseName: string): string {
 
 /** Runs each statement in its own transaction, and returns the rows as text. */
 export function runSql(databaseName: string, ...statements: string[]): string {
+  serverState.isModified = true;
   const options = ["--no-psqlrc", "--quiet", "--tuples-only", "--no-align", "--set", "ON_ERROR_STOP=1"];
   const commands = statements.flatMap((statement) => ["--command", statement]);
   const args = [...options, "--dbname", buildDatabaseUrl(databaseName), ...commands];

@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 
 import { restoreSnapshot } from "./database";
+import { serverState } from "./serverState";
 
 /** The addresses of one run. globalSetup passes them to the test process in E2E_ENVIRONMENT. */
 export interface Environment {
@@ -20,4 +21,5 @@ export async function resetServerState(): Promise<void> {
   const response = await fetch(`${graphApiUrl}/control/reset`, { method: "POST" });
   if (!response.ok) throw new Error(`POST /control/reset returned status=${response.status}`);
   restoreSnapshot(databaseName);
+  serverState.isModified = false;
 }

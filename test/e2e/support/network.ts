@@ -25,6 +25,23 @@ export function failRequests(page: Page, pattern: PathPattern): Promise<void> {
   return stubRequests(page, pattern, { code: "server_error", message: "Injected failure", details: {} }, 500);
 }
 
+/** Leaves matching requests pending. The returned function answers them, and all later ones, with status 500. */
+export async function holdRequests(page: Page, pattern: PathPattern): Promise<() => void> {
+  let failHeldRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failHeldRequests = resolve));
+  await failRequests(page, pattern);
+  await page.route(matchApiPath(pattern), (route) => failure.then(() => route.fallback()));
+  return failHeldRequests;
+}
+
+/** Passes every value in the API's JSON responses through reviver. */
+export async function rewriteResponses(page: Page, reviver: (key: string, value: unknown) => unknown): Promise<void> {
+  await page.route(matchApiPath(/^(?!\/images)/), async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: JSON.parse(await response.text(), reviver) });
+  });
+}
+
 /** Makes the API unreachable while the browser stays online, so that the page can still be reloaded. */
 export async function disconnectServer(page: Page): Promise<void> {
   await page.route(matchApiPath(/./), (route) => route.abort("connectionrefused"));

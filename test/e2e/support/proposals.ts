@@ -55,6 +55,11 @@ export async function fetchProposalState(proposalId: string): Promise<string> {
   return (await (await signIn("admin")).api.get(`/proposals/${proposalId}`)).data.state;
 }
 
+export async function stopWrites(): Promise<void> {
+  const { api, orgId } = await signIn("admin");
+  await api.post(`/orgs/${orgId}/stop`, { writeStopped: true });
+}
+
 /** Stands in for the passing of time. expires_at is immutable, so its trigger is off for this one transaction. */
 export function moveExpiryToPast(proposalId: string): void {
   runSql(

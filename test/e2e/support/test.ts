@@ -2,6 +2,8 @@ import { type BrowserContext, expect, type Page, test as baseTest } from "@playw
 
 import { type ApiSession, type Role, signIn } from "./apiSession";
 import { getEnvironment, resetServerState } from "./environment";
+import { recordRequest } from "./serverState";
+import { DEFAULT_DISPLAY, setSafeArea } from "./variants";
 
 type StoredSession = Pick<ApiSession, "accessToken" | "user"> & { orgId: string | null };
 
@@ -12,9 +14,6 @@ interface OpenAppOptions {
 
 /** Opens the app at path on a new device: signed in with a role or an existing session, or signed out with null. */
 export type OpenApp = (identity: Role | StoredSession | null, path?: string, options?: OpenAppOptions) => Promise<Page>;
-
-/** The status bar and home indicator of a 390x844 phone. */
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 const serializeSession = ({ accessToken, user, orgId }: StoredSession) => JSON.stringify({ accessToken, user, orgId });
 
@@ -44,8 +43,8 @@ export const test = baseTest.extend<{ seededServer: void; openApp: OpenApp }>({
       await context.addInitScript((url) => Object.assign(globalThis, { countersignApiUrl: url }), apiUrl);
 
       const page = await context.newPage();
-      const devTools = await context.newCDPSession(page);
-      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
+      await setSafeArea(page, DEFAULT_DISPLAY);
+      page.on("request", (request) => recordRequest(request.method()));
       page.on("pageerror", (error) => pageErrors.push(error));
       await beforeLoad?.(page);
       await page.goto(path);
