@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, Select, delete, select
 
 from countersign.assistant.consent import get_consented_model
 from countersign.assistant.drafts import DraftView, load_draft_views
 from countersign.assistant.errors import MessageIdConflictError, ReplyInProgressError, ReplyNotRetryableError
+from countersign.assistant.message_access import build_readable_filter
 from countersign.assistant.models import IS_UNFINISHED, ChatMessage, MessageRole, MessageState
 from countersign.assistant.reply_states import end_replies, fail_stalled_replies
 from countersign.assistant.tasks import write_reply
@@ -49,8 +50,7 @@ def build_chat_filter(membership: Membership) -> ColumnElement[bool]:
 def list_messages(membership: Membership, cursor: str | None, limit: int) -> Page[MessageView]:
     # The periodic task does the same, but not while every worker is down.
     fail_stalled_replies(build_chat_filter(membership))
-    statement = select(ChatMessage).where(build_chat_filter(membership)).execution_options(populate_existing=True)
-    page = select_page(statement, LATEST_FIRST, cursor, limit)
+    page = select_page(_select_readable_messages(membership), LATEST_FIRST, cursor, limit)
     drafts = load_draft_views(membership, [message.id for message in page.items])
     return Page([MessageView(message, drafts.get(message.id, [])) for message in page.items], page.next_cursor)
 
@@ -71,11 +71,12 @@ def ask_question(membership: Membership, question: Question) -> None:
 
     now = get_now()
     shared_values = {"org_id": membership.org_id, "user_id": membership.user_id, "created_at": now, "updated_at": now}
-    db.session.add(ChatMessage(role=MessageRole.USER, state=MessageState.COMPLETE, **vars(question), **shared_values))
+    question_values = vars(question) | {"account_ids": membership.account_ids}
+    db.session.add(ChatMessage(role=MessageRole.USER, state=MessageState.COMPLETE, **question_values, **shared_values))
     # The question takes the lower sequence_number.
     db.session.flush()
     reply = ChatMessage(id=uuid4(), role=MessageRole.ASSISTANT, locale=question.locale, revision=0, **shared_values)
-    _queue_reply(reply)
+    _queue_reply(membership, reply)
 
 
 def get_reply(user_id: UUID, reply_id: UUID) -> ChatMessage:
@@ -95,11 +96,11 @@ def retry_reply(membership: Membership, reply: ChatMessage) -> None:
     """Write the chat's latest reply again after it failed or was cancelled."""
     get_consented_model(membership.user_id)
     _lock_chat(membership)
-    statement = select(ChatMessage).where(build_chat_filter(membership)).order_by(ChatMessage.sequence_number.desc())
-    latest = db.session.scalar(statement.limit(1).execution_options(populate_existing=True))
+    statement = _select_readable_messages(membership).order_by(ChatMessage.sequence_number.desc())
+    latest = db.session.scalar(statement.limit(1))
     if latest is not reply or reply.state not in (MessageState.FAILED, MessageState.CANCELLED):
         raise ReplyNotRetryableError(f"reply_id={reply.id} is not the latest message, or has state={reply.state}")
-    _queue_reply(reply)
+    _queue_reply(membership, reply)
 
 
 def clear_chat(membership: Membership) -> None:
@@ -112,6 +113,11 @@ def clear_chat(membership: Membership) -> None:
     db.session.commit()
 
 
+def _select_readable_messages(membership: Membership) -> Select[ChatMessage]:
+    statement = select(ChatMessage).where(build_chat_filter(membership), build_readable_filter(membership.account_ids))
+    return statement.execution_options(populate_existing=True)
+
+
 def _lock_chat(membership: Membership) -> None:
     """Serialize the requests of one chat on its membership row, so that it has at most one unfinished reply."""
     fail_stalled_replies(build_chat_filter(membership))
@@ -119,9 +125,10 @@ def _lock_chat(membership: Membership) -> None:
     db.session.execute(statement.with_for_update(key_share=True))
 
 
-def _queue_reply(reply: ChatMessage) -> None:
+def _queue_reply(membership: Membership, reply: ChatMessage) -> None:
     reply.state, reply.attempt_id, reply.updated_at = MessageState.QUEUED, uuid4(), get_now()
     reply.text, reply.failure, reply.notices = "", None, []
+    reply.account_ids = membership.account_ids
     reply.revision += 1
     db.session.add(reply)
     emit_to_user("assistant.changed", reply.user_id, reply.org_id, reply.id)

@@ -88,6 +88,8 @@ class ChatMessage(Base):
     image_id: Mapped[UUID | None] = mapped_column(ForeignKey("images.id", ondelete="SET NULL"), index=True)
     locale: Mapped[str]
     state: Mapped[MessageState]
+    # Membership.account_ids when the message was written. Its text can concern any of these accounts.
+    account_ids: Mapped[list[UUID] | None]
     created_at: Mapped[datetime]
 
     # The remaining columns concern replies.

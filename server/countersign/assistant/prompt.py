@@ -7,6 +7,7 @@ from babel import Locale
 from PIL import Image as Pillow
 from sqlalchemy import select
 
+from countersign.assistant.message_access import build_readable_filter
 from countersign.assistant.models import ChatMessage, MessageRole, MessageState
 from countersign.core.assistant_model import ModelTurn, Turn, UserTurn
 from countersign.core.database import db
@@ -46,7 +47,7 @@ def load_history(reply: ChatMessage) -> list[Turn]:
     statement = (
         select(ChatMessage)
         .filter_by(org_id=reply.org_id, user_id=reply.user_id, state=MessageState.COMPLETE)
-        .where(ChatMessage.sequence_number < reply.sequence_number)
+        .where(ChatMessage.sequence_number < reply.sequence_number, build_readable_filter(reply.account_ids))
         .order_by(ChatMessage.sequence_number.desc())
         .limit(MAX_HISTORY_MESSAGE_COUNT)
     )

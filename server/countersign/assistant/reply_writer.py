@@ -7,6 +7,7 @@ from uuid import UUID
 
 from countersign.assistant.consent import get_consented_model
 from countersign.assistant.errors import AssistantNotConfiguredError, ConsentRequiredError
+from countersign.assistant.message_access import HAS_UNCHANGED_ACCESS
 from countersign.assistant.models import ChatMessage, MessageState, ReplyActivity, ReplyFailure
 from countersign.assistant.prompt import build_instructions, load_history
 from countersign.assistant.reply_states import emit_progress, end_replies, update_replies
@@ -26,7 +27,7 @@ logger = logging.getLogger(__name__)
 
 
 class AttemptEndedError(Exception):
-    """The reply was cancelled, retried or deleted while this attempt ran."""
+    """The reply was cancelled, retried or deleted, or its user's account access changed, while this attempt ran."""
 
 
 class ReplyFailedError(Exception):
@@ -117,7 +118,7 @@ class ReplyWriter:
         self.saved_at = get_now()
         if self.saved_at - self.started_at > MAX_REPLY_DURATION:
             raise ReplyFailedError(ReplyFailure.TIMED_OUT)
-        replies = update_replies(self.is_attempt, text=self.text, activity=activity)
+        replies = update_replies(self.is_attempt & HAS_UNCHANGED_ACCESS, text=self.text, activity=activity)
         if not replies:
             raise AttemptEndedError
         emit_progress(replies[0])

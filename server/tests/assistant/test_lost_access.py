@@ -1,0 +1,69 @@
+import pytest
+
+from countersign.core.assistant_model import ModelError, ModelErrorKind, UserTurn
+from countersign.core.database import db
+from countersign.organizations.models import Membership
+from tests.fakes.assistant_model import build_call
+from tests.support.assistant_requests import ask_question, grant_consent, list_messages, post_question
+from tests.support.factories import update_row
+
+
+@pytest.fixture
+def account_ids(campaign, other_campaign):
+    return [campaign.ad_account_id, other_campaign.ad_account_id]
+
+
+def list_texts(member):
+    return [message["text"] for message in list_messages(member)["items"]]
+
+
+def test_model_receives_no_message_from_before_the_loss_of_an_account(member, model, account_ids):
+    ask_question(member, "First")
+    update_row(member.membership, account_ids=account_ids[:1])
+
+    ask_question(member, "Second")
+
+    assert list(model.requests[-1].turns) == [UserTurn("Second")]
+
+
+def test_chat_omits_the_messages_from_before_the_loss_of_an_account(member, model, account_ids):
+    update_row(member.membership, account_ids=account_ids)
+    ask_question(member, "First")
+    update_row(member.membership, account_ids=account_ids[:1])
+
+    ask_question(member, "Second")
+
+    assert list_texts(member) == ["Done.", "Second"]
+
+
+def test_chat_keeps_its_messages_when_an_account_is_added(member, model, account_ids):
+    update_row(member.membership, account_ids=account_ids[:1])
+    ask_question(member, "First")
+
+    update_row(member.membership, account_ids=account_ids)
+
+    assert list_texts(member) == ["Done.", "First"]
+
+
+def test_omitted_reply_cannot_be_retried(member, model, account_ids):
+    model.script([ModelError(ModelErrorKind.BUSY, "status_code=429")])
+    reply = ask_question(member)
+    update_row(member.membership, account_ids=account_ids[:1])
+
+    response = member.client.post(f"/assistant/messages/{reply['id']}/retry")
+
+    assert (response.status_code, len(model.requests)) == (409, 1)
+
+
+def test_access_that_ends_during_a_reply_ends_the_reply(member, model, campaign):
+    def remove_access():
+        with db.engine.begin() as connection:
+            connection.execute(Membership.__table__.update().values(account_ids=[]))
+
+    call = build_call("compare_campaigns", campaign_ids=[campaign.id])
+    model.script([call], [remove_access, call])
+    grant_consent(member)
+
+    post_question(member)
+
+    assert (len(model.requests), list_texts(member)) == (2, [])
