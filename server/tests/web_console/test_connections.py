@@ -38,6 +38,20 @@ def test_saved_credentials_appear_on_no_page(post_connection, admin):
     assert (ACCESS_TOKEN in pages, APP_SECRET in pages) == (False, False)
 
 
+def test_refused_form_returns_the_ids_without_the_credentials(post_connection):
+    page = post_connection(business_id="123").text
+
+    assert (APP_ID in page, ACCESS_TOKEN in page, APP_SECRET in page) == (True, False, False)
+
+
+def test_refused_replacement_does_not_return_the_token(post_connection, admin):
+    detail_path = post_connection().request.path
+
+    page = sign_in(admin).post(f"{detail_path}/token", access_token="EAAUnknown").text
+
+    assert ("Meta doesn’t accept this token" in page, "EAAUnknown" in page) == (True, False)
+
+
 def test_missing_permissions_are_named_and_nothing_is_saved(post_connection, graph, admin):
     graph.add_token("EAAReadOnly", scopes=["ads_read"])
 

@@ -21,6 +21,9 @@ MetaIdField = partial(
 SecretField = partial(
     StringField,
     filters=[remove_blanks],
+    description="This field is emptied if the check fails. Keep Meta’s page open, so that you can copy it again.",
+    # The submitted value is never sent back to the browser.
+    render_kw={"value": ""},
     validators=[Regexp(r"[!-~]{1,2000}$", message="Paste the whole value, exactly as Meta shows it.")],
 )
 

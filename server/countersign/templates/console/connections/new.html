@@ -30,7 +30,6 @@
     {% call forms.post_form(form) %}
     {{ forms.field(form.business_id, inputmode="numeric", autocomplete="off") }}
     {{ forms.field(form.app_id, inputmode="numeric", autocomplete="off") }}
-    {# Meta shows a token once, so a refused form keeps what the user pasted. Nothing saved is ever rendered. #}
     {{ forms.field(form.app_secret, class="masked", autocomplete="off", spellcheck="false") }}
     {{ forms.field(form.access_token, class="masked", autocomplete="off", spellcheck="false") }}
     <button class="button primary-solid" data-busy-label="Checking with Meta…">Check and connect</button>
