@@ -10,6 +10,7 @@ from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.creatives import find_image_hash, list_account_creatives
+from countersign.meta_api.delivery_settings import AdSetSettings, fetch_ad_set_settings, fetch_creative_ids
 from countersign.meta_api.objects import (
     PlatformCampaign,
     fetch_campaign,
@@ -69,23 +70,39 @@ def has_planned_values(campaign: PlatformCampaign, plan: CampaignPlan) -> bool:
     return live_values == (plan.name, ObjectStatus.PAUSED, plan.objective, plan.daily_budget_minor)
 
 
+def has_planned_audience(client: GraphClient, progress: PlanProgress) -> bool:
+    plan = progress.plan
+    planned_settings = AdSetSettings(frozenset(plan.countries), plan.age_min, plan.age_max, plan.pixel_id)
+    return fetch_ad_set_settings(client, progress.get_created_id(StepKind.AD_SET)) == planned_settings
+
+
+def has_planned_ads(client: GraphClient, progress: PlanProgress) -> bool:
+    """Meta gives an edited ad a new creative, so the creative's id stands for the ad's content."""
+    planned_creative_ids = {
+        progress.get_created_id(StepKind.AD, ad_index): progress.get_created_id(StepKind.CREATIVE, ad_index)
+        for ad_index in range(len(progress.plan.ads))
+    }
+    live_creative_ids = fetch_creative_ids(client, progress.get_created_id(StepKind.CAMPAIGN))
+    return planned_creative_ids.items() <= live_creative_ids.items()
+
+
 def verify_plan(client: GraphClient, progress: PlanProgress) -> None:
-    """Cache the new objects, and set applied if Meta shows the planned campaign with its ad set and every ad."""
+    """Cache the new objects, and set applied if Meta shows the planned campaign with its audience and every ad."""
     proposal = progress.proposal
     campaign_id = progress.get_created_id(StepKind.CAMPAIGN)
     read_started_at = get_now()
     campaign = fetch_campaign(client, campaign_id)
     ad_sets = list_campaign_ad_sets(client, campaign_id)
     ads = list_campaign_ads(client, campaign_id)
+    is_confirmed = (
+        has_planned_values(campaign, progress.plan)
+        and has_planned_audience(client, progress)
+        and has_planned_ads(client, progress)
+    )
+
     store_campaigns(proposal.account, [campaign], read_started_at)
     store_ad_sets(proposal.account, ad_sets, read_started_at)
     store_ads(proposal.account, ads, read_started_at)
-
-    live_ids = {ad_set.external_id for ad_set in ad_sets} | {ad.external_id for ad in ads}
-    has_children = all(
-        step.external_id in live_ids for step in progress.steps if step.kind in (StepKind.AD_SET, StepKind.AD)
-    )
-    is_confirmed = has_children and has_planned_values(campaign, progress.plan)
     if is_confirmed and lock_proposal(proposal.id).state == ProposalState.APPLYING:
         proposal.applied_at = get_now()
         details = {"confirmed": {"campaign_external_id": campaign_id, "status": campaign.status}}

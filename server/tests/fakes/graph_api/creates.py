@@ -75,6 +75,7 @@ def _create_ad_set(state: GraphState, account: Account, form: Form) -> str:
         status=form["status"],
         daily_budget=parse_daily_budget(account, form["daily_budget"]) if "daily_budget" in form else None,
         pixel_id=pixel_id,
+        targeting=json.loads(form["targeting"]),
     ).id
 
 

@@ -95,6 +95,7 @@ class AdSet:
     lifetime_budget: int | None = None
     end_time: datetime | None = None
     pixel_id: str | None = None
+    targeting: dict[str, Any] = field(default_factory=dict)
     ads: list["Ad"] = field(default_factory=list, repr=False)
 
     @property

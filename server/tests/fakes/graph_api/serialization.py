@@ -91,6 +91,8 @@ def _serialize_ad_set(ad_set: AdSet) -> dict[str, Any]:
         "daily_budget": str(ad_set.daily_budget or 0),
         "lifetime_budget": str(ad_set.lifetime_budget or 0),
         "end_time": format_time(ad_set.end_time, ad_set.account),
+        "targeting": ad_set.targeting,
+        "promoted_object": {"pixel_id": ad_set.pixel_id} if ad_set.pixel_id else None,
     }
 
 
@@ -98,5 +100,6 @@ def _serialize_ad(ad: Ad) -> dict[str, Any]:
     return {
         "campaign_id": ad.campaign.id,
         "adset_id": ad.ad_set.id,
+        "creative": {"id": ad.creative_id} if ad.creative_id else None,
         "ad_review_feedback": {"global": ad.review_feedback} if ad.review_feedback else None,
     }
