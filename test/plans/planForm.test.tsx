@@ -95,6 +95,17 @@ test("a copy sends the same values under a new id", async () => {
   expect(getSentBodies()[0].id).not.toBe("proposal-1");
 });
 
+test("Propose again sends the values and the reason of an expired plan", async () => {
+  addProposal({ ...buildPlanFields(), state: "expired", allowedActions: [], canProposeAgain: true, reason: "Autumn" });
+  await renderApp("/proposals/proposal-1");
+  await pressButton("Propose again");
+  await screen.findByRole("button", { name: "Facebook Page, Brand page" });
+
+  await submitForm();
+
+  expect(getSentBodies()).toMatchObject([{ type: "campaign_plan", after: PLAN, reason: "Autumn" }]);
+});
+
 test("a traffic plan sends no pixel", async () => {
   await openFilledForm();
   await selectOption("radio", /^Traffic/);

@@ -1,0 +1,32 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.factories import update_row
+from tests.support.proposal_requests import fetch_proposal, post_action
+
+
+@pytest.fixture
+def failed_id(applier, approved_id, graph):
+    graph.add_fault(method="POST", path="*/campaigns", error="budget_too_low")
+    post_action(applier, approved_id, "apply")
+    return approved_id
+
+
+def test_open_plan_cannot_be_proposed_again(member, approved_id):
+    assert fetch_proposal(member, approved_id)["canProposeAgain"] is False
+
+
+def test_proposing_again_needs_the_propose_permission(member, failed_id):
+    update_row(member.membership, perms=[])
+
+    assert fetch_proposal(member, failed_id)["canProposeAgain"] is False
+
+
+def test_colleague_proposes_a_failed_plan_again_with_its_photo(approver, body, failed_id):
+    failed = fetch_proposal(approver, failed_id)
+
+    response = approver.client.post("/proposals", json=body | {"id": str(uuid4()), "after": failed["plan"]["values"]})
+
+    assert (failed["canProposeAgain"], response.status_code, response.json["state"]) == (True, 201, "waiting")
+    assert response.json["plan"]["values"] == body["after"]
