@@ -10,7 +10,8 @@ from sqlalchemy.orm import joinedload
 
 from countersign.ad_accounts.scope import require_accessible_accounts
 from countersign.assistant.errors import DraftTargetChangedError
-from countersign.assistant.models import Draft
+from countersign.assistant.message_access import build_readable_filter
+from countersign.assistant.models import ChatMessage, Draft
 from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter, get_accessible_resource
@@ -67,7 +68,8 @@ def load_draft_views(viewer: Membership, message_ids: Sequence[UUID]) -> dict[UU
 
 def get_draft_view(user_id: UUID, draft_id: UUID) -> DraftView:
     draft, membership = get_accessible_resource(user_id, Draft, draft_id)
-    if draft.message.user_id != user_id:
+    own_message = select(ChatMessage.id).filter_by(id=draft.message_id, user_id=user_id)
+    if not db.session.scalar(own_message.where(build_readable_filter(membership.account_ids))):
         raise NotFoundError(f"Draft id={draft_id} was not found")
     return DraftView(draft, membership)
 

@@ -122,7 +122,6 @@ class Draft(Base):
     reason: Mapped[str]
 
     proposal: Mapped[Proposal | None] = relationship(primaryjoin="foreign(Draft.id) == Proposal.id", viewonly=True)
-    message: Mapped[ChatMessage] = relationship()
     account: Mapped[AdAccount] = relationship()
     campaign: Mapped[Campaign | None] = relationship()
     ad_set: Mapped[AdSet | None] = relationship()

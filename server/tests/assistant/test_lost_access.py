@@ -1,16 +1,25 @@
+from uuid import uuid4
+
 import pytest
 
 from countersign.core.assistant_model import ModelError, ModelErrorKind, UserTurn
 from countersign.core.database import db
 from countersign.organizations.models import Membership
 from tests.fakes.assistant_model import build_call
-from tests.support.assistant_requests import ask_question, grant_consent, list_messages, post_question
+from tests.support.assistant_requests import (
+    ask_question,
+    create_budget_draft,
+    grant_consent,
+    list_messages,
+    post_draft,
+    post_question,
+)
 from tests.support.factories import update_row
 
 
 @pytest.fixture
-def account_ids(campaign, other_campaign):
-    return [campaign.ad_account_id, other_campaign.ad_account_id]
+def account_ids(campaign):
+    return [campaign.ad_account_id, uuid4()]
 
 
 def list_texts(member):
@@ -53,6 +62,14 @@ def test_omitted_reply_cannot_be_retried(member, model, account_ids):
     response = member.client.post(f"/assistant/messages/{reply['id']}/retry")
 
     assert (response.status_code, len(model.requests)) == (409, 1)
+
+
+def test_draft_of_an_omitted_reply_is_not_found(member, campaign, account_ids):
+    draft = create_budget_draft(member, campaign)
+
+    update_row(member.membership, account_ids=account_ids[:1])
+
+    assert post_draft(member, draft).status_code == 404
 
 
 def test_access_that_ends_during_a_reply_ends_the_reply(member, model, campaign):
