@@ -15,6 +15,8 @@ Cell = str | int | datetime | None
 BYTE_ORDER_MARK = "\ufeff"
 # Text that a spreadsheet would evaluate as a formula, or convert to a number or date.
 CONVERTIBLE_TEXT = re.compile(r"\s*[=+\-@]|[\t\r\n]|[\d.,][\d\s.,:/%eE+-]*$")
+# Where the list separator is a semicolon, Excel ignores our quotes and starts a cell after a semicolon or line break.
+EMBEDDED_FORMULA_START = re.compile(r'(?<=[;\r\n])(?="*[=+\-@])')
 
 
 def create_csv_response(file_name: str, header: Sequence[str], batches: Iterable[Iterable[Sequence[Cell]]]) -> Response:
@@ -38,6 +40,7 @@ def format_rows(rows: Iterable[Sequence[Cell]]) -> str:
 def format_cell(value: Cell) -> Cell:
     if isinstance(value, datetime):
         return f"{value.astimezone(UTC):%Y-%m-%d %H:%M:%S}"
-    if isinstance(value, str) and CONVERTIBLE_TEXT.match(unicodedata.normalize("NFKC", value)):
-        return f"'{value}"
-    return value
+    if not isinstance(value, str):
+        return value
+    text = EMBEDDED_FORMULA_START.sub("'", value)
+    return f"'{text}" if CONVERTIBLE_TEXT.match(unicodedata.normalize("NFKC", value)) else text

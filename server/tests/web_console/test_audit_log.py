@@ -1,5 +1,7 @@
+import csv
 import html
 import re
+from io import StringIO
 from uuid import uuid4
 
 import pytest
@@ -121,6 +123,15 @@ def test_text_that_a_spreadsheet_would_convert_is_marked_as_text(admin, campaign
     submit_proposal(admin, build_pause_body(campaign, reason=reason))
 
     assert list_column(sign_in(admin).export_audit_rows(), "Note") == [f"'{reason}"]
+
+
+@pytest.mark.parametrize("reason", ["Low stock;=1+1;", "Low stock\n=1+1;"])
+def test_export_has_no_formula_when_it_is_split_at_semicolons(admin, campaign, reason):
+    submit_proposal(admin, build_pause_body(campaign, reason=reason))
+
+    rows = csv.reader(StringIO(sign_in(admin).get("/audit-log/export").text), delimiter=";")
+
+    assert [cell for row in rows for cell in row if "1+1" in cell] == ["'=1+1"]
 
 
 def test_quotes_line_breaks_and_other_scripts_survive_the_export(admin, campaign):
