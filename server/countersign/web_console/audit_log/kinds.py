@@ -70,6 +70,7 @@ WORDINGS = {
     "invitation.declined": Wording("{actor} declined an invitation", "x"),
     "business_manager.connected": Wording("{actor} connected {subject}", "plug", "primary"),
     "business_manager.token_replaced": Wording("{actor} replaced the token of {subject}", "key-round"),
+    "business_manager.reencrypted": Wording("Countersign re-encrypted the token of {subject}", "key-round"),
     "business_manager.disconnected": Wording("{actor} disconnected {subject}", "unplug", "danger"),
     "business_manager.became_unreadable": Wording("{subject} can no longer be read", "triangle-alert", "warning"),
     "business_manager.became_readable": Wording("{subject} can be read again", "check", "success"),
