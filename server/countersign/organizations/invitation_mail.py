@@ -17,9 +17,9 @@ from countersign.organizations.models import Invitation, MailStatus
 def send_pending_invitations() -> None:
     """Try each pending invitation once. A concurrent run returns at once, so an outage occupies only one worker."""
     # An advisory lock, because row locks would make an accept or revoke request wait for the SMTP server.
-    with try_advisory_lock("invitation-mail") as is_locked:
+    with try_advisory_lock("invitation-mail") as lock:
         attempted_ids: list[UUID] = []
-        while is_locked and (invitation := find_next_pending_invitation(attempted_ids)):
+        while lock and (invitation := find_next_pending_invitation(attempted_ids)):
             attempted_ids.append(invitation.id)
             send_invitation(invitation)
             db.session.commit()

@@ -22,11 +22,14 @@ def verify_write(proposal: Proposal) -> None:
     except GraphError as error:
         logger.warning("Verification read failed: proposal_id=%s %s", proposal.id, error)
         return
+    # Committed separately, to avoid a deadlock: an apply that starts on the same campaign holds its own row lock while
+    # the unique index makes it wait for the transaction that moves this proposal out of applying.
+    mark_changed_proposals(proposal.ad_account_id, proposal.campaign_id)
+    db.session.commit()
     if has_values(live_object, proposal.after) and lock_proposal(proposal.id).state == ProposalState.APPLYING:
         proposal.applied_at = get_now()
         details = {"confirmed": proposal.after}
         transition_proposal(proposal, ProposalState.APPLIED, proposal.applied_by_id, details)
-    mark_changed_proposals(proposal.ad_account_id, proposal.campaign_id)
     db.session.commit()
 
 

@@ -18,7 +18,10 @@ from countersign.proposals.baseline import Snapshot, Target
 
 def prepare_graph_client(campaign: Campaign, timeout_seconds: float) -> GraphClient:
     """Create the client and end the transaction, so that no connection or lock is held while Meta answers."""
-    client = create_graph_client(campaign.account.business_manager, timeout_seconds)
+    business_manager = campaign.account.business_manager
+    # The session's copy can hold credentials that were erased or replaced during an earlier request to Meta.
+    db.session.refresh(business_manager)
+    client = create_graph_client(business_manager, timeout_seconds)
     db.session.commit()
     return client
 

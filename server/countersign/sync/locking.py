@@ -20,8 +20,8 @@ Source = TypeVar("Source", bound=SyncedSource)
 @contextmanager
 def claim_due_sync(model: type[Source], source_id: UUID) -> Iterator[Source | None]:
     """Yield the row if its sync is due and no other process runs it, otherwise None."""
-    with try_advisory_lock(f"sync:{source_id}") as is_locked:
-        source = _mark_sync_started(model, source_id) if is_locked else None
+    with try_advisory_lock(f"sync:{source_id}") as lock:
+        source = _mark_sync_started(model, source_id) if lock else None
         try:
             yield source
         finally:

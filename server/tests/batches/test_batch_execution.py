@@ -4,7 +4,10 @@ from threading import Event
 
 import pytest
 from kombu.exceptions import OperationalError
+from sqlalchemy import text
 
+from countersign.ad_accounts.connections import disconnect_business_manager
+from countersign.core.database import db
 from countersign.notifications.push import list_pushable_notifications
 from countersign.proposals.batches.tasks import continue_batch, continue_batches
 from countersign.proposals.tasks import recover_applies
@@ -51,6 +54,15 @@ def suspend_at_write(graph, function, skip_count=0):
             release.set()
 
 
+def end_advisory_lock_connections():
+    """Release the advisory locks of the test's database, as a restart of PostgreSQL does."""
+    statement = """
+        SELECT pg_terminate_backend(pid, 30000) FROM pg_locks JOIN pg_database ON pg_database.oid = pg_locks.database
+        WHERE locktype = 'advisory' AND datname = current_database()
+    """
+    assert db.session.scalars(text(statement)).all() == [True]
+
+
 def test_periodic_task_runs_a_batch_whose_message_was_lost(applier, add_approved, start_unqueued_batch):
     proposal_id, _ = add_approved()
     batch_id = start_unqueued_batch(proposal_id)
@@ -69,6 +81,26 @@ def test_redelivered_task_leaves_a_running_batch_alone(graph, applier, add_appro
         results = fetch_results(applier, batch_id)
 
     assert (results, len(graph.writes)) == ({first_id: "running", second_id: "pending"}, 2)
+
+
+def test_worker_that_lost_its_lock_leaves_the_next_item_alone(graph, applier, add_approved, start_unqueued_batch):
+    first_id, second_id = add_approved(build_pause_body)[0], add_approved()[0]
+    batch_id = start_unqueued_batch(first_id, second_id)
+
+    with suspend_at_write(graph, lambda: continue_batch(batch_id)):
+        end_advisory_lock_connections()
+        continue_batch(batch_id)
+
+    assert fetch_results(applier, batch_id) == {first_id: "succeeded", second_id: "succeeded"}
+
+
+def test_disconnect_during_a_batch_sends_no_further_write(graph, account, add_approved, start_unqueued_batch):
+    batch_id = start_unqueued_batch(add_approved()[0], add_approved()[0])
+
+    with suspend_at_write(graph, lambda: continue_batch(batch_id)) as worker:
+        disconnect_business_manager(account.business_manager)
+
+    assert (worker.exception(), len(graph.writes)) == (None, 1)
 
 
 def test_killed_worker_does_not_repeat_its_item(graph, applier, add_approved, start_unqueued_batch, monkeypatch, clock):

@@ -1,5 +1,6 @@
 import pytest
 
+from countersign.ad_accounts.connections import disconnect_business_manager
 from countersign.core.runtime import get_settings
 from countersign.proposals.tasks import recover_applies
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_SECRET
@@ -58,6 +59,13 @@ def test_disconnected_business_manager_fails_without_a_write(applier, approved_i
     update_row(account.business_manager, connected=False, access_token_ciphertext=None, app_secret_ciphertext=None)
 
     assert (post_action(applier, approved_id, "apply").json["state"], graph.writes) == ("failed", [])
+
+
+def test_disconnect_during_the_live_read_sends_no_write(approved_id, account, suspend_apply, graph):
+    with suspend_apply(approved_id, "GET") as future:
+        disconnect_business_manager(account.business_manager)
+
+    assert (future.result().json["state"], graph.writes) == ("failed", [])
 
 
 def test_write_that_times_out_but_took_effect_is_applied_and_not_resent(applier, approved_id, graph, monkeypatch):

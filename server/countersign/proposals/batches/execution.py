@@ -26,16 +26,22 @@ MAX_DURATION = timedelta(minutes=30)
 
 def run_batch(batch_id: UUID) -> None:
     """Run every item that is due. The lock makes a concurrent or redelivered call return at once."""
-    with try_advisory_lock(f"batch:{batch_id}") as is_locked:
-        batch = find_batch(batch_id) if is_locked else None
-        if batch is None or batch.finished_at is not None:
+    with try_advisory_lock(f"batch:{batch_id}") as lock:
+        batch = find_batch(batch_id) if lock else None
+        if lock is None or batch is None or batch.finished_at is not None:
             return
         resolve_interrupted_items(batch)
         with hold_pushes(batch.id):
             while not (end_code := find_end_code(batch)) and (item := select_next_item(batch)):
-                if not defer_for_quota(batch, item):
+                quota_wait = fetch_item_quota_wait(batch, item)
+                # Once the lock is lost, another worker may have run the items that this one still sees as pending.
+                lock.require_held()
+                if quota_wait:
+                    defer_account_items(batch, item.proposal.ad_account_id, quota_wait)
+                else:
                     attempt_item(batch, item)
         if end_code or not list_pending_items(batch):
+            lock.require_held()
             finish_batch(batch, end_code)
 
 
@@ -71,18 +77,18 @@ def select_next_item(batch: Batch) -> BatchItem | None:
     return None
 
 
-def defer_for_quota(batch: Batch, item: BatchItem) -> bool:
-    """Defer every pending item of item's ad account if its quota is low, and return whether it did."""
+def fetch_item_quota_wait(batch: Batch, item: BatchItem) -> timedelta | None:
+    """Return how long item must wait for its ad account's quota, or None if it may run now."""
     if batch.action != BatchAction.APPLY or item.proposal.state != ProposalState.APPROVED:
-        return False
-    duration = fetch_quota_wait(item.proposal.account)
-    if duration is None:
-        return False
-    for pending_item in list_pending_items(batch):
-        if pending_item.proposal.ad_account_id == item.proposal.ad_account_id:
-            defer_item(pending_item, WaitReason.QUOTA, duration)
+        return None
+    return fetch_quota_wait(item.proposal.account)
+
+
+def defer_account_items(batch: Batch, ad_account_id: UUID, duration: timedelta) -> None:
+    for item in list_pending_items(batch):
+        if item.proposal.ad_account_id == ad_account_id:
+            defer_item(item, WaitReason.QUOTA, duration)
     commit_progress(batch)
-    return True
 
 
 def finish_batch(batch: Batch, end_code: str | None) -> None:
