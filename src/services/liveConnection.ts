@@ -1,6 +1,6 @@
 import { io } from "socket.io-client";
 
-import { endSession } from "@/stores/sessionStore";
+import { endRejectedSession } from "@/stores/sessionStore";
 
 /** "connected" is local: it follows every connection, because events may have been missed before it. */
 export type LiveEventName =
@@ -66,7 +66,7 @@ export function openLiveConnection(apiUrl: string, accessToken: string): () => v
     if (reason === "io server disconnect") scheduleReconnect(0);
   });
   socket.on("connect_error", (error) => {
-    if (error.message === "unauthorized") endSession();
+    if (error.message === "unauthorized") endRejectedSession();
     else if (!socket.active) scheduleReconnect(RETRY_DELAY_MS);
   });
 

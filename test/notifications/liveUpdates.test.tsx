@@ -105,6 +105,14 @@ test("a refused token signs the device out", async () => {
   expect(screen).toHavePathname("/sign-in");
 });
 
+test("a refused token is explained on sign-in", async () => {
+  await renderEmptyApprovals();
+
+  await act(async () => getSocket().emit("connect_error", new Error("unauthorized")));
+
+  expect(await screen.findByText("You’ve been signed out")).toBeOnTheScreen();
+});
+
 test("a network error keeps the session", async () => {
   await renderEmptyApprovals();
 
