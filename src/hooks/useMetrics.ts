@@ -1,13 +1,21 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import { fetchCampaignReport, fetchSummary, type Period, postSyncRequest } from "@/services/metrics";
+import {
+  fetchCampaignReport,
+  fetchSummary,
+  type MetricsSummary,
+  type Period,
+  postSyncRequest,
+} from "@/services/metrics";
 import { useOrgId } from "@/stores/sessionStore";
 
 import { CAMPAIGNS_KEY } from "./useCampaigns";
 
 export const METRICS_KEY = ["metrics"] as const;
-const SYNC_POLL_INTERVAL_MS = 5000;
+const BACKFILL_POLL_INTERVAL_MS = 5000;
+
+const isBackfilling = ({ coverage }: MetricsSummary) => coverage.isSyncing && coverage.backfillProgress !== null;
 
 export function useSummaryQuery(period: Period, currency: string | undefined) {
   const orgId = useOrgId();
@@ -17,7 +25,8 @@ export function useSummaryQuery(period: Period, currency: string | undefined) {
     queryFn: () => fetchSummary(orgId, period, currency),
     // Another organization's figures never stand in.
     placeholderData: (previous, previousQuery) => (previousQuery?.queryKey.includes(orgId) ? previous : undefined),
-    refetchInterval: ({ state }) => isFocused && !!state.data?.coverage.isSyncing && SYNC_POLL_INTERVAL_MS,
+    // A sync emits its live event only at the end, which is too late for the progress of a backfill.
+    refetchInterval: ({ state: { data } }) => isFocused && !!data && isBackfilling(data) && BACKFILL_POLL_INTERVAL_MS,
   });
 }
 

@@ -117,6 +117,16 @@ test("the import's progress disappears when it is complete", async () => {
   expect(screen.queryByText("Importing 90 days from Meta")).toBeNull();
 });
 
+test("a routine sync causes no polling", async () => {
+  metricsState.summary.coverage.isSyncing = true;
+  await renderApp("/today");
+  await screen.findByText("$840.50");
+
+  await advanceTime(11_000);
+
+  expect(getSummaryRequests()).toHaveLength(1);
+});
+
 test("a scope without accounts offers to choose some", async () => {
   Object.assign(metricsState.summary, { currency: null, currencies: [] });
 
