@@ -1,17 +1,21 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import { METRICS_KEY } from "@/hooks/useMetrics";
 import { queryClient } from "@/services/queryClient";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { fakeServer } from "../fakeServer/fakeServer";
 import { accountState, buildInvitation, CONSOLE_URL } from "../fakeServer/resources/account";
 import { accountsState, buildBusinessManager } from "../fakeServer/resources/accounts";
+import { metricsState } from "../fakeServer/resources/metrics";
 import { buildOrganization, organizationsState, updateOrganization } from "../fakeServer/resources/organizations";
 import { FakeApiError } from "../fakeServer/route";
 import { getSocket } from "../support/fakeSocket";
 import { ORG_ID } from "../support/identity";
 import { pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/renderApp";
+
+const HIDDEN_SUMMARY_KEY = [...METRICS_KEY, ORG_ID, "summary", "30d", undefined];
 
 async function receiveEvent(eventName: string) {
   getSocket().receiveEvent(eventName);
@@ -29,6 +33,13 @@ async function removeFromOrganization() {
   await screen.findByText("Harborlight Media");
   organizationsState.organizations = [];
   await receiveEvent("membership.changed");
+}
+
+/** Leaves the summary of 30 days in the cache, without a screen that shows it. */
+async function cacheHiddenSummary() {
+  await renderApp("/today");
+  await screen.findByText("$840.50");
+  queryClient.setQueryData(HIDDEN_SUMMARY_KEY, metricsState.summary);
 }
 
 const listOrganizationQueries = () =>
@@ -120,6 +131,34 @@ test("a removed member's cached data of that organization is deleted", async () 
   await removeFromOrganization();
 
   expect(listOrganizationQueries()).toEqual([]);
+});
+
+test("a change of access deletes the cached figures of the previous accounts", async () => {
+  await cacheHiddenSummary();
+
+  getSocket().receiveEvent("membership.changed", { orgId: ORG_ID, subjectId: null });
+  await advanceTime(500);
+
+  expect(queryClient.getQueryData(HIDDEN_SUMMARY_KEY)).toBeUndefined();
+});
+
+test("a scope that changed while the socket was closed deletes the cached figures of the previous one", async () => {
+  await cacheHiddenSummary();
+  updateOrganization({ scopeAccountIds: ["account-1"] });
+
+  getSocket().emit("connect");
+  await advanceTime(500);
+
+  expect(queryClient.getQueryData(HIDDEN_SUMMARY_KEY)).toBeUndefined();
+});
+
+test("a reconnection with the same scope keeps the cached figures", async () => {
+  await cacheHiddenSummary();
+
+  getSocket().emit("connect");
+  await advanceTime(500);
+
+  expect(queryClient.getQueryData(HIDDEN_SUMMARY_KEY)).toBeDefined();
 });
 
 test("a deleted account is named Deleted user", async () => {
