@@ -31,7 +31,8 @@ describe("route guards", () => {
 
   test("unreadable secure storage opens sign-in", async () => {
     const services = createMockDeviceServices();
-    services.secureStorage = { ...AsyncStorage, getItem: () => Promise.reject(new Error("Keystore was reset")) };
+    const getItem = jest.fn().mockRejectedValue(new Error("Keystore was reset"));
+    services.secureStorage = { ...services.secureStorage, getItem };
     await renderApp("/", { services });
     expect(screen).toHavePathname("/sign-in");
   });
