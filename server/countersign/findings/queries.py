@@ -48,10 +48,16 @@ class FindingPage(Page[FindingView]):
 
 
 def list_findings(
-    viewer: Membership, *, campaign_id: UUID | None, state: FindingFilter, cursor: str | None, limit: int
+    viewer: Membership,
+    *,
+    campaign_id: UUID | None,
+    state: FindingFilter,
+    cursor: str | None,
+    limit: int,
+    all_accounts: bool = False,
 ) -> FindingPage:
-    """List the member's scope, or one accessible campaign whatever the scope."""
-    build_filter = build_access_filter if campaign_id else build_scope_filter
+    """List the member's scope. campaign_id and all_accounts select accessible accounts whatever the scope."""
+    build_filter = build_access_filter if campaign_id or all_accounts else build_scope_filter
     # A pause hides its findings before the next evaluation clears them. An unreadable account has no current data.
     statement = (
         select(Finding)

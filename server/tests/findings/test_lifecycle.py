@@ -190,6 +190,15 @@ def test_campaign_filter_ignores_scope_but_not_access(graph, organization, campa
     assert fetch_findings(limited_member, campaignId=campaign.id) == []
 
 
+def test_all_accounts_ignores_scope_but_not_access(graph, organization, member, finding):
+    other_ids = [create_account(graph, organization, "Other account").id]
+    update_row(member.membership, scope_account_ids=other_ids)
+    limited_member = create_member(organization, "member", account_ids=other_ids)
+
+    assert fetch_findings(member, allAccounts=True) == [finding]
+    assert fetch_findings(limited_member, allAccounts=True) == []
+
+
 def test_pages_list_most_urgent_first(graph, account, campaign, member):
     set_roas_drop(graph, campaign)
     set_days(graph, create_running_campaign(graph, account, "No purchases"), RECENT_AGES, purchases=0)

@@ -17,6 +17,9 @@ from countersign.proposals.models import ProposalType
 
 class FindingQuerySchema(OrgQuerySchema, PageQuerySchema):
     campaign_id = fields.UUID(load_default=None, metadata={"description": "Lists one campaign, whatever the scope."})
+    all_accounts = fields.Boolean(
+        load_default=False, metadata={"description": "Include accessible accounts outside the stored scope."}
+    )
     state = fields.Enum(FindingFilter, by_value=True, load_default=FindingFilter.ACTIVE)
 
 
