@@ -1,5 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
 import { FindingsScreen } from "@/components/findings/FindingsScreen";
 
 export default function FindingsRoute() {
-  return <FindingsScreen />;
+  const { accounts } = useLocalSearchParams<{ accounts?: string }>();
+  return <FindingsScreen allAccounts={accounts === "all"} />;
 }

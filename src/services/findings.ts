@@ -8,6 +8,8 @@ export interface FindingFilter {
   state: "active" | "suppressed" | "all";
   /** Lists one campaign, whatever the scope. */
   campaignId?: string;
+  /** Includes the accessible accounts outside the stored scope. */
+  allAccounts?: boolean;
   limit?: number;
 }
 

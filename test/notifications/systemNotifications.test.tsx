@@ -1,4 +1,5 @@
 import { act, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
 
 import type { NotificationPermission } from "@/device/NotificationServices";
 import { endSession, useSessionStore } from "@/stores/sessionStore";
@@ -38,6 +39,10 @@ async function renderConnectedApp(services = createServices()) {
 }
 
 describe("display", () => {
+  beforeEach(() => {
+    AppState.currentState = "active";
+  });
+
   test("a push that is delivered twice is displayed once", async () => {
     const { display } = await renderConnectedApp();
     addNotification();
@@ -64,6 +69,15 @@ describe("display", () => {
     await receiveEvent("notification.pushed");
 
     expect(display).not.toHaveBeenCalled();
+  });
+
+  test("what arrived before a launch in the background is displayed", async () => {
+    AppState.currentState = "background";
+    addNotification();
+
+    const { display } = await renderConnectedApp();
+
+    expect(display).toHaveBeenCalledTimes(1);
   });
 
   test("thirty notifications are displayed as one summary", async () => {
@@ -123,6 +137,13 @@ describe("a press that launches the app", () => {
     expect(screen).toHavePathname("/proposals/proposal-1");
     const writes = fakeServer.requests.filter(({ method }) => method !== "get").map(({ path }) => path);
     expect(writes).toEqual(["/notifications/notification-1/read"]);
+  });
+
+  test("lists an alert whose account is outside the scope", async () => {
+    await launchWithPress(addNotification({ kind: "alert_fired" }));
+
+    expect(screen).toHavePathname("/findings");
+    expect(fakeServer.getRequests("get", "/findings").at(-1)?.query).toMatchObject({ allAccounts: true });
   });
 
   test("switches to the notification's organization", async () => {

@@ -27,12 +27,12 @@ const EMPTY_STATES = {
   suppressed: { icon: AlarmClock, title: "findings.empty.snoozed.title", message: "findings.empty.snoozed.message" },
 } as const;
 
-export function FindingsScreen() {
+export function FindingsScreen({ allAccounts }: { allAccounts: boolean }) {
   const { t } = useTranslation();
   const [state, setState] = useState<keyof typeof EMPTY_STATES>("active");
-  const query = useFindingsQuery({ state });
+  const query = useFindingsQuery({ state, allAccounts });
   // The first tab's query stays mounted, so that the counts do not disappear while the other tab loads.
-  const counts = useFindingsQuery({ state: "active" }).data?.pages[0];
+  const counts = useFindingsQuery({ state: "active", allAccounts }).data?.pages[0];
   const refreshProps = usePullToRefresh(useInvalidateFindings());
   const { handlers, sheets } = useFindingActions();
   const emptyState = EMPTY_STATES[state];

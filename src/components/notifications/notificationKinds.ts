@@ -80,7 +80,8 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     body: "notifications.kinds.alertFired.body",
     preferenceTitle: "notifications.kinds.alertFired.preferenceTitle",
     preferenceDescription: "notifications.kinds.alertFired.preferenceDescription",
-    buildHref: () => "/findings",
+    // The alert's account can be outside the recipient's scope.
+    buildHref: () => "/findings?accounts=all",
   },
   external_change: {
     icon: ShieldAlert,

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { AppState } from "react-native";
 
 import type { DeviceServices } from "@/device/DeviceServices";
 import { useDeviceServices } from "@/device/DeviceServicesContext";
@@ -11,11 +12,12 @@ import { stopSystemNotifications, syncSystemNotifications } from "./systemNotifi
 
 function startLiveDelivery({ notifications, reportError }: DeviceServices): () => void {
   // What arrived before the app was opened is counted on the bell, and needs no system notification.
-  let isSilent = true;
+  // iOS also mounts the app to run the background task, when nobody sees the bell.
+  let isFirstSync = true;
 
   const requestSync = coalesceCalls(async () => {
-    const options = { isSilent };
-    isSilent = false;
+    const options = { isSilent: isFirstSync && AppState.currentState !== "background" };
+    isFirstSync = false;
     // After a failed request, the next event, connection or background poll finds the same notifications.
     await syncSystemNotifications(notifications, options).catch((error: unknown) => {
       if (!(error instanceof ApiError)) reportError(error);
