@@ -18,7 +18,7 @@ from countersign.organizations.access import build_access_filter
 from countersign.organizations.models import Membership
 from countersign.oversight.models import MonthlyBudget
 from countersign.oversight.projection import get_current_month, load_forecast
-from countersign.proposals.batches.budgets import Changes
+from countersign.proposals.active_budgets import Changes
 from countersign.proposals.models import IS_OPEN, OPEN_STATES, Proposal, ProposalState
 
 

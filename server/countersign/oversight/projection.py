@@ -18,7 +18,7 @@ from countersign.core.runtime import get_now
 from countersign.metrics.days import load_account_days
 from countersign.metrics.models import AdDayMetrics, CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_day_end, get_local_day
-from countersign.proposals.batches.budgets import Changes, get_active_budgets, is_active
+from countersign.proposals.active_budgets import Changes, get_active_budgets, is_active
 
 SECONDS_PER_DAY = 86_400
 AMOUNT_PRECISION = Decimal("0.01")
@@ -39,7 +39,8 @@ class MonthForecast:
     def project_spend(self, changes: Changes) -> Decimal:
         remaining_spend = Decimal(0)
         for campaign in self.campaigns:
-            owners: dict[UUID, Campaign | AdSet] = {item.id: item for item in (campaign, *campaign.ad_sets)}
+            owners: dict[UUID, Campaign | AdSet] = {ad_set.id: ad_set for ad_set in campaign.ad_sets}
+            owners[campaign.id] = campaign
             for owner_id, daily_minor in get_active_budgets(campaign, changes).items():
                 end = _get_delivery_end(campaign, owners[owner_id], changes)
                 remaining_spend += self._project_budget(owners[owner_id], daily_minor, end)

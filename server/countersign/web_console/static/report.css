@@ -2,7 +2,9 @@
 
 .report-controls { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 12px; }
 .report-controls .back-link { margin-block: 0; }
-.report-controls form.actions select { width: auto; }
+.report-controls form { flex-wrap: nowrap; }
+.report-controls form.actions select { width: auto; min-width: 0; }
+.report-controls .button { flex: none; }
 
 .card.report { display: grid; gap: 32px; grid-template-columns: minmax(0, 1fr); padding: clamp(20px, 4vw, 48px); }
 .report > header, .report > footer { display: grid; gap: 6px; }
