@@ -39,8 +39,15 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
         task_publish_retry=False,
         worker_prefetch_multiplier=1,
         broker_connection_max_retries=None,
-        # Without max_retries, queuing a task waits until the broker is back. The worker still reconnects without limit.
-        broker_transport_options={"max_retries": 0, "socket_connect_timeout": 2, "socket_timeout": 5},
+        broker_transport_options={
+            # Without this, queuing a task waits until the broker is back. The worker still reconnects without limit.
+            "max_retries": 0,
+            "socket_connect_timeout": 2,
+            "socket_timeout": 5,
+            # With the emulation, a Celery 5.7 worker exits if it loses Redis while it runs a task. Without it, the
+            # message of a killed worker is not redelivered, and a periodic task queues the work again.
+            "ack_emulation": False,
+        },
     )
     celery.set_default()
     app.extensions["celery"] = celery

@@ -36,6 +36,8 @@ def run_deployment(settings, redis_url, log_directory):
     """Start every process with the database, secrets and Meta address of settings. It does not wait for them."""
     with ExitStack() as stack:
         environment = build_environment(settings, redis_url, stack.enter_context(run_smtp_server()).port)
+        # A worker that loses Redis writes its unacknowledged messages to a temporary file.
+        environment["TMPDIR"] = str(log_directory)
 
         def start_process(name, command, **options):
             process = ManagedProcess(name, command, log_directory, env=environment, cwd=SERVER_DIRECTORY, **options)
@@ -46,7 +48,7 @@ def run_deployment(settings, redis_url, log_directory):
             return start_process(name, command, is_ready=lambda: is_web_ready(f"http://{address}"))
 
         def start_worker(name, queues):
-            options = ["--queues", ",".join(queues), "--hostname", name, "--concurrency", 3, "--loglevel", "warning"]
+            options = ["--queues", ",".join(queues), "--hostname", name, "--concurrency", 3]
             return start_process(name, [*CELERY_COMMAND, "worker", *options])
 
         addresses = [f"{LOOPBACK_ADDRESS}:{stack.enter_context(reserve_port())}" for _ in range(2)]

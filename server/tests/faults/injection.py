@@ -9,7 +9,6 @@ from threading import Event
 from tests.faults.agency import BATCH_ID_PREFIX, WEB_ID_PREFIXES
 from tests.faults.journal import Period, get_current_time
 
-WEB_PATH = f"[{''.join(WEB_ID_PREFIXES)}]*"
 BATCH_PATH = f"{BATCH_ID_PREFIX}*"
 CHANGE_PATH = f"[{''.join(WEB_ID_PREFIXES)}{BATCH_ID_PREFIX}]*"
 PLAN_PATH = "act_*"
@@ -44,7 +43,8 @@ PLAN_FAULTS = {
     "plan step: accepted, then silent": CREATE | {"is_silent": True, "takes_effect": True},
 }
 STOP_SECONDS = 1
-# Lets further requests reach a fault that holds several.
+REDIS_OUTAGE_SECONDS = 1
+# Lets further requests reach a fault that holds several, or a worker notice an outage.
 HOLD_SECONDS = 0.5
 
 
@@ -69,7 +69,7 @@ class FaultInjector:
                 "kill worker during a plan step": partial(self._kill_worker, deployment.plan_worker, PLAN_PATH),
             },
             {
-                "restart Redis": partial(self._restart_redis, redis),
+                "restart Redis during a task": partial(self._restart_redis, redis),
                 "restart PostgreSQL during a write": partial(self._restart_postgresql, postgresql),
                 "stop during reads": partial(self._toggle_stop, "GET", 8),
                 "stop during a write": partial(self._toggle_stop, "POST", 1),
@@ -91,7 +91,12 @@ class FaultInjector:
         self._restart_during_requests(worker, "POST", path, 1)
 
     def _restart_redis(self, redis, _random):
-        self._restart_during_requests(redis, "POST", WEB_PATH, 1)
+        with self._hold_requests("POST", BATCH_PATH, 1):
+            redis.kill()
+            time.sleep(HOLD_SECONDS)
+        time.sleep(REDIS_OUTAGE_SECONDS)
+        redis.start()
+        redis.wait_until_ready()
 
     def _restart_postgresql(self, postgresql, random):
         """The held write is answered either during the outage, or after it, when its process has lost its locks."""
