@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
 import type { ExternalChange } from "@/services/oversight";
 
 import { describeExternalChange } from "./describeExternalChange";
@@ -19,9 +20,11 @@ export function ExternalChangeHistoryRow({ change }: { change: ExternalChange })
       tone="warning"
       title={title}
       subtitle={change.adSet ? t("proposals.adSetName", { name: change.adSet.name }) : undefined}
-      trailing={<Badge tone="warning" label={t("oversight.changes.badge")} />}
     >
-      <ValueChange before={before} after={after} sentence={sentence} variant="value" />
+      <Row justify="space-between" isWrapping>
+        <ValueChange before={before} after={after} sentence={sentence} variant="value" />
+        <Badge tone="warning" label={t("oversight.changes.badge")} />
+      </Row>
       <AppText variant="footnote" color="secondary">
         {attribution}
       </AppText>

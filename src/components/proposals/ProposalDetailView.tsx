@@ -80,8 +80,8 @@ export function ProposalDetailView({ proposal, query }: ProposalDetailViewProps)
         <BaselineDifferences proposal={proposal} />
         <ProposalImpactSection proposal={proposal} />
         {!!proposal.campaignId && <RelatedChangesSection proposal={proposal} campaignId={proposal.campaignId} />}
-        <ProposalFacts proposal={proposal} />
         {!!proposal.campaignId && isOpenState(proposal.state) && <ProposalProjection proposalIds={[proposal.id]} />}
+        <ProposalFacts proposal={proposal} />
         {!!proposal.campaignId && (
           <OtherOpenProposals
             campaignId={proposal.campaignId}
