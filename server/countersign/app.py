@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import orjson
 from flask import Flask
 from flask_mail import Mail
 from flask_migrate import Migrate
@@ -21,6 +22,9 @@ from countersign.web_console.registry import init_console
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_JSON_BODY_BYTES = 256 * 1024
+# Searching every join order of the seven tables of a proposal list takes 20 times as long as executing the query.
+# JIT compilation also costs more than any query here gains from it.
+CONNECTION_OPTIONS = "-c timezone=UTC -c join_collapse_limit=4 -c jit=off"
 CONNECT_TIMEOUT_SECONDS = 10
 
 
@@ -33,7 +37,8 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            "json_deserializer": orjson.loads,
+            "connect_args": {"options": CONNECTION_OPTIONS, "connect_timeout": CONNECT_TIMEOUT_SECONDS},
         },
     )
     init_runtime(app, settings, adapters)

@@ -5,19 +5,25 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.links import build_ads_manager_url
 from countersign.campaigns.models import EDITABLE_STATUSES, Ad, AdSet, Campaign, ObjectStatus
 from countersign.campaigns.queries import list_campaign_ads, sum_ad_set_budgets
-from countersign.core.database import build_id_filter, db
+from countersign.core.database import ANY_ID, db
 from countersign.core.runtime import get_now
 from countersign.metrics.models import CampaignPeriodMetrics
 from countersign.metrics.totals import Totals
 from countersign.organizations.models import Membership
 from countersign.proposals.change_rules import BudgetLimits, get_budget_limits, list_allowed_changes
 from countersign.proposals.models import IS_OPEN, Proposal, ProposalType
+
+SELECT_OPEN_PROPOSAL_IDS = (
+    select(Proposal.campaign_id, Proposal.id)
+    .where(IS_OPEN, Proposal.expires_at >= bindparam("now"), Proposal.campaign_id == ANY_ID)
+    .order_by(Proposal.expires_at)
+)
 
 
 class BudgetOwner(StrEnum):
@@ -109,11 +115,9 @@ def _is_listed(child: AdSet | Ad, campaign: Campaign) -> bool:
 
 
 def _map_open_proposal_ids(campaign_ids: Sequence[UUID]) -> dict[UUID | None, list[UUID]]:
-    statement = select(Proposal.campaign_id, Proposal.id).where(
-        IS_OPEN, Proposal.expires_at >= get_now(), build_id_filter(Proposal.campaign_id, campaign_ids)
-    )
+    rows = db.session.execute(SELECT_OPEN_PROPOSAL_IDS, {"ids": list(campaign_ids), "now": get_now()})
     proposal_ids: dict[UUID | None, list[UUID]] = {}
-    for campaign_id, proposal_id in db.session.execute(statement.order_by(Proposal.expires_at)):
+    for campaign_id, proposal_id in rows:
         proposal_ids.setdefault(campaign_id, []).append(proposal_id)
     return proposal_ids
 

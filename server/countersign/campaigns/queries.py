@@ -6,9 +6,18 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Row, cast, func, select
 
 from countersign.campaigns.models import Ad, AdSet, Campaign, ObjectStatus
-from countersign.core.database import build_id_filter, db
+from countersign.core.database import ANY_ID, db
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
+
+ACTIVE_DAILY_BUDGET = func.sum(AdSet.daily_budget_minor).filter(AdSet.status == ObjectStatus.ACTIVE)
+SELECT_AD_SET_BUDGETS = (
+    select(AdSet.campaign_id, cast(ACTIVE_DAILY_BUDGET, BigInteger))
+    .where(
+        AdSet.campaign_id == ANY_ID, func.coalesce(AdSet.daily_budget_minor, AdSet.lifetime_budget_minor).is_not(None)
+    )
+    .group_by(AdSet.campaign_id)
+)
 
 
 def list_campaign_index(membership: Membership) -> Sequence[Row[UUID, str, str, UUID]]:
@@ -21,16 +30,7 @@ def list_campaign_index(membership: Membership) -> Sequence[Row[UUID, str, str, 
 
 def sum_ad_set_budgets(campaign_ids: Sequence[UUID]) -> dict[UUID, int | None]:
     """Map each campaign whose ad sets own the budget to the daily total of its active ad sets, or None without any."""
-    active_total = func.sum(AdSet.daily_budget_minor).filter(AdSet.status == ObjectStatus.ACTIVE)
-    statement = (
-        select(AdSet.campaign_id, cast(active_total, BigInteger))
-        .where(
-            build_id_filter(AdSet.campaign_id, campaign_ids),
-            func.coalesce(AdSet.daily_budget_minor, AdSet.lifetime_budget_minor).is_not(None),
-        )
-        .group_by(AdSet.campaign_id)
-    )
-    return dict(db.session.execute(statement).all())
+    return dict(db.session.execute(SELECT_AD_SET_BUDGETS, {"ids": list(campaign_ids)}).all())
 
 
 def list_campaign_ads(campaign_id: UUID) -> Sequence[Ad]:

@@ -7,7 +7,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, ColumnElement, DateTime, Enum, MetaData, Text, Uuid, any_, literal
+from sqlalchemy import BigInteger, ColumnElement, DateTime, Enum, MetaData, Text, Uuid, any_, bindparam, literal
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
@@ -40,6 +40,9 @@ class Base(DeclarativeBase):
 # With expire_on_commit, reading an attribute after a commit would hold a connection during a request to Meta.
 # A query that locks a row must therefore pass populate_existing to replace the values that the session holds.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+# build_id_filter for a statement that is built once, at import. Execute it with {"ids": [...]}.
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 
 def build_id_filter(column: QueryableAttribute[Any], ids: Sequence[UUID]) -> ColumnElement[bool]:

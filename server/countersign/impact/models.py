@@ -15,6 +15,12 @@ HORIZON_HOURS = (24, 72)
 # A plan has no campaign, and so no impact checks. Queries use this predicate verbatim to match the partial indexes.
 IS_APPLIED_CHANGE = text("proposals.applied_at IS NOT NULL AND proposals.campaign_id IS NOT NULL")
 Index("ix_proposals_applied_change", Proposal.applied_at, postgresql_where=IS_APPLIED_CHANGE)
+Index(
+    "ix_proposals_campaign_applied_change",
+    Proposal.campaign_id,
+    Proposal.applied_at,
+    postgresql_where=IS_APPLIED_CHANGE,
+)
 Index("ix_proposals_account_applied_change", Proposal.ad_account_id, postgresql_where=IS_APPLIED_CHANGE)
 
 

@@ -6,16 +6,16 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Double, SQLColumnExpression, func, literal_column, select
+from sqlalchemy import Double, SQLColumnExpression, bindparam, func, literal_column, select
 from sqlalchemy.orm import contains_eager
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import EDITABLE_STATUSES, Campaign, ObjectStatus
-from countersign.core.database import build_id_filter, db
+from countersign.core.database import ANY_ID, db
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.metrics.models import CampaignPeriodMetrics, build_ratio_sort_key
 from countersign.metrics.periods import Period
-from countersign.metrics.rollups import refresh_expired_rollups
+from countersign.metrics.rollups import prepare_rollups_for_read
 from countersign.metrics.summary import list_currency_groups
 from countersign.metrics.totals import TOTAL_NAMES, Totals
 from countersign.organizations.access import build_scope_filter
@@ -37,6 +37,30 @@ class SortDirection(StrEnum):
 
 
 MONEY_SORTS = (CampaignSort.SPEND, CampaignSort.COST_PER_PURCHASE)
+SELECT_ROLLUPS_WITH_CAMPAIGNS = (
+    select(CampaignPeriodMetrics)
+    .join(CampaignPeriodMetrics.campaign)
+    .options(
+        contains_eager(CampaignPeriodMetrics.campaign)
+        .joinedload(Campaign.account, innerjoin=True)
+        .load_only(
+            AdAccount.name,
+            AdAccount.currency,
+            AdAccount.currency_offset,
+            AdAccount.timezone_name,
+            AdAccount.readable,
+            AdAccount.unreadable_reason,
+        )
+    )
+    .execution_options(populate_existing=True)
+)
+SELECT_PERIOD_TOTALS = select(
+    CampaignPeriodMetrics.campaign_id, *(getattr(CampaignPeriodMetrics, name) for name in TOTAL_NAMES)
+).where(
+    CampaignPeriodMetrics.campaign_id == ANY_ID,
+    CampaignPeriodMetrics.period == bindparam("period"),
+    CampaignPeriodMetrics.is_synced,
+)
 
 
 @dataclass(frozen=True)
@@ -53,20 +77,14 @@ def list_campaign_metrics(
     membership: Membership, query: CampaignListQuery, cursor: str | None, limit: int
 ) -> Page[CampaignPeriodMetrics]:
     """Archived and deleted campaigns appear only if query.status selects them. A money sort lists one currency."""
-    refresh_expired_rollups(membership.org_id)
+    prepare_rollups_for_read(membership.org_id)
     rollup = CampaignPeriodMetrics
     # The filters name the table whose index gives the order.
     indexed = Campaign if query.sort is CampaignSort.NAME else rollup
-    statement = (
-        select(rollup)
-        .join(rollup.campaign)
-        .options(contains_eager(rollup.campaign).joinedload(Campaign.account, innerjoin=True))
-        .where(
-            build_scope_filter(membership, indexed.org_id, indexed.ad_account_id),
-            rollup.period == query.period,
-            Campaign.status.in_([query.status] if query.status else EDITABLE_STATUSES),
-        )
-        .execution_options(populate_existing=True)
+    statement = SELECT_ROLLUPS_WITH_CAMPAIGNS.where(
+        build_scope_filter(membership, indexed.org_id, indexed.ad_account_id),
+        rollup.period == query.period,
+        Campaign.status.in_([query.status] if query.status else EDITABLE_STATUSES),
     )
     if query.account_id is not None:
         statement = statement.where(indexed.ad_account_id == query.account_id)
@@ -82,12 +100,9 @@ def load_period_totals(org_id: UUID, campaign_ids: Sequence[UUID], period: Perio
     """A campaign is absent if no day of the period is synced."""
     if not campaign_ids:
         return {}
-    refresh_expired_rollups(org_id)
-    rollup = CampaignPeriodMetrics
-    statement = select(rollup.campaign_id, *(getattr(rollup, name) for name in TOTAL_NAMES)).where(
-        build_id_filter(rollup.campaign_id, campaign_ids), rollup.period == period, rollup.is_synced
-    )
-    return {row.campaign_id: Totals(*row[1:]) for row in db.session.execute(statement)}
+    prepare_rollups_for_read(org_id)
+    rows = db.session.execute(SELECT_PERIOD_TOTALS, {"ids": list(campaign_ids), "period": period})
+    return {row.campaign_id: Totals(*row[1:]) for row in rows}
 
 
 def _get_default_currency(membership: Membership, account_id: UUID | None) -> str | None:

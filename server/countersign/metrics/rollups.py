@@ -1,10 +1,10 @@
 """Rollups per period. They are recomputed after each stored read, and expire at the account's midnight."""
 
 from collections.abc import Mapping
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, literal, select, tuple_, union_all, update
+from sqlalchemy import bindparam, delete, func, literal, select, tuple_, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 
 from countersign.ad_accounts.models import AdAccount
@@ -20,6 +20,13 @@ from countersign.metrics.models import (
 )
 from countersign.metrics.periods import Period, get_day_end, get_history_range, get_local_day, get_period_range
 from countersign.metrics.totals import TOTAL_NAMES
+
+MAX_REFRESHES_PER_READ = 10
+# Four intervals of the periodic task.
+MAX_ROLLOVER_DELAY = timedelta(minutes=2)
+SELECT_EXPIRY_TIMES = select(AccountRollupState.expires_at).where(
+    AccountRollupState.org_id == bindparam("org_id"), AccountRollupState.expires_at <= bindparam("now")
+)
 
 
 def lock_account_metrics(ad_account_id: UUID) -> None:
@@ -37,11 +44,20 @@ def refresh_rollups(account: AdAccount) -> None:
     _refresh_state(account, today, days)
 
 
-def refresh_expired_rollups(org_id: UUID | None = None) -> None:
-    """Move the periods forward in accounts whose day has ended, and commit. org_id=None selects every organization.
+def prepare_rollups_for_read(org_id: UUID) -> None:
+    """Refresh the organization's expired rollups, so that the figures do not depend on a task having run.
 
-    Call it before reading a period rollup, so that the figures do not depend on a sync or a periodic task having run.
+    When many accounts reach midnight together, the periodic task gets MAX_ROLLOVER_DELAY to do it, and reads keep the
+    periods of the day that has just ended.
     """
+    now = get_now()
+    expiry_times = db.session.scalars(SELECT_EXPIRY_TIMES, {"org_id": org_id, "now": now}).all()
+    if expiry_times and (len(expiry_times) <= MAX_REFRESHES_PER_READ or min(expiry_times) < now - MAX_ROLLOVER_DELAY):
+        refresh_expired_rollups(org_id)
+
+
+def refresh_expired_rollups(org_id: UUID | None = None) -> None:
+    """Move the periods forward in accounts whose day has ended, and commit. org_id=None selects every organization."""
     statement = select(AccountRollupState.ad_account_id).where(AccountRollupState.expires_at <= get_now())
     if org_id is not None:
         statement = statement.where(AccountRollupState.org_id == org_id)

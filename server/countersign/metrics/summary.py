@@ -15,7 +15,7 @@ from countersign.metrics.days import build_sum_columns
 from countersign.metrics.models import AccountDayMetrics, AccountPeriodMetrics, AccountRollupState, Series
 from countersign.metrics.periods import HISTORY_DAY_COUNT, DayRange, Period, get_trend_range
 from countersign.metrics.reports import PeriodReport, TrendPoint, build_report
-from countersign.metrics.rollups import refresh_expired_rollups
+from countersign.metrics.rollups import prepare_rollups_for_read
 from countersign.metrics.totals import Totals
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
@@ -55,7 +55,7 @@ class Summary(PeriodReport):
 
 def load_summary(membership: Membership, period: Period, currency: str | None) -> Summary:
     """If currency is None or not in scope, the currency of the most accounts is used."""
-    refresh_expired_rollups(membership.org_id)
+    prepare_rollups_for_read(membership.org_id)
     groups = list_currency_groups(membership)
     group = next((group for group in groups if group.currency == currency), groups[0] if groups else None)
     if group is None or group.earliest_today is None:

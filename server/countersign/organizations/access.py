@@ -3,7 +3,7 @@
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, select
+from sqlalchemy import ColumnElement, any_, bindparam, select
 from sqlalchemy.orm import QueryableAttribute, joinedload
 
 from countersign.core.database import build_id_filter, db
@@ -23,10 +23,16 @@ class AccountResource(Protocol):
 
 Resource = TypeVar("Resource", bound=AccountResource)
 
+# Most requests run it, and building a statement takes as long as executing this one.
+SELECT_MEMBERSHIP = (
+    select(Membership)
+    .filter_by(user_id=bindparam("user_id"), org_id=bindparam("org_id"))
+    .options(joinedload(Membership.organization, innerjoin=True))
+)
+
 
 def find_membership(user_id: UUID, org_id: UUID) -> Membership | None:
-    statement = select(Membership).filter_by(user_id=user_id, org_id=org_id)
-    return db.session.scalar(statement.options(joinedload(Membership.organization, innerjoin=True)))
+    return db.session.scalar(SELECT_MEMBERSHIP, {"user_id": user_id, "org_id": org_id})
 
 
 def get_membership(user_id: UUID, org_id: UUID) -> Membership:

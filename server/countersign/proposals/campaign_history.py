@@ -12,7 +12,7 @@ from countersign.core.pagination import Page, select_page
 from countersign.metrics.periods import DayRange, get_day_end, get_local_day
 from countersign.proposals.expiry import expire_due_proposals
 from countersign.proposals.models import IS_DECIDED, Proposal, ProposalState
-from countersign.proposals.queries import LATEST_CHANGE_FIRST, PROPOSALS_WITH_NAMES
+from countersign.proposals.queries import LATEST_CHANGE_FIRST, PROPOSAL_LIST
 
 
 @dataclass(frozen=True)
@@ -23,7 +23,7 @@ class AppliedChange:
 
 def list_decided_proposals(campaign: Campaign, cursor: str | None, limit: int) -> Page[Proposal]:
     expire_due_proposals(campaign.org_id)
-    statement = PROPOSALS_WITH_NAMES.where(Proposal.campaign_id == campaign.id, IS_DECIDED)
+    statement = PROPOSAL_LIST.where(Proposal.campaign_id == campaign.id, IS_DECIDED)
     return select_page(statement, LATEST_CHANGE_FIRST, cursor, limit)
 
 

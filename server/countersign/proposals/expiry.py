@@ -1,11 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, bindparam, select
 
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.proposals.models import IS_OPEN, Proposal, ProposalState
 from countersign.proposals.states import transition_proposal
+
+IS_DUE = and_(IS_OPEN, Proposal.expires_at < bindparam("now"))
+SELECT_ANY_DUE_ID = select(Proposal.id).where(IS_DUE, Proposal.org_id == bindparam("org_id")).limit(1)
 
 
 def expire_due_proposals(org_id: UUID | None = None) -> int:
@@ -13,15 +16,19 @@ def expire_due_proposals(org_id: UUID | None = None) -> int:
 
     A locked row is skipped: the transaction that holds it checks the expiry itself, or the next call finds it.
     """
+    now = get_now()
+    # Every read of proposals calls this, and almost always nothing is due.
+    if org_id and db.session.scalar(SELECT_ANY_DUE_ID, {"org_id": org_id, "now": now}) is None:
+        return 0
     statement = (
         select(Proposal)
-        .where(IS_OPEN, Proposal.expires_at < get_now())
+        .where(IS_DUE)
         .with_for_update(key_share=True, skip_locked=True)
         .execution_options(populate_existing=True)
     )
     if org_id:
         statement = statement.where(Proposal.org_id == org_id)
-    proposals = db.session.scalars(statement).all()
+    proposals = db.session.scalars(statement, {"now": now}).all()
     for proposal in proposals:
         transition_proposal(proposal, ProposalState.EXPIRED)
     if proposals:

@@ -47,8 +47,10 @@ def build_word_condition(org_id: UUID, word: str) -> ColumnElement[bool]:
     """A short list of campaign ids lets the planner combine two indexes. With many, a scan in list order ends early."""
     matches = select(Campaign.id).where(Campaign.org_id == org_id, Campaign.name.icontains(word, autoescape=True))
     ids = db.session.scalars(matches.limit(MAX_INLINE_CAMPAIGN_IDS + 1)).all()
-    is_common = len(ids) > MAX_INLINE_CAMPAIGN_IDS
-    has_campaign = Proposal.campaign_id.in_(matches) if is_common else build_id_filter(Proposal.campaign_id, ids)
+    has_campaign = build_id_filter(Proposal.campaign_id, ids)
+    if len(ids) > MAX_INLINE_CAMPAIGN_IDS:
+        campaign_name = select(Campaign.name).where(Campaign.id == Proposal.campaign_id).scalar_subquery()
+        has_campaign = campaign_name.icontains(word, autoescape=True)
     return has_campaign | Proposal.search_text.icontains(word, autoescape=True)
 
 

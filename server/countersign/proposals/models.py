@@ -66,7 +66,14 @@ class Proposal(Base):
         Index("ix_proposals_campaign", "campaign_id", "state_changed_at"),
         Index("ix_proposals_account", "ad_account_id", "state_changed_at", "id", postgresql_where=IS_DECIDED),
         Index("ix_proposals_type", "org_id", "type", "state_changed_at", "id", postgresql_where=IS_DECIDED),
-        Index("ix_proposals_proposer", "org_id", "proposed_by_id", "state_changed_at", "id"),
+        Index(
+            "ix_proposals_proposer",
+            "org_id",
+            "proposed_by_id",
+            "state_changed_at",
+            "id",
+            postgresql_include=["ad_account_id"],
+        ),
         Index(
             "ix_proposals_search", "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}
         ),

@@ -6,8 +6,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import defer, joinedload
 
+from countersign.ad_accounts.models import AdAccount
+from countersign.auth.models import User
+from countersign.campaigns.models import AdSet, Campaign
 from countersign.core.database import db
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.organizations.access import build_access_filter, build_scope_filter, get_accessible_resource
@@ -28,6 +31,17 @@ NAME_LOADERS = (
     joinedload(Proposal.applied_by),
 )
 PROPOSALS_WITH_NAMES = select(Proposal).options(*NAME_LOADERS)
+# Only the columns that a list shows. Reading another one costs a query per row.
+PROPOSAL_LIST = select(Proposal).options(
+    defer(Proposal.baseline),
+    defer(Proposal.baseline_differences),
+    joinedload(Proposal.account).load_only(AdAccount.name, AdAccount.currency, AdAccount.currency_offset),
+    joinedload(Proposal.campaign).load_only(Campaign.name),
+    joinedload(Proposal.ad_set).load_only(AdSet.name, AdSet.external_id),
+    joinedload(Proposal.proposed_by).load_only(User.name),
+    joinedload(Proposal.decided_by).load_only(User.name),
+    joinedload(Proposal.applied_by).load_only(User.name),
+)
 MAX_OPEN_PER_CAMPAIGN = 20
 
 
@@ -58,7 +72,7 @@ def list_proposals(
 ) -> Page[Proposal]:
     expire_due_proposals(membership.org_id)
     build_filter = build_access_filter if all_accounts else build_scope_filter
-    statement = PROPOSALS_WITH_NAMES.where(build_filter(membership, Proposal.org_id, Proposal.ad_account_id))
+    statement = PROPOSAL_LIST.where(build_filter(membership, Proposal.org_id, Proposal.ad_account_id))
     statement = statement.where(*build_conditions(membership.org_id, proposal_filter))
     if state_group == StateGroup.DECIDED:
         return select_page(statement.where(IS_DECIDED), LATEST_CHANGE_FIRST, cursor, limit)
@@ -69,7 +83,7 @@ def list_proposals(
 def list_open_proposals(membership: Membership, campaign_id: UUID) -> Sequence[Proposal]:
     """List the open proposals on a campaign that the member may access, and on its ad sets."""
     expire_due_proposals(membership.org_id)
-    statement = PROPOSALS_WITH_NAMES.where(IS_OPEN, Proposal.campaign_id == campaign_id)
+    statement = PROPOSAL_LIST.where(IS_OPEN, Proposal.campaign_id == campaign_id)
     return select_page(statement, NEAREST_EXPIRY_FIRST, None, MAX_OPEN_PER_CAMPAIGN).items
 
 

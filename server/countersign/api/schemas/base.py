@@ -1,9 +1,12 @@
 """Base schemas and fields. Python names are snake_case and JSON names are camelCase."""
 
 import re
+from functools import cached_property
 from typing import Any
 
-from marshmallow import Schema, ValidationError, fields, validate
+from marshmallow import Schema, ValidationError, fields, missing, validate
+
+from countersign.api.schemas.conversion import Converter, find_converter
 
 MAX_NOTE_LENGTH = 2000
 DEFAULT_PAGE_SIZE = 20
@@ -29,12 +32,39 @@ class ResponseSchema(RequestSchema):
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        if "." in attr or hasattr(obj, "__getitem__"):
+            return super().get_attribute(obj, attr, default)
+        return getattr(obj, attr, default)
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Give the result of Schema.dump in about half its time. Dump hooks and dump_default are not supported."""
+        if many or self.many:
+            return super().dump(obj, many=many)
+        result = {}
+        for name, key, convert in self.field_converters:
+            if convert is None:
+                value = self.dump_fields[name].serialize(name, obj, accessor=self.get_attribute)
+            elif (value := self.get_attribute(obj, name, missing)) is not None and value is not missing:
+                value = convert(value)
+            if value is not missing:
+                result[key] = value
+        return result
+
+    @cached_property
+    def field_converters(self) -> list[tuple[str, str | None, Converter | None]]:
+        return [
+            (name, field.data_key, None if field.attribute else find_converter(field))
+            for name, field in self.dump_fields.items()
+        ]
+
 
 class ViewSchema(ResponseSchema):
     """Dumps a view: an object with computed attributes, and with the database row for all others in `row`."""
 
     def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        return getattr(obj if hasattr(obj, attr) else obj.row, attr)
+        value = getattr(obj, attr, missing)
+        return getattr(obj.row, attr) if value is missing else value
 
 
 class Text(fields.String):

@@ -1,0 +1,32 @@
+"""Add indexes for campaign search, finding counts, applied changes and the list of proposers"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "f872c706873b"
+down_revision = "7b2f0c5d91ae"
+
+PROPOSER_COLUMNS = ["org_id", "proposed_by_id", "state_changed_at", "id"]
+
+
+def upgrade() -> None:
+    op.create_index(
+        "ix_campaigns_search", "campaigns", ["name"], postgresql_using="gin", postgresql_ops={"name": "gin_trgm_ops"}
+    )
+    op.create_index("ix_campaigns_status", "campaigns", ["status", "id"])
+    op.create_index(
+        "ix_proposals_campaign_applied_change",
+        "proposals",
+        ["campaign_id", "applied_at"],
+        postgresql_where=sa.text("proposals.applied_at IS NOT NULL AND proposals.campaign_id IS NOT NULL"),
+    )
+    op.drop_index("ix_proposals_proposer", "proposals")
+    op.create_index("ix_proposals_proposer", "proposals", PROPOSER_COLUMNS, postgresql_include=["ad_account_id"])
+
+
+def downgrade() -> None:
+    op.drop_index("ix_proposals_proposer", "proposals")
+    op.create_index("ix_proposals_proposer", "proposals", PROPOSER_COLUMNS)
+    op.drop_index("ix_proposals_campaign_applied_change", "proposals")
+    op.drop_index("ix_campaigns_status", "campaigns")
+    op.drop_index("ix_campaigns_search", "campaigns")
