@@ -38,15 +38,10 @@ export function IssueCard({ group, adminNames }: { group: IssueGroup; adminNames
       <Column gap="md" style={styles.part}>
         <Row gap="md">
           <TintedIcon icon={icon} tone={tone} />
-          <Column gap="xxs" isFlexible>
+          <Column isFlexible>
             <AppText variant="heading" role="heading">
               {t(title)}
             </AppText>
-            {group.severity === "unreadable" && (
-              <AppText variant="footnote" color="secondary" selectable>
-                {t("accountHealth.reasonCode", { code: group.code })}
-              </AppText>
-            )}
           </Column>
         </Row>
         <AppText variant="callout">{t(explanation)}</AppText>
@@ -76,6 +71,11 @@ export function IssueCard({ group, adminNames }: { group: IssueGroup; adminNames
             <NumberedSteps steps={steps.map((stepKey) => t(stepKey))} />
           </Column>
         </Column>
+      )}
+      {group.severity === "unreadable" && (
+        <AppText variant="footnote" color="secondary" selectable style={styles.part}>
+          {t("accountHealth.reasonCode", { code: group.code })}
+        </AppText>
       )}
     </ListCard>
   );

@@ -2,36 +2,61 @@ import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
-import { PageHeader } from "@/components/ui/PageHeader";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Eyebrow, PageHeader } from "@/components/ui/PageHeader";
+import { Row } from "@/components/ui/Row";
+import { Touchable } from "@/components/ui/Touchable";
+import { spacing } from "@/constants/theme";
+import { MAX_FONT_SCALE, typography } from "@/constants/typography";
 import { useCurrentOrganization } from "@/hooks/useOrganizations";
+import { useTheme } from "@/hooks/useTheme";
 
-/** The header of a tab that follows the scope: the organization, and a chip that opens the scope picker. */
+function ScopeButton({ organizationName, accountCount }: { organizationName: string; accountCount?: number }) {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const label = accountCount === undefined ? t("scope.allAccounts") : t("scope.accountCount", { count: accountCount });
+
+  return (
+    <Touchable
+      label={t("scope.change", { scope: label })}
+      accessibilityValue={{ text: organizationName }}
+      onPress={() => router.push("/scope")}
+      style={styles.button}
+    >
+      <Row gap="xxs">
+        <Eyebrow style={styles.organization}>{organizationName}</Eyebrow>
+        <AppText variant="footnoteStrong" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+          {label}
+        </AppText>
+        <Icon icon={ChevronDown} size={14} color={tones.primary.icon} />
+      </Row>
+    </Touchable>
+  );
+}
+
+/** The header of a tab that follows the scope. The line above the title names the scope and opens its picker. */
 export function ScopeHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
   const { t } = useTranslation();
   const organization = useCurrentOrganization();
-  const count = organization?.scopeAccountIds?.length;
-  const label = count === undefined ? t("scope.allAccounts") : t("scope.accountCount", { count });
-
-  return (
-    <PageHeader
-      title={title}
-      eyebrow={organization?.name ?? t("common.appName")}
-      trailing={
-        <>
-          {organization && (
-            <Chip
-              role="button"
-              label={label}
-              accessibilityLabel={t("scope.change", { scope: label })}
-              trailingIcon={ChevronDown}
-              onPress={() => router.push("/scope")}
-            />
-          )}
-          {trailing}
-        </>
-      }
-    />
+  const eyebrow = organization ? (
+    <ScopeButton organizationName={organization.name} accountCount={organization.scopeAccountIds?.length} />
+  ) : (
+    t("common.appName")
   );
+  return <PageHeader title={title} eyebrow={eyebrow} trailing={trailing} />;
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends over the title.
+  button: {
+    zIndex: 1,
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    paddingBottom: typography.title.lineHeight,
+    marginBottom: -typography.title.lineHeight,
+  },
+  organization: { flexShrink: 1, marginEnd: spacing.xs },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -9,23 +9,26 @@ import { Row } from "./Row";
 
 type PageHeaderProps = {
   title: string;
-  eyebrow?: string;
+  /** The line above the title: a text, or a control. */
+  eyebrow?: ReactNode;
   hasBackButton?: boolean;
   /** Shows the back button, and replaces its navigation. */
   onBack?: () => void;
   trailing?: ReactNode;
 };
 
+export function Eyebrow(props: ComponentProps<typeof AppText>) {
+  return (
+    <AppText variant="eyebrow" color="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact} {...props} />
+  );
+}
+
 export function PageHeader({ title, eyebrow, hasBackButton, onBack, trailing }: PageHeaderProps) {
   return (
     <Row style={styles.header}>
       {(hasBackButton || onBack) && <BackButton onPress={onBack} />}
       <View style={styles.texts}>
-        {!!eyebrow && (
-          <AppText variant="eyebrow" color="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-            {eyebrow}
-          </AppText>
-        )}
+        {typeof eyebrow === "string" ? <Eyebrow>{eyebrow}</Eyebrow> : eyebrow}
         <AppText variant="title" role="heading" numberOfLines={2}>
           {title}
         </AppText>
