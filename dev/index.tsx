@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
+import type { PropsWithChildren } from "react";
 import { TextInput, View } from "react-native";
 
 import { createRootComponent } from "@/createRootComponent";
@@ -14,14 +15,23 @@ TextInput.State.currentlyFocusedInput ??= () => null as never;
 
 const Root = createRootComponent(createFakeDeviceServices());
 
-function DevRoot() {
+/** Takes the app as children, because ExpoRoot returns to the start route when it renders again. */
+function LanguageContainer({ children }: PropsWithChildren) {
   // react-native-web resolves start and end from this prop. A phone ignores it.
   const webProps = { lang: useLanguage() };
   return (
     <View {...webProps} style={{ flex: 1 }}>
+      {children}
+    </View>
+  );
+}
+
+function DevRoot() {
+  return (
+    <LanguageContainer>
       <Root />
       <FakeDeviceCheckPrompt />
-    </View>
+    </LanguageContainer>
   );
 }
 

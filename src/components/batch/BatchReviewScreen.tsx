@@ -124,7 +124,6 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
     <Screen header={header} footer={footer} onRefresh={query.refetch}>
       {!failure && <RefreshErrorNotice query={query} />}
       <BudgetChangeHero summary={query.data} />
-      <ProposalProjection proposalIds={validItems.map(({ proposal }) => proposal.id)} hasAccountNames />
       <SummaryItems
         title={t("batch.review.issues")}
         items={items.filter(({ issue }) => issue !== null)}
@@ -137,6 +136,7 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
         isDisabled={isLocked}
         onRemove={removeProposal}
       />
+      <ProposalProjection proposalIds={validItems.map(({ proposal }) => proposal.id)} hasAccountNames />
       <Notice message={action === "apply" ? t("batch.review.applyNote") : t("batch.review.approveNote")} />
     </Screen>
   );

@@ -20,19 +20,19 @@ function CurrencyTotal({ change, isOnly }: { change: BudgetChange; isOnly: boole
     after: formatBudget(change.afterMinor, change),
   });
   return (
-    <Row accessible aria-label={joinLabels(change.currency, net, totals)} justify="space-between" isWrapping>
-      <AppText variant={isOnly ? "display" : "headline"} color="onGradient" isTabular>
-        {net}
-      </AppText>
-      <Column gap="xxs" align="flex-end">
+    <Column accessible aria-label={joinLabels(change.currency, net, totals)} gap="xxs">
+      <Row justify="space-between" align="baseline" isWrapping>
+        <AppText variant={isOnly ? "display" : "title"} color="onGradient">
+          {net}
+        </AppText>
         <AppText variant="captionStrong" color="onGradient">
           {change.currency}
         </AppText>
-        <AppText variant="caption" color="onGradientSecondary" isTabular>
-          {totals}
-        </AppText>
-      </Column>
-    </Row>
+      </Row>
+      <AppText variant="caption" color="onGradientSecondary">
+        {totals}
+      </AppText>
+    </Column>
   );
 }
 

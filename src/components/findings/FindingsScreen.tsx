@@ -12,7 +12,7 @@ import { NextPageFooter } from "@/components/ui/NextPageFooter";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
-import { Screen, SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
+import { Screen, useEdgeToEdgePadding } from "@/components/ui/Screen";
 import { StatusTabs } from "@/components/ui/StatusTabs";
 import { spacing } from "@/constants/theme";
 import { useFindingsQuery, useInvalidateFindings } from "@/hooks/useFindings";
@@ -33,6 +33,7 @@ export function FindingsScreen({ allAccounts }: { allAccounts: boolean }) {
   const query = useFindingsQuery({ state, allAccounts });
   // The first tab's query stays mounted, so that the counts do not disappear while the other tab loads.
   const counts = useFindingsQuery({ state: "active", allAccounts }).data?.pages[0];
+  const contentPadding = useEdgeToEdgePadding();
   const refreshProps = usePullToRefresh(useInvalidateFindings());
   const { handlers, sheets } = useFindingActions();
   const emptyState = EMPTY_STATES[state];
@@ -60,7 +61,7 @@ export function FindingsScreen({ allAccounts }: { allAccounts: boolean }) {
           )}
           onEndReached={query.loadMore}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={SCREEN_CONTENT_PADDING}
+          contentContainerStyle={contentPadding}
           ListHeaderComponent={
             <View style={query.isRefetchError && styles.notice}>
               <RefreshErrorNotice query={query} />

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "@/components/ui/Chip";
-import { Row } from "@/components/ui/Row";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { selectPeriod, useReportStore } from "@/stores/reportStore";
 
 import { listPeriodChoices } from "./periodLabels";
@@ -10,10 +9,11 @@ export function PeriodChips() {
   const { t } = useTranslation();
   const period = useReportStore((state) => state.period);
   return (
-    <Row role="radiogroup" aria-label={t("today.period.label")} isWrapping>
-      {listPeriodChoices().map(({ value, label }) => (
-        <Chip key={value} label={label} isSelected={value === period} onPress={() => selectPeriod(value)} />
-      ))}
-    </Row>
+    <SegmentedControl
+      label={t("today.period.label")}
+      choices={listPeriodChoices()}
+      value={period}
+      onChange={selectPeriod}
+    />
   );
 }

@@ -41,7 +41,7 @@ export function SpendHero({ report, unit, label }: SpendHeroProps) {
     <HeroCard>
       <Column accessible gap="xxs">
         <Row justify="space-between" isWrapping>
-          <AppText variant="calloutStrong" color="onGradientSecondary">
+          <AppText variant="calloutStrong" color="onGradientSecondary" style={styles.label}>
             {label ?? t("today.metrics.spend")}
           </AppText>
           <Row style={styles.days}>
@@ -67,6 +67,7 @@ export function SpendHero({ report, unit, label }: SpendHeroProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  label: { flexGrow: 1, flexBasis: "40%" },
   days: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -12,7 +12,7 @@ import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
-import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
+import { useEdgeToEdgePadding } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { spacing } from "@/constants/theme";
 import { useInvalidateNotifications, type useNotificationsQuery } from "@/hooks/useNotifications";
@@ -50,6 +50,7 @@ function groupByDay(notifications: Notification[]): DayItem[] {
 
 export function NotificationList({ tab, query }: NotificationListProps) {
   const { t } = useTranslation();
+  const contentPadding = useEdgeToEdgePadding();
   const refreshProps = usePullToRefresh(useInvalidateNotifications());
   const hasSeveralOrganizations = (useOrganizationsQuery().data?.length ?? 0) > 1;
   const items = useMemo(() => groupByDay(query.items ?? []), [query.items]);
@@ -75,7 +76,7 @@ export function NotificationList({ tab, query }: NotificationListProps) {
       onEndReached={query.loadMore}
       // The default would scroll to keep the first row in place, and hide a notification that arrives above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_PADDING}
+      contentContainerStyle={contentPadding}
       ListHeaderComponent={
         <Column gap="md">
           <RefreshErrorNotice query={query} />

@@ -7,7 +7,7 @@ import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
-import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
+import { useEdgeToEdgePadding } from "@/components/ui/Screen";
 import { spacing } from "@/constants/theme";
 import { useInvalidateOversight } from "@/hooks/useOversight";
 import type { Page, usePaginatedQuery } from "@/hooks/usePaginatedQuery";
@@ -24,6 +24,7 @@ type OversightListProps<TPage extends Page> = {
 /** A paginated list with one card per row, for a Screen that does not scroll. */
 export function OversightList<TPage extends Page>(props: OversightListProps<TPage>) {
   const { query, getKey, renderRow, emptyState, footer } = props;
+  const contentPadding = useEdgeToEdgePadding();
   const refreshProps = usePullToRefresh(useInvalidateOversight());
 
   return (
@@ -34,7 +35,7 @@ export function OversightList<TPage extends Page>(props: OversightListProps<TPag
       renderItem={({ item }) => <Card style={styles.card}>{renderRow(item)}</Card>}
       onEndReached={query.loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_PADDING}
+      contentContainerStyle={contentPadding}
       ListHeaderComponent={
         <View style={query.isRefetchError && styles.notice}>
           <RefreshErrorNotice query={query} />

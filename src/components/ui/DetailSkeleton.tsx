@@ -1,13 +1,11 @@
-import { Skeleton } from "./Skeleton";
-import { SkeletonGroup } from "./SkeletonGroup";
+import { HeroSkeleton } from "./HeroSkeleton";
+import { ListSkeleton } from "./ListSkeleton";
 
-/** The loading state of a screen with a hero card above two cards. */
+/** The loading state of a screen with a hero card above rows. */
 export function DetailSkeleton() {
   return (
-    <SkeletonGroup>
-      <Skeleton height={200} radius="hero" />
-      <Skeleton height={112} radius="card" />
-      <Skeleton height={176} radius="card" />
-    </SkeletonGroup>
+    <ListSkeleton rowCount={4}>
+      <HeroSkeleton />
+    </ListSkeleton>
   );
 }

@@ -18,7 +18,7 @@ type ScreenProps = {
   toolbar?: ReactNode;
   /** Fixed actions at the bottom. */
   footer?: ReactNode;
-  /** Set to false when the child is a list, and give it `SCREEN_CONTENT_PADDING`. */
+  /** Set to false when the child is a list, and give it `SCREEN_CONTENT_PADDING` or `useEdgeToEdgePadding`. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -29,6 +29,12 @@ export const SCREEN_CONTENT_PADDING = {
   paddingTop: spacing.xs,
   paddingBottom: spacing.xxxl,
 } as const;
+
+/** The content padding of a list with no footer or tab bar below it, which scrolls under the home indicator. */
+export function useEdgeToEdgePadding() {
+  const { bottom } = useSafeAreaInsets();
+  return { ...SCREEN_CONTENT_PADDING, paddingBottom: SCREEN_CONTENT_PADDING.paddingBottom + bottom };
+}
 
 export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh, children }: ScreenProps) {
   const { colors, tones } = useTheme();
@@ -67,7 +73,7 @@ export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
+          <View style={styles.fill}>{children}</View>
         )}
         {!!footer && <ActionFooter bottomInset={bottomInset}>{footer}</ActionFooter>}
       </KeyboardAvoidingView>
