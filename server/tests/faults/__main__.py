@@ -9,6 +9,7 @@ import flask_migrate
 from sqlalchemy import select
 
 from countersign.core.database import db
+from countersign.core.runtime import get_settings
 from countersign.proposals.batches.models import IS_UNFINISHED, Batch
 from countersign.proposals.models import IS_APPLYING, Proposal
 from dev.environment import create_tool_app
@@ -47,7 +48,7 @@ def run_fault_test(proposal_count, seed):
         stack.enter_context(app.app_context())
         flask_migrate.upgrade()
 
-        with run_deployment(app.extensions["countersign"].settings, redis_url, LOG_DIRECTORY) as deployment:
+        with run_deployment(get_settings(), redis_url, LOG_DIRECTORY) as deployment:
             agency = create_agency(graph, max(MIN_CAMPAIGNS_PER_ACCOUNT, proposal_count // 20))
             # Detaches the agency's rows, which other threads read, and returns the connection before the restarts.
             db.session.close()
