@@ -71,7 +71,9 @@ class JournalingClient:
         sent_at = get_current_time()
         try:
             response = self._http_client.post(url, headers=actor.client.headers, **options)
-            result = (response.status_code, response.json() if response.content else {})
+            # gunicorn answers 500 in HTML if PostgreSQL ends while a request closes its session.
+            is_json = response.headers.get("Content-Type") == "application/json"
+            result = (response.status_code, response.json() if is_json else {})
         except httpx.TransportError:
             result = (None, {})
         request = (action, str(subject_id), str(actor.user.id), options.get("json") or {})

@@ -60,4 +60,6 @@ def describe_outcome(proposal):
 def describe_response(exchange):
     if exchange.status_code is None:
         return "none"
-    return "2xx" if exchange.status_code < 300 else f"{exchange.status_code} {exchange.response_body['code']}"
+    if exchange.status_code < 300:
+        return "2xx"
+    return f"{exchange.status_code} {exchange.response_body.get('code', 'without JSON')}"
