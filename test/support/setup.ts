@@ -5,6 +5,7 @@ import { apiClient } from "@/services/apiClient";
 import { queryClient } from "@/services/queryClient";
 
 import { fakeServer } from "../fakeServer/fakeServer";
+import { listUnnamedControls } from "./accessibleNames";
 import { setDeviceLanguages } from "./localizationMock";
 import { resetStores } from "./zustandMock";
 
@@ -42,7 +43,9 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
+  const unnamedControls = listUnnamedControls();
   queryClient.clear();
   jest.clearAllTimers();
   expect(fakeServer.handlerErrors).toEqual([]);
+  expect({ unnamedControls }).toEqual({ unnamedControls: [] });
 });

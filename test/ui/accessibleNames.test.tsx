@@ -8,7 +8,7 @@ test.each([
   ["a text field without a label", <TextInput key="2" />],
   ["a switch without a label", <Switch key="3" />],
 ])("reports %s", (_description, control) => {
-  render(control);
+  render(<View>{control}</View>);
   const unnamedControls = listUnnamedControls();
   screen.rerender(<View />);
 
