@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CampaignImpactSection } from "@/components/impact/CampaignImpactSection";
 import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
-import { PeriodChips } from "@/components/metrics/PeriodChips";
+import { PeriodControl } from "@/components/metrics/PeriodControl";
 import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
 import { SpendHero } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
@@ -43,7 +43,10 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
 
   if (!campaign || hasErrorCode(query.error, "not_found")) {
     return (
-      <Screen header={<PageHeader hasBackButton title={t("campaigns.detailTitle")} />}>
+      <Screen
+        header={<PageHeader hasBackButton title={t("campaigns.detailTitle")} />}
+        toolbar={query.isPending && <PeriodControl />}
+      >
         <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       </Screen>
     );
@@ -54,7 +57,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
     <>
       <Screen
         header={<PageHeader hasBackButton eyebrow={campaign.account.name} title={campaign.name} />}
-        toolbar={<PeriodChips />}
+        toolbar={<PeriodControl />}
         footer={
           campaign.allowedActions.length > 0 && (
             <ChangeButtons changeTypes={campaign.allowedActions} onPress={openSheet} />

@@ -17,6 +17,7 @@ export function CampaignFacts({ campaign }: { campaign: CampaignDetail }) {
   return (
     <Section title={t("campaigns.details")}>
       <ListCard>
+        <LabelValueRow label={t("plans.fields.name")} value={campaign.name} />
         <LabelValueRow label={t("campaigns.fields.account")} value={account.name} />
         <LabelValueRow label={t("campaigns.fields.timeZone")} value={account.timezoneName.replaceAll("_", " ")} />
         {!!spendCapMinor && (

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCardItem } from "@/components/ui/ListCardItem";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
@@ -18,6 +17,7 @@ import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { Campaign, CampaignListQuery } from "@/services/campaigns";
 
 import type { RowMetric } from "./campaignListOptions";
+import { CampaignListSkeleton } from "./CampaignListSkeleton";
 import { CampaignRow } from "./CampaignRow";
 
 type CampaignListProps = { listQuery: CampaignListQuery; metric: RowMetric; onClearFilter: () => void };
@@ -69,9 +69,7 @@ export function CampaignList({ listQuery, metric, onClearFilter }: CampaignListP
       contentContainerStyle={SCREEN_CONTENT_PADDING}
       ListHeaderComponent={<RefreshErrorNotice query={query} />}
       ListHeaderComponentStyle={query.isRefetchError && { marginBottom: spacing.md }}
-      ListEmptyComponent={
-        campaigns ? emptyState : <QueryFallback query={query} skeleton={<ListSkeleton rowCount={8} />} />
-      }
+      ListEmptyComponent={campaigns ? emptyState : <QueryFallback query={query} skeleton={<CampaignListSkeleton />} />}
       ListFooterComponent={<NextPageFooter query={query} />}
     />
   );

@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { ChoiceChip } from "@/components/metrics/ChoiceChip";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { getMetricLabel } from "@/components/metrics/metricDefinitions";
+import { listPeriodChoices } from "@/components/metrics/periodLabels";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
+import { selectPeriod } from "@/stores/reportStore";
 
 import { AccountFilterChip } from "./AccountFilterChip";
 import { ROW_METRICS } from "./campaignListOptions";
@@ -25,6 +27,12 @@ export function CampaignListControls({ options }: { options: CampaignListOptions
 
   return (
     <ChipRow role="toolbar" label={t("campaigns.filters.title")}>
+      <ChoiceChip
+        title={t("today.period.label")}
+        choices={listPeriodChoices()}
+        value={listQuery.period}
+        onChange={selectPeriod}
+      />
       <SortChip order={options.order} onChange={options.selectOrder} />
       {!!listQuery.currency && <CurrencyChip currencies={options.currencies} currency={listQuery.currency} />}
       <ChoiceChip

@@ -1,16 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChoiceChip } from "@/components/metrics/ChoiceChip";
-import { listPeriodChoices } from "@/components/metrics/periodLabels";
 import { NewCampaignButton } from "@/components/plans/NewCampaignButton";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { useCampaignIndexQuery } from "@/hooks/useCampaigns";
-import { selectPeriod } from "@/stores/reportStore";
 
 import { CampaignList } from "./CampaignList";
 import { CampaignListControls } from "./CampaignListControls";
@@ -26,24 +21,12 @@ export function CampaignsScreen() {
 
   const toolbar = (
     <>
-      <Row>
-        <Column isFlexible>
-          <SearchField
-            label={t("today.campaigns.search")}
-            value={searchText}
-            onChangeText={setSearchText}
-            onFocus={prefetchIndex}
-          />
-        </Column>
-        {!isSearching && (
-          <ChoiceChip
-            title={t("today.period.label")}
-            choices={listPeriodChoices()}
-            value={options.listQuery.period}
-            onChange={selectPeriod}
-          />
-        )}
-      </Row>
+      <SearchField
+        label={t("today.campaigns.search")}
+        value={searchText}
+        onChangeText={setSearchText}
+        onFocus={prefetchIndex}
+      />
       {!isSearching && <CampaignListControls options={options} />}
     </>
   );

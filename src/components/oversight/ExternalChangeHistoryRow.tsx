@@ -4,10 +4,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
+import { ValueChange } from "@/components/ui/ValueChange";
 import type { ExternalChange } from "@/services/oversight";
 
 import { describeExternalChange } from "./describeExternalChange";
-import { ValueChange } from "./ValueChange";
 
 /** An external change without actions, for a ListCard on a screen that names its campaign. */
 export function ExternalChangeHistoryRow({ change }: { change: ExternalChange }) {

@@ -13,6 +13,7 @@ import { joinLabels } from "@/components/ui/joinLabels";
 import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { Touchable } from "@/components/ui/Touchable";
+import { ValueChange } from "@/components/ui/ValueChange";
 import { spacing } from "@/constants/theme";
 import type { ExternalChange } from "@/services/oversight";
 import { useIsOffline } from "@/stores/connectivityStore";
@@ -22,7 +23,6 @@ import { getUserName } from "@/utils/userName";
 import { describeExternalChange } from "./describeExternalChange";
 import { RevertButton } from "./RevertButton";
 import type { ExternalChangeHandlers } from "./useExternalChangeActions";
-import { ValueChange } from "./ValueChange";
 
 type ExternalChangeRowProps = {
   change: ExternalChange;

@@ -7,13 +7,13 @@ import { Column } from "@/components/ui/Column";
 import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
+import { ValueChange } from "@/components/ui/ValueChange";
 import { spacing } from "@/constants/theme";
 import type { ChangeProjection } from "@/services/oversight";
 
 import { BudgetBar } from "./BudgetBar";
 import { formatMonthlyAmount, formatOverrun } from "./formatMonthlyAmount";
 import { ProjectionMethod } from "./ProjectionMethod";
-import { ValueChange } from "./ValueChange";
 
 type ProjectionRowProps = { projection: ChangeProjection; hasAccountName: boolean; isStale: boolean };
 

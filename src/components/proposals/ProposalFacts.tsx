@@ -10,6 +10,7 @@ import { LabelValueRow } from "@/components/ui/LabelValueRow";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
 import { getUserName } from "@/utils/userName";
@@ -25,20 +26,22 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
 
   return (
     <>
-      <Card>
-        <Column gap="md">
-          <Row gap="md">
-            <Avatar name={getUserName(proposedBy)} />
-            <Column gap="xxs" isFlexible>
-              <AppText variant="calloutStrong">{getUserName(proposedBy)}</AppText>
-              <AppText variant="footnote" color="secondary">
-                {proposal.source === "assistant" ? t("proposals.detail.draftedWithAssistant", { time }) : time}
-              </AppText>
-            </Column>
-          </Row>
-          <AppText selectable>{proposal.reason}</AppText>
-        </Column>
-      </Card>
+      <Section title={t("proposals.propose.reason")}>
+        <Card>
+          <Column gap="md">
+            <Row gap="md">
+              <Avatar name={getUserName(proposedBy)} />
+              <Column gap="xxs" isFlexible>
+                <AppText variant="calloutStrong">{getUserName(proposedBy)}</AppText>
+                <AppText variant="footnote" color="secondary">
+                  {proposal.source === "assistant" ? t("proposals.detail.draftedWithAssistant", { time }) : time}
+                </AppText>
+              </Column>
+            </Row>
+            <AppText selectable>{proposal.reason}</AppText>
+          </Column>
+        </Card>
+      </Section>
       <ListCard>
         {proposal.campaignId && (
           <ListRow

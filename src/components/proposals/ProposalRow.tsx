@@ -1,12 +1,11 @@
-import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
 import { joinLabels } from "@/components/ui/joinLabels";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
+import { ValueChange } from "@/components/ui/ValueChange";
 import type { Tone } from "@/constants/theme";
 import type { Proposal } from "@/services/proposals";
 import { joinDetails } from "@/utils/lists";
@@ -45,18 +44,8 @@ export function ProposalRow({ proposal, isCampaignKnown, hasReason, note, traili
       onPress={onPress}
       accessibilityLabel={joinLabels(title, subtitle, change.sentence, note?.text)}
     >
-      <Row accessible aria-label={change.sentence} gap="xs" isWrapping>
-        {change.before !== null && (
-          <>
-            <AppText variant="callout" color="secondary" isTabular>
-              {change.before}
-            </AppText>
-            <Icon icon={ArrowRight} size={14} isDirectional />
-          </>
-        )}
-        <AppText variant="value" isTabular>
-          {change.after}
-        </AppText>
+      <Row isWrapping>
+        <ValueChange before={change.before} after={change.after} sentence={change.sentence} variant="value" />
         {change.difference && (
           <AppText variant="footnoteStrong" color="primary" isTabular>
             {change.difference.percent}

@@ -112,7 +112,6 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
             <ChangeSummary change={describeChange(change, target.unit)} />
             <OtherOpenProposals campaignId={draft.campaignId} excludedId={proposalId} />
             {draft.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
-            <DraftProjection campaignId={draft.campaignId} adSetId={draft.adSetId} after={change.after} />
             <FormTextField
               control={form.control}
               name="reason"
@@ -120,6 +119,7 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
               placeholder={t("proposals.propose.reasonPlaceholder")}
               multiline
             />
+            <DraftProjection campaignId={draft.campaignId} adSetId={draft.adSetId} after={change.after} />
             <ExpiryField control={form.control} name="expiresInHours" />
           </>
         )}

@@ -28,7 +28,12 @@ function ScopeButton({ organizationName, accountCount }: { organizationName: str
     >
       <Row gap="xxs">
         <Eyebrow style={styles.organization}>{organizationName}</Eyebrow>
-        <AppText variant="footnoteStrong" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+        <AppText
+          variant="footnoteStrong"
+          color="primary"
+          style={styles.scope}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >
           {label}
         </AppText>
         <Icon icon={ChevronDown} size={14} color={tones.primary.icon} />
@@ -58,5 +63,6 @@ const styles = StyleSheet.create({
     paddingBottom: typography.title.lineHeight,
     marginBottom: -typography.title.lineHeight,
   },
+  scope: { flexShrink: 0 },
   organization: { flexShrink: 1, marginEnd: spacing.xs },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
-import { PeriodChips } from "@/components/metrics/PeriodChips";
+import { PeriodControl } from "@/components/metrics/PeriodControl";
 import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
 import { SpendHero } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
@@ -50,7 +50,7 @@ export function TodayScreen() {
 
   const toolbar = (
     <Row justify="space-between" isWrapping>
-      <PeriodChips />
+      <PeriodControl />
       {summary && unit && <CurrencyChip currencies={summary.currencies} currency={unit.currency} />}
     </Row>
   );

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { DIAGONAL_GRADIENT, radii, shadows, spacing, type Theme } from "@/constants/theme";
+import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
 import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon, type IconComponent } from "./Icon";
@@ -64,7 +65,9 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const { color, ...appearance } = getAppearance(theme, variant, isDisabled);
-  const { iconSize, text, ...dimensions } = SIZES[size];
+  // On a narrow display a large button is smaller and has no icon, so that two fit on a line.
+  const isCompact = useIsNarrowDisplay() && size === "large";
+  const { iconSize, text, ...dimensions } = SIZES[isCompact ? "medium" : size];
   return (
     <Touchable
       label={accessibilityLabel}
@@ -79,7 +82,7 @@ export function Button({
           <LinearGradient colors={theme.gradients.action} {...DIAGONAL_GRADIENT} style={styles.gradient} />
         )}
         {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={color} />}
-        {!isLoading && icon && <Icon icon={icon} size={iconSize} color={color} />}
+        {!isLoading && !isCompact && icon && <Icon icon={icon} size={iconSize} color={color} />}
         <AppText variant={text} isCentered style={[styles.label, { color }]}>
           {label}
         </AppText>

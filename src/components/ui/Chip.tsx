@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     gap: 6,
     minHeight: 38,
     maxWidth: 280,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: tones.neutral.tint,

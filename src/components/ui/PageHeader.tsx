@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
 import { MAX_FONT_SCALE } from "@/constants/typography";
+import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
 import { AppText } from "./AppText";
 import { BackButton } from "./BackButton";
 import { Row } from "./Row";
@@ -17,19 +18,34 @@ type PageHeaderProps = {
   trailing?: ReactNode;
 };
 
+/** A longer title, such as a campaign's name, is set smaller. */
+const MAX_LARGE_TITLE_LENGTHS = { narrow: 18, regular: 26 } as const;
+
 export function Eyebrow(props: ComponentProps<typeof AppText>) {
   return (
-    <AppText variant="eyebrow" color="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact} {...props} />
+    <AppText
+      variant="eyebrow"
+      color="secondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      {...props}
+    />
   );
 }
 
 export function PageHeader({ title, eyebrow, hasBackButton, onBack, trailing }: PageHeaderProps) {
+  const maxTitleLength = MAX_LARGE_TITLE_LENGTHS[useIsNarrowDisplay() ? "narrow" : "regular"];
   return (
     <Row style={styles.header}>
       {(hasBackButton || onBack) && <BackButton onPress={onBack} />}
       <View style={styles.texts}>
         {typeof eyebrow === "string" ? <Eyebrow>{eyebrow}</Eyebrow> : eyebrow}
-        <AppText variant="title" role="heading" numberOfLines={2}>
+        <AppText
+          variant={title.length > maxTitleLength ? "heading" : "title"}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >
           {title}
         </AppText>
       </View>

@@ -45,9 +45,11 @@ export async function setSafeArea(page: Page, { insets }: Display): Promise<void
 
 /** Changes the device's settings under the running app, which follows them without a reload. */
 export async function applyVariant(page: Page, { display, colorScheme, language }: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  // react-native-web misses a change of theme that arrives in the same frame as a resize.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await setSafeArea(page, display);
   await page.setViewportSize(display.viewport);
-  await page.emulateMedia({ colorScheme });
   await page.evaluate((languageTag) => {
     Object.defineProperty(navigator, "languages", { value: [languageTag], configurable: true });
     window.dispatchEvent(new Event("languagechange"));

@@ -1,8 +1,8 @@
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 
-import { AppText, type TextColor } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Row";
+import { AppText, type TextColor } from "./AppText";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
 
 type ValueChangeProps = {
   before: string | null;

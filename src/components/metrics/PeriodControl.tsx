@@ -5,7 +5,7 @@ import { selectPeriod, useReportStore } from "@/stores/reportStore";
 
 import { listPeriodChoices } from "./periodLabels";
 
-export function PeriodChips() {
+export function PeriodControl() {
   const { t } = useTranslation();
   const period = useReportStore((state) => state.period);
   return (
