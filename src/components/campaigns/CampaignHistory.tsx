@@ -12,8 +12,10 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
+import { ValueChange } from "@/components/ui/ValueChange";
 import { useCampaignHistoryQuery } from "@/hooks/useCampaigns";
 import { useExternalChangesQuery } from "@/hooks/useOversight";
 import type { ExternalChange } from "@/services/oversight";
@@ -32,13 +34,16 @@ function HistoryRow({ proposal }: { proposal: Proposal }) {
     <ListRow
       icon={icon}
       tone={proposal.state === "applied" ? tone : "neutral"}
-      title={proposal.type === "set_daily_budget" ? t("today.campaigns.budgetChange", { before, after }) : title}
+      title={title}
       subtitle={proposal.adSet ? t("proposals.adSetName", { name: proposal.adSet.name }) : undefined}
-      trailing={<ProposalStateBadge state={proposal.state} />}
       hasChevron={false}
       accessibilityLabel={joinLabels(sentence, proposal.adSet?.name, stateLabel, caption)}
       onPress={() => router.push(`/proposals/${proposal.id}`)}
     >
+      <Row justify="space-between" isWrapping>
+        <ValueChange before={before} after={after} sentence={sentence} variant="value" />
+        <ProposalStateBadge state={proposal.state} />
+      </Row>
       <AppText variant="footnote" color="secondary">
         {caption}
       </AppText>

@@ -18,6 +18,7 @@ import { QueryFallback } from "@/components/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { useSummaryQuery, useSyncMutation } from "@/hooks/useMetrics";
 import { useReportStore } from "@/stores/reportStore";
 
@@ -75,13 +76,14 @@ export function TodayScreen() {
       ) : (
         <QueryFallback query={query} skeleton={<ReportSkeleton part="hero" />} />
       )}
+      {query.isPending && <Skeleton width="60%" height={20} />}
       <DecisionShortcuts />
       {query.isPending && <ReportSkeleton part="trend" />}
       {summary && unit && <TrendCard trend={summary.trend} unit={unit} />}
+      {summary && unit && <EfficiencyTiles report={summary} unit={unit} />}
       <ExternalChangesSection />
       <FindingsSection />
       <MonthlyBudgetsSection />
-      {summary && unit && <EfficiencyTiles report={summary} unit={unit} />}
     </Screen>
   );
 }

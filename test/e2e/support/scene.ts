@@ -8,6 +8,8 @@ import { serverState } from "./serverState";
 import { expect, type OpenApp, test } from "./test";
 import { applyVariant, DEFAULT_VARIANT, MAIN_STATE_VARIANTS } from "./variants";
 
+export const MAIN_STATE_TAG = "@main";
+
 /** Restores the database only after a scene that wrote to the server. */
 export const sceneTest = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
@@ -26,7 +28,7 @@ async function waitForStableLayout(page: Page): Promise<void> {
     const observer = new MutationObserver(() => (changedAt = performance.now()));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     while (performance.now() - changedAt < 250 && performance.now() - startedAt < 3000) {
-      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => setTimeout(resolve, 50));
     }
     observer.disconnect();
   });
@@ -55,7 +57,7 @@ export async function captureMainState(page: Page, name: string): Promise<void> 
  * page. isMain=true captures it in every variant.
  */
 export function defineScene(name: string, arrange: (openApp: OpenApp) => Promise<Page>, { isMain = false } = {}): void {
-  sceneTest(name, async ({ openApp }) => {
+  sceneTest(name, { tag: isMain ? MAIN_STATE_TAG : [] }, async ({ openApp }) => {
     await (isMain ? captureMainState : capturePage)(await arrange(openApp), name);
   });
 }

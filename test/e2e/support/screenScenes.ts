@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { holdRequests, type PathPattern, rewriteResponses, setAirplaneMode, stubRequests } from "./network";
 import { stopWrites } from "./proposals";
-import { captureMainState, capturePage, sceneTest } from "./scene";
+import { captureMainState, capturePage, MAIN_STATE_TAG, sceneTest } from "./scene";
 import type { OpenApp } from "./test";
 
 export interface ScreenDefinition {
@@ -60,7 +60,7 @@ export function defineScreen(name: string, definition: ScreenDefinition): void {
     return page;
   }
 
-  sceneTest(`${name}, ${name}-offline`, async ({ openApp }) => {
+  sceneTest(`${name}, ${name}-offline`, { tag: MAIN_STATE_TAG }, async ({ openApp }) => {
     const page = await openLoadedScreen(openApp);
     await captureMainState(page, name);
     await setAirplaneMode(page, true);

@@ -3,7 +3,7 @@ import { type BrowserContext, expect, type Page, test as baseTest } from "@playw
 import { type ApiSession, type Role, signIn } from "./apiSession";
 import { getEnvironment, resetServerState } from "./environment";
 import { recordRequest } from "./serverState";
-import { DEFAULT_DISPLAY, setSafeArea } from "./variants";
+import { prepareDevice } from "./variants";
 
 type StoredSession = Pick<ApiSession, "accessToken" | "user"> & { orgId: string | null };
 
@@ -43,7 +43,7 @@ export const test = baseTest.extend<{ seededServer: void; openApp: OpenApp }>({
       await context.addInitScript((url) => Object.assign(globalThis, { countersignApiUrl: url }), apiUrl);
 
       const page = await context.newPage();
-      await setSafeArea(page, DEFAULT_DISPLAY);
+      await prepareDevice(page);
       page.on("request", (request) => recordRequest(request.method()));
       page.on("pageerror", (error) => pageErrors.push(error));
       await beforeLoad?.(page);

@@ -14,7 +14,7 @@ export interface Variant {
   language: string;
 }
 
-export const DEFAULT_DISPLAY: Display = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const DEFAULT_DISPLAY: Display = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_DISPLAY: Display = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 const TALL_DISPLAY: Display = { ...DEFAULT_DISPLAY, viewport: { width: 390, height: 2000 } };
 
@@ -37,22 +37,36 @@ export const MAIN_STATE_VARIANTS: Variant[] = [
 // An override belongs to the DevTools session that set it.
 const devToolsSessions = new WeakMap<Page, CDPSession>();
 
-export async function setSafeArea(page: Page, { insets }: Display): Promise<void> {
+async function setSafeArea(page: Page, { insets }: Display): Promise<void> {
   const session = devToolsSessions.get(page) ?? (await page.context().newCDPSession(page));
   devToolsSessions.set(page, session);
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
 }
 
+/** Call before the app loads. */
+export async function prepareDevice(page: Page): Promise<void> {
+  await setSafeArea(page, DEFAULT_DISPLAY);
+  // Chromium drops a media query's change event if a render reads the query first, so applyVariant repeats it.
+  await page.addInitScript(() => {
+    const matchMedia = window.matchMedia.bind(window);
+    window.matchMedia = (media) => {
+      const query = matchMedia(media);
+      const repeatChange = () => query.dispatchEvent(new MediaQueryListEvent("change", { matches: query.matches }));
+      if (media.includes("prefers-color-scheme")) window.addEventListener("colorschemechange", repeatChange);
+      return query;
+    };
+  });
+}
+
 /** Changes the device's settings under the running app, which follows them without a reload. */
 export async function applyVariant(page: Page, { display, colorScheme, language }: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme });
-  // react-native-web misses a change of theme that arrives in the same frame as a resize.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
   await setSafeArea(page, display);
   await page.setViewportSize(display.viewport);
   await page.evaluate((languageTag) => {
     Object.defineProperty(navigator, "languages", { value: [languageTag], configurable: true });
     window.dispatchEvent(new Event("languagechange"));
+    window.dispatchEvent(new Event("colorschemechange"));
   }, language);
   await page.locator(`#root [lang="${language}"]`).first().waitFor();
 }
