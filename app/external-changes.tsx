@@ -1,5 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
 import { ExternalChangesScreen } from "@/components/oversight/ExternalChangesScreen";
 
 export default function ExternalChangesRoute() {
-  return <ExternalChangesScreen />;
+  const { accounts } = useLocalSearchParams<{ accounts?: string }>();
+  return <ExternalChangesScreen allAccounts={accounts === "all"} />;
 }

@@ -12,6 +12,8 @@ export interface ExternalChangeFilter {
   state: "open" | "all";
   /** Lists one campaign, whatever the scope. */
   campaignId?: string;
+  /** Includes the accessible accounts outside the stored scope. */
+  allAccounts?: boolean;
   limit?: number;
 }
 

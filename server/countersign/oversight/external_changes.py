@@ -54,10 +54,16 @@ class ExternalChangePage(Page[ExternalChangeView]):
 
 
 def list_external_changes(
-    viewer: Membership, *, campaign_id: UUID | None, state: ChangeFilter, cursor: str | None, limit: int
+    viewer: Membership,
+    *,
+    campaign_id: UUID | None,
+    state: ChangeFilter,
+    cursor: str | None,
+    limit: int,
+    all_accounts: bool = False,
 ) -> ExternalChangePage:
-    """List the member's scope, or one accessible campaign whatever the scope."""
-    build_filter = build_access_filter if campaign_id else build_scope_filter
+    """List the member's scope, or whatever the scope one accessible campaign or all accessible accounts."""
+    build_filter = build_access_filter if campaign_id or all_accounts else build_scope_filter
     condition = build_filter(viewer, ExternalChange.org_id, ExternalChange.ad_account_id)
     if campaign_id:
         condition &= ExternalChange.campaign_id == campaign_id

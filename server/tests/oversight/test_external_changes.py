@@ -186,6 +186,13 @@ def test_member_limited_to_another_account_sees_no_change(graph, organization, c
     assert fetch_external_changes(viewer) == fetch_external_changes(viewer, campaignId=campaign.id) == []
 
 
+def test_change_outside_the_scope_is_listed_on_request(graph, organization, admin, change):
+    account_ids = [create_account(graph, organization, "Other").id]
+    admin.client.put(f"/orgs/{organization.id}/scope", json={"accountIds": account_ids})
+
+    assert (len(fetch_external_changes(admin)), len(fetch_external_changes(admin, allAccounts=True))) == (0, 1)
+
+
 def test_audit_log_describes_the_change(owner, change):
     text = get_text(sign_in(owner).get("/audit-log"))
 

@@ -90,7 +90,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     body: "notifications.kinds.externalChange.body",
     preferenceTitle: "notifications.kinds.externalChange.preferenceTitle",
     preferenceDescription: "notifications.kinds.externalChange.preferenceDescription",
-    buildHref: () => "/external-changes",
+    buildHref: () => "/external-changes?accounts=all",
   },
   account_unreadable: {
     icon: Unplug,

@@ -18,12 +18,12 @@ const EMPTY_STATE_KEYS = {
   all: { title: "oversight.changes.empty.all.title", message: "oversight.changes.empty.all.message" },
 } as const;
 
-export function ExternalChangesScreen() {
+export function ExternalChangesScreen({ allAccounts }: { allAccounts: boolean }) {
   const { t } = useTranslation();
   const [state, setState] = useState<keyof typeof EMPTY_STATE_KEYS>("open");
-  const query = useExternalChangesQuery({ state });
+  const query = useExternalChangesQuery({ state, allAccounts });
   // The first tab's query stays mounted, so that its count does not disappear while the other tab loads.
-  const openCount = useExternalChangesQuery({ state: "open" }).data?.pages[0].openCount;
+  const openCount = useExternalChangesQuery({ state: "open", allAccounts }).data?.pages[0].openCount;
   const { handlers, revertSheet } = useExternalChangeActions();
   const title = t("oversight.changes.title");
   const emptyKeys = EMPTY_STATE_KEYS[state];

@@ -21,6 +21,9 @@ from countersign.proposals.models import CHANGE_TYPES, ProposalState
 class ExternalChangeQuerySchema(OrgQuerySchema, PageQuerySchema):
     campaign_id = fields.UUID(load_default=None, metadata={"description": "Lists one campaign, whatever the scope."})
     state = fields.Enum(ChangeFilter, by_value=True, load_default=ChangeFilter.OPEN)
+    all_accounts = fields.Boolean(
+        load_default=False, metadata={"description": "Include accessible accounts outside the stored scope."}
+    )
 
 
 class MonthlyBudgetQuerySchema(OrgQuerySchema, PageQuerySchema):
