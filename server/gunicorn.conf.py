@@ -1,5 +1,7 @@
 """gunicorn reads this file from the working directory. PORT and WEB_CONCURRENCY are its own variables."""
 
+MAX_DRAINED_BODY_BYTES = 16 * 1024 * 1024
+
 wsgi_app = "countersign.wsgi:app"
 # The application is not preloaded: gevent must patch the standard library before the application imports it.
 worker_class = "gevent"
@@ -11,6 +13,13 @@ keepalive = 75
 graceful_timeout = 30
 # The application logs each request. If --access-logfile is passed too, it omits the query string and the referrer.
 access_log_format = '%(h)s %(t)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-id}o)s'
+
+
+def pre_request(_worker, request):
+    """To reuse a connection, gunicorn reads the rest of a refused body without yielding, which stalls the worker."""
+    headers = dict(request.headers)
+    if "TRANSFER-ENCODING" in headers or int(headers.get("CONTENT-LENGTH", 0)) > MAX_DRAINED_BODY_BYTES:
+        request.force_close()
 
 
 def post_worker_init(worker):

@@ -27,6 +27,7 @@ from countersign.api import (
 from countersign.api.authentication import init_authentication
 from countersign.api.error_handlers import register_error_handlers
 from countersign.api.json_provider import OrjsonProvider
+from countersign.api.request_bodies import refuse_oversized_chunked_body
 from countersign.api.schemas.base import ErrorSchema
 
 BLUEPRINTS: list[Blueprint] = [
@@ -58,6 +59,7 @@ class CountersignApi(Api):
 
 def init_api(app: Flask) -> None:
     app.json = OrjsonProvider(app)
+    app.before_request(refuse_oversized_chunked_body)
     api = CountersignApi(
         app,
         spec_kwargs={

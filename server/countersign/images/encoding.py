@@ -14,10 +14,12 @@ MAX_MEGABYTES = 10
 MAX_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024
 MAX_MEGAPIXELS = 50
 MAX_STORED_SIZE = (2048, 2048)
+MAX_SAMPLED_SIZE = (4096, 4096)
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "AVIF", "GIF")
+RESAMPLED_MODES = ("RGB", "RGBA", "L", "LA", "CMYK")
 JPEG_QUALITY = 90
 # What Pillow, its plugins and its colour management raise for a damaged file.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, ImageCms.PyCMSError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError, ImageCms.PyCMSError)
 
 
 @dataclass(frozen=True)
@@ -56,9 +58,19 @@ def decode_image(file_content: bytes) -> Image.Image:
             message = f"size={source.size} exceeds {MAX_MEGAPIXELS} megapixels"
             raise ImageTooManyPixelsError(message, max_megapixels=MAX_MEGAPIXELS)
         source.draft(None, MAX_STORED_SIZE)
-        image = convert_to_srgb(ImageOps.exif_transpose(source)).convert("RGBA")
+        reduce_pixel_count(source)
+        ImageOps.exif_transpose(source, in_place=True)
+        image = convert_to_srgb(source).convert("RGBA")
     image.thumbnail(MAX_STORED_SIZE)
     return image
+
+
+def reduce_pixel_count(image: Image.Image) -> None:
+    """Each later step copies the pixels. Palette indexes and a transparent colour cannot be averaged, only sampled."""
+    if image.mode in RESAMPLED_MODES and "transparency" not in image.info:
+        image.thumbnail(MAX_STORED_SIZE)
+    else:
+        image.thumbnail(MAX_SAMPLED_SIZE, Image.Resampling.NEAREST)
 
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:

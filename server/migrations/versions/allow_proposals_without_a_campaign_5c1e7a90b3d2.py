@@ -13,6 +13,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
+    op.execute("DELETE FROM proposals WHERE campaign_id IS NULL")
     op.drop_constraint(op.f("ck_proposals_campaign_unless_plan"), "proposals")
     op.alter_column("proposals", "campaign_external_id", nullable=False)
     op.alter_column("proposals", "campaign_id", nullable=False)

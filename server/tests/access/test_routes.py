@@ -1,24 +1,16 @@
 """Tries every API operation as every role, without a token, from another organization and without the account."""
 
-import importlib
-import pkgutil
 
 import pytest
 
-from tests.access import cases
 from tests.access.route_case import ALL_ROLES, Ownership, Tenant
 from tests.support.api_client import get_description
 from tests.support.factories import create_member, create_organization, update_row
-
-CASES = [
-    case
-    for module in pkgutil.iter_modules(cases.__path__, f"{cases.__name__}.")
-    for case in importlib.import_module(module.name).CASES
-]
+from tests.support.operation_cases import ROUTE_CASES
 
 
 def parametrize_cases(*ownerships):
-    selected_cases = [case for case in CASES if case.ownership in ownerships]
+    selected_cases = [case for case in ROUTE_CASES if case.ownership in ownerships]
     return pytest.mark.parametrize("case", selected_cases, ids=lambda case: case.operation)
 
 
@@ -34,7 +26,7 @@ def test_every_operation_has_a_case(app):
         for method in path_item.keys() - {"parameters"}
     }
 
-    assert operations == {case.operation for case in CASES}
+    assert operations == {case.operation for case in ROUTE_CASES}
 
 
 @parametrize_cases(Ownership.USER, Ownership.ORGANIZATION, Ownership.ACCOUNT)

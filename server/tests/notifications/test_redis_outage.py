@@ -1,8 +1,5 @@
 """Runs the production relay, sender and executor against a Redis server that the test stops and starts."""
 
-import socket
-import subprocess
-import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from queue import Queue
@@ -19,35 +16,21 @@ from countersign.notifications.push import SocketPushSender
 from countersign.notifications.tasks import deliver_pushes
 from dev.environment import create_dev_settings
 from tests.support.notifications import list_inbox
+from tests.support.processes import RedisServer
 from tests.support.proposal_requests import build_pause_body, submit_proposal
 
 TIMEOUT_SECONDS = 30
 
 
-class RedisServer:
+class RelayServer(RedisServer):
     def __init__(self):
-        with socket.create_server(("127.0.0.1", 0)) as probe:
-            self.port = probe.getsockname()[1]
-        self.settings = create_dev_settings(redis_url=f"redis://127.0.0.1:{self.port}/0")
+        super().__init__()
+        self.settings = create_dev_settings(redis_url=self.url)
         self.subscribers = []
-
-    def start(self):
-        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
-        self.process = subprocess.Popen(command, stdout=subprocess.DEVNULL)
-        while self.process.poll() is None and not self.is_listening():
-            time.sleep(0.02)
-
-    def is_listening(self):
-        with socket.socket() as probe:
-            return probe.connect_ex(("127.0.0.1", self.port)) == 0
 
     def add_subscriber(self):
         self.subscribers.append(Subscriber(self.settings))
         return self.subscribers[-1]
-
-    def stop(self):
-        self.process.kill()
-        self.process.wait()
 
 
 class Subscriber:
@@ -68,7 +51,7 @@ class Subscriber:
 
 @pytest.fixture
 def redis_server():
-    server = RedisServer()
+    server = RelayServer()
     server.start()
     yield server
     for subscriber in server.subscribers:

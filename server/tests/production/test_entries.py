@@ -3,41 +3,14 @@
 import os
 import re
 import socket
-import subprocess
-import sys
-from contextlib import contextmanager
-from pathlib import Path
 
-import httpx
 import pytest
 
 from dev.environment import create_temporary_database
 from tests.support.factories import PASSWORD
+from tests.support.processes import run_gunicorn, run_python
 from tests.support.sign_up import DEVICE, EMAIL
 from tests.support.smtp_server import LOOPBACK_ADDRESS, run_smtp_server
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
-TIMEOUT_SECONDS = 120
-
-
-def run_python(environment, *arguments):
-    options = {"env": environment, "cwd": SERVER_DIRECTORY, "timeout": TIMEOUT_SECONDS}
-    return subprocess.run([sys.executable, *arguments], capture_output=True, text=True, **options)
-
-
-@contextmanager
-def run_gunicorn(environment):
-    """Yield an HTTP client. The socket already listens, so the first request waits until the worker has started."""
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        command = [sys.executable, "-m", "gunicorn", "--bind", f"fd://{listener.fileno()}"]
-        process = subprocess.Popen(command, env=environment, cwd=SERVER_DIRECTORY, pass_fds=[listener.fileno()])
-        base_url = f"http://{LOOPBACK_ADDRESS}:{listener.getsockname()[1]}"
-    try:
-        with httpx.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False) as client:
-            yield client
-    finally:
-        process.terminate()
-        process.wait()
 
 
 @pytest.fixture(scope="module")
@@ -64,7 +37,7 @@ def environment(required_variables, smtp_server):
 @pytest.fixture(scope="module")
 def client(environment):
     run_python(environment, "-m", "flask", "--app", "countersign.wsgi", "db", "upgrade").check_returncode()
-    with run_gunicorn(environment) as client:
+    with run_gunicorn(environment) as (client, _process):
         yield client
 
 
@@ -87,7 +60,7 @@ def test_failed_logins_are_limited_per_forwarded_address_without_redis(client):
 
 
 def test_health_needs_no_token_and_no_database(environment):
-    with run_gunicorn(environment | {"DATABASE_URL": f"{environment['DATABASE_URL']}_missing"}) as client:
+    with run_gunicorn(environment | {"DATABASE_URL": f"{environment['DATABASE_URL']}_missing"}) as (client, _process):
         assert client.get("/health").json() == {"status": "ok"}
 
 

@@ -1,0 +1,72 @@
+from contextlib import contextmanager
+
+import pytest
+from psycopg import sql
+from sqlalchemy import text
+
+from countersign.core.database import db
+from dev.environment import connect_to_maintenance_database
+from tests.support.console import get_text, sign_in
+from tests.support.proposal_requests import get_refusal
+
+FIRST_REVISION = "add6f1f32929"
+
+
+@contextmanager
+def refuse_database_connections():
+    """Also closes the existing connections to the test's database, as a restart of PostgreSQL does."""
+    name = db.engine.url.database
+    statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
+    db.session.commit()
+    with connect_to_maintenance_database() as connection:
+        connection.execute(statement.format(sql.Identifier(name), False))
+        connection.execute("SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity WHERE datname = %s", [name])
+        try:
+            yield
+        finally:
+            connection.execute(statement.format(sql.Identifier(name), True))
+
+
+@pytest.fixture
+def set_revision(app):
+    def update_revision(revision):
+        db.session.execute(text("UPDATE alembic_version SET version_num = :revision"), {"revision": revision})
+        db.session.commit()
+
+    head_revision = db.session.scalar(text("SELECT version_num FROM alembic_version"))
+    yield update_revision
+    update_revision(head_revision)
+
+
+def test_migrated_database_is_ready(anonymous_client):
+    assert anonymous_client.get("/health/ready").json == {"status": "ok"}
+
+
+def test_pending_migration_is_not_ready(anonymous_client, set_revision):
+    set_revision(FIRST_REVISION)
+
+    assert get_refusal(anonymous_client.get("/health/ready")) == (503, "migrations_pending")
+
+
+def test_schema_of_the_next_version_is_ready(anonymous_client, set_revision):
+    set_revision("next_revision")
+
+    assert anonymous_client.get("/health/ready").status_code == 200
+
+
+@pytest.mark.parametrize("path", ["/health/ready", "/orgs"])
+def test_database_outage_gives_503_until_it_ends(member, path):
+    with refuse_database_connections():
+        response = member.client.get(path)
+
+    assert (get_refusal(response), response.headers["Retry-After"]) == ((503, "service_unavailable"), "5")
+    assert member.client.get(path).status_code == 200
+
+
+def test_database_outage_gives_an_error_page_in_the_console(member):
+    browser = sign_in(member)
+
+    with refuse_database_connections():
+        response = browser.get("")
+
+    assert (response.status_code, "Countersign is unavailable" in get_text(response)) == (503, True)
