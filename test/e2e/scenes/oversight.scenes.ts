@@ -38,26 +38,6 @@ defineScene("oversight-today-budgets", async (openApp) =>
   scrollToHeading(await openApp("admin", "/today"), "Monthly budgets"),
 );
 
-defineScene(
-  "oversight-changes",
-  async (openApp) => {
-    const page = await openApp("admin", "/external-changes");
-    await page.getByText("Lighting | Catalog").waitFor();
-    return page;
-  },
-  { isMain: true },
-);
-
-defineScene(
-  "oversight-budgets",
-  async (openApp) => {
-    const page = await openApp("member", "/monthly-budgets");
-    await page.getByText("Lumeva Skincare").waitFor();
-    return page;
-  },
-  { isMain: true },
-);
-
 defineScene("oversight-changes-all", async (openApp) => {
   const page = await openApp("admin", "/external-changes");
   await page
