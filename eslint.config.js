@@ -28,6 +28,7 @@ const BARREL_IMPORTS = [
   { name: "date-fns", message: "Import date-fns/<function>.", allowTypeImports: true },
   { name: "date-fns/locale", message: "Import date-fns/locale/<code>.", allowTypeImports: true },
   { name: "@expo-google-fonts/inter", message: "Import @expo-google-fonts/inter/<weight>." },
+  { name: "zod", message: "Import zod/v3, which is 0.5 MB smaller: the main entry includes every locale." },
 ];
 
 const NATIVE_ONLY_IMPORTS = [

@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { pollNotifications } from "@/components/notifications/systemNotifications";
 import { createNotificationServices } from "@/device/createNotificationServices";
 import { SESSION_STORAGE_KEY } from "@/services/sessionPersistence";
+import { LANGUAGE_STORAGE_KEY } from "@/stores/languageStore";
 
 import { fakeServer } from "../fakeServer/fakeServer";
 import { addNotification } from "../fakeServer/resources/notifications";
@@ -127,6 +128,15 @@ describe("the background task", () => {
 
     const [taskName] = jest.mocked(TaskManager.defineTask).mock.calls[0];
     expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
+  });
+
+  test("restores the selected language", async () => {
+    await AsyncStorage.setItem(LANGUAGE_STORAGE_KEY, "de");
+    addNotification();
+
+    await runTask();
+
+    expect(mockNotifee.displayNotification.mock.calls[0][0].body).toContain("Tagesbudget");
   });
 
   test("displays a translated notification with the stored session", async () => {

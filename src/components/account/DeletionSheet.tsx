@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { buildPasswordSchema } from "@/components/auth/formSchemas";
 import { AppText } from "@/components/ui/AppText";

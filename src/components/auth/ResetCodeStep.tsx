@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import Lock from "lucide-react-native/icons/lock";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";

@@ -4,7 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";

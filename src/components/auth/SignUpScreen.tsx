@@ -4,7 +4,7 @@ import Lock from "lucide-react-native/icons/lock";
 import User from "lucide-react-native/icons/user";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { AppText } from "@/components/ui/AppText";
 import { navigateBack } from "@/components/ui/BackButton";

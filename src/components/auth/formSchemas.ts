@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -21,14 +21,17 @@ export function buildNameSchema(t: TFunction) {
 }
 
 export function buildEmailSchema(t: TFunction) {
-  return z
+  const addressSchema = z
     .string()
-    .normalize("NFKC")
     .trim()
     .toLowerCase()
     .min(1, t("auth.validation.emailRequired"))
     .max(MAX_EMAIL_LENGTH, describeMaxLength(t, MAX_EMAIL_LENGTH))
     .regex(EMAIL_PATTERN, t("auth.validation.emailInvalid"));
+  return z
+    .string()
+    .transform((text) => text.normalize("NFKC"))
+    .pipe(addressSchema);
 }
 
 export function buildPasswordSchema(t: TFunction) {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { createNoteSchema } from "@/components/proposals/noteSchema";
 import { createExpirySchema, describeAmountError } from "@/components/proposals/proposeSchema";
@@ -18,6 +18,10 @@ const MAX_LINK_LENGTH = 1000;
 function createTextSchema(maxLength: number) {
   const message = i18n.t("proposals.noteTooLong", { limit: formatNumber(maxLength) });
   return z.string().trim().max(maxLength, message);
+}
+
+function createChoiceSchema<Choice extends string>([firstChoice, ...otherChoices]: Choice[]) {
+  return z.enum([firstChoice, ...otherChoices]);
 }
 
 function createAgeSchema() {
@@ -45,7 +49,7 @@ function createAdSchema() {
       .string()
       .transform(completeLink)
       .pipe(createTextSchema(MAX_LINK_LENGTH).min(1, i18n.t("plans.errors.link"))),
-    callToAction: z.enum(CALLS_TO_ACTION),
+    callToAction: createChoiceSchema(CALLS_TO_ACTION),
   });
 }
 
@@ -68,7 +72,7 @@ export function createPlanSchema(account: AdAccount | undefined) {
     name: createTextSchema(MAX_NAME_LENGTH).min(1, i18n.t("plans.errors.name")),
     objective: z.enum(["OUTCOME_SALES", "OUTCOME_TRAFFIC"]),
     dailyBudgetMinor: createAmountSchema(account),
-    specialAdCategories: z.array(z.enum(CATEGORIES)),
+    specialAdCategories: z.array(createChoiceSchema(CATEGORIES)),
     countries: z.array(z.string()).min(1, i18n.t("plans.errors.countries")),
     ageMin: createAgeSchema(),
     ageMax: createAgeSchema(),
