@@ -2,6 +2,7 @@ import type { QueryClient, QueryKey } from "@tanstack/react-query";
 
 import { type LiveEventName, subscribeToLiveEvent } from "@/services/liveConnection";
 import { coalesceCalls } from "@/utils/coalesceCalls";
+import { spreadCalls } from "@/utils/spreadCalls";
 
 import { ACCOUNTS_KEY } from "./useAccounts";
 import { ASSISTANT_KEY } from "./useAssistant";
@@ -41,9 +42,10 @@ export function startLiveInvalidation(queryClient: QueryClient): () => void {
   const uniqueKeys = new Set(INVALIDATED_KEYS.flatMap(([, queryKeys]) => queryKeys));
   const unsubscribeFunctions = [...uniqueKeys].flatMap((queryKey) => {
     const requestRefetch = coalesceCalls(() => refetchAfterChange(queryClient, queryKey));
-    return INVALIDATED_KEYS.filter(([, queryKeys]) => queryKeys.includes(queryKey)).map(([eventName]) =>
-      subscribeToLiveEvent(eventName, requestRefetch),
-    );
+    return INVALIDATED_KEYS.filter(([, queryKeys]) => queryKeys.includes(queryKey)).map(([eventName]) => {
+      const requestWithin = spreadCalls(requestRefetch);
+      return subscribeToLiveEvent(eventName, ({ refetchWindowMs }) => requestWithin(refetchWindowMs));
+    });
   });
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -21,6 +21,8 @@ export type LiveEventName =
 export interface LiveEvent {
   orgId: string | null;
   subjectId: string | null;
+  /** Set if many devices receive the event. Each refetches at a random time within it. */
+  refetchWindowMs?: number;
 }
 
 type Subscription = { eventName: string; listener: (event: LiveEvent) => void };

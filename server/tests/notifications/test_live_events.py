@@ -30,6 +30,15 @@ def test_proposal_event_has_only_ids(socket, member, organization, campaign):
     assert receive_events(socket, "proposal.changed") == [{"orgId": str(organization.id), "subjectId": proposal_id}]
 
 
+def test_proposal_event_for_many_sessions_has_a_refetch_window(socket, member, campaign):
+    for _ in range(19):
+        create_signed_in_client(member.user)
+
+    submit_proposal(member, build_pause_body(campaign))
+
+    assert [event["refetchWindowMs"] for event in receive_events(socket, "proposal.changed")] == [21 * 50]
+
+
 def test_event_waits_for_the_commit(socket, organization):
     emit_to_organization("test.event", organization.id)
     events_before_commit = receive_events(socket, "test.event")
