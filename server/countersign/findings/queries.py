@@ -5,7 +5,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ScalarSelect, Select, func, select
 from sqlalchemy.orm import contains_eager, joinedload, undefer
 
 from countersign.ad_accounts.models import AdAccount
@@ -20,6 +20,8 @@ from countersign.organizations.access import build_access_filter, build_scope_fi
 from countersign.organizations.models import Membership
 
 MOST_URGENT_FIRST = SortOrder("finding_priority", (Finding.priority, Finding.fired_at, Finding.id), is_descending=True)
+# Counting stops here, so that a page costs the same with any number of findings. The app shows "99+".
+MAX_COUNT = 100
 
 
 class FindingFilter(StrEnum):
@@ -70,8 +72,8 @@ def list_findings(
         statement = statement.where(Finding.campaign_id == campaign_id)
 
     now = get_now()
-    is_suppressed = (Finding.suppressed_until > now).is_(True)
-    counts = statement.with_only_columns(func.count().filter(~is_suppressed), func.count().filter(is_suppressed))
+    is_suppressed = Finding.suppressed_until.is_not(None) & (Finding.suppressed_until > now)
+    counts = select(_build_count(statement.where(~is_suppressed)), _build_count(statement.where(is_suppressed)))
     active_count, suppressed_count = db.session.execute(counts).one()
 
     if state is not FindingFilter.ALL:
@@ -85,6 +87,12 @@ def list_findings(
     page = select_page(statement, MOST_URGENT_FIRST, cursor, limit)
     views = [_build_view(finding, viewer, now) for finding in page.items]
     return FindingPage(views, page.next_cursor, active_count=active_count, suppressed_count=suppressed_count)
+
+
+def _build_count(statement: Select[Finding]) -> ScalarSelect[int]:
+    """The order makes the planner follow ix_findings_open and stop at the limit."""
+    rows = statement.with_only_columns(Finding.id).order_by(*MOST_URGENT_FIRST.columns).limit(MAX_COUNT).subquery()
+    return select(func.count()).select_from(rows).scalar_subquery()
 
 
 def _build_view(finding: Finding, viewer: Membership, now: datetime) -> FindingView:

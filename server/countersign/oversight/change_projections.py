@@ -76,7 +76,7 @@ def _project_accounts(changes_by_account: dict[UUID, list[ProposedValues]]) -> l
 
 def _project_account(budget: MonthlyBudget, changes: Sequence[ProposedValues]) -> ChangeProjection | None:
     account, own_ids = budget.account, {change.id for change in changes}
-    statement = select(Proposal).where(
+    statement = select(Proposal.campaign_id, Proposal.ad_set_id, Proposal.after, Proposal.id).where(
         IS_OPEN,
         Proposal.org_id == account.org_id,
         Proposal.ad_account_id == account.id,
@@ -84,8 +84,8 @@ def _project_account(budget: MonthlyBudget, changes: Sequence[ProposedValues]) -
         Proposal.expires_at > get_now(),
         Proposal.campaign_id.is_not(None),
     )
-    proposals = db.session.scalars(statement.order_by(Proposal.decided_at))
-    approved = [_get_values(proposal) for proposal in proposals if proposal.id not in own_ids]
+    rows = db.session.execute(statement.order_by(Proposal.decided_at))
+    approved = [ProposedValues(*row) for row in rows if row.id not in own_ids]
     campaign_ids = {change.campaign_id for change in (*approved, *changes) if change.campaign_id}
     forecast = load_forecast(account, get_current_month(account), campaign_ids)
     if forecast is None:

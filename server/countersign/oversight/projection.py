@@ -5,11 +5,12 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
+from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload, load_only
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import Ad, AdSet, Campaign, ObjectStatus
@@ -22,6 +23,16 @@ from countersign.proposals.active_budgets import Changes, get_active_budgets, is
 
 SECONDS_PER_DAY = 86_400
 AMOUNT_PRECISION = Decimal("0.01")
+SELECT_BUDGETS = (
+    select(Campaign)
+    .options(
+        load_only(Campaign.status, Campaign.daily_budget_minor, Campaign.lifetime_budget_minor, Campaign.stop_at),
+        joinedload(Campaign.ad_sets).load_only(
+            AdSet.status, AdSet.daily_budget_minor, AdSet.lifetime_budget_minor, AdSet.end_at
+        ),
+    )
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -37,14 +48,23 @@ class MonthForecast:
     lifetime_spend: dict[UUID, Decimal]
 
     def project_spend(self, changes: Changes) -> Decimal:
-        remaining_spend = Decimal(0)
-        for campaign in self.campaigns:
-            owners: dict[UUID, Campaign | AdSet] = {ad_set.id: ad_set for ad_set in campaign.ad_sets}
-            owners[campaign.id] = campaign
-            for owner_id, daily_minor in get_active_budgets(campaign, changes).items():
-                end = _get_delivery_end(campaign, owners[owner_id], changes)
-                remaining_spend += self._project_budget(owners[owner_id], daily_minor, end)
+        remaining_spend = sum(
+            self._project_campaign(campaign, changes) if _is_changed(campaign, changes) else unchanged_spend
+            for campaign, unchanged_spend in zip(self.campaigns, self._unchanged_spends, strict=True)
+        )
         return (self.spend + remaining_spend).quantize(AMOUNT_PRECISION)
+
+    @cached_property
+    def _unchanged_spends(self) -> list[Decimal]:
+        return [self._project_campaign(campaign, {}) for campaign in self.campaigns]
+
+    def _project_campaign(self, campaign: Campaign, changes: Changes) -> Decimal:
+        owners: dict[UUID, Campaign | AdSet] = {campaign.id: campaign, **{item.id: item for item in campaign.ad_sets}}
+        remaining_spend = Decimal(0)
+        for owner_id, daily_minor in get_active_budgets(campaign, changes).items():
+            end = _get_delivery_end(campaign, owners[owner_id], changes)
+            remaining_spend += self._project_budget(owners[owner_id], daily_minor, end)
+        return remaining_spend
 
     def _project_budget(self, owner: Campaign | AdSet, daily_minor: int | None, end: datetime | None) -> Decimal:
         offset, end = self.account.currency_offset or 1, end or self.month_end
@@ -82,15 +102,18 @@ def load_forecast(account: AdAccount, month: DayRange, changed_ids: Collection[U
     latest_day = max(days, default=None)
     if (len(days) < latest_day.day) if latest_day else (account.last_synced_at is None):
         return None
-    statement = select(Campaign).where(
+    statement = SELECT_BUDGETS.where(
         Campaign.ad_account_id == account.id,
         (Campaign.status == ObjectStatus.ACTIVE) | build_id_filter(Campaign.id, list(changed_ids)),
     )
-    statement = statement.options(selectinload(Campaign.ad_sets)).execution_options(populate_existing=True)
-    campaigns = db.session.scalars(statement).all()
+    campaigns = db.session.scalars(statement).unique().all()
     read_at = min(days[latest_day].read_at, get_day_end(account.timezone_name, latest_day)) if latest_day else None
     spend = sum((day.totals.spend for day in days.values()), Decimal(0))
     return MonthForecast(account, month_end, spend, read_at or month_start, campaigns, _load_lifetime_spend(campaigns))
+
+
+def _is_changed(campaign: Campaign, changes: Changes) -> bool:
+    return campaign.id in changes or any(ad_set.id in changes for ad_set in campaign.ad_sets)
 
 
 def _get_delivery_end(campaign: Campaign, owner: Campaign | AdSet, changes: Changes) -> datetime | None:

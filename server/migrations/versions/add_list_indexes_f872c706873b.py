@@ -1,4 +1,4 @@
-"""Add indexes for campaign search, finding counts, applied changes and the list of proposers"""
+"""Add indexes for campaign search and status, applied changes and the list of proposers"""
 
 import sqlalchemy as sa
 from alembic import op

@@ -47,6 +47,17 @@ def test_finding_fires_once_and_follows_current_numbers(graph, account, campaign
     assert list_event_kinds(finding["id"]) == ["finding.fired"]
 
 
+def test_count_stops_at_its_maximum(monkeypatch, graph, account, campaign, member):
+    monkeypatch.setattr("countersign.findings.queries.MAX_COUNT", 1)
+    set_roas_drop(graph, campaign)
+    set_roas_drop(graph, create_running_campaign(graph, account))
+    sync_accounts(account)
+
+    page = fetch_finding_page(member)
+
+    assert (len(page["items"]), page["activeCount"]) == (2, 1)
+
+
 def test_finding_clears_and_fires_again(graph, account, campaign, member, finding):
     set_days(graph, campaign, RECENT_AGES)
     sync_accounts(account)

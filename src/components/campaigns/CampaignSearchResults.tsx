@@ -1,7 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
-import Fuse from "fuse.js";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,10 +15,10 @@ import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { useScopeAccounts } from "@/hooks/useAccounts";
 import type { CampaignIndexEntry } from "@/services/campaigns";
 
+import { createCampaignSearch } from "./campaignSearch";
 import { StatusBadge } from "./StatusBadge";
 import { getStatusLabel } from "./statusLabels";
 
-const FUSE_OPTIONS = { keys: ["name"], threshold: 0.3, ignoreLocation: true, ignoreDiacritics: true };
 // Matching time grows with the pattern, and a pasted name is identified by its start.
 const MAX_PATTERN_LENGTH = 64;
 
@@ -30,8 +29,8 @@ export function CampaignSearchResults({ searchText, query }: CampaignSearchResul
   const { t } = useTranslation();
   const accounts = useScopeAccounts();
   const pattern = useDeferredValue(searchText.trim().slice(0, MAX_PATTERN_LENGTH));
-  const index = useMemo(() => query.data && new Fuse(query.data, FUSE_OPTIONS), [query.data]);
-  const results = useMemo(() => index?.search(pattern).map(({ item }) => item), [index, pattern]);
+  const searchCampaigns = useMemo(() => query.data && createCampaignSearch(query.data), [query.data]);
+  const results = useMemo(() => searchCampaigns?.(pattern), [searchCampaigns, pattern]);
 
   function renderResult({ item, index: rowIndex }: { item: CampaignIndexEntry; index: number }) {
     const accountName = accounts.find(({ id }) => id === item.adAccountId)?.name;

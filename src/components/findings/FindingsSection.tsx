@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { formatBadgeCount } from "@/components/ui/CountBadge";
 import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
 import { useFindingsQuery } from "@/hooks/useFindings";
-import { formatNumber } from "@/utils/numbers";
 
 import { FindingRow } from "./FindingRow";
 import { useFindingActions } from "./useFindingActions";
@@ -20,7 +20,7 @@ export function FindingsSection({ campaignId }: { campaignId?: string }) {
     campaignId ? { state: "all", campaignId, limit: MAX_PAGE_SIZE } : { state: "active", limit: TODAY_ROW_COUNT },
   );
   const { handlers, sheets } = useFindingActions();
-  const total = formatNumber(query.data?.pages[0].activeCount ?? 0);
+  const total = formatBadgeCount(query.data?.pages[0].activeCount ?? 0);
   const listAction = { label: t("findings.seeAll", { total }), onPress: () => router.push("/findings") };
 
   return (

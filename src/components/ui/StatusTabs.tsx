@@ -27,7 +27,7 @@ export function StatusTabs<Value extends string>(props: StatusTabsProps<Value>) 
           <Touchable
             key={value}
             role="tab"
-            label={count ? t("common.labelWithCount", { label, total: count }) : label}
+            label={count ? t("common.labelWithCount", { label, total: formatBadgeCount(count) }) : label}
             aria-selected={isSelected}
             onPress={() => props.onChange(value)}
             style={[styles.tab, isSelected && styles.selectedTab]}

@@ -10,7 +10,7 @@ from countersign.api.schemas.base import (
 )
 from countersign.api.schemas.proposals import ProposalAccountSchema, ProposalObjectSchema
 from countersign.findings.models import AlertComparison, AlertMetric, AlertWindow, FindingCode, FindingKind
-from countersign.findings.queries import FindingAction, FindingFilter
+from countersign.findings.queries import MAX_COUNT, FindingAction, FindingFilter
 from countersign.findings.suppression import MAX_SUPPRESSION_DAYS
 from countersign.proposals.models import ProposalType
 
@@ -67,5 +67,5 @@ class FindingSchema(ViewSchema):
 
 class FindingPageSchema(PageSchema):
     items = fields.List(fields.Nested(FindingSchema))
-    active_count = fields.Integer()
-    suppressed_count = fields.Integer()
+    active_count = fields.Integer(metadata={"description": f"At most {MAX_COUNT}."})
+    suppressed_count = fields.Integer(metadata={"description": f"At most {MAX_COUNT}."})

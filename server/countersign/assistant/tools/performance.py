@@ -19,7 +19,7 @@ from countersign.assistant.tools.base import (
 from countersign.assistant.tools.values import convert_to_major, describe_campaign, describe_report, describe_totals
 from countersign.campaigns.models import Campaign, ObjectStatus
 from countersign.core.database import JsonObject, db
-from countersign.findings.queries import FindingFilter, list_findings
+from countersign.findings.queries import MAX_COUNT, FindingFilter, list_findings
 from countersign.metrics.campaign_list import CampaignListQuery, CampaignSort, SortDirection, list_campaign_metrics
 from countersign.metrics.periods import Period
 from countersign.metrics.reports import load_campaign_report
@@ -137,7 +137,8 @@ def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObj
         }
         for finding in (view.row for view in page.items)
     ]
-    return {"findings": rows, "total_count": page.active_count}
+    total_count = page.active_count if page.active_count < MAX_COUNT else f"{MAX_COUNT} or more"
+    return {"findings": rows, "total_count": total_count}
 
 
 def _describe_campaign_detail(campaign: Campaign, period: Period) -> JsonObject:
