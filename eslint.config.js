@@ -28,6 +28,11 @@ const BARREL_IMPORTS = [
   { name: "date-fns", message: "Import date-fns/<function>.", allowTypeImports: true },
   { name: "date-fns/locale", message: "Import date-fns/locale/<code>.", allowTypeImports: true },
   { name: "@expo-google-fonts/inter", message: "Import @expo-google-fonts/inter/<weight>." },
+  {
+    name: "react-native-paper",
+    importNames: ["MD3DarkTheme", "MD3LightTheme"],
+    message: "Import DefaultTheme. Paper's Babel plugin cannot rewrite these names.",
+  },
   { name: "zod", message: "Import zod/v3, which is 0.5 MB smaller: the main entry includes every locale." },
 ];
 

@@ -1,16 +1,17 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from "expo-router";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme as PaperDefaultTheme, type MD3Theme } from "react-native-paper";
 
 import type { Theme } from "./theme";
 import { fontFamilies } from "./typography";
 
+/** Overrides every colour that the Paper components in use read, so one base theme serves light and dark. */
 export function buildPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular } }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: tones.primary.solid,
       onPrimary: tones.primary.onSolid,
       primaryContainer: tones.primary.tint,
