@@ -14,6 +14,7 @@ import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { DIAGONAL_GRADIENT, radii, shadows, spacing } from "@/constants/theme";
+import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
 const SUGGESTIONS = [
@@ -27,13 +28,16 @@ export function ChatStart({ isDisabled, onAsk }: { isDisabled: boolean; onAsk: (
   const { t } = useTranslation();
   const { colors, gradients } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowDisplay();
 
   return (
     <>
       <Column style={styles.introduction}>
-        <LinearGradient colors={gradients.action} {...DIAGONAL_GRADIENT} style={styles.tile}>
-          <Icon icon={Sparkles} size={28} color={colors.onGradient} />
-        </LinearGradient>
+        {!isNarrow && (
+          <LinearGradient colors={gradients.action} {...DIAGONAL_GRADIENT} style={styles.tile}>
+            <Icon icon={Sparkles} size={28} color={colors.onGradient} />
+          </LinearGradient>
+        )}
         <AppText variant="title" role="heading">
           {t("assistant.start.title")}
         </AppText>
@@ -49,10 +53,12 @@ export function ChatStart({ isDisabled, onAsk }: { isDisabled: boolean; onAsk: (
             feedback="scale"
             disabled={isDisabled}
             onPress={() => onAsk(t(key))}
-            style={[styles.suggestion, isDisabled && styles.disabled]}
+            style={[styles.suggestion, isNarrow && styles.suggestionRow, isDisabled && styles.disabled]}
           >
             <TintedIcon icon={icon} tone={tone} size={32} />
-            <AppText variant="calloutStrong">{t(key)}</AppText>
+            <AppText variant="calloutStrong" style={styles.suggestionLabel}>
+              {t(key)}
+            </AppText>
           </Touchable>
         ))}
       </Row>
@@ -88,6 +94,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  suggestionRow: { flexBasis: "100%", flexDirection: "row", alignItems: "center" },
+  suggestionLabel: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
   safeguard: { flex: 1 },
 }));

@@ -1,9 +1,11 @@
 import { useIsFocused } from "expo-router";
+import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -26,6 +28,7 @@ export function SelectionBar({ selection }: { selection: BatchSelectionState }) 
   return (
     <Row isWrapping>
       {isFocused && <EndSelectionOnBack />}
+      <IconButton icon={X} label={t("common.cancel")} onPress={endSelection} />
       <AppText variant="bodyStrong" isTabular style={styles.count}>
         {countText}
       </AppText>
@@ -36,7 +39,6 @@ export function SelectionBar({ selection }: { selection: BatchSelectionState }) 
         isLoading={selection.isSelectingAll}
         onPress={() => (selection.isEverythingSelected ? setSelectedIds([]) : void selection.selectAll())}
       />
-      <Button size="small" variant="secondary" label={t("common.cancel")} onPress={endSelection} />
     </Row>
   );
 }

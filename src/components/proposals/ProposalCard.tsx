@@ -66,8 +66,8 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
       <Row gap="md">
         {isSelecting && toggle && <SelectionMark role="checkbox" isSelected={isSelected} />}
         <Column gap="xxs" isFlexible>
-          <Row justify="space-between">
-            <AppText variant="overline" color="secondary" numberOfLines={1} style={styles.shrinking}>
+          <Row gap="xs" isWrapping>
+            <AppText variant="overline" color="secondary" numberOfLines={1} style={styles.account}>
               {account.name}
             </AppText>
             {isOpen ? <ExpiryCountdown expiresAt={proposal.expiresAt} /> : <ProposalStateBadge state={state} />}
@@ -107,5 +107,6 @@ const useStyles = createThemedStyles(({ tones }) => ({
   card: { gap: spacing.md },
   selected: { borderColor: tones.primary.solid, boxShadow: `0 0 0 1px ${tones.primary.solid}` },
   disabled: { opacity: 0.6 },
+  account: { flexGrow: 1, flexBasis: "48%" },
   shrinking: { flexShrink: 1 },
 }));

@@ -9,7 +9,7 @@ export function findTextFaults(): TextFault[] {
   // A phone shrinks a tab's label to this scale. react-native-web lacks adjustsFontSizeToFit.
   const MIN_TAB_LABEL_SCALE = 0.8;
   // Longer runs, such as addresses, may break anywhere, as may scripts without spaces.
-  const WORD = /(?<![^\s-])[\p{Script=Latin}\p{Script=Arabic}\p{Sc}\d.,+−%]{2,28}(?![^\s-])/gu;
+  const WORD = /(?<![^\s-])[\p{Script=Latin}\p{Script=Arabic}\p{Sc}\d.,:?!+−%„“”«»()’]{2,28}(?![^\s-])/gu;
 
   type Line = { node: Text; element: HTMLElement; box: DOMRect };
 
