@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, I18nManager, StyleSheet, View } from "react-native";
 import { LineChart, type lineDataItem } from "react-native-gifted-charts";
 
 import { AppText } from "@/components/ui/AppText";
@@ -35,6 +35,8 @@ type TrendChartProps = {
 export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, label, valueText }: TrendChartProps) {
   const { colors, tones } = useTheme();
   const isRtl = useIsRtl();
+  // LineChart mirrors its line by this setting alone. The axes and the touches must have the line's direction.
+  const isMirrored = I18nManager.isRTL;
   const [width, setWidth] = useState(0);
   const lastIndex = series.length - 1;
   const axisStep = computeAxisStep(series, SECTION_COUNT);
@@ -48,8 +50,11 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
   const lineColor = tones.primary.solid;
 
   const selectIndex = (index: number) => onSelect(Math.min(Math.max(index, 0), lastIndex));
-  const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
-    selectIndex(Math.round((nativeEvent.locationX - axisWidth - EDGE_INSET) / pointSpacing));
+
+  function selectTouchedDay({ nativeEvent: { locationX } }: GestureResponderEvent) {
+    const distanceFromStart = isMirrored ? width - locationX : locationX;
+    selectIndex(Math.round((distanceFromStart - axisWidth - EDGE_INSET) / pointSpacing));
+  }
 
   function buildDataItem({ value, isPartial, hasChange }: SeriesPoint, index: number): lineDataItem {
     const isSelected = index === selectedIndex;
@@ -68,7 +73,7 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
   }
 
   return (
-    <View style={isRtl && styles.leftToRight}>
+    <View style={isRtl && !isMirrored && styles.leftToRight}>
       <View
         accessible
         role="slider"
@@ -122,7 +127,7 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
           </View>
         )}
       </View>
-      <Row aria-hidden justify="space-between" style={{ paddingStart: axisWidth }}>
+      <Row aria-hidden justify="space-between" style={{ paddingLeft: axisWidth }}>
         {[series[0], series[lastIndex]].map(({ day }) => (
           <AppText key={day} variant="footnote" color="secondary">
             {formatDate(day)}
@@ -137,5 +142,5 @@ const styles = StyleSheet.create({
   leftToRight: { direction: "ltr" },
   chart: { height: CHART_HEIGHT, overflow: "hidden" },
   drawing: { pointerEvents: "none" },
-  axisLabel: { justifyContent: "flex-end", paddingEnd: spacing.xs },
+  axisLabel: { justifyContent: "flex-end", paddingRight: spacing.xs },
 });
