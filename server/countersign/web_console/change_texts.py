@@ -23,7 +23,9 @@ def format_money(amount: Decimal, account: AdAccount) -> str:
 
 
 def format_budget(amount_minor: int, account: AdAccount) -> str:
-    return format_money(Decimal(amount_minor) / (account.currency_offset or 1), account)
+    if account.currency_offset is None:
+        return "Unknown amount"
+    return format_money(Decimal(amount_minor) / account.currency_offset, account)
 
 
 def format_account_time(moment: datetime, account: AdAccount) -> str:

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.ad_factories import create_account, create_campaign
 from tests.support.console import get_text, sign_in
-from tests.support.factories import reload_row
+from tests.support.factories import reload_row, save_row
 from tests.support.findings import create_running_campaign, set_days
 from tests.support.insights import fetch_json
 from tests.support.oversight import apply_change, edit_externally
@@ -29,6 +29,23 @@ def test_invalid_budget_is_refused(account, admin, text):
     response = sign_in(admin).post(f"/budgets/{account.id}", amount=text)
 
     assert (response.status_code, fetch_amounts(admin)) == (422, [])
+
+
+def test_budget_is_refused_for_an_unlisted_currency(account, admin):
+    account.currency, account.currency_offset = "GEL", None
+    save_row(account)
+
+    response = sign_in(admin).post(f"/budgets/{account.id}", amount="100")
+
+    assert (response.status_code, fetch_amounts(admin)) == (422, [])
+
+
+def test_report_shows_no_budget_amount_for_an_unlisted_currency(graph, account, campaign, owner):
+    graph.accounts[account.external_id].currency = "GEL"
+    edit_externally(graph, campaign, daily_budget=9000)
+    run_due_sync(account)
+
+    assert "Daily budget: Unknown amount → Unknown amount" in get_text(sign_in(owner).get(f"/reports/{account.id}"))
 
 
 def test_removed_budget_stays_in_the_audit_log(account, campaign, admin):

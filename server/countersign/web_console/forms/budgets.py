@@ -18,13 +18,15 @@ class MonthlyBudgetForm(ConsoleForm):
         self.amount.description = f"In {account.currency}, for each calendar month."
 
     def validate_amount(self, _field: StringField) -> None:
+        if self.account.currency_offset is None:
+            raise ValidationError(f"Spend in {self.account.currency} cannot be projected: its budget unit is unknown.")
         try:
             amount = self.parse_amount()
         except ValueError as error:
             raise ValidationError(str(error)) from None
         if not 0 < amount <= MAX_AMOUNT:
             raise ValidationError(f"Enter an amount above 0 and up to {MAX_AMOUNT:,}.")
-        if amount * (self.account.currency_offset or 1) % 1:
+        if amount * self.account.currency_offset % 1:
             raise ValidationError(f"This amount has too many decimals for {self.account.currency}.")
 
     def parse_amount(self) -> Decimal:
