@@ -86,14 +86,27 @@ def load_revert_proposals(
 def propose_revert(user_id: UUID, model: type[Original], original_id: UUID, request: ChangeRequest) -> Proposal:
     """Create an ordinary proposal and link it. A repeated request returns the stored proposal."""
     original: Original = get_accessible_resource(user_id, model, original_id)[0]
-    change = get_revert_change(original)
-    is_same_target = (request.campaign_id, request.ad_set_id) == (original.campaign_id, original.ad_set_id)
-    if change is None or change.type != request.type or not is_same_target or request.id == original_id:
-        raise RevertMismatchError(f"type={request.type} does not revert {model.__name__} id={original_id}")
+    if not _is_revert_of(request, original):
+        raise RevertMismatchError(f"after={request.after} does not revert {model.__name__} id={original_id}")
     proposal = create_proposal(user_id, request)
+    if proposal.state is not ProposalState.WAITING and db.session.get(RevertLink, proposal.id) is None:
+        raise RevertMismatchError(f"Proposal id={proposal.id} has state={proposal.state} and is not a revert")
     column_name = "reverted_proposal_id" if model is Proposal else "external_change_id"
     statement = insert(RevertLink).values({"proposal_id": proposal.id, column_name: original_id})
     if db.session.scalar(statement.on_conflict_do_nothing().returning(RevertLink.proposal_id)):
         record_proposal_event(proposal, "linked_as_revert", user_id, {column_name: str(original_id)})
     db.session.commit()
     return proposal
+
+
+def _is_revert_of(request: ChangeRequest, original: Original) -> bool:
+    """A budget may differ from the original's earlier value, but must move in its direction."""
+    change = get_revert_change(original)
+    is_same_target = (request.campaign_id, request.ad_set_id) == (original.campaign_id, original.ad_set_id)
+    if change is None or change.type != request.type or not is_same_target or request.id == original.id:
+        return False
+    if change.daily_budget_minor is None:
+        return True
+    current_minor: int = request.before["daily_budget_minor"]
+    new_minor: int = request.after["daily_budget_minor"]
+    return (new_minor - current_minor) * (change.daily_budget_minor - current_minor) > 0

@@ -72,6 +72,29 @@ def test_change_of_another_value_or_campaign_is_refused(graph, account, campaign
         )
 
 
+def test_budget_that_moves_further_from_the_earlier_value_is_refused(campaign, member, original_id):
+    response = member.client.post(f"/proposals/{original_id}/revert", json=build_budget_body(campaign, 9000))
+
+    assert get_refusal(response) == (422, "revert_mismatch")
+
+
+def test_partly_restored_budget_is_a_revert(campaign, member, original_id):
+    revert = member.client.post(f"/proposals/{original_id}/revert", json=build_budget_body(campaign, 6000)).json
+
+    assert fetch_related_changes(member, original_id)["revert"]["proposal"]["id"] == revert["id"]
+
+
+def test_earlier_applied_proposal_cannot_be_linked_as_a_revert(graph, account, campaign, owner):
+    body = build_pause_body(campaign)
+    apply_change(owner, body)
+    edit_externally(graph, campaign, status="ACTIVE")
+    run_due_sync(account)
+
+    response = owner.client.post(f"/external-changes/{fetch_external_changes(owner)[0]['id']}/revert", json=body)
+
+    assert get_refusal(response) == (422, "revert_mismatch")
+
+
 def test_applied_revert_of_an_external_change_restores_the_value(graph, account, campaign, owner):
     edit_externally(graph, campaign, daily_budget=9000)
     run_due_sync(account)
