@@ -46,8 +46,7 @@ def find_active_session(session_id: UUID) -> DeviceSession | None:
     device_session = db.session.get(DeviceSession, session_id)
     if device_session is None or device_session.revoked_at or get_now() - device_session.last_seen_at > IDLE_TIMEOUT:
         return None
-    # A login that ran concurrently with the account's deletion can have created a session after it.
-    return None if device_session.user.is_deleted else device_session
+    return device_session
 
 
 def resume_device_session(session_id: UUID) -> DeviceSession | None:
