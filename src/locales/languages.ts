@@ -4,6 +4,8 @@ export interface LanguageDefinition {
   /** The language's name in itself. */
   name: string;
   direction: TextDirection;
+  /** Set for a script that the bundled font lacks. */
+  usesSystemFont?: boolean;
   /** The locale of Intl.NumberFormat, if it is not the language's code. */
   numberLocale?: string;
   listSeparator: string;
@@ -61,6 +63,7 @@ const DEFINITIONS = {
   },
   ja: {
     name: "日本語",
+    usesSystemFont: true,
     direction: "ltr",
     listSeparator: "、",
     datePatterns: YEAR_FIRST,
@@ -68,6 +71,7 @@ const DEFINITIONS = {
   },
   "zh-Hans": {
     name: "简体中文",
+    usesSystemFont: true,
     direction: "ltr",
     listSeparator: "、",
     datePatterns: YEAR_FIRST,
@@ -89,6 +93,7 @@ const DEFINITIONS = {
   },
   th: {
     name: "ไทย",
+    usesSystemFont: true,
     direction: "ltr",
     listSeparator: ", ",
     datePatterns: DAY_FIRST,
@@ -96,6 +101,7 @@ const DEFINITIONS = {
   },
   ar: {
     name: "العربية",
+    usesSystemFont: true,
     direction: "rtl",
     // The digits of the "ar" locale differ between system versions, and its layout displays "US$" as "$US".
     numberLocale: "en",

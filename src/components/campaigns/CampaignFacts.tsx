@@ -29,6 +29,7 @@ export function CampaignFacts({ campaign }: { campaign: CampaignDetail }) {
         <ListRow
           icon={ExternalLink}
           title={t("campaigns.openAdsManager")}
+          hasChevron={false}
           onPress={() => void openURL(campaign.adsManagerUrl)}
         />
       </ListCard>

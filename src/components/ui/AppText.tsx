@@ -1,9 +1,12 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 
+import { systemTypography } from "@/constants/systemTypography";
 import type { Theme, Tone } from "@/constants/theme";
 import { MAX_FONT_SCALE, type TextVariant, typography } from "@/constants/typography";
 import { useIsRtl } from "@/hooks/useIsRtl";
 import { useTheme } from "@/hooks/useTheme";
+import { getLanguage } from "@/locales/i18n";
+import { LANGUAGES } from "@/locales/languages";
 
 export type TextColor = "default" | "secondary" | "onGradient" | "onGradientSecondary" | Tone;
 
@@ -43,13 +46,15 @@ export function AppText({
 }: AppTextProps) {
   const theme = useTheme();
   const isRtl = useIsRtl();
+  // An error screen can render before a language is active.
+  const usesSystemFont = LANGUAGES[getLanguage()]?.usesSystemFont;
   const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <Text
       maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.default}
       {...textProps}
       style={[
-        typography[variant],
+        usesSystemFont ? systemTypography[variant] : typography[variant],
         { color: getTextColor(theme, color) },
         isRtl && RTL_STYLE,
         isCentered && styles.centered,
