@@ -53,6 +53,7 @@ class Campaign(BudgetedObject):
     __table_args__ = (
         UniqueConstraint("org_id", "external_id"),
         Index("ix_campaigns_name", "org_id", text("lower(name)"), "id"),
+        Index("ix_campaigns_account_name", "ad_account_id", text("lower(name)"), "id"),
         Index("ix_campaigns_search", "name", postgresql_using="gin", postgresql_ops={"name": "gin_trgm_ops"}),
         Index("ix_campaigns_status", "status", "id"),
     )

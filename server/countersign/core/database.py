@@ -46,5 +46,10 @@ ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 
 def build_id_filter(column: QueryableAttribute[Any], ids: Sequence[UUID]) -> ColumnElement[bool]:
-    """Match column against one array parameter, so that the statement text is the same for any number of ids."""
+    """Match column against one array parameter, so that the statement text does not depend on the number of ids.
+
+    One id is matched by equality, which lets the planner take the order of a page from an index on column.
+    """
+    if len(ids) == 1:
+        return column == ids[0]
     return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -94,6 +94,14 @@ class Finding(Base):
             "uq_findings_account", "ad_account_id", "code", unique=True, postgresql_where=text("campaign_id IS NULL")
         ),
         Index("ix_findings_open", "org_id", "priority", "fired_at", "id", postgresql_where=text("cleared_at IS NULL")),
+        Index(
+            "ix_findings_suppressed",
+            "org_id",
+            "priority",
+            "fired_at",
+            "id",
+            postgresql_where=text("cleared_at IS NULL AND suppressed_until IS NOT NULL"),
+        ),
         CheckConstraint("(code = 'alert_rule') = (rule_id IS NOT NULL)", name="rule_if_alert"),
     )
 

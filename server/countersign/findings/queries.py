@@ -90,7 +90,7 @@ def list_findings(
 
 
 def _build_count(statement: Select[Finding]) -> ScalarSelect[int]:
-    """The order makes the planner follow ix_findings_open and stop at the limit."""
+    """The order makes the planner follow a partial index and stop at the limit."""
     rows = statement.with_only_columns(Finding.id).order_by(*MOST_URGENT_FIRST.columns).limit(MAX_COUNT).subquery()
     return select(func.count()).select_from(rows).scalar_subquery()
 

@@ -118,6 +118,7 @@ class CampaignPeriodMetrics(TotalColumns):
 
     __tablename__ = "campaign_period_metrics"
     __table_args__ = (
+        Index("ix_campaign_period_metrics_account", "ad_account_id", "period"),
         Index("ix_campaign_period_metrics_spend", "org_id", "period", "currency", "spend", "campaign_id"),
         Index("ix_campaign_period_metrics_purchases", "org_id", "period", "purchases", "campaign_id"),
         *_build_ratio_indexes("roas", "org_id", "period"),
@@ -128,7 +129,7 @@ class CampaignPeriodMetrics(TotalColumns):
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), primary_key=True)
     period: Mapped[Period] = mapped_column(primary_key=True)
     org_id: Mapped[UUID]
-    ad_account_id: Mapped[UUID] = mapped_column(index=True)
+    ad_account_id: Mapped[UUID]
     currency: Mapped[str]
     # False while no day of the period is synced.
     is_synced: Mapped[bool] = mapped_column(server_default=false())

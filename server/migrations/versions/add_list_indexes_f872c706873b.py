@@ -1,4 +1,4 @@
-"""Add indexes for campaign search and status, applied changes and the list of proposers"""
+"""Add indexes for campaign lists and search, applied changes, proposers and suppressed findings"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -13,6 +13,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_campaigns_search", "campaigns", ["name"], postgresql_using="gin", postgresql_ops={"name": "gin_trgm_ops"}
     )
+    op.create_index("ix_campaigns_account_name", "campaigns", ["ad_account_id", sa.text("lower(name)"), "id"])
     op.create_index("ix_campaigns_status", "campaigns", ["status", "id"])
     op.create_index(
         "ix_proposals_campaign_applied_change",
@@ -22,11 +23,23 @@ def upgrade() -> None:
     )
     op.drop_index("ix_proposals_proposer", "proposals")
     op.create_index("ix_proposals_proposer", "proposals", PROPOSER_COLUMNS, postgresql_include=["ad_account_id"])
+    op.create_index(
+        "ix_findings_suppressed",
+        "findings",
+        ["org_id", "priority", "fired_at", "id"],
+        postgresql_where=sa.text("cleared_at IS NULL AND suppressed_until IS NOT NULL"),
+    )
+    op.drop_index("ix_campaign_period_metrics_ad_account_id", "campaign_period_metrics")
+    op.create_index("ix_campaign_period_metrics_account", "campaign_period_metrics", ["ad_account_id", "period"])
 
 
 def downgrade() -> None:
+    op.drop_index("ix_campaign_period_metrics_account", "campaign_period_metrics")
+    op.create_index("ix_campaign_period_metrics_ad_account_id", "campaign_period_metrics", ["ad_account_id"])
+    op.drop_index("ix_findings_suppressed", "findings")
     op.drop_index("ix_proposals_proposer", "proposals")
     op.create_index("ix_proposals_proposer", "proposals", PROPOSER_COLUMNS)
     op.drop_index("ix_proposals_campaign_applied_change", "proposals")
+    op.drop_index("ix_campaigns_account_name", "campaigns")
     op.drop_index("ix_campaigns_status", "campaigns")
     op.drop_index("ix_campaigns_search", "campaigns")
