@@ -1,6 +1,5 @@
 """Tries every API operation as every role, without a token, from another organization and without the account."""
 
-
 import pytest
 
 from tests.access.route_case import ALL_ROLES, Ownership, Tenant
