@@ -21,6 +21,9 @@ const SECTION_COUNT = 3;
 const MAX_DOTTED_POINT_COUNT = 10;
 const DASH_PATTERN = [4, 4];
 
+/** Omits the direction marks in an Arabic label, which have no width. */
+const countVisibleCharacters = (text: string): number => text.replace(/\p{Cf}/gu, "").length;
+
 type TrendChartProps = {
   series: SeriesPoint[];
   selectedIndex: number | null;
@@ -41,7 +44,7 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
   const lastIndex = series.length - 1;
   const axisStep = computeAxisStep(series, SECTION_COUNT);
   const axisLabels = Array.from({ length: SECTION_COUNT + 1 }, (_, step) => formatAxisValue(step * axisStep));
-  const axisWidth = Math.max(...axisLabels.map(({ length }) => length)) * AXIS_CHARACTER_WIDTH + spacing.md;
+  const axisWidth = Math.max(...axisLabels.map(countVisibleCharacters)) * AXIS_CHARACTER_WIDTH + spacing.md;
   const plotWidth = width - axisWidth;
   const pointSpacing = (plotWidth - 2 * EDGE_INSET) / lastIndex;
   const hasGaps = series.some(({ value }) => value === null);
