@@ -15,6 +15,7 @@ from countersign.organizations.models import Invitation
 from countersign.oversight.external_changes import CHANGES_WITH_NAMES
 from countersign.oversight.models import ExternalChange
 from countersign.proposals.models import Proposal, ProposalType
+from countersign.proposals.queries import PROPOSAL_LIST
 from countersign.web_console.change_texts import describe_external_change, format_budget
 from countersign.web_console.formatting import DELETED_USER_NAME
 
@@ -96,8 +97,7 @@ def load_subject_names(events: Sequence[AuditEvent]) -> Names:
 
 
 def load_proposals(events: Sequence[AuditEvent]) -> dict[UUID, Proposal]:
-    statement = select(Proposal).where(build_id_filter(Proposal.id, list_subject_ids(events, "proposal")))
-    statement = statement.options(*map(joinedload, (Proposal.account, Proposal.campaign, Proposal.ad_set)))
+    statement = PROPOSAL_LIST.where(build_id_filter(Proposal.id, list_subject_ids(events, "proposal")))
     return {proposal.id: proposal for proposal in db.session.scalars(statement)}
 
 
