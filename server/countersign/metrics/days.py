@@ -51,17 +51,6 @@ def load_campaign_days(campaign: Campaign, day_range: DayRange) -> dict[date, Sy
     return {row.day: SyncedDay(Totals(*row[3:]), row.read_at, row.is_complete) for row in db.session.execute(statement)}
 
 
-def sum_campaign_days(ad_account_id: UUID, day_range: DayRange) -> dict[UUID, Totals]:
-    """Map campaign ids to totals. A campaign without a row in day_range is absent."""
-    metrics = CampaignDayMetrics
-    statement = (
-        select(metrics.campaign_id, *build_sum_columns(metrics))
-        .where(metrics.ad_account_id == ad_account_id, metrics.day.between(day_range.first_day, day_range.last_day))
-        .group_by(metrics.campaign_id)
-    )
-    return {row.campaign_id: Totals(*row[1:]) for row in db.session.execute(statement)}
-
-
 def sum_ad_spend(campaign_id: UUID, day_range: DayRange) -> dict[UUID, Decimal]:
     """Map ad ids to spend. An ad without a row in day_range is absent."""
     statement = (

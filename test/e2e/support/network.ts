@@ -10,11 +10,6 @@ function matchApiPath(pattern: PathPattern): (url: URL) => boolean {
     origin === getEnvironment().apiUrl && (typeof pattern === "string" ? pathname === pattern : pattern.test(pathname));
 }
 
-/** Leaves matching requests pending, for a loading state. */
-export async function delayRequests(page: Page, pattern: PathPattern): Promise<void> {
-  await page.route(matchApiPath(pattern), () => {});
-}
-
 /** Answers matching requests with json, for a state that the seed data lacks. */
 export async function stubRequests(page: Page, pattern: PathPattern, json: unknown, status = 200): Promise<void> {
   await page.route(matchApiPath(pattern), (route) => route.fulfill({ status, json }));
