@@ -12,13 +12,11 @@ from countersign.api.schemas.base import (
     ViewSchema,
 )
 from countersign.api.schemas.plans import CampaignPlanSchema
-from countersign.api.schemas.proposal_requests import ChangeValueSchema
-from countersign.api.schemas.proposals import ProposalAccountSchema, ProposalCampaignSchema, ProposalObjectSchema
+from countersign.api.schemas.proposals import ProposedChangeSchema
 from countersign.assistant.chat import MAX_MESSAGE_LENGTH
 from countersign.assistant.models import MessageRole, MessageState, ReplyActivity, ReplyFailure, ReplyNotice
 from countersign.core.database import JsonObject
 from countersign.core.locales import SUPPORTED_LOCALES
-from countersign.proposals.models import ProposalType
 
 
 class AssistantStatusSchema(ResponseSchema):
@@ -51,19 +49,8 @@ class QuestionSchema(RequestSchema):
             raise ValidationError("Must not be empty without imageId.", "text")
 
 
-class DraftSchema(ViewSchema):
-    id = fields.UUID()
-    ad_account_id = fields.UUID()
-    campaign_id = fields.UUID(allow_none=True)
-    ad_set_id = fields.UUID(allow_none=True)
-    account = fields.Nested(ProposalAccountSchema)
-    campaign = fields.Nested(ProposalCampaignSchema)
-    ad_set = fields.Nested(ProposalObjectSchema, allow_none=True)
-    type = fields.Enum(ProposalType, by_value=True)
-    before = fields.Nested(ChangeValueSchema)
-    after = fields.Nested(ChangeValueSchema)
+class DraftSchema(ProposedChangeSchema):
     plan = fields.Nested(CampaignPlanSchema, allow_none=True)
-    reason = fields.String()
     proposal_id = fields.UUID(allow_none=True, metadata={"description": "Set once the draft is sent."})
     can_send = fields.Boolean()
 

@@ -29,9 +29,10 @@ class ProposalCampaignSchema(ResponseSchema):
     external_id = fields.String(allow_none=True)
 
 
-class ProposalSchema(ViewSchema):
+class ProposedChangeSchema(ViewSchema):
+    """The fields that a proposal shares with an assistant's draft."""
+
     id = fields.UUID()
-    org_id = fields.UUID()
     ad_account_id = fields.UUID()
     campaign_id = fields.UUID(allow_none=True)
     ad_set_id = fields.UUID(allow_none=True)
@@ -43,6 +44,10 @@ class ProposalSchema(ViewSchema):
     before = fields.Nested(ChangeValueSchema)
     after = fields.Nested(ChangeValueSchema)
     reason = fields.String()
+
+
+class ProposalSchema(ProposedChangeSchema):
+    org_id = fields.UUID()
     proposed_by = fields.Nested(UserReferenceSchema)
     source = fields.Enum(ProposalSource, by_value=True)
     created_at = fields.DateTime()
