@@ -4,9 +4,6 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
 import { Notice } from "@/components/ui/Notice";
 import { showToast } from "@/components/ui/showToast";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
@@ -15,10 +12,10 @@ import { getErrorMessage } from "@/services/apiError";
 
 import { AuthFrame } from "./AuthFrame";
 import { CodeField } from "./CodeField";
+import { CodeFormActions } from "./CodeFormActions";
 import { buildCodeSchema, buildNewPasswordSchema, CODE_LENGTH } from "./formSchemas";
 import { isCodeRejected } from "./isCodeRejected";
 import { NewPasswordField } from "./NewPasswordField";
-import { ResendCodeButton } from "./ResendCodeButton";
 
 type ResetCodeStepProps = { attempt: ResetAttempt; onCodeSent: (attempt: ResetAttempt) => void; onBack: () => void };
 
@@ -43,17 +40,6 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
       setError("code", { message: getErrorMessage(error) }, { shouldFocus: true });
     }
   });
-
-  function requestNewCode() {
-    resendCode.mutate(undefined, {
-      onSuccess: (newAttempt) => {
-        onCodeSent(newAttempt);
-        resetField("code");
-        showToast({ title: t("auth.verify.resent") });
-      },
-      onError: (error) => showToast({ tone: "danger", title: getErrorMessage(error) }),
-    });
-  }
 
   return (
     <AuthFrame
@@ -89,22 +75,17 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
       {confirmReset.error && !isCodeRejected(confirmReset.error) && (
         <Notice tone="danger" message={getErrorMessage(confirmReset.error)} />
       )}
-      <Column>
-        <Button
-          label={t("account.reset.submit")}
-          size="large"
-          isLoading={confirmReset.isPending}
-          onPress={submitForm}
-        />
-        <ResendCodeButton
-          availableAt={attempt.resendAvailableAt}
-          isLoading={resendCode.isPending}
-          onPress={requestNewCode}
-        />
-      </Column>
-      <AppText variant="caption" color="secondary" isCentered>
-        {t("auth.verify.validity")}
-      </AppText>
+      <CodeFormActions
+        submitLabel={t("account.reset.submit")}
+        isSubmitting={confirmReset.isPending}
+        onSubmit={submitForm}
+        resendCode={resendCode}
+        resendAvailableAt={attempt.resendAvailableAt}
+        onCodeSent={(newAttempt) => {
+          onCodeSent(newAttempt);
+          resetField("code");
+        }}
+      />
     </AuthFrame>
   );
 }

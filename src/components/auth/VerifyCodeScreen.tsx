@@ -4,20 +4,16 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { AppText } from "@/components/ui/AppText";
 import { navigateBack } from "@/components/ui/BackButton";
-import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
-import { showToast } from "@/components/ui/showToast";
 import { useResendCodeMutation, useVerifyCodeMutation } from "@/hooks/useAuth";
 import { getErrorMessage } from "@/services/apiError";
 import type { SignUpAttempt } from "@/stores/signUpStore";
 
 import { AuthFrame } from "./AuthFrame";
 import { CodeField } from "./CodeField";
+import { CodeFormActions } from "./CodeFormActions";
 import { buildCodeSchema, CODE_LENGTH } from "./formSchemas";
 import { isCodeRejected } from "./isCodeRejected";
-import { ResendCodeButton } from "./ResendCodeButton";
 
 export function VerifyCodeScreen({ attempt }: { attempt: SignUpAttempt }) {
   const { t } = useTranslation();
@@ -37,16 +33,6 @@ export function VerifyCodeScreen({ attempt }: { attempt: SignUpAttempt }) {
   const submitForm = handleSubmit(({ code }) => {
     if (!verifyCode.isPending) verifyCode.mutate(code, { onError: showFailure });
   });
-
-  function requestNewCode() {
-    resendCode.mutate(undefined, {
-      onSuccess: () => {
-        reset();
-        showToast({ title: t("auth.verify.resent") });
-      },
-      onError: (error) => showToast({ tone: "danger", title: getErrorMessage(error) }),
-    });
-  }
 
   return (
     <AuthFrame
@@ -74,17 +60,14 @@ export function VerifyCodeScreen({ attempt }: { attempt: SignUpAttempt }) {
           />
         )}
       />
-      <Column>
-        <Button label={t("auth.verify.submit")} size="large" isLoading={verifyCode.isPending} onPress={submitForm} />
-        <ResendCodeButton
-          availableAt={attempt.resendAvailableAt}
-          isLoading={resendCode.isPending}
-          onPress={requestNewCode}
-        />
-      </Column>
-      <AppText variant="caption" color="secondary" isCentered>
-        {t("auth.verify.validity")}
-      </AppText>
+      <CodeFormActions
+        submitLabel={t("auth.verify.submit")}
+        isSubmitting={verifyCode.isPending}
+        onSubmit={submitForm}
+        resendCode={resendCode}
+        resendAvailableAt={attempt.resendAvailableAt}
+        onCodeSent={() => reset()}
+      />
     </AuthFrame>
   );
 }
