@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PageHeader } from "@/components/ui/PageHeader";
+import { PaginatedCardList } from "@/components/ui/PaginatedCardList";
 import { Screen } from "@/components/ui/Screen";
 import { StatusTabs } from "@/components/ui/StatusTabs";
 import { useCurrentOrganization } from "@/hooks/useOrganizations";
-import { useExternalChangesQuery } from "@/hooks/useOversight";
+import { useExternalChangesQuery, useInvalidateOversight } from "@/hooks/useOversight";
 
 import { ExternalChangeRow } from "./ExternalChangeRow";
-import { OversightList } from "./OversightList";
 import { useExternalChangeActions } from "./useExternalChangeActions";
 
 const EMPTY_STATE_KEYS = {
@@ -21,6 +21,7 @@ const EMPTY_STATE_KEYS = {
 export function ExternalChangesScreen({ allAccounts }: { allAccounts: boolean }) {
   const { t } = useTranslation();
   const [state, setState] = useState<keyof typeof EMPTY_STATE_KEYS>("open");
+  const invalidateOversight = useInvalidateOversight();
   const query = useExternalChangesQuery({ state, allAccounts });
   // The first tab's query stays mounted, so that its count does not disappear while the other tab loads.
   const openCount = useExternalChangesQuery({ state: "open", allAccounts }).data?.pages[0].openCount;
@@ -39,9 +40,10 @@ export function ExternalChangesScreen({ allAccounts }: { allAccounts: boolean })
         header={<PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={title} />}
         toolbar={<StatusTabs label={title} tabs={tabs} value={state} onChange={setState} />}
       >
-        <OversightList
+        <PaginatedCardList
           key={state}
           query={query}
+          onRefresh={invalidateOversight}
           getKey={(change) => change.id}
           renderRow={(change) => <ExternalChangeRow change={change} handlers={handlers} />}
           emptyState={<EmptyState icon={ShieldCheck} title={t(emptyKeys.title)} message={t(emptyKeys.message)} />}

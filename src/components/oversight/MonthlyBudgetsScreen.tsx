@@ -4,16 +4,17 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCard } from "@/components/ui/ListCard";
 import { PageHeader } from "@/components/ui/PageHeader";
+import { PaginatedCardList } from "@/components/ui/PaginatedCardList";
 import { Screen } from "@/components/ui/Screen";
 import { useCurrentOrganization } from "@/hooks/useOrganizations";
-import { useMonthlyBudgetsQuery } from "@/hooks/useOversight";
+import { useInvalidateOversight, useMonthlyBudgetsQuery } from "@/hooks/useOversight";
 
 import { MonthlyBudgetRow } from "./MonthlyBudgetRow";
-import { OversightList } from "./OversightList";
 import { ProjectionMethod } from "./ProjectionMethod";
 
 export function MonthlyBudgetsScreen() {
   const { t } = useTranslation();
+  const invalidateOversight = useInvalidateOversight();
   const query = useMonthlyBudgetsQuery();
 
   return (
@@ -23,8 +24,9 @@ export function MonthlyBudgetsScreen() {
         <PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("oversight.budgets.title")} />
       }
     >
-      <OversightList
+      <PaginatedCardList
         query={query}
+        onRefresh={invalidateOversight}
         getKey={(budget) => budget.adAccountId}
         renderRow={(budget) => <MonthlyBudgetRow budget={budget} />}
         emptyState={

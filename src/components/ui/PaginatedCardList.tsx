@@ -2,30 +2,31 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/ui/Card";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
-import { NextPageFooter } from "@/components/ui/NextPageFooter";
-import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
-import { useEdgeToEdgePadding } from "@/components/ui/Screen";
 import { spacing } from "@/constants/theme";
-import { useInvalidateOversight } from "@/hooks/useOversight";
 import type { Page, usePaginatedQuery } from "@/hooks/usePaginatedQuery";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
-type OversightListProps<TPage extends Page> = {
+import { Card } from "./Card";
+import { ListSkeleton } from "./ListSkeleton";
+import { NextPageFooter } from "./NextPageFooter";
+import { QueryFallback } from "./QueryFallback";
+import { RefreshErrorNotice } from "./RefreshErrorNotice";
+import { useEdgeToEdgePadding } from "./Screen";
+
+type PaginatedCardListProps<TPage extends Page> = {
   query: ReturnType<typeof usePaginatedQuery<TPage>>;
   getKey: (item: TPage["items"][number]) => string;
   renderRow: (item: TPage["items"][number]) => ReactNode;
   emptyState: ReactElement;
   footer?: ReactNode;
+  onRefresh: () => Promise<unknown>;
 };
 
 /** A paginated list with one card per row, for a Screen that does not scroll. */
-export function OversightList<TPage extends Page>(props: OversightListProps<TPage>) {
-  const { query, getKey, renderRow, emptyState, footer } = props;
+export function PaginatedCardList<TPage extends Page>(props: PaginatedCardListProps<TPage>) {
+  const { query, getKey, renderRow, emptyState, footer, onRefresh } = props;
   const contentPadding = useEdgeToEdgePadding();
-  const refreshProps = usePullToRefresh(useInvalidateOversight());
+  const refreshProps = usePullToRefresh(onRefresh);
 
   return (
     <FlashList
