@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { PlanFormScreen } from "@/components/plans/PlanFormScreen";
 import { navigateBack } from "@/components/ui/BackButton";
-import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
+import { FormSkeleton } from "@/components/ui/FormSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
@@ -37,7 +37,7 @@ export function PlanDraftScreen({ draftId }: { draftId: string }) {
   }
   return (
     <Screen header={<PageHeader hasBackButton eyebrow={t("plans.eyebrow")} title={t("plans.title")} />}>
-      <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

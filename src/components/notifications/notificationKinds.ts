@@ -4,9 +4,9 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import OctagonPause from "lucide-react-native/icons/octagon-pause";
-import Rocket from "lucide-react-native/icons/rocket";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import Send from "lucide-react-native/icons/send";
 import Stamp from "lucide-react-native/icons/stamp";
 import Unplug from "lucide-react-native/icons/unplug";
 
@@ -43,7 +43,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   },
   proposal_approved: {
     ...PROPOSAL_DEFAULTS,
-    icon: Rocket,
+    icon: Send,
     tone: "info",
     title: "notifications.kinds.proposalApproved.title",
     preferenceTitle: "notifications.kinds.proposalApproved.preferenceTitle",

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
+import { FormSkeleton } from "@/components/ui/FormSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
@@ -19,7 +19,7 @@ export function CopyPlanScreen({ proposalId }: { proposalId: string }) {
   }
   return (
     <Screen header={<PageHeader hasBackButton eyebrow={t("plans.eyebrow")} title={t("plans.title")} />}>
-      <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

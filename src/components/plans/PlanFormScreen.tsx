@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import { useTranslation } from "react-i18next";
 
-import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
+import { FormSkeleton } from "@/components/ui/FormSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -37,7 +37,7 @@ export function PlanFormScreen({ initialDraft = {}, ...submission }: PlanFormScr
           action={{ label: t("plans.noAccounts.action"), onPress: () => router.push("/scope") }}
         />
       ) : (
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
       )}
     </Screen>
   );

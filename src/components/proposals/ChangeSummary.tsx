@@ -18,8 +18,8 @@ export function ChangeSummary({ change }: { change: ChangeDescription }) {
     <Row accessible aria-label={joinLabels(change.sentence, change.difference?.percent)} gap="md" style={styles.panel}>
       <TintedIcon icon={change.icon} tone={change.tone} size={36} />
       <Column gap="xxs" isFlexible>
-        <Row justify="space-between" isWrapping>
-          <AppText variant="footnoteStrong" color="secondary">
+        <Row align="flex-start">
+          <AppText variant="footnoteStrong" color="secondary" style={styles.title}>
             {change.title}
           </AppText>
           {change.difference && (
@@ -45,6 +45,7 @@ export function ChangeSummary({ change }: { change: ChangeDescription }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  title: { flex: 1 },
   panel: {
     padding: spacing.md,
     borderRadius: radii.field,

@@ -18,6 +18,9 @@ import { ExpiryCountdown } from "./ExpiryCountdown";
 import { ProposalStateBadge } from "./ProposalStateBadge";
 import { isOpenState } from "./proposalStates";
 
+/** A longer value is set smaller, so that it stays on one line. */
+const MAX_DISPLAY_LENGTH = 13;
+
 export function ProposalHero({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -28,7 +31,7 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
     <HeroCard>
       <Column
         accessible
-        aria-label={joinLabels(change.sentence, difference)}
+        aria-label={joinLabels(change.sentence, proposal.adSet?.name, difference)}
         align="center"
         gap="xs"
         style={styles.change}
@@ -36,17 +39,27 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
         <AppText variant="calloutStrong" color="onGradientSecondary" isCentered>
           {change.title}
         </AppText>
-        <Row justify="center" isWrapping>
+        {proposal.adSet && (
+          <AppText variant="caption" color="onGradientSecondary" isCentered>
+            {proposal.adSet.name}
+          </AppText>
+        )}
+        <Row justify="center" isWrapping style={styles.values}>
           {change.before !== null && (
             <AppText variant="subtitle" color="onGradientSecondary">
               {change.before}
             </AppText>
           )}
-          <Row>
+          <Row style={styles.values}>
             {change.before !== null && (
               <Icon icon={ArrowRight} size={22} color={colors.onGradientSecondary} isDirectional />
             )}
-            <AppText variant="display" color="onGradient" style={styles.after}>
+            <AppText
+              variant={change.after.length > MAX_DISPLAY_LENGTH ? "title" : "display"}
+              color="onGradient"
+              isCentered
+              style={styles.after}
+            >
               {change.after}
             </AppText>
           </Row>
@@ -66,4 +79,8 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
   );
 }
 
-const styles = StyleSheet.create({ change: { paddingVertical: spacing.xs }, after: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  change: { paddingVertical: spacing.xs },
+  values: { maxWidth: "100%" },
+  after: { flexShrink: 1 },
+});

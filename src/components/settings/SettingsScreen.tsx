@@ -32,6 +32,13 @@ export function SettingsScreen() {
   return (
     <Screen header={<PageHeader eyebrow={t("common.appName")} title={t("settings.title")} />} onRefresh={refetch}>
       <ProfileHero organization={organization} />
+      {organization?.perms.includes("stop") && (
+        <Section variant="group" title={t("settings.groups.safety")}>
+          <ListCard>
+            <EmergencyStopRow organization={organization} />
+          </ListCard>
+        </Section>
+      )}
       <PendingInvitations />
       <Section variant="group" title={t("settings.groups.workspace")}>
         <ListCard>
@@ -62,13 +69,6 @@ export function SettingsScreen() {
           <ThemeRow />
         </ListCard>
       </Section>
-      {organization?.perms.includes("stop") && (
-        <Section variant="group" title={t("settings.groups.safety")}>
-          <ListCard>
-            <EmergencyStopRow organization={organization} />
-          </ListCard>
-        </Section>
-      )}
       <ListCard>
         <SignOutRow />
       </ListCard>

@@ -65,9 +65,9 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const { color, ...appearance } = getAppearance(theme, variant, isDisabled);
-  // On a narrow display a large button is smaller and has no icon, so that two fit on a line.
-  const isCompact = useIsNarrowDisplay() && size === "large";
-  const { iconSize, text, ...dimensions } = SIZES[isCompact ? "medium" : size];
+  // On a narrow display a button has no icon and is at most medium, so that two fit on a line.
+  const isNarrow = useIsNarrowDisplay();
+  const { iconSize, text, ...dimensions } = SIZES[isNarrow && size === "large" ? "medium" : size];
   return (
     <Touchable
       label={accessibilityLabel}
@@ -82,7 +82,7 @@ export function Button({
           <LinearGradient colors={theme.gradients.action} {...DIAGONAL_GRADIENT} style={styles.gradient} />
         )}
         {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={color} />}
-        {!isLoading && !isCompact && icon && <Icon icon={icon} size={iconSize} color={color} />}
+        {!isLoading && !isNarrow && icon && <Icon icon={icon} size={iconSize} color={color} />}
         <AppText variant={text} isCentered style={[styles.label, { color }]}>
           {label}
         </AppText>

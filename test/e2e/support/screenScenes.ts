@@ -22,7 +22,7 @@ export const EMPTY_PAGE = { items: [], nextCursor: null };
 
 const NAME_KEY = /^name$|Name$/;
 const SENTENCE_KEY = /^(reason|note|decisionNote|headline)$/;
-const AMOUNT_KEY = /Minor$|^(spend|purchaseValue|costPerPurchase)/;
+const AMOUNT_KEY = /Minor$|^(spend|purchaseValue|costPerPurchase|amount|project|before$|after$)/;
 const COUNT_KEY = /^(purchases|waiting|toApply|activeCount)$/;
 
 /** Amounts of this size are ordinary in rupiah or dong. */
