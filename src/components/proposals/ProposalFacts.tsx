@@ -15,13 +15,12 @@ import type { Proposal } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
 import { getUserName } from "@/utils/userName";
 
-import { describeNextStep, isOpenState } from "./proposalStates";
+import { isOpenState } from "./proposalStates";
 
 /** The proposer's reason, then the target and the expiry. */
 export function ProposalFacts({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const { proposedBy, adSet } = proposal;
-  const nextStep = describeNextStep(proposal);
   const time = formatDateTime(proposal.createdAt);
 
   return (
@@ -55,9 +54,6 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
         <LabelValueRow label={t("campaigns.fields.account")} value={proposal.account.name} />
         {isOpenState(proposal.state) && (
           <LabelValueRow label={t("proposals.detail.expires")} value={formatDateTime(proposal.expiresAt)} />
-        )}
-        {nextStep && (
-          <LabelValueRow label={t("proposals.detail.nextStep")} value={nextStep.label} valueColor={nextStep.tone} />
         )}
       </ListCard>
     </>

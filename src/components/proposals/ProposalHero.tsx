@@ -16,7 +16,7 @@ import type { Proposal } from "@/services/proposals";
 import { describeChange } from "./describeChange";
 import { ExpiryCountdown } from "./ExpiryCountdown";
 import { ProposalStateBadge } from "./ProposalStateBadge";
-import { isOpenState } from "./proposalStates";
+import { describeNextStep, isOpenState } from "./proposalStates";
 
 /** A longer value is set smaller, so that it stays on one line. */
 const MAX_DISPLAY_LENGTH = 13;
@@ -25,6 +25,7 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const change = describeChange(proposal, proposal.account);
+  const nextStep = describeNextStep(proposal);
   const difference = change.difference && t("proposals.change.difference", change.difference);
 
   return (
@@ -75,6 +76,16 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
         <ProposalStateBadge state={proposal.state} size="medium" />
         {isOpenState(proposal.state) && <ExpiryCountdown expiresAt={proposal.expiresAt} size="medium" />}
       </Row>
+      {nextStep && (
+        <AppText
+          variant="captionStrong"
+          color="onGradient"
+          isCentered
+          aria-label={joinLabels(t("proposals.detail.nextStep"), nextStep.label)}
+        >
+          {nextStep.label}
+        </AppText>
+      )}
     </HeroCard>
   );
 }
