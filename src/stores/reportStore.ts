@@ -1,6 +1,8 @@
 import { create } from "zustand";
 
-import type { Period } from "@/services/metrics";
+import type { Schemas } from "@/types/schemas";
+
+type Period = Schemas["MetricsSummary"]["period"];
 
 interface ReportState {
   period: Period;
