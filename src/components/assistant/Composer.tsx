@@ -15,6 +15,7 @@ import { Row } from "@/components/ui/Row";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { Touchable } from "@/components/ui/Touchable";
 import { radii, spacing } from "@/constants/theme";
+import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { useIsOffline } from "@/stores/connectivityStore";
 
@@ -31,9 +32,11 @@ type ComposerProps = {
 
 export function Composer({ form, onSubmit, onStop }: ComposerProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowDisplay();
   const { colors } = useTheme();
   const styles = useStyles();
   const isOffline = useIsOffline();
+  const placeholderKey = isOffline ? "assistant.composer.offlinePlaceholder" : "assistant.composer.placeholder";
   const isDisabled = isOffline || form.isSending || (!onStop && !form.canSubmit);
 
   return (
@@ -74,7 +77,7 @@ export function Composer({ form, onSubmit, onStop }: ComposerProps) {
             multiline
             numberOfLines={form.text ? undefined : 1}
             aria-label={t("assistant.composer.label")}
-            placeholder={t(isOffline ? "assistant.composer.offlinePlaceholder" : "assistant.composer.placeholder")}
+            placeholder={t(isNarrow ? "assistant.composer.label" : placeholderKey)}
             value={form.text}
             onChangeText={form.setText}
             style={styles.input}

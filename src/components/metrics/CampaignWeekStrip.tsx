@@ -28,7 +28,7 @@ export function CampaignWeekStrip({ totals, unit }: { totals: Totals; unit: Curr
       <AppText variant="overline" color="secondary">
         {t("today.campaigns.campaignLastWeek")}
       </AppText>
-      <Row justify="space-between" isWrapping>
+      <Row gap="xs" justify="space-between" isWrapping>
         {WEEK_METRICS.map((metric) => (
           <Row key={metric} gap="xs" align="baseline">
             <AppText variant="footnote" color="secondary">
