@@ -49,5 +49,12 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Limits for `maxFontSizeMultiplier`. `compact` is for large type and controls that cannot wrap. */
+/** Limits for `maxFontSizeMultiplier`. `compact` is for the page header and the tab bar, which do not scroll. */
 export const MAX_FONT_SCALE = { default: 2, compact: 1.3 } as const;
+
+const MAX_SCALED_FONT_SIZE = 44;
+
+/** Text doubles in size, except for the largest variants, which stop at MAX_SCALED_FONT_SIZE. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE.default, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+}

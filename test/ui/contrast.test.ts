@@ -41,6 +41,18 @@ describe.each([
     expect(findPairsBelow(4.5, pairs)).toEqual([]);
   });
 
+  test("a text button, an outline button and a metric's change have a contrast of 4.5", () => {
+    const textColors = [tones.primary.solid, tones.success.solid, tones.danger.solid];
+
+    expect(findPairsBelow(4.5, combineColors(textColors, [colors.page, colors.surface, colors.elevated]))).toEqual([]);
+  });
+
+  test("a metric's change has a contrast of 4.5 on the hero gradient", () => {
+    const textColors = [colors.onGradientPositive, colors.onGradientNegative];
+
+    expect(findPairsBelow(4.5, combineColors(textColors, gradients.hero))).toEqual([]);
+  });
+
   test("the search placeholder has a contrast of 4.5", () => {
     expect(findPairsBelow(4.5, [[colors.placeholder, tones.neutral.tint]])).toEqual([]);
   });

@@ -2,7 +2,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { systemTypography } from "@/constants/systemTypography";
 import type { Theme, Tone } from "@/constants/theme";
-import { MAX_FONT_SCALE, type TextVariant, typography } from "@/constants/typography";
+import { getMaxFontScale, type TextVariant, typography } from "@/constants/typography";
 import { useIsRtl } from "@/hooks/useIsRtl";
 import { useTheme } from "@/hooks/useTheme";
 import { getLanguage } from "@/locales/i18n";
@@ -18,7 +18,6 @@ type AppTextProps = TextProps & {
   isTabular?: boolean;
 };
 
-const LARGE_FONT_SIZE = 22;
 // In a right-to-left layout "left" is the start edge, also for a Latin name. Spacing would break joined Arabic letters.
 const RTL_STYLE = { textAlign: "left", letterSpacing: 0 } as const;
 
@@ -48,10 +47,9 @@ export function AppText({
   const isRtl = useIsRtl();
   // An error screen can render before a language is active.
   const usesSystemFont = LANGUAGES[getLanguage()]?.usesSystemFont;
-  const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.default}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         usesSystemFont ? systemTypography[variant] : typography[variant],

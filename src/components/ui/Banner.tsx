@@ -2,7 +2,6 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, type Tone } from "@/constants/theme";
-import { MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon, type IconComponent } from "./Icon";
@@ -21,16 +20,15 @@ type BannerProps = {
 export function Banner({ tone, icon, message, detail, onPress }: BannerProps) {
   const { tint, onTint: color } = useTheme().tones[tone];
   const style = [styles.banner, { backgroundColor: tint }];
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.compact, style: { color } };
   const content = (
     <>
       <Icon icon={icon} color={color} />
       <View style={styles.texts}>
-        <AppText variant="captionStrong" {...textProps}>
+        <AppText variant="captionStrong" style={{ color }}>
           {message}
         </AppText>
         {!!detail && (
-          <AppText variant="footnote" {...textProps}>
+          <AppText variant="footnote" style={{ color }}>
             {detail}
           </AppText>
         )}
@@ -46,7 +44,7 @@ export function Banner({ tone, icon, message, detail, onPress }: BannerProps) {
     );
   }
   return (
-    <View accessible role="status" aria-live="polite" style={style}>
+    <View accessible role="status" style={style}>
       {content}
     </View>
   );

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
@@ -28,6 +28,7 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const color = isSelected ? tones.primary.onSolid : tones.neutral.onTint;
   return (
     <Touchable
@@ -39,7 +40,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
-        <AppText variant="captionStrong" numberOfLines={1} style={[styles.label, { color }]}>
+        <AppText variant="captionStrong" numberOfLines={fontScale > 1 ? 2 : 1} style={[styles.label, { color }]}>
           {label}
         </AppText>
         {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { radii, shadows, spacing } from "@/constants/theme";
+import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 import { Notice } from "./Notice";
 import type { ToastTone } from "./showToast";
 
@@ -23,8 +24,13 @@ const TOAST_CONFIG: Pick<ToastConfig, ToastTone> = {
   danger: (params) => renderToast("danger", params),
 };
 
+const NO_ANIMATION = { type: "timing", duration: 0 } as const;
+
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  const animationConfig = useIsMotionReduced() ? NO_ANIMATION : undefined;
+  return (
+    <Toast config={TOAST_CONFIG} animationConfig={animationConfig} topOffset={useSafeAreaInsets().top + spacing.sm} />
+  );
 }
 
 const styles = StyleSheet.create({
