@@ -2,7 +2,7 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 import type { PropsWithChildren } from "react";
-import { TextInput, View } from "react-native";
+import { AccessibilityInfo, TextInput, View } from "react-native";
 
 import { createRootComponent } from "@/createRootComponent";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -12,6 +12,8 @@ import { FakeDeviceCheckPrompt } from "./FakeDeviceCheckPrompt";
 
 // react-native-web lacks this function, which BottomSheetTextInput calls on blur.
 TextInput.State.currentlyFocusedInput ??= () => null as never;
+// react-native-web also lacks this function, which useAnnouncement calls.
+AccessibilityInfo.announceForAccessibilityWithOptions ??= AccessibilityInfo.announceForAccessibility;
 
 const Root = createRootComponent(createFakeDeviceServices());
 

@@ -69,7 +69,7 @@ test("the trend's summary does not rank missing or partial days", async () => {
 
 test("a screen reader steps through the trend's days", async () => {
   await renderApp("/today");
-  const chart = await screen.findByRole("slider");
+  const chart = await screen.findByRole("adjustable");
 
   for (const actionName of ["decrement", "decrement", "decrement"]) {
     fireEvent(chart, "accessibilityAction", { nativeEvent: { actionName } });

@@ -119,3 +119,11 @@ test("without a connected business manager, it shows the setup steps", async () 
   expect(await screen.findByText("Connect a business manager")).toBeOnTheScreen();
   expect(screen.getByText(/done on the web or desktop/)).toBeOnTheScreen();
 });
+
+test("the accessible name of an unreadable account includes its badge", async () => {
+  accountsState.accounts[0].readable = false;
+
+  await openAccountsStep();
+
+  expect(await screen.findByRole("checkbox", { name: /Can’t be read$/ })).toBeOnTheScreen();
+});

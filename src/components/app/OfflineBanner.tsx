@@ -4,21 +4,23 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/Banner";
 import { useDataAsOf } from "@/hooks/useDataAsOf";
-import { useConnectivityStore, useIsOffline } from "@/stores/connectivityStore";
+import { useIsOffline } from "@/stores/connectivityStore";
 import { formatDateTime, formatTime } from "@/utils/dates";
+
+import { useOfflineMessage } from "./useOfflineAnnouncement";
 
 const formatAsOf = (timestamp: number): string =>
   isToday(timestamp) ? formatTime(timestamp) : formatDateTime(timestamp);
 
 function OfflineStatus() {
   const { t } = useTranslation();
-  const isDeviceOnline = useConnectivityStore((state) => state.isDeviceOnline);
+  const message = useOfflineMessage();
   const asOf = useDataAsOf();
   return (
     <Banner
       tone="warning"
       icon={WifiOff}
-      message={isDeviceOnline ? t("navigation.serverUnreachable") : t("navigation.offline")}
+      message={message}
       detail={asOf === null ? undefined : t("navigation.dataAsOf", { time: formatAsOf(asOf) })}
     />
   );

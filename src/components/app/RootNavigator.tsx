@@ -4,11 +4,13 @@ import { useMembershipCleanup } from "@/components/account/useMembershipCleanup"
 import { NotificationHost } from "@/components/notifications/NotificationHost";
 import { StopBanner } from "@/components/settings/StopBanner";
 import { ScreenBannerContext } from "@/components/ui/ScreenBannerContext";
+import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 import { useProfileLanguageSync } from "@/hooks/useLanguage";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { ScreenErrorScreen } from "./ErrorScreens";
 import { OfflineBanner } from "./OfflineBanner";
+import { useOfflineAnnouncement } from "./useOfflineAnnouncement";
 import { useSignedOutToast } from "./useSignedOutToast";
 
 const SCREEN_BANNERS = (
@@ -22,13 +24,15 @@ const SCREEN_BANNERS = (
 export function RootNavigator() {
   const isSignedIn = useSessionStore((state) => state.accessToken !== null);
   const hasOrganization = useSessionStore((state) => state.orgId !== null);
+  const animation = useIsMotionReduced() ? "fade" : "default";
+  useOfflineAnnouncement();
   useSignedOutToast();
   useMembershipCleanup();
   useProfileLanguageSync();
 
   return (
     <ScreenBannerContext value={SCREEN_BANNERS}>
-      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenErrorScreen}>
+      <Stack screenOptions={{ headerShown: false, animation }} unstable_screenErrorBoundary={ScreenErrorScreen}>
         <Stack.Screen name="index" options={{ animation: "none" }} />
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="(auth)" options={{ animation: "fade" }} />

@@ -9,6 +9,7 @@ import { Column } from "@/components/ui/Column";
 import type { IconComponent } from "@/components/ui/Icon";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { radii, spacing } from "@/constants/theme";
+import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -33,6 +34,7 @@ export function AuthFrame({ title, subtitle, emailAddress, icon, onBack, childre
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
+  const scrollProps = useFocusedInputScroll();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isKeyboardVisible;
   return (
@@ -41,6 +43,7 @@ export function AuthFrame({ title, subtitle, emailAddress, icon, onBack, childre
       {/* The header stays fixed, so the light status bar never lies over the form. */}
       <AuthHeader isCompact={isCompact} onBack={onBack} />
       <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         style={styles.form}
         contentContainerStyle={{ paddingBottom: insets.bottom }}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { radii } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTheme } from "@/hooks/useTheme";
 
 import { ratePassword } from "./ratePassword";
@@ -17,8 +18,9 @@ const LEVELS = {
 export function PasswordStrengthMeter({ password }: { password: string }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
-  if (password === "") return null;
   const { segmentCount, tone, labelKey } = LEVELS[ratePassword(password)];
+  useAnnouncement(password === "" ? undefined : t(labelKey));
+  if (password === "") return null;
   return (
     <Row>
       <Row gap="xs">
@@ -29,7 +31,7 @@ export function PasswordStrengthMeter({ password }: { password: string }) {
           />
         ))}
       </Row>
-      <AppText variant="captionStrong" color={tone} aria-live="polite" style={styles.label}>
+      <AppText variant="captionStrong" color={tone} style={styles.label}>
         {t(labelKey)}
       </AppText>
     </Row>

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -13,21 +12,15 @@ import { endSelection, setSelectedIds } from "@/stores/batchStore";
 
 import type { BatchSelectionState } from "./useBatchSelection";
 
-function EndSelectionOnBack() {
-  useAndroidBack(endSelection);
-  return null;
-}
-
 /** Replaces the filter row in selection mode. */
 export function SelectionBar({ selection }: { selection: BatchSelectionState }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const countText = t("batch.selection.count", { count: selection.selectedIds.length });
   useAnnouncement(countText);
+  useAndroidBack(endSelection);
 
   return (
     <Row isWrapping>
-      {isFocused && <EndSelectionOnBack />}
       <IconButton icon={X} label={t("common.cancel")} onPress={endSelection} />
       <AppText variant="bodyStrong" isTabular style={styles.count}>
         {countText}

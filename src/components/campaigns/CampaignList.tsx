@@ -63,6 +63,7 @@ export function CampaignList({ listQuery, metric, onClearFilter }: CampaignListP
           <CampaignRow campaign={item} metric={metric} maxSpend={maxSpendByCurrency[item.account.currency]} />
         </ListCardItem>
       )}
+      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={query.loadMore}
       maintainVisibleContentPosition={{ disabled: true }}

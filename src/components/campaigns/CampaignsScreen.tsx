@@ -5,6 +5,7 @@ import { NewCampaignButton } from "@/components/plans/NewCampaignButton";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useCampaignIndexQuery } from "@/hooks/useCampaigns";
 
 import { CampaignList } from "./CampaignList";
@@ -18,6 +19,7 @@ export function CampaignsScreen() {
   const [searchText, setSearchText] = useState("");
   const isSearching = searchText.trim() !== "";
   const { indexQuery, prefetchIndex } = useCampaignIndexQuery({ isEnabled: isSearching });
+  useAndroidBack(() => setSearchText(""), { isEnabled: isSearching });
 
   const toolbar = (
     <>

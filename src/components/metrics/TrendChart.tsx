@@ -79,7 +79,8 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
     <View style={isRtl && !isMirrored && styles.leftToRight}>
       <View
         accessible
-        role="slider"
+        // role="slider" does not set the adjustable trait on iOS, so VoiceOver could not step through the days.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={lastIndex}
@@ -103,6 +104,8 @@ export function TrendChart({ series, selectedIndex, onSelect, formatAxisValue, l
               // LineChart cannot fill the area under a line that has gaps.
               areaChart={!hasGaps}
               disableScroll
+              // axisWidth assumes unscaled labels. The card repeats the values in text that scales.
+              allowFontScaling={false}
               data={series.map(buildDataItem)}
               interpolateMissingValues={false}
               width={plotWidth}

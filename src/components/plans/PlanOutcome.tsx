@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Section } from "@/components/ui/Section";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { PlanDetail } from "@/services/plans";
 import type { ProposalDetail } from "@/services/proposals";
 import { formatNumber } from "@/utils/numbers";
@@ -31,11 +32,12 @@ function PlanProgress({ plan: { steps } }: Pick<PlanOutcomeProps, "plan">) {
     createdCount === steps.length
       ? t("plans.progress.confirming")
       : t("plans.progress.step", { number: formatNumber(createdCount + 1), total: formatNumber(steps.length) });
+  useAnnouncement(progressText);
 
   return (
     <Section title={t("plans.progress.title")}>
       <Card>
-        <AppText variant="callout" color="secondary" aria-live="polite">
+        <AppText variant="callout" color="secondary">
           {progressText}
         </AppText>
         <ProgressBar fraction={createdCount / steps.length} label={t("plans.progress.title")} />

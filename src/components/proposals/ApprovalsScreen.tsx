@@ -15,6 +15,7 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { StatusTabs } from "@/components/ui/StatusTabs";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useProposalCountsQuery, useProposalsQuery } from "@/hooks/useProposals";
 import type { StateGroup } from "@/services/proposals";
 import { setSelectedIds } from "@/stores/batchStore";
@@ -31,6 +32,7 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
   const { filters, setFilters, searchText, setSearchText, parameters, isNarrowed, clear } = useQueueFilters(stateGroup);
   const query = useProposalsQuery({ stateGroup, allAccounts, ...parameters });
   const selection = useBatchSelection(stateGroup, query);
+  useAndroidBack(() => setSearchText(""), { isEnabled: stateGroup === "decided" && searchText !== "" });
   const unseenBatches = useUnseenBatches();
   const {
     waiting = 0,

@@ -28,6 +28,7 @@ export function AccountChecklist({ accounts, selectedIds, onChange }: AccountChe
           role="checkbox"
           title={name}
           subtitle={t("scope.accountDetails", { currency, id: externalId.replace("act_", "") })}
+          childrenLabel={readable ? undefined : t("scope.unreadable")}
           isSelected={isSelected}
           onPress={() => onChange(isSelected ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id])}
         >

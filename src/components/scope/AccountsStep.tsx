@@ -82,7 +82,7 @@ export function AccountsStep({ organization, businessManagerId, onChangeStep }: 
         <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
       )}
       <Row justify="space-between">
-        <AppText variant="captionStrong" color="secondary" aria-live="polite">
+        <AppText variant="captionStrong" color="secondary" accessibilityLiveRegion="polite">
           {t("scope.selectedCount", { selected: selectedIds.length, total: accounts.length })}
         </AppText>
         <Button

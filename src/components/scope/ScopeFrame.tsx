@@ -5,6 +5,7 @@ import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { Screen } from "@/components/ui/Screen";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useSignOutMutation } from "@/hooks/useAuth";
 import { useCurrentUser, useSessionStore } from "@/stores/sessionStore";
 
@@ -27,6 +28,10 @@ export function ScopeFrame({ step, onChangeStep, title, eyebrow, toolbar, ...scr
   const { email } = useCurrentUser();
   const hasOrganization = useSessionStore((state) => state.orgId !== null);
   const signOut = useSignOutMutation();
+  // Without a screen to return to, Android back would close the app.
+  useAndroidBack(() => onChangeStep(step === "accounts" ? "businessManager" : "organization"), {
+    isEnabled: !hasOrganization && step !== "organization",
+  });
 
   const signOutButton = (
     <Button

@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { ScrollView } from "react-native";
+import { Modal } from "react-native-paper";
 
 import { radii, shadows, spacing, type Tone } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -9,6 +9,7 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Column } from "./Column";
 import type { IconComponent } from "./Icon";
+import { Overlay } from "./Overlay";
 import { TintedIcon } from "./TintedIcon";
 
 type ConfirmationDialogProps = {
@@ -41,9 +42,8 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <Overlay title={title}>
       <Modal
         visible
         dismissable={!isPending}
@@ -79,7 +79,7 @@ export function ConfirmationDialog({
           </Column>
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/constants/theme";
+import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useTheme } from "@/hooks/useTheme";
 import { ActionFooter } from "./ActionFooter";
@@ -42,6 +43,7 @@ export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh
   const insets = useSafeAreaInsets();
   const banners = use(ScreenBannerContext);
   const refreshProps = usePullToRefresh(onRefresh);
+  const scrollProps = useFocusedInputScroll();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
@@ -57,6 +59,7 @@ export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh
         {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         {isScrollable ? (
           <ScrollView
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: spacing.xxxl + contentInset }]}
             refreshControl={

@@ -18,14 +18,23 @@ type SelectableRowProps = {
   onPress: () => void;
   /** Shown under the subtitle, for example a badge. */
   children?: ReactNode;
+  /** The text of `children`, which is added to the accessible name. */
+  childrenLabel?: string;
 };
 
-export function SelectableRow({ role = "radio", isSelected, isDisabled, onPress, ...rowProps }: SelectableRowProps) {
+export function SelectableRow({
+  role = "radio",
+  isSelected,
+  isDisabled,
+  onPress,
+  childrenLabel,
+  ...rowProps
+}: SelectableRowProps) {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
-      label={joinLabels(rowProps.title, rowProps.subtitle)}
+      label={joinLabels(rowProps.title, rowProps.subtitle, childrenLabel)}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -3,7 +3,6 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/constants/theme";
@@ -12,6 +11,7 @@ import { ActionFooter } from "./ActionFooter";
 import { AppText } from "./AppText";
 import { Column } from "./Column";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 import { SheetContext } from "./SheetContext";
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from "./SheetParts";
@@ -49,7 +49,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
   // BottomSheetModal is avoided: its portal updates after the render, which drops typed characters, and it stays
   // on screen after an unmount if its closing animation is interrupted.
   return (
-    <Portal>
+    <Overlay title={title}>
       <SheetContainer>
         <BottomSheet
           accessible={false}
@@ -97,7 +97,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedInput, footer, child
           </SheetContext>
         </BottomSheet>
       </SheetContainer>
-    </Portal>
+    </Overlay>
   );
 }
 

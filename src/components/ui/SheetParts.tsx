@@ -10,16 +10,12 @@ import { createThemedStyles } from "@/hooks/useTheme";
 
 const EXIT_DURATION_MS = 180;
 
-/** Marks the sheet as modal for VoiceOver, and fades it out when it unmounts. */
+/** Fades the sheet out when it unmounts. */
 export function SheetContainer({ children }: PropsWithChildren) {
   const styles = useStyles();
   const isMotionReduced = useIsMotionReduced();
   return (
-    <Animated.View
-      accessibilityViewIsModal
-      exiting={isMotionReduced ? undefined : FadeOut.duration(EXIT_DURATION_MS)}
-      style={styles.container}
-    >
+    <Animated.View exiting={isMotionReduced ? undefined : FadeOut.duration(EXIT_DURATION_MS)} style={styles.container}>
       {children}
     </Animated.View>
   );

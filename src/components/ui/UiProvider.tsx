@@ -9,6 +9,7 @@ import { darkTheme, lightTheme } from "@/constants/theme";
 import { ReducedMotionContext, useReducedMotionSetting } from "@/hooks/useIsMotionReduced";
 import { ThemeContext } from "@/hooks/useTheme";
 import { useThemeStore } from "@/stores/themeStore";
+import { AccessibilityLayer } from "./AccessibilityLayer";
 import { ToastHost } from "./ToastHost";
 
 /** Provides the theme, and hosts sheets and dialogs in the order they open, with toasts above them. */
@@ -25,7 +26,9 @@ export function UiProvider({ children }: { children: ReactNode }) {
       <ReducedMotionContext value={isMotionReduced}>
         <NavigationThemeProvider value={navigationTheme}>
           <StatusBar style={theme.isDark ? "light" : "dark"} />
-          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          <PaperProvider theme={paperTheme}>
+            <AccessibilityLayer>{children}</AccessibilityLayer>
+          </PaperProvider>
           <ToastHost />
         </NavigationThemeProvider>
       </ReducedMotionContext>
