@@ -13,10 +13,10 @@ test.each([
 ])("with isRTL=%s, a touch at x=%d selects the first day", async (isRtl, locationX) => {
   jest.replaceProperty(I18nManager, "isRTL", isRtl);
   await renderApp("/today");
-  const chart = await screen.findByRole("slider");
+  const chart = await screen.findByRole("adjustable");
   fireEvent(chart, "layout", { nativeEvent: { layout: { width: WIDTH } } });
 
   fireEvent(chart, "responderGrant", { nativeEvent: { locationX } });
 
-  expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 0 });
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 0 });
 });
