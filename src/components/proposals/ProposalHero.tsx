@@ -42,7 +42,7 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
         </AppText>
         {proposal.adSet && (
           <AppText variant="caption" color="onGradientSecondary" isCentered>
-            {proposal.adSet.name}
+            {t("proposals.adSetName", { name: proposal.adSet.name })}
           </AppText>
         )}
         <Row justify="center" isWrapping style={styles.values}>
