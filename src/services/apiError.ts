@@ -32,6 +32,8 @@ export function convertAxiosError({ code, message, response }: AxiosError<Partia
     return new ApiError({ code: code === AxiosError.ETIMEDOUT ? "timeout" : "network_error", message }, null);
 
   const { data, status } = response;
+  // The server lost its database, possibly after a commit. As without an answer, the outcome is unknown.
+  if (data?.code === "service_unavailable") return new ApiError({ code: "network_error", message }, status);
   if (data?.code)
     return new ApiError({ code: data.code, message: data.message ?? message, details: data.details }, status);
   // A body without a code comes from a proxy in front of the server.

@@ -55,6 +55,11 @@ describe("failures", () => {
     await expect(apiClient.get("/health", { adapter })).rejects.toMatchObject({ code: "network_error" });
   });
 
+  test("a database outage on the server counts as a network error", async () => {
+    fakeServer.fail("get", "/health", new FakeApiError(503, "service_unavailable"));
+    await expect(apiClient.get("/health")).rejects.toMatchObject({ code: "network_error" });
+  });
+
   test("a 401 ends the session", async () => {
     signIn();
     fakeServer.fail("get", "/health", new FakeApiError(401, "token_revoked"));
