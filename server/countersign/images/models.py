@@ -10,7 +10,7 @@ IMAGE_MEDIA_TYPE = "image/jpeg"
 
 
 class Image(Base):
-    """A trigger makes the content immutable. A row that no foreign key refers to is eventually deleted."""
+    """A trigger makes the content immutable. A row that no foreign key refers to is deleted after 30 days."""
 
     __tablename__ = "images"
 

@@ -5,8 +5,6 @@ from dataclasses import dataclass
 from countersign.meta_api.client import GraphClient, JsonObject
 from countersign.meta_api.values import parse_budget
 
-# ACTIVE, PENDING_SETTLEMENT and IN_GRACE_PERIOD.
-_DELIVERING_STATUSES = (1, 8, 9)
 _ACCOUNT_FIELDS = (
     "id,name,currency,timezone_name,account_status,disable_reason,min_daily_budget,user_tasks,"
     "default_dsa_beneficiary,default_dsa_payor"
@@ -33,10 +31,6 @@ class PlatformAdAccount:
     user_tasks: tuple[str, ...]
     default_dsa_beneficiary: str | None
     default_dsa_payor: str | None
-
-    @property
-    def can_deliver(self) -> bool:
-        return self.account_status in _DELIVERING_STATUSES
 
 
 def fetch_business(client: GraphClient, business_id: str) -> PlatformBusiness:
