@@ -33,9 +33,11 @@
 .report-entry td.secondary { font-weight: 400; }
 .report-entry thead th { padding-bottom: 2px; color: var(--text-secondary); font-size: 0.75rem; }
 
+@media (max-width: 600px) {
+  .report-entry table { font-size: 0.75rem; table-layout: auto; overflow-wrap: normal; }
+}
 @media screen and (max-width: 600px) {
   .report-entry .facts { grid-template-columns: repeat(2, minmax(0, 1fr)); }
-  .report-entry table { font-size: 0.75rem; table-layout: auto; overflow-wrap: normal; }
   .report-entry :is(th, td) { padding-inline: 6px; }
 }
 
