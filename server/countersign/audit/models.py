@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Identity, Index
+from sqlalchemy import Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from countersign.core.database import Base, JsonObject
@@ -15,6 +15,11 @@ class AuditEvent(Base):
         Index(None, "org_id", "created_at", "id"),
         Index(None, "ad_account_id", "created_at", "id"),
         Index(None, "org_id", "actor_id", "created_at", "id"),
+        Index(
+            "ix_audit_events_former_members",
+            "org_id",
+            postgresql_where=text("kind IN ('member.removed', 'member.left')"),
+        ),
     )
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)

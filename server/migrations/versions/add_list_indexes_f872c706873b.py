@@ -1,4 +1,4 @@
-"""Add indexes for campaign lists and search, applied changes, proposers and suppressed findings"""
+"""Add indexes for campaign lists and search, applied changes, proposers, former members and suppressed findings"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -29,6 +29,12 @@ def upgrade() -> None:
         ["org_id", "priority", "fired_at", "id"],
         postgresql_where=sa.text("cleared_at IS NULL AND suppressed_until IS NOT NULL"),
     )
+    op.create_index(
+        "ix_audit_events_former_members",
+        "audit_events",
+        ["org_id"],
+        postgresql_where=sa.text("kind IN ('member.removed', 'member.left')"),
+    )
     op.drop_index("ix_campaign_period_metrics_ad_account_id", "campaign_period_metrics")
     op.create_index("ix_campaign_period_metrics_account", "campaign_period_metrics", ["ad_account_id", "period"])
 
@@ -36,6 +42,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index("ix_campaign_period_metrics_account", "campaign_period_metrics")
     op.create_index("ix_campaign_period_metrics_ad_account_id", "campaign_period_metrics", ["ad_account_id"])
+    op.drop_index("ix_audit_events_former_members", "audit_events")
     op.drop_index("ix_findings_suppressed", "findings")
     op.drop_index("ix_proposals_proposer", "proposals")
     op.create_index("ix_proposals_proposer", "proposals", PROPOSER_COLUMNS)
