@@ -101,7 +101,8 @@ def _refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[dat
             .where(Campaign.ad_account_id == account.id)
             .group_by(Campaign.id)
         )
-    sums = union_all(*statements).subquery()
+    # A new account has no statistics, and the planner would then compute the sums again for each rollup row.
+    sums = union_all(*statements).cte("sums").prefix_with("MATERIALIZED")
     values = {getattr(rollup, name): sums.c[name] for name in ("currency", "is_synced", *TOTAL_NAMES)}
     statement = update(rollup).where(
         rollup.ad_account_id == account.id,
