@@ -4,7 +4,10 @@ import { clickButton } from "./support/forms";
 import { expect, test } from "./support/test";
 
 test("acceptance 11: after Sign out others, the other device gets a 401 on its next call", async ({ openApp }) => {
-  const otherPage = await openApp(await signIn("member", "Lost phone"), "/settings");
+  const otherPage = await openApp(await signIn("member", "Lost phone"), "/settings", {
+    // With an open socket, the device would be signed out before its next call.
+    beforeLoad: (page) => page.routeWebSocket(/socket\.io/, () => {}),
+  });
   await expect(otherPage.getByText("Member", { exact: true })).toBeVisible();
   const page = await openApp("member", "/devices");
   await expect(page.getByText("Lost phone")).toBeVisible();
