@@ -37,7 +37,7 @@ test("shows the saved display name", async () => {
 });
 
 test("a failed name change shows the cause and keeps the text", async () => {
-  fakeServer.fail("patch", "/me", "timeout");
+  fakeServer.failRoute("patch", "/me", "timeout");
 
   await submitName("Dana Cole");
 

@@ -76,7 +76,7 @@ test("declining an invitation in Settings removes it", async () => {
 });
 
 test("an expired invitation says to ask for a new one", async () => {
-  fakeServer.fail("post", "/me/invitations/{invitation_id}/accept", new FakeApiError(409, "invitation_expired"));
+  fakeServer.failRoute("post", "/me/invitations/{invitation_id}/accept", new FakeApiError(409, "invitation_expired"));
   await openSettingsWithInvitation();
 
   await pressButton(/^Accept the invitation/);

@@ -57,7 +57,7 @@ test("a short password is not sent", async () => {
 });
 
 test("a mail outage is shown on the email step", async () => {
-  fakeServer.fail("post", "/auth/password-reset", new FakeApiError(503, "mail_unavailable"));
+  fakeServer.failRoute("post", "/auth/password-reset", new FakeApiError(503, "mail_unavailable"));
 
   await requestCode();
 

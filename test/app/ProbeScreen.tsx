@@ -29,8 +29,8 @@ export const PROBE_PATH = "/devices";
 export const PROBE_OPTIONS = { routes: { devices: ProbeScreen } };
 
 export function serveProbe(handleRead: () => unknown): void {
-  fakeServer.override({ method: "get", pathTemplate: "/probe", handle: handleRead });
-  fakeServer.override({ method: "post", pathTemplate: "/probe", handle: () => ({}) });
+  fakeServer.overrideRoute({ method: "get", pathTemplate: "/probe", handle: handleRead });
+  fakeServer.overrideRoute({ method: "post", pathTemplate: "/probe", handle: () => ({}) });
 }
 
 export const countProbeRequests = (method: "get" | "post") =>

@@ -82,7 +82,7 @@ describe("composer", () => {
   });
 
   test("a failed message stays, and sending it again repeats its id", async () => {
-    fakeServer.fail("post", "/assistant/messages", new FakeApiError(429, "rate_limited"));
+    fakeServer.failRoute("post", "/assistant/messages", new FakeApiError(429, "rate_limited"));
     await renderApp("/assistant");
     await sendMessage("Hello");
     expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
@@ -189,7 +189,7 @@ describe("replies", () => {
   });
 
   test("a failed load offers a retry", async () => {
-    fakeServer.fail("get", "/assistant/messages", new FakeApiError(422, "invalid_cursor"));
+    fakeServer.failRoute("get", "/assistant/messages", new FakeApiError(422, "invalid_cursor"));
     await renderApp("/assistant");
 
     expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();

@@ -54,7 +54,7 @@ test("a doubled budget is sent only after a confirmation", async () => {
 
 test("a stale draft shows the current budget", async () => {
   const details = { status: "ACTIVE", dailyBudgetMinor: 90_000 };
-  fakeServer.fail("post", SEND_PATH, new FakeApiError(409, "campaign_changed", details));
+  fakeServer.failRoute("post", SEND_PATH, new FakeApiError(409, "campaign_changed", details));
   await renderDraft();
 
   await pressButton("Send for approval");

@@ -54,7 +54,7 @@ test("reports wrong credentials and keeps the email", async () => {
 
 test("signs in on a second attempt after a timeout", async () => {
   await renderSignIn();
-  const restoreRoute = fakeServer.fail("post", "/auth/login", "timeout");
+  const restoreRoute = fakeServer.failRoute("post", "/auth/login", "timeout");
   await submitCredentials(CURRENT_USER.email, PASSWORD);
   expect(screen.getByText(/took too long/)).toBeOnTheScreen();
 
@@ -67,7 +67,7 @@ test("signs in on a second attempt after a timeout", async () => {
 test("continues an unconfirmed sign-up on the code screen", async () => {
   await renderSignIn();
   const details = { signUpId: SIGN_UP_ID, email: NEW_USER_EMAIL, resendInSeconds: 0 };
-  fakeServer.fail("post", "/auth/login", new FakeApiError(403, "email_not_verified", details));
+  fakeServer.failRoute("post", "/auth/login", new FakeApiError(403, "email_not_verified", details));
 
   await submitCredentials(NEW_USER_EMAIL, PASSWORD);
 

@@ -50,7 +50,7 @@ describe("sign up", () => {
   });
 
   test("reports a mail outage and stays on the form", async () => {
-    fakeServer.fail("post", "/auth/signup", new FakeApiError(503, "mail_unavailable"));
+    fakeServer.failRoute("post", "/auth/signup", new FakeApiError(503, "mail_unavailable"));
 
     await submitSignUp();
 
@@ -113,7 +113,7 @@ describe("verify code", () => {
 
   test("keeps the code after a timeout", async () => {
     await submitSignUp();
-    fakeServer.fail("post", "/auth/verify", "timeout");
+    fakeServer.failRoute("post", "/auth/verify", "timeout");
 
     await fillField(CODE_LABEL, EMAILED_CODE);
 

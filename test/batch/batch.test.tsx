@@ -112,7 +112,7 @@ test("a batch cannot be sent offline", async () => {
 
 test("a lost response shows the stored batch", async () => {
   addWaitingProposals(2);
-  fakeServer.override(
+  fakeServer.overrideRoute(
     defineRoute("post", "/batches", ({ body }) => {
       runBatch(body);
       throw new FakeApiError(504, "timeout");
@@ -128,7 +128,7 @@ test("a lost response shows the stored batch", async () => {
 
 test("a retry after a request that did not arrive uses the same id", async () => {
   addWaitingProposals(2);
-  fakeServer.override(
+  fakeServer.overrideRoute(
     defineRoute("post", "/batches", () => {
       throw new FakeApiError(504, "timeout");
     }),

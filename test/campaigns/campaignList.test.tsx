@@ -65,7 +65,7 @@ test("loads the next page at the end of the list", async () => {
 });
 
 test("a timeout offers a retry", async () => {
-  const restoreRoute = fakeServer.fail("get", "/campaigns", "timeout");
+  const restoreRoute = fakeServer.failRoute("get", "/campaigns", "timeout");
   await renderApp("/campaigns");
   await screen.findByText("Couldn’t load this");
 

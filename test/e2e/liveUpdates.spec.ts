@@ -11,14 +11,14 @@ const CAMPAIGN_NAME = "Down Jackets | Prospecting";
 /** Opens the app, and returns once the server has accepted its socket and the app has refetched. */
 async function openConnectedApp(openApp: OpenApp, identity: Role | ApiSession, path: string) {
   let socket: Promise<WebSocket> | undefined;
-  let refetch: Promise<unknown> | undefined;
+  let refetchResponse: Promise<unknown> | undefined;
   const page = await openApp(identity, path, {
     beforeLoad: async (loadingPage) => {
       socket = loadingPage.waitForEvent("websocket");
-      refetch = loadingPage.waitForResponse(/notifications\/pushable/);
+      refetchResponse = loadingPage.waitForResponse(/notifications\/pushable/);
     },
   });
-  await refetch;
+  await refetchResponse;
   return { page, socket: await socket };
 }
 

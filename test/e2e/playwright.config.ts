@@ -4,8 +4,8 @@ import { execSync } from "node:child_process";
 function findChromium(): string {
   try {
     // The headless shell opens a browser context in less than half the time of the full browser.
-    const lookup = "command -v chromium-headless-shell || command -v chromium";
-    return process.env.CHROMIUM_PATH ?? execSync(lookup, { encoding: "utf8" }).trim();
+    const lookupCommand = "command -v chromium-headless-shell || command -v chromium";
+    return process.env.CHROMIUM_PATH ?? execSync(lookupCommand, { encoding: "utf8" }).trim();
   } catch {
     throw new Error("chromium is not on PATH: install it, or set CHROMIUM_PATH");
   }

@@ -37,7 +37,7 @@ class FakeServer {
   handlerErrors: unknown[] = [];
   private routes: Route[] = [];
 
-  reset(): void {
+  resetState(): void {
     this.isReachable = true;
     this.requests = [];
     this.handlerErrors = [];
@@ -46,7 +46,7 @@ class FakeServer {
   }
 
   /** Answers with route for the rest of the test. Returns a function that removes it. */
-  override(route: Route): () => void {
+  overrideRoute(route: Route): () => void {
     this.routes.unshift(route);
     return () => {
       this.routes = this.routes.filter((candidate) => candidate !== route);
@@ -54,22 +54,22 @@ class FakeServer {
   }
 
   /** Makes a route answer with an error body, or not at all. Returns a function that restores the route. */
-  fail<M extends Method>(method: M, pathTemplate: Path<M>, failure: FakeApiError | "timeout" | "network_error") {
+  failRoute<M extends Method>(method: M, pathTemplate: Path<M>, failure: FakeApiError | "timeout" | "network_error") {
     const error =
       failure instanceof FakeApiError
         ? failure
         : new AxiosError(failure, failure === "timeout" ? AxiosError.ETIMEDOUT : AxiosError.ERR_NETWORK);
-    return this.override({ method, pathTemplate, handle: () => Promise.reject(error) });
+    return this.overrideRoute({ method, pathTemplate, handle: () => Promise.reject(error) });
   }
 
   /** Keeps a route's requests pending until the returned function is called. */
-  delay<M extends Method>(method: M, pathTemplate: Path<M>): () => void {
+  delayRoute<M extends Method>(method: M, pathTemplate: Path<M>): () => void {
     const continuations: (() => void)[] = [];
-    const removeOverride = this.override({
+    const removeOverride = this.overrideRoute({
       method,
       pathTemplate,
       handle: (request) =>
-        new Promise<void>((resolve) => continuations.push(resolve)).then(() => this.dispatch(request)),
+        new Promise<void>((resolve) => continuations.push(resolve)).then(() => this.dispatchRequest(request)),
     });
     return () => {
       removeOverride();
@@ -81,12 +81,12 @@ class FakeServer {
     return this.requests.filter((request) => request.method === method && matchPath(pathTemplate, request.path));
   }
 
-  adapter = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
+  handleRequest = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
     if (!this.isReachable) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
     const request = parseRequest(config);
     this.requests.push(request);
     try {
-      return buildResponse(config, 200, await this.dispatch(request));
+      return buildResponse(config, 200, await this.dispatchRequest(request));
     } catch (error) {
       if (error instanceof FakeApiError) {
         const { status, code, message, details } = error;
@@ -98,7 +98,7 @@ class FakeServer {
     }
   };
 
-  private dispatch(request: FakeRequest<unknown>): unknown {
+  private dispatchRequest(request: FakeRequest<unknown>): unknown {
     for (const route of this.routes) {
       const pathParams = route.method === request.method && matchPath(route.pathTemplate, request.path);
       if (pathParams) return route.handle({ ...request, pathParams });

@@ -8,7 +8,7 @@ import { accountsState, buildAccount } from "../fakeServer/resources/accounts";
 import { pressButton } from "../support/interactions";
 import { renderApp, setAirplaneMode } from "../support/renderApp";
 
-const getTimeInMinutes = (minutes: number) => addMinutes(Date.now(), minutes).toISOString();
+const getIsoTimeAfterMinutes = (minutes: number) => addMinutes(Date.now(), minutes).toISOString();
 const EXPIRED_TOKEN = { readable: false, unreadableReason: "token_expired", fixerHint: "organization_admin" } as const;
 
 async function renderAccounts(accounts: Partial<AdAccount>[], path = "/account-health") {
@@ -16,7 +16,7 @@ async function renderAccounts(accounts: Partial<AdAccount>[], path = "/account-h
     buildAccount({
       id: `account-${index}`,
       name: `Account ${index}`,
-      lastSyncedAt: getTimeInMinutes(-5),
+      lastSyncedAt: getIsoTimeAfterMinutes(-5),
       ...overrides,
     }),
   );
@@ -68,7 +68,7 @@ test("a disabled account that is readable needs attention", async () => {
 });
 
 test("a rate limit is a delay that nobody has to fix", async () => {
-  await renderAccounts([{ syncDeferredUntil: getTimeInMinutes(20) }]);
+  await renderAccounts([{ syncDeferredUntil: getIsoTimeAfterMinutes(20) }]);
 
   expect(await screen.findByText("Some updates are delayed")).toBeOnTheScreen();
   expect(screen.getByText(/Resumes at/)).toBeOnTheScreen();
@@ -76,7 +76,7 @@ test("a rate limit is a delay that nobody has to fix", async () => {
 });
 
 test("an account without a complete sync for an hour is delayed", async () => {
-  await renderAccounts([{ lastSyncedAt: getTimeInMinutes(-61) }]);
+  await renderAccounts([{ lastSyncedAt: getIsoTimeAfterMinutes(-61) }]);
 
   expect(await screen.findByText("Updates are running late")).toBeOnTheScreen();
 });

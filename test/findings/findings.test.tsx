@@ -81,7 +81,7 @@ test("Today shows three findings and links to all of them", async () => {
 });
 
 test("Today reports a failed load instead of appearing to have no findings", async () => {
-  fakeServer.fail("get", "/findings", SERVER_ERROR);
+  fakeServer.failRoute("get", "/findings", SERVER_ERROR);
 
   await renderApp("/today");
   await advanceTime(10_000);
@@ -135,7 +135,7 @@ test("Snooze sends the period and removes the finding from the list", async () =
 
 test("a failed snooze keeps the sheet open with the error", async () => {
   addFinding();
-  fakeServer.fail("post", "/findings/{finding_id}/suppress", SERVER_ERROR);
+  fakeServer.failRoute("post", "/findings/{finding_id}/suppress", SERVER_ERROR);
   await renderApp("/findings");
 
   await pressButton(/^Snooze, /);

@@ -65,7 +65,7 @@ test("Campaign detail names the change above its checks", async () => {
 });
 
 test("Campaign detail reports checks that failed to load", async () => {
-  fakeServer.fail("get", "/campaigns/{campaign_id}/impact", new FakeApiError(500, "server_error"));
+  fakeServer.failRoute("get", "/campaigns/{campaign_id}/impact", new FakeApiError(500, "server_error"));
 
   await renderApp("/campaigns/campaign-1");
   await advanceTime(10_000);

@@ -112,7 +112,7 @@ describe("Campaign detail", () => {
   });
 
   test("a change can be proposed although the figures failed to load", async () => {
-    fakeServer.fail("get", "/campaigns/{campaign_id}/metrics", "timeout");
+    fakeServer.failRoute("get", "/campaigns/{campaign_id}/metrics", "timeout");
 
     await renderApp("/campaigns/campaign-1");
     await screen.findByText("Couldn’t load this");

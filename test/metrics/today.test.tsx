@@ -136,7 +136,7 @@ test("a scope without accounts offers to choose some", async () => {
 });
 
 test("a timeout offers a retry", async () => {
-  const restoreRoute = fakeServer.fail("get", "/metrics/summary", "timeout");
+  const restoreRoute = fakeServer.failRoute("get", "/metrics/summary", "timeout");
   await renderApp("/today");
   await screen.findByText("Couldn’t load this");
 

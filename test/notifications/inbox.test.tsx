@@ -64,7 +64,7 @@ describe("the inbox", () => {
   });
 
   test("a failed load can be retried", async () => {
-    const restoreRoute = fakeServer.fail("get", "/notifications", "timeout");
+    const restoreRoute = fakeServer.failRoute("get", "/notifications", "timeout");
     await renderApp("/notifications");
     await screen.findByText("Couldn’t load this");
     restoreRoute();
@@ -113,7 +113,7 @@ describe("preferences", () => {
   });
 
   test("a failed save is shown and the switch returns", async () => {
-    fakeServer.fail("patch", "/me/notification-preferences", SERVER_ERROR);
+    fakeServer.failRoute("patch", "/me/notification-preferences", SERVER_ERROR);
     await renderApp("/notification-preferences");
 
     await turnSwitchOff();

@@ -66,11 +66,11 @@ test("thirty events in a burst cause one refetch", async () => {
 });
 
 test("an event during the first request is not lost", async () => {
-  let sendOutdatedAnswer = () => {};
-  const removeOverride = fakeServer.override(
+  let sendOutdatedResponse = () => {};
+  const removeOverride = fakeServer.overrideRoute(
     defineRoute("get", "/proposals", async () => {
       const items = [...proposalsState.proposals];
-      await new Promise<void>((resolve) => (sendOutdatedAnswer = resolve));
+      await new Promise<void>((resolve) => (sendOutdatedResponse = resolve));
       return { items, nextCursor: null };
     }),
   );
@@ -81,7 +81,7 @@ test("an event during the first request is not lost", async () => {
 
   getSocket().receiveEvent("proposal.changed");
   await advanceTime(500);
-  sendOutdatedAnswer();
+  sendOutdatedResponse();
 
   expect(await screen.findByRole("button", { name: /Winter Boots/ })).toBeOnTheScreen();
 });

@@ -180,7 +180,7 @@ describe("the background task", () => {
   });
 
   test("deletes a revoked session and unregisters itself", async () => {
-    fakeServer.fail("get", "/notifications/pushable", new FakeApiError(401, "unauthorized"));
+    fakeServer.failRoute("get", "/notifications/pushable", new FakeApiError(401, "unauthorized"));
 
     await runTask();
 

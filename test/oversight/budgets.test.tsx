@@ -91,7 +91,7 @@ test("the Propose sheet projects the typed amount", async () => {
 });
 
 test("a failed projection is reported on the proposal", async () => {
-  fakeServer.fail("get", "/budget-projections", new FakeApiError(403, "permission_denied"));
+  fakeServer.failRoute("get", "/budget-projections", new FakeApiError(403, "permission_denied"));
   await renderApp(`/proposals/${addProposal().id}`);
 
   expect(await screen.findByText("Couldn’t load the month-end projection")).toBeOnTheScreen();

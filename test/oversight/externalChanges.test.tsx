@@ -41,7 +41,7 @@ test("an acknowledged change leaves the list", async () => {
 
 test("a failed acknowledgement is shown and keeps the change", async () => {
   addExternalChange();
-  fakeServer.fail("post", ACKNOWLEDGE_PATH, new FakeApiError(500, "server_error"));
+  fakeServer.failRoute("post", ACKNOWLEDGE_PATH, new FakeApiError(500, "server_error"));
   await renderApp("/external-changes");
 
   await pressButton(/^Acknowledge/);

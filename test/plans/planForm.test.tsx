@@ -144,7 +144,7 @@ test("the preview follows the typed headline", async () => {
 
 test("a rule that the server names is shown at its field", async () => {
   const issues = [{ field: "ads.0.link", code: "link_invalid", limit: null }];
-  fakeServer.fail("post", "/proposals", new FakeApiError(422, "plan_invalid", { issues }));
+  fakeServer.failRoute("post", "/proposals", new FakeApiError(422, "plan_invalid", { issues }));
   await openFilledForm();
 
   await submitForm();
@@ -154,7 +154,7 @@ test("a rule that the server names is shown at its field", async () => {
 });
 
 test("a retry after a timeout repeats the same id", async () => {
-  const restoreRoute = fakeServer.fail("post", "/proposals", "timeout");
+  const restoreRoute = fakeServer.failRoute("post", "/proposals", "timeout");
   await openFilledForm();
   await submitForm();
   restoreRoute();
@@ -225,7 +225,7 @@ test("Discard leaves the form", async () => {
 });
 
 test("a failed read of the account's Pages can be retried", async () => {
-  const restoreRoute = fakeServer.fail("get", "/accounts/{account_id}/plan-options", "timeout");
+  const restoreRoute = fakeServer.failRoute("get", "/accounts/{account_id}/plan-options", "timeout");
   await openEmptyForm();
   await screen.findByText("Couldn’t load this account’s Pages");
   restoreRoute();

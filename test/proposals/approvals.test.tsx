@@ -86,7 +86,7 @@ test("says how many proposals wait in other accounts, and can show them", async 
 });
 
 test("shows a skeleton until the empty state is known", async () => {
-  const releaseRequests = fakeServer.delay("get", "/proposals");
+  const releaseRequests = fakeServer.delayRoute("get", "/proposals");
   await renderApp("/approvals");
   expect(await screen.findByRole("progressbar")).toBeOnTheScreen();
 

@@ -23,7 +23,7 @@ async function openProposal(state: "waiting" | "approved") {
 
 /** Makes Apply move the proposal to state and then fail with error. */
 function failApplyAfterTransition(state: ProposalState, error: Error) {
-  fakeServer.override(
+  fakeServer.overrideRoute(
     defineRoute("post", APPLY_PATH, ({ pathParams }) => {
       setProposalState(pathParams.proposal_id, state);
       throw error;
@@ -109,7 +109,7 @@ test("Apply on an expired proposal shows Expired", async () => {
 
 test("during a stop, Apply stays and shows the refusal", async () => {
   await openProposal("approved");
-  fakeServer.fail("post", APPLY_PATH, new FakeApiError(409, "writes_stopped"));
+  fakeServer.failRoute("post", APPLY_PATH, new FakeApiError(409, "writes_stopped"));
 
   await pressButton("Apply");
 
@@ -129,8 +129,8 @@ test("a timeout after the write shows the applied proposal, without a second req
 
 test("after a timeout, a retry is offered only once the proposal has been read again", async () => {
   await openProposal("approved");
-  fakeServer.fail("post", APPLY_PATH, "timeout");
-  const restoreRead = fakeServer.fail("get", "/proposals/{proposal_id}", "timeout");
+  fakeServer.failRoute("post", APPLY_PATH, "timeout");
+  const restoreRead = fakeServer.failRoute("get", "/proposals/{proposal_id}", "timeout");
   await pressButton("Apply");
   await screen.findByText("We couldn’t confirm the result");
   expect(screen.getByRole("button", { name: "Apply" })).toBeDisabled();

@@ -134,7 +134,7 @@ test.each([
 });
 
 test("a retry after a timeout repeats the same id and body", async () => {
-  const restoreRoute = fakeServer.fail("post", "/proposals", "timeout");
+  const restoreRoute = fakeServer.failRoute("post", "/proposals", "timeout");
   await openSheet("Pause");
   await submitSheet();
   await screen.findByText(/took too long/);
@@ -147,7 +147,7 @@ test("a retry after a timeout repeats the same id and body", async () => {
 });
 
 test("a timeout after the server stored the proposal ends as sent", async () => {
-  fakeServer.override(
+  fakeServer.overrideRoute(
     defineRoute("post", "/proposals", ({ body }) => {
       storeChangeRequest(body as ChangeRequest);
       throw new AxiosError("timeout", AxiosError.ETIMEDOUT);
@@ -163,7 +163,7 @@ test("a timeout after the server stored the proposal ends as sent", async () => 
 test("campaign_changed shows the current budget, and the next attempt starts from it", async () => {
   await openBudgetSheet("1200");
   campaignsState.campaigns[0].dailyBudgetMinor = 90_000;
-  const restoreRoute = fakeServer.fail(
+  const restoreRoute = fakeServer.failRoute(
     "post",
     "/proposals",
     new FakeApiError(409, "campaign_changed", { dailyBudgetMinor: 90_000 }),

@@ -81,7 +81,7 @@ test("search ignores letter case, accents and surrounding spaces", async () => {
 });
 
 test("a failed save shows the cause and stays on the picker", async () => {
-  fakeServer.fail("put", "/orgs/{org_id}/scope", "timeout");
+  fakeServer.failRoute("put", "/orgs/{org_id}/scope", "timeout");
   await openAccountsStep();
 
   await pressButton("Work on 2 accounts");

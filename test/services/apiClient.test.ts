@@ -33,7 +33,7 @@ describe("requests", () => {
 
 describe("failures", () => {
   test("an error body becomes an ApiError", async () => {
-    fakeServer.fail("get", "/health", new FakeApiError(409, "writes_stopped", { orgId: "1" }));
+    fakeServer.failRoute("get", "/health", new FakeApiError(409, "writes_stopped", { orgId: "1" }));
     await expect(apiClient.get("/health")).rejects.toMatchObject({
       name: "ApiError",
       status: 409,
@@ -43,7 +43,7 @@ describe("failures", () => {
   });
 
   test.each(["timeout", "network_error"] as const)("a %s becomes an ApiError without a status", async (code) => {
-    fakeServer.fail("get", "/health", code);
+    fakeServer.failRoute("get", "/health", code);
     await expect(apiClient.get("/health")).rejects.toMatchObject({ code, status: null });
   });
 
@@ -56,20 +56,20 @@ describe("failures", () => {
   });
 
   test("a database outage on the server counts as a network error", async () => {
-    fakeServer.fail("get", "/health", new FakeApiError(503, "service_unavailable"));
+    fakeServer.failRoute("get", "/health", new FakeApiError(503, "service_unavailable"));
     await expect(apiClient.get("/health")).rejects.toMatchObject({ code: "network_error" });
   });
 
   test("a 401 ends the session", async () => {
     signIn();
-    fakeServer.fail("get", "/health", new FakeApiError(401, "token_revoked"));
+    fakeServer.failRoute("get", "/health", new FakeApiError(401, "token_revoked"));
     await expect(apiClient.get("/health")).rejects.toMatchObject({ status: 401 });
     expect(useSessionStore.getState().accessToken).toBeNull();
   });
 
   test("a 401 for a previous token keeps the current session", async () => {
     signIn("previous-token");
-    fakeServer.override({
+    fakeServer.overrideRoute({
       method: "get",
       pathTemplate: "/health",
       handle() {

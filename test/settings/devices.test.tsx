@@ -17,7 +17,7 @@ test("lists each device with its platform and last activity", async () => {
 });
 
 test("lists the devices of every page", async () => {
-  fakeServer.override(
+  fakeServer.overrideRoute(
     defineRoute("get", "/me/devices", ({ query }) =>
       query.cursor
         ? { items: [buildDevice("Galaxy S27")], nextCursor: null }
@@ -31,7 +31,7 @@ test("lists the devices of every page", async () => {
 });
 
 test("shows a skeleton while the devices load", async () => {
-  fakeServer.delay("get", "/me/devices");
+  fakeServer.delayRoute("get", "/me/devices");
 
   await renderApp("/devices");
 
@@ -39,7 +39,7 @@ test("shows a skeleton while the devices load", async () => {
 });
 
 test("offers a retry when the devices fail to load", async () => {
-  const restoreRoute = fakeServer.fail("get", "/me/devices", "timeout");
+  const restoreRoute = fakeServer.failRoute("get", "/me/devices", "timeout");
   await renderApp("/devices");
   await screen.findByText(/took too long/);
 
@@ -70,7 +70,7 @@ test("leaves only this device after signing out the others", async () => {
 });
 
 test("reports a failed sign-out and does not resend it", async () => {
-  fakeServer.fail("post", "/me/devices/sign-out-others", "timeout");
+  fakeServer.failRoute("post", "/me/devices/sign-out-others", "timeout");
   await renderApp("/devices");
 
   await pressButton("Sign out others");

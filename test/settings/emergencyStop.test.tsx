@@ -54,7 +54,7 @@ describe("stopping", () => {
 
   test("lists the writes in flight", async () => {
     const proposal = buildProposal({ state: "applying" });
-    fakeServer.override(
+    fakeServer.overrideRoute(
       defineRoute("post", STOP_PATH, () => ({ ...updateOrganization(STOP), writesInFlight: [proposal] })),
     );
     await openConfirmation(true);
@@ -66,7 +66,7 @@ describe("stopping", () => {
   });
 
   test("reports a stop that timed out without effect, and does not resend it", async () => {
-    fakeServer.fail("post", STOP_PATH, "timeout");
+    fakeServer.failRoute("post", STOP_PATH, "timeout");
     await openConfirmation(true);
 
     await pressButton("Stop writes");
@@ -76,7 +76,7 @@ describe("stopping", () => {
   });
 
   test("shows a stop that timed out but took effect", async () => {
-    fakeServer.fail("post", STOP_PATH, "timeout");
+    fakeServer.failRoute("post", STOP_PATH, "timeout");
     await openConfirmation(true);
     updateOrganization(STOP);
 
@@ -111,7 +111,7 @@ describe("lifting", () => {
   });
 
   test("explains a refusal because of a newer stop", async () => {
-    fakeServer.fail("post", STOP_PATH, new FakeApiError(409, "stop_changed"));
+    fakeServer.failRoute("post", STOP_PATH, new FakeApiError(409, "stop_changed"));
     await openConfirmation(false);
 
     await pressButton("Allow writes");

@@ -1,6 +1,6 @@
 import { EventEmitter } from "node:events";
 
-/** The part of socket.io-client's Socket that the app uses. It stays silent until a test plays the server. */
+/** The part of socket.io-client's Socket that the app uses. It emits no event until a test calls emit or receiveEvent. */
 export class FakeSocket extends EventEmitter {
   active = true;
   connect = jest.fn();

@@ -29,14 +29,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
 
-apiClient.defaults.adapter = fakeServer.adapter;
+apiClient.defaults.adapter = fakeServer.handleRequest;
 // Tables of test cases are built before the first beforeEach.
 void i18n.changeLanguage("en");
 
 beforeEach(async () => {
   jest.clearAllMocks();
   resetStores();
-  fakeServer.reset();
+  fakeServer.resetState();
   setDeviceLanguages("en-US");
   await i18n.changeLanguage("en");
   await AsyncStorage.clear();

@@ -16,10 +16,10 @@ const INVITATION = {
 
 const stubInvitations = (page: Page) => stubRequests(page, "/me/invitations", { items: [INVITATION] });
 
-defineScreen("account", { open: (openApp) => openApp("approver", "/account"), readyText: "Display name" });
+defineScreen("account", { openScreen: (openApp) => openApp("approver", "/account"), readyText: "Display name" });
 
 defineScreen("account-deletion", {
-  open: (openApp) => openApp("approver", "/delete-account"),
+  openScreen: (openApp) => openApp("approver", "/delete-account"),
   readyText: "This can’t be undone",
   dataPath: "/me/deletion",
 });

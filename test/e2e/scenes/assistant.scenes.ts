@@ -45,7 +45,7 @@ async function openApprovedDraft(openApp: OpenApp): Promise<Page> {
 }
 
 defineScreen("assistant", {
-  open: (openApp) => openApp("member", "/assistant"),
+  openScreen: (openApp) => openApp("member", "/assistant"),
   readyText: "What would you like to know?",
   dataPath: "/assistant/messages",
 });

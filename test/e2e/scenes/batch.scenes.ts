@@ -15,7 +15,7 @@ async function addApprovedProposals(count: number) {
 }
 
 defineScreen("batch-summary", {
-  async open(openApp) {
+  async openScreen(openApp) {
     const proposalIds = (await replaceOpenProposals(6)).map(({ id }) => id);
     return openApp("admin", `/batches/new?action=approve&ids=${proposalIds.join(",")}`);
   },
@@ -25,7 +25,7 @@ defineScreen("batch-summary", {
 });
 
 defineScreen("batch-results", {
-  async open(openApp) {
+  async openScreen(openApp) {
     const [proposals, session] = [await addApprovedProposals(5), await signIn("admin")];
     moveExpiryToPast(proposals[1].id);
     await graphApi.addFault({ method: "POST", path: `*${proposals[2].campaign.externalId}`, error: "budget_too_low" });

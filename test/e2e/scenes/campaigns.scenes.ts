@@ -29,14 +29,14 @@ async function openBudgetSheet(openApp: OpenApp, amountText: string) {
 }
 
 defineScreen("campaigns", {
-  open: (openApp) => openApp("member", "/campaigns"),
+  openScreen: (openApp) => openApp("member", "/campaigns"),
   readyText: /\d purchases/,
   dataPath: "/campaigns",
   empty: { response: EMPTY_PAGE, title: "No campaigns yet" },
 });
 
 defineScreen("campaign", {
-  open: navigateToCampaign,
+  openScreen: navigateToCampaign,
   readyText: READY_TEXT,
   dataPath: /^\/campaigns\/./,
   hasStoppedState: true,

@@ -41,14 +41,14 @@ async function openAccountHealth(openApp: OpenApp, overrides: Partial<Schemas["A
 }
 
 defineScreen("findings", {
-  open: (openApp) => openApp("member", "/findings"),
+  openScreen: (openApp) => openApp("member", "/findings"),
   readyText: "Spend without purchases",
   dataPath: "/findings",
   empty: { response: { ...EMPTY_PAGE, activeCount: 0, suppressedCount: 0 }, title: "Nothing needs attention" },
 });
 
 defineScreen("account-health", {
-  open: (openApp) => openApp("member", "/account-health"),
+  openScreen: (openApp) => openApp("member", "/account-health"),
   readyText: "Permission missing",
   dataPath: "/accounts",
   empty: { response: EMPTY_PAGE, title: "No ad accounts yet" },

@@ -35,7 +35,7 @@ async function openChangedCampaign(openApp: OpenApp) {
 }
 
 defineScreen("today", {
-  open: (openApp) => openApp("approver", "/today"),
+  openScreen: (openApp) => openApp("approver", "/today"),
   readyText: "Daily trend",
   dataPath: SUMMARY_PATH,
   hasStoppedState: true,

@@ -11,13 +11,13 @@ const setPermission = (permission: string) => async (page: Page) => {
 };
 
 defineScreen("notifications-inbox", {
-  open: (openApp) => openApp("owner", "/notifications"),
+  openScreen: (openApp) => openApp("owner", "/notifications"),
   readyText: "asked for approval",
   dataPath: "/notifications",
 });
 
 defineScreen("notifications-preferences", {
-  open: (openApp) => openApp("approver", "/notification-preferences"),
+  openScreen: (openApp) => openApp("approver", "/notification-preferences"),
   readyText: "Ready to apply",
   dataPath: "/me/notification-preferences",
 });

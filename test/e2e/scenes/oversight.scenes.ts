@@ -17,14 +17,14 @@ async function scrollToHeading(page: Page, name: string): Promise<Page> {
 }
 
 defineScreen("oversight-changes", {
-  open: (openApp) => openApp("admin", "/external-changes"),
+  openScreen: (openApp) => openApp("admin", "/external-changes"),
   readyText: "Acknowledge",
   dataPath: "/external-changes",
   empty: { response: { ...EMPTY_PAGE, openCount: 0 }, title: "Nothing to review" },
 });
 
 defineScreen("oversight-budgets", {
-  open: (openApp) => openApp("member", "/monthly-budgets"),
+  openScreen: (openApp) => openApp("member", "/monthly-budgets"),
   readyText: "projected by",
   dataPath: "/monthly-budgets",
   empty: { response: EMPTY_PAGE, title: "No monthly budgets" },

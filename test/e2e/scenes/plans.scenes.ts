@@ -34,13 +34,16 @@ async function applySeededPlan(openApp: OpenApp, expectedText: string, fault?: o
 }
 
 defineScreen("plan-form", {
-  open: (openApp) => openSeededPlan(openApp, FORM_PATH),
+  openScreen: (openApp) => openSeededPlan(openApp, FORM_PATH),
   readyText: "Sponsored",
   dataPath: "/accounts",
   empty: { response: EMPTY_PAGE, title: "No ad account to plan for" },
 });
 
-defineScreen("plan-waiting", { open: (openApp) => openSeededPlan(openApp, "/proposals/"), readyText: "Sponsored" });
+defineScreen("plan-waiting", {
+  openScreen: (openApp) => openSeededPlan(openApp, "/proposals/"),
+  readyText: "Sponsored",
+});
 
 defineScene("plan-form-countries", async (openApp) => {
   const page = await openSeededPlan(openApp, FORM_PATH);

@@ -20,14 +20,14 @@ async function openProposal(openApp: OpenApp, role: Role, state: string, type?: 
 }
 
 defineScreen("approvals", {
-  open: (openApp) => openApp("admin", "/approvals"),
+  openScreen: (openApp) => openApp("admin", "/approvals"),
   readyText: "Needs your decision",
   dataPath: /^\/proposals/,
   hasStoppedState: true,
 });
 
 defineScreen("proposal", {
-  open: (openApp) => navigateToProposal(openApp, "admin", "waiting", "set_daily_budget"),
+  openScreen: (openApp) => navigateToProposal(openApp, "admin", "waiting", "set_daily_budget"),
   readyText: "History",
   dataPath: /^\/proposals\/./,
   hasStoppedState: true,

@@ -17,7 +17,7 @@ async function openBusinessManagerStep(openApp: OpenApp) {
 }
 
 defineScreen("scope-organization", {
-  open: openScopePicker,
+  openScreen: openScopePicker,
   readyText: "Choose the team you work with",
   dataPath: "/orgs",
   empty: { response: EMPTY_PAGE, title: "Check again" },

@@ -22,15 +22,15 @@ async function openStopConfirmation(openApp: OpenApp) {
 }
 
 defineScreen("settings", {
-  open: (openApp) => openApp("admin", "/settings"),
+  openScreen: (openApp) => openApp("admin", "/settings"),
   readyText: "Emergency stop",
   hasStoppedState: true,
 });
 
-defineScreen("devices", { open: openDevices, readyText: "iPad Air", dataPath: "/me/devices" });
+defineScreen("devices", { openScreen: openDevices, readyText: "iPad Air", dataPath: "/me/devices" });
 
 defineScreen("emergency-stop", {
-  open: (openApp) => openApp("admin", "/emergency-stop"),
+  openScreen: (openApp) => openApp("admin", "/emergency-stop"),
   readyText: "Stop all writes",
   dataPath: "/orgs",
 });

@@ -100,8 +100,8 @@ export function findTextFaults(): TextFault[] {
   hitTestStyle.textContent = ":not(#none) { pointer-events: auto !important; }";
   const lines = nodes.flatMap((node) => measureLines(node));
   lines.forEach((line, index) => {
-    const other = lines.slice(index + 1).find((candidate) => isOverlapping(line, candidate));
-    if (other) faults.push({ kind: "overlap", text: `${line.node.data} / ${other.node.data}` });
+    const overlappingLine = lines.slice(index + 1).find((candidate) => isOverlapping(line, candidate));
+    if (overlappingLine) faults.push({ kind: "overlap", text: `${line.node.data} / ${overlappingLine.node.data}` });
   });
   hitTestStyle.remove();
   return faults;

@@ -13,9 +13,9 @@ export const MAIN_STATE_TAG = "@main";
 /** Restores the database only after a scene that wrote to the server. */
 export const sceneTest = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  seededServer: async ({}, provide) => {
+  seededServer: async ({}, provideFixture) => {
     if (serverState.isModified) await resetServerState();
-    await provide();
+    await provideFixture();
   },
 });
 
@@ -53,11 +53,15 @@ export async function captureMainState(page: Page, name: string): Promise<void> 
 }
 
 /**
- * Declares a scene. arrange opens the app in English, waits until the state to capture is visible, and returns the
+ * Declares a scene. openScene opens the app in English, waits until the state to capture is visible, and returns the
  * page. isMain=true captures it in every variant.
  */
-export function defineScene(name: string, arrange: (openApp: OpenApp) => Promise<Page>, { isMain = false } = {}): void {
+export function defineScene(
+  name: string,
+  openScene: (openApp: OpenApp) => Promise<Page>,
+  { isMain = false } = {},
+): void {
   sceneTest(name, { tag: isMain ? MAIN_STATE_TAG : [] }, async ({ openApp }) => {
-    await (isMain ? captureMainState : capturePage)(await arrange(openApp), name);
+    await (isMain ? captureMainState : capturePage)(await openScene(openApp), name);
   });
 }

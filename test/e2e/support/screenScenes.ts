@@ -7,7 +7,7 @@ import type { OpenApp } from "./test";
 
 export interface ScreenDefinition {
   /** Opens the screen without waiting for its data. */
-  open: (openApp: OpenApp) => Promise<Page>;
+  openScreen: (openApp: OpenApp) => Promise<Page>;
   /** English text that appears once the data has loaded. */
   readyText: string | RegExp;
   /** The request that fills the screen. Without it, the screen has no loading or error state. */
@@ -39,23 +39,23 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<Pa
   return page;
 }
 
-/** Returns an openApp that runs intercept before the app loads. */
+/** Returns an openApp that runs addInterceptors before the app loads. */
 export const interceptRequests =
-  (openApp: OpenApp, intercept: (page: Page) => Promise<unknown>): OpenApp =>
+  (openApp: OpenApp, addInterceptors: (page: Page) => Promise<unknown>): OpenApp =>
   (identity, path, options) =>
     openApp(identity, path, {
       async beforeLoad(page) {
         await options?.beforeLoad?.(page);
-        await intercept(page);
+        await addInterceptors(page);
       },
     });
 
 /** Declares the states that screens share: main, offline, long names and amounts, loading, error, empty and stopped. */
 export function defineScreen(name: string, definition: ScreenDefinition): void {
-  const { open, readyText, dataPath, empty, hasStoppedState } = definition;
+  const { openScreen, readyText, dataPath, empty, hasStoppedState } = definition;
 
   async function openLoadedScreen(openApp: OpenApp): Promise<Page> {
-    const page = await waitForText(await open(openApp), readyText);
+    const page = await waitForText(await openScreen(openApp), readyText);
     await page.waitForLoadState("networkidle");
     return page;
   }
@@ -76,7 +76,7 @@ export function defineScreen(name: string, definition: ScreenDefinition): void {
   if (dataPath) {
     sceneTest(`${name}-loading, ${name}-error`, async ({ openApp }) => {
       let failRequests = () => {};
-      const page = await open(
+      const page = await openScreen(
         interceptRequests(openApp, async (page) => (failRequests = await holdRequests(page, dataPath))),
       );
       await page.getByRole("progressbar", { name: "Loading" }).first().waitFor();
@@ -88,7 +88,7 @@ export function defineScreen(name: string, definition: ScreenDefinition): void {
 
   if (dataPath && empty) {
     sceneTest(`${name}-empty`, async ({ openApp }) => {
-      const page = await open(interceptRequests(openApp, (page) => stubRequests(page, dataPath, empty.response)));
+      const page = await openScreen(interceptRequests(openApp, (page) => stubRequests(page, dataPath, empty.response)));
       await capturePage(await waitForText(page, empty.title), `${name}-empty`);
     });
   }

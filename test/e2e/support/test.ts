@@ -20,19 +20,19 @@ const serializeSession = ({ accessToken, user, orgId }: StoredSession) => JSON.s
 export const test = baseTest.extend<{ seededServer: void; openApp: OpenApp }>({
   seededServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, provide) => {
+    async ({}, provideFixture) => {
       await resetServerState();
-      await provide();
+      await provideFixture();
     },
     { auto: true },
   ],
 
-  openApp: async ({ browser }, provide) => {
+  openApp: async ({ browser }, provideFixture) => {
     const { appUrl, apiUrl } = getEnvironment();
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await provide(async (identity, path = "/", { beforeLoad } = {}) => {
+    await provideFixture(async (identity, path = "/", { beforeLoad } = {}) => {
       const session = typeof identity === "string" ? await signIn(identity) : identity;
       const localStorage = session ? [{ name: "session", value: serializeSession(session) }] : [];
       const context = await browser.newContext({
