@@ -1,10 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
-from threading import Event
-
 import pytest
 from kombu.exceptions import OperationalError
 from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 
 from countersign.ad_accounts.connections import disconnect_business_manager
 from countersign.core.database import db
@@ -13,6 +10,7 @@ from countersign.proposals.batches.tasks import continue_batch, continue_batches
 from countersign.proposals.tasks import recover_applies
 from tests.support.ad_factories import create_account
 from tests.support.batch_requests import fetch_results, post_batch
+from tests.support.concurrency import suspend_at_request
 from tests.support.proposal_requests import (
     build_pause_body,
     post_action,
@@ -32,26 +30,16 @@ def start_unqueued_batch(applier, monkeypatch):
     def refuse_message(*_arguments):
         raise OperationalError
 
-    def start(*proposal_ids):
+    def start_batch(*proposal_ids):
         with monkeypatch.context() as patch:
             patch.setattr(continue_batch, "delay", refuse_message)
             return post_batch(applier, "apply", proposal_ids).json["id"]
 
-    return start
+    return start_batch
 
 
-@contextmanager
 def suspend_at_write(graph, function, skip_count=0):
-    """Run function in a thread, and block one of its writes for the duration of the with block."""
-    release = Event()
-    fault = graph.add_fault(method="POST", release=release, skip_count=skip_count)
-    with ThreadPoolExecutor() as executor:
-        future = executor.submit(function)
-        try:
-            assert fault.reached.wait(30)
-            yield future
-        finally:
-            release.set()
+    return suspend_at_request(graph, function, method="POST", skip_count=skip_count)
 
 
 def end_advisory_lock_connections():
@@ -72,7 +60,7 @@ def test_periodic_task_runs_a_batch_whose_message_was_lost(applier, add_approved
     assert fetch_results(applier, batch_id) == {proposal_id: "succeeded"}
 
 
-def test_redelivered_task_leaves_a_running_batch_alone(graph, applier, add_approved, start_unqueued_batch):
+def test_redelivered_task_skips_a_running_batch(graph, applier, add_approved, start_unqueued_batch):
     first_id, second_id = add_approved(build_pause_body)[0], add_approved()[0]
     batch_id = start_unqueued_batch(first_id, second_id)
 
@@ -80,14 +68,19 @@ def test_redelivered_task_leaves_a_running_batch_alone(graph, applier, add_appro
         continue_batch(batch_id)
         results = fetch_results(applier, batch_id)
 
-    assert (results, len(graph.writes)) == ({first_id: "running", second_id: "pending"}, 2)
+    assert results == {first_id: "running", second_id: "pending"}
+    assert len(graph.writes) == 2
 
 
-def test_worker_that_lost_its_lock_leaves_the_next_item_alone(graph, applier, add_approved, start_unqueued_batch):
+def test_worker_that_lost_its_lock_skips_the_next_item(graph, applier, add_approved, start_unqueued_batch):
     first_id, second_id = add_approved(build_pause_body)[0], add_approved()[0]
     batch_id = start_unqueued_batch(first_id, second_id)
 
-    with suspend_at_write(graph, lambda: continue_batch(batch_id)):
+    def run_first_worker():
+        with pytest.raises(DBAPIError):
+            continue_batch(batch_id)
+
+    with suspend_at_write(graph, run_first_worker):
         end_advisory_lock_connections()
         continue_batch(batch_id)
 
@@ -100,7 +93,8 @@ def test_disconnect_during_a_batch_sends_no_further_write(graph, account, add_ap
     with suspend_at_write(graph, lambda: continue_batch(batch_id)) as worker:
         disconnect_business_manager(account.business_manager)
 
-    assert (worker.exception(), len(graph.writes)) == (None, 1)
+    assert worker.exception() is None
+    assert len(graph.writes) == 1
 
 
 def test_killed_worker_does_not_repeat_its_item(graph, applier, add_approved, start_unqueued_batch, monkeypatch, clock):
@@ -120,7 +114,8 @@ def test_killed_worker_does_not_repeat_its_item(graph, applier, add_approved, st
     recover_applies()
 
     assert results_before_recovery == {first_id: "unconfirmed", second_id: "succeeded"}
-    assert (fetch_results(applier, batch_id)[first_id], len(graph.writes)) == ("succeeded", 2)
+    assert fetch_results(applier, batch_id)[first_id] == "succeeded"
+    assert len(graph.writes) == 2
 
 
 def test_stop_halts_the_remaining_items(graph, admin, applier, add_approved):
@@ -130,7 +125,8 @@ def test_stop_halts_the_remaining_items(graph, admin, applier, add_approved):
         set_write_stop(admin)
 
     expected = {first_id: "succeeded", second_id: "writes_stopped"}
-    assert (fetch_results(applier, future.result().json["id"]), len(graph.writes)) == (expected, 1)
+    assert fetch_results(applier, future.result().json["id"]) == expected
+    assert len(graph.writes) == 1
 
 
 def test_lifted_stop_still_ends_the_batch(graph, admin, applier, add_approved, start_unqueued_batch):
@@ -141,7 +137,8 @@ def test_lifted_stop_still_ends_the_batch(graph, admin, applier, add_approved, s
 
     continue_batches()
 
-    assert (fetch_results(applier, batch_id), graph.writes) == ({proposal_id: "writes_stopped"}, [])
+    assert fetch_results(applier, batch_id) == {proposal_id: "writes_stopped"}
+    assert graph.writes == []
 
 
 def test_batch_ends_after_30_minutes(graph, applier, add_approved, start_unqueued_batch, clock):
@@ -151,7 +148,8 @@ def test_batch_ends_after_30_minutes(graph, applier, add_approved, start_unqueue
 
     continue_batches()
 
-    assert (fetch_results(applier, batch_id), graph.writes) == ({proposal_id: "batch_timed_out"}, [])
+    assert fetch_results(applier, batch_id) == {proposal_id: "batch_timed_out"}
+    assert graph.writes == []
 
 
 def test_low_quota_defers_only_its_account(graph, organization, account, applier, add_approved, clock):
@@ -200,7 +198,8 @@ def test_pushes_are_released_together(graph, member, applier, add_approved):
     with suspend_at_write(graph, lambda: post_batch(applier, "apply", proposal_ids), skip_count=2):
         count_during_batch = count_applied_pushes()
 
-    assert (count_during_batch, count_applied_pushes()) == (0, 3)
+    assert count_during_batch == 0
+    assert count_applied_pushes() == 3
 
 
 @pytest.mark.parametrize(

@@ -25,4 +25,5 @@ def test_plan_adds_no_daily_budget(graph, account, member, approver, applier):
     body = build_selection_body(applier.membership.org_id, "apply", [plan_id])
     summary = applier.client.post("/batches/summary", json=body).json
 
-    assert (summary["planCount"], summary["budgetChanges"]) == (1, [])
+    assert summary["planCount"] == 1
+    assert summary["budgetChanges"] == []

@@ -61,7 +61,8 @@ def test_concurrent_repeats_of_a_request_write_once(graph, applier, add_approved
 
     responses = run_concurrently(*[lambda: post_batch(applier, "apply", [proposal_id], batch_id)] * 3)
 
-    assert ([response.status_code for response in responses], len(graph.writes)) == ([201] * 3, 1)
+    assert [response.status_code for response in responses] == [201] * 3
+    assert len(graph.writes) == 1
 
 
 def test_repeated_request_does_not_retry_a_refused_item(graph, applier, add_approved):
@@ -71,7 +72,8 @@ def test_repeated_request_does_not_retry_a_refused_item(graph, applier, add_appr
 
     post_batch(applier, "apply", [proposal_id], batch_id)
 
-    assert (fetch_results(applier, batch_id), graph.writes) == ({proposal_id: "meta_unavailable"}, [])
+    assert fetch_results(applier, batch_id) == {proposal_id: "meta_unavailable"}
+    assert graph.writes == []
 
 
 def test_id_of_a_different_request_is_refused(approver, add_waiting):
@@ -92,8 +94,13 @@ def test_apply_is_refused_during_a_stop(admin, add_approved):
     assert get_refusal(post_batch(admin, "apply", [proposal_id])) == (409, "writes_stopped")
 
 
-def test_only_the_requester_reads_a_batch(approver, owner, add_waiting):
+def test_batch_of_another_requester_is_not_found(approver, owner, add_waiting):
     batch_id = post_batch(approver, "approve", [add_waiting()[0]]).json["id"]
 
     assert owner.client.get(f"/batches/{batch_id}").status_code == 404
+
+
+def test_batch_of_another_requester_is_not_listed(approver, owner, add_waiting):
+    post_batch(approver, "approve", [add_waiting()[0]])
+
     assert owner.client.get(f"/batches?orgId={owner.membership.org_id}").json["items"] == []

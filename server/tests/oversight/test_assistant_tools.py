@@ -24,7 +24,8 @@ def edited_account(graph, account, campaign, owner):
 def test_external_changes_are_in_major_units(owner):
     [change] = tools.get_external_changes(owner.membership, tools.ExternalChangeArguments())["changes"]
 
-    assert (change["before"], change["after"]) == ({"daily_budget": 50}, {"daily_budget": 90})
+    assert change["before"] == {"daily_budget": 50}
+    assert change["after"] == {"daily_budget": 90}
 
 
 def test_projection_of_a_pause_starts_from_the_listed_projection(campaign, owner):
@@ -33,19 +34,22 @@ def test_projection_of_a_pause_starts_from_the_listed_projection(campaign, owner
     [budget] = tools.get_monthly_budgets(owner.membership, tools.MonthlyBudgetArguments())["budgets"]
     [projection] = tools.get_budget_projection(owner.membership, arguments)["projections"]
 
-    assert (projection["before"], projection["after"]) == (budget["projected_spend"], 0)
+    assert projection["before"] == budget["projected_spend"]
+    assert projection["after"] == 0
 
 
 def test_overrun_finding_names_its_account(account, owner):
     [finding] = get_findings(owner.membership, FindingArguments())["findings"]
 
-    assert (finding["account"], finding["campaign"]) == (account.name, None)
+    assert finding["account"] == account.name
+    assert finding["campaign"] is None
 
 
 def test_report_gives_the_share_approved_first(account, owner):
     report = tools.get_change_report(owner.membership, tools.ReportArguments(account_id=account.id, year=2027, month=1))
 
-    assert (report["external_count"], report["approved_first_percent"]) == (1, 0)
+    assert report["external_count"] == 1
+    assert report["approved_first_percent"] == 0
 
 
 def test_report_of_an_inaccessible_account_is_not_found(graph, organization, account):

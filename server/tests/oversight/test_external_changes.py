@@ -37,19 +37,31 @@ def count_activity_requests(graph):
     return sum(request.path.endswith("/activities") for request in graph.requests)
 
 
-def test_budget_edit_is_reported_once_with_its_actor(account, owner, change):
+def test_budget_edit_is_reported_once(account, owner, change):
     run_due_sync(account)
 
     assert fetch_changed_values(owner) == [build_budget_values(5000, 9000)]
-    assert (change["actorName"], change["isTimeExact"]) == ("Dana Whitfield", True)
 
 
-def test_first_import_reports_nothing_and_requests_no_activities(graph, account, owner):
+def test_change_is_attributed_from_the_activity_log(change):
+    assert change["actorName"] == "Dana Whitfield"
+    assert change["isTimeExact"] is True
+
+
+def test_first_import_reports_nothing(graph, account, owner):
     graph.add_campaign(account.external_id, "Old campaign")
 
     run_due_sync(account)
 
-    assert (fetch_external_changes(owner), count_activity_requests(graph)) == ([], 0)
+    assert fetch_external_changes(owner) == []
+
+
+def test_first_import_requests_no_activities(graph, account):
+    graph.add_campaign(account.external_id, "Old campaign")
+
+    run_due_sync(account)
+
+    assert count_activity_requests(graph) == 0
 
 
 def test_new_campaign_is_reported(graph, account, synced_campaign, owner):
@@ -58,7 +70,8 @@ def test_new_campaign_is_reported(graph, account, synced_campaign, owner):
     run_due_sync(account)
 
     [change] = fetch_external_changes(owner)
-    assert (change["kind"], change["campaign"]["name"]) == ("creation", "New campaign")
+    assert change["kind"] == "creation"
+    assert change["campaign"]["name"] == "New campaign"
     assert change["revert"]["suggestedChange"]["type"] == "pause"
 
 
@@ -69,7 +82,8 @@ def test_ad_set_edit_is_reported(graph, account, synced_campaign, owner):
     run_due_sync(account)
 
     [change] = fetch_external_changes(owner)
-    assert (change["adSetId"], change["after"]) == (str(ad_set.id), {"status": "PAUSED"})
+    assert change["adSetId"] == str(ad_set.id)
+    assert change["after"] == {"status": "PAUSED"}
 
 
 def test_archived_campaign_is_one_change_with_its_ad_sets(graph, account, synced_campaign, owner):
@@ -88,7 +102,8 @@ def test_detection_does_not_need_activities(graph, clock, account, synced_campai
     assert run_due_sync(account).readable
 
     [change] = fetch_external_changes(owner)
-    assert (change["actorName"], change["isTimeExact"]) == (None, False)
+    assert change["actorName"] is None
+    assert change["isTimeExact"] is False
     assert clock.now - datetime.fromisoformat(change["changedAt"]) < timedelta(seconds=1)
 
 
@@ -102,9 +117,9 @@ def test_edit_that_a_live_read_saw_first_is_reported_after_our_write(graph, acco
     assert fetch_changed_values(owner) == [build_budget_values(5000, 9000)]
 
 
-@pytest.mark.parametrize("held_path", ["*/ads", "*/campaigns"])
-def test_sync_that_overlaps_an_apply_reports_nothing(graph, account, synced_campaign, owner, held_path):
-    with block_sync(graph, account, held_path):
+@pytest.mark.parametrize("blocked_path", ["*/ads", "*/campaigns"])
+def test_sync_that_overlaps_an_apply_reports_nothing(graph, account, synced_campaign, owner, blocked_path):
+    with block_sync(graph, account, blocked_path):
         apply_change(owner, build_budget_body(synced_campaign))
     run_due_sync(account)
 
@@ -117,7 +132,8 @@ def test_write_that_the_sync_reads_before_verification_is_not_reported(graph, ac
 
     run_due_sync(account)
 
-    assert (reload_row(synced_campaign).daily_budget_minor, fetch_external_changes(owner)) == (7000, [])
+    assert reload_row(synced_campaign).daily_budget_minor == 7000
+    assert fetch_external_changes(owner) == []
 
 
 def test_write_that_takes_effect_after_failing_as_unknown_is_not_reported(
@@ -150,7 +166,8 @@ def test_campaign_of_a_plan_is_not_reported(graph, account, synced_campaign, own
 
     run_due_sync(account)
 
-    assert (fetch_proposal(owner, proposal_id)["state"], fetch_external_changes(owner)) == ("applied", [])
+    assert fetch_proposal(owner, proposal_id)["state"] == "applied"
+    assert fetch_external_changes(owner) == []
 
 
 def test_campaign_of_an_unanswered_plan_request_is_not_reported(graph, account, synced_campaign, owner):
@@ -162,14 +179,16 @@ def test_campaign_of_an_unanswered_plan_request_is_not_reported(graph, account, 
 
     run_due_sync(account)
 
-    assert (len(graph.campaigns), fetch_external_changes(owner)) == (2, [])
+    assert len(graph.campaigns) == 2
+    assert fetch_external_changes(owner) == []
 
 
 def test_only_admins_are_notified(admin, approver, change):
     def list_kinds(member):
         return [item["kind"] for item in fetch_json(member, "/notifications", orgId=member.membership.org_id)["items"]]
 
-    assert (list_kinds(admin), list_kinds(approver)) == (["external_change"], [])
+    assert list_kinds(admin) == ["external_change"]
+    assert list_kinds(approver) == []
 
 
 def test_first_acknowledgement_closes_the_change(admin, approver, change):
@@ -190,7 +209,8 @@ def test_change_outside_the_scope_is_listed_on_request(graph, organization, admi
     account_ids = [create_account(graph, organization, "Other").id]
     admin.client.put(f"/orgs/{organization.id}/scope", json={"accountIds": account_ids})
 
-    assert (len(fetch_external_changes(admin)), len(fetch_external_changes(admin, allAccounts=True))) == (0, 1)
+    assert len(fetch_external_changes(admin)) == 0
+    assert len(fetch_external_changes(admin, allAccounts=True)) == 1
 
 
 def test_audit_log_describes_the_change(owner, change):

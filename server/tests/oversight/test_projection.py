@@ -149,7 +149,7 @@ def test_apply_changes_the_projection_without_a_sync(account, campaign, owner):
     assert fetch_figures(owner) == (0, 1560)
 
 
-def test_draft_counts_approved_proposals_and_not_waiting_ones(graph, account, campaign, owner):
+def test_draft_counts_only_approved_proposals(graph, account, campaign, owner):
     second, third = (create_campaign(graph, account, name, daily_budget=1000) for name in ("Second", "Third"))
     sync_with_budget(owner, account)
     submit_approved_proposal(owner, owner, build_budget_body(second, 3000))
@@ -186,13 +186,21 @@ def test_account_without_a_budget_has_no_change_projection(campaign, owner):
     assert fetch_projections(owner, submit_proposal(owner, build_pause_body(campaign))) == []
 
 
-def test_overrun_is_a_finding_that_stays_after_a_sync(account, campaign, owner):
+def test_overrun_is_a_finding(account, campaign, owner):
+    sync_with_budget(owner, account, 900)
+
+    [finding] = fetch_findings(owner)
+    assert finding["code"] == "budget_overrun"
+    assert finding["value"] == 975
+    assert finding["referenceValue"] == 900
+
+
+def test_overrun_finding_stays_after_a_sync(account, campaign, owner):
     sync_with_budget(owner, account, 900)
     [finding] = fetch_findings(owner)
 
     run_due_sync(account)
 
-    assert (finding["code"], finding["value"], finding["referenceValue"]) == ("budget_overrun", 975, 900)
     assert [row["firedAt"] for row in fetch_findings(owner)] == [finding["firedAt"]]
 
 

@@ -36,13 +36,24 @@ def test_restored_value_has_no_suggestion(graph, account, campaign, member, orig
     assert fetch_suggestion(member, original_id) is None
 
 
-def test_revert_waits_for_approval_and_is_linked_both_ways(graph, campaign, member, original_id):
-    revert = member.client.post(f"/proposals/{original_id}/revert", json=build_budget_body(campaign, 5000)).json
+@pytest.fixture
+def revert(campaign, member, original_id):
+    return member.client.post(f"/proposals/{original_id}/revert", json=build_budget_body(campaign, 5000)).json
 
-    expected_status = {"proposal": {"id": revert["id"], "state": "waiting"}, "suggestedChange": None}
-    assert fetch_related_changes(member, original_id)["revert"] == expected_status
-    assert [row["id"] for row in fetch_related_changes(member, revert["id"])["reverted"]["proposals"]] == [original_id]
+
+def test_revert_sends_no_write_before_approval(graph, revert):
+    assert revert["state"] == "waiting"
     assert len(graph.writes) == 1
+
+
+def test_original_links_to_its_revert(member, original_id, revert):
+    expected_status = {"proposal": {"id": revert["id"], "state": "waiting"}, "suggestedChange": None}
+
+    assert fetch_related_changes(member, original_id)["revert"] == expected_status
+
+
+def test_revert_links_to_its_original(member, original_id, revert):
+    assert [row["id"] for row in fetch_related_changes(member, revert["id"])["reverted"]["proposals"]] == [original_id]
 
 
 def test_repeated_request_links_once(campaign, member, original_id):
@@ -54,22 +65,24 @@ def test_repeated_request_links_once(campaign, member, original_id):
     assert list_event_kinds(SimpleNamespace(id=body["id"])).count("proposal.linked_as_revert") == 1
 
 
-def test_rejected_revert_can_be_proposed_again(campaign, member, owner, original_id):
-    revert = member.client.post(f"/proposals/{original_id}/revert", json=build_budget_body(campaign, 5000)).json
-
+def test_rejected_revert_can_be_proposed_again(member, owner, original_id, revert):
     post_action(owner, revert["id"], "reject")
 
     assert fetch_suggestion(member, original_id) is not None
 
 
-def test_change_of_another_value_or_campaign_is_refused(graph, account, campaign, member, original_id):
+def test_change_of_another_value_is_refused(campaign, member, original_id):
+    response = member.client.post(f"/proposals/{original_id}/revert", json=build_pause_body(campaign))
+
+    assert get_refusal(response) == (422, "revert_mismatch")
+
+
+def test_change_of_another_campaign_is_refused(graph, account, member, original_id):
     other_campaign = create_campaign(graph, account, "Other", daily_budget=7000)
 
-    for body in (build_pause_body(campaign), build_budget_body(other_campaign, 5000)):
-        assert get_refusal(member.client.post(f"/proposals/{original_id}/revert", json=body)) == (
-            422,
-            "revert_mismatch",
-        )
+    response = member.client.post(f"/proposals/{original_id}/revert", json=build_budget_body(other_campaign, 5000))
+
+    assert get_refusal(response) == (422, "revert_mismatch")
 
 
 def test_budget_that_moves_further_from_the_earlier_value_is_refused(campaign, member, original_id):
@@ -129,8 +142,10 @@ class TestImpactFinding:
     def test_clearly_worse_roas_names_the_proposal(self, measure_impact, original_id):
         [finding] = measure_impact(purchase_value=280)
 
-        assert (finding["value"], finding["referenceValue"]) == (2.8, 4)
-        assert (finding["proposalId"], finding["hasOtherChanges"]) == (original_id, False)
+        assert finding["value"] == 2.8
+        assert finding["referenceValue"] == 4
+        assert finding["proposalId"] == original_id
+        assert finding["hasOtherChanges"] is False
 
     def test_slightly_worse_roas_is_no_finding(self, measure_impact):
         assert measure_impact(purchase_value=281) == []

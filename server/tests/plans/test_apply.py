@@ -23,7 +23,9 @@ def test_apply_creates_a_paused_campaign(applier, approved_id, graph):
     assert post_action(applier, approved_id, "apply").json["state"] == "applied"
 
     [campaign] = graph.campaigns.values()
-    assert (campaign.name, campaign.status, campaign.daily_budget) == ("Winter launch", "PAUSED", 5000)
+    assert campaign.name == "Winter launch"
+    assert campaign.status == "PAUSED"
+    assert campaign.daily_budget == 5000
     assert list_written_edges(graph) == EDGES
 
 
@@ -34,13 +36,21 @@ def test_uploaded_image_is_the_one_that_the_approver_saw(applier, approver, appr
     assert list(graph.accounts[account.external_id].images.values()) == [shown_content]
 
 
-def test_approved_audience_and_disclosure_are_sent(member, owner, body, graph):
+def test_approved_audience_is_sent(member, owner, body, graph):
+    apply_plan(member, owner, body, countries=["DE"], dsaBeneficiary="Brand", dsaPayor="Agency")
+
+    targeting = json.loads(get_parameters(graph, "adsets")["targeting"])
+    assert targeting["geo_locations"] == {"countries": ["DE"]}
+    assert targeting["age_min"] == 25
+    assert targeting["age_max"] == 54
+
+
+def test_approved_disclosure_is_sent(member, owner, body, graph):
     apply_plan(member, owner, body, countries=["DE"], dsaBeneficiary="Brand", dsaPayor="Agency")
 
     parameters = get_parameters(graph, "adsets")
-    targeting = json.loads(parameters["targeting"])
-    assert (targeting["geo_locations"], targeting["age_min"], targeting["age_max"]) == ({"countries": ["DE"]}, 25, 54)
-    assert (parameters["dsa_beneficiary"], parameters["dsa_payor"]) == ("Brand", "Agency")
+    assert parameters["dsa_beneficiary"] == "Brand"
+    assert parameters["dsa_payor"] == "Agency"
 
 
 def test_sales_ad_names_the_registrable_domain(applier, approved_id, graph):
@@ -52,15 +62,17 @@ def test_sales_ad_names_the_registrable_domain(applier, approved_id, graph):
 def test_traffic_plan_optimizes_for_link_clicks(member, owner, body, graph):
     proposal = apply_plan(member, owner, body, objective="OUTCOME_TRAFFIC", pixelId=None, instagramUserId=None)
 
-    assert (proposal["state"], get_parameters(graph, "adsets")["optimization_goal"]) == ("applied", "LINK_CLICKS")
+    assert proposal["state"] == "applied"
+    assert get_parameters(graph, "adsets")["optimization_goal"] == "LINK_CLICKS"
 
 
-def test_campaign_request_has_a_budget_and_keeps_an_empty_category_list(applier, approved_id, graph):
+def test_campaign_request_has_the_fields_that_meta_requires(applier, approved_id, graph):
     """Meta refuses a campaign with neither a budget nor is_adset_budget_sharing_enabled, or without the list."""
     post_action(applier, approved_id, "apply")
 
     parameters = get_parameters(graph, "campaigns")
-    assert (parameters["daily_budget"], parameters["special_ad_categories"]) == ("5000", "[]")
+    assert parameters["daily_budget"] == "5000"
+    assert parameters["special_ad_categories"] == "[]"
 
 
 def test_special_category_is_sent_with_its_countries(member, owner, body, graph):
@@ -71,7 +83,7 @@ def test_special_category_is_sent_with_its_countries(member, owner, body, graph)
     assert parameters["special_ad_category_country"] == '["US","CA"]'
 
 
-def test_each_ad_gets_its_own_image_and_a_shared_image_is_uploaded_once(member, owner, body, graph, account):
+def test_each_ad_gets_its_own_image(member, owner, body, graph, account):
     red_id, blue_id = upload_image(member, "red"), upload_image(member, "blue")
     apply_plan(member, owner, body, ads=[build_ad(image_id) for image_id in (red_id, blue_id, red_id)])
 
@@ -79,6 +91,12 @@ def test_each_ad_gets_its_own_image_and_a_shared_image_is_uploaded_once(member, 
     stories = [graph_account.creatives[ad.creative_id]["object_story_spec"] for ad in graph.ads.values()]
     red_hash, blue_hash = graph_account.images
     assert [story["link_data"]["image_hash"] for story in stories] == [red_hash, blue_hash, red_hash]
+
+
+def test_image_shared_by_two_ads_is_uploaded_once(member, owner, body, graph):
+    red_id, blue_id = upload_image(member, "red"), upload_image(member, "blue")
+    apply_plan(member, owner, body, ads=[build_ad(image_id) for image_id in (red_id, blue_id, red_id)])
+
     assert list_written_edges(graph).count("adimages") == 2
 
 
@@ -88,11 +106,19 @@ def test_each_create_has_its_own_idempotency_key(applier, approved_id, graph):
     assert len({write.idempotency_key for write in graph.writes} - {None}) == 4
 
 
-def test_created_campaign_is_cached_and_can_be_resumed(applier, approved_id):
+def test_created_campaign_is_cached_with_its_ad(applier, approved_id):
     plan = post_action(applier, approved_id, "apply").json["plan"]
 
     campaign = applier.client.get(f"/campaigns/{plan['createdCampaignId']}").json
-    assert (plan["canProposeResume"], "resume" in campaign["allowedActions"], len(campaign["ads"])) == (True, True, 1)
+    assert len(campaign["ads"]) == 1
+
+
+def test_created_campaign_can_be_resumed(applier, approved_id):
+    plan = post_action(applier, approved_id, "apply").json["plan"]
+
+    campaign = applier.client.get(f"/campaigns/{plan['createdCampaignId']}").json
+    assert plan["canProposeResume"] is True
+    assert "resume" in campaign["allowedActions"]
 
 
 def test_created_campaign_is_listed_before_the_next_sync(applier, approved_id, organization):
@@ -113,7 +139,8 @@ def test_lost_queue_message_only_delays_the_apply(applier, applying_id, clock):
 def test_concurrent_workers_send_each_request_once(applier, applying_id, graph):
     run_concurrently(*[continue_plans] * 4)
 
-    assert (fetch_proposal(applier, applying_id)["state"], list_written_edges(graph)) == ("applied", EDGES)
+    assert fetch_proposal(applier, applying_id)["state"] == "applied"
+    assert list_written_edges(graph) == EDGES
 
 
 def test_worker_ignores_a_plan_that_nobody_applied(approved_id, graph):
@@ -128,7 +155,8 @@ def test_plan_is_applied_only_after_a_confirming_read(applier, approved_id, grap
 
     continue_plans()
 
-    assert (fetch_proposal(applier, approved_id)["state"], list_written_edges(graph)) == ("applied", EDGES)
+    assert fetch_proposal(applier, approved_id)["state"] == "applied"
+    assert list_written_edges(graph) == EDGES
 
 
 def test_campaign_with_another_budget_is_not_confirmed(applier, approved_id, graph, clock):

@@ -1,28 +1,15 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
-from threading import Event
-
 import pytest
 
 from countersign.proposals.plans.tasks import continue_plans
+from tests.support.concurrency import suspend_at_request
 from tests.support.factories import update_row
 from tests.support.plan_requests import list_step_statuses
 from tests.support.proposal_requests import fetch_proposal, get_refusal, post_action, set_write_stop
 
 
-@contextmanager
-def suspend_request(graph, position):
-    """Run the attempt in a thread, and block the request at position for the duration of the with block."""
-    release = Event()
-    fault = graph.add_fault(method="POST", skip_count=position, release=release)
-    with ThreadPoolExecutor() as executor:
-        future = executor.submit(continue_plans)
-        try:
-            assert fault.reached.wait(30)
-            yield
-        finally:
-            release.set()
-    future.result()
+def suspend_request(graph, step_index):
+    """Run the attempt in a thread, and block the request at step_index for the duration of the with block."""
+    return suspend_at_request(graph, continue_plans, method="POST", skip_count=step_index)
 
 
 def lift_write_stop(admin, stop):
@@ -33,17 +20,19 @@ def lift_write_stop(admin, stop):
 def test_apply_during_a_stop_is_refused(applier, admin, approved_id, graph):
     set_write_stop(admin)
 
-    assert (get_refusal(post_action(applier, approved_id, "apply")), graph.writes) == ((409, "writes_stopped"), [])
+    assert get_refusal(post_action(applier, approved_id, "apply")) == (409, "writes_stopped")
+    assert graph.writes == []
 
 
-@pytest.mark.parametrize("position", range(4))
-def test_stop_between_steps_prevents_the_next_request(admin, applying_id, graph, position):
-    with suspend_request(graph, position):
+@pytest.mark.parametrize("step_index", range(4))
+def test_stop_between_steps_prevents_the_next_request(admin, applying_id, graph, step_index):
+    with suspend_request(graph, step_index):
         set_write_stop(admin)
 
     proposal = fetch_proposal(admin, applying_id)
-    assert (proposal["failureCode"], len(graph.writes)) == ("writes_stopped", position + 1)
-    assert list_step_statuses(proposal).count("created") == position + 1
+    assert proposal["failureCode"] == "writes_stopped"
+    assert len(graph.writes) == step_index + 1
+    assert list_step_statuses(proposal).count("created") == step_index + 1
 
 
 def test_stop_lists_the_plan_as_in_flight(admin, applying_id, graph):
@@ -65,7 +54,8 @@ def test_lifted_stop_does_not_restart_a_queued_attempt(admin, applying_id, graph
 
     continue_plans()
 
-    assert (fetch_proposal(admin, applying_id)["state"], graph.writes) == ("approved", [])
+    assert fetch_proposal(admin, applying_id)["state"] == "approved"
+    assert graph.writes == []
 
 
 def test_released_plan_can_be_applied_again(admin, applying_id):
@@ -80,14 +70,16 @@ def test_lost_access_between_steps_prevents_the_next_request(request, member, ap
     with suspend_request(graph, 0):
         update_row(request.getfixturevalue(role).membership, account_ids=[])
 
-    assert (fetch_proposal(member, applying_id)["failureCode"], len(graph.writes)) == ("access_lost", 1)
+    assert fetch_proposal(member, applying_id)["failureCode"] == "access_lost"
+    assert len(graph.writes) == 1
 
 
 def test_attempt_ends_after_30_minutes(member, applying_id, graph, clock):
     with suspend_request(graph, 0):
         clock.advance(minutes=31)
 
-    assert (fetch_proposal(member, applying_id)["failureCode"], len(graph.writes)) == ("timed_out", 1)
+    assert fetch_proposal(member, applying_id)["failureCode"] == "timed_out"
+    assert len(graph.writes) == 1
 
 
 @pytest.mark.parametrize(("delay_hours", "expected_state"), [(1, "approved"), (25, "expired")])
@@ -96,10 +88,12 @@ def test_late_worker_sends_nothing(member, applying_id, graph, clock, delay_hour
 
     continue_plans()
 
-    assert (fetch_proposal(member, applying_id)["state"], graph.writes) == (expected_state, [])
+    assert fetch_proposal(member, applying_id)["state"] == expected_state
+    assert graph.writes == []
 
 
 def test_disconnected_business_manager_fails_without_a_request(applier, approved_id, account, graph):
     update_row(account.business_manager, connected=False, access_token_ciphertext=None, app_secret_ciphertext=None)
 
-    assert (post_action(applier, approved_id, "apply").json["state"], graph.writes) == ("failed", [])
+    assert post_action(applier, approved_id, "apply").json["state"] == "failed"
+    assert graph.writes == []

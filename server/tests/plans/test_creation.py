@@ -25,21 +25,31 @@ def list_issues(response):
     return [(issue["field"], issue["code"]) for issue in response.json["details"]["issues"]]
 
 
-def test_plan_is_returned_with_its_values_and_the_names_from_meta(member, body):
+def test_waiting_plan_is_returned_with_its_values(member, body):
     proposal = post_plan(member, body).json
 
     plan = proposal["plan"]
-    assert (proposal["state"], proposal["campaignId"], plan["values"]) == ("waiting", None, body["after"])
-    assert (plan["pageName"], plan["instagramName"], plan["pixelName"]) == ("Brand page", "brand", "Web shop")
+    assert proposal["state"] == "waiting"
+    assert proposal["campaignId"] is None
+    assert plan["values"] == body["after"]
 
 
-def test_plan_is_listed_with_its_name_and_budget(member, body, organization):
+def test_plan_is_returned_with_the_asset_names_from_meta(member, body):
+    plan = post_plan(member, body).json["plan"]
+
+    assert plan["pageName"] == "Brand page"
+    assert plan["instagramName"] == "brand"
+    assert plan["pixelName"] == "Web shop"
+
+
+def test_list_item_summarizes_the_planned_campaign(member, body, organization):
     submit_proposal(member, body)
 
     query = {"orgId": organization.id, "stateGroup": "waiting"}
     [item] = member.client.get("/proposals", query_string=query).json["items"]
 
-    assert (item["campaign"]["name"], item["after"]) == ("Winter launch", {"dailyBudgetMinor": 5000})
+    assert item["campaign"]["name"] == "Winter launch"
+    assert item["after"] == {"dailyBudgetMinor": 5000}
 
 
 def test_nothing_is_sent_before_apply(approved_id, graph):

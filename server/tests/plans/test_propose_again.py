@@ -23,10 +23,15 @@ def test_proposing_again_needs_the_propose_permission(member, failed_id):
     assert fetch_proposal(member, failed_id)["canProposeAgain"] is False
 
 
+def test_failed_plan_can_be_proposed_again(approver, failed_id):
+    assert fetch_proposal(approver, failed_id)["canProposeAgain"] is True
+
+
 def test_colleague_proposes_a_failed_plan_again_with_its_photo(approver, body, failed_id):
-    failed = fetch_proposal(approver, failed_id)
+    values = fetch_proposal(approver, failed_id)["plan"]["values"]
 
-    response = approver.client.post("/proposals", json=body | {"id": str(uuid4()), "after": failed["plan"]["values"]})
+    response = approver.client.post("/proposals", json=body | {"id": str(uuid4()), "after": values})
 
-    assert (failed["canProposeAgain"], response.status_code, response.json["state"]) == (True, 201, "waiting")
+    assert response.status_code == 201
+    assert response.json["state"] == "waiting"
     assert response.json["plan"]["values"] == body["after"]

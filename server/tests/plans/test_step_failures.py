@@ -8,7 +8,7 @@ from tests.support.plan_requests import list_step_statuses, list_written_edges
 from tests.support.proposal_requests import fetch_proposal, get_refusal, post_action
 
 EDGES = ["adimages", "adcreatives", "campaigns", "adsets", "ads"]
-for_each_step = pytest.mark.parametrize(("position", "edge"), list(enumerate(EDGES)))
+for_each_step = pytest.mark.parametrize(("step_index", "edge"), list(enumerate(EDGES)))
 
 
 class WorkerKilledError(Exception):
@@ -48,39 +48,42 @@ def run_recovery(clock):
         continue_plans()
 
 
-def build_statuses(position, status):
-    return ["created"] * position + [status] + ["not_sent"] * (len(EDGES) - position - 1)
+def build_statuses(step_index, status):
+    return ["created"] * step_index + [status] + ["not_sent"] * (len(EDGES) - step_index - 1)
 
 
 @for_each_step
-def test_refusal_fails_and_lists_what_exists(applier, approved_id, graph, clock, position, edge):
+def test_refusal_ends_the_plan_at_that_step(applier, approved_id, graph, clock, step_index, edge):
     graph.add_fault(method="POST", path=f"*/{edge}", error={"code": 100, "error_user_msg": "Not allowed."})
 
     proposal = post_action(applier, approved_id, "apply").json
     run_recovery(clock)
 
-    assert (proposal["failureCode"], proposal["failureMessage"]) == ("platform_error", "Not allowed.")
-    assert list_step_statuses(proposal) == build_statuses(position, "refused")
-    assert list_written_edges(graph) == EDGES[: position + 1]
+    assert proposal["failureCode"] == "platform_error"
+    assert proposal["failureMessage"] == "Not allowed."
+    assert list_step_statuses(proposal) == build_statuses(step_index, "refused")
+    assert list_written_edges(graph) == EDGES[: step_index + 1]
 
 
 @pytest.mark.parametrize("edge", EDGES)
 def test_lost_response_is_resolved_by_a_read(applier, approved_id, graph, edge):
     graph.add_fault(method="POST", path=f"*/{edge}", drops_connection=True, takes_effect=True)
 
-    assert (post_action(applier, approved_id, "apply").json["state"], list_written_edges(graph)) == ("applied", EDGES)
+    assert post_action(applier, approved_id, "apply").json["state"] == "applied"
+    assert list_written_edges(graph) == EDGES
 
 
 @for_each_step
-def test_server_error_without_effect_ends_as_unknown(applier, approved_id, graph, clock, position, edge):
+def test_server_error_without_effect_ends_as_unknown(applier, approved_id, graph, clock, step_index, edge):
     graph.add_fault(method="POST", path=f"*/{edge}", error="server_error")
 
     post_action(applier, approved_id, "apply")
     run_recovery(clock)
 
     proposal = fetch_proposal(applier, approved_id)
-    assert (proposal["failureCode"], list_written_edges(graph)) == ("outcome_unknown", EDGES[: position + 1])
-    assert list_step_statuses(proposal) == build_statuses(position, "unknown")
+    assert proposal["failureCode"] == "outcome_unknown"
+    assert list_written_edges(graph) == EDGES[: step_index + 1]
+    assert list_step_statuses(proposal) == build_statuses(step_index, "unknown")
 
 
 @pytest.mark.parametrize("edge", EDGES)
@@ -88,16 +91,20 @@ def test_worker_killed_after_a_request_is_continued(applier, applying_id, graph,
     kill_worker(edge, is_after_request=True)
     run_recovery(clock)
 
-    assert (fetch_proposal(applier, applying_id)["state"], list_written_edges(graph)) == ("applied", EDGES)
+    assert fetch_proposal(applier, applying_id)["state"] == "applied"
+    assert list_written_edges(graph) == EDGES
 
 
 @for_each_step
-def test_worker_killed_before_a_request_never_sends_it(applier, applying_id, graph, clock, kill_worker, position, edge):
+def test_worker_killed_before_a_request_never_sends_it(
+    applier, applying_id, graph, clock, kill_worker, step_index, edge
+):
     kill_worker(edge, is_after_request=False)
     run_recovery(clock)
 
     failure_code = fetch_proposal(applier, applying_id)["failureCode"]
-    assert (failure_code, list_written_edges(graph)) == ("outcome_unknown", EDGES[:position])
+    assert failure_code == "outcome_unknown"
+    assert list_written_edges(graph) == EDGES[:step_index]
 
 
 @pytest.mark.parametrize("is_recently_edited", [False, True])

@@ -1,9 +1,6 @@
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
-from threading import Event
-
 import pytest
 
+from tests.support.concurrency import suspend_at_request
 from tests.support.proposal_requests import build_budget_body, post_action, submit_approved_proposal, submit_proposal
 
 
@@ -23,16 +20,7 @@ def approved_id(member, approver, campaign):
 def suspend_apply(graph, applier):
     """Start an apply in a thread and block its next Graph request of `method` for the duration of the with block."""
 
-    @contextmanager
-    def suspend(proposal_id, method):
-        release = Event()
-        fault = graph.add_fault(method=method, release=release)
-        with ThreadPoolExecutor() as executor:
-            future = executor.submit(post_action, applier, proposal_id, "apply")
-            try:
-                assert fault.reached.wait(30)
-                yield future
-            finally:
-                release.set()
+    def suspend_at_method(proposal_id, method):
+        return suspend_at_request(graph, lambda: post_action(applier, proposal_id, "apply"), method=method)
 
-    return suspend
+    return suspend_at_method

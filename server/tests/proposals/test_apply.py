@@ -1,4 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from sqlalchemy import update
@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 from countersign.core.database import db
 from countersign.proposals.models import Proposal
 from tests.support.ad_factories import create_account, create_ad_set, create_campaign
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import reload_row, update_row
 from tests.support.proposal_requests import (
     build_budget_body,
@@ -63,13 +64,15 @@ def test_budget_in_a_whole_unit_currency_is_not_scaled(member, owner, graph, org
 
     proposal = post_action(owner, proposal_id, "apply").json
 
-    assert (proposal["account"]["currencyOffset"], graph.writes[0].parameters) == (1, {"daily_budget": "5000"})
+    assert proposal["account"]["currencyOffset"] == 1
+    assert graph.writes[0].parameters == {"daily_budget": "5000"}
 
 
 def test_waiting_proposal_is_not_applied(applier, waiting_id, graph):
     response = post_action(applier, waiting_id, "apply")
 
-    assert (get_refusal(response), graph.writes) == ((409, "proposal_state_changed"), [])
+    assert get_refusal(response) == (409, "proposal_state_changed")
+    assert graph.writes == []
 
 
 def test_expired_proposal_is_not_applied(applier, approved_id, graph, clock):
@@ -77,20 +80,21 @@ def test_expired_proposal_is_not_applied(applier, approved_id, graph, clock):
 
     response = post_action(applier, approved_id, "apply")
 
-    assert (get_refusal(response), graph.writes) == ((409, "proposal_expired"), [])
+    assert get_refusal(response) == (409, "proposal_expired")
+    assert graph.writes == []
 
 
 def test_expiry_during_the_live_read_sends_no_write(applier, approved_id, suspend_apply, graph, clock):
     with suspend_apply(approved_id, "GET") as pending_apply:
         clock.advance(hours=24)
 
-    assert (get_refusal(pending_apply.result()), graph.writes) == ((409, "proposal_expired"), [])
+    assert get_refusal(pending_apply.result()) == (409, "proposal_expired")
+    assert graph.writes == []
     assert fetch_proposal(applier, approved_id)["state"] == "expired"
 
 
 def test_twenty_concurrent_applies_send_one_write(applier, approved_id, graph):
-    with ThreadPoolExecutor(20) as executor:
-        responses = list(executor.map(lambda _: post_action(applier, approved_id, "apply"), range(20)))
+    responses = run_concurrently(*[partial(post_action, applier, approved_id, "apply")] * 20)
 
     assert sorted(response.status_code for response in responses) == [200] + [409] * 19
     assert len(graph.writes) == 1
@@ -99,8 +103,7 @@ def test_twenty_concurrent_applies_send_one_write(applier, approved_id, graph):
 def test_two_approved_proposals_on_one_campaign_send_one_write(member, owner, approved_id, campaign, graph):
     proposal_ids = [approved_id, submit_approved_proposal(member, owner, build_budget_body(campaign, 9000))]
 
-    with ThreadPoolExecutor(2) as executor:
-        list(executor.map(lambda proposal_id: post_action(owner, proposal_id, "apply"), proposal_ids))
+    run_concurrently(*(partial(post_action, owner, proposal_id, "apply") for proposal_id in proposal_ids))
 
     assert len(graph.writes) == 1
     assert {fetch_proposal(owner, proposal_id)["state"] for proposal_id in proposal_ids} == {"applied", "out_of_date"}
@@ -118,7 +121,8 @@ def test_second_apply_on_a_campaign_is_refused_while_one_runs(member, owner, app
 def test_approval_of_a_demoted_approver_is_not_applied(approver, applier, approved_id, graph):
     update_row(approver.membership, perms=["propose"])
 
-    assert (get_refusal(post_action(applier, approved_id, "apply")), graph.writes) == ((409, "approval_revoked"), [])
+    assert get_refusal(post_action(applier, approved_id, "apply")) == (409, "approval_revoked")
+    assert graph.writes == []
     assert fetch_proposal(applier, approved_id)["waitingFor"] == "approver_access"
 
 
@@ -129,7 +133,8 @@ def test_access_lost_during_the_live_read_sends_no_write(
     with suspend_apply(approved_id, "GET") as pending_apply:
         update_row(request.getfixturevalue(role).membership, account_ids=[])
 
-    assert (pending_apply.result().json["code"], graph.writes) == (code, [])
+    assert pending_apply.result().json["code"] == code
+    assert graph.writes == []
     assert fetch_proposal(member, approved_id)["state"] == "approved"
 
 

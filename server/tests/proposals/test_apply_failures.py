@@ -13,7 +13,8 @@ def test_platform_error_fails_with_metas_user_message(applier, approved_id, grap
 
     proposal = post_action(applier, approved_id, "apply").json
 
-    assert (proposal["state"], proposal["failureCode"]) == ("failed", "platform_error")
+    assert proposal["state"] == "failed"
+    assert proposal["failureCode"] == "platform_error"
     assert proposal["failureMessage"] == "Budget is too low: Your budget is below the minimum for this ad account."
 
 
@@ -25,7 +26,8 @@ def test_failed_proposal_is_not_sent_again(applier, approved_id, graph, clock):
     recover_applies()
     response = post_action(applier, approved_id, "apply")
 
-    assert (get_refusal(response), len(graph.writes)) == ((409, "proposal_state_changed"), 1)
+    assert get_refusal(response) == (409, "proposal_state_changed")
+    assert len(graph.writes) == 1
 
 
 def test_secrets_in_a_platform_error_reach_neither_the_response_nor_the_log(applier, approved_id, graph, caplog):
@@ -45,34 +47,39 @@ def test_secrets_in_a_platform_error_reach_neither_the_response_nor_the_log(appl
 def test_temporary_error_in_the_live_read_keeps_the_approval(applier, approved_id, graph, error, code):
     graph.add_fault(method="GET", error=error)
 
-    assert (get_refusal(post_action(applier, approved_id, "apply")), graph.writes) == ((409, code), [])
+    assert get_refusal(post_action(applier, approved_id, "apply")) == (409, code)
+    assert graph.writes == []
     assert post_action(applier, approved_id, "apply").json["state"] == "applied"
 
 
 def test_refused_live_read_fails_without_a_write(applier, approved_id, graph):
     graph.add_fault(method="GET", error="token_expired")
 
-    assert (post_action(applier, approved_id, "apply").json["state"], graph.writes) == ("failed", [])
+    assert post_action(applier, approved_id, "apply").json["state"] == "failed"
+    assert graph.writes == []
 
 
 def test_disconnected_business_manager_fails_without_a_write(applier, approved_id, account, graph):
     update_row(account.business_manager, connected=False, access_token_ciphertext=None, app_secret_ciphertext=None)
 
-    assert (post_action(applier, approved_id, "apply").json["state"], graph.writes) == ("failed", [])
+    assert post_action(applier, approved_id, "apply").json["state"] == "failed"
+    assert graph.writes == []
 
 
 def test_disconnect_during_the_live_read_sends_no_write(approved_id, account, suspend_apply, graph):
     with suspend_apply(approved_id, "GET") as future:
         disconnect_business_manager(account.business_manager)
 
-    assert (future.result().json["state"], graph.writes) == ("failed", [])
+    assert future.result().json["state"] == "failed"
+    assert graph.writes == []
 
 
-def test_write_that_times_out_but_took_effect_is_applied_and_not_resent(applier, approved_id, graph, monkeypatch):
+def test_timed_out_write_that_took_effect_is_applied_without_a_retry(applier, approved_id, graph, monkeypatch):
     monkeypatch.setattr(get_settings(), "meta_write_timeout_seconds", 1)
     graph.add_fault(method="POST", is_silent=True, takes_effect=True)
 
-    assert (post_action(applier, approved_id, "apply").json["state"], len(graph.writes)) == ("applied", 1)
+    assert post_action(applier, approved_id, "apply").json["state"] == "applied"
+    assert len(graph.writes) == 1
 
 
 def test_recovery_confirms_a_write_whose_verification_failed(applier, approved_id, graph, clock):
@@ -82,7 +89,8 @@ def test_recovery_confirms_a_write_whose_verification_failed(applier, approved_i
     clock.advance(minutes=1)
     recover_applies()
 
-    assert (fetch_proposal(applier, approved_id)["state"], len(graph.writes)) == ("applied", 1)
+    assert fetch_proposal(applier, approved_id)["state"] == "applied"
+    assert len(graph.writes) == 1
 
 
 @pytest.mark.parametrize(
@@ -98,7 +106,8 @@ def test_write_that_no_read_shows_ends_as_outcome_unknown(applier, approved_id, 
 
     clock.advance(minutes=2)
     recover_applies()
-    assert (fetch_proposal(applier, approved_id)["failureCode"], len(graph.writes)) == ("outcome_unknown", 1)
+    assert fetch_proposal(applier, approved_id)["failureCode"] == "outcome_unknown"
+    assert len(graph.writes) == 1
 
 
 def test_recovery_releases_an_attempt_that_sent_nothing(applier, approved_id, suspend_apply, graph, clock):
@@ -106,7 +115,8 @@ def test_recovery_releases_an_attempt_that_sent_nothing(applier, approved_id, su
         clock.advance(minutes=1)
         recover_applies()
 
-    assert (fetch_proposal(applier, approved_id)["state"], graph.writes) == ("approved", [])
+    assert fetch_proposal(applier, approved_id)["state"] == "approved"
+    assert graph.writes == []
 
 
 def test_released_attempt_cannot_write_during_a_newer_attempt(approved_id, suspend_apply, graph, clock):
@@ -117,7 +127,8 @@ def test_released_attempt_cannot_write_during_a_newer_attempt(approved_id, suspe
         with suspend_apply(approved_id, "GET"):
             stalled_fault.release.set()
 
-            assert (get_refusal(stalled_apply.result()), graph.writes) == ((409, "proposal_state_changed"), [])
+            assert get_refusal(stalled_apply.result()) == (409, "proposal_state_changed")
+            assert graph.writes == []
 
 
 def test_recovery_leaves_a_recent_attempt_running(approved_id, suspend_apply):

@@ -47,7 +47,8 @@ def test_timeline_names_the_cause_of_a_released_attempt(applier, approved_id, gr
 
     last_event = fetch_proposal(applier, approved_id)["timeline"][-1]
 
-    assert (last_event["kind"], last_event["cause"]) == ("released", "meta_rate_limited")
+    assert last_event["kind"] == "released"
+    assert last_event["cause"] == "meta_rate_limited"
 
 
 @pytest.mark.parametrize("statement", [update(AuditEvent).values(kind="edited"), delete(AuditEvent)])

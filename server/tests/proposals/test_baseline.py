@@ -22,7 +22,8 @@ from tests.support.proposal_requests import (
 
 def assert_apply_is_out_of_date(applier, proposal_id, graph):
     assert get_refusal(post_action(applier, proposal_id, "apply")) == (409, "proposal_out_of_date")
-    assert (fetch_proposal(applier, proposal_id)["state"], graph.writes) == ("out_of_date", [])
+    assert fetch_proposal(applier, proposal_id)["state"] == "out_of_date"
+    assert graph.writes == []
 
 
 def test_budget_edit_with_unchanged_updated_time_is_out_of_date(applier, approved_id, campaign, graph):
@@ -117,7 +118,7 @@ def test_later_cached_read_marks_an_open_proposal(member, waiting_id, account, c
     assert fetch_proposal(member, waiting_id)["state"] == "out_of_date"
 
 
-def test_earlier_read_changes_neither_the_cache_nor_a_proposal(member, account, campaign, graph, clock):
+def test_read_older_than_the_cache_is_ignored(member, account, campaign, graph, clock):
     earlier_values = fetch_campaign(create_graph_client(account.business_manager, 30), campaign.external_id)
     earlier_time = clock() + timedelta(seconds=1)
     clock.advance(seconds=2)
@@ -128,4 +129,5 @@ def test_earlier_read_changes_neither_the_cache_nor_a_proposal(member, account, 
     mark_changed_proposals(account.id)
     db.session.commit()
 
-    assert (reload_row(campaign).daily_budget_minor, fetch_proposal(member, proposal_id)["state"]) == (9000, "waiting")
+    assert reload_row(campaign).daily_budget_minor == 9000
+    assert fetch_proposal(member, proposal_id)["state"] == "waiting"

@@ -1,9 +1,9 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 
 import pytest
 
 from tests.support.ad_factories import create_ad_set, create_campaign
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_member, reload_row, update_row
 from tests.support.proposal_requests import (
     build_budget_body,
@@ -25,7 +25,9 @@ def get_lifetime(proposal):
 def test_proposal_starts_waiting_without_a_write(member, campaign, graph):
     response = post_proposal(member, build_pause_body(campaign))
 
-    assert (response.status_code, response.json["state"], graph.writes) == (201, "waiting", [])
+    assert response.status_code == 201
+    assert response.json["state"] == "waiting"
+    assert graph.writes == []
 
 
 def test_expiry_defaults_to_24_hours(member, campaign):
@@ -57,7 +59,8 @@ def test_expiry_can_be_set(member, campaign, hours):
 def test_invalid_field_is_named_in_the_refusal(member, campaign, field, value):
     response = post_proposal(member, build_budget_body(campaign) | {field: value})
 
-    assert (get_refusal(response), list(response.json["details"]["fields"])) == ((422, "validation_failed"), [field])
+    assert get_refusal(response) == (422, "validation_failed")
+    assert list(response.json["details"]["fields"]) == [field]
 
 
 def test_pause_cannot_carry_the_values_of_a_resume(member, campaign):
@@ -109,6 +112,13 @@ def test_stale_before_value_is_refused_with_the_current_value(member, campaign, 
 
     assert get_refusal(response) == (409, "campaign_changed")
     assert response.json["details"] == {"status": "ACTIVE", "dailyBudgetMinor": 9000}
+
+
+def test_live_read_of_a_refused_proposal_updates_the_cache(member, campaign, graph):
+    graph.edit_object(campaign.external_id, daily_budget=9000)
+
+    post_proposal(member, build_budget_body(campaign))
+
     assert reload_row(campaign).daily_budget_minor == 9000
 
 
@@ -140,8 +150,7 @@ def test_repeated_request_returns_the_stored_proposal(member, campaign):
 def test_concurrent_repeats_store_one_proposal(member, campaign):
     body = build_pause_body(campaign)
 
-    with ThreadPoolExecutor(5) as executor:
-        responses = list(executor.map(post_proposal, [member] * 5, [body] * 5))
+    responses = run_concurrently(*[lambda: post_proposal(member, body)] * 5)
 
     assert {(response.status_code, len(response.json["timeline"])) for response in responses} == {(201, 1)}
 

@@ -1,8 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 
 from countersign.proposals.tasks import expire_proposals
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_member
 from tests.support.proposal_requests import build_pause_body, fetch_proposal, get_refusal, post_action, submit_proposal
 
@@ -10,7 +9,9 @@ from tests.support.proposal_requests import build_pause_body, fetch_proposal, ge
 def test_approval_records_the_approver_without_a_write(approver, waiting_id, graph):
     proposal = post_action(approver, waiting_id, "approve").json
 
-    assert (proposal["state"], proposal["decidedBy"]["id"], graph.writes) == ("approved", str(approver.user.id), [])
+    assert proposal["state"] == "approved"
+    assert proposal["decidedBy"]["id"] == str(approver.user.id)
+    assert graph.writes == []
 
 
 @pytest.mark.parametrize("role", ["approver", "admin"])
@@ -31,7 +32,8 @@ def test_owner_self_approval_is_labelled(owner, campaign):
 def test_rejection_stores_the_note(approver, waiting_id):
     proposal = approver.client.post(f"/proposals/{waiting_id}/reject", json={"note": " Too early "}).json
 
-    assert (proposal["state"], proposal["decisionNote"]) == ("rejected", "Too early")
+    assert proposal["state"] == "rejected"
+    assert proposal["decisionNote"] == "Too early"
 
 
 def test_rejection_needs_a_note(approver, waiting_id):
@@ -54,8 +56,7 @@ def test_only_the_proposer_can_withdraw(owner, waiting_id):
 
 
 def test_concurrent_approvals_record_one_decision(approver, waiting_id):
-    with ThreadPoolExecutor(5) as executor:
-        responses = list(executor.map(lambda _: post_action(approver, waiting_id, "approve"), range(5)))
+    responses = run_concurrently(*[lambda: post_action(approver, waiting_id, "approve")] * 5)
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409, 409]
 

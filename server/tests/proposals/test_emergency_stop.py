@@ -17,19 +17,28 @@ def lift_stop(actor, stopped_at):
 def test_stop_names_who_set_it(admin):
     organization = set_write_stop(admin).json
 
-    assert (organization["writeStopped"], organization["stoppedBy"]["name"]) == (True, admin.user.name)
+    assert organization["writeStopped"] is True
+    assert organization["stoppedBy"]["name"] == admin.user.name
 
 
-def test_stop_refuses_an_apply_and_keeps_the_approval(admin, applier, approved_id, graph):
+def test_stop_refuses_an_apply(admin, applier, approved_id, graph):
     set_write_stop(admin)
 
     response = post_action(applier, approved_id, "apply")
 
-    assert (get_refusal(response), graph.writes) == ((409, "writes_stopped"), [])
+    assert get_refusal(response) == (409, "writes_stopped")
+    assert graph.writes == []
+
+
+def test_apply_refused_by_a_stop_keeps_the_approval(admin, applier, approved_id):
+    set_write_stop(admin)
+
+    post_action(applier, approved_id, "apply")
+
     assert fetch_proposal(applier, approved_id)["allowedActions"] == ["apply"]
 
 
-def test_proposing_and_approving_continue_during_a_stop(admin, member, campaign):
+def test_new_proposal_can_reach_approval_during_a_stop(admin, member, campaign):
     set_write_stop(admin)
 
     proposal_id = submit_approved_proposal(member, admin, build_pause_body(campaign))
@@ -39,13 +48,19 @@ def test_proposing_and_approving_continue_during_a_stop(admin, member, campaign)
 
 def test_stop_during_a_slow_live_read_sends_no_write(admin, approved_id, suspend_apply, graph):
     with suspend_apply(approved_id, "GET") as pending_apply:
-        assert set_write_stop(admin).json["writesInFlight"] == []
+        set_write_stop(admin)
 
-    assert (get_refusal(pending_apply.result()), graph.writes) == ((409, "writes_stopped"), [])
+    assert get_refusal(pending_apply.result()) == (409, "writes_stopped")
+    assert graph.writes == []
     assert fetch_proposal(admin, approved_id)["state"] == "approved"
 
 
-def test_stop_does_not_wait_for_a_write_in_flight_and_lists_it(admin, approved_id, suspend_apply):
+def test_apply_in_its_live_read_is_not_a_write_in_flight(admin, approved_id, suspend_apply):
+    with suspend_apply(approved_id, "GET"):
+        assert set_write_stop(admin).json["writesInFlight"] == []
+
+
+def test_stop_responds_with_the_write_that_is_still_in_flight(admin, approved_id, suspend_apply):
     with suspend_apply(approved_id, "POST"):
         writes_in_flight = set_write_stop(admin).json["writesInFlight"]
 

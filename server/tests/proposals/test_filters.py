@@ -40,7 +40,7 @@ def test_filter_by_type(member, campaign, waiting_id):
 
 
 @pytest.mark.parametrize("search", ["MÜNCHEN", "  showroom   lifted ", "%", "_", "\\", "/"])
-def test_search_matches_name_and_reason_as_text(member, waiting_id, other_campaign, clock, search):
+def test_search_terms_match_as_literal_text(member, waiting_id, other_campaign, clock, search):
     other_id = submit_proposal(member, build_pause_body(other_campaign, reason=r"Lifted 20% by a_b c\d e/f"))
     clock.advance(hours=25)
 
@@ -71,9 +71,13 @@ def test_campaign_lists_only_its_open_proposals(member, campaign, waiting_id, ot
     assert [proposal["id"] for proposal in proposals] == [waiting_id]
 
 
-def test_only_an_ended_proposal_can_be_proposed_again(member, approver, waiting_id):
+def test_open_proposal_cannot_be_proposed_again(member, waiting_id):
     assert not fetch_proposal(member, waiting_id)["canProposeAgain"]
+
+
+def test_rejected_proposal_can_be_proposed_again(member, approver, waiting_id):
     post_action(approver, waiting_id, "reject")
+
     assert fetch_proposal(member, waiting_id)["canProposeAgain"]
 
 

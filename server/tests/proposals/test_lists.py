@@ -35,7 +35,8 @@ def test_each_state_is_in_one_group(member, campaign, waiting_id, approved_id):
 def test_list_moves_a_due_proposal_to_decided(member, waiting_id, clock):
     clock.advance(hours=24)
 
-    assert (list_ids(member, "waiting"), list_ids(member, "decided")) == ([], [waiting_id])
+    assert list_ids(member, "waiting") == []
+    assert list_ids(member, "decided") == [waiting_id]
 
 
 def test_waiting_pages_run_from_the_nearest_expiry(member, campaign):
@@ -47,7 +48,8 @@ def test_waiting_pages_run_from_the_nearest_expiry(member, campaign):
     last_page = fetch_page(member, "waiting", limit=2, cursor=first_page["nextCursor"])
 
     listed_ids = [proposal["id"] for proposal in first_page["items"] + last_page["items"]]
-    assert (listed_ids, last_page["nextCursor"]) == ([ids_by_hours[1], ids_by_hours[3], ids_by_hours[5]], None)
+    assert listed_ids == [ids_by_hours[1], ids_by_hours[3], ids_by_hours[5]]
+    assert last_page["nextCursor"] is None
 
 
 def test_invalid_cursor_is_refused(member):
@@ -58,6 +60,11 @@ def test_list_follows_the_scope(member, account, waiting_id, other_account_propo
     update_row(member.membership, scope_account_ids=[account.id])
 
     assert list_ids(member, "waiting") == [waiting_id]
+
+
+def test_list_of_all_accounts_ignores_the_scope(member, account, waiting_id, other_account_proposal_id):
+    update_row(member.membership, scope_account_ids=[account.id])
+
     assert list_ids(member, "waiting", allAccounts=True) == [waiting_id, other_account_proposal_id]
 
 
@@ -68,8 +75,13 @@ def test_counts_report_proposals_outside_the_scope(member, account, approved_id,
     assert fetch_counts(member) == expected
 
 
-def test_inaccessible_account_is_neither_listed_nor_counted(member, account, other_account_proposal_id):
+def test_inaccessible_account_is_not_listed(member, account, other_account_proposal_id):
     update_row(member.membership, account_ids=[account.id])
 
     assert list_ids(member, "waiting", allAccounts=True) == []
+
+
+def test_inaccessible_account_is_not_counted(member, account, other_account_proposal_id):
+    update_row(member.membership, account_ids=[account.id])
+
     assert set(fetch_counts(member).values()) == {0}

@@ -60,10 +60,10 @@ class ProposalMachine(RuleBasedStateMachine):
 
     @initialize(is_budget_change=st.booleans())
     def start_with_approved_proposal(self, is_budget_change):
-        self.propose(is_budget_change, is_approved=True)
+        self.propose_change(is_budget_change, is_approved=True)
 
     @rule(is_budget_change=st.booleans(), is_approved=st.sampled_from([True, True, False]))
-    def propose(self, is_budget_change, is_approved):
+    def propose_change(self, is_budget_change, is_approved):
         status, budget, _ = baseline = self.get_live_values()
         if is_budget_change:
             values = ("set_daily_budget", {"dailyBudgetMinor": budget}, {"dailyBudgetMinor": budget + 100})
@@ -75,10 +75,10 @@ class ProposalMachine(RuleBasedStateMachine):
         self.mark_changed_proposals()
         self.proposals.append(ModelProposal(proposal_id, parameters, baseline, self.clock() + timedelta(hours=1)))
         if is_approved:
-            self.decide(0, "approve")
+            self.decide_proposal(0, "approve")
 
     @rule(offset=PROPOSAL_OFFSETS, action=st.sampled_from(["approve", "reject", "withdraw"]))
-    def decide(self, offset, action):
+    def decide_proposal(self, offset, action):
         proposal = self.get_proposal(offset)
         if action != "withdraw" and not self.can_approve:
             refusal = "permission_denied"
@@ -90,7 +90,7 @@ class ProposalMachine(RuleBasedStateMachine):
             proposal.state = {"approve": "approved", "reject": "rejected", "withdraw": "withdrawn"}[action]
 
     @rule(offset=PROPOSAL_OFFSETS)
-    def apply(self, offset):
+    def apply_proposal(self, offset):
         self.apply_with_fault(offset, "none")
 
     @rule(offset=PROPOSAL_OFFSETS, fault=st.sampled_from(list(FAULTS)))
@@ -204,7 +204,7 @@ def find_state_refusal(proposal, allowed_states):
     return REFUSALS_BY_STATE.get(proposal.state, "proposal_state_changed")
 
 
-def test_states_and_writes_follow_the_model(graph, clock):
+def test_random_action_sequences_follow_the_model(graph, clock):
     run_state_machine_as_test(
         lambda: ProposalMachine(graph, clock),
         settings=settings(

@@ -1,5 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from contextlib import contextmanager
+from threading import Barrier, Event
+
+TIMEOUT_SECONDS = 30
 
 
 def run_concurrently(*functions):
@@ -12,3 +15,22 @@ def run_concurrently(*functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(call_after_barrier, functions))
+
+
+@contextmanager
+def suspend_at_request(graph, function, **fault_fields):
+    """Call function in a thread and yield its future. Its Graph request that matches fault_fields is blocked meanwhile.
+
+    Fails unless the request is reached before the with block and function is still running after it.
+    """
+    release = Event()
+    fault = graph.add_fault(release=release, **fault_fields)
+    with ThreadPoolExecutor(1) as executor:
+        future = executor.submit(function)
+        try:
+            assert fault.reached.wait(TIMEOUT_SECONDS), f"No request matched {fault_fields} in {TIMEOUT_SECONDS} s"
+            yield future
+            assert release.is_set() or not future.done(), "function returned before its request was released"
+        finally:
+            release.set()
+    future.result()

@@ -1,8 +1,6 @@
 """Functions that run syncs and read what they stored."""
 
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
-from threading import Event
 
 from flask.globals import app_ctx
 from sqlalchemy import select
@@ -11,9 +9,8 @@ from countersign.audit.models import AuditEvent
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.sync.tasks import run_account_sync
+from tests.support.concurrency import suspend_at_request
 from tests.support.factories import reload_row, update_row
-
-BLOCK_TIMEOUT_SECONDS = 30
 
 
 def make_sync_due(source):
@@ -28,19 +25,11 @@ def run_due_sync(account):
 
 @contextmanager
 def block_sync(graph, account, path="*/campaigns"):
-    """Run the account's sync in a thread, with the response to its request for path held back inside the block."""
-    make_sync_due(account)
-    release = Event()
-    fault = graph.add_fault(method="GET", path=path, release=release, takes_effect=True)
+    """Run the account's sync in a thread, with the response to its request for path blocked inside the with block."""
+    account_id = str(make_sync_due(account).id)
     task = app_ctx.app.extensions["celery"].tasks[run_account_sync.name]
-    with ThreadPoolExecutor(1) as executor:
-        future = executor.submit(task, str(account.id))
-        try:
-            assert fault.reached.wait(BLOCK_TIMEOUT_SECONDS)
-            yield
-        finally:
-            release.set()
-        future.result()
+    with suspend_at_request(graph, lambda: task(account_id), method="GET", path=path, takes_effect=True):
+        yield
 
 
 def list_rows(model):
