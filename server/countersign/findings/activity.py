@@ -14,9 +14,9 @@ from countersign.campaigns.models import Ad, AdSet, Campaign, ObjectStatus
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import SyncedDay, load_account_days
+from countersign.metrics.definitions import TOTAL_NAMES, Totals
 from countersign.metrics.models import CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_local_day
-from countersign.metrics.totals import TOTAL_NAMES, Totals
 from countersign.proposals.models import Proposal, ProposalState
 
 

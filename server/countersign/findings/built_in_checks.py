@@ -6,8 +6,8 @@ from decimal import Decimal
 from countersign.findings.activity import CampaignActivity
 from countersign.findings.models import FindingCode
 from countersign.findings.verdicts import Evidence, NoEvidence, Verdict
+from countersign.metrics.definitions import Totals
 from countersign.metrics.periods import DayRange
-from countersign.metrics.totals import Totals
 
 RECENT_DAY_COUNT = 3
 BASELINE_DAY_COUNT = 7

@@ -9,21 +9,10 @@ from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import Campaign
 from countersign.core.database import Base, UuidPrimaryKey
+from countersign.metrics.definitions import Metric
 from countersign.proposals.models import OPEN_STATES, Proposal
 
-
-class AlertMetric(StrEnum):
-    """Each value names an attribute of Totals."""
-
-    SPEND = "spend"
-    PURCHASES = "purchases"
-    ROAS = "roas"
-    COST_PER_PURCHASE = "cost_per_purchase"
-    CTR = "ctr"
-
-
-MONEY_METRICS = (AlertMetric.SPEND, AlertMetric.COST_PER_PURCHASE)
-ADDITIVE_METRICS = (AlertMetric.SPEND, AlertMetric.PURCHASES)
+AlertMetric = Metric
 
 
 class AlertComparison(StrEnum):
@@ -47,9 +36,10 @@ class AlertRule(Base):
     id: Mapped[UuidPrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"), index=True)
     name: Mapped[str]
-    metric: Mapped[AlertMetric]
+    # One of ALERT_METRICS.
+    metric: Mapped[Metric]
     comparison: Mapped[AlertComparison]
-    # In major units for a money metric, and in percent for the click-through rate.
+    # In the metric's unit.
     threshold: Mapped[Decimal]
     # Set for a money metric, which limits the rule to the accounts in that currency.
     currency: Mapped[str | None]

@@ -4,8 +4,9 @@ from decimal import Decimal
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.findings.activity import CampaignActivity
-from countersign.findings.models import ADDITIVE_METRICS, AlertComparison, AlertRule, AlertWindow
+from countersign.findings.models import AlertComparison, AlertRule, AlertWindow
 from countersign.findings.verdicts import Evidence, NoEvidence, Verdict
+from countersign.metrics.definitions import ADDITIVE_METRICS
 from countersign.metrics.periods import DayRange
 
 DAY_COUNTS_BY_WINDOW = {
@@ -28,11 +29,20 @@ def check_rule(rule: AlertRule, activity: CampaignActivity) -> Verdict:
     days = activity.get_past_range(DAY_COUNTS_BY_WINDOW[rule.window], last_day_age=last_day_age)
     if not activity.has_data(days):
         return NoEvidence.UNDECIDED
-    value = getattr(activity.sum_days(days), rule.metric)
+    value: Decimal | int | None = getattr(activity.sum_days(days), rule.metric)
     if value is None or not _has_enough_volume(rule, activity, days):
         return NoEvidence.REFUTED
-    is_met = value > rule.threshold if rule.comparison is AlertComparison.ABOVE else value < rule.threshold
-    return Evidence(days.first_day, days.last_day, Decimal(value), rule.threshold) if is_met else NoEvidence.REFUTED
+    if not is_threshold_crossed(rule, value):
+        return NoEvidence.REFUTED
+    return Evidence(days.first_day, days.last_day, Decimal(value), rule.threshold)
+
+
+def is_threshold_crossed(rule: AlertRule, value: Decimal | int) -> bool:
+    match rule.comparison:
+        case AlertComparison.ABOVE:
+            return value > rule.threshold
+        case AlertComparison.BELOW:
+            return value < rule.threshold
 
 
 def _has_enough_volume(rule: AlertRule, activity: CampaignActivity, days: DayRange) -> bool:

@@ -8,12 +8,13 @@ from uuid import UUID
 from countersign.ad_accounts.queries import list_accounts
 from countersign.ad_accounts.scope import require_accessible_accounts
 from countersign.findings.errors import InvalidAlertRuleError, RuleViolation
-from countersign.findings.models import ADDITIVE_METRICS, MONEY_METRICS, AlertComparison, AlertMetric, AlertWindow
+from countersign.findings.models import AlertComparison, AlertWindow
+from countersign.metrics.definitions import ADDITIVE_METRICS, METRIC_DEFINITIONS, MONEY_METRICS, Metric, Unit
 from countersign.organizations.models import Membership
 
 MAX_NAME_LENGTH = 80
 MAX_THRESHOLD = Decimal(10**12)
-MAX_CTR_THRESHOLD = Decimal(100)
+MAX_PERCENT_THRESHOLD = Decimal(100)
 MAX_THRESHOLD_DECIMALS = 2
 
 
@@ -22,7 +23,7 @@ class AlertRuleDraft:
     """The editable fields of AlertRule. currency may be omitted if all of the rule's accounts share one."""
 
     name: str
-    metric: AlertMetric
+    metric: Metric
     comparison: AlertComparison
     threshold: Decimal
     window: AlertWindow
@@ -72,14 +73,24 @@ def _check_name(name: str) -> RuleViolation | None:
 
 def _check_threshold(draft: AlertRuleDraft) -> RuleViolation | None:
     threshold = draft.threshold
-    maximum = MAX_CTR_THRESHOLD if draft.metric is AlertMetric.CTR else MAX_THRESHOLD
+    maximum, decimal_count = get_threshold_limits(METRIC_DEFINITIONS[draft.metric].unit)
     if not threshold.is_finite() or not 0 <= threshold <= maximum:
         return RuleViolation.THRESHOLD_OUT_OF_RANGE
     # No metric is negative, so such a rule could never fire.
     if threshold == 0 and draft.comparison is AlertComparison.BELOW:
         return RuleViolation.THRESHOLD_OUT_OF_RANGE
-    decimal_count = 0 if draft.metric is AlertMetric.PURCHASES else MAX_THRESHOLD_DECIMALS
     return RuleViolation.THRESHOLD_TOO_PRECISE if threshold != round(threshold, decimal_count) else None
+
+
+def get_threshold_limits(unit: Unit) -> tuple[Decimal, int]:
+    """Return the maximum value and the maximum number of decimals."""
+    match unit:
+        case Unit.COUNT:
+            return MAX_THRESHOLD, 0
+        case Unit.MONEY | Unit.MULTIPLE:
+            return MAX_THRESHOLD, MAX_THRESHOLD_DECIMALS
+        case Unit.PERCENT:
+            return MAX_PERCENT_THRESHOLD, MAX_THRESHOLD_DECIMALS
 
 
 def _check_window(draft: AlertRuleDraft) -> RuleViolation | None:

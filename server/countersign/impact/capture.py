@@ -15,8 +15,8 @@ from countersign.impact.models import IS_APPLIED_CHANGE, ApplyTotals
 from countersign.meta_api.errors import GraphError
 from countersign.meta_api.insights import fetch_campaign_day_totals
 from countersign.metrics.days import SyncedDay, load_campaign_days
+from countersign.metrics.definitions import TOTAL_NAMES, Totals
 from countersign.metrics.periods import DayRange, get_local_day
-from countersign.metrics.totals import TOTAL_NAMES, Totals
 from countersign.proposals.live_read import prepare_graph_client
 from countersign.proposals.models import Proposal
 

@@ -12,8 +12,8 @@ from countersign.core.runtime import get_now
 from countersign.impact.capture import MAX_READ_OFFSET
 from countersign.impact.models import HORIZON_HOURS, IS_APPLIED_CHANGE, ApplyTotals, ImpactCheck, ImpactMethod
 from countersign.metrics.days import SyncedDay, load_campaign_days
+from countersign.metrics.definitions import Totals
 from countersign.metrics.periods import DayRange, get_day_end, get_history_range, get_local_day
-from countersign.metrics.totals import Totals
 from countersign.proposals.models import Proposal
 
 BASELINE_DAY_COUNT = 7

@@ -13,22 +13,14 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import EDITABLE_STATUSES, Campaign, ObjectStatus
 from countersign.core.database import ANY_ID, db
 from countersign.core.pagination import Page, SortOrder, select_page
+from countersign.metrics.definitions import MONEY_METRICS, RATIOS, SORT_METRICS, TOTAL_NAMES, Metric, Totals
+from countersign.metrics.definitions import CampaignSort as CampaignSort
 from countersign.metrics.models import CampaignPeriodMetrics, build_ratio_sort_key
 from countersign.metrics.periods import Period
 from countersign.metrics.rollups import prepare_rollups_for_read
 from countersign.metrics.summary import list_currency_groups
-from countersign.metrics.totals import TOTAL_NAMES, Totals
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
-
-
-class CampaignSort(StrEnum):
-    NAME = "name"
-    SPEND = "spend"
-    PURCHASES = "purchases"
-    ROAS = "roas"
-    COST_PER_PURCHASE = "cost_per_purchase"
-    CTR = "ctr"
 
 
 class SortDirection(StrEnum):
@@ -36,7 +28,7 @@ class SortDirection(StrEnum):
     DESCENDING = "desc"
 
 
-MONEY_SORTS = (CampaignSort.SPEND, CampaignSort.COST_PER_PURCHASE)
+MONEY_SORTS = tuple(CampaignSort(metric) for metric in SORT_METRICS if metric in MONEY_METRICS)
 SELECT_ROLLUPS_WITH_CAMPAIGNS = (
     select(CampaignPeriodMetrics)
     .join(CampaignPeriodMetrics.campaign)
@@ -112,13 +104,18 @@ def _get_default_currency(membership: Membership, account_id: UUID | None) -> st
 
 
 def _build_sort_order(query: CampaignListQuery) -> SortOrder:
-    sort, rollup = query.sort, CampaignPeriodMetrics
+    sort = query.sort
     is_descending = query.direction is SortDirection.DESCENDING if query.direction else sort is not CampaignSort.NAME
     columns: list[SQLColumnExpression[Any]]
     if sort is CampaignSort.NAME:
         columns = [func.lower(Campaign.name, type_=Campaign.name.type), Campaign.id]
-    elif sort in (CampaignSort.SPEND, CampaignSort.PURCHASES):
-        columns = [getattr(rollup, sort), rollup.campaign_id]
     else:
-        columns = [literal_column(build_ratio_sort_key(sort, is_descending=is_descending), Double), rollup.campaign_id]
+        columns = [build_metric_sort_key(Metric(sort), is_descending=is_descending), CampaignPeriodMetrics.campaign_id]
     return SortOrder(f"campaigns:{sort}:{query.period}:{is_descending}", columns, is_descending)
+
+
+def build_metric_sort_key(metric: Metric, *, is_descending: bool) -> SQLColumnExpression[Any]:
+    if metric in RATIOS:
+        return literal_column(build_ratio_sort_key(metric, is_descending=is_descending), Double)
+    column: SQLColumnExpression[Any] = getattr(CampaignPeriodMetrics, metric)
+    return column

@@ -12,9 +12,9 @@ from sqlalchemy import ColumnElement, cast, func, select
 
 from countersign.campaigns.models import Ad, Campaign
 from countersign.core.database import db
+from countersign.metrics.definitions import TOTAL_NAMES, Totals
 from countersign.metrics.models import AccountDayMetrics, AdDayMetrics, CampaignDayMetrics, Series, TotalColumns
 from countersign.metrics.periods import DayRange
-from countersign.metrics.totals import TOTAL_NAMES, Totals
 
 
 @dataclass(frozen=True)

@@ -3,16 +3,18 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, Double, ForeignKey, Index, false, text
+from sqlalchemy import Column, Computed, Double, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.campaigns.models import Campaign
 from countersign.core.database import Base
+from countersign.metrics.definitions import MONEY_METRICS, RATIOS, SORT_METRICS, TOTAL_NAMES, Metric, Totals
 from countersign.metrics.periods import Period
-from countersign.metrics.totals import Totals
 
 
 class TotalColumns(Base):
+    """One column per additive metric."""
+
     __abstract__ = True
 
     spend: Mapped[Decimal] = mapped_column(server_default="0")
@@ -23,7 +25,7 @@ class TotalColumns(Base):
 
     @property
     def totals(self) -> Totals:
-        return Totals(self.spend, self.purchases, self.purchase_value, self.impressions, self.clicks)
+        return Totals(*[getattr(self, name) for name in TOTAL_NAMES])
 
 
 class CampaignDayMetrics(TotalColumns):
@@ -96,17 +98,32 @@ class AccountPeriodMetrics(TotalColumns):
     series: Mapped[Series] = mapped_column(primary_key=True)
 
 
-def build_ratio_sort_key(column_name: str, *, is_descending: bool) -> str:
+def build_ratio_column(metric: Metric) -> Column[float]:
+    """Return a generated column for sorting only. Responses take the exact ratio from Totals."""
+    ratio = RATIOS[metric]
+    quotient = f"{ratio.numerator} / NULLIF({ratio.denominator}, 0)"
+    # The decimal point prevents integer division of a count.
+    needs_factor = ratio.scale != 1 or ratio.numerator not in MONEY_METRICS
+    expression = f"{ratio.scale}.0 * {quotient}" if needs_factor else quotient
+    return Column(metric.value, Double, Computed(expression, persisted=True))
+
+
+def build_ratio_sort_key(metric: Metric, *, is_descending: bool) -> str:
     """Return SQL that sorts an undefined ratio last. A query uses an index only if it repeats this text."""
-    return f"COALESCE({column_name}, '{'-' if is_descending else ''}Infinity'::double precision)"
+    return f"COALESCE({metric}, '{'-' if is_descending else ''}Infinity'::double precision)"
 
 
-def _build_ratio_indexes(column_name: str, *prefix_names: str) -> list[Index]:
+def build_sort_indexes(metric: Metric) -> list[Index]:
+    """Amounts are sorted within one currency. A ratio has one sort key, and so one index, per direction."""
+    name = f"ix_campaign_period_metrics_{metric}"
+    filter_columns = ["org_id", "period", "currency"] if metric in MONEY_METRICS else ["org_id", "period"]
+    if metric not in RATIOS:
+        return [Index(name, *filter_columns, metric.value, "campaign_id")]
     return [
         Index(
-            f"ix_campaign_period_metrics_{column_name}_{'desc' if is_descending else 'asc'}",
-            *prefix_names,
-            text(build_ratio_sort_key(column_name, is_descending=is_descending)),
+            f"{name}_{'desc' if is_descending else 'asc'}",
+            *filter_columns,
+            text(build_ratio_sort_key(metric, is_descending=is_descending)),
             "campaign_id",
         )
         for is_descending in (False, True)
@@ -119,11 +136,8 @@ class CampaignPeriodMetrics(TotalColumns):
     __tablename__ = "campaign_period_metrics"
     __table_args__ = (
         Index("ix_campaign_period_metrics_account", "ad_account_id", "period"),
-        Index("ix_campaign_period_metrics_spend", "org_id", "period", "currency", "spend", "campaign_id"),
-        Index("ix_campaign_period_metrics_purchases", "org_id", "period", "purchases", "campaign_id"),
-        *_build_ratio_indexes("roas", "org_id", "period"),
-        *_build_ratio_indexes("ctr", "org_id", "period"),
-        *_build_ratio_indexes("cost_per_purchase", "org_id", "period", "currency"),
+        *(build_ratio_column(metric) for metric in SORT_METRICS if metric in RATIOS),
+        *(index for metric in SORT_METRICS for index in build_sort_indexes(metric)),
     )
 
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), primary_key=True)
@@ -133,15 +147,6 @@ class CampaignPeriodMetrics(TotalColumns):
     currency: Mapped[str]
     # False while no day of the period is synced.
     is_synced: Mapped[bool] = mapped_column(server_default=false())
-
-    # Sort keys only. Responses take the exact ratios from Totals.
-    roas: Mapped[float | None] = mapped_column(Double, Computed("purchase_value / NULLIF(spend, 0)", persisted=True))
-    ctr: Mapped[float | None] = mapped_column(
-        Double, Computed("100.0 * clicks / NULLIF(impressions, 0)", persisted=True)
-    )
-    cost_per_purchase: Mapped[float | None] = mapped_column(
-        Double, Computed("spend / NULLIF(purchases, 0)", persisted=True)
-    )
 
     campaign: Mapped[Campaign] = relationship()
 

@@ -16,9 +16,6 @@ class Period(StrEnum):
     LAST_30_DAYS = "30d"
 
 
-DAY_COUNTS_BY_PERIOD = {Period.TODAY: 1, Period.LAST_7_DAYS: 7, Period.LAST_30_DAYS: 30}
-
-
 @dataclass(frozen=True)
 class DayRange:
     """Both ends are inclusive."""
@@ -51,8 +48,14 @@ def get_day_end(timezone_name: str, day: date) -> datetime:
 
 
 def get_period_range(period: Period, today: date) -> DayRange:
-    last_day = today if period is Period.TODAY else today - timedelta(days=1)
-    return DayRange.ending_on(last_day, DAY_COUNTS_BY_PERIOD[period])
+    yesterday = today - timedelta(days=1)
+    match period:
+        case Period.TODAY:
+            return DayRange(today, today)
+        case Period.LAST_7_DAYS:
+            return DayRange.ending_on(yesterday, 7)
+        case Period.LAST_30_DAYS:
+            return DayRange.ending_on(yesterday, 30)
 
 
 def get_trend_range(period: Period, today: date) -> DayRange:

@@ -9,9 +9,9 @@ from uuid import UUID
 from countersign.campaigns.models import Campaign
 from countersign.core.runtime import get_now
 from countersign.metrics.days import load_campaign_days, sum_ad_spend, sum_series
+from countersign.metrics.definitions import Totals
 from countersign.metrics.models import Series
 from countersign.metrics.periods import DayRange, Period, get_local_day, get_period_range, get_trend_range
-from countersign.metrics.totals import Totals
 
 
 @dataclass(frozen=True)

@@ -12,6 +12,7 @@ from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import SyncedDay, build_sum_columns, load_account_days, sum_series
+from countersign.metrics.definitions import TOTAL_NAMES
 from countersign.metrics.models import (
     AccountPeriodMetrics,
     AccountRollupState,
@@ -19,7 +20,6 @@ from countersign.metrics.models import (
     CampaignPeriodMetrics,
 )
 from countersign.metrics.periods import Period, get_day_end, get_history_range, get_local_day, get_period_range
-from countersign.metrics.totals import TOTAL_NAMES
 
 MAX_REFRESHES_PER_READ = 10
 # Four intervals of the periodic task.

@@ -16,10 +16,10 @@ from countersign.campaigns.models import Ad, Campaign, ObjectStatus
 from countersign.core.database import db
 from countersign.meta_api.insights import InsightRow, InsightTotals
 from countersign.metrics.days import build_sum_columns
+from countersign.metrics.definitions import Totals
 from countersign.metrics.models import AccountDayMetrics, AdDayMetrics, CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_local_day
 from countersign.metrics.rollups import lock_account_metrics, refresh_rollups
-from countersign.metrics.totals import Totals
 
 DayModel = type[CampaignDayMetrics] | type[AdDayMetrics] | type[AccountDayMetrics]
 INSIGHT_NAMES = tuple(field.name for field in fields(InsightTotals))

@@ -12,11 +12,11 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import build_sum_columns
+from countersign.metrics.definitions import Totals
 from countersign.metrics.models import AccountDayMetrics, AccountPeriodMetrics, AccountRollupState, Series
 from countersign.metrics.periods import HISTORY_DAY_COUNT, DayRange, Period, get_trend_range
 from countersign.metrics.reports import PeriodReport, TrendPoint, build_report
 from countersign.metrics.rollups import prepare_rollups_for_read
-from countersign.metrics.totals import Totals
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
 

@@ -4,15 +4,9 @@ from decimal import Decimal
 
 from babel.numbers import format_currency, format_decimal
 
-from countersign.findings.models import MONEY_METRICS, AlertMetric, AlertRule, AlertWindow
+from countersign.findings.models import AlertRule, AlertWindow
+from countersign.metrics.definitions import METRIC_DEFINITIONS, Metric, Unit
 
-METRIC_LABELS = {
-    AlertMetric.SPEND: "Spend",
-    AlertMetric.PURCHASES: "Purchases",
-    AlertMetric.ROAS: "Return on ad spend",
-    AlertMetric.COST_PER_PURCHASE: "Cost per purchase",
-    AlertMetric.CTR: "Click-through rate",
-}
 WINDOW_LABELS = {
     AlertWindow.TODAY: "Today so far",
     AlertWindow.YESTERDAY: "Yesterday",
@@ -20,17 +14,20 @@ WINDOW_LABELS = {
     AlertWindow.LAST_7_DAYS: "Last 7 days",
     AlertWindow.LAST_30_DAYS: "Last 30 days",
 }
-RATIO_SUFFIXES = {AlertMetric.ROAS: "×", AlertMetric.CTR: "%"}
 
 
-def format_metric(value: Decimal, metric: AlertMetric, currency: str | None) -> str:
-    if metric in MONEY_METRICS and currency:
-        return format_currency(value, currency, locale="en")
-    if metric in RATIO_SUFFIXES:
-        return format_decimal(value, "#,##0.00", locale="en") + RATIO_SUFFIXES[metric]
-    return format_decimal(value, locale="en")
+def format_metric(value: Decimal, metric: Metric, currency: str | None) -> str:
+    match METRIC_DEFINITIONS[metric].unit:
+        case Unit.COUNT:
+            return format_decimal(value, locale="en")
+        case Unit.MONEY:
+            return format_currency(value, currency, locale="en") if currency else format_decimal(value, locale="en")
+        case Unit.MULTIPLE:
+            return format_decimal(value, "#,##0.00", locale="en") + "×"
+        case Unit.PERCENT:
+            return format_decimal(value, "#,##0.00", locale="en") + "%"
 
 
 def describe_condition(rule: AlertRule) -> str:
     threshold = format_metric(rule.threshold, rule.metric, rule.currency)
-    return f"{METRIC_LABELS[rule.metric]} {rule.comparison} {threshold} · {WINDOW_LABELS[rule.window]}"
+    return f"{METRIC_DEFINITIONS[rule.metric].label} {rule.comparison} {threshold} · {WINDOW_LABELS[rule.window]}"

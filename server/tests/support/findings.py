@@ -3,8 +3,9 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from countersign.findings.models import AlertComparison, AlertMetric, AlertWindow
+from countersign.findings.models import AlertComparison, AlertWindow
 from countersign.findings.rule_validation import AlertRuleDraft
+from countersign.metrics.definitions import Metric
 from tests.fakes.clock import START_TIME
 from tests.support.ad_factories import create_ad_set, create_campaign
 from tests.support.insights import fetch_json, set_daily_insights
@@ -34,7 +35,7 @@ def clear_days(graph, campaign, ages):
 
 
 def build_rule_draft(metric="roas", comparison="below", threshold="5", window="3d", **fields):
-    values = (AlertMetric(metric), AlertComparison(comparison), Decimal(threshold), AlertWindow(window))
+    values = (Metric(metric), AlertComparison(comparison), Decimal(threshold), AlertWindow(window))
     return AlertRuleDraft(fields.pop("name", "Test rule"), *values, **fields)
 
 

@@ -9,9 +9,10 @@ from countersign.api.schemas.base import (
     ViewSchema,
 )
 from countersign.api.schemas.proposals import ProposalAccountSchema, ProposalObjectSchema
-from countersign.findings.models import AlertComparison, AlertMetric, AlertWindow, FindingCode, FindingKind
+from countersign.findings.models import AlertComparison, AlertWindow, FindingCode, FindingKind
 from countersign.findings.queries import MAX_COUNT, FindingAction, FindingFilter
 from countersign.findings.suppression import MAX_SUPPRESSION_DAYS
+from countersign.metrics.definitions import ALERT_METRICS
 from countersign.proposals.models import ProposalType
 
 
@@ -29,7 +30,7 @@ class SuppressionRequestSchema(RequestSchema):
 
 class FindingRuleSchema(ResponseSchema):
     name = fields.String()
-    metric = fields.Enum(AlertMetric, by_value=True)
+    metric = fields.Raw(validate=validate.OneOf([*map(str, ALERT_METRICS)]))
     comparison = fields.Enum(AlertComparison, by_value=True)
     window = fields.Enum(AlertWindow, by_value=True)
 

@@ -1,6 +1,9 @@
+from typing import Any
+
 from marshmallow import fields, validate
 
 from countersign.api.schemas.base import OrgQuerySchema, RequestSchema, ResponseSchema
+from countersign.metrics.definitions import METRIC_DEFINITIONS, RATIOS, Metric, Unit
 from countersign.metrics.periods import Period
 
 
@@ -14,17 +17,22 @@ class SummaryQuerySchema(OrgQuerySchema, PeriodQuerySchema):
     currency = fields.String(load_default=None, validate=validate.Regexp(r"^[A-Z]{3}$"))
 
 
+def build_metric_field(metric: Metric) -> fields.Field[Any]:
+    allow_none = metric in RATIOS
+    match METRIC_DEFINITIONS[metric].unit:
+        case Unit.COUNT:
+            return fields.Integer(allow_none=allow_none)
+        case Unit.MONEY | Unit.MULTIPLE:
+            return fields.Float(allow_none=allow_none)
+        case Unit.PERCENT:
+            return fields.Float(allow_none=allow_none, metadata={"description": "In percent."})
+
+
 class TotalsSchema(ResponseSchema):
     """Amounts are in major units. A ratio is null if its denominator is zero."""
 
-    spend = fields.Float()
-    purchases = fields.Integer()
-    purchase_value = fields.Float()
-    impressions = fields.Integer()
-    clicks = fields.Integer()
-    roas = fields.Float(allow_none=True)
-    cost_per_purchase = fields.Float(allow_none=True)
-    ctr = fields.Float(allow_none=True, metadata={"description": "In percent."})
+    class Meta(ResponseSchema.Meta):
+        include = {metric.value: build_metric_field(metric) for metric in Metric}  # noqa: RUF012
 
 
 class ComparisonSchema(ResponseSchema):

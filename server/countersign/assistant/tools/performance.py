@@ -20,7 +20,8 @@ from countersign.assistant.tools.values import convert_to_major, describe_campai
 from countersign.campaigns.models import Campaign, ObjectStatus
 from countersign.core.database import JsonObject, db
 from countersign.findings.queries import MAX_COUNT, FindingFilter, list_findings
-from countersign.metrics.campaign_list import CampaignListQuery, CampaignSort, SortDirection, list_campaign_metrics
+from countersign.metrics.campaign_list import CampaignListQuery, SortDirection, list_campaign_metrics
+from countersign.metrics.definitions import CampaignSort
 from countersign.metrics.periods import Period
 from countersign.metrics.reports import load_campaign_report
 from countersign.metrics.summary import load_summary
@@ -102,7 +103,7 @@ def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObje
 
 
 def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonObject:
-    """Rank the campaigns of the accounts that the user works on. Spend and cost_per_purchase rank one currency."""
+    """Rank the campaigns of the accounts that the user works on. Spend and every cost rank one currency."""
     query = CampaignListQuery(**arguments.model_dump(exclude={"limit"}))
     page = list_campaign_metrics(membership, query, cursor=None, limit=arguments.limit)
     rows = [describe_campaign(row.campaign) | {"totals": describe_totals(row.synced_totals)} for row in page.items]

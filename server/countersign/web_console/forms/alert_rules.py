@@ -1,25 +1,41 @@
 from collections.abc import Sequence
 from dataclasses import fields
 
-from wtforms import SelectField, StringField, ValidationError
+from wtforms import SelectChoice, SelectField, StringField, ValidationError
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.api.schemas.base import Text
 from countersign.findings.errors import RuleViolation
-from countersign.findings.models import AlertComparison, AlertMetric, AlertRule, AlertWindow
+from countersign.findings.models import AlertComparison, AlertRule, AlertWindow
 from countersign.findings.rule_validation import MAX_NAME_LENGTH, AlertRuleDraft
-from countersign.web_console.alert_rule_texts import METRIC_LABELS, WINDOW_LABELS
+from countersign.metrics.definitions import (
+    ADDITIVE_METRICS,
+    ALERT_METRICS,
+    METRIC_DEFINITIONS,
+    MONEY_METRICS,
+    Metric,
+    Unit,
+)
+from countersign.web_console.alert_rule_texts import WINDOW_LABELS
 from countersign.web_console.forms.account_selection import ACCOUNTS_REQUIRED_TEXT, AccountSelectionForm
 from countersign.web_console.forms.base import SchemaField, build_choices
 from countersign.web_console.forms.decimal_input import parse_decimal
 
+# The stylesheet shows the currency field while an option with data-money is selected.
+METRIC_CHOICES = [
+    SelectChoice(metric.value, METRIC_DEFINITIONS[metric].label, render_kw={"data-money": metric in MONEY_METRICS})
+    for metric in ALERT_METRICS
+]
+LOWERCASE_LABELS = {metric: METRIC_DEFINITIONS[metric].label.lower() for metric in ALERT_METRICS}
+ADDITIVE_LABELS = [label for metric, label in LOWERCASE_LABELS.items() if metric in ADDITIVE_METRICS]
+COUNT_LABELS = [label for metric, label in LOWERCASE_LABELS.items() if METRIC_DEFINITIONS[metric].unit is Unit.COUNT]
 NAME_ERROR_TEXT = f"Enter a name of up to {MAX_NAME_LENGTH} characters."
 VIOLATION_TEXTS = {
     RuleViolation.NAME_REQUIRED: NAME_ERROR_TEXT,
     RuleViolation.NAME_TOO_LONG: NAME_ERROR_TEXT,
     RuleViolation.THRESHOLD_OUT_OF_RANGE: "This metric can never cross that value.",
-    RuleViolation.THRESHOLD_TOO_PRECISE: "Use at most two decimals, and none for purchases.",
-    RuleViolation.WHOLE_DAYS_REQUIRED: "Today works only for spend or purchases above a value.",
+    RuleViolation.THRESHOLD_TOO_PRECISE: f"Use at most two decimals, and none for {' or '.join(COUNT_LABELS)}.",
+    RuleViolation.WHOLE_DAYS_REQUIRED: f"Today works only for {' or '.join(ADDITIVE_LABELS)} above a value.",
     RuleViolation.ACCOUNTS_REQUIRED: ACCOUNTS_REQUIRED_TEXT,
     RuleViolation.CURRENCY_REQUIRED: "Choose the currency of the amount.",
     RuleViolation.CURRENCY_MISMATCH: "Every selected account must use this currency.",
@@ -35,7 +51,7 @@ class AlertRuleForm(AccountSelectionForm):
         NAME_ERROR_TEXT,
         description="Shown on the alert in the app.",
     )
-    metric = SelectField("Metric", coerce=AlertMetric, choices=build_choices(METRIC_LABELS))
+    metric = SelectField("Metric", coerce=Metric, choices=METRIC_CHOICES)
     comparison = SelectField(
         "Condition", coerce=AlertComparison, choices=build_choices({value: f"Is {value}" for value in AlertComparison})
     )
