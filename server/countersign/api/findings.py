@@ -7,7 +7,7 @@ from countersign.api.authentication import get_request_membership, get_request_u
 from countersign.api.blueprint import create_blueprint
 from countersign.api.schemas.findings import FindingPageSchema, FindingQuerySchema, SuppressionRequestSchema
 from countersign.findings.queries import FindingPage, list_findings
-from countersign.findings.suppression import suppress_finding, unsuppress_finding
+from countersign.findings.suppression import commit_suppression, commit_unsuppression
 
 blueprint = create_blueprint("findings")
 
@@ -25,11 +25,11 @@ def get_findings(org_id: UUID, **query: Any) -> FindingPage:
 @blueprint.response(204)
 def post_suppression(finding_id: UUID, day_count: int) -> None:
     """Hide a finding from the whole team for dayCount days"""
-    suppress_finding(get_request_user().id, finding_id, day_count)
+    commit_suppression(get_request_user().id, finding_id, day_count)
 
 
 @blueprint.post("/findings/<uuid:finding_id>/unsuppress")
 @blueprint.response(204)
 def post_unsuppression(finding_id: UUID) -> None:
     """End a finding's suppression"""
-    unsuppress_finding(get_request_user().id, finding_id)
+    commit_unsuppression(get_request_user().id, finding_id)

@@ -14,6 +14,7 @@ from countersign.api.schemas.metrics import (
 from countersign.campaigns.models import Campaign
 from countersign.metrics.periods import DayRange, Period
 from countersign.metrics.reports import load_campaign_report
+from countersign.metrics.rollups import commit_overdue_rollups
 from countersign.metrics.summary import Summary, load_summary
 from countersign.organizations.access import get_accessible_resource
 from countersign.proposals.campaign_history import list_applied_changes
@@ -26,7 +27,9 @@ blueprint = create_blueprint("metrics")
 @blueprint.response(200, MetricsSummarySchema)
 def get_summary(org_id: UUID, period: Period, currency: str | None) -> Summary:
     """Get the totals, trend and coverage of the member's scope, in one currency"""
-    return load_summary(get_request_membership(org_id), period, currency)
+    membership = get_request_membership(org_id)
+    commit_overdue_rollups(org_id)
+    return load_summary(membership, period, currency)
 
 
 @blueprint.get("/campaigns/<uuid:campaign_id>/metrics")

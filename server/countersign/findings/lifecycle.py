@@ -21,12 +21,12 @@ def clear_finding(finding: Finding, actor_id: UUID | None = None) -> None:
 
 
 def record_finding_event(
-    finding: Finding, verb: str, actor_id: UUID | None = None, details: JsonObject | None = None
+    finding: Finding, action: str, actor_id: UUID | None = None, details: JsonObject | None = None
 ) -> None:
     rule_id = finding.rule_id and str(finding.rule_id)
     campaign_id = finding.campaign_id and str(finding.campaign_id)
     record_audit_event(
-        f"finding.{verb}",
+        f"finding.{action}",
         subject_id=finding.id,
         actor_id=actor_id,
         org_id=finding.org_id,

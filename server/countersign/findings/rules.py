@@ -35,12 +35,12 @@ class RuleMatch:
 
 
 def list_rules(membership: Membership) -> Sequence[AlertRule]:
-    statement = select(AlertRule).where(_build_access_filter(membership))
+    statement = select(AlertRule).where(build_rule_access_filter(membership))
     return db.session.scalars(statement.order_by(func.lower(AlertRule.name), AlertRule.id)).all()
 
 
 def get_rule(membership: Membership, rule_id: UUID) -> AlertRule:
-    rule = db.session.scalar(select(AlertRule).where(AlertRule.id == rule_id, _build_access_filter(membership)))
+    rule = db.session.scalar(select(AlertRule).where(AlertRule.id == rule_id, build_rule_access_filter(membership)))
     if rule is None:
         raise NotFoundError(f"AlertRule id={rule_id} was not found")
     return rule
@@ -64,10 +64,10 @@ def create_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRule:
     _require_rule_capacity(membership.org_id)
     rule = AlertRule(id=uuid4(), org_id=membership.org_id, created_at=get_now(), **vars(draft))
     db.session.add(rule)
-    return _commit_change(membership, rule, "created")
+    return commit_rule_change(membership, rule, "created")
 
 
-def update_rule(membership: Membership, rule_id: UUID, draft: AlertRuleDraft) -> AlertRule:
+def commit_rule_update(membership: Membership, rule_id: UUID, draft: AlertRuleDraft) -> AlertRule:
     """A change to anything but the name clears the rule's alerts, which fire again if they meet the new condition."""
     rule = _lock_rule(membership, rule_id)
     values = vars(validate_rule(membership, draft))
@@ -78,10 +78,10 @@ def update_rule(membership: Membership, rule_id: UUID, draft: AlertRuleDraft) ->
         setattr(rule, name, values[name])
     if changed_names != {"name"}:
         _clear_alerts(membership, rule)
-    return _commit_change(membership, rule, "updated")
+    return commit_rule_change(membership, rule, "updated")
 
 
-def set_rule_enabled(membership: Membership, rule_id: UUID, *, is_enabled: bool) -> AlertRule:
+def commit_rule_state(membership: Membership, rule_id: UUID, *, is_enabled: bool) -> AlertRule:
     rule = _lock_rule(membership, rule_id)
     if rule.is_enabled == is_enabled:
         return rule
@@ -89,10 +89,10 @@ def set_rule_enabled(membership: Membership, rule_id: UUID, *, is_enabled: bool)
         _require_rule_capacity(membership.org_id)
     rule.is_enabled = is_enabled
     _clear_alerts(membership, rule)
-    return _commit_change(membership, rule, "enabled" if is_enabled else "disabled")
+    return commit_rule_change(membership, rule, "enabled" if is_enabled else "disabled")
 
 
-def _build_access_filter(membership: Membership) -> ColumnElement[bool]:
+def build_rule_access_filter(membership: Membership) -> ColumnElement[bool]:
     """A member who is limited to some accounts has access to the rules that cover no other account."""
     org_filter = AlertRule.org_id == membership.org_id
     if membership.account_ids is None:
@@ -127,13 +127,13 @@ def _clear_alerts(membership: Membership, rule: AlertRule) -> None:
         announce_finding_changes(rule.org_id, ad_account_id)
 
 
-def _commit_change(membership: Membership, rule: AlertRule, verb: str) -> AlertRule:
+def commit_rule_change(membership: Membership, rule: AlertRule, action: str) -> AlertRule:
     details = {name: getattr(rule, name) for name in ("name", "metric", "comparison", "window", "currency")} | {
         "threshold": str(rule.threshold),
         "account_ids": None if rule.account_ids is None else [*map(str, rule.account_ids)],
     }
     record_audit_event(
-        f"alert_rule.{verb}", subject_id=rule.id, actor_id=membership.user_id, org_id=rule.org_id, details=details
+        f"alert_rule.{action}", subject_id=rule.id, actor_id=membership.user_id, org_id=rule.org_id, details=details
     )
     db.session.commit()
     if rule.is_enabled:

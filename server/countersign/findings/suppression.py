@@ -14,21 +14,21 @@ MAX_SUPPRESSION_DAYS = 30
 SUPPRESSION_PERMISSION = Permission.PROPOSE
 
 
-def suppress_finding(user_id: UUID, finding_id: UUID, day_count: int) -> None:
-    _set_suppression(user_id, finding_id, get_now() + timedelta(days=day_count))
+def commit_suppression(user_id: UUID, finding_id: UUID, day_count: int) -> None:
+    commit_suppressed_until(user_id, finding_id, get_now() + timedelta(days=day_count))
 
 
-def unsuppress_finding(user_id: UUID, finding_id: UUID) -> None:
-    _set_suppression(user_id, finding_id, None)
+def commit_unsuppression(user_id: UUID, finding_id: UUID) -> None:
+    commit_suppressed_until(user_id, finding_id, None)
 
 
-def _set_suppression(user_id: UUID, finding_id: UUID, until: datetime | None) -> None:
+def commit_suppressed_until(user_id: UUID, finding_id: UUID, until: datetime | None) -> None:
     finding, membership = get_accessible_resource(user_id, Finding, finding_id)
     require_permission(membership, SUPPRESSION_PERMISSION)
     db.session.refresh(finding, with_for_update={"key_share": True})
     if until is not None or finding.is_suppressed(get_now()):
         finding.suppressed_until = until
-        verb = "suppressed" if until else "unsuppressed"
-        record_finding_event(finding, verb, user_id, {"until": until and until.isoformat()})
+        action = "suppressed" if until else "unsuppressed"
+        record_finding_event(finding, action, user_id, {"until": until and until.isoformat()})
         announce_finding_changes(finding.org_id, finding.ad_account_id)
     db.session.commit()

@@ -36,20 +36,22 @@ def list_uncaptured_proposal_ids() -> Sequence[UUID]:
 
 
 def capture_apply_totals(proposal_id: UUID) -> None:
-    """Read the totals from Meta, or else take those of the last sync. Store nothing if the read is too far off."""
+    """Read the totals from Meta, or else take those of the last sync. The caller commits.
+
+    Nothing is stored if they were read more than MAX_READ_OFFSET before or after the apply.
+    """
     proposal = db.session.get_one(Proposal, proposal_id)
     campaign, applied_at = proposal.campaign, proposal.applied_at
     if campaign is None or applied_at is None or db.session.get(ApplyTotals, proposal_id) is not None:
         return
     day = get_local_day(campaign.account.timezone_name, applied_at)
-    read = _fetch_live_day(campaign, day) or load_campaign_days(campaign, DayRange(day, day)).get(day)
-    if read and abs(read.read_at - applied_at) <= MAX_READ_OFFSET:
-        values = {"proposal_id": proposal_id, "day": day, "read_at": read.read_at, **vars(read.totals)}
+    synced_day = fetch_running_totals(campaign, day) or load_campaign_days(campaign, DayRange(day, day)).get(day)
+    if synced_day and abs(synced_day.read_at - applied_at) <= MAX_READ_OFFSET:
+        values = {"proposal_id": proposal_id, "day": day, "read_at": synced_day.read_at, **vars(synced_day.totals)}
         db.session.execute(insert(ApplyTotals).values(values).on_conflict_do_nothing())
-    db.session.commit()
 
 
-def _fetch_live_day(campaign: Campaign, day: date) -> SyncedDay | None:
+def fetch_running_totals(campaign: Campaign, day: date) -> SyncedDay | None:
     """Send no request while the account's quota is reserved for applies."""
     account, read_at = campaign.account, get_now()
     if not account.readable or (account.sync_deferred_until and account.sync_deferred_until > read_at):

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from celery import shared_task
 
+from countersign.core.database import db
 from countersign.core.tasks import enqueue_task
 from countersign.impact.capture import capture_apply_totals, list_uncaptured_proposal_ids
 
@@ -15,3 +16,4 @@ def enqueue_captures() -> None:
 @shared_task(name="impact.capture")
 def run_capture(proposal_id: str) -> None:
     capture_apply_totals(UUID(proposal_id))
+    db.session.commit()

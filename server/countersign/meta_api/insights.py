@@ -70,7 +70,7 @@ def _list_insights(client: GraphClient, node_id: str, level: str, since: date, u
     is_splittable = since < until
     try:
         return client.list_objects(
-            f"{node_id}/insights", parameters, _parse_row, min_page_size=_SPLIT_PAGE_SIZE if is_splittable else 1
+            f"{node_id}/insights", parameters, parse_insight_row, min_page_size=_SPLIT_PAGE_SIZE if is_splittable else 1
         )
     except GraphError as error:
         if error.kind is not GraphErrorKind.TOO_MUCH_DATA or not is_splittable:
@@ -80,7 +80,7 @@ def _list_insights(client: GraphClient, node_id: str, level: str, since: date, u
     return first_half + _list_insights(client, node_id, level, midpoint + timedelta(days=1), until)
 
 
-def _parse_row(row: JsonObject) -> InsightRow:
+def parse_insight_row(row: JsonObject) -> InsightRow:
     counts, values = _index_actions(row.get("actions", [])), _index_actions(row.get("action_values", []))
     purchase_type = next((name for name in _PURCHASE_ACTION_TYPES if name in counts), _PURCHASE_ACTION_TYPES[0])
     return InsightRow(

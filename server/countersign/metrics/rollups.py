@@ -44,8 +44,8 @@ def refresh_rollups(account: AdAccount) -> None:
     _refresh_state(account, today, days)
 
 
-def prepare_rollups_for_read(org_id: UUID) -> None:
-    """Refresh the organization's expired rollups, so that the figures do not depend on a task having run.
+def commit_overdue_rollups(org_id: UUID) -> None:
+    """Refresh the organization's expired rollups before a read, so that it does not depend on a task having run.
 
     When many accounts reach midnight together, the periodic task gets MAX_ROLLOVER_DELAY to do it, and reads keep the
     periods of the day that has just ended.
@@ -53,11 +53,11 @@ def prepare_rollups_for_read(org_id: UUID) -> None:
     now = get_now()
     expiry_times = db.session.scalars(SELECT_EXPIRY_TIMES, {"org_id": org_id, "now": now}).all()
     if expiry_times and (len(expiry_times) <= MAX_REFRESHES_PER_READ or min(expiry_times) < now - MAX_ROLLOVER_DELAY):
-        refresh_expired_rollups(org_id)
+        commit_expired_rollups(org_id)
 
 
-def refresh_expired_rollups(org_id: UUID | None = None) -> None:
-    """Move the periods forward in accounts whose day has ended, and commit. org_id=None selects every organization."""
+def commit_expired_rollups(org_id: UUID | None = None) -> None:
+    """Move the periods forward in accounts whose day has ended. org_id=None selects every organization."""
     statement = select(AccountRollupState.ad_account_id).where(AccountRollupState.expires_at <= get_now())
     if org_id is not None:
         statement = statement.where(AccountRollupState.org_id == org_id)

@@ -16,7 +16,6 @@ from countersign.metrics.definitions import Totals
 from countersign.metrics.models import AccountDayMetrics, AccountPeriodMetrics, AccountRollupState, Series
 from countersign.metrics.periods import HISTORY_DAY_COUNT, DayRange, Period, get_trend_range
 from countersign.metrics.reports import PeriodReport, TrendPoint, build_report
-from countersign.metrics.rollups import prepare_rollups_for_read
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
 
@@ -54,23 +53,22 @@ class Summary(PeriodReport):
 
 
 def load_summary(membership: Membership, period: Period, currency: str | None) -> Summary:
-    """If currency is None or not in scope, the currency of the most accounts is used."""
-    prepare_rollups_for_read(membership.org_id)
+    """Call commit_overdue_rollups first. A currency that is None or not in scope gives that of the most accounts."""
     groups = list_currency_groups(membership)
     group = next((group for group in groups if group.currency == currency), groups[0] if groups else None)
     if group is None or group.earliest_today is None:
         report = build_report(period, get_now().date(), {}, {})
     else:
-        is_selected = _build_scope_filter(membership) & (AdAccount.currency == group.currency)
-        points = _sum_days(is_selected, get_trend_range(period, group.earliest_today), group.stored_count)
-        report = build_report(period, group.earliest_today, _sum_period(is_selected, period), points)
+        account_filter = build_account_filter(membership) & (AdAccount.currency == group.currency)
+        points = _sum_days(account_filter, get_trend_range(period, group.earliest_today), group.stored_count)
+        report = build_report(period, group.earliest_today, _sum_period(account_filter, period), points)
     selected_currency = group.currency if group else None
     return Summary(**vars(report), currency=selected_currency, currencies=groups, coverage=_build_coverage(groups))
 
 
 def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:
     """The currency of the most accounts with stored metrics comes first."""
-    statement = _build_currency_statement().where(_build_scope_filter(membership))
+    statement = _build_currency_statement().where(build_account_filter(membership))
     return [CurrencyGroup(**row) for row in db.session.execute(statement, {"now": get_now()}).mappings()]
 
 
@@ -99,7 +97,7 @@ def _build_currency_statement() -> Select[*tuple[Any, ...]]:
     )
 
 
-def _build_scope_filter(membership: Membership) -> ColumnElement[bool]:
+def build_account_filter(membership: Membership) -> ColumnElement[bool]:
     return build_scope_filter(membership, AdAccount.org_id, AdAccount.id)
 
 

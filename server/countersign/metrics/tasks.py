@@ -1,9 +1,9 @@
 from celery import shared_task
 
-from countersign.metrics.rollups import refresh_expired_rollups
+from countersign.metrics.rollups import commit_expired_rollups
 
 
 @shared_task(name="roll-over-periods")
 def roll_over_periods() -> None:
     """Refresh expired rollups ahead of the first read after midnight, which would otherwise do it."""
-    refresh_expired_rollups()
+    commit_expired_rollups()

@@ -29,13 +29,14 @@ def sync_insights(account: AdAccount, client: GraphClient) -> None:
     first_ad_day = get_period_range(Period.LAST_30_DAYS, today).first_day
     for day_range in list_due_ranges(today, read_days):
         _sync_range(account, client, day_range, first_ad_day)
+        db.session.commit()
 
 
 def list_due_ranges(today: date, read_days: Mapping[date, date]) -> list[DayRange]:
     """Group the due days into ranges, latest first. read_days maps each synced day to the day of its last read."""
     ranges: list[DayRange] = []
     for day in reversed(get_history_range(today).list_days()):
-        if not _is_due(day, read_days.get(day), today):
+        if not is_day_due(day, read_days.get(day), today):
             continue
         if ranges and ranges[-1].first_day == day + timedelta(days=1) and ranges[-1].day_count < MAX_RANGE_DAY_COUNT:
             ranges[-1] = DayRange(day, ranges[-1].last_day)
@@ -44,7 +45,7 @@ def list_due_ranges(today: date, read_days: Mapping[date, date]) -> list[DayRang
     return ranges
 
 
-def _is_due(day: date, read_day: date | None, today: date) -> bool:
+def is_day_due(day: date, read_day: date | None, today: date) -> bool:
     """A recent day is due in every sync, and a day that Meta may still restate in the first sync after midnight."""
     if read_day is None:
         return True
@@ -62,4 +63,3 @@ def _sync_range(account: AdAccount, client: GraphClient, day_range: DayRange, fi
         ad_rows = list_ad_insights(client, account.external_id, ad_range.first_day, ad_range.last_day)
         store_ad_insights(account, ad_range, ad_rows)
     store_campaign_insights(account, day_range, campaign_rows, read_started_at)
-    db.session.commit()

@@ -4,7 +4,7 @@ from countersign.core.errors import NotFoundError, PermissionDeniedError
 from countersign.findings import rules
 from countersign.findings.errors import AlertRuleLimitError, InvalidAlertRuleError
 from countersign.findings.rule_validation import validate_rule
-from countersign.findings.rules import create_rule, list_rules, preview_rule, set_rule_enabled, update_rule
+from countersign.findings.rules import commit_rule_state, commit_rule_update, create_rule, list_rules, preview_rule
 from tests.fakes.clock import START_TIME
 from tests.support.ad_factories import create_account
 from tests.support.audit import list_event_kinds
@@ -150,7 +150,7 @@ def test_disabling_rule_clears_alerts(account, campaign, admin):
     rule = create_rule(admin.membership, build_rule_draft())
     sync_accounts(account)
 
-    set_rule_enabled(admin.membership, rule.id, is_enabled=False)
+    commit_rule_state(admin.membership, rule.id, is_enabled=False)
 
     assert fetch_findings(admin) == []
     assert list_event_kinds(rule.id) == ["alert_rule.created", "alert_rule.disabled"]
@@ -160,7 +160,7 @@ def test_edited_threshold_replaces_alerts(account, campaign, admin):
     rule = create_rule(admin.membership, build_rule_draft())
     sync_accounts(account)
 
-    update_rule(admin.membership, rule.id, build_rule_draft(threshold="3"))
+    commit_rule_update(admin.membership, rule.id, build_rule_draft(threshold="3"))
 
     assert fetch_findings(admin) == []
 
@@ -169,7 +169,7 @@ def test_renaming_rule_does_not_fire_again(account, campaign, admin):
     rule = create_rule(admin.membership, build_rule_draft())
     sync_accounts(account)
 
-    update_rule(admin.membership, rule.id, build_rule_draft(name="Renamed"))
+    commit_rule_update(admin.membership, rule.id, build_rule_draft(name="Renamed"))
 
     [alert] = fetch_findings(admin)
     assert (alert["rule"]["name"], list_event_kinds(alert["id"])) == ("Renamed", ["finding.fired"])
@@ -199,7 +199,7 @@ def test_member_cannot_change_rules(account, admin, member):
     with pytest.raises(PermissionDeniedError):
         create_rule(member.membership, build_rule_draft())
     with pytest.raises(PermissionDeniedError):
-        set_rule_enabled(member.membership, rule.id, is_enabled=False)
+        commit_rule_state(member.membership, rule.id, is_enabled=False)
 
 
 def test_other_tenant_cannot_use_rule_or_account(account, admin):
@@ -207,7 +207,7 @@ def test_other_tenant_cannot_use_rule_or_account(account, admin):
     other_owner = create_member(create_organization("Other Agency"), "owner")
 
     with pytest.raises(NotFoundError):
-        update_rule(other_owner.membership, rule.id, build_rule_draft())
+        commit_rule_update(other_owner.membership, rule.id, build_rule_draft())
     with pytest.raises(NotFoundError):
         create_rule(other_owner.membership, build_rule_draft(account_ids=[account.id]))
 

@@ -24,6 +24,7 @@ from countersign.metrics.campaign_list import CampaignListQuery, SortDirection, 
 from countersign.metrics.definitions import CampaignSort
 from countersign.metrics.periods import Period
 from countersign.metrics.reports import load_campaign_report
+from countersign.metrics.rollups import commit_overdue_rollups
 from countersign.metrics.summary import load_summary
 from countersign.organizations.access import build_access_filter
 from countersign.organizations.models import Membership
@@ -92,6 +93,7 @@ def find_campaigns(membership: Membership, arguments: NameSearch) -> JsonObject:
 
 def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObject:
     """Sum the accounts that the user works on, in one currency. Call it again for each of other_currencies."""
+    commit_overdue_rollups(membership.org_id)
     summary = load_summary(membership, arguments.period, arguments.currency)
     return describe_report(summary) | {
         "currency": summary.currency,

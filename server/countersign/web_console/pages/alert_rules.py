@@ -10,7 +10,14 @@ from countersign.ad_accounts.queries import list_accounts
 from countersign.findings.errors import InvalidAlertRuleError
 from countersign.findings.models import AlertRule
 from countersign.findings.rule_validation import AlertRuleDraft
-from countersign.findings.rules import create_rule, get_rule, list_rules, preview_rule, set_rule_enabled, update_rule
+from countersign.findings.rules import (
+    commit_rule_state,
+    commit_rule_update,
+    create_rule,
+    get_rule,
+    list_rules,
+    preview_rule,
+)
 from countersign.web_console.alert_rule_texts import describe_condition, format_metric
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.forms.alert_rules import AlertRuleForm
@@ -42,7 +49,7 @@ def edit_rule(rule_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:rule_id>/<any(enable, disable):action>")
 def post_rule_state(rule_id: UUID, action: str) -> ResponseReturnValue:
     with report_refusal():
-        rule = set_rule_enabled(get_page_membership(), rule_id, is_enabled=action == "enable")
+        rule = commit_rule_state(get_page_membership(), rule_id, is_enabled=action == "enable")
         flash(f"“{rule.name}” is {'on' if rule.is_enabled else 'off'}.", "success")
     return redirect(url_for(".show_rules"))
 
@@ -55,7 +62,7 @@ def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
         with report_refusal(form):
             try:
                 if "save" in request.form:
-                    return save_rule(rule, form.build_draft())
+                    return commit_rule_form(rule, form.build_draft())
                 matches = preview_rule(membership, replace(form.build_draft(), name="Preview"))
             except InvalidAlertRuleError as error:
                 form.show_violations(error.violations)
@@ -69,8 +76,8 @@ def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
     )
 
 
-def save_rule(rule: AlertRule | None, draft: AlertRuleDraft) -> ResponseReturnValue:
+def commit_rule_form(rule: AlertRule | None, draft: AlertRuleDraft) -> ResponseReturnValue:
     membership = get_page_membership()
-    rule = update_rule(membership, rule.id, draft) if rule else create_rule(membership, draft)
+    rule = commit_rule_update(membership, rule.id, draft) if rule else create_rule(membership, draft)
     flash(f"“{rule.name}” was saved.", "success")
     return redirect(url_for(".show_rules"))
