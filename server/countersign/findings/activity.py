@@ -57,8 +57,8 @@ def load_campaign_activities(account: AdAccount, past_day_count: int) -> list[Ca
     today = get_local_day(account.timezone_name, get_now())
     day_range = DayRange.ending_on(today, past_day_count + 1)
     synced_days = load_account_days(account.id, day_range)
-    totals = _load_daily_totals(account.id, day_range)
-    rejected_ads = _load_rejected_ads(account.id)
+    totals = load_daily_totals(account.id, day_range)
+    rejected_ads = load_rejected_ads(account.id)
     return [
         CampaignActivity(
             campaign=campaign,
@@ -69,18 +69,18 @@ def load_campaign_activities(account: AdAccount, past_day_count: int) -> list[Ca
             last_edit_day=get_local_day(account.timezone_name, last_edit_at),
             last_applied_day=last_applied_at and get_local_day(account.timezone_name, last_applied_at),
         )
-        for campaign, last_edit_at, last_applied_at in _load_running_campaigns(account.id)
+        for campaign, last_edit_at, last_applied_at in load_running_campaigns(account.id)
     ]
 
 
-def _build_running_filter(
+def build_running_filter(
     model: type[Campaign | AdSet], end: QueryableAttribute[datetime | None]
 ) -> ColumnElement[bool]:
     """Meta leaves the status ACTIVE after the end of a schedule."""
     return (model.status == ObjectStatus.ACTIVE) & (end.is_(None) | (end > get_now()))
 
 
-def _load_running_campaigns(ad_account_id: UUID) -> Sequence[tuple[Campaign, datetime, datetime | None]]:
+def load_running_campaigns(ad_account_id: UUID) -> Sequence[tuple[Campaign, datetime, datetime | None]]:
     """A campaign runs if it and at least one of its ad sets are active and have not ended."""
     last_edit_at = func.greatest(Campaign.platform_updated_at, func.min(AdSet.platform_updated_at))
     last_applied_at = select(func.max(Proposal.applied_at)).where(
@@ -88,8 +88,8 @@ def _load_running_campaigns(ad_account_id: UUID) -> Sequence[tuple[Campaign, dat
     )
     statement = (
         select(Campaign, last_edit_at, last_applied_at.scalar_subquery())
-        .join(AdSet, (AdSet.campaign_id == Campaign.id) & _build_running_filter(AdSet, AdSet.end_at))
-        .where(Campaign.ad_account_id == ad_account_id, _build_running_filter(Campaign, Campaign.stop_at))
+        .join(AdSet, (AdSet.campaign_id == Campaign.id) & build_running_filter(AdSet, AdSet.end_at))
+        .where(Campaign.ad_account_id == ad_account_id, build_running_filter(Campaign, Campaign.stop_at))
         .group_by(Campaign.id)
         .order_by(Campaign.name, Campaign.id)
         .execution_options(populate_existing=True)
@@ -97,7 +97,7 @@ def _load_running_campaigns(ad_account_id: UUID) -> Sequence[tuple[Campaign, dat
     return db.session.execute(statement).all()
 
 
-def _load_daily_totals(ad_account_id: UUID, day_range: DayRange) -> defaultdict[UUID, dict[date, Totals]]:
+def load_daily_totals(ad_account_id: UUID, day_range: DayRange) -> defaultdict[UUID, dict[date, Totals]]:
     metrics = CampaignDayMetrics
     statement = select(metrics.campaign_id, metrics.day, *(getattr(metrics, name) for name in TOTAL_NAMES)).where(
         metrics.ad_account_id == ad_account_id, metrics.day.between(day_range.first_day, day_range.last_day)
@@ -108,11 +108,11 @@ def _load_daily_totals(ad_account_id: UUID, day_range: DayRange) -> defaultdict[
     return totals
 
 
-def _load_rejected_ads(ad_account_id: UUID) -> defaultdict[UUID, list[Ad]]:
+def load_rejected_ads(ad_account_id: UUID) -> defaultdict[UUID, list[Ad]]:
     """Only ads that would otherwise deliver."""
     statement = (
         select(Ad)
-        .join(AdSet, (AdSet.id == Ad.ad_set_id) & _build_running_filter(AdSet, AdSet.end_at))
+        .join(AdSet, (AdSet.id == Ad.ad_set_id) & build_running_filter(AdSet, AdSet.end_at))
         .where(
             Ad.ad_account_id == ad_account_id, Ad.status == ObjectStatus.ACTIVE, Ad.effective_status == "DISAPPROVED"
         )

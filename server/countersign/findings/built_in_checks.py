@@ -15,7 +15,7 @@ PAST_DAY_COUNT = RECENT_DAY_COUNT + BASELINE_DAY_COUNT
 
 SALES_OBJECTIVES = ("OUTCOME_SALES", "CONVERSIONS", "PRODUCT_CATALOG_SALES")
 MIN_CLICKS_WITHOUT_PURCHASE = 100
-MIN_MISSED_PURCHASES = 3
+MIN_EXPECTED_PURCHASES = 3
 MIN_COMPARED_PURCHASES = 10
 MAX_ROAS_FACTOR = Decimal("0.6")
 MIN_COST_FACTOR = Decimal("1.5")
@@ -25,22 +25,22 @@ MIN_BASELINE_IMPRESSIONS = 3000
 
 
 def run_built_in_checks(activity: CampaignActivity) -> dict[FindingCode, Verdict]:
-    return _check_efficiency(activity) | {
-        FindingCode.SPEND_SPIKE: _check_spend_spike(activity),
-        FindingCode.NO_DELIVERY: _check_no_delivery(activity),
-        FindingCode.REJECTED_ADS: _check_rejected_ads(activity),
+    return check_efficiency(activity) | {
+        FindingCode.SPEND_SPIKE: check_spend_spike(activity),
+        FindingCode.NO_DELIVERY: check_no_delivery(activity),
+        FindingCode.REJECTED_ADS: check_rejected_ads(activity),
     }
 
 
-def _check_efficiency(activity: CampaignActivity) -> dict[FindingCode, Verdict]:
+def check_efficiency(activity: CampaignActivity) -> dict[FindingCode, Verdict]:
     """These conditions usually have one cause, so only the first that holds is reported.
 
     They use whole days, because purchases are reported later than the spend that led to them.
     """
     checks = {
-        FindingCode.SPEND_WITHOUT_PURCHASES: _check_spend_without_purchases,
-        FindingCode.ROAS_DROP: _check_roas_drop,
-        FindingCode.COST_PER_PURCHASE_SPIKE: _check_cost_per_purchase_spike,
+        FindingCode.SPEND_WITHOUT_PURCHASES: check_spend_without_purchases,
+        FindingCode.ROAS_DROP: check_roas_drop,
+        FindingCode.COST_PER_PURCHASE_SPIKE: check_cost_per_purchase_spike,
     }
     recent_days = activity.get_past_range(RECENT_DAY_COUNT)
     baseline_days = activity.get_past_range(BASELINE_DAY_COUNT, last_day_age=RECENT_DAY_COUNT + 1)
@@ -54,13 +54,13 @@ def _check_efficiency(activity: CampaignActivity) -> dict[FindingCode, Verdict]:
     return verdicts
 
 
-def _check_spend_without_purchases(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
+def check_spend_without_purchases(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
     recent = activity.sum_days(days)
     purchase_count = activity.sum_days(DayRange(days.first_day, activity.today)).purchases
     if purchase_count or not recent.spend or recent.clicks < MIN_CLICKS_WITHOUT_PURCHASE:
         return None
     if baseline.cost_per_purchase:
-        is_purchase_expected = recent.spend >= MIN_MISSED_PURCHASES * baseline.cost_per_purchase
+        is_purchase_expected = recent.spend >= MIN_EXPECTED_PURCHASES * baseline.cost_per_purchase
     else:
         is_purchase_expected = activity.campaign.objective in SALES_OBJECTIVES
     if not is_purchase_expected:
@@ -68,7 +68,7 @@ def _check_spend_without_purchases(activity: CampaignActivity, days: DayRange, b
     return Evidence(days.first_day, days.last_day, recent.spend, baseline.cost_per_purchase)
 
 
-def _check_roas_drop(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
+def check_roas_drop(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
     recent = activity.sum_days(days)
     if recent.roas is None or not baseline.roas or not has_comparable_volume(recent, baseline):
         return None
@@ -77,7 +77,7 @@ def _check_roas_drop(activity: CampaignActivity, days: DayRange, baseline: Total
     return Evidence(days.first_day, days.last_day, recent.roas, baseline.roas)
 
 
-def _check_cost_per_purchase_spike(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
+def check_cost_per_purchase_spike(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
     recent = activity.sum_days(days)
     if not recent.cost_per_purchase or not baseline.cost_per_purchase or not has_comparable_volume(recent, baseline):
         return None
@@ -92,7 +92,7 @@ def has_comparable_volume(recent: Totals, baseline: Totals) -> bool:
     return baseline.purchases >= MIN_COMPARED_PURCHASES and has_enough_spend
 
 
-def _check_spend_spike(activity: CampaignActivity) -> Verdict:
+def check_spend_spike(activity: CampaignActivity) -> Verdict:
     """Today counts although it is partial, because its spend can only grow."""
     spike_days = activity.get_past_range(2, last_day_age=0)
     baseline_days = activity.get_past_range(BASELINE_DAY_COUNT, last_day_age=2)
@@ -112,24 +112,24 @@ def _check_spend_spike(activity: CampaignActivity) -> Verdict:
     return Evidence(day, day, spend, daily_spend) if is_spike else NoEvidence.REFUTED
 
 
-def _check_no_delivery(activity: CampaignActivity) -> Verdict:
-    silent_days = activity.get_past_range(2, last_day_age=0)
-    earlier_days = activity.get_past_range(PAST_DAY_COUNT - 1, last_day_age=2)
-    if activity.list_delivery_days(silent_days):
+def check_no_delivery(activity: CampaignActivity) -> Verdict:
+    recent_days = activity.get_past_range(2, last_day_age=0)
+    baseline_days = activity.get_past_range(PAST_DAY_COUNT - 1, last_day_age=2)
+    if activity.list_delivery_days(recent_days):
         return NoEvidence.REFUTED
-    earlier = activity.sum_days(earlier_days)
-    # An open finding stays open after the last delivery has left earlier_days.
-    if not activity.has_data(silent_days, earlier_days) or earlier.impressions < MIN_BASELINE_IMPRESSIONS:
+    baseline = activity.sum_days(baseline_days)
+    # An open finding stays open after the last delivery has left baseline_days.
+    if not activity.has_data(recent_days, baseline_days) or baseline.impressions < MIN_BASELINE_IMPRESSIONS:
         return NoEvidence.UNDECIDED
-    # The campaign may have been paused for a part of silent_days.
-    if activity.last_edit_day >= silent_days.first_day:
+    # The campaign may have been paused for a part of recent_days.
+    if activity.last_edit_day >= recent_days.first_day:
         return NoEvidence.UNDECIDED
-    delivery_days = activity.list_delivery_days(earlier_days)
-    first_silent_day = delivery_days[-1] + timedelta(days=1)
-    return Evidence(first_silent_day, activity.today, Decimal(0), earlier.spend / len(delivery_days))
+    delivery_days = activity.list_delivery_days(baseline_days)
+    first_day_without_delivery = delivery_days[-1] + timedelta(days=1)
+    return Evidence(first_day_without_delivery, activity.today, Decimal(0), baseline.spend / len(delivery_days))
 
 
-def _check_rejected_ads(activity: CampaignActivity) -> Verdict:
+def check_rejected_ads(activity: CampaignActivity) -> Verdict:
     if not activity.rejected_ads:
         return NoEvidence.REFUTED
     first_ad, ad_count = activity.rejected_ads[0], Decimal(len(activity.rejected_ads))

@@ -1,4 +1,4 @@
-"""Brings an account's findings in line with its stored campaigns and metrics. It never calls Meta."""
+"""Updates an account's findings from its stored campaigns and metrics. It never calls Meta."""
 
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple
@@ -11,7 +11,7 @@ from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.findings.activity import load_campaign_activities
 from countersign.findings.built_in_checks import PAST_DAY_COUNT, run_built_in_checks
-from countersign.findings.lifecycle import announce_finding_changes, clear_finding, fire_finding
+from countersign.findings.lifecycle import clear_finding, emit_findings_changed, fire_finding
 from countersign.findings.models import OVERSIGHT_CODES, PRIORITIES_BY_CODE, AlertRule, Finding, FindingCode
 from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, is_account_covered
 from countersign.findings.verdicts import Evidence, NoEvidence, Verdict
@@ -29,7 +29,7 @@ class FindingKey(NamedTuple):
 def evaluate_findings(account: AdAccount) -> None:
     """Fire, update and clear the account's findings. A repeated call changes nothing. The caller commits."""
     lock_account_metrics(account.id)
-    verdicts = _collect_verdicts(account, _lock_enabled_rules(account))
+    verdicts = collect_verdicts(account, lock_enabled_rules(account))
     store_verdicts(account, verdicts, [code for code in FindingCode if code not in OVERSIGHT_CODES])
 
 
@@ -52,7 +52,7 @@ def store_verdicts(account: AdAccount, verdicts: Mapping[FindingKey, Verdict], c
     for key, verdict in verdicts.items():
         if not isinstance(verdict, Evidence):
             continue
-        finding = findings.get(key) or _add_finding(account, key)
+        finding = findings.get(key) or add_finding(account, key)
         for name, value in vars(verdict).items():
             setattr(finding, name, value)
         if key not in findings or finding.cleared_at is not None:
@@ -60,19 +60,19 @@ def store_verdicts(account: AdAccount, verdicts: Mapping[FindingKey, Verdict], c
             fired_findings.append(finding)
 
     db.session.flush()
-    _notify_of_alerts(account, fired_findings)
+    send_alert_notification(account, fired_findings)
     if cleared_findings or fired_findings:
-        announce_finding_changes(account.org_id, account.id)
+        emit_findings_changed(account.org_id, account.id)
 
 
-def _lock_enabled_rules(account: AdAccount) -> list[AlertRule]:
+def lock_enabled_rules(account: AdAccount) -> list[AlertRule]:
     """The share lock makes an edit of a rule wait, so that the edit also clears the alerts that fire here."""
     statement = select(AlertRule).filter_by(org_id=account.org_id, is_enabled=True).with_for_update(read=True)
     rules = db.session.scalars(statement.execution_options(populate_existing=True))
     return [rule for rule in rules if is_account_covered(rule, account)]
 
 
-def _collect_verdicts(account: AdAccount, rules: Sequence[AlertRule]) -> dict[FindingKey, Verdict]:
+def collect_verdicts(account: AdAccount, rules: Sequence[AlertRule]) -> dict[FindingKey, Verdict]:
     past_day_count = max([PAST_DAY_COUNT, *(DAY_COUNTS_BY_WINDOW[rule.window] for rule in rules)])
     verdicts: dict[FindingKey, Verdict] = {}
     for activity in load_campaign_activities(account, past_day_count):
@@ -84,14 +84,14 @@ def _collect_verdicts(account: AdAccount, rules: Sequence[AlertRule]) -> dict[Fi
     return verdicts
 
 
-def _add_finding(account: AdAccount, key: FindingKey) -> Finding:
+def add_finding(account: AdAccount, key: FindingKey) -> Finding:
     priority = PRIORITIES_BY_CODE[key.code]
     finding = Finding(id=uuid4(), org_id=account.org_id, ad_account_id=account.id, priority=priority, **key._asdict())
     db.session.add(finding)
     return finding
 
 
-def _notify_of_alerts(account: AdAccount, fired_findings: Sequence[Finding]) -> None:
+def send_alert_notification(account: AdAccount, fired_findings: Sequence[Finding]) -> None:
     """Send one notification however many alerts fired. It omits the rules' names, which can contain amounts."""
     alerts = [row for row in fired_findings if row.rule_id and not row.is_suppressed(get_now())]
     if not alerts:

@@ -35,5 +35,5 @@ def record_finding_event(
     )
 
 
-def announce_finding_changes(org_id: UUID, ad_account_id: UUID) -> None:
+def emit_findings_changed(org_id: UUID, ad_account_id: UUID) -> None:
     emit_to_account("finding.changed", org_id, ad_account_id)

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from typing import assert_never
 from uuid import UUID
 
 from sqlalchemy import ScalarSelect, Select, func, select
@@ -73,11 +74,20 @@ def list_findings(
 
     now = get_now()
     is_suppressed = Finding.suppressed_until.is_not(None) & (Finding.suppressed_until > now)
-    counts = select(_build_count(statement.where(~is_suppressed)), _build_count(statement.where(is_suppressed)))
+    counts = select(
+        build_count_subquery(statement.where(~is_suppressed)), build_count_subquery(statement.where(is_suppressed))
+    )
     active_count, suppressed_count = db.session.execute(counts).one()
 
-    if state is not FindingFilter.ALL:
-        statement = statement.where(is_suppressed if state is FindingFilter.SUPPRESSED else ~is_suppressed)
+    match state:
+        case FindingFilter.ACTIVE:
+            statement = statement.where(~is_suppressed)
+        case FindingFilter.SUPPRESSED:
+            statement = statement.where(is_suppressed)
+        case FindingFilter.ALL:
+            pass
+        case _:
+            assert_never(state)
     statement = statement.options(
         contains_eager(Finding.campaign),
         contains_eager(Finding.account),
@@ -85,17 +95,17 @@ def list_findings(
         undefer(Finding.open_proposal_id),
     )
     page = select_page(statement, MOST_URGENT_FIRST, cursor, limit)
-    views = [_build_view(finding, viewer, now) for finding in page.items]
+    views = [build_finding_view(finding, viewer, now) for finding in page.items]
     return FindingPage(views, page.next_cursor, active_count=active_count, suppressed_count=suppressed_count)
 
 
-def _build_count(statement: Select[Finding]) -> ScalarSelect[int]:
+def build_count_subquery(statement: Select[Finding]) -> ScalarSelect[int]:
     """The order makes the planner follow a partial index and stop at the limit."""
     rows = statement.with_only_columns(Finding.id).order_by(*MOST_URGENT_FIRST.columns).limit(MAX_COUNT).subquery()
     return select(func.count()).select_from(rows).scalar_subquery()
 
 
-def _build_view(finding: Finding, viewer: Membership, now: datetime) -> FindingView:
+def build_finding_view(finding: Finding, viewer: Membership, now: datetime) -> FindingView:
     is_suppressed = finding.is_suppressed(now)
     action = FindingAction.UNSUPPRESS if is_suppressed else FindingAction.SUPPRESS
     return FindingView(

@@ -30,7 +30,7 @@ def check_rule(rule: AlertRule, activity: CampaignActivity) -> Verdict:
     if not activity.has_data(days):
         return NoEvidence.UNDECIDED
     value: Decimal | int | None = getattr(activity.sum_days(days), rule.metric)
-    if value is None or not _has_enough_volume(rule, activity, days):
+    if value is None or not has_minimum_volume(rule, activity, days):
         return NoEvidence.REFUTED
     if not is_threshold_crossed(rule, value):
         return NoEvidence.REFUTED
@@ -45,7 +45,7 @@ def is_threshold_crossed(rule: AlertRule, value: Decimal | int) -> bool:
             return value < rule.threshold
 
 
-def _has_enough_volume(rule: AlertRule, activity: CampaignActivity, days: DayRange) -> bool:
+def has_minimum_volume(rule: AlertRule, activity: CampaignActivity, days: DayRange) -> bool:
     if rule.metric not in ADDITIVE_METRICS:
         return activity.sum_days(days).impressions >= MIN_RATIO_IMPRESSIONS
     # A low sum means nothing for a campaign that was created or resumed inside the window.

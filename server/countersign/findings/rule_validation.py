@@ -43,14 +43,14 @@ def validate_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRuleDra
         require_accessible_accounts(membership, account_ids)
         accounts = [account for account in accounts if account.id in account_ids]
     currencies = sorted({account.currency for account in accounts})
-    draft = replace(draft, name=" ".join(draft.name.split()), currency=_resolve_currency(draft, currencies))
+    draft = replace(draft, name=" ".join(draft.name.split()), currency=resolve_currency(draft, currencies))
 
     violations = {
-        "name": _check_name(draft.name),
-        "threshold": _check_threshold(draft),
-        "window": _check_window(draft),
+        "name": check_name(draft.name),
+        "threshold": check_threshold(draft),
+        "window": check_window(draft),
         "account_ids": RuleViolation.ACCOUNTS_REQUIRED if account_ids == [] else None,
-        "currency": _check_currency(draft, currencies),
+        "currency": check_currency(draft, currencies),
     }
     if found_violations := {field: violation for field, violation in violations.items() if violation}:
         raise InvalidAlertRuleError(found_violations)
@@ -59,19 +59,19 @@ def validate_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRuleDra
     return replace(draft, account_ids=account_ids)
 
 
-def _resolve_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> str | None:
+def resolve_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> str | None:
     if draft.metric not in MONEY_METRICS:
         return None
     return (draft.currency or "").strip().upper() or (currencies[0] if len(currencies) == 1 else None)
 
 
-def _check_name(name: str) -> RuleViolation | None:
+def check_name(name: str) -> RuleViolation | None:
     if not name:
         return RuleViolation.NAME_REQUIRED
     return RuleViolation.NAME_TOO_LONG if len(name) > MAX_NAME_LENGTH else None
 
 
-def _check_threshold(draft: AlertRuleDraft) -> RuleViolation | None:
+def check_threshold(draft: AlertRuleDraft) -> RuleViolation | None:
     threshold = draft.threshold
     maximum, decimal_count = get_threshold_limits(METRIC_DEFINITIONS[draft.metric].unit)
     if not threshold.is_finite() or not 0 <= threshold <= maximum:
@@ -93,13 +93,13 @@ def get_threshold_limits(unit: Unit) -> tuple[Decimal, int]:
             return MAX_PERCENT_THRESHOLD, MAX_THRESHOLD_DECIMALS
 
 
-def _check_window(draft: AlertRuleDraft) -> RuleViolation | None:
-    """A partial day decides only that a sum is already above its threshold."""
-    is_decided_early = draft.metric in ADDITIVE_METRICS and draft.comparison is AlertComparison.ABOVE
-    return RuleViolation.WHOLE_DAYS_REQUIRED if draft.window is AlertWindow.TODAY and not is_decided_early else None
+def check_window(draft: AlertRuleDraft) -> RuleViolation | None:
+    """A sum only grows during a day, so a partial day is valid only for an additive metric above a threshold."""
+    allows_partial_day = draft.metric in ADDITIVE_METRICS and draft.comparison is AlertComparison.ABOVE
+    return RuleViolation.WHOLE_DAYS_REQUIRED if draft.window is AlertWindow.TODAY and not allows_partial_day else None
 
 
-def _check_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> RuleViolation | None:
+def check_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> RuleViolation | None:
     """Listed accounts must all use the currency. A rule for every account needs at least one that does."""
     if draft.metric not in MONEY_METRICS:
         return None

@@ -16,7 +16,7 @@ from countersign.core.runtime import get_now
 from countersign.core.tasks import enqueue_task
 from countersign.findings.activity import load_campaign_activities
 from countersign.findings.errors import AlertRuleLimitError
-from countersign.findings.lifecycle import announce_finding_changes, clear_finding
+from countersign.findings.lifecycle import clear_finding, emit_findings_changed
 from countersign.findings.models import AlertRule, Finding
 from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, is_account_covered
 from countersign.findings.rule_validation import AlertRuleDraft, validate_rule
@@ -59,9 +59,9 @@ def preview_rule(membership: Membership, draft: AlertRuleDraft) -> list[RuleMatc
 
 
 def create_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRule:
-    _require_admin(membership)
+    require_admin(membership)
     draft = validate_rule(membership, draft)
-    _require_rule_capacity(membership.org_id)
+    require_rule_capacity(membership.org_id)
     rule = AlertRule(id=uuid4(), org_id=membership.org_id, created_at=get_now(), **vars(draft))
     db.session.add(rule)
     return commit_rule_change(membership, rule, "created")
@@ -69,7 +69,7 @@ def create_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRule:
 
 def commit_rule_update(membership: Membership, rule_id: UUID, draft: AlertRuleDraft) -> AlertRule:
     """A change to anything but the name clears the rule's alerts, which fire again if they meet the new condition."""
-    rule = _lock_rule(membership, rule_id)
+    rule = lock_rule(membership, rule_id)
     values = vars(validate_rule(membership, draft))
     changed_names = {name for name, value in values.items() if getattr(rule, name) != value}
     if not changed_names:
@@ -77,18 +77,18 @@ def commit_rule_update(membership: Membership, rule_id: UUID, draft: AlertRuleDr
     for name in changed_names:
         setattr(rule, name, values[name])
     if changed_names != {"name"}:
-        _clear_alerts(membership, rule)
+        clear_alerts(membership, rule)
     return commit_rule_change(membership, rule, "updated")
 
 
 def commit_rule_state(membership: Membership, rule_id: UUID, *, is_enabled: bool) -> AlertRule:
-    rule = _lock_rule(membership, rule_id)
+    rule = lock_rule(membership, rule_id)
     if rule.is_enabled == is_enabled:
         return rule
     if is_enabled:
-        _require_rule_capacity(membership.org_id)
+        require_rule_capacity(membership.org_id)
     rule.is_enabled = is_enabled
-    _clear_alerts(membership, rule)
+    clear_alerts(membership, rule)
     return commit_rule_change(membership, rule, "enabled" if is_enabled else "disabled")
 
 
@@ -100,31 +100,31 @@ def build_rule_access_filter(membership: Membership) -> ColumnElement[bool]:
     return and_(org_filter, AlertRule.account_ids.contained_by(membership.account_ids))
 
 
-def _require_admin(membership: Membership) -> None:
+def require_admin(membership: Membership) -> None:
     if not membership.is_admin:
         raise PermissionDeniedError(f"role={membership.role} may not change alert rules")
 
 
-def _require_rule_capacity(org_id: UUID) -> None:
+def require_rule_capacity(org_id: UUID) -> None:
     rule_count = db.session.scalars(select(func.count(AlertRule.id)).filter_by(org_id=org_id, is_enabled=True)).one()
     if rule_count >= MAX_ENABLED_RULE_COUNT:
         raise AlertRuleLimitError(f"org_id={org_id} has {rule_count} enabled rules", max_count=MAX_ENABLED_RULE_COUNT)
 
 
-def _lock_rule(membership: Membership, rule_id: UUID) -> AlertRule:
+def lock_rule(membership: Membership, rule_id: UUID) -> AlertRule:
     rule = get_rule(membership, rule_id)
-    _require_admin(membership)
+    require_admin(membership)
     db.session.refresh(rule, with_for_update={"key_share": True})
     return rule
 
 
-def _clear_alerts(membership: Membership, rule: AlertRule) -> None:
+def clear_alerts(membership: Membership, rule: AlertRule) -> None:
     statement = select(Finding).filter_by(rule_id=rule.id, cleared_at=None).execution_options(populate_existing=True)
     alerts = db.session.scalars(statement).all()
     for alert in alerts:
         clear_finding(alert, membership.user_id)
     for ad_account_id in {alert.ad_account_id for alert in alerts}:
-        announce_finding_changes(rule.org_id, ad_account_id)
+        emit_findings_changed(rule.org_id, ad_account_id)
 
 
 def commit_rule_change(membership: Membership, rule: AlertRule, action: str) -> AlertRule:

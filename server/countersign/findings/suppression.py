@@ -5,7 +5,7 @@ from uuid import UUID
 
 from countersign.core.database import db
 from countersign.core.runtime import get_now
-from countersign.findings.lifecycle import announce_finding_changes, record_finding_event
+from countersign.findings.lifecycle import emit_findings_changed, record_finding_event
 from countersign.findings.models import Finding
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Permission
@@ -30,5 +30,5 @@ def commit_suppressed_until(user_id: UUID, finding_id: UUID, until: datetime | N
         finding.suppressed_until = until
         action = "suppressed" if until else "unsuppressed"
         record_finding_event(finding, action, user_id, {"until": until and until.isoformat()})
-        announce_finding_changes(finding.org_id, finding.ad_account_id)
+        emit_findings_changed(finding.org_id, finding.ad_account_id)
     db.session.commit()

@@ -37,7 +37,7 @@ def compute_due_checks(account: AdAccount) -> None:
             )
         )
         for proposal_id, applied_at, campaign, apply_totals in db.session.execute(statement).all():
-            if applied_at and (check := _compute_check(campaign, applied_at, horizon_hours, apply_totals)):
+            if applied_at and (check := compute_check(campaign, applied_at, horizon_hours, apply_totals)):
                 check.proposal_id = proposal_id
                 db.session.add(check)
 
@@ -47,7 +47,7 @@ def get_whole_day_window(timezone_name: str, applied_at: datetime, horizon_hours
     return DayRange(apply_day + timedelta(days=1), apply_day + timedelta(days=horizon_hours // HOURS_PER_DAY))
 
 
-def _compute_check(
+def compute_check(
     campaign: Campaign, applied_at: datetime, horizon_hours: int, apply_totals: ApplyTotals | None
 ) -> ImpactCheck | None:
     """Return None while a later sync can still supply a day that the check needs."""
@@ -61,10 +61,10 @@ def _compute_check(
         return None
 
     method = ImpactMethod.RUNNING_TOTALS
-    after = _subtract_apply_totals(days, apply_totals, timezone_name, due_at) if apply_totals else None
+    after = subtract_apply_totals(days, apply_totals, timezone_name, due_at) if apply_totals else None
     if after is None:
-        method, after = ImpactMethod.WHOLE_DAYS, _sum_complete_days(days, whole_days)
-    baseline = _sum_complete_days(days, baseline_days)
+        method, after = ImpactMethod.WHOLE_DAYS, sum_complete_days(days, whole_days)
+    baseline = sum_complete_days(days, baseline_days)
     if is_in_history and (after is None or baseline is None):
         return None
     return ImpactCheck(
@@ -78,10 +78,10 @@ def _compute_check(
     )
 
 
-def _subtract_apply_totals(days: Days, start: ApplyTotals, timezone_name: str, due_at: datetime) -> Totals | None:
+def subtract_apply_totals(days: Days, start: ApplyTotals, timezone_name: str, due_at: datetime) -> Totals | None:
     """Return None unless the running totals of due_at's day were read within MAX_READ_OFFSET of it."""
     due_day = get_local_day(timezone_name, due_at)
-    earlier_totals = _sum_complete_days(days, DayRange(start.day, due_day - timedelta(days=1)))
+    earlier_totals = sum_complete_days(days, DayRange(start.day, due_day - timedelta(days=1)))
     if earlier_totals is None or due_day not in days:
         return None
     # A read after midnight shows the totals at midnight.
@@ -92,7 +92,7 @@ def _subtract_apply_totals(days: Days, start: ApplyTotals, timezone_name: str, d
     return Totals(**{name: max(value, type(value)(0)) for name, value in vars(difference).items()})
 
 
-def _sum_complete_days(days: Days, day_range: DayRange) -> Totals | None:
+def sum_complete_days(days: Days, day_range: DayRange) -> Totals | None:
     if not all(day in days and days[day].is_complete for day in day_range.list_days()):
         return None
     return sum((days[day].totals for day in day_range.list_days()), Totals())

@@ -60,12 +60,12 @@ def list_change_impacts(condition: ColumnElement[bool], cursor: str | None, limi
         select(ImpactCheck).where(build_id_filter(ImpactCheck.proposal_id, proposal_ids))
     )
     checks = {(check.proposal_id, check.horizon_hours): check for check in stored_checks}
-    captured_ids = _select_captured_ids(proposal_ids)
+    captured_ids = select_captured_ids(proposal_ids)
     impacts = [
         ChangeImpact(
             proposal,
             [
-                _build_check_view(proposal, hours, checks.get((proposal.id, hours)), proposal.id in captured_ids)
+                build_check_view(proposal, hours, checks.get((proposal.id, hours)), proposal.id in captured_ids)
                 for hours in HORIZON_HOURS
             ],
         )
@@ -74,12 +74,12 @@ def list_change_impacts(condition: ColumnElement[bool], cursor: str | None, limi
     return Page(impacts, page.next_cursor)
 
 
-def _select_captured_ids(proposal_ids: Sequence[UUID]) -> set[UUID]:
+def select_captured_ids(proposal_ids: Sequence[UUID]) -> set[UUID]:
     statement = select(ApplyTotals.proposal_id).where(build_id_filter(ApplyTotals.proposal_id, proposal_ids))
     return set(db.session.scalars(statement))
 
 
-def _build_check_view(proposal: Proposal, hours: int, check: ImpactCheck | None, is_captured: bool) -> CheckView:
+def build_check_view(proposal: Proposal, hours: int, check: ImpactCheck | None, is_captured: bool) -> CheckView:
     applied_at, timezone_name = proposal.applied_at or proposal.state_changed_at, proposal.account.timezone_name
     due_at = applied_at + timedelta(hours=hours)
     if check:

@@ -9,12 +9,12 @@ from countersign.meta_api.errors import GraphError, GraphErrorKind
 from countersign.meta_api.objects import AD_STATUSES, CAMPAIGN_STATUSES
 
 # One purchase is reported under several of these types. The first one present is counted.
-_PURCHASE_ACTION_TYPES = ("omni_purchase", "purchase", "offsite_conversion.fb_pixel_purchase")
-_CAMPAIGN_FIELDS = "campaign_id,campaign_name,spend,impressions,clicks,inline_link_clicks,actions,action_values"
-_FIELDS_BY_LEVEL = {"campaign": _CAMPAIGN_FIELDS, "ad": f"{_CAMPAIGN_FIELDS},adset_id,ad_id,ad_name"}
-_STATUSES_BY_LEVEL = {"campaign": (*CAMPAIGN_STATUSES, "DELETED"), "ad": (*AD_STATUSES, "DELETED")}
+PURCHASE_ACTION_TYPES = ("omni_purchase", "purchase", "offsite_conversion.fb_pixel_purchase")
+CAMPAIGN_FIELDS = "campaign_id,campaign_name,spend,impressions,clicks,inline_link_clicks,actions,action_values"
+FIELDS_BY_LEVEL = {"campaign": CAMPAIGN_FIELDS, "ad": f"{CAMPAIGN_FIELDS},adset_id,ad_id,ad_name"}
+STATUSES_BY_LEVEL = {"campaign": (*CAMPAIGN_STATUSES, "DELETED"), "ad": (*AD_STATUSES, "DELETED")}
 # Below this page size, a shorter date range costs fewer requests than smaller pages.
-_SPLIT_PAGE_SIZE = 100
+SPLIT_PAGE_SIZE = 100
 
 
 @dataclass(frozen=True)
@@ -44,45 +44,45 @@ class InsightRow:
 
 def list_campaign_insights(client: GraphClient, account_id: str, since: date, until: date) -> list[InsightRow]:
     """Return one row per campaign and day with delivery."""
-    return _list_insights(client, account_id, "campaign", since, until)
+    return list_insights(client, account_id, "campaign", since, until)
 
 
 def list_ad_insights(client: GraphClient, account_id: str, since: date, until: date) -> list[InsightRow]:
     """Return one row per ad and day with delivery."""
-    return _list_insights(client, account_id, "ad", since, until)
+    return list_insights(client, account_id, "ad", since, until)
 
 
 def fetch_campaign_day_totals(client: GraphClient, campaign_id: str, day: date) -> InsightTotals:
     """Return the campaign's running totals for `day`, which are zero if it has had no delivery."""
-    rows = _list_insights(client, campaign_id, "campaign", day, day)
+    rows = list_insights(client, campaign_id, "campaign", day, day)
     return rows[0].totals if rows else InsightTotals()
 
 
-def _list_insights(client: GraphClient, node_id: str, level: str, since: date, until: date) -> list[InsightRow]:
+def list_insights(client: GraphClient, node_id: str, level: str, since: date, until: date) -> list[InsightRow]:
     """If Meta refuses the amount of data even with smaller pages, request each half of the range."""
     parameters = {
         "level": level,
-        "fields": _FIELDS_BY_LEVEL[level],
+        "fields": FIELDS_BY_LEVEL[level],
         "time_increment": 1,
         "time_range": {"since": since.isoformat(), "until": until.isoformat()},
-        "filtering": [{"field": f"{level}.effective_status", "operator": "IN", "value": _STATUSES_BY_LEVEL[level]}],
+        "filtering": [{"field": f"{level}.effective_status", "operator": "IN", "value": STATUSES_BY_LEVEL[level]}],
     }
     is_splittable = since < until
     try:
         return client.list_objects(
-            f"{node_id}/insights", parameters, parse_insight_row, min_page_size=_SPLIT_PAGE_SIZE if is_splittable else 1
+            f"{node_id}/insights", parameters, parse_insight_row, min_page_size=SPLIT_PAGE_SIZE if is_splittable else 1
         )
     except GraphError as error:
         if error.kind is not GraphErrorKind.TOO_MUCH_DATA or not is_splittable:
             raise
     midpoint = since + timedelta(days=(until - since).days // 2)
-    first_half = _list_insights(client, node_id, level, since, midpoint)
-    return first_half + _list_insights(client, node_id, level, midpoint + timedelta(days=1), until)
+    first_half = list_insights(client, node_id, level, since, midpoint)
+    return first_half + list_insights(client, node_id, level, midpoint + timedelta(days=1), until)
 
 
 def parse_insight_row(row: JsonObject) -> InsightRow:
-    counts, values = _index_actions(row.get("actions", [])), _index_actions(row.get("action_values", []))
-    purchase_type = next((name for name in _PURCHASE_ACTION_TYPES if name in counts), _PURCHASE_ACTION_TYPES[0])
+    counts, values = index_actions(row.get("actions", [])), index_actions(row.get("action_values", []))
+    purchase_type = next((name for name in PURCHASE_ACTION_TYPES if name in counts), PURCHASE_ACTION_TYPES[0])
     return InsightRow(
         day=date.fromisoformat(row["date_start"]),
         campaign_external_id=row["campaign_id"],
@@ -101,5 +101,5 @@ def parse_insight_row(row: JsonObject) -> InsightRow:
     )
 
 
-def _index_actions(actions: list[JsonObject]) -> dict[str, str]:
+def index_actions(actions: list[JsonObject]) -> dict[str, str]:
     return {action["action_type"]: action.get("value", "0") for action in actions}

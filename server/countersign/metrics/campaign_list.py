@@ -82,10 +82,10 @@ def list_campaign_metrics(
         statement = statement.where(indexed.ad_account_id == query.account_id)
     currency = query.currency
     if currency is None and query.sort in MONEY_SORTS:
-        currency = _get_default_currency(membership, query.account_id)
+        currency = get_default_currency(membership, query.account_id)
     if currency is not None:
         statement = statement.where(rollup.currency == currency)
-    return select_page(statement, _build_sort_order(query), cursor, limit)
+    return select_page(statement, build_sort_order(query), cursor, limit)
 
 
 def load_period_totals(org_id: UUID, campaign_ids: Sequence[UUID], period: Period) -> dict[UUID, Totals]:
@@ -97,13 +97,13 @@ def load_period_totals(org_id: UUID, campaign_ids: Sequence[UUID], period: Perio
     return {row.campaign_id: Totals(*row[1:]) for row in rows}
 
 
-def _get_default_currency(membership: Membership, account_id: UUID | None) -> str | None:
+def get_default_currency(membership: Membership, account_id: UUID | None) -> str | None:
     if account_id is not None:
         return db.session.scalar(select(AdAccount.currency).filter_by(id=account_id, org_id=membership.org_id))
     return next((group.currency for group in list_currency_groups(membership)), None)
 
 
-def _build_sort_order(query: CampaignListQuery) -> SortOrder:
+def build_sort_order(query: CampaignListQuery) -> SortOrder:
     sort = query.sort
     is_descending = query.direction is SortDirection.DESCENDING if query.direction else sort is not CampaignSort.NAME
     columns: list[SQLColumnExpression[Any]]

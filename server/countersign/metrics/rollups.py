@@ -39,9 +39,9 @@ def refresh_rollups(account: AdAccount) -> None:
     lock_account_metrics(account.id)
     today = get_local_day(account.timezone_name, get_now())
     days = load_account_days(account.id, get_history_range(today))
-    _refresh_account_periods(account, today, days)
-    _refresh_campaign_periods(account, today, days)
-    _refresh_state(account, today, days)
+    refresh_account_periods(account, today, days)
+    refresh_campaign_periods(account, today, days)
+    refresh_rollup_state(account, today, days)
 
 
 def commit_overdue_rollups(org_id: UUID) -> None:
@@ -69,7 +69,7 @@ def commit_expired_rollups(org_id: UUID | None = None) -> None:
         db.session.commit()
 
 
-def _refresh_account_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
+def refresh_account_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
     db.session.execute(delete(AccountPeriodMetrics).filter_by(ad_account_id=account.id))
     rows = [
         {"ad_account_id": account.id, "period": period, "series": series, **vars(totals)}
@@ -80,7 +80,7 @@ def _refresh_account_periods(account: AdAccount, today: date, days: Mapping[date
         db.session.execute(insert(AccountPeriodMetrics), rows)
 
 
-def _refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
+def refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
     """Unchanged rows are not written, because each write updates every sort index."""
     metrics, rollup = CampaignDayMetrics, CampaignPeriodMetrics
     statements = []
@@ -113,7 +113,7 @@ def _refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[dat
     db.session.execute(statement.values(values).execution_options(synchronize_session=False))
 
 
-def _refresh_state(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
+def refresh_rollup_state(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
     state = db.session.get(AccountRollupState, account.id, populate_existing=True)
     state = state or AccountRollupState(ad_account_id=account.id, org_id=account.org_id)
     state.today, state.expires_at = today, get_day_end(account.timezone_name, today)

@@ -30,7 +30,7 @@ def store_campaign_insights(
 ) -> None:
     """Replace day_range with rows, mark its days as synced and refresh the rollups. The caller commits."""
     lock_account_metrics(account.id)
-    campaign_ids = _resolve_campaign_ids(account, rows, read_started_at)
+    campaign_ids = resolve_campaign_ids(account, rows, read_started_at)
     # Meta can repeat a row on two pages when the report changes between the requests.
     totals_by_key = {(row.campaign_external_id, row.day): row.totals for row in rows if row.day in day_range}
     get_values = attrgetter(*INSIGHT_NAMES)
@@ -38,9 +38,9 @@ def store_campaign_insights(
         (campaign_ids[external_id], day, account.id, *get_values(totals))
         for (external_id, day), totals in totals_by_key.items()
     )
-    _delete_days(CampaignDayMetrics, account, day_range)
-    _copy_records(CampaignDayMetrics, ("campaign_id", "day", "ad_account_id", *INSIGHT_NAMES), records)
-    _replace_account_days(account, day_range, read_started_at)
+    delete_days(CampaignDayMetrics, account, day_range)
+    copy_records(CampaignDayMetrics, ("campaign_id", "day", "ad_account_id", *INSIGHT_NAMES), records)
+    replace_account_days(account, day_range, read_started_at)
     refresh_rollups(account)
 
 
@@ -54,12 +54,12 @@ def store_ad_insights(account: AdAccount, day_range: DayRange, rows: Sequence[In
         for row in rows
         if row.day in day_range and row.ad_external_id in ad_ids
     }
-    _delete_days(AdDayMetrics, account, day_range)
+    delete_days(AdDayMetrics, account, day_range)
     records = ((ad_id, day, account.id, spend) for (ad_id, day), spend in spend_by_key.items())
-    _copy_records(AdDayMetrics, ("ad_id", "day", "ad_account_id", "spend"), records)
+    copy_records(AdDayMetrics, ("ad_id", "day", "ad_account_id", "spend"), records)
 
 
-def _resolve_campaign_ids(account: AdAccount, rows: Sequence[InsightRow], read_started_at: datetime) -> dict[str, UUID]:
+def resolve_campaign_ids(account: AdAccount, rows: Sequence[InsightRow], read_started_at: datetime) -> dict[str, UUID]:
     """Only deleted campaigns are missing from Meta's list, so an unknown campaign is cached as deleted."""
     names = {row.campaign_external_id: row.campaign_name for row in rows}
     campaign_ids = map_external_ids(Campaign, account, names)
@@ -72,7 +72,7 @@ def _resolve_campaign_ids(account: AdAccount, rows: Sequence[InsightRow], read_s
     return campaign_ids
 
 
-def _replace_account_days(account: AdAccount, day_range: DayRange, read_started_at: datetime) -> None:
+def replace_account_days(account: AdAccount, day_range: DayRange, read_started_at: datetime) -> None:
     metrics = CampaignDayMetrics
     statement = (
         select(metrics.day, *build_sum_columns(metrics))
@@ -86,16 +86,16 @@ def _replace_account_days(account: AdAccount, day_range: DayRange, read_started_
         | vars(totals_by_day.get(day, Totals()))
         for day in day_range.list_days()
     ]
-    _delete_days(AccountDayMetrics, account, day_range)
+    delete_days(AccountDayMetrics, account, day_range)
     db.session.execute(insert(AccountDayMetrics), rows)
 
 
-def _delete_days(model: DayModel, account: AdAccount, day_range: DayRange) -> None:
+def delete_days(model: DayModel, account: AdAccount, day_range: DayRange) -> None:
     is_in_range = model.day.between(day_range.first_day, day_range.last_day)
     db.session.execute(delete(model).where(model.ad_account_id == account.id, is_in_range))
 
 
-def _copy_records(model: DayModel, column_names: Sequence[str], records: Iterable[Sequence[object]]) -> None:
+def copy_records(model: DayModel, column_names: Sequence[str], records: Iterable[Sequence[object]]) -> None:
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, column_names))
     )

@@ -60,20 +60,20 @@ def load_summary(membership: Membership, period: Period, currency: str | None) -
         report = build_report(period, get_now().date(), {}, {})
     else:
         account_filter = build_account_filter(membership) & (AdAccount.currency == group.currency)
-        points = _sum_days(account_filter, get_trend_range(period, group.earliest_today), group.stored_count)
-        report = build_report(period, group.earliest_today, _sum_period(account_filter, period), points)
+        points = sum_days(account_filter, get_trend_range(period, group.earliest_today), group.stored_count)
+        report = build_report(period, group.earliest_today, sum_period(account_filter, period), points)
     selected_currency = group.currency if group else None
-    return Summary(**vars(report), currency=selected_currency, currencies=groups, coverage=_build_coverage(groups))
+    return Summary(**vars(report), currency=selected_currency, currencies=groups, coverage=build_coverage(groups))
 
 
 def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:
     """The currency of the most accounts with stored metrics comes first."""
-    statement = _build_currency_statement().where(build_account_filter(membership))
+    statement = build_currency_statement().where(build_account_filter(membership))
     return [CurrencyGroup(**row) for row in db.session.execute(statement, {"now": get_now()}).mappings()]
 
 
 @cache
-def _build_currency_statement() -> Select[*tuple[Any, ...]]:
+def build_currency_statement() -> Select[*tuple[Any, ...]]:
     """Cached, because building the expressions takes longer than executing them."""
     state = AccountRollupState
     backfill_day_count = func.sum(func.coalesce(state.backfill_day_count, HISTORY_DAY_COUNT)).filter(AdAccount.readable)
@@ -101,7 +101,7 @@ def build_account_filter(membership: Membership) -> ColumnElement[bool]:
     return build_scope_filter(membership, AdAccount.org_id, AdAccount.id)
 
 
-def _sum_period(account_filter: ColumnElement[bool], period: Period) -> dict[Series, Totals]:
+def sum_period(account_filter: ColumnElement[bool], period: Period) -> dict[Series, Totals]:
     rollup = AccountPeriodMetrics
     statement = (
         select(rollup.series, *build_sum_columns(rollup))
@@ -112,7 +112,7 @@ def _sum_period(account_filter: ColumnElement[bool], period: Period) -> dict[Ser
     return {row.series: Totals(*row[1:]) for row in db.session.execute(statement)}
 
 
-def _sum_days(account_filter: ColumnElement[bool], day_range: DayRange, account_count: int) -> dict[date, TrendPoint]:
+def sum_days(account_filter: ColumnElement[bool], day_range: DayRange, account_count: int) -> dict[date, TrendPoint]:
     metrics = AccountDayMetrics
     statement = (
         select(
@@ -129,7 +129,7 @@ def _sum_days(account_filter: ColumnElement[bool], day_range: DayRange, account_
     return {row.day: TrendPoint(*row) for row in db.session.execute(statement)}
 
 
-def _build_coverage(groups: Sequence[CurrencyGroup]) -> Coverage:
+def build_coverage(groups: Sequence[CurrencyGroup]) -> Coverage:
     backfill_day_count = sum(group.backfill_day_count for group in groups)
     history_day_count = HISTORY_DAY_COUNT * sum(group.readable_count for group in groups)
     return Coverage(

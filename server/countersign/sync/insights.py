@@ -28,7 +28,7 @@ def sync_insights(account: AdAccount, client: GraphClient) -> None:
     read_days = {day: get_local_day(account.timezone_name, row.read_at) for day, row in synced_days.items()}
     first_ad_day = get_period_range(Period.LAST_30_DAYS, today).first_day
     for day_range in list_due_ranges(today, read_days):
-        _sync_range(account, client, day_range, first_ad_day)
+        sync_range(account, client, day_range, first_ad_day)
         db.session.commit()
 
 
@@ -52,7 +52,7 @@ def is_day_due(day: date, read_day: date | None, today: date) -> bool:
     return read_day - day <= (RESTATEMENT_AGE if read_day < today else RECENT_AGE)
 
 
-def _sync_range(account: AdAccount, client: GraphClient, day_range: DayRange, first_ad_day: date) -> None:
+def sync_range(account: AdAccount, client: GraphClient, day_range: DayRange, first_ad_day: date) -> None:
     require_spare_quota(client)
     read_started_at = get_now()
     campaign_rows = list_campaign_insights(client, account.external_id, day_range.first_day, day_range.last_day)

@@ -115,7 +115,7 @@ def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonO
 def compare_campaigns(membership: Membership, arguments: ComparisonArguments) -> JsonObject:
     """Read one to five campaigns: figures, the period before, and ad sets with their budgets."""
     campaigns = [get_chat_resource(membership, Campaign, campaign_id) for campaign_id in arguments.campaign_ids]
-    return {"campaigns": [_describe_campaign_detail(campaign, arguments.period) for campaign in campaigns]}
+    return {"campaigns": [describe_campaign_detail(campaign, arguments.period) for campaign in campaigns]}
 
 
 def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObject:
@@ -144,7 +144,7 @@ def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObj
     return {"findings": rows, "total_count": total_count}
 
 
-def _describe_campaign_detail(campaign: Campaign, period: Period) -> JsonObject:
+def describe_campaign_detail(campaign: Campaign, period: Period) -> JsonObject:
     ad_sets = [
         {
             "ad_set_id": ad_set.id,
