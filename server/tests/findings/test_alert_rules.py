@@ -66,7 +66,16 @@ def test_new_rule_fires_without_sync(account, campaign, admin):
 
     [alert] = fetch_findings(admin)
     assert alert["rule"] == {"name": "Low ROAS", "metric": "roas", "comparison": "below", "window": "3d"}
-    assert (alert["referenceValue"], alert["suggestedChange"]["dailyBudgetMinor"]) == (5, 8000)
+    assert alert["referenceValue"] == 5
+
+
+def test_low_roas_alert_suggests_lower_budget(account, campaign, admin):
+    sync_accounts(account)
+
+    create_rule(admin.membership, build_rule_draft())
+
+    [alert] = fetch_findings(admin)
+    assert alert["suggestedChange"]["dailyBudgetMinor"] == 8000
 
 
 def test_rule_does_not_fire_before_first_sync(campaign, admin):
@@ -113,6 +122,9 @@ def test_money_rule_over_two_currencies_is_invalid(account, yen_account, admin):
     listed_draft = build_rule_draft("spend", account_ids=[account.id, yen_account.id], currency="USD")
 
     assert get_violations(admin, listed_draft) == {"currency": "currency_mismatch"}
+
+
+def test_money_rule_for_every_account_needs_currency(account, yen_account, admin):
     assert get_violations(admin, build_rule_draft("spend")) == {"currency": "currency_required"}
 
 
@@ -135,15 +147,24 @@ def test_invalid_rule_names_field(account, admin, fields, expected):
     assert get_violations(admin, build_rule_draft(**fields)) == expected
 
 
-def test_alerts_of_one_account_send_one_notification(graph, organization, account, yen_account, campaign, admin):
+def test_alerts_of_one_account_send_one_notification(graph, account, campaign, admin):
     create_running_campaign(graph, account, "Second campaign")
-    outsider = create_member(organization, "member", account_ids=[yen_account.id])
     create_rule(admin.membership, build_rule_draft(account_ids=[account.id]))
 
     sync_accounts(account)
     sync_accounts(account)
 
-    assert (fetch_notification_kinds(admin), fetch_notification_kinds(outsider)) == (["alert_fired"], [])
+    assert fetch_notification_kinds(admin) == ["alert_fired"]
+
+
+def test_alert_does_not_notify_member_without_access(organization, account, yen_account, campaign, admin):
+    limited_member = create_member(organization, "member", account_ids=[yen_account.id])
+    create_rule(admin.membership, build_rule_draft(account_ids=[account.id]))
+
+    sync_accounts(account)
+
+    assert fetch_notification_kinds(admin) == ["alert_fired"]
+    assert fetch_notification_kinds(limited_member) == []
 
 
 def test_disabling_rule_clears_alerts(account, campaign, admin):
@@ -172,17 +193,25 @@ def test_renaming_rule_does_not_fire_again(account, campaign, admin):
     commit_rule_update(admin.membership, rule.id, build_rule_draft(name="Renamed"))
 
     [alert] = fetch_findings(admin)
-    assert (alert["rule"]["name"], list_event_kinds(alert["id"])) == ("Renamed", ["finding.fired"])
+    assert alert["rule"]["name"] == "Renamed"
+    assert list_event_kinds(alert["id"]) == ["finding.fired"]
 
 
-def test_preview_lists_accessible_matches_and_stores_nothing(organization, account, yen_account, campaign):
+def test_preview_lists_accessible_matches(organization, account, yen_account, campaign):
     limited_member = create_member(organization, "member", account_ids=[account.id])
     sync_accounts(account, yen_account)
 
     matches = preview_rule(limited_member.membership, build_rule_draft())
 
     assert [(match.campaign.id, match.evidence.value) for match in matches] == [(campaign.id, 4)]
-    assert fetch_findings(limited_member) == []
+
+
+def test_preview_stores_no_alert(account, campaign, member):
+    sync_accounts(account)
+
+    assert preview_rule(member.membership, build_rule_draft())
+
+    assert fetch_findings(member) == []
 
 
 def test_limited_member_lists_only_rules_within_access(organization, account, yen_account, admin):

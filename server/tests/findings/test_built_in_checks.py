@@ -19,7 +19,7 @@ from tests.support.proposal_requests import build_budget_body, post_action, subm
 NO_PURCHASES = {"purchases": 0, "purchase_value": 0}
 
 
-def fetch_evidence(member):
+def fetch_measurements(member):
     names = ("code", "firstDay", "lastDay", "value", "referenceValue")
     return [tuple(finding[name] for name in names) for finding in fetch_findings(member)]
 
@@ -53,7 +53,7 @@ def test_finding_states_its_numbers(graph, account, campaign, member, ages, chan
 
     sync_accounts(account)
 
-    assert fetch_evidence(member) == [expected]
+    assert fetch_measurements(member) == [expected]
 
 
 @pytest.mark.parametrize(
@@ -109,7 +109,7 @@ def test_campaign_without_any_purchase_is_reported_only_for_sales(graph, account
     assert fetch_finding_codes(member) == expected_codes
 
 
-def test_purchase_today_refutes_spend_without_purchases(graph, account, campaign, member):
+def test_purchase_today_rules_out_spend_without_purchases(graph, account, campaign, member):
     set_days(graph, campaign, RECENT_AGES, **NO_PURCHASES)
     set_days(graph, campaign, [0], purchases=1)
 
@@ -141,7 +141,7 @@ def test_no_delivery_names_first_day_without_impressions(graph, account, campaig
 
     sync_accounts(account)
 
-    assert fetch_evidence(member) == [("no_delivery", "2027-01-10", "2027-01-12", 0, 100)]
+    assert fetch_measurements(member) == [("no_delivery", "2027-01-10", "2027-01-12", 0, 100)]
 
 
 def test_no_delivery_stays_open_after_baseline_has_passed(graph, clock, account, campaign, member):
@@ -179,7 +179,9 @@ def test_rejected_ads_counts_only_ads_that_would_deliver(graph, account, campaig
     sync_accounts(account)
 
     [finding] = fetch_findings(member)
-    assert (finding["code"], finding["value"], finding["adName"]) == ("rejected_ads", 2, "Ad B")
+    assert finding["code"] == "rejected_ads"
+    assert finding["value"] == 2
+    assert finding["adName"] == "Ad B"
     assert "Not allowed." in finding["reviewFeedback"]
 
 
@@ -191,4 +193,4 @@ def test_days_follow_account_time_zone(graph, clock, organization, member):
 
     sync_accounts(account)
 
-    assert fetch_evidence(member) == [("spend_without_purchases", "2027-01-09", "2027-01-11", 300, 10)]
+    assert fetch_measurements(member) == [("spend_without_purchases", "2027-01-09", "2027-01-11", 300, 10)]

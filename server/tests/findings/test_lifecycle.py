@@ -38,12 +38,19 @@ def post_suppression(member, finding, day_count=1):
     return member.client.post(f"/findings/{finding['id']}/suppress", json={"dayCount": day_count})
 
 
-def test_finding_fires_once_and_follows_current_numbers(graph, account, campaign, member, finding):
+def test_open_finding_follows_current_numbers(graph, account, campaign, member, finding):
     set_days(graph, campaign, RECENT_AGES, purchase_value=50)
 
     sync_accounts(account)
 
     assert fetch_findings(member) == [finding | {"value": 0.5}]
+
+
+def test_open_finding_does_not_fire_again(graph, account, campaign, finding):
+    set_days(graph, campaign, RECENT_AGES, purchase_value=50)
+
+    sync_accounts(account)
+
     assert list_event_kinds(finding["id"]) == ["finding.fired"]
 
 
@@ -55,13 +62,21 @@ def test_count_stops_at_its_maximum(monkeypatch, graph, account, campaign, membe
 
     page = fetch_finding_page(member)
 
-    assert (len(page["items"]), page["activeCount"]) == (2, 1)
+    assert len(page["items"]) == 2
+    assert page["activeCount"] == 1
 
 
-def test_finding_clears_and_fires_again(graph, account, campaign, member, finding):
+def test_finding_clears_when_condition_ends(graph, account, campaign, member, finding):
+    set_days(graph, campaign, RECENT_AGES)
+
+    sync_accounts(account)
+
+    assert fetch_findings(member) == []
+
+
+def test_cleared_finding_fires_again(graph, account, campaign, finding):
     set_days(graph, campaign, RECENT_AGES)
     sync_accounts(account)
-    assert fetch_findings(member) == []
 
     set_roas_drop(graph, campaign)
     sync_accounts(account)
@@ -111,13 +126,21 @@ def test_unreadable_account_lists_no_findings(graph, account, member, finding):
     assert fetch_findings(member) == []
 
 
-def test_suppression_hides_finding_from_team_until_it_ends(clock, member, approver, finding):
+def test_suppression_hides_finding_from_team(member, approver, finding):
     post_suppression(member, finding)
 
     page = fetch_finding_page(approver)
-    assert (page["items"], page["activeCount"], page["suppressedCount"]) == ([], 0, 1)
+    assert page["items"] == []
+    assert page["activeCount"] == 0
+    assert page["suppressedCount"] == 1
     assert fetch_findings(approver, state="suppressed")[0]["allowedActions"] == ["unsuppress"]
+
+
+def test_finding_returns_when_suppression_ends(clock, member, approver, finding):
+    post_suppression(member, finding)
+
     clock.advance(days=1)
+
     assert fetch_findings(approver) == [finding]
 
 
@@ -129,16 +152,26 @@ def test_suppression_outlasts_clearing(graph, account, campaign, member, finding
     set_roas_drop(graph, campaign)
     sync_accounts(account)
 
-    assert (fetch_finding_codes(member), fetch_finding_codes(member, state="suppressed")) == ([], ["roas_drop"])
+    assert fetch_finding_codes(member) == []
+    assert fetch_finding_codes(member, state="suppressed") == ["roas_drop"]
 
 
-def test_unsuppress_restores_finding_and_is_audited_once(member, finding):
+@pytest.mark.parametrize("request_count", [1, 2])
+def test_unsuppress_restores_finding(member, finding, request_count):
+    post_suppression(member, finding)
+
+    for _ in range(request_count):
+        member.client.post(f"/findings/{finding['id']}/unsuppress")
+
+    assert fetch_findings(member) == [finding]
+
+
+def test_repeated_unsuppress_is_audited_once(member, finding):
     post_suppression(member, finding)
 
     for _ in range(2):
         member.client.post(f"/findings/{finding['id']}/unsuppress")
 
-    assert fetch_findings(member) == [finding]
     assert list_event_kinds(finding["id"]) == ["finding.fired", "finding.suppressed", "finding.unsuppressed"]
 
 
@@ -160,7 +193,13 @@ def test_member_without_propose_permission_has_no_action(organization, finding):
 
     [listed] = fetch_findings(viewer)
 
-    assert (listed["allowedActions"], listed["suggestedChange"]) == ([], None)
+    assert listed["allowedActions"] == []
+    assert listed["suggestedChange"] is None
+
+
+def test_member_without_propose_permission_cannot_suppress(organization, finding):
+    viewer = create_member(organization, "member", perms=[])
+
     assert post_suppression(viewer, finding).status_code == 403
 
 
@@ -169,7 +208,8 @@ def test_open_proposal_replaces_suggested_change(campaign, member, finding):
 
     [listed] = fetch_findings(member)
 
-    assert (listed["openProposalId"], listed["suggestedChange"]) == (proposal_id, None)
+    assert listed["openProposalId"] == proposal_id
+    assert listed["suggestedChange"] is None
 
 
 @pytest.mark.parametrize(

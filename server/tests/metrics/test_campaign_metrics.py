@@ -63,8 +63,9 @@ def test_money_sort_lists_one_currency(graph, organization, account, member, sor
     create_account(graph, organization)
     create_campaign(graph, account, "$")
     create_campaign(graph, yen_account, "¥")
-    queries = [{}, {"currency": "JPY"}, {"accountId": yen_account.id}]
-    assert [list_names(member, sort=sort, **query) for query in queries] == ["$", "¥", "¥"]
+    assert list_names(member, sort=sort) == "$"
+    assert list_names(member, sort=sort, currency="JPY") == "¥"
+    assert list_names(member, sort=sort, accountId=yen_account.id) == "¥"
 
 
 @pytest.mark.usefixtures("ranked_campaigns")
@@ -90,7 +91,8 @@ def test_report_compares_the_campaign_with_its_previous_week(graph, account, cam
     set_daily_insights(graph, campaign.external_id, [8, 14, 15], spend=4)
     sync_accounts(account)
     report = fetch_json(member, f"/campaigns/{campaign.id}/metrics")
-    assert (report["totals"]["spend"], report["comparison"]["previous"]["spend"]) == (12, 8)
+    assert report["totals"]["spend"] == 12
+    assert report["comparison"]["previous"]["spend"] == 8
 
 
 def test_report_marks_the_local_day_of_an_applied_change(graph, clock, organization, owner):

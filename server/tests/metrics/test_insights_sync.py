@@ -1,6 +1,8 @@
 import json
 from datetime import date
 
+import pytest
+
 from countersign.metrics.periods import DayRange
 from countersign.sync.insights import list_due_ranges
 from tests.support.ad_factories import create_account
@@ -52,10 +54,11 @@ def test_first_sync_after_midnight_reads_the_restatement_window(graph, clock, ac
 def test_sync_after_an_outage_reads_the_days_that_could_be_restated_at_its_start():
     read_days = {day: get_past_day(40) for day in DayRange(get_past_day(89), get_past_day(40)).list_days()}
     ranges = list_due_ranges(TODAY, read_days)
-    assert (ranges[0].last_day, ranges[-1].first_day) == (TODAY, get_past_day(68))
+    assert ranges[0].last_day == TODAY
+    assert ranges[-1].first_day == get_past_day(68)
 
 
-def test_routine_sync_of_100_campaigns_and_500_ads_takes_at_most_12_requests(graph, clock, account, member):
+def test_routine_sync_reads_500_ads_in_100_campaigns_with_at_most_12_requests(graph, clock, account, member):
     ad_ids = []
     for _ in range(100):
         ad_set = graph.add_ad_set(graph.add_campaign(account.external_id).id)
@@ -72,7 +75,8 @@ def test_purchase_reported_under_several_action_types_counts_once(graph, account
     set_daily_insights(graph, campaign.external_id, [1], spend=10, purchases=2, purchase_value=50)
     sync_accounts(account)
     totals = fetch_summary(member)["totals"]
-    assert (totals["purchases"], totals["purchaseValue"]) == (2, 50)
+    assert totals["purchases"] == 2
+    assert totals["purchaseValue"] == 50
 
 
 def test_each_day_holds_only_its_own_spend(graph, account, campaign, member):
@@ -86,7 +90,9 @@ def test_totals_include_a_campaign_deleted_before_the_first_sync(graph, account,
     set_daily_insights(graph, graph.add_campaign(account.external_id, "Gone", status="DELETED").id, [2], spend=40)
     sync_accounts(account)
     [item] = fetch_campaigns(member, status="DELETED")["items"]
-    assert (item["name"], item["metrics"]["spend"], fetch_summary(member)["totals"]["spend"]) == ("Gone", 40, 40)
+    assert item["name"] == "Gone"
+    assert item["metrics"]["spend"] == 40
+    assert fetch_summary(member)["totals"]["spend"] == 40
 
 
 def test_campaign_deleted_between_syncs_keeps_its_spend(graph, clock, account, campaign, member):
@@ -94,7 +100,8 @@ def test_campaign_deleted_between_syncs_keeps_its_spend(graph, clock, account, c
     sync_accounts(account)
     graph.edit_object(campaign.external_id, status="DELETED")
     record_next_sync(graph, clock, account, minutes=15)
-    assert (fetch_campaigns(member)["items"], fetch_summary(member)["totals"]["spend"]) == ([], 40)
+    assert fetch_campaigns(member)["items"] == []
+    assert fetch_summary(member)["totals"]["spend"] == 40
 
 
 def test_refused_page_is_reread_smaller_without_lost_or_repeated_rows(graph, account, campaign, member):
@@ -130,17 +137,24 @@ def test_row_that_meta_withdraws_is_removed(graph, clock, account, campaign, mem
     assert fetch_summary(member)["totals"]["spend"] == 10
 
 
-def test_stopped_backfill_reports_progress_and_missing_days(graph, account, campaign, member):
+@pytest.fixture
+def stopped_backfill(graph, account):
     graph.add_fault(path="*/insights", error="rate_limited", skip_count=2)
     sync_accounts(account)
-    summary = fetch_summary(member, "30d")
-    assert round(summary["coverage"]["backfillProgress"] * 90) == 8
-    assert [point["spend"] for point in summary["trend"]] == [None] * 23 + [0] * 7
 
 
+@pytest.mark.usefixtures("campaign", "stopped_backfill")
+def test_stopped_backfill_reports_its_progress(member):
+    assert round(fetch_summary(member, "30d")["coverage"]["backfillProgress"] * 90) == 8
+
+
+@pytest.mark.usefixtures("campaign", "stopped_backfill")
+def test_stopped_backfill_reports_unread_days_as_missing(member):
+    assert [point["spend"] for point in fetch_summary(member, "30d")["trend"]] == [None] * 23 + [0] * 7
+
+
+@pytest.mark.usefixtures("stopped_backfill")
 def test_stopped_backfill_resumes_without_rereading_old_days(graph, clock, account, member):
-    graph.add_fault(path="*/insights", error="rate_limited", skip_count=2)
-    sync_accounts(account)
     record_next_sync(graph, clock, account, minutes=15)
     assert get_past_day(5) not in list_requested_days(graph)
     assert fetch_summary(member)["coverage"]["backfillProgress"] is None
@@ -152,7 +166,8 @@ def test_failing_account_does_not_stop_another(graph, organization, account, cam
     set_daily_insights(graph, campaign.external_id, [1], spend=10)
     sync_accounts(failing_account, account)
     summary = fetch_summary(member)
-    assert (summary["totals"]["spend"], summary["coverage"]["coveredAccountCount"]) == (10, 1)
+    assert summary["totals"]["spend"] == 10
+    assert summary["coverage"]["coveredAccountCount"] == 1
 
 
 def test_ad_spend_is_summed_over_the_period(graph, account, campaign, member):

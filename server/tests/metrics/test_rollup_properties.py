@@ -72,7 +72,7 @@ def assert_rollups_match(member, campaigns, rows_by_day, today):
 @seed(2027)
 @settings(max_examples=25, deadline=None, database=None, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(start_time=st.sampled_from(START_TIMES), steps=st.lists(steps, min_size=2, max_size=3))
-def test_rollups_equal_sums_of_rows_across_restatements_midnight_and_clock_changes(graph, clock, start_time, steps):
+def test_rollups_equal_sums_of_rows_after_any_sequence_of_reads(graph, clock, start_time, steps):
     clock.now, zone = start_time.astimezone(UTC), start_time.tzinfo
     organization = create_organization()
     member = create_member(organization, "member")
