@@ -3,10 +3,9 @@
 import logging
 import os
 import signal
-import subprocess
 import sys
-from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager
+from collections.abc import Sequence
+from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from threading import Event
@@ -14,19 +13,18 @@ from threading import Event
 import flask_migrate
 from flask import Flask
 
-from countersign.core.tasks import DEFAULT_QUEUE, TASK_PATTERNS_BY_QUEUE
 from dev.application import API_PORT, FAKE_GRAPH_API_PORT, create_dev_app
 from dev.graph_state import load_cached_objects
 from dev.mail_inbox import MailInbox
 from dev.prerequisites import create_missing_database, require_free_port, require_redis
+from dev.process_commands import STANDALONE_WORKER_OPTIONS, build_web_command, build_worker_command, list_queues_except
+from dev.processes import ManagedProcess, ProcessExitedError
 from dev.seed import SeedClock, is_database_empty, seed_database
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 
-SERVER_DIRECTORY = Path(__file__).parent.parent
 POLL_INTERVAL_SECONDS = 0.2
-STOP_TIMEOUT_SECONDS = 10
 PROPOSAL_QUEUES = ("proposals", "batches")
-OTHER_QUEUES = [queue for queue in (DEFAULT_QUEUE, *TASK_PATTERNS_BY_QUEUE) if queue not in PROPOSAL_QUEUES]
+WORKER_CONCURRENCY = 4
 
 logger = logging.getLogger("dev")
 
@@ -52,21 +50,14 @@ def run_servers() -> None:
         graph_server = stack.enter_context(FakeGraphServer(graph, FAKE_GRAPH_API_PORT))
         prepare_database(create_dev_app(inbox.smtp_port, clock), graph, clock)
 
-        environment = {"SMTP_PORT": str(inbox.smtp_port), "MAIL_INBOX_PATH": str(inbox.path)}
-        commands = {
-            "The Celery worker for proposals": build_worker_command(
-                ",".join(PROPOSAL_QUEUES), "--beat", f"--schedule={state_directory / 'schedule'}"
-            ),
-            "The default Celery worker": build_worker_command(",".join(OTHER_QUEUES)),
-            "gunicorn": build_api_command(),
-        }
-        processes = {name: stack.enter_context(run_module(command, environment)) for name, command in commands.items()}
+        environment = os.environ | {"SMTP_PORT": str(inbox.smtp_port), "MAIL_INBOX_PATH": str(inbox.path)}
+        processes = [
+            stack.enter_context(ManagedProcess(name, command, env=environment))
+            for name, command in build_commands(state_directory / "schedule").items()
+        ]
         logger.info("API: http://localhost:%d  FakeGraphApi: %s", API_PORT, graph_server.base_url)
         logger.info("Sign in with a user from dev/logins.json. Mail is printed here.")
-        while not stop_requested.wait(POLL_INTERVAL_SECONDS):
-            for name, process in processes.items():
-                if process.poll() is not None and not stop_requested.is_set():
-                    sys.exit(f"{name} exited with status {process.returncode}")
+        wait_for_stop_request(stop_requested, processes)
 
 
 def prepare_database(app: Flask, graph: FakeGraphApi, clock: SeedClock) -> None:
@@ -78,33 +69,34 @@ def prepare_database(app: Flask, graph: FakeGraphApi, clock: SeedClock) -> None:
         load_cached_objects(graph)
 
 
-def build_worker_command(queues: str, *options: str) -> list[str]:
-    return [
-        *("celery", "--app=dev.worker:celery", "--quiet", "worker"),
-        *("--pool=threads", "--concurrency=4", "--without-gossip", "--without-mingle", "--without-heartbeat"),
-        *(f"--queues={queues}", f"--hostname={queues.replace(',', '-')}@%h", *options),
-    ]
+def build_commands(schedule_path: Path) -> dict[str, list[str]]:
+    """The API has two processes, as in production, and listens on every interface so that a phone can connect."""
+    return {
+        "The Celery worker for proposals": build_dev_worker_command(
+            PROPOSAL_QUEUES, "--beat", f"--schedule={schedule_path}"
+        ),
+        "The default Celery worker": build_dev_worker_command(list_queues_except(PROPOSAL_QUEUES)),
+        "gunicorn": build_web_command(
+            f"0.0.0.0:{API_PORT}", "--workers=2", "--graceful-timeout=1", "--log-level=warning", "dev.wsgi:app"
+        ),
+    }
 
 
-def build_api_command() -> list[str]:
-    """Two processes, as in production, on every interface so that a phone on the local network can connect."""
-    return [
-        *("gunicorn", "dev.wsgi:app", "--workers=2", f"--bind=0.0.0.0:{API_PORT}"),
-        *("--graceful-timeout=1", "--log-level=warning"),
-    ]
+def build_dev_worker_command(queues: Sequence[str], *options: str) -> list[str]:
+    options = ("--pool=threads", *STANDALONE_WORKER_OPTIONS, *options)
+    return build_worker_command(queues, WORKER_CONCURRENCY, *options, app="dev.worker:celery", is_quiet=True)
 
 
-@contextmanager
-def run_module(command: list[str], environment: dict[str, str]) -> Iterator[subprocess.Popen[bytes]]:
-    process = subprocess.Popen([sys.executable, "-m", *command], cwd=SERVER_DIRECTORY, env=os.environ | environment)
+def wait_for_stop_request(stop_requested: Event, processes: Sequence[ManagedProcess]) -> None:
+    """Exit with a message if one of processes ends first."""
     try:
-        yield process
-    finally:
-        process.terminate()
-        try:
-            process.wait(STOP_TIMEOUT_SECONDS)
-        except subprocess.TimeoutExpired:
-            process.kill()
+        while not stop_requested.wait(POLL_INTERVAL_SECONDS):
+            for process in processes:
+                process.require_running()
+    except ProcessExitedError as error:
+        # Ctrl-C also reaches the children, which may exit before this process handles it.
+        if not stop_requested.is_set():
+            sys.exit(str(error))
 
 
 if __name__ == "__main__":

@@ -2,7 +2,6 @@
 
 import json
 import logging
-import socket
 from email import message_from_bytes, policy
 from ipaddress import ip_address
 from pathlib import Path
@@ -11,6 +10,8 @@ from typing import Self
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 from flask import Flask, abort, request
+
+from dev.processes import LOOPBACK_ADDRESS, find_free_port
 
 logger = logging.getLogger(__name__)
 
@@ -21,9 +22,8 @@ class MailInbox:
     def __init__(self, path: Path) -> None:
         self.path = path
         path.touch()
-        with socket.create_server(("127.0.0.1", 0)) as probe:
-            self.smtp_port: int = probe.getsockname()[1]
-        self._controller = Controller(self, hostname="127.0.0.1", port=self.smtp_port, server_hostname="localhost")
+        self.smtp_port = find_free_port()
+        self._controller = Controller(self, hostname=LOOPBACK_ADDRESS, port=self.smtp_port, server_hostname="localhost")
 
     def __enter__(self) -> Self:
         self._controller.start()

@@ -92,22 +92,20 @@ class FaultInjector:
 
     def _restart_redis(self, redis, _random):
         with self._hold_requests("POST", BATCH_PATH, 1):
-            redis.kill()
+            redis.stop()
             time.sleep(HOLD_SECONDS)
         time.sleep(REDIS_OUTAGE_SECONDS)
         redis.start()
-        redis.wait_until_ready()
 
     def _restart_postgresql(self, postgresql, random):
         """The held write is answered either during the outage, or after it, when its process has lost its locks."""
         is_answered_after_outage = random.random() < 0.5
         with self._hold_requests("POST", CHANGE_PATH, 3) as release:
             started_at = get_current_time()
-            postgresql.kill()
+            postgresql.stop()
             if not is_answered_after_outage:
                 release.set()
             postgresql.start()
-            postgresql.wait_until_ready()
             self._journal.database_outages.append(Period(started_at, get_current_time()))
 
     def _toggle_stop(self, method, request_count, _random):
@@ -118,9 +116,8 @@ class FaultInjector:
 
     def _restart_during_requests(self, process, method, path, request_count):
         with self._hold_requests(method, path, request_count):
-            process.kill()
+            process.stop()
         process.start()
-        process.wait_until_ready()
 
     @contextmanager
     def _hold_requests(self, method, path, request_count):

@@ -5,9 +5,9 @@ from itertools import count
 from random import Random
 from threading import Event
 
+from dev.processes import wait_until
 from tests.faults.injection import FaultInjector
 from tests.faults.journal import Journal, JournalingClient
-from tests.faults.processes import wait_until
 from tests.faults.scenarios import OUTSIDE_EDIT, SCENARIO_COUNTS
 from tests.faults.team import Team
 
@@ -42,9 +42,10 @@ class Workload:
             clients = [executor.submit(self._run_scenarios) for _ in range(CLIENT_COUNT)]
             injectors = [executor.submit(self._inject_faults, group) for group in self._fault_groups]
             try:
-                if not wait_until(lambda: self._check_completion(clients, injectors), timeout_seconds):
-                    created_count = len(self.journal.created_ids)
-                    raise TimeoutError(f"The workload had created {created_count} proposals after {timeout_seconds} s")
+                wait_until(lambda: self._check_completion(clients, injectors), "the workload", timeout_seconds)
+            except TimeoutError as error:
+                error.add_note(f"The workload had created {len(self.journal.created_ids)} proposals")
+                raise
             finally:
                 self._is_cancelled.set()
 

@@ -3,15 +3,14 @@ from datetime import UTC, datetime
 import pytest
 
 from countersign.core.runtime import get_settings
-from tests.support.processes import RedisServer, build_environment
+from dev.process_commands import build_environment
+from dev.processes import RedisServer
 
 
 @pytest.fixture
 def redis_url():
-    server = RedisServer()
-    server.start()
-    yield server.url
-    server.stop()
+    with RedisServer() as server:
+        yield server.url
 
 
 @pytest.fixture
