@@ -1,21 +1,35 @@
 """The application of the development API and worker."""
 
+import logging
 import os
 from collections.abc import Callable
 from datetime import datetime
+from uuid import UUID
 
 from flask import Flask
 
 from countersign.app import create_app
 from countersign.core.adapters import Adapters
+from countersign.core.database import JsonObject
 from countersign.core.redis_relay import RedisSocketRelay
 from countersign.core.smtp_mailer import SmtpMailer
+from countersign.notifications.push import SocketPushSender
 from dev.demo_model.model import DemoModel
 from dev.environment import create_dev_settings
-from dev.push_sender import LoggingPushSender
 
 API_PORT = int(os.environ.get("API_PORT", "8000"))
 FAKE_GRAPH_API_PORT = int(os.environ.get("FAKE_GRAPH_API_PORT", "8001"))
+
+logger = logging.getLogger(__name__)
+logger.setLevel(logging.INFO)
+
+
+class LoggingPushSender(SocketPushSender):
+    """Logs each push. It also sends it, so that the development app displays it."""
+
+    def send(self, user_id: UUID, kind: str, payload: JsonObject) -> None:
+        logger.info("Push to user_id=%s: kind=%s payload=%s", user_id, kind, payload)
+        super().send(user_id, kind, payload)
 
 
 def create_dev_app(smtp_port: int, clock: Callable[[], datetime]) -> Flask:

@@ -26,19 +26,19 @@ def load_cached_objects(graph: FakeGraphApi) -> None:
         fill_agency(graph)
         graph.load_initial_data = load_data
         for campaign in campaigns:
-            _load_object(graph, campaign, external_ids[campaign.ad_account_id], graph.add_campaign)
+            load_object(graph, campaign, external_ids[campaign.ad_account_id], graph.add_campaign)
         for ad_set in ad_sets:
-            _load_object(graph, ad_set, external_ids[ad_set.campaign_id], graph.add_ad_set)
+            load_object(graph, ad_set, external_ids[ad_set.campaign_id], graph.add_ad_set)
         for ad in ads:
-            _load_object(graph, ad, external_ids[ad.ad_set_id], graph.add_ad)
-        _skip_used_ids(graph, [*campaigns, *ad_sets, *ads])
+            load_object(graph, ad, external_ids[ad.ad_set_id], graph.add_ad)
+        skip_used_ids(graph, [*campaigns, *ad_sets, *ads])
 
     with graph.lock:
         graph.reset()
         load_data(graph)
 
 
-def _load_object(
+def load_object(
     graph: FakeGraphApi, row: Campaign | AdSet | Ad, parent_id: str, add_record: Callable[..., object]
 ) -> None:
     if graph.find_node(parent_id) is None:
@@ -57,7 +57,7 @@ def _load_object(
         setattr(record, name, value)
 
 
-def _skip_used_ids(graph: FakeGraphApi, rows: Sequence[Campaign | AdSet | Ad]) -> None:
+def skip_used_ids(graph: FakeGraphApi, rows: Sequence[Campaign | AdSet | Ad]) -> None:
     """Advance the id sequence past the objects that applies created in an earlier run."""
     last_id = max((int(row.external_id) for row in rows if graph.find_ad_object(row.external_id)), default=0)
     while int(graph.generate_id()) < last_id:

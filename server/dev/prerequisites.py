@@ -18,7 +18,7 @@ def require_redis() -> None:
         with Redis.from_url(REDIS_URL, socket_connect_timeout=REDIS_TIMEOUT_SECONDS) as client:
             client.ping()
     except (RedisError, ValueError) as error:
-        sys.exit(f"Redis is not available: start it or set REDIS_URL ({_get_first_line(error)})")
+        sys.exit(f"Redis is not available: start it or set REDIS_URL ({get_first_line(error)})")
 
 
 def require_free_port(variable_name: str, port: int) -> None:
@@ -35,10 +35,10 @@ def create_missing_database() -> None:
             if connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount == 0:
                 connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
     except psycopg.OperationalError as error:
-        sys.exit(f"PostgreSQL is not available: start it or set DATABASE_URL ({_get_first_line(error)})")
+        sys.exit(f"PostgreSQL is not available: start it or set DATABASE_URL ({get_first_line(error)})")
     except psycopg.Error as error:
-        sys.exit(f"PostgreSQL could not create the database {name!r} of DATABASE_URL ({_get_first_line(error)})")
+        sys.exit(f"PostgreSQL could not create the database {name!r} of DATABASE_URL ({get_first_line(error)})")
 
 
-def _get_first_line(error: Exception) -> str:
+def get_first_line(error: Exception) -> str:
     return str(error).partition("\n")[0]

@@ -5,25 +5,25 @@ import unicodedata
 from datetime import UTC, datetime, timedelta
 
 from countersign.meta_api.currencies import get_currency_offset
-from dev.agency.catalog import ACCOUNT_PROFILES
+from dev.agency.catalog import AD_ACCOUNT_PROFILES
 from dev.agency.delivery import CampaignDelivery
-from dev.agency.profiles import AccountProfile, Anomaly, BudgetType, CampaignProfile
+from dev.agency.profiles import AdAccountProfile, Anomaly, BudgetType, CampaignProfile
 from tests.fakes.graph_api import FakeGraphApi
-from tests.fakes.graph_api.records import Account, Campaign
+from tests.fakes.graph_api.records import AdAccount, Campaign
 
 BUSINESS_ID = "410275583920164"
 BUSINESS_NAME = "Harborlight Media"
 
 # Constant, like the ids, so that restarting the fake does not make stored proposals out of date.
-_UPDATED_TIME = datetime(2026, 9, 1, 9, 30, tzinfo=UTC)
-_LIFETIME_DAY_COUNT = 60
-_AD_NAMES = (("Product video 15s", "Bestsellers carousel"), ("Customer review", "Lifestyle photo"))
-_AD_SET_BUDGET_PERCENTS = (60, 40)
-_REVIEW_FEEDBACK = {"Health and wellness": "Ads can't show before-and-after images to promote a cosmetic product."}
+UPDATED_TIME = datetime(2026, 9, 1, 9, 30, tzinfo=UTC)
+LIFETIME_DAY_COUNT = 60
+AD_NAMES = (("Product video 15s", "Bestsellers carousel"), ("Customer review", "Lifestyle photo"))
+AD_SET_BUDGET_PERCENTS = (60, 40)
+REVIEW_FEEDBACK = {"Health and wellness": "Ads can't show before-and-after images to promote a cosmetic product."}
 
 
 def fill_agency(graph: FakeGraphApi) -> None:
-    """Add the business, its accounts and 90 days of insights, which keep accruing with `graph.clock`.
+    """Add the business, its ad accounts and 90 days of insights, which keep accruing with `graph.clock`.
 
     `POST /control/reset` then restores this data.
     """
@@ -31,11 +31,11 @@ def fill_agency(graph: FakeGraphApi) -> None:
         now = graph.clock()
         graph.add_business(BUSINESS_NAME, external_id=BUSINESS_ID)
         deliveries = []
-        for account_profile in ACCOUNT_PROFILES:
-            account = _add_account(graph, account_profile)
+        for account_profile in AD_ACCOUNT_PROFILES:
+            account = add_account(graph, account_profile)
             for profile in account_profile.campaigns:
-                campaign = _add_campaign(graph, account, profile, now)
-                _add_ad_sets(graph, campaign, profile, account_profile.audiences)
+                campaign = add_campaign(graph, account, profile, now)
+                add_ad_sets(graph, campaign, profile, account_profile.audiences)
                 delivery = CampaignDelivery(campaign, profile, account_profile, now)
                 delivery.record_history()
                 deliveries.append(delivery)
@@ -49,7 +49,7 @@ def fill_agency(graph: FakeGraphApi) -> None:
         graph.load_initial_data = fill_agency
 
 
-def _add_account(graph: FakeGraphApi, profile: AccountProfile) -> Account:
+def add_account(graph: FakeGraphApi, profile: AdAccountProfile) -> AdAccount:
     account = graph.add_account(
         BUSINESS_ID,
         profile.name,
@@ -65,28 +65,28 @@ def _add_account(graph: FakeGraphApi, profile: AccountProfile) -> Account:
     return account
 
 
-def _add_campaign(graph: FakeGraphApi, account: Account, profile: CampaignProfile, now: datetime) -> Campaign:
+def add_campaign(graph: FakeGraphApi, account: AdAccount, profile: CampaignProfile, now: datetime) -> Campaign:
     campaign = graph.add_campaign(
-        account.id, profile.name, status=profile.status, objective=profile.objective, updated_time=_UPDATED_TIME
+        account.id, profile.name, status=profile.status, objective=profile.objective, updated_time=UPDATED_TIME
     )
     daily_amount_minor = profile.daily_amount * get_currency_offset(account.currency)
     if profile.budget_type is BudgetType.CAMPAIGN_DAILY:
         campaign.daily_budget = daily_amount_minor
     elif profile.budget_type is BudgetType.LIFETIME:
-        campaign.lifetime_budget = daily_amount_minor * _LIFETIME_DAY_COUNT
-        remaining_time = timedelta(days=_LIFETIME_DAY_COUNT - profile.started_days_ago)
+        campaign.lifetime_budget = daily_amount_minor * LIFETIME_DAY_COUNT
+        remaining_time = timedelta(days=LIFETIME_DAY_COUNT - profile.started_days_ago)
         campaign.stop_time = now.replace(hour=12, minute=0, second=0, microsecond=0) + remaining_time
     return campaign
 
 
-def _add_ad_sets(graph: FakeGraphApi, campaign: Campaign, profile: CampaignProfile, audiences: tuple[str, str]) -> None:
+def add_ad_sets(graph: FakeGraphApi, campaign: Campaign, profile: CampaignProfile, audiences: tuple[str, str]) -> None:
     daily_amount_minor = profile.daily_amount * get_currency_offset(campaign.account.currency)
-    for audience, ad_names, percent in zip(audiences, _AD_NAMES, _AD_SET_BUDGET_PERCENTS, strict=True):
-        ad_set = graph.add_ad_set(campaign.id, audience, end_time=campaign.stop_time, updated_time=_UPDATED_TIME)
+    for audience, ad_names, percent in zip(audiences, AD_NAMES, AD_SET_BUDGET_PERCENTS, strict=True):
+        ad_set = graph.add_ad_set(campaign.id, audience, end_time=campaign.stop_time, updated_time=UPDATED_TIME)
         if profile.budget_type is BudgetType.AD_SET_DAILY:
             ad_set.daily_budget = daily_amount_minor * percent // 100
         for ad_name in ad_names:
-            graph.add_ad(ad_set.id, ad_name, updated_time=_UPDATED_TIME)
+            graph.add_ad(ad_set.id, ad_name, updated_time=UPDATED_TIME)
     if profile.anomaly is Anomaly.REJECTED_AD:
         ad_set_id = campaign.ad_sets[0].id
-        graph.add_ad(ad_set_id, "Four-week results", review_feedback=_REVIEW_FEEDBACK, updated_time=_UPDATED_TIME)
+        graph.add_ad(ad_set_id, "Four-week results", review_feedback=REVIEW_FEEDBACK, updated_time=UPDATED_TIME)

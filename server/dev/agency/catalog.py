@@ -1,12 +1,12 @@
 """The agency's clients. Every name is invented."""
 
-from dev.agency.profiles import AccountProfile, Anomaly, BudgetType, CampaignProfile
+from dev.agency.profiles import AdAccountProfile, Anomaly, BudgetType, CampaignProfile
 
-_AD_SETS, _LIFETIME = BudgetType.AD_SET_DAILY, BudgetType.LIFETIME
-_TRAFFIC = "OUTCOME_TRAFFIC"
+AD_SETS, LIFETIME = BudgetType.AD_SET_DAILY, BudgetType.LIFETIME
+TRAFFIC = "OUTCOME_TRAFFIC"
 
-ACCOUNT_PROFILES = (
-    AccountProfile(
+AD_ACCOUNT_PROFILES = (
+    AdAccountProfile(
         name="Alder & Pine Outdoor",
         currency="USD",
         timezone_name="America/Denver",
@@ -20,15 +20,15 @@ ACCOUNT_PROFILES = (
             CampaignProfile("Cart Abandoners | 14 Days", 240, 6.8),
             CampaignProfile("Trail Runners | Launch", 420, 2.9, anomaly=Anomaly.NO_PURCHASES, started_days_ago=24),
             CampaignProfile("Full Catalog | Advantage+", 1200, 4.1),
-            CampaignProfile("Merino Base Layers", 360, 3.1, _AD_SETS),
-            CampaignProfile("End of Season Clearance", 500, 4.6, _LIFETIME, started_days_ago=16),
-            CampaignProfile("Field Notes Blog | Traffic", 120, 1.6, objective=_TRAFFIC),
+            CampaignProfile("Merino Base Layers", 360, 3.1, AD_SETS),
+            CampaignProfile("End of Season Clearance", 500, 4.6, LIFETIME, started_days_ago=16),
+            CampaignProfile("Field Notes Blog | Traffic", 120, 1.6, objective=TRAFFIC),
             CampaignProfile("Gift Guide", 600, 3.8, status="PAUSED", stopped_days_ago=17),
-            CampaignProfile("Tents | Creator Test", 180, 1.4, _AD_SETS, status="PAUSED", stopped_days_ago=5),
+            CampaignProfile("Tents | Creator Test", 180, 1.4, AD_SETS, status="PAUSED", stopped_days_ago=5),
             CampaignProfile("Members' Week", 900, 5.2, status="ARCHIVED", started_days_ago=52, stopped_days_ago=41),
         ),
     ),
-    AccountProfile(
+    AdAccountProfile(
         name="Lumeva Skincare",
         currency="USD",
         timezone_name="America/New_York",
@@ -41,13 +41,13 @@ ACCOUNT_PROFILES = (
             CampaignProfile("Starter Kit | Creator Videos", 540, 2.7),
             CampaignProfile("Replenishment | 60 Days", 150, 7.4),
             CampaignProfile("Night Cream | Before and After", 260, 2.4, anomaly=Anomaly.REJECTED_AD),
-            CampaignProfile("Subscribe and Save", 300, 3.0, _AD_SETS),
-            CampaignProfile("Skin Quiz | Traffic", 110, 1.8, objective=_TRAFFIC),
-            CampaignProfile("Travel Minis | Limited Run", 200, 3.6, _LIFETIME, started_days_ago=21),
+            CampaignProfile("Subscribe and Save", 300, 3.0, AD_SETS),
+            CampaignProfile("Skin Quiz | Traffic", 110, 1.8, objective=TRAFFIC),
+            CampaignProfile("Travel Minis | Limited Run", 200, 3.6, LIFETIME, started_days_ago=21),
             CampaignProfile("Mineral SPF 50", 280, 2.1, status="PAUSED", stopped_days_ago=33),
         ),
     ),
-    AccountProfile(
+    AdAccountProfile(
         name="Tidewater Coffee Roasters",
         currency="USD",
         timezone_name="America/Los_Angeles",
@@ -61,12 +61,12 @@ ACCOUNT_PROFILES = (
             CampaignProfile("Single Origin | Huila", 140, 3.2, started_days_ago=38),
             CampaignProfile("Brew Gear Bundles", 450, 2.8, anomaly=Anomaly.SPEND_SPIKE),
             CampaignProfile("Lapsed Subscribers", 80, 5.5),
-            CampaignProfile("Office Plans", 160, 2.3, _AD_SETS),
+            CampaignProfile("Office Plans", 160, 2.3, AD_SETS),
             CampaignProfile("Decaf Sampler", 50, 4.2),
             CampaignProfile("Cold Brew Concentrate", 120, 1.9, status="PAUSED", stopped_days_ago=26),
         ),
     ),
-    AccountProfile(
+    AdAccountProfile(
         name="Möbelwerk Lindau",
         currency="EUR",
         timezone_name="Europe/Berlin",
@@ -76,16 +76,16 @@ ACCOUNT_PROFILES = (
         audiences=("DACH 30-60", "Recently moved"),
         campaigns=(
             CampaignProfile("Oak Dining Tables | DACH", 640, 5.1),
-            CampaignProfile("Home Office | Prospecting", 480, 4.3, _AD_SETS),
+            CampaignProfile("Home Office | Prospecting", 480, 4.3, AD_SETS),
             CampaignProfile("Viewed Products | 30 Days", 220, 8.9),
             CampaignProfile("Modular Sofa | Launch", 560, 3.7, started_days_ago=29),
-            CampaignProfile("Showroom München", 190, 3.9, anomaly=Anomaly.NO_DELIVERY, objective=_TRAFFIC),
-            CampaignProfile("Warehouse Sale", 400, 6.0, _LIFETIME, started_days_ago=9),
+            CampaignProfile("Showroom München", 190, 3.9, anomaly=Anomaly.NO_DELIVERY, objective=TRAFFIC),
+            CampaignProfile("Warehouse Sale", 400, 6.0, LIFETIME, started_days_ago=9),
             CampaignProfile("Lighting | Catalog", 260, 4.4),
             CampaignProfile("Garden Furniture", 350, 2.5, status="PAUSED", stopped_days_ago=58),
         ),
     ),
-    AccountProfile(
+    AdAccountProfile(
         name="Fenwick & Vale Books",
         currency="GBP",
         timezone_name="Europe/London",
@@ -96,14 +96,14 @@ ACCOUNT_PROFILES = (
         campaigns=(
             CampaignProfile("Book of the Month Club", 210, 3.0),
             CampaignProfile("Signed First Editions", 130, 4.9),
-            CampaignProfile("Children's Boxes", 160, 2.8, _AD_SETS),
+            CampaignProfile("Children's Boxes", 160, 2.8, AD_SETS),
             CampaignProfile("Basket Reminders", 45, 7.1),
-            CampaignProfile("Author Evenings | Tickets", 70, 2.2, _LIFETIME, started_days_ago=19),
+            CampaignProfile("Author Evenings | Tickets", 70, 2.2, LIFETIME, started_days_ago=19),
             CampaignProfile("Crime Fiction Bundles", 95, 2.6),
             CampaignProfile("Gift Subscriptions", 240, 4.0, status="PAUSED", stopped_days_ago=18),
         ),
     ),
-    AccountProfile(
+    AdAccountProfile(
         name="Komorebi Tea",
         currency="JPY",
         timezone_name="Asia/Tokyo",
@@ -114,14 +114,14 @@ ACCOUNT_PROFILES = (
         campaigns=(
             CampaignProfile("Ceremonial Matcha | Prospecting", 48000, 3.5),
             CampaignProfile("Hojicha Latte Kit", 26000, 2.9),
-            CampaignProfile("Monthly Tea Box", 32000, 3.1, _AD_SETS),
+            CampaignProfile("Monthly Tea Box", 32000, 3.1, AD_SETS),
             CampaignProfile("Teaware | Retargeting", 9000, 6.2),
-            CampaignProfile("Seasonal Gift Sets", 30000, 4.4, _LIFETIME, started_days_ago=27),
-            CampaignProfile("Brewing Guides | Traffic", 8000, 1.9, objective=_TRAFFIC),
+            CampaignProfile("Seasonal Gift Sets", 30000, 4.4, LIFETIME, started_days_ago=27),
+            CampaignProfile("Brewing Guides | Traffic", 8000, 1.9, objective=TRAFFIC),
             CampaignProfile("Cold Brew Sencha", 15000, 2.0, status="PAUSED", stopped_days_ago=47),
         ),
     ),
-    AccountProfile(
+    AdAccountProfile(
         name="Dunapart Kerékpár",
         currency="HUF",
         timezone_name="Europe/Budapest",
@@ -131,15 +131,15 @@ ACCOUNT_PROFILES = (
         audiences=("Budapest commuters", "Cycling interests"),
         campaigns=(
             CampaignProfile("City Bikes | Prospecting", 85000, 4.2),
-            CampaignProfile("E-bike Test Rides", 60000, 3.3, _AD_SETS),
+            CampaignProfile("E-bike Test Rides", 60000, 3.3, AD_SETS),
             CampaignProfile("Lights and Locks", 36000, 4.8),
             CampaignProfile("Service Bookings", 28000, 3.6),
-            CampaignProfile("Indoor Trainers", 45000, 3.9, _LIFETIME, started_days_ago=34),
+            CampaignProfile("Indoor Trainers", 45000, 3.9, LIFETIME, started_days_ago=34),
             CampaignProfile("Checkout Visitors | 7 Days", 15000, 8.1),
             CampaignProfile("Kids' Bikes", 40000, 2.7, status="PAUSED", stopped_days_ago=20),
         ),
     ),
-    AccountProfile(
+    AdAccountProfile(
         name="Saltbush Swim",
         currency="AUD",
         timezone_name="Australia/Sydney",
@@ -150,10 +150,10 @@ ACCOUNT_PROFILES = (
         is_readable=False,
         campaigns=(
             CampaignProfile("Reef Collection | Prospecting", 520, 3.6),
-            CampaignProfile("Rash Vests | Families", 240, 3.0, _AD_SETS),
+            CampaignProfile("Rash Vests | Families", 240, 3.0, AD_SETS),
             CampaignProfile("Wishlist Reminders", 110, 6.5),
             CampaignProfile("Beach Towels", 150, 2.8),
-            CampaignProfile("Sample Sale", 300, 4.7, _LIFETIME, started_days_ago=11),
+            CampaignProfile("Sample Sale", 300, 4.7, LIFETIME, started_days_ago=11),
             CampaignProfile("Resort Linen", 180, 2.2, status="PAUSED"),
         ),
     ),

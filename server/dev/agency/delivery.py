@@ -8,14 +8,14 @@ from random import Random
 from zoneinfo import ZoneInfo
 
 from countersign.meta_api.currencies import get_currency_offset
-from dev.agency.profiles import AccountProfile, Anomaly, CampaignProfile
+from dev.agency.profiles import AdAccountProfile, Anomaly, CampaignProfile
 from tests.fakes.graph_api.records import Ad, Campaign, Metrics
 
 HISTORY_DAY_COUNT = 90
 
-_WEEKDAY_FACTORS = (0.97, 0.92, 0.9, 0.94, 1.0, 1.1, 1.17)
+WEEKDAY_FACTORS = (0.97, 0.92, 0.9, 0.94, 1.0, 1.1, 1.17)
 # The anomaly starts this many days before the day on which the agency was loaded.
-_ANOMALY_DAYS_AGO = {Anomaly.NO_PURCHASES: 7, Anomaly.ROAS_DROP: 3, Anomaly.SPEND_SPIKE: 1, Anomaly.NO_DELIVERY: 3}
+ANOMALY_DAYS_AGO = {Anomaly.NO_PURCHASES: 7, Anomaly.ROAS_DROP: 3, Anomaly.SPEND_SPIKE: 1, Anomaly.NO_DELIVERY: 3}
 
 
 @dataclass
@@ -24,7 +24,7 @@ class CampaignDelivery:
 
     campaign: Campaign
     profile: CampaignProfile
-    account_profile: AccountProfile
+    account_profile: AdAccountProfile
     recorded_until: datetime
 
     def __post_init__(self) -> None:
@@ -50,8 +50,8 @@ class CampaignDelivery:
         insights = self.campaign.account.insights
         for day_index in range((end.date() - start.date()).days + 1):
             day = start.date() + timedelta(days=day_index)
-            start_share = _get_elapsed_share(start) if day == start.date() else 0
-            end_share = _get_elapsed_share(end) if day == end.date() else 1
+            start_share = get_elapsed_share(start) if day == start.date() else 0
+            end_share = get_elapsed_share(end) if day == end.date() else 1
             for ad, metrics in self._generate_metrics(ads, day, start_share, max(start_share, end_share)).items():
                 insights[ad.id, day] = insights.get((ad.id, day), Metrics()) + metrics
 
@@ -61,7 +61,7 @@ class CampaignDelivery:
 
         generator = Random(f"{self.campaign.id}/{day}")
         spend_factor, roas_factor = self._get_anomaly_factors(day)
-        weekday_factor = _WEEKDAY_FACTORS[day.weekday()]
+        weekday_factor = WEEKDAY_FACTORS[day.weekday()]
         spend = self._get_daily_amount() * weekday_factor * spend_factor * generator.uniform(0.9, 1.04)
         seasonal_factor = 1 + 0.08 * math.sin(day.toordinal() / 9)
         value = spend * self.profile.roas * roas_factor * seasonal_factor * generator.uniform(0.88, 1.12)
@@ -95,9 +95,9 @@ class CampaignDelivery:
     def _get_anomaly_factors(self, day: date) -> tuple[float, float]:
         """Return the factors for spend and for ROAS."""
         anomaly = self.profile.anomaly
-        if anomaly not in _ANOMALY_DAYS_AGO:
+        if anomaly not in ANOMALY_DAYS_AGO:
             return 1, 1
-        if (self._load_date - day).days > _ANOMALY_DAYS_AGO[anomaly]:
+        if (self._load_date - day).days > ANOMALY_DAYS_AGO[anomaly]:
             return (0.35, 1) if anomaly is Anomaly.SPEND_SPIKE else (1, 1)
         return {
             Anomaly.NO_PURCHASES: (1.0, 0.0),
@@ -110,7 +110,7 @@ class CampaignDelivery:
         return Decimal(amount_minor) / self._offset
 
 
-def _get_elapsed_share(local_time: datetime) -> float:
+def get_elapsed_share(local_time: datetime) -> float:
     """Return the share of a day's delivery that precedes `local_time`. Delivery is slower at night."""
     day_fraction = (local_time.hour * 60 + local_time.minute) / (24 * 60)
     return day_fraction - 0.09 * math.sin(2 * math.pi * day_fraction)

@@ -1,4 +1,4 @@
-"""Descriptions of the agency's accounts and campaigns. Amounts are in major units."""
+"""Descriptions of the agency's ad accounts and campaigns. Amounts are in major units."""
 
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -35,7 +35,7 @@ class CampaignProfile:
 
 
 @dataclass(frozen=True)
-class AccountProfile:
+class AdAccountProfile:
     name: str
     currency: str
     timezone_name: str

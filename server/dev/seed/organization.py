@@ -1,22 +1,28 @@
-"""The organization, its members and its connection to FakeGraphApi."""
+"""The organization, its members, its alert rule and its connection to FakeGraphApi."""
 
 import json
+from datetime import timedelta
+from decimal import Decimal
 from pathlib import Path
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from countersign.ad_accounts.connections import connect_business_manager
 from countersign.auth.models import User
 from countersign.auth.passwords import hash_password
 from countersign.auth.users import create_user
 from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.findings.models import AlertComparison, AlertMetric, AlertWindow
+from countersign.findings.rule_validation import AlertRuleDraft
+from countersign.findings.rules import create_rule
+from countersign.notifications.models import Notification
+from countersign.organizations.access import get_membership
 from countersign.organizations.members import add_member, create_organization
 from countersign.organizations.models import Role
 from countersign.sync.refresh import sync_organization
 from dev.agency import BUSINESS_ID, BUSINESS_NAME, fill_agency
 from dev.seed.clock import SeedClock
-from dev.seed.findings import seed_alert_rule
-from dev.seed.notifications import settle_notifications
 from dev.seed.oversight import prepare_external_edit, seed_external_edit, seed_monthly_budgets
 from dev.seed.plans import seed_plan
 from dev.seed.proposals import prepare_campaigns, seed_proposals
@@ -31,6 +37,14 @@ NAMES_BY_ROLE = {
     Role.APPLIER: "Jonas Lindqvist",
     Role.MEMBER: "Mei Tanaka",
 }
+ALERT_RULE = AlertRuleDraft(
+    name="Purchases above target cost",
+    metric=AlertMetric.COST_PER_PURCHASE,
+    comparison=AlertComparison.ABOVE,
+    threshold=Decimal(45),
+    window=AlertWindow.LAST_7_DAYS,
+    currency="USD",
+)
 
 
 def is_database_empty() -> bool:
@@ -44,7 +58,7 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     prepare_external_edit(graph)
     clock.set_hours_ago(max(scenario.hours_ago for scenario in SCENARIOS) + 1)
 
-    users = _create_users()
+    users = create_users()
     owner = users[Role.OWNER]
     organization = create_organization(BUSINESS_NAME, owner, actor_id=owner.id)
     for role, user in users.items():
@@ -57,15 +71,23 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     seed_external_edit(graph, clock)
     clock.set_hours_ago(0)
     seed_plan(users[Role.MEMBER])
-    seed_alert_rule(organization.id, owner.id)
+    create_rule(get_membership(owner.id, organization.id), ALERT_RULE)
     sync_organization(organization.id)
     seed_monthly_budgets(organization.id, owner.id)
-    settle_notifications()
+    mark_notifications_delivered()
 
 
-def _create_users() -> dict[Role, User]:
+def create_users() -> dict[Role, User]:
     users = {}
     for login in json.loads(LOGINS_PATH.read_text(encoding="utf-8")):
         role = Role(login["role"])
         users[role] = create_user(NAMES_BY_ROLE[role], login["email"], hash_password(login["password"]))
     return users
+
+
+def mark_notifications_delivered() -> None:
+    """Record the back-dated notifications as delivered, and those older than a day as read."""
+    db.session.execute(update(Notification).values(is_push_pending=False, is_mail_pending=False))
+    is_old = Notification.created_at < get_now() - timedelta(days=1)
+    db.session.execute(update(Notification).where(is_old).values(read_at=Notification.created_at))
+    db.session.commit()

@@ -32,14 +32,14 @@ def seed_plan(proposer: User) -> None:
     options = fetch_plan_options(account)
     ads = (
         PlannedAd(
-            image_id=store_image(membership, _draw_landscape(*SUNRISE_COLORS)).id,
+            image_id=store_image(membership, draw_landscape(*SUNRISE_COLORS)).id,
             text="Wake up above the clouds. The Ridgeline 2 weighs under three pounds and pitches in four minutes.",
             headline="Meet the Ridgeline 2 tent",
             link="https://example.com/tents/ridgeline-2",
             call_to_action=CallToAction.SHOP_NOW,
         ),
         PlannedAd(
-            image_id=store_image(membership, _draw_landscape(*DAYLIGHT_COLORS)).id,
+            image_id=store_image(membership, draw_landscape(*DAYLIGHT_COLORS)).id,
             text="Spring permits open soon. Order a tent this month and the footprint is on us.",
             headline="Free footprint with every tent",
             link="https://example.com/tents",
@@ -62,7 +62,7 @@ def seed_plan(proposer: User) -> None:
     create_plan_proposal(proposer.id, PlanRequest(uuid4(), account.id, plan, reason, expires_in_hours=72))
 
 
-def _draw_landscape(sky_color: str, horizon_color: str, *ridge_colors: str) -> bytes:
+def draw_landscape(sky_color: str, horizon_color: str, *ridge_colors: str) -> bytes:
     width, height = PICTURE_SIZE
     picture = ImageOps.colorize(Image.linear_gradient("L").resize(PICTURE_SIZE), sky_color, horizon_color)
     draw = ImageDraw.Draw(picture)

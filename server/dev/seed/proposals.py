@@ -39,15 +39,15 @@ def seed_proposals(graph: FakeGraphApi, clock: SeedClock, users: dict[Role, User
         step_hours = min(MAX_STEP_HOURS, scenario.hours_ago / 3)
         clock.set_hours_ago(scenario.hours_ago)
         expire_due_proposals()
-        proposal = create_proposal(users[scenario.proposer].id, _build_request(scenario))
+        proposal = create_proposal(users[scenario.proposer].id, build_request(scenario))
         clock.set_hours_ago(scenario.hours_ago - step_hours)
-        _decide_proposal(scenario, proposal, users)
+        decide_proposal(scenario, proposal, users)
         clock.set_hours_ago(scenario.hours_ago - 2 * step_hours)
         if scenario.state in (State.APPLIED, State.APPLYING, State.FAILED, State.OUT_OF_DATE):
-            _apply_proposal(graph, scenario, proposal, users[Role.APPLIER])
+            apply_scenario(graph, scenario, proposal, users[Role.APPLIER])
 
 
-def _build_request(scenario: Scenario) -> ChangeRequest:
+def build_request(scenario: Scenario) -> ChangeRequest:
     campaign = db.session.scalars(select(Campaign).filter_by(name=scenario.campaign_name)).one()
     ad_set = next((ad_set for ad_set in campaign.ad_sets if ad_set.name == scenario.ad_set_name), None)
     field, new_value = {
@@ -67,7 +67,7 @@ def _build_request(scenario: Scenario) -> ChangeRequest:
     )
 
 
-def _decide_proposal(scenario: Scenario, proposal: Proposal, users: dict[Role, User]) -> None:
+def decide_proposal(scenario: Scenario, proposal: Proposal, users: dict[Role, User]) -> None:
     if scenario.state is State.REJECTED:
         reject_proposal(users[Role.APPROVER].id, proposal.id, scenario.rejection_note)
     elif scenario.state is State.WITHDRAWN:
@@ -76,7 +76,7 @@ def _decide_proposal(scenario: Scenario, proposal: Proposal, users: dict[Role, U
         approve_proposal(users[Role.APPROVER].id, proposal.id)
 
 
-def _apply_proposal(graph: FakeGraphApi, scenario: Scenario, proposal: Proposal, applier: User) -> None:
+def apply_scenario(graph: FakeGraphApi, scenario: Scenario, proposal: Proposal, applier: User) -> None:
     external_id = str(proposal.campaign_external_id)
     if scenario.state is State.FAILED:
         graph.add_fault(method="POST", path=external_id, error="budget_too_low")

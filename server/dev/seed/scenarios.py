@@ -6,7 +6,7 @@ from countersign.organizations.models import Role
 from countersign.proposals.models import ProposalState as State
 from countersign.proposals.models import ProposalType
 
-_PAUSE, _RESUME, _BUDGET = ProposalType.PAUSE, ProposalType.RESUME, ProposalType.SET_DAILY_BUDGET
+PAUSE, RESUME, BUDGET = ProposalType.PAUSE, ProposalType.RESUME, ProposalType.SET_DAILY_BUDGET
 
 
 @dataclass(frozen=True)
@@ -29,14 +29,14 @@ class Scenario:
 SCENARIOS = (
     Scenario(
         State.APPLIED,
-        _PAUSE,
+        PAUSE,
         "Tents | Creator Test",
         "The creator test has run for its two weeks and ROAS stayed near 1.4.",
         hours_ago=120,
     ),
     Scenario(
         State.APPLIED,
-        _BUDGET,
+        BUDGET,
         "Modular Sofa | Launch",
         "The launch holds a ROAS above 3.5 and the client released the second part of the budget.",
         hours_ago=98,
@@ -45,7 +45,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.REJECTED,
-        _BUDGET,
+        BUDGET,
         "Starter Kit | Creator Videos",
         "The two new creator videos have a strong click-through rate. I would like to scale before the weekend.",
         hours_ago=75,
@@ -54,7 +54,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.EXPIRED,
-        _RESUME,
+        RESUME,
         "Cold Brew Concentrate",
         "The concentrate is back in stock.",
         hours_ago=62,
@@ -62,14 +62,14 @@ SCENARIOS = (
     ),
     Scenario(
         State.WITHDRAWN,
-        _PAUSE,
+        PAUSE,
         "Crime Fiction Bundles",
         "The client thinks that two of the bundles are about to sell out.",
         hours_ago=50,
     ),
     Scenario(
         State.APPLIED,
-        _BUDGET,
+        BUDGET,
         "Hojicha Latte Kit",
         "Cost per purchase has been stable for ten days, and stock is sufficient.",
         hours_ago=30,
@@ -79,7 +79,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.FAILED,
-        _BUDGET,
+        BUDGET,
         "Service Bookings",
         "The workshop is fully booked for two weeks. Keep the campaign running at a minimum.",
         hours_ago=21,
@@ -87,7 +87,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.OUT_OF_DATE,
-        _BUDGET,
+        BUDGET,
         "Lighting | Catalog",
         "ROAS is above 4 and the daily budget is spent by early evening.",
         hours_ago=9,
@@ -95,7 +95,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.APPROVED,
-        _BUDGET,
+        BUDGET,
         "Signed First Editions",
         "New signed stock has arrived, and this is the account's best prospecting campaign.",
         hours_ago=6,
@@ -104,7 +104,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.WAITING,
-        _BUDGET,
+        BUDGET,
         "Teaware | Retargeting",
         "ROAS is around 6 and frequency is still low, so there is room to grow.",
         hours_ago=5,
@@ -113,7 +113,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.APPROVED,
-        _PAUSE,
+        PAUSE,
         "Skin Quiz | Traffic",
         "The quiz is offline while the client rebuilds it, so the clicks land on an error page.",
         hours_ago=4,
@@ -121,7 +121,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.WAITING,
-        _BUDGET,
+        BUDGET,
         "Home Office | Prospecting",
         "People who recently moved buy at a lower cost than the broad audience.",
         hours_ago=3,
@@ -131,7 +131,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.WAITING,
-        _RESUME,
+        RESUME,
         "Kids' Bikes",
         "The new sizes have arrived and the product pages are live again.",
         hours_ago=2,
@@ -140,7 +140,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.WAITING,
-        _PAUSE,
+        PAUSE,
         "Trail Runners | Launch",
         "No purchases for a week at full spend. Pause it until the client has checked the checkout.",
         hours_ago=1,
@@ -148,7 +148,7 @@ SCENARIOS = (
     ),
     Scenario(
         State.APPLYING,
-        _BUDGET,
+        BUDGET,
         "Basket Reminders",
         "The budget runs out by mid-afternoon at a ROAS of 7.",
         hours_ago=0.02,

@@ -17,8 +17,8 @@ from dev.processes import SERVER_DIRECTORY, wait_until
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 from tests.faults.agency import create_agency
 from tests.faults.deployment import run_deployment, run_postgresql, run_redis
-from tests.faults.evidence import Evidence
 from tests.faults.report import print_report
+from tests.faults.run_records import RunRecords
 from tests.faults.workload import Workload
 
 LOG_DIRECTORY = SERVER_DIRECTORY.parent / ".cache" / "faults"
@@ -52,13 +52,13 @@ def run_fault_test(proposal_count, seed):
             # Detaches the agency's rows, which other threads read, and returns the connection before the restarts.
             db.session.close()
             workload = Workload(graph, agency, deployment, postgresql, redis, proposal_count, seed)
-            workload.run(WORKLOAD_TIMEOUT_SECONDS)
+            workload.run_until_complete(WORKLOAD_TIMEOUT_SECONDS)
             # After a timeout, the checks name what is still unfinished.
             with suppress(TimeoutError):
                 wait_until(is_work_finished, "every apply and batch to finish", RECOVERY_TIMEOUT_SECONDS)
 
-        evidence = Evidence(graph, workload.journal, postgresql.log_path.read_text())
-        return print_report(evidence, workload.expected_fault_names)
+        records = RunRecords(graph, workload.journal, postgresql.log_path.read_text())
+        return print_report(records, workload.expected_fault_names)
 
 
 def is_work_finished():

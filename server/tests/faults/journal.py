@@ -59,15 +59,15 @@ class JournalingClient:
         self._http_client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False)
 
     def post_until_answered(self, actor, action, subject_id, path, web_index=0, **options):
-        """Repeat the request on the other web process after each lost response or 5xx, as a careless client would."""
+        """Repeat the request on the other web process after each lost response or 5xx, as a retrying client would."""
         while True:
-            exchange = self._post(actor, action, subject_id, f"{self._web_urls[web_index]}{path}", options)
+            exchange = self._post_once(actor, action, subject_id, f"{self._web_urls[web_index]}{path}", options)
             if exchange.is_answered or self._is_cancelled():
                 return exchange
             web_index = 1 - web_index
             time.sleep(RETRY_DELAY_SECONDS if exchange.status_code else RETRY_DELAY_SECONDS / 10)
 
-    def _post(self, actor, action, subject_id, url, options):
+    def _post_once(self, actor, action, subject_id, url, options):
         sent_at = get_current_time()
         try:
             response = self._http_client.post(url, headers=actor.client.headers, **options)

@@ -19,46 +19,44 @@ EVENT_KINDS_BY_ACTION = {
 STATES_BY_EVENT_NAME = {"created": "waiting", "released": "approved"}
 
 
-def find_lost_decisions(evidence):
-    journal = evidence.journal
+def find_lost_decisions(records):
+    journal = records.journal
     for exchange in journal.list_acknowledged(*EVENT_KINDS_BY_ACTION):
-        events = evidence.list_events(exchange.subject_id, EVENT_KINDS_BY_ACTION[exchange.action])
+        events = records.list_events(exchange.subject_id, EVENT_KINDS_BY_ACTION[exchange.action])
         if not any(str(event.actor_id) == exchange.actor_id for event in events):
             yield f"action={exchange.action} on subject_id={exchange.subject_id} has no audit event"
     for action in ("stop", "lift"):
         if exchanges := journal.list_acknowledged(action):
-            event_count = len(evidence.list_events(exchanges[0].subject_id, EVENT_KINDS_BY_ACTION[action]))
+            event_count = len(records.list_events(exchanges[0].subject_id, EVENT_KINDS_BY_ACTION[action]))
             if event_count != len(exchanges):
                 yield f"action={action} was acknowledged {len(exchanges)} times, and has event_count={event_count}"
     for exchange in journal.list_acknowledged("apply", "reject", "withdraw"):
-        state, proposal = exchange.response_body["state"], evidence.proposals_by_id[exchange.subject_id]
+        state, proposal = exchange.response_body["state"], records.proposals_by_id[exchange.subject_id]
         if state not in ALLOWED_TRANSITIONS and proposal.state != state:
             yield f"proposal_id={proposal.id} was reported with the final state={state}, and is {proposal.state}"
     for exchange in journal.list_acknowledged("propose"):
-        proposal = evidence.proposals_by_id.get(exchange.subject_id)
+        proposal = records.proposals_by_id.get(exchange.subject_id)
         if proposal and proposal.campaign_id:
             stored_values = {convert_to_camel_case(name): value for name, value in proposal.after.items()}
             if stored_values != exchange.request_body["after"]:
                 yield f"proposal_id={proposal.id} has after={stored_values}, which differs from its request"
 
 
-def find_unfinished_work(evidence):
-    for proposal in evidence.proposals:
+def find_unfinished_work(records):
+    for proposal in records.proposals:
         if proposal.state == "applying":
             yield f"proposal_id={proposal.id} of type={proposal.type} is applying since {proposal.state_changed_at}"
-    for batch in evidence.batches_by_id.values():
+    for batch in records.batches_by_id.values():
         if batch.finished_at is None or any(item.status in ("pending", "running") for item in batch.items):
             yield f"batch_id={batch.id} is unfinished"
 
 
-def find_incorrect_batch_results(evidence):
-    for batch in evidence.batches_by_id.values():
+def find_incorrect_batch_results(records):
+    for batch in records.batches_by_id.values():
         for item in batch.items:
             proposal = item.proposal
             if batch.action == "approve":
-                is_correct = (item.status == "succeeded") == bool(
-                    evidence.list_events(proposal.id, "proposal.approved")
-                )
+                is_correct = (item.status == "succeeded") == bool(records.list_events(proposal.id, "proposal.approved"))
             else:
                 is_written = proposal.applied_by_id == batch.requested_by_id and proposal.write_started_at
                 is_correct = {"succeeded": proposal.state == "applied", "refused": not is_written}.get(
@@ -68,9 +66,9 @@ def find_incorrect_batch_results(evidence):
                 yield f"batch_id={batch.id} has status={item.status} for the {proposal.state} proposal_id={proposal.id}"
 
 
-def find_broken_audit_trails(evidence):
-    for proposal in evidence.proposals:
-        states = list_audited_states(evidence.list_events(proposal.id))
+def find_broken_audit_trails(records):
+    for proposal in records.proposals:
+        states = list_audited_states(records.list_events(proposal.id))
         is_connected = all(new in ALLOWED_TRANSITIONS.get(old, ()) for old, new in pairwise(states))
         if not (is_connected and states[:1] == ["waiting"] and states[-1] == proposal.state):
             yield f"proposal_id={proposal.id} has state={proposal.state} after the audited states={states}"
@@ -81,14 +79,14 @@ def list_audited_states(events):
     return [STATES_BY_EVENT_NAME.get(name, name) for name in names if name != "write_started"]
 
 
-def find_server_errors(evidence):
+def find_server_errors(records):
     """Only a request that overlaps an outage of PostgreSQL may get a 5xx response."""
-    outages = evidence.journal.database_outages
-    for exchange in evidence.journal.exchanges:
+    outages = records.journal.database_outages
+    for exchange in records.journal.exchanges:
         is_in_outage = any(exchange.sent_at <= outage.end and outage.start <= exchange.ended_at for outage in outages)
         if (exchange.status_code or 0) >= 500 and not is_in_outage:
             yield f"action={exchange.action} at {exchange.sent_at} got status_code={exchange.status_code}"
 
 
-def find_deadlocks(evidence):
-    return (line for line in evidence.postgresql_log.splitlines() if "deadlock detected" in line)
+def find_deadlocks(records):
+    return (line for line in records.postgresql_log.splitlines() if "deadlock detected" in line)

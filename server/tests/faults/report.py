@@ -21,24 +21,24 @@ CHECKS = {
 MAX_EXAMPLE_COUNT = 5
 
 
-def print_report(evidence, expected_fault_names):
+def print_report(records, expected_fault_names):
     """Return whether every fault occurred and no check found a violation."""
-    fault_counts = {name: evidence.journal.fault_names.count(name) for name in expected_fault_names}
+    fault_counts = {name: records.journal.fault_names.count(name) for name in expected_fault_names}
     print_counts("Faults", fault_counts)
-    print_counts("Proposals by type", Counter(proposal.type for proposal in evidence.proposals))
-    print_counts("Proposals by final state", Counter(map(describe_outcome, evidence.proposals)))
+    print_counts("Proposals by type", Counter(proposal.type for proposal in records.proposals))
+    print_counts("Proposals by final state", Counter(map(describe_outcome, records.proposals)))
     releases = [
-        event for proposal in evidence.proposals for event in evidence.list_events(proposal.id, "proposal.released")
+        event for proposal in records.proposals for event in records.list_events(proposal.id, "proposal.released")
     ]
     print_counts("Attempts returned to approved", Counter(event.details["cause"] for event in releases))
-    batches = evidence.batches_by_id.values()
+    batches = records.batches_by_id.values()
     print_counts("Batch items", Counter(f"{batch.action}: {item.status}" for batch in batches for item in batch.items))
-    print_counts("Responses", Counter(map(describe_response, evidence.journal.exchanges)))
+    print_counts("Responses", Counter(map(describe_response, records.journal.exchanges)))
     print_counts(
-        "Writes received by Meta", Counter("plan step" if write.step else "change" for write in evidence.writes)
+        "Writes received by Meta", Counter("plan step" if write.step else "change" for write in records.writes)
     )
 
-    violations = {name: list(find_violations(evidence)) for name, find_violations in CHECKS.items()}
+    violations = {name: list(find_violations(records)) for name, find_violations in CHECKS.items()}
     violations["fault that never occurred"] = [name for name, count in fault_counts.items() if count == 0]
     print_counts("Violations", {name: len(messages) for name, messages in violations.items()})
     for name, messages in violations.items():

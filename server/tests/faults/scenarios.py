@@ -12,33 +12,37 @@ OUTSIDE_EDIT = "edit in Ads Manager"
 def apply_once(team, _journal, random):
     web_index, target = choose_web_target(team, random)
     if proposal_id := submit_approved_change(team, target, random):
-        team.apply(proposal_id, web_index)
+        team.apply_proposal(proposal_id, web_index)
 
 
 def apply_from_both_processes(team, _journal, random):
     _, target = choose_web_target(team, random)
     if proposal_id := submit_approved_change(team, target, random):
-        run_concurrently(*(partial(team.apply, proposal_id, web_index) for web_index in (0, 1, 0, 1)))
+        run_concurrently(*(partial(team.apply_proposal, proposal_id, web_index) for web_index in (0, 1, 0, 1)))
 
 
 def apply_competing_proposals(team, _journal, random):
     _, target = choose_web_target(team, random)
     proposal_ids = [submit_approved_change(team, target, random) for _ in range(2)]
     if all(proposal_ids):
-        run_concurrently(*(partial(team.apply, proposal_id, index) for index, proposal_id in enumerate(proposal_ids)))
+        run_concurrently(
+            *(partial(team.apply_proposal, proposal_id, index) for index, proposal_id in enumerate(proposal_ids))
+        )
 
 
 def revoke_during_apply(team, _journal, random):
     web_index, target = choose_web_target(team, random)
-    revoke = random.choice([team.reject, team.withdraw])
+    revoke_proposal = random.choice([team.reject_proposal, team.withdraw_proposal])
     if proposal_id := submit_approved_change(team, target, random):
-        run_concurrently(partial(team.apply, proposal_id, web_index), partial(revoke, proposal_id, 1 - web_index))
+        run_concurrently(
+            partial(team.apply_proposal, proposal_id, web_index), partial(revoke_proposal, proposal_id, 1 - web_index)
+        )
 
 
 def apply_without_approval(team, _journal, random):
     web_index, target = choose_web_target(team, random)
     if proposal_id := team.propose_change(target, random):
-        for send_request in (team.apply, team.approve, team.reject, team.apply):
+        for send_request in (team.apply_proposal, team.approve_proposal, team.reject_proposal, team.apply_proposal):
             send_request(proposal_id, web_index)
 
 
@@ -48,7 +52,7 @@ def apply_after_outside_edit(team, journal, random):
     team.edit_in_ads_manager(target)
     journal.fault_names.append(OUTSIDE_EDIT)
     if proposal_id:
-        team.apply(proposal_id, web_index)
+        team.apply_proposal(proposal_id, web_index)
 
 
 def apply_in_batch(team, _journal, random):
@@ -57,13 +61,13 @@ def apply_in_batch(team, _journal, random):
     if proposal_ids := [proposal_id for target in targets if (proposal_id := team.propose_change(target, random))]:
         team.start_batch("approve", proposal_ids, random.randrange(2))
         team.start_batch("apply", proposal_ids, random.randrange(2))
-        team.apply(random.choice(proposal_ids), random.randrange(2))
+        team.apply_proposal(random.choice(proposal_ids), random.randrange(2))
 
 
 def apply_plan(team, _journal, random):
     if proposal_id := team.propose_plan(random):
-        team.approve(proposal_id)
-        run_concurrently(partial(team.apply, proposal_id, 0), partial(team.apply, proposal_id, 1))
+        team.approve_proposal(proposal_id)
+        run_concurrently(partial(team.apply_proposal, proposal_id, 0), partial(team.apply_proposal, proposal_id, 1))
 
 
 def request_sync(team, _journal, _random):
@@ -77,7 +81,7 @@ def choose_web_target(team, random):
 
 def submit_approved_change(team, target, random):
     if proposal_id := team.propose_change(target, random):
-        team.approve(proposal_id, random.randrange(2))
+        team.approve_proposal(proposal_id, random.randrange(2))
     return proposal_id
 
 

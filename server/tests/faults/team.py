@@ -28,14 +28,14 @@ class Team:
 
     def propose_change(self, target, random):
         """Return the id of the new proposal, or None if it was refused."""
-        live_object = self._graph.find_ad_object(target.external_id)
-        if live_object.daily_budget and random.random() < 0.7:
-            values = ({"dailyBudgetMinor": live_object.daily_budget}, {"dailyBudgetMinor": self._generate_budget()})
+        graph_object = self._graph.find_ad_object(target.external_id)
+        if graph_object.daily_budget and random.random() < 0.7:
+            values = ({"dailyBudgetMinor": graph_object.daily_budget}, {"dailyBudgetMinor": self._generate_budget()})
             body = build_proposal_body(target.campaign, "set_daily_budget", *values, target.ad_set)
         else:
-            build_body = build_pause_body if live_object.status == "ACTIVE" else build_resume_body
+            build_body = build_pause_body if graph_object.status == "ACTIVE" else build_resume_body
             body = build_body(target.campaign, ad_set=target.ad_set)
-        return self._propose(body, random)
+        return self._post_proposal(body, random)
 
     def propose_plan(self, random):
         number = next(self._unique_numbers)
@@ -51,18 +51,18 @@ class Team:
             "ads": [build_ad(self._upload_image(number))],
         } | dict.fromkeys(("instagramUserId", "pixelId", "dsaBeneficiary", "dsaPayor"))
         body = {"type": "campaign_plan", "adAccountId": str(self.agency.plan_account.id), "reason": "New season"}
-        return self._propose(body | {"id": str(uuid4()), "after": plan}, random)
+        return self._post_proposal(body | {"id": str(uuid4()), "after": plan}, random)
 
-    def approve(self, proposal_id, web_index=0):
+    def approve_proposal(self, proposal_id, web_index=0):
         self._post_action(self.agency.approver, proposal_id, "approve", web_index)
 
-    def reject(self, proposal_id, web_index=0):
+    def reject_proposal(self, proposal_id, web_index=0):
         self._post_action(self.agency.approver, proposal_id, "reject", web_index, json={"note": "Not this week"})
 
-    def withdraw(self, proposal_id, web_index=0):
+    def withdraw_proposal(self, proposal_id, web_index=0):
         self._post_action(self.agency.proposer, proposal_id, "withdraw", web_index)
 
-    def apply(self, proposal_id, web_index=0):
+    def apply_proposal(self, proposal_id, web_index=0):
         for _ in range(MAX_APPLY_COUNT):
             exchange = self._post_action(self.agency.applier, proposal_id, "apply", web_index)
             if exchange.response_body.get("code") not in TEMPORARY_REFUSALS:
@@ -85,16 +85,16 @@ class Team:
         self._post_to_organization("sync", "sync", None)
 
     def edit_in_ads_manager(self, target):
-        live_object = self._graph.find_ad_object(target.external_id)
-        if live_object.daily_budget:
-            self._graph.edit_object(live_object.id, daily_budget=self._generate_budget())
+        graph_object = self._graph.find_ad_object(target.external_id)
+        if graph_object.daily_budget:
+            self._graph.edit_object(graph_object.id, daily_budget=self._generate_budget())
         else:
-            self._graph.edit_object(live_object.id, status="PAUSED" if live_object.status == "ACTIVE" else "ACTIVE")
+            self._graph.edit_object(graph_object.id, status="PAUSED" if graph_object.status == "ACTIVE" else "ACTIVE")
 
     def _generate_budget(self):
         return INITIAL_BUDGET_MINOR + next(self._unique_numbers)
 
-    def _propose(self, body, random):
+    def _post_proposal(self, body, random):
         request = (self.agency.proposer, "propose", body["id"], "/proposals", random.randrange(2))
         if not self._client.post_until_answered(*request, json=body).is_acknowledged:
             return None

@@ -29,14 +29,14 @@ class Workload:
         injector = FaultInjector(graph, self._team, self.journal, self._is_cancelled.is_set)
         self._fault_groups = injector.build_fault_groups(deployment, postgresql, redis)
         self._scenario_indexes = count()
-        self._scenarios = [scenario for scenario, repeats in SCENARIO_COUNTS.items() for _ in range(repeats)]
+        self._scenarios = [scenario for scenario, repeat_count in SCENARIO_COUNTS.items() for _ in range(repeat_count)]
         Random(seed).shuffle(self._scenarios)
 
     @property
     def expected_fault_names(self):
         return [OUTSIDE_EDIT, *(name for group in self._fault_groups for name in group)]
 
-    def run(self, timeout_seconds):
+    def run_until_complete(self, timeout_seconds):
         """The clients continue past proposal_count while a fault still waits for a request."""
         with ThreadPoolExecutor(CLIENT_COUNT + len(self._fault_groups)) as executor:
             clients = [executor.submit(self._run_scenarios) for _ in range(CLIENT_COUNT)]

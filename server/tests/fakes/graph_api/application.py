@@ -12,7 +12,7 @@ from tests.fakes.graph_api.faults import build_json_response
 from tests.fakes.graph_api.protocol import GraphProtocol
 from tests.fakes.graph_api.serialization import serialize_node
 
-_ROUTES = Map(
+ROUTES = Map(
     [
         Rule("/v<float:version>/<path:path>", endpoint="graph"),
         Rule("/control/writes", endpoint="list_writes", methods=["GET"]),
@@ -21,11 +21,11 @@ _ROUTES = Map(
         Rule("/control/reset", endpoint="reset", methods=["POST"]),
     ]
 )
-_EDITABLE_FIELDS = {"status", "name", "daily_budget", "lifetime_budget", "spend_cap", "actor_name"}
-_AMOUNT_FIELDS = {"daily_budget", "lifetime_budget", "spend_cap"}
+EDITABLE_FIELDS = {"status", "name", "daily_budget", "lifetime_budget", "spend_cap", "actor_name"}
+AMOUNT_FIELDS = {"daily_budget", "lifetime_budget", "spend_cap"}
 
 
-class _GraphRequest(Request):
+class GraphRequest(Request):
     # An image upload is one large form field.
     max_form_memory_size = None
 
@@ -44,8 +44,8 @@ class FakeGraphApi(GraphProtocol):
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         try:
-            endpoint, arguments = _ROUTES.bind_to_environ(environ).match()
-            request = _GraphRequest(environ)
+            endpoint, arguments = ROUTES.bind_to_environ(environ).match()
+            request = GraphRequest(environ)
             if endpoint == "graph":
                 response = self.handle_graph_request(request, arguments["path"])
             else:
@@ -91,8 +91,8 @@ class FakeGraphApi(GraphProtocol):
         target = self.find_ad_object(object_id)
         if target is None:
             raise NotFound(f"No campaign, ad set or ad has id={object_id}")
-        if unknown_names := body.keys() - _EDITABLE_FIELDS:
-            raise ValueError(f"fields={sorted(unknown_names)} are not among {sorted(_EDITABLE_FIELDS)}")
-        changes: dict[str, Any] = body | {name: int(body[name] or 0) or None for name in body.keys() & _AMOUNT_FIELDS}
+        if unknown_names := body.keys() - EDITABLE_FIELDS:
+            raise ValueError(f"fields={sorted(unknown_names)} are not among {sorted(EDITABLE_FIELDS)}")
+        changes: dict[str, Any] = body | {name: int(body[name] or 0) or None for name in body.keys() & AMOUNT_FIELDS}
         self.edit_object(object_id, **changes)
         return serialize_node(target)

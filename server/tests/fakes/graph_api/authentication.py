@@ -9,7 +9,7 @@ from tests.fakes.graph_api.state import GraphState
 
 
 def authenticate_token(state: GraphState, access_token: str, proof: str) -> Token:
-    if error_name := _find_token_error(state, access_token):
+    if error_name := find_token_error(state, access_token):
         raise build_named_error(error_name)
     token = state.tokens[access_token]
     if proof != hmac.new(token.app_secret.encode(), access_token.encode(), "sha256").hexdigest():
@@ -29,7 +29,7 @@ def check_scopes(token: Token, method: str, node: Node) -> None:
 def debug_token(state: GraphState, app_token: str, input_token: str) -> dict[str, Any]:
     if not any(app_token == f"{token.app_id}|{token.app_secret}" for token in state.tokens.values()):
         raise build_named_error("token_invalid")
-    error_name = _find_token_error(state, input_token)
+    error_name = find_token_error(state, input_token)
     data: dict[str, Any] = {"is_valid": error_name is None, "scopes": []}
     if token := state.tokens.get(input_token):
         expires_at = int(token.expires_at.timestamp()) if token.expires_at else 0
@@ -40,7 +40,7 @@ def debug_token(state: GraphState, app_token: str, input_token: str) -> dict[str
     return {"data": data}
 
 
-def _find_token_error(state: GraphState, access_token: str) -> str | None:
+def find_token_error(state: GraphState, access_token: str) -> str | None:
     token = state.tokens.get(access_token)
     if token is None:
         return "token_invalid"

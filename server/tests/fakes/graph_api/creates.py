@@ -7,39 +7,39 @@ from collections.abc import Callable, Mapping
 from typing import Any
 
 from tests.fakes.graph_api.errors import build_parameter_error, build_validation_error
-from tests.fakes.graph_api.records import Account
+from tests.fakes.graph_api.records import AdAccount
 from tests.fakes.graph_api.state import GraphState
 from tests.fakes.graph_api.updates import SYSTEM_USER_NAME, parse_daily_budget
 
 Form = Mapping[str, str]
 
-_OBJECTIVES = {f"OUTCOME_{name}" for name in ("SALES", "LEADS", "TRAFFIC", "ENGAGEMENT", "AWARENESS", "APP_PROMOTION")}
-_EU_COUNTRIES = "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK"
-_UNCAPPED_BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
+OBJECTIVES = {f"OUTCOME_{name}" for name in ("SALES", "LEADS", "TRAFFIC", "ENGAGEMENT", "AWARENESS", "APP_PROMOTION")}
+EU_COUNTRIES = "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK"
+UNCAPPED_BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
 
 
 def create_object(
-    state: GraphState, account: Account, edge: str, form: Form, idempotency_key: str | None
+    state: GraphState, account: AdAccount, edge: str, form: Form, idempotency_key: str | None
 ) -> dict[str, Any]:
     if edge == "adimages":
-        return _create_image(account, form)
-    if edge not in _CREATORS:
+        return create_image(account, form)
+    if edge not in CREATORS:
         raise build_parameter_error(f"Unsupported post request to edge {edge}")
     if idempotency_key is None or not state.honors_idempotency_keys:
-        return {"id": _CREATORS[edge](state, account, form)}
+        return {"id": CREATORS[edge](state, account, form)}
     key = (account.id, idempotency_key)
     if key not in state.idempotent_results:
-        state.idempotent_results[key] = ((edge, form), {"id": _CREATORS[edge](state, account, form)})
+        state.idempotent_results[key] = ((edge, form), {"id": CREATORS[edge](state, account, form)})
     first_request, result = state.idempotent_results[key]
     if first_request != (edge, form):
         raise build_validation_error(1349016, "Key reused", "The idempotency key was used with other parameters.")
     return result
 
 
-def _create_campaign(state: GraphState, account: Account, form: Form) -> str:
-    _require_fields(form, "name", "objective", "status", "special_ad_categories")
-    if form["objective"] not in _OBJECTIVES:
-        raise build_parameter_error(f"objective must be one of {sorted(_OBJECTIVES)}")
+def create_campaign(state: GraphState, account: AdAccount, form: Form) -> str:
+    require_fields(form, "name", "objective", "status", "special_ad_categories")
+    if form["objective"] not in OBJECTIVES:
+        raise build_parameter_error(f"objective must be one of {sorted(OBJECTIVES)}")
     if "daily_budget" not in form and "is_adset_budget_sharing_enabled" not in form:
         message = "You must specify True or False in is_adset_budget_sharing_enabled without a campaign budget."
         raise build_validation_error(4834011, "Budget sharing is not specified", message)
@@ -56,19 +56,19 @@ def _create_campaign(state: GraphState, account: Account, form: Form) -> str:
     return campaign.id
 
 
-def _create_ad_set(state: GraphState, account: Account, form: Form) -> str:
-    _require_fields(form, "name", "campaign_id", "status", "billing_event", "optimization_goal", "targeting")
+def create_ad_set(state: GraphState, account: AdAccount, form: Form) -> str:
+    require_fields(form, "name", "campaign_id", "status", "billing_event", "optimization_goal", "targeting")
     campaign = state.campaigns.get(form["campaign_id"])
     if campaign is None or campaign.account is not account:
         raise build_parameter_error("campaign_id is not a campaign of this ad account")
     if bool(campaign.daily_budget) == ("daily_budget" in form):
         raise build_validation_error(1885621, "Invalid budget", "Set either an ad set budget or a campaign budget.")
-    if (campaign.bid_strategy if campaign.daily_budget else form.get("bid_strategy")) != _UNCAPPED_BID_STRATEGY:
-        _require_fields(form, "bid_amount")
-    _check_targeting(account, form)
+    if (campaign.bid_strategy if campaign.daily_budget else form.get("bid_strategy")) != UNCAPPED_BID_STRATEGY:
+        require_fields(form, "bid_amount")
+    check_targeting(account, form)
     pixel_id = json.loads(form.get("promoted_object", "{}")).get("pixel_id")
     if form["optimization_goal"] == "OFFSITE_CONVERSIONS":
-        _require_asset(account.adspixels, "promoted_object.pixel_id", pixel_id)
+        require_asset(account.adspixels, "promoted_object.pixel_id", pixel_id)
     return state.add_ad_set(
         campaign.id,
         form["name"],
@@ -79,7 +79,7 @@ def _create_ad_set(state: GraphState, account: Account, form: Form) -> str:
     ).id
 
 
-def _check_targeting(account: Account, form: Form) -> None:
+def check_targeting(account: AdAccount, form: Form) -> None:
     targeting = json.loads(form["targeting"])
     countries = targeting.get("geo_locations", {}).get("countries")
     if not countries:
@@ -88,29 +88,29 @@ def _check_targeting(account: Account, form: Form) -> None:
         raise build_parameter_error("targeting_automation.advantage_audience must be 0 or 1")
     has_beneficiary = form.get("dsa_beneficiary") or account.default_dsa_beneficiary
     has_payor = form.get("dsa_payor") or account.default_dsa_payor
-    if set(countries) & set(_EU_COUNTRIES.split()) and not (has_beneficiary and has_payor):
+    if set(countries) & set(EU_COUNTRIES.split()) and not (has_beneficiary and has_payor):
         message = "Ads shown in the EU must name who benefits from them and who pays for them."
         raise build_validation_error(3858152, "Beneficiary and payer are missing", message)
 
 
-def _create_image(account: Account, form: Form) -> dict[str, Any]:
-    _require_fields(form, "bytes")
+def create_image(account: AdAccount, form: Form) -> dict[str, Any]:
+    require_fields(form, "bytes")
     content = base64.b64decode(form["bytes"], validate=True)
     image_hash = hashlib.md5(content, usedforsecurity=False).hexdigest()
     account.images[image_hash] = content
     return {"images": {"bytes": {"hash": image_hash}}}
 
 
-def _create_creative(state: GraphState, account: Account, form: Form) -> str:
-    _require_fields(form, "name", "object_story_spec")
+def create_creative(state: GraphState, account: AdAccount, form: Form) -> str:
+    require_fields(form, "name", "object_story_spec")
     story = json.loads(form["object_story_spec"])
-    _require_asset(account.promote_pages, "page_id", story.get("page_id"))
+    require_asset(account.promote_pages, "page_id", story.get("page_id"))
     if "instagram_actor_id" in story:
         raise build_parameter_error("instagram_actor_id is not a valid key of object_story_spec")
     if "instagram_user_id" in story:
-        _require_asset(account.instagram_accounts, "instagram_user_id", story["instagram_user_id"])
+        require_asset(account.instagram_accounts, "instagram_user_id", story["instagram_user_id"])
     link_data = story.get("link_data", {})
-    _require_fields(link_data, "link", "image_hash")
+    require_fields(link_data, "link", "image_hash")
     if link_data["image_hash"] not in account.images:
         raise build_parameter_error("image_hash is not an image of this ad account")
     creative_id = state.generate_id()
@@ -118,8 +118,8 @@ def _create_creative(state: GraphState, account: Account, form: Form) -> str:
     return creative_id
 
 
-def _create_ad(state: GraphState, account: Account, form: Form) -> str:
-    _require_fields(form, "name", "adset_id", "creative", "status")
+def create_ad(state: GraphState, account: AdAccount, form: Form) -> str:
+    require_fields(form, "name", "adset_id", "creative", "status")
     ad_set = state.ad_sets.get(form["adset_id"])
     if ad_set is None or ad_set.account is not account:
         raise build_parameter_error("adset_id is not an ad set of this ad account")
@@ -127,26 +127,26 @@ def _create_ad(state: GraphState, account: Account, form: Form) -> str:
     if creative_id not in account.creatives:
         raise build_parameter_error("creative.creative_id is not a creative of this ad account")
     if ad_set.pixel_id:
-        _require_fields(form, "conversion_domain")
+        require_fields(form, "conversion_domain")
     if "/" in form.get("conversion_domain", ""):
         raise build_parameter_error("conversion_domain must be a domain, not a URL")
     return state.add_ad(ad_set.id, form["name"], status=form["status"], creative_id=creative_id).id
 
 
-def _require_fields(form: Form, *names: str) -> None:
+def require_fields(form: Form, *names: str) -> None:
     for name in names:
         if not form.get(name):
             raise build_parameter_error(f"The parameter {name} is required")
 
 
-def _require_asset(assets: list[dict[str, str]], parameter_name: str, asset_id: str | None) -> None:
+def require_asset(assets: list[dict[str, str]], parameter_name: str, asset_id: str | None) -> None:
     if not any(asset["id"] == asset_id for asset in assets):
         raise build_parameter_error(f"{parameter_name} is not available to this ad account")
 
 
-_CREATORS: dict[str, Callable[[GraphState, Account, Form], str]] = {
-    "campaigns": _create_campaign,
-    "adsets": _create_ad_set,
-    "adcreatives": _create_creative,
-    "ads": _create_ad,
+CREATORS: dict[str, Callable[[GraphState, AdAccount, Form], str]] = {
+    "campaigns": create_campaign,
+    "adsets": create_ad_set,
+    "adcreatives": create_creative,
+    "ads": create_ad,
 }

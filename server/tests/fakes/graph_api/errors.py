@@ -2,7 +2,7 @@
 
 from typing import Any
 
-_GENERIC_MESSAGE = "An unexpected error has occurred. Please retry your request later."
+GENERIC_MESSAGE = "An unexpected error has occurred. Please retry your request later."
 
 # Name -> (HTTP status, `error` member). Faults, tokens and accounts refer to these names.
 NAMED_ERRORS: dict[str, tuple[int, dict[str, Any]]] = {
@@ -52,7 +52,7 @@ NAMED_ERRORS: dict[str, tuple[int, dict[str, Any]]] = {
             "error_user_msg": "Your budget is below the minimum for this ad account.",
         },
     ),
-    "server_error": (500, {"code": 2, "is_transient": True, "message": _GENERIC_MESSAGE}),
+    "server_error": (500, {"code": 2, "is_transient": True, "message": GENERIC_MESSAGE}),
 }
 
 

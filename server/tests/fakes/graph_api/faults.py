@@ -11,7 +11,7 @@ from werkzeug import Response
 from tests.fakes.graph_api.errors import NAMED_ERRORS, RefusalError, build_named_error
 from tests.fakes.graph_api.records import RecordedRequest
 
-_MAX_BLOCK_SECONDS = 120
+MAX_BLOCK_SECONDS = 120
 
 
 @dataclass(kw_only=True)
@@ -64,9 +64,9 @@ class Fault:
 
     def block_request(self) -> None:
         self.reached.set()
-        self._cancelled.wait(_MAX_BLOCK_SECONDS if self.is_silent else self.delay_seconds)
+        self._cancelled.wait(MAX_BLOCK_SECONDS if self.is_silent else self.delay_seconds)
         if self.release:
-            self.release.wait(_MAX_BLOCK_SECONDS)
+            self.release.wait(MAX_BLOCK_SECONDS)
 
     def release_requests(self) -> None:
         self._cancelled.set()

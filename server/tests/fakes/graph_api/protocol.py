@@ -12,7 +12,7 @@ from tests.fakes.graph_api.errors import RefusalError, build_named_error, build_
 from tests.fakes.graph_api.faults import Fault, build_json_response
 from tests.fakes.graph_api.quotas import Quotas
 from tests.fakes.graph_api.reads import read_node
-from tests.fakes.graph_api.records import Account, Business, Node, RecordedRequest
+from tests.fakes.graph_api.records import AdAccount, Business, Node, RecordedRequest
 from tests.fakes.graph_api.state import GraphState
 from tests.fakes.graph_api.updates import check_account_is_writable, update_object
 
@@ -78,7 +78,7 @@ class GraphProtocol(GraphState):
             record.response, http_status = refusal.body, refusal.http_status
         response = build_json_response(record.response, http_status)
         if node is not None and not isinstance(node, Business):
-            account = node if isinstance(node, Account) else node.account
+            account = node if isinstance(node, AdAccount) else node.account
             response.headers.update(self.quotas.build_headers(account.id, self.clock()))
         return response
 
@@ -93,13 +93,13 @@ class GraphProtocol(GraphState):
         check_scopes(token, record.method, node)
         edge = record.path.partition("/")[2]
         if not isinstance(node, Business):
-            account = node if isinstance(node, Account) else node.account
+            account = node if isinstance(node, AdAccount) else node.account
             if account.error:
                 raise build_named_error(account.error)
             self.quotas.charge_request(account.id, record.method, self.clock())
             if record.method == "POST":
                 check_account_is_writable(account)
-                if isinstance(node, Account):
+                if isinstance(node, AdAccount):
                     return create_object(self, node, edge, record.parameters, record.idempotency_key)
                 if not edge:
                     return update_object(self, node, record.parameters)

@@ -8,12 +8,12 @@ from datetime import datetime, timedelta
 from tests.fakes.graph_api.errors import build_named_error
 
 # Access tier -> (points per window, seconds blocked after they are spent).
-_TIERS = {"standard_access": (9000, 60), "development_access": (60, 300)}
-_WINDOW = timedelta(seconds=300)
+TIERS = {"standard_access": (9000, 60), "development_access": (60, 300)}
+WINDOW = timedelta(seconds=300)
 
 
 @dataclass
-class _Score:
+class Score:
     resets_at: datetime
     points: int = 0
     is_blocked: bool = False
@@ -22,13 +22,13 @@ class _Score:
 class Quotas:
     def __init__(self) -> None:
         self.access_tier = "standard_access"
-        self._scores: dict[str, _Score] = {}
+        self._scores: dict[str, Score] = {}
 
     def set_usage(self, account_id: str, percent: float, now: datetime) -> None:
-        self._scores[account_id] = _Score(now + _WINDOW, math.ceil(_TIERS[self.access_tier][0] * percent / 100))
+        self._scores[account_id] = Score(now + WINDOW, math.ceil(TIERS[self.access_tier][0] * percent / 100))
 
     def charge_request(self, account_id: str, method: str, now: datetime) -> None:
-        max_points, block_seconds = _TIERS[self.access_tier]
+        max_points, block_seconds = TIERS[self.access_tier]
         score = self._get_score(account_id, now)
         cost = 1 if method == "GET" else 3
         if not score.is_blocked and score.points + cost > max_points:
@@ -39,7 +39,7 @@ class Quotas:
 
     def build_headers(self, account_id: str, now: datetime) -> dict[str, str]:
         score = self._get_score(account_id, now)
-        percent = round(100 * score.points / _TIERS[self.access_tier][0], 2)
+        percent = round(100 * score.points / TIERS[self.access_tier][0], 2)
         wait_seconds = math.ceil((score.resets_at - now).total_seconds())
         tier = {"ads_api_access_tier": self.access_tier}
         use_case = {
@@ -54,7 +54,7 @@ class Quotas:
             "X-Business-Use-Case-Usage": json.dumps({account_id.removeprefix("act_"): [use_case | tier]}),
         }
 
-    def _get_score(self, account_id: str, now: datetime) -> _Score:
+    def _get_score(self, account_id: str, now: datetime) -> Score:
         if account_id not in self._scores or self._scores[account_id].resets_at <= now:
-            self._scores[account_id] = _Score(now + _WINDOW)
+            self._scores[account_id] = Score(now + WINDOW)
         return self._scores[account_id]

@@ -6,11 +6,11 @@ from typing import Any
 
 from tests.fakes.graph_api.errors import build_parameter_error
 from tests.fakes.graph_api.insights import read_insights
-from tests.fakes.graph_api.records import Account, AdObject, AdSet, Business, Campaign, Node
+from tests.fakes.graph_api.records import AdAccount, AdObject, AdSet, Business, Campaign, Node
 from tests.fakes.graph_api.serialization import build_page, format_time, select_fields, serialize_node
 from tests.fakes.graph_api.state import GraphState
 
-_WEEK_SECONDS = 7 * 24 * 3600
+WEEK_SECONDS = 7 * 24 * 3600
 
 
 def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str, str]) -> dict[str, Any]:
@@ -19,27 +19,27 @@ def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str,
             return select_fields(serialize_node(node), parameters)
         case Business(), "owned_ad_accounts" | "client_ad_accounts":
             return build_page(state, getattr(node, edge), parameters, serialize_node)
-        case Account(), "promote_pages" | "instagram_accounts" | "adspixels":
+        case AdAccount(), "promote_pages" | "instagram_accounts" | "adspixels":
             return build_page(state, getattr(node, edge), parameters, dict)
-        case Account(creatives=creatives), "adcreatives":
+        case AdAccount(creatives=creatives), "adcreatives":
             rows = [{"id": creative_id, **creative} for creative_id, creative in creatives.items()]
             return build_page(state, rows, parameters, dict)
-        case Account(images=images), "adimages":
+        case AdAccount(images=images), "adimages":
             rows = [{"hash": image_hash} for image_hash in json.loads(parameters["hashes"]) if image_hash in images]
             return build_page(state, rows, parameters, dict)
-        case Account() as account, "activities":
-            return _read_activities(state, account, parameters)
-        case (Account() | Campaign()) as parent, "insights":
+        case AdAccount() as account, "activities":
+            return read_activities(state, account, parameters)
+        case (AdAccount() | Campaign()) as parent, "insights":
             return read_insights(state, parent, parameters)
-    return build_page(state, _filter_by_status(_list_children(node, edge), parameters), parameters, serialize_node)
+    return build_page(state, filter_by_status(list_children(node, edge), parameters), parameters, serialize_node)
 
 
-def _list_children(node: Node, edge: str) -> Sequence[AdObject]:
+def list_children(node: Node, edge: str) -> Sequence[AdObject]:
     match node, edge:
-        case Account(campaigns=campaigns), "campaigns":
+        case AdAccount(campaigns=campaigns), "campaigns":
             return campaigns
-        case Account(campaigns=campaigns), "adsets" | "ads":
-            return [child for campaign in campaigns for child in _list_children(campaign, edge)]
+        case AdAccount(campaigns=campaigns), "adsets" | "ads":
+            return [child for campaign in campaigns for child in list_children(campaign, edge)]
         case Campaign(ad_sets=ad_sets), "adsets":
             return ad_sets
         case Campaign(ad_sets=ad_sets), "ads":
@@ -49,7 +49,7 @@ def _list_children(node: Node, edge: str) -> Sequence[AdObject]:
     raise build_parameter_error(f"Tried accessing nonexisting field ({edge})")
 
 
-def _filter_by_status(objects: Sequence[AdObject], parameters: Mapping[str, str]) -> list[AdObject]:
+def filter_by_status(objects: Sequence[AdObject], parameters: Mapping[str, str]) -> list[AdObject]:
     if "effective_status" not in parameters:
         return [item for item in objects if item.effective_status not in ("ARCHIVED", "DELETED")]
     statuses = json.loads(parameters["effective_status"])
@@ -58,9 +58,9 @@ def _filter_by_status(objects: Sequence[AdObject], parameters: Mapping[str, str]
     return [item for item in objects if item.effective_status in statuses]
 
 
-def _read_activities(state: GraphState, account: Account, parameters: Mapping[str, str]) -> dict[str, Any]:
+def read_activities(state: GraphState, account: AdAccount, parameters: Mapping[str, str]) -> dict[str, Any]:
     until = float(parameters.get("until", state.clock().timestamp()))
-    since = float(parameters.get("since", until - _WEEK_SECONDS))
+    since = float(parameters.get("since", until - WEEK_SECONDS))
     activities = [
         {**activity, "event_time": format_time(activity["event_time"], account)}
         for activity in reversed(account.activities)

@@ -34,12 +34,12 @@ class Metrics:
 class Business:
     id: str
     name: str
-    owned_ad_accounts: list["Account"] = field(default_factory=list, repr=False)
-    client_ad_accounts: list["Account"] = field(default_factory=list, repr=False)
+    owned_ad_accounts: list["AdAccount"] = field(default_factory=list, repr=False)
+    client_ad_accounts: list["AdAccount"] = field(default_factory=list, repr=False)
 
 
 @dataclass(eq=False)
-class Account:
+class AdAccount:
     """`error` is a key of NAMED_ERRORS with which every request for the account or its objects fails."""
 
     id: str
@@ -67,7 +67,7 @@ class Account:
 @dataclass(eq=False)
 class Campaign:
     id: str
-    account: Account = field(repr=False)
+    account: AdAccount = field(repr=False)
     name: str
     updated_time: datetime
     status: str = "ACTIVE"
@@ -99,7 +99,7 @@ class AdSet:
     ads: list["Ad"] = field(default_factory=list, repr=False)
 
     @property
-    def account(self) -> Account:
+    def account(self) -> AdAccount:
         return self.campaign.account
 
     @property
@@ -122,7 +122,7 @@ class Ad:
     creative_id: str | None = None
 
     @property
-    def account(self) -> Account:
+    def account(self) -> AdAccount:
         return self.ad_set.account
 
     @property
@@ -142,7 +142,7 @@ class Ad:
 
 
 AdObject = Campaign | AdSet | Ad
-Node = Business | Account | AdObject
+Node = Business | AdAccount | AdObject
 
 
 @dataclass

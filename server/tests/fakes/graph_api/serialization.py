@@ -7,28 +7,28 @@ from typing import Any, TypeVar
 from zoneinfo import ZoneInfo
 
 from tests.fakes.graph_api.errors import build_named_error, build_parameter_error
-from tests.fakes.graph_api.records import Account, Ad, AdSet, Business, Campaign, Node
+from tests.fakes.graph_api.records import Ad, AdAccount, AdSet, Business, Campaign, Node
 from tests.fakes.graph_api.state import GraphState
 
 T = TypeVar("T")
 
-_DEFAULT_PAGE_SIZE = 25
-_MAX_PAGE_SIZE = 500
-_ACCOUNT_FIELDS = (
+DEFAULT_PAGE_SIZE = 25
+MAX_PAGE_SIZE = 500
+ACCOUNT_FIELDS = (
     "id name currency timezone_name account_status disable_reason min_daily_budget user_tasks "
     "default_dsa_beneficiary default_dsa_payor"
 )
 
 
-def format_time(value: datetime | None, account: Account) -> str | None:
+def format_time(value: datetime | None, account: AdAccount) -> str | None:
     return value.astimezone(ZoneInfo(account.timezone_name)).strftime("%Y-%m-%dT%H:%M:%S%z") if value else None
 
 
 def serialize_node(node: Node) -> dict[str, Any]:
     if isinstance(node, Business):
         return {"id": node.id, "name": node.name}
-    if isinstance(node, Account):
-        return {name: getattr(node, name) for name in _ACCOUNT_FIELDS.split()} | {"account_id": node.id[4:]}
+    if isinstance(node, AdAccount):
+        return {name: getattr(node, name) for name in ACCOUNT_FIELDS.split()} | {"account_id": node.id[4:]}
     common_fields = {
         "id": node.id,
         "account_id": node.account.id.removeprefix("act_"),
@@ -39,8 +39,8 @@ def serialize_node(node: Node) -> dict[str, Any]:
         "issues_info": None,
     }
     if isinstance(node, Campaign):
-        return common_fields | _serialize_campaign(node)
-    return common_fields | (_serialize_ad_set(node) if isinstance(node, AdSet) else _serialize_ad(node))
+        return common_fields | serialize_campaign(node)
+    return common_fields | (serialize_ad_set(node) if isinstance(node, AdSet) else serialize_ad(node))
 
 
 def select_fields(row: Mapping[str, Any], parameters: Mapping[str, str]) -> dict[str, Any]:
@@ -56,7 +56,7 @@ def select_fields(row: Mapping[str, Any], parameters: Mapping[str, str]) -> dict
 def build_page(
     state: GraphState, items: Sequence[T], parameters: Mapping[str, str], serialize: Callable[[T], Mapping[str, Any]]
 ) -> dict[str, Any]:
-    limit = min(int(parameters.get("limit", _DEFAULT_PAGE_SIZE)), _MAX_PAGE_SIZE)
+    limit = min(int(parameters.get("limit", DEFAULT_PAGE_SIZE)), MAX_PAGE_SIZE)
     if state.max_page_size is not None and limit > state.max_page_size:
         raise build_named_error("too_much_data")
     start = int(base64.urlsafe_b64decode(parameters["after"])) if "after" in parameters else 0
@@ -65,18 +65,18 @@ def build_page(
     if start >= len(items):
         raise build_parameter_error("Invalid cursor", code=2642)
     end = min(start + limit, len(items))
-    paging: dict[str, Any] = {"cursors": {"before": _encode_cursor(start), "after": _encode_cursor(end)}}
+    paging: dict[str, Any] = {"cursors": {"before": encode_cursor(start), "after": encode_cursor(end)}}
     if end < len(items):
         # The URL is relative and has no proof, so a client that follows it fails.
-        paging["next"] = f"?limit={limit}&after={_encode_cursor(end)}"
+        paging["next"] = f"?limit={limit}&after={encode_cursor(end)}"
     return {"data": [select_fields(serialize(item), parameters) for item in items[start:end]], "paging": paging}
 
 
-def _encode_cursor(index: int) -> str:
+def encode_cursor(index: int) -> str:
     return base64.urlsafe_b64encode(str(index).encode()).decode()
 
 
-def _serialize_campaign(campaign: Campaign) -> dict[str, Any]:
+def serialize_campaign(campaign: Campaign) -> dict[str, Any]:
     amounts = {name: getattr(campaign, name) for name in ("daily_budget", "lifetime_budget", "spend_cap")}
     return {
         "objective": campaign.objective,
@@ -85,7 +85,7 @@ def _serialize_campaign(campaign: Campaign) -> dict[str, Any]:
     }
 
 
-def _serialize_ad_set(ad_set: AdSet) -> dict[str, Any]:
+def serialize_ad_set(ad_set: AdSet) -> dict[str, Any]:
     return {
         "campaign_id": ad_set.campaign.id,
         "daily_budget": str(ad_set.daily_budget or 0),
@@ -96,7 +96,7 @@ def _serialize_ad_set(ad_set: AdSet) -> dict[str, Any]:
     }
 
 
-def _serialize_ad(ad: Ad) -> dict[str, Any]:
+def serialize_ad(ad: Ad) -> dict[str, Any]:
     return {
         "campaign_id": ad.campaign.id,
         "adset_id": ad.ad_set.id,

@@ -8,7 +8,7 @@ from werkzeug.serving import WSGIRequestHandler, make_server
 from tests.fakes.graph_api.application import FakeGraphApi
 
 
-class _QuietRequestHandler(WSGIRequestHandler):
+class QuietRequestHandler(WSGIRequestHandler):
     def log_request(self, code: int | str = "-", size: int | str = "-") -> None:
         """Log nothing: the request line contains `appsecret_proof`."""
 
@@ -18,7 +18,7 @@ class FakeGraphServer:
 
     def __init__(self, graph: FakeGraphApi, port: int = 0) -> None:
         self.graph = graph
-        self._server = make_server("127.0.0.1", port, graph, threaded=True, request_handler=_QuietRequestHandler)
+        self._server = make_server("127.0.0.1", port, graph, threaded=True, request_handler=QuietRequestHandler)
         self.base_url = f"http://127.0.0.1:{self._server.port}"
         self.api_url = f"{self.base_url}/v27.0"
 

@@ -9,7 +9,7 @@ from decimal import Decimal
 from typing import Any
 
 from countersign.meta_api.client import GraphCredentials
-from tests.fakes.graph_api.records import Account, Ad, AdObject, AdSet, Business, Campaign, Metrics, Node, Token
+from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet, Business, Campaign, Metrics, Node, Token
 
 ACCESS_TOKEN = "EAAFakeSystemUserToken0001"
 APP_ID = "900000000000001"
@@ -23,9 +23,9 @@ ALL_SCOPES = (
     "pages_show_list",
 )
 
-_ACTIVITY_NAMES = {Campaign: ("campaign", "CAMPAIGN_GROUP"), AdSet: ("ad_set", "CAMPAIGN"), Ad: ("ad", "ADGROUP")}
-_EVENT_SUFFIXES = {"status": "run_status", "daily_budget": "budget", "lifetime_budget": "budget", "name": "name"}
-_BUDGET_FIELDS = {"daily_budget", "lifetime_budget", "spend_cap"}
+ACTIVITY_NAMES = {Campaign: ("campaign", "CAMPAIGN_GROUP"), AdSet: ("ad_set", "CAMPAIGN"), Ad: ("ad", "ADGROUP")}
+EVENT_SUFFIXES = {"status": "run_status", "daily_budget": "budget", "lifetime_budget": "budget", "name": "name"}
+BUDGET_FIELDS = {"daily_budget", "lifetime_budget", "spend_cap"}
 
 
 class GraphState:
@@ -42,7 +42,7 @@ class GraphState:
 
     def reset(self) -> None:
         self.businesses: dict[str, Business] = {}
-        self.accounts: dict[str, Account] = {}
+        self.accounts: dict[str, AdAccount] = {}
         self.campaigns: dict[str, Campaign] = {}
         self.ad_sets: dict[str, AdSet] = {}
         self.ads: dict[str, Ad] = {}
@@ -85,8 +85,8 @@ class GraphState:
         external_id: str | None = None,
         is_client: bool = False,
         **fields: Any,
-    ) -> Account:
-        account = Account(external_id or f"act_{self.generate_id()}", name, **fields)
+    ) -> AdAccount:
+        account = AdAccount(external_id or f"act_{self.generate_id()}", name, **fields)
         self.accounts[account.id] = account
         if business_id is not None:
             business = self.businesses[business_id]
@@ -153,10 +153,10 @@ class GraphState:
                 if value == previous_values[name]:
                     continue
                 setattr(target, name, value)
-                if name not in _BUDGET_FIELDS:
+                if name not in BUDGET_FIELDS:
                     next_second = target.updated_time + timedelta(seconds=1)
                     target.updated_time = max(self.clock().replace(microsecond=0), next_second)
-                if actor_name is not None and name in _EVENT_SUFFIXES:
+                if actor_name is not None and name in EVENT_SUFFIXES:
                     self._log_edit(target, name, previous_values[name], actor_name)
 
     def log_creation(self, campaign_id: str, actor_name: str = "Dana Whitfield") -> None:
@@ -164,9 +164,9 @@ class GraphState:
 
     def _log_edit(self, target: AdObject, field_name: str, old_value: object, actor_name: str) -> None:
         values = {"old_value": old_value, "new_value": getattr(target, field_name)}
-        if field_name in _BUDGET_FIELDS:
+        if field_name in BUDGET_FIELDS:
             values = {key: {"currency": target.account.currency, key: value} for key, value in values.items()}
-        event_type = f"update_{_ACTIVITY_NAMES[type(target)][0]}_{_EVENT_SUFFIXES[field_name]}"
+        event_type = f"update_{ACTIVITY_NAMES[type(target)][0]}_{EVENT_SUFFIXES[field_name]}"
         self._log_activity(target, event_type, actor_name, values)
 
     def _log_activity(self, target: AdObject, event_type: str, actor_name: str, extra_data: dict[str, Any]) -> None:
@@ -177,7 +177,7 @@ class GraphState:
                 "actor_name": actor_name,
                 "object_id": target.id,
                 "object_name": target.name,
-                "object_type": _ACTIVITY_NAMES[type(target)][1],
+                "object_type": ACTIVITY_NAMES[type(target)][1],
                 "extra_data": json.dumps(extra_data),
             }
         )

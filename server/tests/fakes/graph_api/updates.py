@@ -6,12 +6,12 @@ from typing import Any
 
 from countersign.meta_api.currencies import UnlistedCurrencyError, get_currency_offset
 from tests.fakes.graph_api.errors import build_named_error, build_parameter_error, build_validation_error
-from tests.fakes.graph_api.records import Account, Ad, AdObject, AdSet
+from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet
 from tests.fakes.graph_api.state import GraphState
 
 SYSTEM_USER_NAME = "Countersign system user"
 
-_DELIVERING_ACCOUNT_STATUSES = (1, 8, 9)
+DELIVERING_ACCOUNT_STATUSES = (1, 8, 9)
 
 
 def update_object(state: GraphState, target: AdObject, parameters: Mapping[str, str]) -> dict[str, Any]:
@@ -24,29 +24,29 @@ def update_object(state: GraphState, target: AdObject, parameters: Mapping[str, 
     if changes.get("status", "ACTIVE") not in ("ACTIVE", "PAUSED", "ARCHIVED", "DELETED"):
         raise build_parameter_error("status must be one of ACTIVE, PAUSED, ARCHIVED, DELETED")
     if "daily_budget" in changes:
-        _check_budget_owner(target)
+        check_budget_owner(target)
         changes["daily_budget"] = parse_daily_budget(target.account, changes["daily_budget"])
     state.edit_object(target.id, actor_name=SYSTEM_USER_NAME, **changes)
     return {"success": True}
 
 
-def check_account_is_writable(account: Account) -> None:
+def check_account_is_writable(account: AdAccount) -> None:
     if not {"ADVERTISE", "MANAGE"} & set(account.user_tasks):
         raise build_named_error("permission_missing")
-    if account.account_status not in _DELIVERING_ACCOUNT_STATUSES:
+    if account.account_status not in DELIVERING_ACCOUNT_STATUSES:
         raise build_parameter_error("Only active ad accounts can create or edit ads")
 
 
-def parse_daily_budget(account: Account, text: str) -> int:
+def parse_daily_budget(account: AdAccount, text: str) -> int:
     if not text.isdecimal():
         raise build_parameter_error("Param daily_budget must be an integer")
     if int(text) < account.min_daily_budget:
-        message = f"Your budget must be at least {_format_amount(account, account.min_daily_budget)}."
+        message = f"Your budget must be at least {format_amount(account, account.min_daily_budget)}."
         raise build_validation_error(1885272, "Budget is too low", message)
     return int(text)
 
 
-def _format_amount(account: Account, amount_minor: int) -> str:
+def format_amount(account: AdAccount, amount_minor: int) -> str:
     try:
         offset = get_currency_offset(account.currency)
     except UnlistedCurrencyError:
@@ -54,7 +54,7 @@ def _format_amount(account: Account, amount_minor: int) -> str:
     return f"{account.currency} {Decimal(amount_minor) / offset:.{2 if offset == 100 else 0}f}"
 
 
-def _check_budget_owner(target: AdObject) -> None:
+def check_budget_owner(target: AdObject) -> None:
     if isinstance(target, Ad):
         raise build_parameter_error("An ad has no daily_budget")
     if target.lifetime_budget:

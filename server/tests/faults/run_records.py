@@ -31,7 +31,7 @@ class Write:
         return f"POST {request.path} at {request.received_at:%H:%M:%S.%f} (proposal_id={proposal_id})"
 
 
-class Evidence:
+class RunRecords:
     def __init__(self, graph, journal, postgresql_log):
         self.journal = journal
         self.postgresql_log = postgresql_log
