@@ -25,7 +25,8 @@ def test_every_suggestion_is_answered(member, graph, account, campaign, suggesti
 
     reply = ask_question(member, suggestion)
 
-    assert (reply["state"], reply["notices"]) == ("complete", [])
+    assert reply["state"] == "complete"
+    assert reply["notices"] == []
     assert reply["text"] != HELP_TEXT
 
 

@@ -20,20 +20,29 @@ def agency_campaign(graph, organization):
     return db.session.scalars(select(Campaign).filter_by(name="Decaf Sampler")).one()
 
 
-def test_edited_campaign_keeps_its_values_and_update_time(graph, agency_campaign):
+def test_edited_campaign_keeps_its_cached_values(graph, agency_campaign):
     graph.edit_object(agency_campaign.external_id, status="PAUSED", daily_budget=7700)
     campaign = cache_campaign(agency_campaign.account, agency_campaign.external_id)
 
     load_cached_objects(graph)
 
     record = graph.campaigns[campaign.external_id]
-    assert (record.status, record.daily_budget, record.updated_time) == ("PAUSED", 7700, campaign.platform_updated_at)
+    assert record.status == "PAUSED"
+    assert record.daily_budget == 7700
+    assert record.updated_time == campaign.platform_updated_at
 
 
-def test_created_campaign_is_restored_and_its_id_is_not_reused(graph, agency_campaign):
+def test_created_campaign_is_restored(graph, agency_campaign):
     campaign = create_campaign(graph, agency_campaign.account, "New campaign")
 
     load_cached_objects(graph)
 
     assert graph.campaigns[campaign.external_id].name == "New campaign"
+
+
+def test_id_of_a_created_campaign_is_not_reused(graph, agency_campaign):
+    campaign = create_campaign(graph, agency_campaign.account, "New campaign")
+
+    load_cached_objects(graph)
+
     assert int(graph.generate_id()) > int(campaign.external_id)

@@ -6,10 +6,12 @@ from sqlalchemy import text
 
 from countersign.core.database import db
 from dev.environment import connect_to_maintenance_database
+from dev.processes import wait_until
 from tests.support.console import get_text, sign_in
 from tests.support.proposal_requests import get_refusal
 
 FIRST_REVISION = "add6f1f32929"
+CLIENT_SESSIONS = "pg_stat_activity WHERE datname = %s AND backend_type = 'client backend'"
 
 
 @contextmanager
@@ -20,8 +22,12 @@ def refuse_database_connections():
     db.session.commit()
     with connect_to_maintenance_database() as connection:
         connection.execute(statement.format(sql.Identifier(name), False))
-        connection.execute("SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity WHERE datname = %s", [name])
         try:
+            connection.execute(f"SELECT pg_terminate_backend(pid) FROM {CLIENT_SESSIONS}", [name])
+            wait_until(
+                lambda: connection.execute(f"SELECT FROM {CLIENT_SESSIONS}", [name]).rowcount == 0,
+                f"the sessions of database={name} to end",
+            )
             yield
         finally:
             connection.execute(statement.format(sql.Identifier(name), True))
@@ -59,7 +65,8 @@ def test_database_outage_gives_503_until_it_ends(member, path):
     with refuse_database_connections():
         response = member.client.get(path)
 
-    assert (get_refusal(response), response.headers["Retry-After"]) == ((503, "service_unavailable"), "5")
+    assert get_refusal(response) == (503, "service_unavailable")
+    assert response.headers["Retry-After"] == "5"
     assert member.client.get(path).status_code == 200
 
 
@@ -69,4 +76,5 @@ def test_database_outage_gives_an_error_page_in_the_console(member):
     with refuse_database_connections():
         response = browser.get("")
 
-    assert (response.status_code, "Countersign is unavailable" in get_text(response)) == (503, True)
+    assert response.status_code == 503
+    assert "Countersign is unavailable" in get_text(response)

@@ -50,5 +50,6 @@ def test_every_migration_upgrades_a_populated_database_without_losing_rows(graph
             flask_migrate.upgrade(revision=script.revision)
 
             shrunk_tables = [name for name, count in count_rows().items() if count < previous_counts.get(name, 0)]
-            assert (shrunk_tables, previous_counts["proposals"] > 0) == ([], True), script.doc
+            assert previous_counts["proposals"] > 0, script.doc
+            assert shrunk_tables == [], script.doc
         flask_migrate.upgrade()

@@ -24,15 +24,15 @@ from tests.support.sign_up import DEVICE, get_error, get_last_code
 def run_after_restore(run_command, owner):
     """Run the command, then sign owner in again."""
 
-    def run():
+    def run_restore_command():
         result = run_command("after-restore", "--yes")
         assert result.exit_code == 0, result.output
         owner.client = create_signed_in_client(owner.user)
 
-    return run
+    return run_restore_command
 
 
-def test_user_signs_in_to_a_restored_dump_whose_approval_cannot_be_applied_again(environment, graph, owner, campaign):
+def test_approval_in_a_restored_dump_cannot_be_applied_again(environment, graph, owner, campaign):
     proposal_id = submit_approved_proposal(owner, owner, build_pause_body(campaign))
 
     with restore_database_copy() as database_url:
@@ -43,7 +43,8 @@ def test_user_signs_in_to_a_restored_dump_whose_approval_cannot_be_applied_again
             headers = {"Authorization": f"Bearer {login['accessToken']}"}
             response = client.post(f"/proposals/{proposal_id}/apply", headers=headers)
 
-    assert (response.json()["code"], graph.writes) == ("proposal_expired", [])
+    assert response.json()["code"] == "proposal_expired"
+    assert graph.writes == []
 
 
 def test_every_organization_is_stopped(run_after_restore, organization):
@@ -67,15 +68,23 @@ def test_owner_can_lift_the_stop(run_after_restore, owner, organization):
     assert owner.client.post(f"/orgs/{organization.id}/stop", json=body).json["writeStopped"] is False
 
 
-def test_open_proposals_expire_and_decided_ones_stay(run_after_restore, owner, campaign):
-    proposal_ids = [submit_proposal(owner, build_pause_body(campaign)) for _ in range(3)]
-    post_action(owner, proposal_ids[1], "approve")
-    post_action(owner, proposal_ids[2], "reject")
+def test_open_proposals_expire(run_after_restore, owner, campaign):
+    waiting_id = submit_proposal(owner, build_pause_body(campaign))
+    approved_id = submit_approved_proposal(owner, owner, build_pause_body(campaign))
 
     run_after_restore()
 
-    states = [fetch_proposal(owner, proposal_id)["state"] for proposal_id in proposal_ids]
-    assert states == ["expired", "expired", "rejected"]
+    assert fetch_proposal(owner, waiting_id)["state"] == "expired"
+    assert fetch_proposal(owner, approved_id)["state"] == "expired"
+
+
+def test_rejected_proposal_keeps_its_state(run_after_restore, owner, campaign):
+    proposal_id = submit_proposal(owner, build_pause_body(campaign))
+    post_action(owner, proposal_id, "reject")
+
+    run_after_restore()
+
+    assert fetch_proposal(owner, proposal_id)["state"] == "rejected"
 
 
 def test_applying_change_fails_as_outcome_unknown(run_after_restore, owner, campaign):
@@ -96,7 +105,8 @@ def test_queued_plan_ends_without_a_write(run_after_restore, monkeypatch, graph,
     run_after_restore()
     continue_plans()
 
-    assert (fetch_proposal(owner, proposal_id)["failureCode"], graph.writes) == ("outcome_unknown", [])
+    assert fetch_proposal(owner, proposal_id)["failureCode"] == "outcome_unknown"
+    assert graph.writes == []
 
 
 def test_queued_batch_ends_without_a_write(run_after_restore, monkeypatch, graph, owner, campaign):
@@ -108,7 +118,8 @@ def test_queued_batch_ends_without_a_write(run_after_restore, monkeypatch, graph
     run_after_restore()
     continue_batches()
 
-    assert (fetch_results(owner, batch_id), graph.writes) == ({proposal_id: "interrupted"}, [])
+    assert fetch_results(owner, batch_id) == {proposal_id: "interrupted"}
+    assert graph.writes == []
 
 
 def test_every_session_is_revoked(run_after_restore, member):
@@ -131,4 +142,5 @@ def test_emailed_code_is_no_longer_valid(run_after_restore, anonymous_client, ma
 def test_declined_confirmation_changes_nothing(run_command, organization):
     result = run_command("after-restore", input="n\n")
 
-    assert (result.exit_code, reload_row(organization).write_stopped) == (1, False)
+    assert result.exit_code == 1
+    assert reload_row(organization).write_stopped is False

@@ -41,7 +41,7 @@ def client(environment):
         yield client
 
 
-def test_user_signs_up_and_logs_in_without_redis(client, smtp_server):
+def test_new_user_can_log_in_without_redis(client, smtp_server):
     credentials = {"email": EMAIL, "password": PASSWORD}
     sign_up_id = client.post("/auth/signup", json={"name": "Dana Cole"} | credentials).json()["signUpId"]
     code = re.search(r"\d{6}", smtp_server.handler.messages[-1]["Subject"]).group()
@@ -59,7 +59,7 @@ def test_failed_logins_are_limited_per_forwarded_address_without_redis(client):
     assert [response.status_code for response in responses] == [401] * 10 + [429, 401]
 
 
-def test_health_needs_no_token_and_no_database(environment):
+def test_anonymous_health_check_needs_no_database(environment):
     with run_gunicorn(environment | {"DATABASE_URL": f"{environment['DATABASE_URL']}_missing"}) as (client, _process):
         assert client.get("/health").json() == {"status": "ok"}
 
@@ -71,11 +71,13 @@ def test_gunicorn_stops_if_a_setting_is_missing(environment):
     assert "Countersign cannot start: SECRET_KEY is missing\n" in result.stderr
 
 
-def test_worker_entry_registers_every_scheduled_task_and_no_development_module(environment):
-    script = """
-import sys
-from countersign.worker import celery
-print(sorted(set(celery.conf.beat_schedule) - set(celery.tasks)), sorted({"dev", "tests"} & set(sys.modules)))
-"""
+def test_worker_entry_registers_every_scheduled_task(environment):
+    script = "from countersign.worker import celery; print(sorted(set(celery.conf.beat_schedule) - set(celery.tasks)))"
 
-    assert run_python(environment, "-c", script).stdout == "[] []\n"
+    assert run_python(environment, "-c", script).stdout == "[]\n"
+
+
+def test_worker_entry_imports_no_development_module(environment):
+    script = "import sys, countersign.worker; print(sorted({'dev', 'tests'} & set(sys.modules)))"
+
+    assert run_python(environment, "-c", script).stdout == "[]\n"

@@ -21,11 +21,11 @@ def trusted_certificate_path(tmp_path, monkeypatch):
 
 @pytest.fixture
 def authenticating_server(trusted_certificate_path):
-    def authenticate(_server, _session, _envelope, _mechanism, credentials):
+    def check_credentials(_server, _session, _envelope, _mechanism, credentials):
         return AuthResult(success=tuple(credentials) == (b"mailer", b"secret"), handled=False)
 
     tls_context = create_tls_context(trusted_certificate_path)
-    with run_smtp_server(tls_context=tls_context, auth_required=True, authenticator=authenticate) as server:
+    with run_smtp_server(tls_context=tls_context, auth_required=True, authenticator=check_credentials) as server:
         yield server
 
 
@@ -34,12 +34,14 @@ def send_message(port, **settings):
     SmtpMailer(create_dev_settings(**{"smtp_port": port, "smtp_use_tls": True} | settings)).send(message)
 
 
-def test_sends_both_parts_after_starttls_and_login(authenticating_server):
+def test_authenticating_server_receives_the_whole_message(authenticating_server):
     send_message(authenticating_server.port, smtp_username="mailer", smtp_password="secret")
 
     [message] = authenticating_server.handler.messages
-    parts = [message.get_body([subtype]).get_content() for subtype in ("plain", "html")]
-    assert (message["To"], message["Subject"], parts) == ("dana@example.com", "Grüße", ["Text", "<p>HTML</p>"])
+    assert message["To"] == "dana@example.com"
+    assert message["Subject"] == "Grüße"
+    assert message.get_body(["plain"]).get_content() == "Text"
+    assert message.get_body(["html"]).get_content() == "<p>HTML</p>"
 
 
 def test_incorrect_password_is_an_error(authenticating_server):
