@@ -30,7 +30,7 @@ def test_every_operation_has_a_case(app):
 
 @parametrize_cases(Ownership.USER, Ownership.ORGANIZATION, Ownership.ACCOUNT)
 @pytest.mark.parametrize("role", ALL_ROLES)
-def test_role_decides_between_success_and_403(tenant, case, role):
+def test_only_the_allowed_roles_succeed(tenant, case, role):
     member = create_member(tenant.organization, role)
 
     response = case.send_request(member.client, case.build_request(tenant, member))

@@ -14,10 +14,10 @@ def business(graph):
 
 @pytest.fixture
 def run_command(app, organization):
-    def invoke(name, *arguments, **options):
+    def invoke_command(name, *arguments, **options):
         return app.test_cli_runner().invoke(args=[name, "--org", str(organization.id), *arguments], **options)
 
-    return invoke
+    return invoke_command
 
 
 @pytest.fixture
@@ -39,7 +39,8 @@ def test_connect_names_the_missing_permission(graph, run_connect):
     result = run_connect(env=SECRET_VARIABLES)
 
     expected_output = "Error: The access token lacks these permissions: ads_management. Nothing was saved.\n"
-    assert (result.exit_code, result.output) == (1, expected_output)
+    assert result.exit_code == 1
+    assert result.output == expected_output
 
 
 def test_sync_reports_each_account(graph, business, run_connect, run_command):

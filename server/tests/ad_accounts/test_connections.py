@@ -36,14 +36,21 @@ def get_refusal(organization, business_id, **credential_changes):
     return refusal.value
 
 
-def test_connect_stores_the_business_manager_and_its_accounts(organization, business):
+def test_connect_stores_the_business_manager_with_its_accounts(organization, business):
     result = connect_business_manager(organization.id, business.id, CREDENTIALS)
 
-    assert (result.business_manager.name, result.account_count, len(list_rows(AdAccount))) == ("Harbor Agency", 1, 1)
+    assert result.business_manager.name == "Harbor Agency"
+    assert result.account_count == 1
+    assert len(list_rows(AdAccount)) == 1
+
+
+def test_connect_is_audited(organization, business):
+    result = connect_business_manager(organization.id, business.id, CREDENTIALS)
+
     assert list_event_kinds(result.business_manager) == ["business_manager.connected"]
 
 
-def test_token_and_secret_are_stored_encrypted(organization, business):
+def test_credentials_are_stored_encrypted(organization, business):
     row = connect_business_manager(organization.id, business.id, CREDENTIALS).business_manager
 
     for ciphertext, secret in ((row.access_token_ciphertext, ACCESS_TOKEN), (row.app_secret_ciphertext, APP_SECRET)):
@@ -80,7 +87,8 @@ def test_token_of_another_app_is_refused(graph, organization, business):
 
     refusal = get_refusal(organization, business.id, access_token="EAAOtherApp")
 
-    assert (refusal.code, refusal.details) == ("token_app_mismatch", {"token_app_id": "777"})
+    assert refusal.code == "token_app_mismatch"
+    assert refusal.details == {"token_app_id": "777"}
 
 
 def test_missing_permissions_are_listed(graph, organization, business):
@@ -117,6 +125,13 @@ def test_replaced_token_makes_the_accounts_readable_again(graph, account):
     enqueue_due_syncs()
 
     assert reload_row(account).readable
+
+
+def test_token_replacement_is_audited(graph, account):
+    graph.add_token("EAANewToken")
+
+    replace_access_token(account.business_manager, "EAANewToken")
+
     assert list_event_kinds(account.business_manager) == ["business_manager.token_replaced"]
 
 
@@ -127,12 +142,24 @@ def test_refused_replacement_keeps_the_stored_token(account):
     assert decrypt_secret(reload_row(account.business_manager).access_token_ciphertext) == ACCESS_TOKEN
 
 
-def test_disconnect_erases_the_credentials_and_keeps_the_history(account, campaign):
+def test_disconnect_erases_the_credentials(account):
     disconnect_business_manager(account.business_manager)
 
     business_manager = reload_row(account.business_manager)
-    assert (business_manager.access_token_ciphertext, business_manager.app_secret_ciphertext) == (None, None)
-    assert (reload_row(account).unreadable_reason, list_rows(Campaign)) == ("disconnected", [campaign])
+    assert business_manager.access_token_ciphertext is None
+    assert business_manager.app_secret_ciphertext is None
+
+
+def test_disconnect_marks_the_accounts_unreadable(account):
+    disconnect_business_manager(account.business_manager)
+
+    assert reload_row(account).unreadable_reason == "disconnected"
+
+
+def test_disconnect_keeps_the_cached_campaigns(account, campaign):
+    disconnect_business_manager(account.business_manager)
+
+    assert list_rows(Campaign) == [campaign]
 
 
 def test_disconnect_stops_the_syncs(graph, account, clock):
@@ -152,4 +179,6 @@ def test_reconnect_reuses_the_stored_rows(organization, account, campaign):
     connect_business_manager(organization.id, account.business_manager.external_id, CREDENTIALS)
     enqueue_due_syncs()
 
-    assert (list_rows(AdAccount), list_rows(Campaign), account.readable) == ([account], [campaign], True)
+    assert list_rows(AdAccount) == [account]
+    assert list_rows(Campaign) == [campaign]
+    assert account.readable is True

@@ -29,16 +29,25 @@ def post_reply_action(member, action, reply=None):
     return member.client.post(f"/assistant/messages/{(reply or get_latest_reply(member))['id']}/{action}")
 
 
-def test_reply_streams_to_the_asking_user_only(member, owner, model, clock):
-    own_socket, other_socket = connect_socket(member.client), connect_socket(owner.client)
-    pass_time = partial(clock.advance, seconds=1)
-    model.script([build_call("get_summary")], [pass_time, "Spend ", pass_time, "is flat."])
+def test_reply_streams_to_the_asking_user(member, model, clock):
+    socket = connect_socket(member.client)
+    advance_clock = partial(clock.advance, seconds=1)
+    model.script([build_call("get_summary")], [advance_clock, "Spend ", advance_clock, "is flat."])
 
     reply = ask_question(member)
 
-    progress = [(event["text"], event["activity"]) for event in receive_events(own_socket, "assistant.progress")]
+    progress = [(event["text"], event["activity"]) for event in receive_events(socket, "assistant.progress")]
     assert progress[-3:] == [("", "performance"), ("Spend ", None), ("Spend is flat.", None)]
-    assert (reply["state"], reply["text"]) == ("complete", "Spend is flat.")
+    assert reply["state"] == "complete"
+    assert reply["text"] == "Spend is flat."
+
+
+def test_reply_sends_no_event_to_a_colleague(member, owner, model, clock):
+    other_socket = connect_socket(owner.client)
+    model.script([build_call("get_summary")], [partial(clock.advance, seconds=1), "Spend is flat."])
+
+    ask_question(member)
+
     assert other_socket.get_received() == []
 
 
@@ -66,7 +75,8 @@ def test_history_is_bounded(member, model):
 
     turns = model.requests[-1].turns
     assert sum(len(turn.text) for turn in turns) <= MAX_HISTORY_LENGTH
-    assert (turns[0].text[0], turns[-1].text[0]) == ("3", "5")
+    assert turns[0].text[0] == "3"
+    assert turns[-1].text[0] == "5"
 
 
 def test_attached_photo_reaches_the_model_with_its_id(member, model):
@@ -99,7 +109,8 @@ def test_repeated_request_asks_once(member, model):
     responses = run_concurrently(request, request)
 
     assert [response.status_code for response in responses] == [202, 202]
-    assert (len(list_messages(member)["items"]), len(model.requests)) == (2, 1)
+    assert len(list_messages(member)["items"]) == 2
+    assert len(model.requests) == 1
 
 
 def test_second_question_is_refused_while_a_reply_is_unfinished(member, queued_tasks):
@@ -133,7 +144,8 @@ def test_clearing_deletes_only_the_own_chat(member, owner):
 
     member.client.delete("/assistant/messages", query_string={"orgId": member.membership.org_id})
 
-    assert (len(list_messages(member)["items"]), len(list_messages(owner)["items"])) == (0, 2)
+    assert len(list_messages(member)["items"]) == 0
+    assert len(list_messages(owner)["items"]) == 2
 
 
 def test_clearing_deletes_the_attached_photos(member):
@@ -145,12 +157,14 @@ def test_clearing_deletes_the_attached_photos(member):
     assert member.client.get(f"/images/{image_id}").status_code == 404
 
 
-def test_cancelled_reply_keeps_no_later_text_and_no_draft(member, model, campaign):
+def test_cancelling_discards_the_pending_output_of_the_reply(member, model, campaign):
     model.script([build_budget_call(campaign)], [partial(post_reply_action, member, "cancel"), "Late text"])
 
     reply = ask_question(member)
 
-    assert (reply["state"], reply["text"], reply["drafts"]) == ("cancelled", "", [])
+    assert reply["state"] == "cancelled"
+    assert reply["text"] == ""
+    assert reply["drafts"] == []
 
 
 def test_colleague_cannot_cancel_a_reply(member, owner, queued_tasks):
@@ -163,7 +177,9 @@ def test_model_error_fails_the_reply_with_its_cause(member, model, kind):
 
     reply = ask_question(member)
 
-    assert (reply["state"], reply["failure"], reply["text"]) == ("failed", kind, "Partial")
+    assert reply["state"] == "failed"
+    assert reply["failure"] == kind
+    assert reply["text"] == "Partial"
 
 
 def test_retry_replaces_the_failed_reply(member, model):
@@ -172,7 +188,9 @@ def test_retry_replaces_the_failed_reply(member, model):
 
     reply, _question = post_reply_action(member, "retry").json["items"]
 
-    assert (reply["state"], reply["failure"], reply["text"]) == ("complete", None, "Done.")
+    assert reply["state"] == "complete"
+    assert reply["failure"] is None
+    assert reply["text"] == "Done."
 
 
 def test_complete_reply_cannot_be_retried(member):
@@ -187,22 +205,36 @@ def test_lost_task_ends_as_failed_without_a_worker(member, clock, queued_tasks):
     clock.advance(minutes=2)
 
     reply = get_latest_reply(member)
-    assert (reply["state"], reply["failure"]) == ("failed", "interrupted")
+    assert reply["state"] == "failed"
+    assert reply["failure"] == "interrupted"
 
 
-def test_killed_worker_is_announced_as_failed_and_not_asked_again(member, model, clock, queued_tasks):
+@pytest.fixture
+def interrupted_reply(member, model, queued_tasks):
+    """A reply whose worker was killed while the model was streaming."""
     model.script(["Partial", SystemExit()])
     reply = ask_question(member)
     with pytest.raises(SystemExit):
         write_reply(*queued_tasks[0])
-    socket = connect_socket(member.client)
+    return reply
 
+
+def test_reply_of_a_killed_worker_is_announced_as_failed(member, clock, interrupted_reply):
+    socket = connect_socket(member.client)
+    clock.advance(minutes=2)
+
+    recover_replies()
+
+    assert [event["subjectId"] for event in receive_events(socket, "assistant.changed")] == [interrupted_reply["id"]]
+    assert get_latest_reply(member)["failure"] == "interrupted"
+
+
+def test_reply_of_a_killed_worker_is_not_requested_again(model, clock, queued_tasks, interrupted_reply):
     write_reply(*queued_tasks[0])
     clock.advance(minutes=2)
     recover_replies()
 
-    assert [event["subjectId"] for event in receive_events(socket, "assistant.changed")] == [reply["id"]]
-    assert (get_latest_reply(member)["failure"], len(model.requests)) == ("interrupted", 1)
+    assert len(model.requests) == 1
 
 
 def test_task_of_an_earlier_attempt_does_nothing(member, model, queued_tasks):
@@ -212,4 +244,5 @@ def test_task_of_an_earlier_attempt_does_nothing(member, model, queued_tasks):
 
     write_reply(*queued_tasks[0])
 
-    assert (get_latest_reply(member)["state"], model.requests) == ("queued", [])
+    assert get_latest_reply(member)["state"] == "queued"
+    assert model.requests == []

@@ -69,13 +69,18 @@ def build_plan_call(graph, account, image_id):
     )
 
 
-def test_draft_has_the_values_of_the_server_and_is_no_proposal(member, model, campaign):
+def test_draft_has_the_values_of_the_server(member, model, campaign):
     model.script([build_budget_call(campaign, 70.1)], ["I lowered it from $900 to $1."])
 
     [draft] = ask_question(member)["drafts"]
 
-    assert (draft["before"], draft["after"]) == ({"dailyBudgetMinor": 5000}, {"dailyBudgetMinor": 7010})
-    assert (draft["proposalId"], count_waiting(member)) == (None, 0)
+    assert draft["before"] == {"dailyBudgetMinor": 5000}
+    assert draft["after"] == {"dailyBudgetMinor": 7010}
+
+
+def test_unsent_draft_is_no_proposal(member, draft):
+    assert draft["proposalId"] is None
+    assert count_waiting(member) == 0
 
 
 @pytest.mark.parametrize(("daily_budget", "expected"), [(7000, [7000]), (7000.5, [])])
@@ -93,11 +98,24 @@ def test_later_draft_of_the_same_change_replaces_the_earlier(member, campaign):
     assert draft["after"] == {"dailyBudgetMinor": 8000}
 
 
-def test_sending_creates_a_waiting_assistant_proposal_and_writes_nothing(member, graph, draft):
+def test_sending_creates_a_waiting_assistant_proposal(member, draft):
     proposal = post_draft(member, draft).json
 
-    assert (proposal["state"], proposal["source"], proposal["after"]) == ("waiting", "assistant", draft["after"])
-    assert (proposal["proposedBy"]["id"], graph.writes) == (str(member.user.id), [])
+    assert proposal["state"] == "waiting"
+    assert proposal["source"] == "assistant"
+    assert proposal["after"] == draft["after"]
+    assert proposal["proposedBy"]["id"] == str(member.user.id)
+
+
+def test_sending_writes_nothing_to_meta(member, graph, draft):
+    post_draft(member, draft)
+
+    assert graph.writes == []
+
+
+def test_sent_draft_links_to_its_proposal(member, draft):
+    proposal = post_draft(member, draft).json
+
     assert list_messages(member)["items"][0]["drafts"] == [draft | {"proposalId": proposal["id"], "canSend": False}]
 
 
@@ -117,13 +135,15 @@ def test_ad_set_budget_draft_targets_the_ad_set(member, graph, account):
 
     proposal = post_draft(member, draft).json
 
-    assert (proposal["adSetId"], proposal["before"]) == (str(ad_set.id), {"dailyBudgetMinor": 4000})
+    assert proposal["adSetId"] == str(ad_set.id)
+    assert proposal["before"] == {"dailyBudgetMinor": 4000}
 
 
 def test_concurrent_sends_create_one_proposal(member, draft):
     responses = run_concurrently(*[partial(post_draft, member, draft)] * 3)
 
-    assert ({response.json["id"] for response in responses}, count_waiting(member)) == ({draft["id"]}, 1)
+    assert {response.json["id"] for response in responses} == {draft["id"]}
+    assert count_waiting(member) == 1
 
 
 def test_stale_draft_is_refused_with_the_current_value(member, graph, campaign, draft):
@@ -131,7 +151,8 @@ def test_stale_draft_is_refused_with_the_current_value(member, graph, campaign, 
 
     response = post_draft(member, draft)
 
-    assert (get_refusal(response), response.json["details"]["dailyBudgetMinor"]) == ((409, "campaign_changed"), 9000)
+    assert get_refusal(response) == (409, "campaign_changed")
+    assert response.json["details"]["dailyBudgetMinor"] == 9000
 
 
 def test_colleague_cannot_send_a_draft(owner, draft):
@@ -143,11 +164,9 @@ def test_edited_draft_is_proposed_once_with_the_edited_values(member, campaign, 
 
     proposal = post_draft(member, draft).json
 
-    assert (proposal["after"], proposal["source"], count_waiting(member)) == (
-        {"dailyBudgetMinor": 6500},
-        "assistant",
-        1,
-    )
+    assert proposal["after"] == {"dailyBudgetMinor": 6500}
+    assert proposal["source"] == "assistant"
+    assert count_waiting(member) == 1
 
 
 def test_edit_follows_the_budget_rules(member, campaign, draft):
@@ -158,20 +177,30 @@ def test_edit_cannot_change_the_type(member, campaign, draft):
     assert get_refusal(post_edited_draft(member, draft, build_pause_body(campaign))) == (422, "draft_target_changed")
 
 
-def test_proposal_outlasts_the_cleared_chat(member, approved_id):
+def test_clearing_the_chat_keeps_the_proposal(member, approved_id):
     member.client.delete("/assistant/messages", query_string={"orgId": member.membership.org_id})
 
     assert fetch_proposal(member, approved_id)["state"] == "approved"
 
 
-def test_allowing_applies_the_proposal_and_names_the_applier(applier, graph, campaign, approved_id):
+def test_applier_is_offered_to_allow_the_apply(applier, approved_id):
     assert "allow_assistant_apply" in fetch_proposal(applier, approved_id)["allowedActions"]
 
+
+def test_allowing_applies_the_proposal(applier, graph, campaign, approved_id):
+    proposal = post_assistant_apply(applier, approved_id).json
+
+    assert proposal["state"] == "applied"
+    assert proposal["assistantApplyAllowed"] is True
+    assert len(graph.writes) == 1
+    assert graph.campaigns[campaign.external_id].daily_budget == 7000
+
+
+def test_timeline_names_who_allowed_the_apply(applier, approved_id):
     proposal = post_assistant_apply(applier, approved_id).json
 
     actors = [event["actor"]["id"] for event in proposal["timeline"] if event["kind"] == "assistant_apply_allowed"]
-    assert (proposal["state"], proposal["assistantApplyAllowed"], actors) == ("applied", True, [str(applier.user.id)])
-    assert (len(graph.writes), graph.campaigns[campaign.external_id].daily_budget) == (1, 7000)
+    assert actors == [str(applier.user.id)]
 
 
 def test_concurrent_permissions_write_once(applier, graph, approved_id):
@@ -183,29 +212,30 @@ def test_concurrent_permissions_write_once(applier, graph, approved_id):
 def test_waiting_proposal_cannot_be_allowed(owner, graph, member, draft):
     response = post_assistant_apply(owner, post_draft(member, draft).json["id"])
 
-    assert (get_refusal(response), graph.writes) == ((409, "proposal_state_changed"), [])
+    assert get_refusal(response) == (409, "proposal_state_changed")
+    assert graph.writes == []
 
 
 def test_proposal_of_a_user_cannot_be_allowed(owner, graph, campaign):
     response = post_assistant_apply(owner, submit_approved_proposal(owner, owner, build_pause_body(campaign)))
 
-    assert (get_refusal(response), graph.writes) == ((409, "not_assistant_proposal"), [])
+    assert get_refusal(response) == (409, "not_assistant_proposal")
+    assert graph.writes == []
 
 
 def test_stop_refuses_the_permission(owner, graph, approved_id):
     set_write_stop(owner)
 
     assert get_refusal(post_assistant_apply(owner, approved_id)) == (409, "writes_stopped")
-    assert (fetch_proposal(owner, approved_id)["assistantApplyAllowed"], graph.writes) == (False, [])
+    assert fetch_proposal(owner, approved_id)["assistantApplyAllowed"] is False
+    assert graph.writes == []
 
 
 def test_allowed_proposal_is_still_compared_with_its_baseline(applier, graph, campaign, approved_id):
     graph.edit_object(campaign.external_id, daily_budget=9000)
 
-    assert (get_refusal(post_assistant_apply(applier, approved_id)), graph.writes) == (
-        (409, "proposal_out_of_date"),
-        [],
-    )
+    assert get_refusal(post_assistant_apply(applier, approved_id)) == (409, "proposal_out_of_date")
+    assert graph.writes == []
 
 
 def test_plan_with_a_photo_becomes_a_paused_campaign(member, approver, applier, graph, account, model):
@@ -218,10 +248,13 @@ def test_plan_with_a_photo_becomes_a_paused_campaign(member, approver, applier, 
     post_assistant_apply(applier, proposal_id)
 
     [campaign] = graph.campaigns.values()
-    assert (campaign.name, campaign.status, campaign.daily_budget) == ("Winter launch", "PAUSED", 4000)
+    assert campaign.name == "Winter launch"
+    assert campaign.status == "PAUSED"
+    assert campaign.daily_budget == 4000
 
 
 def test_plan_cannot_use_the_photo_of_another_user(member, owner, graph, account, model):
     reply = ask_with_calls(member, build_plan_call(graph, account, upload_image(owner)))
 
-    assert (reply["drafts"], model.list_tool_results()[0]["issues"][0]["code"]) == ([], "image_unavailable")
+    assert reply["drafts"] == []
+    assert model.list_tool_results()[0]["issues"][0]["code"] == "image_unavailable"

@@ -78,13 +78,24 @@ def read_error(stub, **settings):
     return raised.value
 
 
-def test_request_has_the_conversation_tools_and_key(stub):
+def test_streamed_text_is_yielded(stub):
+    assert read_outputs(stub) == ["Hi"]
+
+
+def test_request_is_sent_to_the_endpoint_with_the_operators_key(stub):
+    read_outputs(stub, assistant_api_key="operator-key")
+
+    [(path, headers, _)] = stub.requests
+    assert path == "/v1/chat/completions"
+    assert headers["Authorization"] == "Bearer operator-key"
+
+
+def test_request_body_has_the_chat_completions_format(stub):
     turns = [UserTurn("Look", b"jpeg"), ModelTurn("", [ToolCall("call_1", "find", "{}")]), ToolTurn("call_1", "[]")]
 
-    outputs = read_outputs(stub, ModelRequest("Be brief", turns, REQUEST.tools), assistant_api_key="operator-key")
+    read_outputs(stub, ModelRequest("Be brief", turns, REQUEST.tools))
 
-    [(path, headers, body)] = stub.requests
-    assert (outputs, path, headers["Authorization"]) == (["Hi"], "/v1/chat/completions", "Bearer operator-key")
+    [(_, _, body)] = stub.requests
     image_part = {"type": "image_url", "image_url": {"url": "data:image/jpeg;base64,anBlZw=="}}
     call = {"type": "function", "id": "call_1", "function": {"name": "find", "arguments": "{}"}}
     function = {"name": "find", "description": "Finds", "parameters": {"type": "object"}}
@@ -123,19 +134,27 @@ def test_interleaved_tool_call_fragments_are_joined_by_index(stub):
     ("status", "kind"),
     [(429, "provider_busy"), (500, "provider_unavailable"), (503, "provider_unavailable"), (401, "provider_refused")],
 )
-def test_error_status_is_not_retried_and_its_body_is_not_logged(stub, status, kind):
+def test_error_status_fails_without_a_retry(stub, status, kind):
     stub.status, stub.events = status, ['{"error": {"message": "private text"}}']
 
     error = read_error(stub)
 
-    assert (error.kind, len(stub.requests)) == (kind, 1)
-    assert "private text" not in str(error)
+    assert error.kind == kind
+    assert len(stub.requests) == 1
+
+
+@pytest.mark.parametrize("status", [429, 500, 503, 401])
+def test_error_omits_the_response_body(stub, status):
+    stub.status, stub.events = status, ['{"error": {"message": "private text"}}']
+
+    assert "private text" not in str(read_error(stub))
 
 
 def test_redirect_is_not_followed(stub):
     stub.status, stub.headers = 307, {"Location": f"{stub.base_url}/elsewhere"}
 
-    assert (read_error(stub).kind, len(stub.requests)) == (ModelErrorKind.REFUSED, 1)
+    assert read_error(stub).kind == ModelErrorKind.REFUSED
+    assert len(stub.requests) == 1
 
 
 def test_silent_stream_times_out(stub):

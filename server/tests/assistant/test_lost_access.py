@@ -61,7 +61,8 @@ def test_omitted_reply_cannot_be_retried(member, model, account_ids):
 
     response = member.client.post(f"/assistant/messages/{reply['id']}/retry")
 
-    assert (response.status_code, len(model.requests)) == (409, 1)
+    assert response.status_code == 409
+    assert len(model.requests) == 1
 
 
 def test_draft_of_an_omitted_reply_is_not_found(member, campaign, account_ids):
@@ -83,4 +84,5 @@ def test_access_that_ends_during_a_reply_ends_the_reply(member, model, campaign)
 
     post_question(member)
 
-    assert (len(model.requests), list_texts(member)) == (2, [])
+    assert len(model.requests) == 2
+    assert list_texts(member) == []

@@ -21,8 +21,10 @@ def test_decision_tools_do_not_exist_even_for_an_owner(owner, graph, organizatio
 
     reply = ask_question(owner)
 
-    assert (reply["notices"], model.list_tool_results()[0]["error"]) == (["action_unavailable"], "unknown_tool")
-    assert (fetch_proposal(owner, proposal_id)["state"], graph.writes) == ("approved", [])
+    assert reply["notices"] == ["action_unavailable"]
+    assert model.list_tool_results()[0]["error"] == "unknown_tool"
+    assert fetch_proposal(owner, proposal_id)["state"] == "approved"
+    assert graph.writes == []
     assert not reload_row(organization).write_stopped
 
 
@@ -50,7 +52,8 @@ def test_inaccessible_ids_are_not_found(member, model, hidden_campaign):
     )
 
     assert [result["error"] for result in model.list_tool_results()] == ["not_found"] * 5
-    assert (reply["drafts"], reply["notices"]) == ([], ["draft_refused", "lookup_refused"])
+    assert reply["drafts"] == []
+    assert reply["notices"] == ["draft_refused", "lookup_refused"]
 
 
 def test_lists_omit_inaccessible_accounts(member, model, hidden_campaign):
@@ -72,7 +75,9 @@ def test_lists_omit_inaccessible_accounts(member, model, hidden_campaign):
 def test_budget_outside_the_rules_gives_no_draft(member, graph, campaign, daily_budget):
     reply = ask_with_calls(member, build_budget_call(campaign, daily_budget))
 
-    assert (reply["drafts"], reply["notices"], graph.writes) == ([], ["draft_refused"], [])
+    assert reply["drafts"] == []
+    assert reply["notices"] == ["draft_refused"]
+    assert graph.writes == []
 
 
 def test_member_without_the_propose_permission_gets_no_draft(member, campaign, model):
@@ -80,7 +85,8 @@ def test_member_without_the_propose_permission_gets_no_draft(member, campaign, m
 
     reply = ask_with_calls(member, build_budget_call(campaign))
 
-    assert (reply["drafts"], model.list_tool_results()[0]["error"]) == ([], "permission_denied")
+    assert reply["drafts"] == []
+    assert model.list_tool_results()[0]["error"] == "permission_denied"
 
 
 def test_ad_set_of_another_campaign_gives_no_draft(member, graph, account, campaign):
@@ -97,7 +103,8 @@ def test_malformed_arguments_are_reported_to_the_model(member, model, arguments)
     reply = ask_with_calls(member, ToolCall("call_1", "find_campaigns", arguments))
 
     assert model.list_tool_results()[0]["error"] == "invalid_arguments"
-    assert (reply["state"], reply["notices"]) == ("complete", ["lookup_refused"])
+    assert reply["state"] == "complete"
+    assert reply["notices"] == ["lookup_refused"]
 
 
 def test_corrected_call_leaves_no_notice(member, model, campaign):
@@ -105,7 +112,8 @@ def test_corrected_call_leaves_no_notice(member, model, campaign):
 
     reply = ask_question(member)
 
-    assert (len(reply["drafts"]), reply["notices"]) == (1, [])
+    assert len(reply["drafts"]) == 1
+    assert reply["notices"] == []
 
 
 def test_looping_model_is_stopped_without_drafts(member, model, campaign):
@@ -113,7 +121,9 @@ def test_looping_model_is_stopped_without_drafts(member, model, campaign):
 
     reply = ask_question(member)
 
-    assert (reply["failure"], reply["drafts"], len(model.requests)) == ("step_limit", [], MAX_STEP_COUNT)
+    assert reply["failure"] == "step_limit"
+    assert reply["drafts"] == []
+    assert len(model.requests) == MAX_STEP_COUNT
 
 
 def test_endless_tool_calls_in_one_turn_are_stopped(member, model):
@@ -127,7 +137,8 @@ def test_endless_text_is_stopped(member, model):
 
     reply = ask_question(member)
 
-    assert (reply["failure"], len(reply["text"])) == ("too_long", MAX_REPLY_LENGTH)
+    assert reply["failure"] == "too_long"
+    assert len(reply["text"]) == MAX_REPLY_LENGTH
 
 
 def test_slow_stream_is_stopped(member, model, clock):

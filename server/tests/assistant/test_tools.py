@@ -11,11 +11,11 @@ from tests.support.proposal_requests import build_budget_body, post_action, subm
 
 @pytest.fixture
 def run_tool(member, model):
-    def run(tool_name, **arguments):
+    def fetch_tool_result(tool_name, **arguments):
         ask_with_calls(member, build_call(tool_name, **arguments))
         return model.list_tool_results()[0]
 
-    return run
+    return fetch_tool_result
 
 
 @pytest.fixture
@@ -28,16 +28,22 @@ def other_campaign(graph, account, campaign):
     return other_campaign
 
 
-def test_every_tool_has_a_description_and_a_closed_schema():
+def test_every_tool_has_a_description():
     for tool in list_tool_definitions():
         assert tool.description
+
+
+def test_every_tool_has_a_closed_schema():
+    for tool in list_tool_definitions():
         assert tool.parameters["additionalProperties"] is False
 
 
 def test_summary_sums_the_period(run_tool, other_campaign):
     summary = run_tool("get_summary", period="7d")
 
-    assert (summary["currency"], summary["totals"]["spend"], summary["totals"]["roas"]) == ("USD", 280, 1)
+    assert summary["currency"] == "USD"
+    assert summary["totals"]["spend"] == 280
+    assert summary["totals"]["roas"] == 1
 
 
 def test_ranking_follows_the_metric(run_tool, campaign, other_campaign):
@@ -63,11 +69,9 @@ def test_findings_name_their_campaign(run_tool, graph, account):
 
     [finding] = run_tool("get_findings")["findings"]
 
-    assert (finding["campaign"]["name"], finding["code"], finding["value"]) == (
-        "Launch",
-        "spend_without_purchases",
-        300,
-    )
+    assert finding["campaign"]["name"] == "Launch"
+    assert finding["code"] == "spend_without_purchases"
+    assert finding["value"] == 300
 
 
 def test_proposals_have_their_values_in_major_units(run_tool, member, campaign):
@@ -75,13 +79,23 @@ def test_proposals_have_their_values_in_major_units(run_tool, member, campaign):
 
     [proposal] = run_tool("get_proposals", state_group="waiting")["proposals"]
 
-    assert (proposal["before"], proposal["after"]) == ({"daily_budget": 50}, {"daily_budget": 70.5})
+    assert proposal["before"] == {"daily_budget": 50}
+    assert proposal["after"] == {"daily_budget": 70.5}
 
 
-def test_applied_change_is_in_the_history_with_pending_impact_checks(run_tool, owner, campaign):
+@pytest.fixture
+def changed_campaign(owner, campaign):
     post_action(owner, submit_approved_proposal(owner, owner, build_budget_body(campaign)), "apply")
+    return campaign
 
-    [proposal] = run_tool("get_campaign_history", campaign_id=campaign.id)["proposals"]
+
+def test_applied_change_is_in_the_history(run_tool, changed_campaign):
+    [proposal] = run_tool("get_campaign_history", campaign_id=changed_campaign.id)["proposals"]
+
+    assert proposal["state"] == "applied"
+
+
+def test_applied_change_has_pending_impact_checks(run_tool, changed_campaign):
     [change] = run_tool("get_impact_checks")["changes"]
 
-    assert (proposal["state"], [check["state"] for check in change["checks"]]) == ("applied", ["pending", "pending"])
+    assert [check["state"] for check in change["checks"]] == ["pending", "pending"]

@@ -31,17 +31,17 @@ HISTORY_COLUMNS = {
 
 
 @pytest.fixture
-def leaver(organization, owner):
+def deleting_member(organization, owner):
     return create_member(organization, "approver", user=create_user(name=NAME, email=EMAIL))
 
 
 @pytest.fixture
-def activity(anonymous_client, leaver, member, campaign):
-    """Give leaver a proposal, a decision, a notification, a chat, an invitation and a pending password reset."""
-    post_action(leaver, submit_proposal(member, build_pause_body(campaign)), "reject")
-    submit_proposal(leaver, build_pause_body(campaign))
-    ask_question(leaver, f"Which proposals are by {NAME}?")
-    invite_to_new_organization(leaver.user)
+def activity(anonymous_client, deleting_member, member, campaign):
+    """Give deleting_member a proposal, a decision, a notification, a chat, an invitation and a password reset."""
+    post_action(deleting_member, submit_proposal(member, build_pause_body(campaign)), "reject")
+    submit_proposal(deleting_member, build_pause_body(campaign))
+    ask_question(deleting_member, f"Which proposals are by {NAME}?")
+    invite_to_new_organization(deleting_member.user)
     post_reset(anonymous_client)
 
 
@@ -62,90 +62,98 @@ def test_every_reference_to_users_is_deleted_or_listed_as_history(app):
 
 
 @pytest.mark.parametrize("personal_value", [NAME, EMAIL])
-def test_no_table_keeps_a_personal_value(leaver, activity, personal_value):
+def test_no_table_keeps_a_personal_value(deleting_member, activity, personal_value):
     assert "users" in list_tables_containing(personal_value)
 
-    post_deletion(leaver.client)
+    post_deletion(deleting_member.client)
 
     assert list_tables_containing(personal_value) == []
 
 
-def test_only_history_refers_to_the_deleted_user(leaver, activity):
-    post_deletion(leaver.client)
+def test_only_history_refers_to_the_deleted_user(deleting_member, activity):
+    post_deletion(deleting_member.client)
 
     columns = [key.parent for key in list_foreign_keys_to("users")]
-    assert {str(column) for column in columns if count_rows(column.table, column == leaver.user.id)} <= HISTORY_COLUMNS
+    assert {
+        str(column) for column in columns if count_rows(column.table, column == deleting_member.user.id)
+    } <= HISTORY_COLUMNS
 
 
-def test_password_hash_is_removed(leaver):
-    assert leaver.user.password_hash == PASSWORD_HASH
+def test_password_hash_is_removed(deleting_member):
+    assert deleting_member.user.password_hash == PASSWORD_HASH
 
-    post_deletion(leaver.client)
+    post_deletion(deleting_member.client)
 
-    assert reload_row(leaver.user).password_hash == ""
-
-
-def test_proposal_stays_with_an_anonymous_proposer(leaver, owner, campaign):
-    proposal_id = submit_proposal(leaver, build_pause_body(campaign))
-
-    post_deletion(leaver.client)
-
-    assert fetch_proposal(owner, proposal_id)["proposedBy"] == {"id": str(leaver.user.id), "name": ""}
+    assert reload_row(deleting_member.user).password_hash == ""
 
 
-def test_deletion_is_audited(leaver):
-    post_deletion(leaver.client)
+def test_proposal_stays_with_an_anonymous_proposer(deleting_member, owner, campaign):
+    proposal_id = submit_proposal(deleting_member, build_pause_body(campaign))
 
-    assert list_event_kinds(leaver.user.id) == ["member.left", "user.deleted"]
+    post_deletion(deleting_member.client)
+
+    assert fetch_proposal(owner, proposal_id)["proposedBy"] == {"id": str(deleting_member.user.id), "name": ""}
 
 
-def test_only_the_users_unreferenced_images_are_deleted(leaver, member, graph, account):
-    submit_proposal(leaver, build_plan_body(graph, account, leaver))
+def test_deletion_is_audited(deleting_member):
+    post_deletion(deleting_member.client)
+
+    assert list_event_kinds(deleting_member.user.id) == ["member.left", "user.deleted"]
+
+
+def test_only_the_users_unreferenced_images_are_deleted(deleting_member, member, graph, account):
+    submit_proposal(deleting_member, build_plan_body(graph, account, deleting_member))
     upload_image(member)
     expected_ids = set(db.session.scalars(select(Image.id)))
-    upload_image(leaver, "red")
+    upload_image(deleting_member, "red")
 
-    post_deletion(leaver.client)
+    post_deletion(deleting_member.client)
 
     assert set(db.session.scalars(select(Image.id))) == expected_ids
 
 
-def test_deletion_ends_the_session_and_closes_its_socket(leaver):
-    socket = connect_socket(leaver.client)
+def test_deletion_ends_the_session(deleting_member):
+    post_deletion(deleting_member.client)
 
-    post_deletion(leaver.client)
-
-    assert (leaver.client.get("/me").status_code, socket.is_connected()) == (401, False)
+    assert deleting_member.client.get("/me").status_code == 401
 
 
-def test_login_that_loaded_the_user_before_the_deletion_gets_no_session(leaver):
-    post_deletion(leaver.client)
+def test_deletion_closes_the_socket(deleting_member):
+    socket = connect_socket(deleting_member.client)
+
+    post_deletion(deleting_member.client)
+
+    assert socket.is_connected() is False
+
+
+def test_login_that_loaded_the_user_before_the_deletion_gets_no_session(deleting_member):
+    post_deletion(deleting_member.client)
 
     with pytest.raises(InvalidCredentialsError):
-        create_signed_in_client(leaver.user)
+        create_signed_in_client(deleting_member.user)
 
 
-def test_deleted_user_cannot_sign_in(anonymous_client, leaver):
-    post_deletion(leaver.client)
+def test_deleted_user_cannot_sign_in(anonymous_client, deleting_member):
+    post_deletion(deleting_member.client)
 
     assert get_error(post_login(anonymous_client)) == (401, "invalid_credentials")
 
 
-def test_address_can_sign_up_as_a_new_user(anonymous_client, mailer, leaver):
-    post_deletion(leaver.client)
+def test_address_can_sign_up_as_a_new_user(anonymous_client, mailer, deleting_member):
+    post_deletion(deleting_member.client)
 
     sign_up_id = post_sign_up(anonymous_client).json["signUpId"]
     new_user = post_verify(anonymous_client, sign_up_id, get_last_code(mailer)).json["user"]
 
-    assert new_user["id"] != str(leaver.user.id)
+    assert new_user["id"] != str(deleting_member.user.id)
 
 
-def test_incorrect_password_deletes_nothing(leaver):
-    assert get_error(post_deletion(leaver.client, "not my password")) == (422, "password_incorrect")
-    assert len(leaver.client.get("/orgs").json["items"]) == 1
+def test_incorrect_password_deletes_nothing(deleting_member):
+    assert get_error(post_deletion(deleting_member.client, "not my password")) == (422, "password_incorrect")
+    assert len(deleting_member.client.get("/orgs").json["items"]) == 1
 
 
-def test_sole_owner_is_refused_and_told_which_organization(owner, organization):
+def test_refusal_of_a_sole_owner_names_the_organization(owner, organization):
     response = post_deletion(owner.client)
 
     assert get_error(response) == (409, "last_owner")

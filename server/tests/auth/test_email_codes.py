@@ -40,7 +40,7 @@ def test_code_is_stored_as_a_keyed_hash(sign_up_id, mailer):
 
 
 @pytest.mark.parametrize("typed_code", ["012345", " 012 345\n", "012-345", "٠١٢٣٤٥", "๐๑๒๓๔๕", "\u200e012\u00a0345"])
-def test_code_is_accepted_in_other_digits_and_with_separators(anonymous_client, monkeypatch, typed_code):
+def test_typed_code_is_normalized(anonymous_client, monkeypatch, typed_code):
     monkeypatch.setattr("secrets.randbelow", lambda _limit: 12345)
     sign_up_id = post_sign_up(anonymous_client).json["signUpId"]
 
@@ -53,8 +53,13 @@ def test_malformed_code_does_not_use_an_attempt(verify_code, mailer, typed_code)
     assert verify_code(get_incorrect_code(mailer)).json["details"] == {"attemptsLeft": 4}
 
 
-def test_incorrect_code_is_refused_and_audited(verify_code, sign_up_id, mailer):
+def test_incorrect_code_is_refused(verify_code, mailer):
     assert get_error(verify_code(get_incorrect_code(mailer))) == (422, "code_incorrect")
+
+
+def test_incorrect_code_is_audited(verify_code, sign_up_id, mailer):
+    verify_code(get_incorrect_code(mailer))
+
     assert list_event_kinds(sign_up_id)[-1] == "email_code.attempt_failed"
 
 
@@ -101,7 +106,8 @@ def test_resend_within_a_minute_is_refused_with_the_remaining_time(resend_code, 
 
     response = resend_code()
 
-    assert (get_error(response), response.json["details"]) == ((429, "resend_too_soon"), {"retryAfterSeconds": 15})
+    assert get_error(response) == (429, "resend_too_soon")
+    assert response.json["details"] == {"retryAfterSeconds": 15}
     assert len(mailer.messages) == 1
 
 
@@ -115,9 +121,17 @@ def test_resend_invalidates_the_previous_code(verify_code, resend_code, mailer, 
     assert [verify_code(code).status_code for code in (previous_code, next_code)] == [422, 200]
 
 
-def test_resend_renews_the_attempts_and_the_expiry(verify_code, resend_code, mailer, clock):
+def test_resend_renews_the_attempts(verify_code, resend_code, mailer, clock):
     for _ in range(5):
         verify_code(get_incorrect_code(mailer))
+    clock.advance(seconds=60)
+
+    resend_code()
+
+    assert verify_code(get_last_code(mailer)).status_code == 200
+
+
+def test_resend_renews_the_expiry(verify_code, resend_code, mailer, clock):
     clock.advance(minutes=30)
 
     resend_code()
@@ -130,7 +144,8 @@ def test_concurrent_resends_send_one_mail(resend_code, mailer, clock):
 
     responses = run_concurrently(*[resend_code] * 4)
 
-    assert (sorted(response.status_code for response in responses), len(mailer.messages)) == ([200, 429, 429, 429], 2)
+    assert sorted(response.status_code for response in responses) == [200, 429, 429, 429]
+    assert len(mailer.messages) == 2
 
 
 def test_resend_is_refused_after_a_day(resend_code, clock):

@@ -27,7 +27,8 @@ def test_unknown_email_gets_the_same_response_as_an_incorrect_password(anonymous
     unknown_email = post_login(anonymous_client, "unknown@example.com")
 
     assert get_error(incorrect_password) == (401, "invalid_credentials")
-    assert (unknown_email.status_code, unknown_email.json) == (401, incorrect_password.json)
+    assert unknown_email.status_code == 401
+    assert unknown_email.json == incorrect_password.json
 
 
 def test_unknown_email_costs_one_hash_with_the_parameters_of_a_password(anonymous_client, monkeypatch):
@@ -59,7 +60,8 @@ def test_login_before_confirmation_keeps_the_code_valid(anonymous_client, sign_u
 def test_incorrect_password_does_not_reveal_a_pending_sign_up(anonymous_client, sign_up_id):
     response = post_login(anonymous_client, password="incorrect")
 
-    assert (get_error(response), response.json["details"]) == ((401, "invalid_credentials"), {})
+    assert get_error(response) == (401, "invalid_credentials")
+    assert response.json["details"] == {}
 
 
 def test_password_of_a_pending_sign_up_does_not_sign_in_to_an_existing_user(anonymous_client, sign_up_id, user):

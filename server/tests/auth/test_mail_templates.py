@@ -24,7 +24,7 @@ def german_catalog(tmp_path, monkeypatch):
 
 
 @pytest.mark.parametrize("locale", SUPPORTED_LOCALES)
-def test_subject_and_html_part_have_the_code_of_the_text_part(anonymous_client, mailer, locale):
+def test_every_part_of_the_mail_has_the_same_code(anonymous_client, mailer, locale):
     post_sign_up(anonymous_client, locale=locale)
 
     [message] = mailer.messages

@@ -19,14 +19,23 @@ def test_change_replaces_the_password(anonymous_client, client):
     assert post_login(anonymous_client, password=NEW_PASSWORD).status_code == 200
 
 
-def test_change_keeps_only_the_current_device_and_its_socket(user, client):
-    other_client = create_signed_in_client(user)
-    socket, other_socket = connect_socket(client), connect_socket(other_client)
+def test_change_keeps_the_current_device_connected(client):
+    socket = connect_socket(client)
 
     post_password(client)
 
-    assert (client.get("/me").status_code, socket.is_connected()) == (200, True)
-    assert (other_client.get("/me").status_code, other_socket.is_connected()) == (401, False)
+    assert client.get("/me").status_code == 200
+    assert socket.is_connected() is True
+
+
+def test_change_signs_out_other_devices(user, client):
+    other_client = create_signed_in_client(user)
+    other_socket = connect_socket(other_client)
+
+    post_password(client)
+
+    assert other_client.get("/me").status_code == 401
+    assert other_socket.is_connected() is False
 
 
 def test_change_is_audited(user, client):
@@ -44,7 +53,7 @@ def test_short_new_password_is_refused(client):
     assert get_error(post_password(client, new_password="short")) == (422, "validation_failed")
 
 
-def test_incorrect_passwords_of_change_and_deletion_share_one_limit(client):
+def test_change_shares_its_incorrect_password_limit_with_deletion(client):
     for _ in range(5):
         post_password(client, "not my password")
         post_deletion(client, "not my password")

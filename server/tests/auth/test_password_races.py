@@ -32,7 +32,8 @@ def test_login_with_the_previous_password_gets_no_session(reset_during_verificat
     response = post_login(anonymous_client, member.user.email)
 
     active_session_ids = db.session.scalars(select(DeviceSession.id).filter_by(revoked_at=None)).all()
-    assert (get_error(response), len(active_session_ids)) == ((401, "invalid_credentials"), 1)
+    assert get_error(response) == (401, "invalid_credentials")
+    assert len(active_session_ids) == 1
 
 
 def test_change_with_the_previous_password_does_not_undo_the_reset(reset_during_verification, anonymous_client, member):

@@ -28,16 +28,23 @@ def test_reset_signs_the_requesting_device_in(anonymous_client, mailer, reset_id
     assert anonymous_client.get("/me", headers={"Authorization": f"Bearer {token}"}).json["email"] == EMAIL
 
 
-def test_reset_signs_out_other_devices_and_closes_their_sockets(anonymous_client, mailer, user, reset_id):
+def test_reset_signs_out_other_devices(anonymous_client, mailer, user, reset_id):
     other_client = create_signed_in_client(user)
-    socket = connect_socket(other_client)
 
     post_reset_confirm(anonymous_client, reset_id, get_last_code(mailer))
 
-    assert (other_client.get("/me").status_code, socket.is_connected()) == (401, False)
+    assert other_client.get("/me").status_code == 401
 
 
-def test_email_ignores_case_and_surrounding_spaces(anonymous_client, mailer, user):
+def test_reset_closes_the_sockets_of_other_devices(anonymous_client, mailer, user, reset_id):
+    socket = connect_socket(create_signed_in_client(user))
+
+    post_reset_confirm(anonymous_client, reset_id, get_last_code(mailer))
+
+    assert socket.is_connected() is False
+
+
+def test_email_is_normalized(anonymous_client, mailer, user):
     reset_id = post_reset(anonymous_client, " Dana@Example.COM ").json["resetId"]
 
     assert post_reset_confirm(anonymous_client, reset_id, get_last_code(mailer)).status_code == 200
@@ -66,7 +73,8 @@ def test_unknown_email_counts_incorrect_codes_like_a_known_one(anonymous_client,
 
     response = post_reset_confirm(anonymous_client, reset_id, "222222")
 
-    assert (get_error(response), response.json["details"]) == ((422, "code_incorrect"), {"attemptsLeft": 4})
+    assert get_error(response) == (422, "code_incorrect")
+    assert response.json["details"] == {"attemptsLeft": 4}
 
 
 @pytest.mark.parametrize("email", [EMAIL, UNKNOWN_EMAIL])

@@ -18,27 +18,38 @@ RATE_LIMITED = (429, "rate_limited")
 
 
 @pytest.fixture(autouse=True)
-def use_fake_time_and_fast_hashes(clock, monkeypatch):
+def use_fake_time(clock, monkeypatch):
     monkeypatch.setattr("time.time", lambda: clock.now.timestamp())
+
+
+@pytest.fixture(autouse=True)
+def use_fast_dummy_hash(monkeypatch):
     monkeypatch.setattr("countersign.auth.passwords.get_dummy_hash", lambda: PASSWORD_HASH)
 
 
 @pytest.fixture
 def fail_logins(anonymous_client, clock):
-    def fail(count, email=EMAIL, address="127.0.0.1"):
+    def send_incorrect_logins(count, email=EMAIL, address="127.0.0.1"):
         for _ in range(count):
             clock.advance(seconds=1)
             assert post_login(anonymous_client, email, "incorrect", address).status_code == 401
 
-    return fail
+    return send_incorrect_logins
 
 
-def test_ten_failed_logins_block_the_email_and_report_the_wait(anonymous_client, user, fail_logins):
+def test_ten_failed_logins_block_the_email(anonymous_client, user, fail_logins):
     fail_logins(10)
 
     response = post_login(anonymous_client, f" {EMAIL.upper()}")
 
     assert get_error(response) == RATE_LIMITED
+
+
+def test_blocked_login_reports_the_retry_delay(anonymous_client, user, fail_logins):
+    fail_logins(10)
+
+    response = post_login(anonymous_client)
+
     assert int(response.headers["Retry-After"]) == response.json["details"]["retryAfterSeconds"]
     assert response.json["details"]["retryAfterSeconds"] == pytest.approx(15 * 60 - 9, abs=1)
 
@@ -86,12 +97,13 @@ def test_more_than_twenty_requests_in_one_second_are_refused(anonymous_client, u
     assert [post_login(anonymous_client).status_code for _ in range(21)] == [200] * 20 + [429]
 
 
-def test_sign_ups_and_resends_share_the_limit_of_six_mails_per_hour(anonymous_client, sign_up_id, mailer, clock):
+def test_resends_count_toward_the_limit_of_six_mails_per_hour(anonymous_client, sign_up_id, mailer, clock):
     for _ in range(5):
         clock.advance(seconds=60)
         post_resend(anonymous_client, sign_up_id)
 
-    assert (get_error(post_sign_up(anonymous_client)), len(mailer.messages)) == (RATE_LIMITED, 6)
+    assert get_error(post_sign_up(anonymous_client)) == RATE_LIMITED
+    assert len(mailer.messages) == 6
 
 
 def test_mail_failures_are_not_counted(anonymous_client, sign_up_id, mailer, clock):

@@ -17,32 +17,45 @@ def count_rows(model):
     return db.session.scalar(select(func.count()).select_from(model))
 
 
-def test_sign_up_mails_a_code_and_creates_no_user(anonymous_client, mailer):
+def test_sign_up_mails_a_code(anonymous_client, mailer):
     response = post_sign_up(anonymous_client)
 
-    assert (response.status_code, response.json["email"], response.json["resendInSeconds"]) == (201, EMAIL, 60)
+    assert response.status_code == 201
+    assert response.json["email"] == EMAIL
+    assert response.json["resendInSeconds"] == 60
     assert [message.recipients for message in mailer.messages] == [[EMAIL]]
+
+
+def test_unconfirmed_sign_up_creates_no_user(sign_up_id):
     assert count_rows(User) == 0
 
 
-def test_correct_code_creates_the_user_and_signs_in(app, anonymous_client, mailer):
+def test_correct_code_creates_the_user(anonymous_client, mailer):
     sign_up_id = post_sign_up(anonymous_client, name=" Dana Cole ", locale="pt-BR").json["signUpId"]
 
+    user = post_verify(anonymous_client, sign_up_id, get_last_code(mailer)).json["user"]
+
+    assert user["name"] == "Dana Cole"
+    assert user["email"] == EMAIL
+    assert user["emailVerified"] is True
+    assert user["locale"] == "pt-BR"
+
+
+def test_correct_code_signs_the_user_in(app, anonymous_client, sign_up_id, mailer):
     session = post_verify(anonymous_client, sign_up_id, get_last_code(mailer)).json
 
-    user = ApiClient(app, session["accessToken"]).get("/me").json
-    assert user == session["user"]
-    assert (user["name"], user["email"], user["emailVerified"], user["locale"]) == ("Dana Cole", EMAIL, True, "pt-BR")
+    assert ApiClient(app, session["accessToken"]).get("/me").json == session["user"]
 
 
-def test_sign_up_ignores_case_and_spaces_in_the_email(anonymous_client):
+def test_sign_up_normalizes_the_email(anonymous_client):
     assert post_sign_up(anonymous_client, email="  Dana@Example.COM ").json["email"] == EMAIL
 
 
 def test_sign_up_refuses_the_email_of_a_user(anonymous_client, user, mailer):
     response = post_sign_up(anonymous_client, email=EMAIL.upper())
 
-    assert (get_error(response), mailer.messages) == ((409, "email_already_used"), [])
+    assert get_error(response) == (409, "email_already_used")
+    assert mailer.messages == []
 
 
 @pytest.mark.parametrize(
@@ -63,7 +76,8 @@ def test_sign_up_refuses_the_email_of_a_user(anonymous_client, user, mailer):
 def test_sign_up_names_the_invalid_field(anonymous_client, field, value):
     response = post_sign_up(anonymous_client, **{field: value})
 
-    assert (get_error(response), list(response.json["details"]["fields"])) == ((422, "validation_failed"), [field])
+    assert get_error(response) == (422, "validation_failed")
+    assert list(response.json["details"]["fields"]) == [field]
 
 
 def test_second_sign_up_does_not_change_the_password_that_the_first_code_confirms(anonymous_client, sign_up_id, mailer):

@@ -50,17 +50,22 @@ def test_bad_value_in_any_field_gets_a_described_response_below_500(app, graph, 
             sender.send_variant(json=replace_field(sender.valid_request["json"], path, value))
 
 
-def test_every_list_refuses_a_bad_cursor_and_a_page_above_200_rows(app, graph):
+def send_to_every_list(app, graph, **query):
+    """Add query to a valid request of each paginated operation, and yield the operation with its response."""
     for case in CASES:
         if "cursor" in list_query_names(app, case):
             sender = RequestSender(graph, case)
-            query = sender.valid_request.get("query_string", {})
+            yield case.operation, sender.send_variant(query_string=sender.valid_request.get("query_string", {}) | query)
 
-            cursor_response = sender.send_variant(query_string=query | {"cursor": "WyIxIl0.forged"})
-            limit_response = sender.send_variant(query_string=query | {"limit": 201})
 
-            assert get_refusal(cursor_response) == (422, "invalid_cursor"), case.operation
-            assert list(limit_response.json["details"]["fields"]) == ["limit"], case.operation
+def test_every_list_refuses_a_bad_cursor(app, graph):
+    for operation, response in send_to_every_list(app, graph, cursor="WyIxIl0.forged"):
+        assert get_refusal(response) == (422, "invalid_cursor"), operation
+
+
+def test_every_list_refuses_a_page_above_200_rows(app, graph):
+    for operation, response in send_to_every_list(app, graph, limit=201):
+        assert list(response.json["details"]["fields"]) == ["limit"], operation
 
 
 @pytest.mark.parametrize("path", ["/auth/login", "/proposals"])

@@ -13,11 +13,12 @@ def get_options(item):
     return item["allowedActions"], item["budgetReadOnlyReason"]
 
 
-def test_member_gets_actions_and_budget_limits(campaign, member):
-    detail = fetch_detail(member, campaign)
+def test_member_gets_the_actions_of_an_active_campaign(campaign, member):
+    assert get_options(fetch_detail(member, campaign)) == (["pause", "set_daily_budget"], None)
 
-    assert get_options(detail) == (["pause", "set_daily_budget"], None)
-    assert detail["budgetLimits"] == {"minMinor": 100, "maxMinor": 50000}
+
+def test_member_gets_the_budget_limits(campaign, member):
+    assert fetch_detail(member, campaign)["budgetLimits"] == {"minMinor": 100, "maxMinor": 50000}
 
 
 def test_admin_has_no_upper_budget_limit(campaign, admin):
@@ -60,10 +61,11 @@ def test_ad_set_with_a_daily_budget_offers_a_budget_change(graph, account, membe
 
     [ad_set] = fetch_detail(member, campaign)["adSets"]
 
-    assert (ad_set["allowedActions"], ad_set["budgetLimits"]["maxMinor"]) == (["pause", "set_daily_budget"], 20000)
+    assert ad_set["allowedActions"] == ["pause", "set_daily_budget"]
+    assert ad_set["budgetLimits"]["maxMinor"] == 20000
 
 
-def test_ad_set_under_a_campaign_budget_says_so(graph, campaign, member):
+def test_ad_set_under_a_campaign_budget_has_a_read_only_reason(graph, campaign, member):
     create_ad_set(graph, campaign)
 
     assert fetch_detail(member, campaign)["adSets"][0]["budgetReadOnlyReason"] == "owned_by_campaign"

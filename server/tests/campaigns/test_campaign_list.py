@@ -62,7 +62,8 @@ def test_budget_of_ad_sets_sums_the_active_ones(graph, account, member):
 
     [item] = fetch_page(member)["items"]
 
-    assert (item["budgetOwner"], item["adSetsDailyBudgetMinor"]) == ("ad_sets", 3500)
+    assert item["budgetOwner"] == "ad_sets"
+    assert item["adSetsDailyBudgetMinor"] == 3500
 
 
 def test_campaign_is_marked_until_its_proposal_expires(campaign, member, clock):
@@ -72,4 +73,5 @@ def test_campaign_is_marked_until_its_proposal_expires(campaign, member, clock):
     clock.advance(hours=2)
 
     [item_after] = fetch_page(member)["items"]
-    assert (item_before["openProposalIds"], item_after["openProposalIds"]) == ([proposal_id], [])
+    assert item_before["openProposalIds"] == [proposal_id]
+    assert item_after["openProposalIds"] == []

@@ -10,7 +10,7 @@ from tests.support.proposal_requests import get_refusal
 ROTATE_90_CLOCKWISE = 6
 
 
-def upload_and_download(member, content):
+def round_trip_image(member, content):
     image_id = post_image(member, content).json["id"]
     return Image.open(BytesIO(member.client.get(f"/images/{image_id}").data))
 
@@ -25,9 +25,10 @@ def create_noise_image(size):
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF", "WEBP", "AVIF", "GIF"])
 def test_photo_is_stored_as_jpeg(member, image_format):
-    stored = upload_and_download(member, encode_file(Image.new("RGB", (96, 64), (0, 128, 128)), image_format))
+    stored = round_trip_image(member, encode_file(Image.new("RGB", (96, 64), (0, 128, 128)), image_format))
 
-    assert (stored.format, stored.size) == ("JPEG", (96, 64))
+    assert stored.format == "JPEG"
+    assert stored.size == (96, 64)
     assert stored.getpixel((48, 32)) == approximate_color(0, 128, 128)
 
 
@@ -38,7 +39,7 @@ def test_rotated_photo_is_stored_upright(member, image_format):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
 
-    stored = upload_and_download(member, encode_file(photo, image_format, exif=exif.tobytes()))
+    stored = round_trip_image(member, encode_file(photo, image_format, exif=exif.tobytes()))
 
     assert stored.size == (64, 128)
     assert stored.getpixel((32, 20)) == approximate_color(255, 0, 0)
@@ -51,20 +52,20 @@ def test_metadata_is_removed(member):
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     metadata = {"exif": exif, "comment": "private", "xmp": b"private", "icc_profile": profile}
 
-    stored = upload_and_download(member, encode_file(Image.new("RGB", (8, 8)), "JPEG", **metadata))
+    stored = round_trip_image(member, encode_file(Image.new("RGB", (8, 8)), "JPEG", **metadata))
 
     assert stored.info.keys() & metadata.keys() == set()
 
 
 @pytest.mark.parametrize(("mode", "options"), [("RGBA", {}), ("LA", {}), ("P", {"transparency": 0})])
 def test_transparency_becomes_white(member, mode, options):
-    stored = upload_and_download(member, encode_file(Image.new(mode, (16, 16), 0), **options))
+    stored = round_trip_image(member, encode_file(Image.new(mode, (16, 16), 0), **options))
 
     assert stored.getpixel((8, 8)) == approximate_color(255, 255, 255)
 
 
 def test_16_bit_grey_keeps_its_brightness(member):
-    stored = upload_and_download(member, encode_file(Image.new("I;16", (16, 16), 32768)))
+    stored = round_trip_image(member, encode_file(Image.new("I;16", (16, 16), 32768)))
 
     assert stored.getpixel((8, 8)) == approximate_color(128, 128, 128)
 
@@ -72,7 +73,8 @@ def test_16_bit_grey_keeps_its_brightness(member):
 def test_large_photo_is_reduced(member):
     response = post_image(member, encode_file(Image.new("RGB", (4032, 3024)), "JPEG"))
 
-    assert (response.json["width"], response.json["height"]) == (2048, 1536)
+    assert response.json["width"] == 2048
+    assert response.json["height"] == 1536
 
 
 def test_file_above_the_json_body_limit_is_accepted(member):
@@ -83,7 +85,8 @@ def test_file_above_the_json_body_limit_is_accepted(member):
 def test_file_above_10_megabytes_is_refused(member, excess_bytes):
     response = post_image(member, bytes(10 * 1024 * 1024 + excess_bytes))
 
-    assert (get_refusal(response), response.json["details"]) == ((413, "image_too_large"), {"maxMegabytes": 10})
+    assert get_refusal(response) == (413, "image_too_large")
+    assert response.json["details"] == {"maxMegabytes": 10}
 
 
 @pytest.mark.parametrize("size", [(10_000, 5_001), (20_000, 10_000)])

@@ -29,10 +29,10 @@ def graph(fake_server):
 
 @pytest.fixture
 def build_client(fake_server, http_client, graph):
-    def build(credentials=graph.credentials, timeout_seconds=10):
+    def build_graph_client(credentials=graph.credentials, timeout_seconds=10):
         return GraphClient(http_client, fake_server.api_url, credentials, timeout_seconds)
 
-    return build
+    return build_graph_client
 
 
 @pytest.fixture

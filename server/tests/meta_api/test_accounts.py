@@ -20,7 +20,7 @@ def test_business_has_its_name(client, graph):
     assert fetch_business(client, graph.add_business("Agency").id).name == "Agency"
 
 
-def test_owned_and_client_accounts_are_listed_once_each(client, graph):
+def test_each_account_of_a_business_is_listed_once(client, graph):
     business = graph.add_business()
     owned_account, client_account = graph.add_account(business.id), graph.add_account(business.id, is_client=True)
     business.client_ad_accounts.append(owned_account)
@@ -44,7 +44,10 @@ def test_listed_account_can_be_unreadable(client, graph):
 def test_permanent_token_is_valid_without_expiry(client):
     info = fetch_token_info(client)
 
-    assert (info.is_valid, info.app_id, info.expires_at, info.missing_scopes) == (True, APP_ID, None, [])
+    assert info.is_valid is True
+    assert info.app_id == APP_ID
+    assert info.expires_at is None
+    assert info.missing_scopes == []
 
 
 def test_token_info_names_missing_scopes(client, graph):
@@ -53,12 +56,13 @@ def test_token_info_names_missing_scopes(client, graph):
     assert fetch_token_info(client).missing_scopes == ["ads_management", "business_management"]
 
 
-def test_expired_token_is_invalid_and_has_its_expiry(client, graph):
+def test_expired_token_is_reported_with_its_expiry(client, graph):
     graph.tokens[ACCESS_TOKEN].expires_at = expires_at = datetime(2026, 12, 1, tzinfo=UTC)
 
     info = fetch_token_info(client)
 
-    assert (info.is_valid, info.expires_at) == (False, expires_at)
+    assert info.is_valid is False
+    assert info.expires_at == expires_at
 
 
 def test_unknown_token_is_invalid(build_client, graph):
@@ -72,13 +76,21 @@ def test_token_inspection_with_a_wrong_app_secret_raises(build_client, graph):
     assert raised.value.kind is GraphErrorKind.TOKEN_INVALID
 
 
-def test_assets_have_ids_and_names(client, graph, account):
-    page_id, pixel_id = graph.add_page(account.id, "Shop"), graph.add_pixel(account.id, "Checkout")
-    profile_id = graph.add_instagram_account(account.id, "shop.daily")
+@pytest.fixture
+def assets(graph, account):
+    return {
+        "page": PlatformAsset(graph.add_page(account.id, "Shop"), "Shop"),
+        "pixel": PlatformAsset(graph.add_pixel(account.id, "Checkout"), "Checkout"),
+        "profile": PlatformAsset(graph.add_instagram_account(account.id, "shop.daily"), "shop.daily"),
+    }
 
-    assert list_account_pages(client, account.id) == [PlatformAsset(page_id, "Shop")]
-    assert list_account_pixels(client, account.id) == [PlatformAsset(pixel_id, "Checkout")]
-    assert list_account_instagram_profiles(client, account.id) == [PlatformAsset(profile_id, "shop.daily")]
+
+@pytest.mark.parametrize(
+    ("kind", "list_assets"),
+    [("page", list_account_pages), ("pixel", list_account_pixels), ("profile", list_account_instagram_profiles)],
+)
+def test_assets_of_one_kind_are_listed(client, account, assets, kind, list_assets):
+    assert list_assets(client, account.id) == [assets[kind]]
 
 
 def test_activities_in_the_range_name_the_actor_newest_first(client, graph, account, campaign):

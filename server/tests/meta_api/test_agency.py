@@ -27,7 +27,7 @@ def test_same_clock_gives_the_same_insights(graph, campaign):
     assert other_graph.accounts[campaign.account.id].insights == campaign.account.insights
 
 
-def test_insights_cover_90_whole_days_and_today(client, campaign, today):
+def test_insights_cover_91_days_up_to_today(client, campaign, today):
     rows = list_campaign_insights(client, campaign.account.id, today - timedelta(days=120), today + timedelta(days=1))
 
     days = [row.day for row in rows if row.campaign_external_id == campaign.id]

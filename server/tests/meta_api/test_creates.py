@@ -34,8 +34,10 @@ def test_five_requests_create_an_ad_in_a_paused_campaign(client, graph, account,
     ad_id = create_ad(client, account.id, new_ad, "ad")
 
     link_data = account.creatives[creative_id]["object_story_spec"]["link_data"]
-    assert (graph.ads[ad_id].effective_status, len(graph.writes)) == ("CAMPAIGN_PAUSED", 5)
-    assert (link_data["message"], link_data["link"]) == (creative.text, creative.link)
+    assert graph.ads[ad_id].effective_status == "CAMPAIGN_PAUSED"
+    assert len(graph.writes) == 5
+    assert link_data["message"] == creative.text
+    assert link_data["link"] == creative.link
 
 
 def test_image_of_several_megabytes_arrives_unchanged(client, account):
@@ -46,11 +48,12 @@ def test_image_of_several_megabytes_arrives_unchanged(client, account):
     assert account.images[image_hash] == content
 
 
-def test_false_and_empty_list_are_sent_for_a_campaign_without_budget(client, graph, account):
+def test_falsy_parameters_are_sent_for_a_campaign_without_budget(client, graph, account):
     create_campaign(client, account.id, replace(NEW_CAMPAIGN, daily_budget_minor=None), "key")
 
     parameters = graph.writes[0].parameters
-    assert (parameters["is_adset_budget_sharing_enabled"], parameters["special_ad_categories"]) == ("false", "[]")
+    assert parameters["is_adset_budget_sharing_enabled"] == "false"
+    assert parameters["special_ad_categories"] == "[]"
 
 
 def test_fake_rejects_a_campaign_without_budget_or_sharing_flag(client, account):
@@ -87,14 +90,22 @@ def test_eu_ad_set_without_a_payer_is_rejected(client, account, new_ad_set):
     assert raised.value.subcode == 3858152
 
 
-def test_eu_ad_set_with_beneficiary_and_payer_is_created(client, graph, account, new_ad_set):
+def test_eu_ad_set_is_created_with_its_disclosure(client, graph, account, new_ad_set):
     eu_ad_set = replace(new_ad_set, countries=("DE",), dsa_beneficiary="Shop", dsa_payor="Agency")
 
     assert create_ad_set(client, account.id, eu_ad_set, "ad-set") in graph.ad_sets
+    assert graph.writes[-1].parameters["dsa_beneficiary"] == "Shop"
+    assert graph.writes[-1].parameters["dsa_payor"] == "Agency"
+
+
+def test_create_sends_its_idempotency_key(client, graph, account):
+    create_campaign(client, account.id, NEW_CAMPAIGN, "key")
+
+    assert [write.idempotency_key for write in graph.writes] == ["key"]
 
 
 @pytest.mark.parametrize(("honors_keys", "expected_count"), [(True, 1), (False, 2)])
-def test_repeated_key_prevents_a_duplicate_only_if_meta_honors_it(client, graph, account, honors_keys, expected_count):
+def test_fake_deduplicates_a_repeated_key_only_if_it_honors_keys(client, graph, account, honors_keys, expected_count):
     graph.honors_idempotency_keys = honors_keys
 
     campaign_ids = {create_campaign(client, account.id, NEW_CAMPAIGN, "key") for _ in range(2)}

@@ -39,12 +39,13 @@ def capture_error(operation, *arguments):
         ({"code": 1487901}, GraphErrorKind.REJECTED),
     ],
 )
-def test_http_400_is_classified_by_code_and_has_a_known_outcome(client, graph, campaign, error, expected_kind):
+def test_http_400_is_a_definite_refusal_classified_by_code(client, graph, campaign, error, expected_kind):
     graph.add_fault(error=error)
 
     failure = capture_error(update_status, client, campaign.id, "PAUSED")
 
-    assert (failure.kind, failure.is_outcome_unknown) == (expected_kind, False)
+    assert failure.kind == expected_kind
+    assert failure.is_outcome_unknown is False
 
 
 @pytest.mark.parametrize(
@@ -64,12 +65,13 @@ def test_http_400_is_classified_by_code_and_has_a_known_outcome(client, graph, c
     ],
     ids=str,
 )
-def test_write_without_a_clear_answer_has_an_unknown_outcome_and_is_sent_once(client, graph, campaign, fault):
+def test_write_without_a_clear_answer_ends_as_unknown_without_a_retry(client, graph, campaign, fault):
     graph.add_fault(**fault)
 
     failure = capture_error(update_status, client, campaign.id, "PAUSED")
 
-    assert (failure.kind, failure.is_outcome_unknown) == (GraphErrorKind.UNAVAILABLE, True)
+    assert failure.kind == GraphErrorKind.UNAVAILABLE
+    assert failure.is_outcome_unknown is True
     assert len(graph.requests) == 1
 
 
@@ -79,7 +81,9 @@ def test_timeout_has_an_unknown_outcome(build_client, graph, campaign):
     failure = capture_error(update_status, build_client(timeout_seconds=0.5), campaign.id, "PAUSED")
 
     assert fault.reached.wait(10)
-    assert (failure.is_outcome_unknown, campaign.status, len(graph.writes)) == (True, "PAUSED", 1)
+    assert failure.is_outcome_unknown is True
+    assert campaign.status == "PAUSED"
+    assert len(graph.writes) == 1
 
 
 def test_refused_connection_has_a_known_outcome(http_client, graph):
@@ -89,7 +93,8 @@ def test_refused_connection_has_a_known_outcome(http_client, graph):
 
         failure = capture_error(update_status, GraphClient(http_client, api_url, graph.credentials, 5), "1", "PAUSED")
 
-    assert (failure.kind, failure.is_outcome_unknown) == (GraphErrorKind.UNAVAILABLE, False)
+    assert failure.kind == GraphErrorKind.UNAVAILABLE
+    assert failure.is_outcome_unknown is False
 
 
 def test_object_without_a_required_field_raises(client, graph, campaign):
@@ -128,12 +133,13 @@ def test_secrets_echoed_by_meta_are_redacted(client, graph, campaign):
 
 
 @pytest.mark.parametrize("fault", [{"drops_connection": True}, {"error": "token_invalid"}, {"body": {}}], ids=str)
-def test_error_has_no_chained_exception_and_no_secret(client, graph, fault):
+def test_error_cannot_expose_the_token_in_a_traceback(client, graph, fault):
     graph.add_fault(**fault)
 
     failure = capture_error(fetch_token_info, client)
 
-    assert (failure.__cause__, failure.__context__) == (None, None)
+    assert failure.__cause__ is None
+    assert failure.__context__ is None
     assert ACCESS_TOKEN not in "".join(traceback.format_exception(failure))
 
 

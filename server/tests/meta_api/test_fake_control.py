@@ -23,10 +23,13 @@ def test_writes_route_lists_writes_only(client, http_client, control_url, campai
 
 
 @pytest.mark.parametrize("daily_budget", [9000, "9000"])
-def test_edit_route_changes_the_campaign_and_is_not_a_write(http_client, control_url, graph, campaign, daily_budget):
+def test_edit_route_changes_the_campaign_without_recording_a_write(
+    http_client, control_url, graph, campaign, daily_budget
+):
     http_client.post(f"{control_url}/campaigns/{campaign.id}", json={"daily_budget": daily_budget})
 
-    assert (campaign.daily_budget, graph.writes) == (9000, [])
+    assert campaign.daily_budget == 9000
+    assert graph.writes == []
 
 
 def test_faults_route_fails_the_given_number_of_requests(client, http_client, control_url, campaign):
@@ -36,12 +39,14 @@ def test_faults_route_fails_the_given_number_of_requests(client, http_client, co
         update_status(client, campaign.id, "PAUSED")
     update_status(client, campaign.id, "PAUSED")
 
-    assert (raised.value.kind, campaign.status) == (GraphErrorKind.POLICY_BLOCK, "PAUSED")
+    assert raised.value.kind == GraphErrorKind.POLICY_BLOCK
+    assert campaign.status == "PAUSED"
 
 
 @pytest.mark.parametrize("fault", [{"error": "unknown_name"}, {"unknown_option": 1}], ids=str)
 def test_faults_route_refuses_unknown_names(http_client, control_url, graph, fault):
-    assert (http_client.post(f"{control_url}/faults", json=fault).status_code, graph.faults) == (400, [])
+    assert http_client.post(f"{control_url}/faults", json=fault).status_code == 400
+    assert graph.faults == []
 
 
 @pytest.mark.parametrize(("takes_effect", "expected_budget"), [(False, 9000), (True, 5000)])
@@ -65,4 +70,5 @@ def test_write_blocked_across_a_reset_has_no_effect(client, graph, campaign):
             graph.reset()
             new_campaign = graph.add_campaign(graph.add_account().id)
 
-    assert (new_campaign.id, new_campaign.status) == (campaign.id, "ACTIVE")
+    assert new_campaign.id == campaign.id
+    assert new_campaign.status == "ACTIVE"

@@ -39,7 +39,7 @@ def test_purchases_reported_under_several_types_count_once(client, graph, campai
         ({"onsite_web_purchase": 9}, 0),
     ],
 )
-def test_count_and_value_use_the_first_exact_purchase_type(client, graph, campaign, counts_by_type, expected_count):
+def test_purchase_totals_use_the_first_exact_purchase_type(client, graph, campaign, counts_by_type, expected_count):
     row = {
         "date_start": DAY.isoformat(),
         "campaign_id": campaign.id,
@@ -50,10 +50,11 @@ def test_count_and_value_use_the_first_exact_purchase_type(client, graph, campai
 
     totals = fetch_campaign_day_totals(client, campaign.id, DAY)
 
-    assert (totals.purchases, totals.purchase_value) == (expected_count, expected_count * 10)
+    assert totals.purchases == expected_count
+    assert totals.purchase_value == expected_count * 10
 
 
-def test_one_day_is_requested_with_equal_since_and_until(client, graph, account, campaign):
+def test_range_of_one_day_returns_that_day(client, graph, account, campaign):
     add_days(graph, campaign, 2)
 
     assert [row.day for row in list_campaign_insights(client, account.id, DAY, DAY)] == [DAY]
@@ -79,7 +80,9 @@ def test_rows_include_removed_campaigns(client, graph, account, list_insights, s
 
     (row,) = list_insights(client, account.id, DAY, DAY)
 
-    assert (row.campaign_external_id, row.campaign_name, row.totals.spend) == (campaign.id, "Removed", 40)
+    assert row.campaign_external_id == campaign.id
+    assert row.campaign_name == "Removed"
+    assert row.totals.spend == 40
 
 
 def test_ad_rows_identify_each_ad(client, graph, account, campaign):
@@ -97,7 +100,7 @@ def test_ad_rows_identify_each_ad(client, graph, account, campaign):
     ("limit_name", "limit"),
     [("max_page_size", 200), ("max_page_size", 1), ("max_insight_days", 3), ("max_insight_days", 1)],
 )
-def test_smaller_requests_lose_and_repeat_no_row(client, graph, account, campaign, limit_name, limit):
+def test_smaller_requests_return_each_row_once(client, graph, account, campaign, limit_name, limit):
     days = add_days(graph, campaign, 7)
     setattr(graph, limit_name, limit)
 

@@ -15,7 +15,7 @@ from countersign.meta_api.objects import (
 )
 
 
-def test_campaign_has_integer_budgets_and_utc_times(client, graph):
+def test_campaign_is_parsed_into_typed_values(client, graph):
     account = graph.add_account(timezone_name="America/Los_Angeles")
     updated_at, stop_at = datetime(2027, 1, 5, 17, 30, tzinfo=UTC), datetime(2027, 7, 1, tzinfo=UTC)
     campaign = graph.add_campaign(
@@ -39,7 +39,8 @@ def test_campaign_has_integer_budgets_and_utc_times(client, graph):
 def test_zero_budget_of_an_ad_set_is_none(client, graph, campaign):
     ad_set = fetch_ad_set(client, graph.add_ad_set(campaign.id).id)
 
-    assert (ad_set.daily_budget_minor, ad_set.lifetime_budget_minor) == (None, None)
+    assert ad_set.daily_budget_minor is None
+    assert ad_set.lifetime_budget_minor is None
 
 
 def test_budget_edit_is_visible_although_updated_time_is_unchanged(client, graph, campaign):
@@ -58,7 +59,7 @@ def test_status_edit_advances_updated_time(client, graph, campaign):
     assert fetch_campaign(client, campaign.id).updated_at > before.updated_at
 
 
-def test_list_has_archived_campaigns_and_no_deleted_ones(client, graph, account):
+def test_list_omits_only_deleted_campaigns(client, graph, account):
     for status in ("ACTIVE", "ARCHIVED", "DELETED"):
         graph.add_campaign(account.id, status=status)
 
@@ -91,4 +92,5 @@ def test_rejected_ad_has_review_feedback(client, graph, campaign):
 
     ad = fetch_ad(client, record.id)
 
-    assert (ad.effective_status, ad.review_feedback) == ("DISAPPROVED", "Health: No before-and-after images.")
+    assert ad.effective_status == "DISAPPROVED"
+    assert ad.review_feedback == "Health: No before-and-after images."

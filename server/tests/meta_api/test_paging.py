@@ -17,7 +17,7 @@ def build_empty_page(cursor):
     return {"data": [], "paging": {"cursors": {"after": cursor}, "next": "?next-page"}}
 
 
-def test_later_pages_are_authenticated_with_token_and_proof(client, graph, account):
+def test_later_pages_are_authenticated(client, graph, account):
     campaign_ids = add_campaigns(graph, account, 1001)
 
     assert list_campaign_ids(client, account) == campaign_ids

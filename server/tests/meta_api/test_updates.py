@@ -64,11 +64,12 @@ def test_read_reveals_a_write_that_meta_ignored(client, graph, campaign):
     assert fetch_campaign(client, campaign.id).daily_budget_minor == 5000
 
 
-def test_rejection_has_metas_title_and_explanation(client, graph):
+def test_rejection_has_the_details_from_meta(client, graph):
     campaign = graph.add_campaign(graph.add_account(currency="INR", min_daily_budget=4000).id, daily_budget=9000)
 
     with pytest.raises(GraphError) as raised:
         update_daily_budget(client, campaign.id, 10)
 
     assert raised.value.user_message == "Budget is too low: Your budget must be at least INR 40.00."
-    assert (raised.value.code, raised.value.subcode) == (100, 1885272)
+    assert raised.value.code == 100
+    assert raised.value.subcode == 1885272

@@ -8,7 +8,8 @@ from countersign.meta_api.usage import GraphUsage
 from countersign.meta_api.writes import update_status
 
 
-def test_last_usage_counts_one_point_per_read_and_three_per_write(client, graph, campaign):
+def test_last_usage_reports_the_consumed_quota(client, graph, campaign):
+    """A read costs one point and a write three."""
     graph.quotas.access_tier = "development_access"
 
     update_status(client, campaign.id, "PAUSED")
@@ -31,7 +32,8 @@ def test_malformed_usage_header_does_not_fail_a_write(client, graph, campaign):
 
     update_status(client, campaign.id, "PAUSED")
 
-    assert (campaign.status, client.last_usage) == ("PAUSED", None)
+    assert campaign.status == "PAUSED"
+    assert client.last_usage is None
 
 
 def test_exhausted_quota_reports_the_wait_after_which_requests_pass(client, graph, account, campaign):
@@ -41,7 +43,8 @@ def test_exhausted_quota_reports_the_wait_after_which_requests_pass(client, grap
         fetch_campaign(client, campaign.id)
     graph.clock.advance(seconds=raised.value.retry_after_seconds)
 
-    assert (raised.value.kind, raised.value.retry_after_seconds) == (GraphErrorKind.RATE_LIMITED, 60)
+    assert raised.value.kind == GraphErrorKind.RATE_LIMITED
+    assert raised.value.retry_after_seconds == 60
     assert fetch_campaign(client, campaign.id).external_id == campaign.id
 
 

@@ -17,12 +17,12 @@ from tests.support.proposal_requests import build_pause_body, post_action, submi
 def collect_digests(approver, clock, mailer):
     """Advance the clock, run the periodic task, and return all mail that the approver has received."""
 
-    def collect(minutes=5):
+    def run_digest_task(minutes=5):
         clock.advance(minutes=minutes)
         enqueue_digests()
         return [message for message in mailer.messages if message.recipients == [approver.user.email]]
 
-    return collect
+    return run_digest_task
 
 
 def test_no_mail_before_five_minutes(waiting_id, collect_digests):
@@ -52,15 +52,24 @@ def test_read_notification_does_not_make_a_newer_one_due(
     clock.advance(minutes=3)
     submit_proposal(member, build_pause_body(campaign))
 
-    assert (len(collect_digests(minutes=2)), len(collect_digests(minutes=3))) == (0, 1)
+    assert len(collect_digests(minutes=2)) == 0
+    assert len(collect_digests(minutes=3)) == 1
 
 
-def test_concurrent_and_redelivered_tasks_mail_once(approver, waiting_id, clock, mailer):
+def test_concurrent_tasks_mail_once(approver, waiting_id, clock, mailer):
     clock.advance(minutes=5)
     user_id = str(approver.user.id)
 
     run_concurrently(*[lambda: deliver_digest(user_id)] * 3)
-    deliver_digest(user_id)
+
+    assert len(mailer.messages) == 1
+
+
+def test_redelivered_task_mails_once(approver, waiting_id, clock, mailer):
+    clock.advance(minutes=5)
+
+    deliver_digest(str(approver.user.id))
+    deliver_digest(str(approver.user.id))
 
     assert len(mailer.messages) == 1
 

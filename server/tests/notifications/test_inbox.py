@@ -52,13 +52,16 @@ def test_cursor_continues_the_inbox(member, approver, campaign, waiting_id):
 def test_read_notification_leaves_the_unread_list(approver, waiting_id):
     approver.client.post(f"/notifications/{list_inbox(approver)[0]['id']}/read")
 
-    assert (count_unread(approver), list_inbox(approver, isUnread=True), len(list_inbox(approver))) == (0, [], 1)
+    assert count_unread(approver) == 0
+    assert list_inbox(approver, isUnread=True) == []
+    assert len(list_inbox(approver)) == 1
 
 
 def test_notification_of_a_teammate_cannot_be_marked(admin, approver, waiting_id):
     response = admin.client.post(f"/notifications/{list_inbox(approver)[0]['id']}/read")
 
-    assert (response.status_code, count_unread(approver)) == (404, 1)
+    assert response.status_code == 404
+    assert count_unread(approver) == 1
 
 
 def test_marking_all_keeps_a_later_notification_unread(member, approver, campaign, waiting_id):
@@ -76,7 +79,7 @@ def test_deciding_marks_the_deciders_notification_read(approver, waiting_id):
     assert count_unread(approver) == 0
 
 
-def test_approval_resolves_the_request_but_not_the_call_to_apply(admin, approved_id):
+def test_approval_resolves_only_the_waiting_notification(admin, approved_id):
     inbox = [(item["kind"], item["isResolved"]) for item in list_inbox(admin)]
 
     assert inbox == [("proposal_approved", False), ("proposal_waiting", True)]
@@ -94,14 +97,16 @@ def test_earlier_lift_does_not_resolve_a_new_stop(admin, member, organization):
 def test_losing_the_account_hides_its_notifications(approver, waiting_id):
     update_row(approver.membership, account_ids=[])
 
-    assert (list_inbox(approver), count_unread(approver)) == ([], 0)
+    assert list_inbox(approver) == []
+    assert count_unread(approver) == 0
 
 
 def test_leaving_the_organization_hides_its_notifications(approver, waiting_id):
     db.session.delete(approver.membership)
     db.session.commit()
 
-    assert (list_inbox(approver), count_unread(approver)) == ([], 0)
+    assert list_inbox(approver) == []
+    assert count_unread(approver) == 0
 
 
 def test_notifications_are_deleted_after_ninety_days(approver, waiting_id, clock):

@@ -45,7 +45,8 @@ def test_event_waits_for_the_commit(socket, organization):
 
     db.session.commit()
 
-    assert (len(events_before_commit), len(receive_events(socket, "test.event"))) == (0, 1)
+    assert len(events_before_commit) == 0
+    assert len(receive_events(socket, "test.event")) == 1
 
 
 def test_savepoint_does_not_release_the_event(socket, organization):
@@ -118,7 +119,8 @@ def test_revocation_closes_only_the_revoked_socket(socket, approver):
 
     other_client.post("/me/devices/sign-out-others")
 
-    assert (socket.is_connected(), other_socket.is_connected()) == (False, True)
+    assert socket.is_connected() is False
+    assert other_socket.is_connected() is True
 
 
 def test_socket_that_missed_its_revocation_receives_nothing(socket, approver, admin, adapters):

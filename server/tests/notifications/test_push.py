@@ -28,13 +28,14 @@ def test_payload_has_only_ids(approver, organization, waiting_id, push_sender):
     assert push.payload == {"notificationId": notification_id, "orgId": str(organization.id), "subjectId": waiting_id}
 
 
-def test_rollback_leaves_no_notification_and_sends_nothing(member, organization, push_sender):
+def test_rollback_discards_the_notification(member, organization, push_sender):
     notify_members(NotificationKind.STOP_LIFTED, org_id=organization.id, subject_id=organization.id)
 
     db.session.rollback()
     db.session.commit()
 
-    assert (list_inbox(member), push_sender.pushes) == ([], [])
+    assert list_inbox(member) == []
+    assert push_sender.pushes == []
 
 
 def test_redelivered_task_sends_no_duplicate(waiting_id, list_notified_roles):
@@ -70,7 +71,9 @@ def test_disabled_kind_reaches_only_the_inbox(member, approver, campaign, push_s
 
     submit_proposal(member, build_pause_body(campaign))
 
-    assert (push_sender.pushes, list_pushable(approver), len(list_inbox(approver))) == ([], [], 1)
+    assert push_sender.pushes == []
+    assert list_pushable(approver) == []
+    assert len(list_inbox(approver)) == 1
 
 
 def test_poll_lists_an_unread_notification(approver, waiting_id):
@@ -96,5 +99,7 @@ def test_socket_sender_reaches_only_the_user(member, approver):
 
     SocketPushSender().send(approver.user.id, "proposal_waiting", {"notificationId": "1"})
 
-    received = [receive_events(socket, "notification.pushed") for socket in (member_socket, approver_socket)]
-    assert received == [[], [{"kind": "proposal_waiting", "notificationId": "1"}]]
+    assert receive_events(member_socket, "notification.pushed") == []
+    assert receive_events(approver_socket, "notification.pushed") == [
+        {"kind": "proposal_waiting", "notificationId": "1"}
+    ]

@@ -92,7 +92,7 @@ def test_owner_who_does_every_step_is_not_notified(owner, campaign):
     assert list_inbox(owner) == []
 
 
-def test_proposer_is_told_of_the_approval_and_the_apply(member, applier, approved_id):
+def test_proposer_is_told_of_each_outcome_in_order(member, applier, approved_id):
     post_action(applier, approved_id, "apply")
 
     assert list_outcomes(member) == ["approved", "applied"]
@@ -127,7 +127,7 @@ def test_withdrawal_notifies_nobody(member, waiting_id, push_sender):
     assert push_sender.pushes == []
 
 
-def test_failure_notifies_proposer_approver_and_applier(applier, approved_id, graph, list_notified_roles):
+def test_failure_notifies_everyone_who_acted_on_the_proposal(applier, approved_id, graph, list_notified_roles):
     graph.add_fault(method="POST", error="budget_too_low")
 
     post_action(applier, approved_id, "apply")
@@ -174,7 +174,7 @@ def test_disconnect_does_not_report_unreadable_accounts(admin, account, list_not
     assert list_notified_roles("account_unreadable") == []
 
 
-def test_notification_contains_neither_amounts_nor_the_reason(member, approver, campaign):
+def test_notification_omits_the_details_of_the_change(member, approver, campaign):
     submit_proposal(member, build_budget_body(campaign, reason="Raise it to $70"))
 
     assert list_inbox(approver)[0]["parameters"] == {

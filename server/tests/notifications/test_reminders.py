@@ -27,10 +27,18 @@ def test_approved_proposal_reminds_the_appliers(approved_id, clock, list_notifie
     assert list_notified_roles("proposal_expiring") == ["admin", "applier", "owner"]
 
 
-def test_concurrent_and_repeated_tasks_remind_once(waiting_id, clock, list_notified_roles):
+def test_concurrent_tasks_remind_once(waiting_id, clock, list_notified_roles):
     clock.advance(hours=23)
 
     run_concurrently(remind_of_expiry, remind_of_expiry, remind_of_expiry)
+
+    assert list_notified_roles("proposal_expiring") == ["admin", "approver", "owner"]
+
+
+def test_repeated_task_reminds_once(waiting_id, clock, list_notified_roles):
+    clock.advance(hours=23)
+
+    remind_of_expiry()
     remind_of_expiry()
 
     assert list_notified_roles("proposal_expiring") == ["admin", "approver", "owner"]

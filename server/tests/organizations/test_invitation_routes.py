@@ -17,11 +17,12 @@ def list_roles(member):
     return {organization["name"]: organization["role"] for organization in member.client.get("/orgs").json["items"]}
 
 
-def test_list_names_the_organization_role_and_inviter(member, invitation_id):
+def test_list_describes_the_invitation(member, invitation_id):
     [invitation] = list_invitations(member)
 
-    summary = (invitation["organization"]["name"], invitation["role"], invitation["invitedBy"]["name"])
-    assert summary == ("Northwind", "approver", "Test Owner")
+    assert invitation["organization"]["name"] == "Northwind"
+    assert invitation["role"] == "approver"
+    assert invitation["invitedBy"]["name"] == "Test Owner"
 
 
 def test_list_omits_invitations_to_other_addresses(admin, invitation_id):
@@ -31,13 +32,15 @@ def test_list_omits_invitations_to_other_addresses(admin, invitation_id):
 def test_accept_joins_with_the_invited_role(member, invitation_id):
     member.client.post(f"/me/invitations/{invitation_id}/accept")
 
-    assert (list_roles(member)["Northwind"], list_invitations(member)) == ("approver", [])
+    assert list_roles(member)["Northwind"] == "approver"
+    assert list_invitations(member) == []
 
 
 def test_decline_removes_the_invitation_without_joining(member, invitation_id):
     member.client.post(f"/me/invitations/{invitation_id}/decline")
 
-    assert (list_roles(member), list_invitations(member)) == ({"Test Agency": "member"}, [])
+    assert list_roles(member) == {"Test Agency": "member"}
+    assert list_invitations(member) == []
 
 
 def test_expired_invitation_cannot_be_accepted(member, clock, invitation_id):

@@ -27,19 +27,23 @@ def test_create_organization_makes_the_user_its_owner(run_command, user):
     result = run_command("create-organization", "--name", " Northwind ", "--owner", " Dana@Example.com")
 
     [item] = create_signed_in_client(user).get("/orgs").json["items"]
-    assert (item["id"], item["name"], item["role"]) == (result.output.strip(), "Northwind", "owner")
+    assert item["id"] == result.output.strip()
+    assert item["name"] == "Northwind"
+    assert item["role"] == "owner"
 
 
 def test_create_organization_is_audited(run_command, user):
     org_id = run_command("create-organization", "--name", "Northwind", "--owner", user.email).output.strip()
 
-    assert (list_event_kinds(org_id), list_event_kinds(user.id)) == (["organization.created"], ["member.added"])
+    assert list_event_kinds(org_id) == ["organization.created"]
+    assert list_event_kinds(user.id) == ["member.added"]
 
 
 def test_create_organization_refuses_an_unknown_owner(run_command):
     result = run_command("create-organization", "--name", "Northwind", "--owner", "unknown@example.com")
 
-    assert (result.exit_code, run_command("list-organizations").output) == (1, "")
+    assert result.exit_code == 1
+    assert run_command("list-organizations").output == ""
     assert "must first sign up" in result.output
 
 
@@ -47,7 +51,7 @@ def test_create_organization_refuses_a_blank_name(run_command, user):
     assert run_command("create-organization", "--name", " ", "--owner", user.email).exit_code == 2
 
 
-def test_list_organizations_prints_ids_and_names(run_command, organization):
+def test_list_organizations_prints_one_line_per_organization(run_command, organization):
     assert run_command("list-organizations").output == f"{organization.id}  Test Agency\n"
 
 
@@ -65,7 +69,8 @@ def test_add_member_grants_the_defaults_of_the_role(run_add_member, organization
     run_add_member("--role", role)
 
     membership = find_membership(user.id, organization.id)
-    assert (membership.permissions, membership.account_ids) == (expected_perms, None)
+    assert membership.permissions == expected_perms
+    assert membership.account_ids is None
 
 
 @pytest.mark.parametrize("prefix", ["act_", ""])
@@ -82,7 +87,8 @@ def test_add_member_refuses_an_account_of_another_organization(run_add_member, g
 
     result = run_add_member("--role", "member", "--account", account.external_id)
 
-    assert (result.exit_code, find_membership(user.id, organization.id)) == (1, None)
+    assert result.exit_code == 1
+    assert find_membership(user.id, organization.id) is None
 
 
 def test_add_member_does_not_change_an_existing_membership(run_add_member, organization, user):
@@ -97,4 +103,5 @@ def test_add_member_does_not_change_an_existing_membership(run_add_member, organ
 def test_add_member_refuses_an_unknown_organization(run_command, user):
     result = run_command("add-member", "--org", uuid4(), "--email", user.email, "--role", "member")
 
-    assert (result.exit_code, "No organization has the id" in result.output) == (1, True)
+    assert result.exit_code == 1
+    assert "No organization has the id" in result.output

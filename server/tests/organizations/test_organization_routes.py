@@ -41,14 +41,16 @@ def test_list_continues_after_the_cursor(member):
     assert [item["name"] for item in items] == ["Test Agency"]
 
 
-@pytest.mark.parametrize(
-    ("role", "stored_perms", "expected_perms"),
-    [("admin", [], ["propose", "approve", "apply", "stop"]), ("approver", ["approve", "stop"], ["approve"])],
-)
-def test_only_admins_hold_stop_and_they_hold_every_permission(organization, role, stored_perms, expected_perms):
-    member = create_member(organization, role, perms=stored_perms)
+def test_admin_holds_every_permission(organization):
+    admin = create_member(organization, "admin", perms=[])
 
-    assert member.client.get(f"/orgs/{organization.id}").json["perms"] == expected_perms
+    assert admin.client.get(f"/orgs/{organization.id}").json["perms"] == ["propose", "approve", "apply", "stop"]
+
+
+def test_stored_stop_permission_of_an_approver_is_ignored(organization):
+    approver = create_member(organization, "approver", perms=["approve", "stop"])
+
+    assert approver.client.get(f"/orgs/{organization.id}").json["perms"] == ["approve"]
 
 
 def test_organization_of_another_tenant_is_not_found(owner):
@@ -58,10 +60,15 @@ def test_organization_of_another_tenant_is_not_found(owner):
     assert get_error(owner.client.put(f"{path}/scope", json={"accountIds": None})) == (404, "not_found")
 
 
-def test_scope_is_stored_per_member_without_duplicates(member, owner, account_ids):
+def test_scope_is_stored_without_duplicates(member, account_ids):
     response = put_scope(member, [account_ids[0], account_ids[0]])
 
     assert response.json["scopeAccountIds"] == get_scope(member) == [str(account_ids[0])]
+
+
+def test_scope_does_not_affect_another_member(member, owner, account_ids):
+    put_scope(member, account_ids[:1])
+
     assert get_scope(owner) is None
 
 
@@ -80,7 +87,8 @@ def test_empty_scope_is_refused(member):
 def test_scope_refuses_an_account_that_the_member_cannot_access(member, account_ids):
     update_row(member.membership, account_ids=account_ids[:1])
 
-    assert (get_error(put_scope(member, account_ids)), get_scope(member)) == ((404, "not_found"), None)
+    assert get_error(put_scope(member, account_ids)) == (404, "not_found")
+    assert get_scope(member) is None
 
 
 def test_scope_refuses_an_account_of_another_organization_of_the_user(graph, member):
@@ -95,4 +103,6 @@ def test_scope_change_is_audited_once(member, organization, account_ids):
     put_scope(member, account_ids[::-1])
 
     [event] = list_subject_events(member.user.id)
-    assert (event.kind, event.org_id, event.actor_id) == ("member.scope_changed", organization.id, member.user.id)
+    assert event.kind == "member.scope_changed"
+    assert event.org_id == organization.id
+    assert event.actor_id == member.user.id

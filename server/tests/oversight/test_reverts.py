@@ -131,13 +131,13 @@ class TestImpactFinding:
 
     @pytest.fixture
     def measure_impact(self, graph, clock, account, campaign, owner, original_id):
-        def sync_and_fetch_findings(**day_values):
+        def measure_findings(**day_values):
             set_days(graph, campaign, range(-4, 1), **day_values)
             clock.advance(days=4)
             run_due_sync(account)
             return [finding for finding in fetch_findings(owner) if finding["code"] == "roas_drop_after_change"]
 
-        return sync_and_fetch_findings
+        return measure_findings
 
     def test_clearly_worse_roas_names_the_proposal(self, measure_impact, original_id):
         [finding] = measure_impact(purchase_value=280)

@@ -30,7 +30,7 @@ def test_failed_proposal_is_not_sent_again(applier, approved_id, graph, clock):
     assert len(graph.writes) == 1
 
 
-def test_secrets_in_a_platform_error_reach_neither_the_response_nor_the_log(applier, approved_id, graph, caplog):
+def test_secrets_in_a_platform_error_do_not_leak(applier, approved_id, graph, caplog):
     caplog.set_level("DEBUG")
     secrets = [ACCESS_TOKEN, APP_SECRET, graph.credentials.compute_proof()]
     graph.add_fault(method="POST", error={"code": 100, "message": f"Bad request {' '.join(secrets)}"})

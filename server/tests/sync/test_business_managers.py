@@ -33,7 +33,9 @@ def test_new_account_is_imported_with_its_campaigns(graph, business_manager):
     run_syncs(business_manager)
 
     [account], [campaign] = list_rows(AdAccount), list_rows(Campaign)
-    assert (account.name, account.currency_offset, account.timezone_name) == ("Tea", 1, "Asia/Tokyo")
+    assert account.name == "Tea"
+    assert account.currency_offset == 1
+    assert account.timezone_name == "Asia/Tokyo"
     assert campaign.ad_account_id == account.id
 
 
@@ -65,7 +67,8 @@ def test_disconnected_account_moves_to_another_business_manager_that_lists_it(gr
 
     run_syncs(other_business_manager)
 
-    assert (reload_row(account).bm_id, account.readable) == (other_business_manager.id, True)
+    assert reload_row(account).bm_id == other_business_manager.id
+    assert account.readable is True
 
 
 def test_two_organizations_cache_the_same_account_separately(graph, account, campaign):
@@ -81,7 +84,8 @@ def test_expired_token_marks_the_business_manager(graph, business_manager):
 
     run_syncs(business_manager)
 
-    assert (reload_row(business_manager).unreadable_reason, business_manager.connected) == ("token_expired", True)
+    assert reload_row(business_manager).unreadable_reason == "token_expired"
+    assert business_manager.connected is True
 
 
 def test_business_manager_recovers_at_the_next_sync(graph, business_manager):

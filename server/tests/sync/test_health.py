@@ -22,7 +22,7 @@ def get_health(account):
         ({"code": 2635}, "version_expired", "server_operator"),
     ],
 )
-def test_refused_read_gives_a_reason_and_a_fixer(graph, account, error, expected_reason, expected_fixer):
+def test_refused_read_sets_the_health_of_the_account(graph, account, error, expected_reason, expected_fixer):
     graph.add_fault(error=error)
 
     assert get_health(run_due_sync(account)) == (False, expected_reason, expected_fixer)
@@ -35,13 +35,19 @@ def test_temporary_error_keeps_the_account_readable(graph, account, error):
     assert get_health(run_due_sync(account)) == (True, None, None)
 
 
-@pytest.mark.parametrize("error", [{"code": 368}, {"code": 190, "error_subcode": 459}])
-def test_policy_block_or_checkpoint_keeps_the_token_and_recovers(graph, account, error):
-    graph.add_fault(error=error)
-    run_due_sync(account)
+@pytest.fixture(params=[{"code": 368}, {"code": 190, "error_subcode": 459}], ids=["policy block", "checkpoint"])
+def blocked_account(request, graph, account):
+    graph.add_fault(error=request.param)
+    return run_due_sync(account)
 
-    assert get_health(run_due_sync(account)) == (True, None, None)
-    assert (account.unreadable_since, reload_row(account.business_manager).connected) == (None, True)
+
+def test_block_keeps_the_business_manager_connected(blocked_account):
+    assert reload_row(blocked_account.business_manager).connected is True
+
+
+def test_blocked_account_recovers_at_the_next_sync(blocked_account):
+    assert get_health(run_due_sync(blocked_account)) == (True, None, None)
+    assert blocked_account.unreadable_since is None
 
 
 def test_disabled_account_that_refuses_reads_has_its_own_reason(graph, account):
@@ -56,7 +62,15 @@ def test_disabled_account_that_answers_reads_stays_readable(graph, account):
 
     run_due_sync(account)
 
-    assert (account.readable, account.account_status) == (True, "disabled")
+    assert account.readable is True
+    assert account.account_status == "disabled"
+
+
+def test_change_of_the_account_status_is_audited(graph, account):
+    graph.accounts[account.external_id].account_status = 2
+
+    run_due_sync(account)
+
     assert list_event_kinds(account) == ["ad_account.status_changed"]
 
 
@@ -81,4 +95,5 @@ def test_sync_that_overlaps_a_disconnect_leaves_the_account_disconnected(graph, 
     with block_sync(graph, account):
         disconnect_business_manager(account.business_manager)
 
-    assert (reload_row(account).unreadable_reason, account.next_sync_at) == ("disconnected", None)
+    assert reload_row(account).unreadable_reason == "disconnected"
+    assert account.next_sync_at is None

@@ -53,7 +53,8 @@ def test_sync_of_a_killed_worker_is_run_again(account, clock):
 
     enqueue_due_syncs()
 
-    assert (reload_row(account).is_sync_running, account.last_synced_at is None) == (False, False)
+    assert reload_row(account).is_sync_running is False
+    assert account.last_synced_at is not None
 
 
 def test_unexpected_exception_releases_the_account(account, monkeypatch):
@@ -95,7 +96,9 @@ def test_failing_account_does_not_affect_another(graph, organization, account, e
 
     enqueue_due_syncs()
 
-    assert (reload_row(account).readable, account.sync_deferred_until, len(list_rows(Campaign))) == (True, None, 1)
+    assert reload_row(account).readable is True
+    assert account.sync_deferred_until is None
+    assert len(list_rows(Campaign)) == 1
 
 
 def test_rate_limit_as_http_400_keeps_the_cache_readable(graph, account, campaign, member):
@@ -104,7 +107,8 @@ def test_rate_limit_as_http_400_keeps_the_cache_readable(graph, account, campaig
     run_due_sync(account)
 
     [item] = member.client.get("/campaigns", query_string={"orgId": account.org_id}).json["items"]
-    assert (item["name"], item["account"]["readable"]) == (campaign.name, True)
+    assert item["name"] == campaign.name
+    assert item["account"]["readable"] is True
 
 
 def test_rate_limit_defers_even_a_requested_sync(graph, account, member, clock):
@@ -112,7 +116,8 @@ def test_rate_limit_defers_even_a_requested_sync(graph, account, member, clock):
     run_due_sync(account)
     clock.advance(minutes=4)
 
-    assert (request_sync(member), count_syncs(graph, account)) == ([], 1)
+    assert request_sync(member) == []
+    assert count_syncs(graph, account) == 1
 
 
 def test_deferred_sync_resumes_when_the_wait_ends(graph, account, clock):
@@ -122,7 +127,8 @@ def test_deferred_sync_resumes_when_the_wait_ends(graph, account, clock):
 
     enqueue_due_syncs()
 
-    assert (reload_row(account).sync_deferred_until, account.last_synced_at is None) == (None, False)
+    assert reload_row(account).sync_deferred_until is None
+    assert account.last_synced_at is not None
 
 
 def test_sync_stops_at_75_percent_of_the_quota(graph, account, clock):
@@ -130,7 +136,8 @@ def test_sync_stops_at_75_percent_of_the_quota(graph, account, clock):
 
     run_due_sync(account)
 
-    assert (len(graph.requests), account.readable) == (1, True)
+    assert len(graph.requests) == 1
+    assert account.readable is True
     assert round((account.sync_deferred_until - clock()).total_seconds()) == 300
 
 
@@ -138,7 +145,8 @@ def test_requested_sync_runs_ahead_of_the_schedule(graph, account, member, clock
     run_due_sync(account)
     clock.advance(minutes=1)
 
-    assert (request_sync(member), count_syncs(graph, account)) == ([str(account.id)], 2)
+    assert request_sync(member) == [str(account.id)]
+    assert count_syncs(graph, account) == 2
 
 
 def test_request_within_a_minute_of_a_sync_waits_for_that_minute(graph, account, member, clock):
@@ -158,4 +166,5 @@ def test_requested_sync_covers_only_the_members_accounts(graph, organization, ac
     member = create_member(organization, "member", **{column: [account.id]})
     clock.advance(minutes=1)
 
-    assert (request_sync(member), count_syncs(graph, other_account)) == ([str(account.id)], 1)
+    assert request_sync(member) == [str(account.id)]
+    assert count_syncs(graph, other_account) == 1

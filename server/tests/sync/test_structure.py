@@ -25,7 +25,7 @@ def list_id_reads(graph):
     return [request.path for request in graph.requests if graph.find_ad_object(request.path)]
 
 
-def test_sync_stores_campaigns_ad_sets_and_ads(graph, account):
+def test_sync_stores_the_campaign_hierarchy(graph, account):
     graph_campaign = graph.add_campaign(account.external_id, "Spring", status="PAUSED")
     graph_ad_set = graph.add_ad_set(graph_campaign.id, "Broad", daily_budget=3000)
     graph.add_ad(graph_ad_set.id, "Video", review_feedback={"Health": "Not allowed"})
@@ -33,19 +33,26 @@ def test_sync_stores_campaigns_ad_sets_and_ads(graph, account):
     run_due_sync(account)
 
     [campaign], [ad_set], [ad] = list_rows(Campaign), list_rows(AdSet), list_rows(Ad)
-    assert (campaign.name, campaign.status, campaign.daily_budget_minor) == ("Spring", "PAUSED", None)
-    assert (ad_set.campaign_id, ad_set.daily_budget_minor) == (campaign.id, 3000)
-    assert (ad.campaign_id, ad.ad_set_id, ad.review_feedback) == (campaign.id, ad_set.id, "Health: Not allowed")
+    assert campaign.name == "Spring"
+    assert campaign.status == "PAUSED"
+    assert campaign.daily_budget_minor is None
+    assert ad_set.campaign_id == campaign.id
+    assert ad_set.daily_budget_minor == 3000
+    assert ad.campaign_id == campaign.id
+    assert ad.ad_set_id == ad_set.id
+    assert ad.review_feedback == "Health: Not allowed"
 
 
-def test_structure_of_100_campaigns_and_500_ads_takes_4_requests(graph, account):
+def test_structure_of_100_campaigns_with_500_ads_takes_4_requests(graph, account):
     for _ in range(100):
         add_campaign_with_ads(graph, account, ad_count=5)
 
     run_due_sync(account)
 
     structure_requests = [request for request in graph.requests if not request.path.endswith("/insights")]
-    assert (len(list_rows(Campaign)), len(list_rows(Ad)), len(structure_requests)) == (100, 500, 4)
+    assert len(list_rows(Campaign)) == 100
+    assert len(list_rows(Ad)) == 500
+    assert len(structure_requests) == 4
 
 
 def test_sync_sends_no_write(graph, account, campaign):
@@ -113,15 +120,25 @@ def test_failed_second_page_stores_nothing(graph, account):
     assert list_rows(Campaign) == []
 
 
-def test_deleted_campaign_is_read_by_id_and_its_children_are_not(graph, account):
+@pytest.fixture
+def deleted_campaign(graph, account):
+    """A synced campaign with an ad set and an ad, which has since been deleted in Meta."""
     graph_campaign = add_campaign_with_ads(graph, account)
     run_due_sync(account)
     graph.edit_object(graph_campaign.id, status="DELETED")
+    return graph_campaign
 
+
+def test_deleted_campaign_is_stored_as_deleted_with_its_children(account, deleted_campaign):
     run_due_sync(account)
 
     assert [row.status for model in (Campaign, AdSet, Ad) for row in list_rows(model)] == ["DELETED"] * 3
-    assert list_id_reads(graph) == [graph_campaign.id]
+
+
+def test_children_of_a_deleted_campaign_are_not_read_by_id(graph, account, deleted_campaign):
+    run_due_sync(account)
+
+    assert list_id_reads(graph) == [deleted_campaign.id]
 
 
 def test_deleted_ad_is_read_by_id_only_once(graph, account):
@@ -132,7 +149,8 @@ def test_deleted_ad_is_read_by_id_only_once(graph, account):
     run_due_sync(account)
     run_due_sync(account)
 
-    assert ([ad.status for ad in list_rows(Ad)], list_id_reads(graph)) == (["DELETED"], [graph_ad.id])
+    assert [ad.status for ad in list_rows(Ad)] == ["DELETED"]
+    assert list_id_reads(graph) == [graph_ad.id]
 
 
 def test_campaign_that_a_list_omits_keeps_its_real_status(graph, account, campaign):
@@ -148,4 +166,5 @@ def test_campaign_that_meta_no_longer_knows_is_kept_as_deleted(graph, account, c
 
     run_due_sync(account)
 
-    assert (reload_row(campaign).status, account.readable) == ("DELETED", True)
+    assert reload_row(campaign).status == "DELETED"
+    assert account.readable is True

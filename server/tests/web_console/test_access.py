@@ -125,7 +125,7 @@ def test_every_route_of_an_organization_has_a_case(app, ids, organization):
 
 @parametrize_cases(CASES)
 @pytest.mark.parametrize("role", ALL_ROLES)
-def test_role_decides_between_success_and_403(organization, ids, case, role):
+def test_only_the_allowed_roles_succeed(organization, ids, case, role):
     response = case.send_request(sign_in(create_member(organization, role)), ids)
 
     assert response.status_code in ((200, 302) if role in case.allowed_roles else (403,))

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.console import Browser, get_text, sign_in
 from tests.support.factories import PASSWORD
 from tests.support.proposal_requests import build_pause_body, submit_proposal
@@ -31,16 +33,27 @@ def test_sign_out_others_keeps_this_browser(member):
 
     browser.post("/console/account/devices/sign-out-others")
 
-    assert (browser.is_signed_in(), member.client.get("/me").status_code) == (True, 401)
+    assert browser.is_signed_in() is True
+    assert member.client.get("/me").status_code == 401
 
 
-def test_password_reset_signs_the_browser_in_and_other_devices_out(member, anonymous_client, mailer):
+@pytest.fixture
+def browser_after_reset(member, mailer):
     browser = Browser()
-
     browser.post("/console/forgot-password", email=member.user.email)
     browser.post("/console/reset-password", code=get_last_code(mailer), password=NEW_PASSWORD)
+    return browser
 
-    assert (browser.is_signed_in(), member.client.get("/me").status_code) == (True, 401)
+
+def test_password_reset_signs_the_browser_in(browser_after_reset):
+    assert browser_after_reset.is_signed_in() is True
+
+
+def test_password_reset_signs_out_other_devices(member, browser_after_reset):
+    assert member.client.get("/me").status_code == 401
+
+
+def test_password_reset_replaces_the_password(member, anonymous_client, browser_after_reset):
     assert post_login(anonymous_client, member.user.email, NEW_PASSWORD).status_code == 200
 
 
@@ -53,7 +66,8 @@ def test_password_change_signs_out_other_devices(member):
 
     browser.post("/console/account/password", current_password=PASSWORD, new_password=NEW_PASSWORD)
 
-    assert (browser.is_signed_in(), member.client.get("/me").status_code) == (True, 401)
+    assert browser.is_signed_in() is True
+    assert member.client.get("/me").status_code == 401
 
 
 def test_guesses_of_the_current_password_are_limited(member):

@@ -33,10 +33,16 @@ def post_rule(actor, path="/alert-rules/new", **overrides):
 
 
 @pytest.mark.usefixtures("spending_campaigns")
-def test_preview_lists_the_campaigns_and_saves_nothing(admin):
+def test_preview_lists_the_campaigns(admin):
     text = get_text(post_rule(admin))
 
     assert "2 campaigns Other campaign Other account $150.00" in text
+
+
+@pytest.mark.usefixtures("spending_campaigns")
+def test_preview_saves_nothing(admin):
+    post_rule(admin)
+
     assert list_rules(admin.membership) == []
 
 
@@ -46,7 +52,8 @@ def test_preview_of_a_limited_member_covers_only_their_account(member, account):
 
     text = get_text(post_rule(member))
 
-    assert ("1 campaign Test campaign" in text, "Other" in text) == (True, False)
+    assert "1 campaign Test campaign" in text
+    assert "Other" not in text
 
 
 @pytest.mark.usefixtures("spending_campaigns")

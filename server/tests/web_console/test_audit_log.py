@@ -37,7 +37,7 @@ def record_events(organization, event_count):
     db.session.commit()
 
 
-def test_events_are_sentences_with_names_and_amounts(admin, member, approver, campaign):
+def test_event_is_described_in_a_sentence(admin, member, approver, campaign):
     post_action(admin, submit_approved_proposal(member, approver, build_budget_body(campaign)), "apply")
 
     text = get_text(sign_in(admin).get("/audit-log"))
@@ -45,7 +45,7 @@ def test_events_are_sentences_with_names_and_amounts(admin, member, approver, ca
     assert "Test Approver approved the daily budget change from $50.00 to $70.00 for “Test campaign”" in text
 
 
-def test_access_change_shows_the_values_before_and_after(admin, member, account):
+def test_access_change_shows_the_changed_value(admin, member, account):
     browser = sign_in(admin)
     fields = {"role": "member", "permissions": "propose", "account_access": "selected", "account_ids": account.id}
 
@@ -110,10 +110,15 @@ def test_export_has_every_batch(admin, organization, monkeypatch):
     ]
 
 
-def test_export_is_a_streamed_utf8_download_with_a_byte_order_mark(admin):
+def test_export_starts_with_a_utf8_byte_order_mark(admin):
     response = sign_in(admin).get("/audit-log/export")
 
     assert response.data.startswith(b'\xef\xbb\xbf"Time (UTC)"')
+
+
+def test_export_is_a_streamed_download(admin):
+    response = sign_in(admin).get("/audit-log/export")
+
     assert response.headers["Content-Disposition"] == "attachment; filename=audit-log-2027-01-12.csv"
     assert "Content-Length" not in response.headers
 
@@ -134,14 +139,14 @@ def test_export_has_no_formula_when_it_is_split_at_semicolons(admin, campaign, r
     assert [cell for row in rows for cell in row if "1+1" in cell] == ["'=1+1"]
 
 
-def test_quotes_line_breaks_and_other_scripts_survive_the_export(admin, campaign):
+def test_export_preserves_special_characters(admin, campaign):
     reason = 'München, "東京"\n{actor} 🎯'
     submit_proposal(admin, build_pause_body(campaign, reason=reason))
 
     assert list_column(sign_in(admin).export_audit_rows(), "Note") == [reason]
 
 
-def test_limited_member_sees_the_stop_and_the_events_of_their_account(admin, member, campaign, other_campaign):
+def test_limited_member_sees_all_events_except_those_of_other_accounts(admin, member, campaign, other_campaign):
     update_row(member.membership, account_ids=[campaign.ad_account_id])
     submit_proposal(admin, build_pause_body(campaign))
     submit_proposal(admin, build_pause_body(other_campaign))

@@ -26,7 +26,7 @@ def test_connecting_imports_the_accounts(post_connection):
     assert "1 of 1 imported" in text
 
 
-def test_copied_line_breaks_and_spaces_are_ignored(post_connection):
+def test_whitespace_in_a_pasted_token_is_ignored(post_connection):
     assert post_connection(access_token=f" {ACCESS_TOKEN[:9]}\n{ACCESS_TOKEN[9:]}\u200b").status_code == 200
 
 
@@ -35,13 +35,16 @@ def test_saved_credentials_appear_on_no_page(post_connection, admin):
 
     pages = "".join(browser.get(path).text for path in (detail_path, f"{detail_path}/token", "/audit-log/export"))
 
-    assert (ACCESS_TOKEN in pages, APP_SECRET in pages) == (False, False)
+    assert ACCESS_TOKEN not in pages
+    assert APP_SECRET not in pages
 
 
 def test_refused_form_returns_the_ids_without_the_credentials(post_connection):
     page = post_connection(business_id="123").text
 
-    assert (APP_ID in page, ACCESS_TOKEN in page, APP_SECRET in page) == (True, False, False)
+    assert APP_ID in page
+    assert ACCESS_TOKEN not in page
+    assert APP_SECRET not in page
 
 
 def test_refused_replacement_does_not_return_the_token(post_connection, admin):
@@ -49,15 +52,23 @@ def test_refused_replacement_does_not_return_the_token(post_connection, admin):
 
     page = sign_in(admin).post(f"{detail_path}/token", access_token="EAAUnknown").text
 
-    assert ("Meta doesn’t accept this token" in page, "EAAUnknown" in page) == (True, False)
+    assert "Meta doesn’t accept this token" in page
+    assert "EAAUnknown" not in page
 
 
-def test_missing_permissions_are_named_and_nothing_is_saved(post_connection, graph, admin):
+def test_missing_permissions_are_named(post_connection, graph):
     graph.add_token("EAAReadOnly", scopes=["ads_read"])
 
     text = get_text(post_connection(access_token="EAAReadOnly"))
 
     assert "This token lacks ads_management, business_management." in text
+
+
+def test_token_with_missing_permissions_is_not_saved(post_connection, graph, admin):
+    graph.add_token("EAAReadOnly", scopes=["ads_read"])
+
+    post_connection(access_token="EAAReadOnly")
+
     assert list_business_managers(admin.membership) == []
 
 
@@ -115,11 +126,16 @@ def test_token_is_replaced_only_if_meta_accepts_it(graph, admin, account, submit
     assert decrypt_secret(reload_row(account.business_manager).access_token_ciphertext) == stored_token
 
 
-def test_disconnect_erases_the_token_and_keeps_the_history(admin, account, campaign):
+def test_disconnect_erases_the_token(admin, account):
+    sign_in(admin).post(f"/connections/{account.bm_id}/disconnect")
+
+    assert reload_row(account.business_manager).access_token_ciphertext is None
+
+
+def test_disconnect_keeps_the_history(admin, account, campaign):
     submit_proposal(admin, build_pause_body(campaign))
     browser = sign_in(admin)
 
     browser.post(f"/connections/{account.bm_id}/disconnect")
 
-    assert reload_row(account.business_manager).access_token_ciphertext is None
     assert "proposed the pause of “Test campaign”" in get_text(browser.get("/audit-log"))

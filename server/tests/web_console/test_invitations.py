@@ -45,17 +45,27 @@ def test_addresses_are_extracted_from_a_pasted_list(text):
     assert extract_addresses(text) == ["ana@example.com", "o'brien@example.com"]
 
 
-def test_each_address_gets_one_mail_with_text_and_html(admin, mailer):
+def test_each_address_gets_one_mail(admin, mailer):
     post_invitations(admin, "Ana@Example.com, ana@example.com, bo@example.com")
 
     assert [message.recipients for message in mailer.messages] == [["ana@example.com"], ["bo@example.com"]]
+
+
+def test_html_part_has_the_link_of_the_text_part(admin, mailer):
+    post_invitations(admin)
+
     assert get_link_path(mailer) in mailer.messages[-1].html
 
 
-def test_mistyped_address_is_named_and_nobody_is_invited(admin, mailer):
+def test_mistyped_address_is_named(admin):
     text = get_text(post_invitations(admin, "ana@example.com, bo.example.com, cy@"))
 
     assert "Correct or remove: bo.example.com, cy@" in text
+
+
+def test_list_with_a_mistyped_address_invites_nobody(admin, mailer):
+    post_invitations(admin, "ana@example.com, bo.example.com, cy@")
+
     assert mailer.messages == []
 
 
@@ -80,13 +90,14 @@ def test_nobody_can_be_invited_as_an_owner(owner):
     assert post_invitations(owner, role="owner").status_code == 422
 
 
-def test_accepting_grants_the_invited_role_and_accounts(admin, invitee, account, mailer):
+def test_accepting_grants_the_invited_access(admin, invitee, account, mailer):
     post_invitations(admin, account_access="selected", account_ids=[account.id])
 
     sign_in_user(invitee).post(f"{get_link_path(mailer)}/accept")
 
     membership = find_membership(invitee.id, account.org_id)
-    assert (membership.role, membership.account_ids) == ("approver", [account.id])
+    assert membership.role == "approver"
+    assert membership.account_ids == [account.id]
 
 
 def test_new_user_returns_to_the_invitation_after_sign_up(admin, mailer):
@@ -105,7 +116,8 @@ def test_link_gives_404_to_another_address(admin, mailer, method, suffix):
 
     response = getattr(sign_in_user(create_user()), method)(get_link_path(mailer) + suffix)
 
-    assert (response.status_code, "Test Agency" in response.text) == (404, False)
+    assert response.status_code == 404
+    assert "Test Agency" not in response.text
 
 
 def test_invitation_cannot_be_used_again_after_a_removal(admin, invitee, mailer):
@@ -141,7 +153,8 @@ def test_resend_renews_an_expired_invitation(admin, invitee, organization, maile
     sign_in(admin).post(f"/members/invitations/{list_organization_invitations(organization.id)[0].id}/resend")
     sign_in_user(invitee).post(f"{get_link_path(mailer)}/accept")
 
-    assert (len(mailer.messages), find_membership(invitee.id, organization.id).role) == (2, "approver")
+    assert len(mailer.messages) == 2
+    assert find_membership(invitee.id, organization.id).role == "approver"
 
 
 def test_revoked_invitation_is_refused(admin, invitee, organization, mailer):
@@ -169,11 +182,18 @@ def test_invitations_are_revoked_when_their_sender_stops_being_an_admin(owner, a
     assert list_organization_invitations(organization.id) == []
 
 
+def test_mail_outage_is_shown_as_a_delay(admin, mailer, clock):
+    mailer.error = ConnectionRefusedError()
+    post_invitations(admin)
+    clock.advance(minutes=5)
+
+    assert "Email delayed, retrying" in get_text(sign_in(admin).get("/members"))
+
+
 def test_invitation_is_mailed_once_after_an_outage(admin, mailer, clock):
     mailer.error = ConnectionRefusedError()
     post_invitations(admin)
     clock.advance(minutes=5)
-    assert "Email delayed, retrying" in get_text(sign_in(admin).get("/members"))
     mailer.error = None
 
     deliver_invitations.delay()

@@ -1,5 +1,5 @@
 import pytest
-from flask import Flask
+from flask import Flask, session
 
 from countersign.web_console.security import init_security
 from dev.environment import create_dev_settings
@@ -17,7 +17,7 @@ def submit_sign_up(browser, path="/console/sign-up", **overrides):
     return browser.post(path, **{"name": "Dana Cole", "email": EMAIL, "password": PASSWORD} | overrides)
 
 
-def test_sign_up_and_code_sign_the_browser_in(browser, mailer):
+def test_confirmed_sign_up_signs_the_browser_in(browser, mailer):
     submit_sign_up(browser)
     browser.post("/console/verify", code=" ".join(get_last_code(mailer)))
 
@@ -39,13 +39,16 @@ def test_resend_mails_a_new_code_after_the_interval(browser, mailer, clock):
     assert len(mailer.messages) == 2
 
 
-def test_mail_outage_is_reported_and_keeps_the_typed_values(browser, mailer):
+def test_mail_outage_is_reported(browser, mailer):
     mailer.error = ConnectionRefusedError()
 
-    response = submit_sign_up(browser)
+    assert "We couldn’t send the email" in get_text(submit_sign_up(browser))
 
-    assert "We couldn’t send the email" in get_text(response)
-    assert EMAIL in response.text
+
+def test_mail_outage_keeps_the_typed_values(browser, mailer):
+    mailer.error = ConnectionRefusedError()
+
+    assert EMAIL in submit_sign_up(browser).text
 
 
 def test_sign_in_continues_an_unconfirmed_sign_up_of_the_app(browser, anonymous_client, mailer):
@@ -60,7 +63,8 @@ def test_sign_in_continues_an_unconfirmed_sign_up_of_the_app(browser, anonymous_
 def test_refused_form_does_not_return_the_password(browser, member):
     response = browser.post("/console/sign-in", email=member.user.email, password="wrong password")
 
-    assert (response.status_code, "wrong password" in response.text) == (422, False)
+    assert response.status_code == 422
+    assert "wrong password" not in response.text
 
 
 def test_login_is_listed_as_a_device(member):
@@ -70,7 +74,8 @@ def test_login_is_listed_as_a_device(member):
 
     device = member.client.get("/me/devices").json["items"][1]
 
-    assert (device["deviceName"], device["platform"]) == ("Chrome on macOS", "web")
+    assert device["deviceName"] == "Chrome on macOS"
+    assert device["platform"] == "web"
 
 
 def test_sign_out_others_in_the_app_ends_the_login(member):
@@ -91,18 +96,28 @@ def test_copy_of_the_cookie_is_invalid_after_sign_out(member):
     assert not browser.is_signed_in()
 
 
-def test_cookie_is_hidden_from_scripts_other_sites_and_the_api(member):
+def test_cookie_is_restricted_to_requests_of_the_console(member):
     cookie = sign_in(member).client.get_cookie("countersign_console", path="/console")
 
-    assert (cookie.http_only, cookie.same_site, cookie.path) == (True, "Lax", "/console")
+    assert cookie.http_only is True
+    assert cookie.same_site == "Lax"
+    assert cookie.path == "/console"
 
 
 def test_cookie_is_secure_when_the_public_url_is_https():
     app = Flask(__name__)
-
+    app.secret_key = "test"
     init_security(app, create_dev_settings(public_url="https://countersign.example.com"))
 
-    assert app.config["SESSION_COOKIE_SECURE"] is True
+    @app.get("/console/page")
+    def set_session_value():
+        session["key"] = "value"
+        return ""
+
+    client = app.test_client()
+    client.get("/console/page")
+
+    assert client.get_cookie("countersign_console", path="/console").secure is True
 
 
 def test_sign_in_without_the_csrf_token_is_refused(browser, member):
@@ -112,12 +127,16 @@ def test_sign_in_without_the_csrf_token_is_refused(browser, member):
 
 
 @pytest.mark.parametrize("path", ["/console/sign-in", "/console/unknown"])
-def test_pages_have_a_content_security_policy_and_are_not_cached(browser, path):
+def test_pages_have_a_content_security_policy(browser, path):
     response = browser.get(path)
 
     assert response.mimetype == "text/html"
     assert response.headers["Content-Security-Policy"].startswith("default-src 'self'")
-    assert response.cache_control.no_store
+
+
+@pytest.mark.parametrize("path", ["/console/sign-in", "/console/unknown"])
+def test_pages_are_not_cached(browser, path):
+    assert browser.get(path).cache_control.no_store
 
 
 def test_sign_in_returns_to_the_requested_page(member):
@@ -136,7 +155,7 @@ def test_next_url_outside_the_console_is_ignored(member, next_url):
     assert sign_in(member).get("/console/sign-in", next=next_url).location == "/console/"
 
 
-def test_failed_logins_of_the_console_and_the_api_share_one_limit(browser, anonymous_client, member):
+def test_console_shares_its_failed_login_limit_with_the_api(browser, anonymous_client, member):
     for _ in range(5):
         post_login(anonymous_client, member.user.email, "wrong password")
         browser.post("/console/sign-in", email=member.user.email, password="wrong password")

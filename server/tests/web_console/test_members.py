@@ -118,7 +118,8 @@ def test_transfer_makes_the_member_an_owner_of_every_account(owner, member, acco
 
     sign_in(owner).post("/settings/transfer", user_id=member.user.id)
 
-    assert (reload_row(member.membership).role, member.membership.account_ids) == ("owner", None)
+    assert reload_row(member.membership).role == "owner"
+    assert member.membership.account_ids is None
     assert reload_row(owner.membership).role == "admin"
 
 
@@ -128,29 +129,51 @@ def test_removed_member_gets_404_on_the_next_call(admin, member, organization):
     assert member.client.get(f"/orgs/{organization.id}").status_code == 404
 
 
-def test_open_socket_of_a_removed_member_is_told_once_and_then_gets_no_events(admin, owner, member, campaign):
+def test_open_socket_is_told_of_the_removal_once(admin, member):
     socket = connect_socket(member.client)
 
     sign_in(admin).post(f"/members/{member.user.id}/remove")
+
     assert len(receive_events(socket, "membership.changed")) == 1
+
+
+def test_open_socket_gets_no_events_after_the_removal(admin, owner, member, campaign):
+    socket = connect_socket(member.client)
+    sign_in(admin).post(f"/members/{member.user.id}/remove")
+    receive_events(socket, "membership.changed")
+
     submit_approved_proposal(owner, owner, build_pause_body(campaign))
 
     assert socket.get_received() == []
 
 
-def test_approval_of_a_removed_member_keeps_their_name_and_cannot_be_applied(graph, admin, approver, member, campaign):
+@pytest.fixture
+def revoked_approval_id(admin, approver, member, campaign):
+    """The id of a proposal whose approver has since been removed."""
     proposal_id = submit_approved_proposal(member, approver, build_pause_body(campaign))
-
     sign_in(admin).post(f"/members/{approver.user.id}/remove")
-
-    proposal = fetch_proposal(admin, proposal_id)
-    assert (proposal["waitingFor"], proposal["decidedBy"]["name"]) == ("approver_access", approver.user.name)
-    assert (post_action(admin, proposal_id, "apply").json["code"], graph.writes) == ("approval_revoked", [])
+    return proposal_id
 
 
-def test_sign_out_ends_the_sessions_and_sockets_of_the_member(admin, member):
+def test_approval_of_a_removed_member_keeps_their_name(admin, approver, revoked_approval_id):
+    assert fetch_proposal(admin, revoked_approval_id)["decidedBy"]["name"] == approver.user.name
+
+
+def test_approval_of_a_removed_member_cannot_be_applied(graph, admin, revoked_approval_id):
+    assert fetch_proposal(admin, revoked_approval_id)["waitingFor"] == "approver_access"
+    assert post_action(admin, revoked_approval_id, "apply").json["code"] == "approval_revoked"
+    assert graph.writes == []
+
+
+def test_sign_out_ends_the_sessions_of_the_member(admin, member):
+    sign_in(admin).post(f"/members/{member.user.id}/sign-out")
+
+    assert member.client.get("/me").status_code == 401
+
+
+def test_sign_out_closes_the_sockets_of_the_member(admin, member):
     socket = connect_socket(member.client)
 
     sign_in(admin).post(f"/members/{member.user.id}/sign-out")
 
-    assert (member.client.get("/me").status_code, socket.is_connected()) == (401, False)
+    assert socket.is_connected() is False

@@ -73,7 +73,7 @@ def test_deletion_erases_every_row_of_the_organization_except_audit_events(graph
     ]
 
 
-def test_deletion_includes_a_plan_and_its_images(graph, owner, organization, account):
+def test_organization_with_an_applied_plan_can_be_deleted(graph, owner, organization, account):
     post_action(owner, submit_approved_proposal(owner, owner, build_plan_body(graph, account, owner)), "apply")
 
     sign_in(owner).post("/settings/delete", name="Test Agency")
