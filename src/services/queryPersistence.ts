@@ -4,6 +4,8 @@ import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
 import { type PersistedClient, persistQueryClient } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
+import apiTypesHash from "@/types/apiTypesHash.json";
+
 import { CACHE_MAX_AGE_MS, queryClient } from "./queryClient";
 
 type DehydratedQuery = DehydratedState["queries"][number];
@@ -69,8 +71,8 @@ export function persistQueries(userId: string): [() => void, Promise<void>] {
       serialize: serializeClient,
     }),
     maxAge: CACHE_MAX_AGE_MS,
-    // Another version of the app may expect other response shapes.
-    buster: Constants.expoConfig?.version,
+    // Discards a cache that was stored with other API types, or by another version, whose queries may hold other data.
+    buster: `${Constants.expoConfig?.version}:${apiTypesHash.sha256}`,
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
