@@ -1,5 +1,7 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 import { act, renderRouter, screen } from "expo-router/testing-library";
+import { readdirSync } from "node:fs";
+import { resolve } from "node:path";
 import type { ComponentType, PropsWithChildren } from "react";
 
 import type { DeviceServices } from "@/device/DeviceServices";
@@ -12,6 +14,13 @@ import { fakeServer } from "../fakeServer/fakeServer";
 import { createMockDeviceServices } from "./createMockDeviceServices";
 import { ACCESS_TOKEN, CURRENT_USER, ORG_ID } from "./identity";
 import { resetStores } from "./zustandMock";
+
+const APP_DIRECTORY = "./app";
+
+// The router would load the routes during the first test. With an empty Jest cache, compiling them exceeds its timeout.
+for (const routeFile of readdirSync(APP_DIRECTORY, { recursive: true, encoding: "utf8" })) {
+  if (routeFile.endsWith(".tsx")) jest.requireActual(resolve(APP_DIRECTORY, routeFile));
+}
 
 interface RenderAppOptions {
   isSignedIn?: boolean;
@@ -32,7 +41,7 @@ async function mountApp(path: string, { services = createMockDeviceServices(), r
     return <DeviceServicesContext value={services}>{children}</DeviceServicesContext>;
   }
   const overrides = Object.fromEntries(Object.entries(routes).map(([name, route]) => [name, { default: route }]));
-  renderRouter({ appDir: "./app", overrides }, { initialUrl: path, wrapper: Wrapper });
+  renderRouter({ appDir: APP_DIRECTORY, overrides }, { initialUrl: path, wrapper: Wrapper });
   await advanceTime(0);
   return { services };
 }
