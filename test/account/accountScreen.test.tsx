@@ -36,13 +36,21 @@ test("shows the saved display name", async () => {
   expect(await screen.findByText("Dana Cole")).toBeOnTheScreen();
 });
 
-test("a failed name change shows the cause and keeps the text", async () => {
-  fakeServer.failRoute("patch", "/me", "timeout");
+describe("a failed name change", () => {
+  beforeEach(async () => {
+    fakeServer.failRoute("patch", "/me", "timeout");
+    await submitName("Dana Cole");
+  });
 
-  await submitName("Dana Cole");
+  test("shows the cause", async () => {
+    expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue("Dana Cole")).toBeOnTheScreen();
+  test("keeps the text", async () => {
+    await screen.findByText(/took too long/);
+
+    expect(screen.getByDisplayValue("Dana Cole")).toBeOnTheScreen();
+  });
 });
 
 test("a password change says that other devices were signed out", async () => {

@@ -24,11 +24,17 @@ async function pressWrite() {
   await advanceTime(100);
 }
 
-test("a passed check runs the action once", async () => {
+test("the prompt shows the action's message", async () => {
   const services = await renderStaleProbe();
   await pressWrite();
 
   expect(services.authenticate).toHaveBeenCalledWith({ message: "Write the probe", cancelLabel: "Cancel" });
+});
+
+test("a passed check runs the action once", async () => {
+  await renderStaleProbe();
+  await pressWrite();
+
   expect(countProbeRequests("post")).toBe(1);
 });
 
@@ -66,14 +72,22 @@ test.each([
   expect(fakeServer.requests).toEqual([]);
 });
 
-test("an exception in the prompt makes no call and allows another attempt", async () => {
-  const services = await renderStaleProbe();
-  services.authenticate.mockRejectedValueOnce(new Error("No foreground activity"));
-  await pressWrite();
-  expect(countProbeRequests("post")).toBe(0);
+describe("an exception in the prompt", () => {
+  beforeEach(async () => {
+    const services = await renderStaleProbe();
+    services.authenticate.mockRejectedValueOnce(new Error("No foreground activity"));
+    await pressWrite();
+  });
 
-  await pressWrite();
-  expect(countProbeRequests("post")).toBe(1);
+  test("makes no call", () => {
+    expect(countProbeRequests("post")).toBe(0);
+  });
+
+  test("allows another attempt", async () => {
+    await pressWrite();
+
+    expect(countProbeRequests("post")).toBe(1);
+  });
 });
 
 test("a second press opens no second prompt", async () => {

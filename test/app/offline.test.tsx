@@ -19,25 +19,41 @@ async function pressButton(name: string) {
   await advanceTime(1500);
 }
 
-test("airplane mode keeps the data and shows when it was read", async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 11, 9, 15) });
-  await renderLoadedProbe();
-  await advanceTime(10 * 60_000);
-  await setAirplaneMode(true);
+describe("airplane mode", () => {
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: new Date(2027, 0, 11, 9, 15) });
+    await renderLoadedProbe();
+    await advanceTime(10 * 60_000);
+    await setAirplaneMode(true);
+  });
 
-  expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
-  expect(screen.getByText(/^Showing data as of 9:15\sAM$/)).toBeOnTheScreen();
-  expect(screen.getByText("First value")).toBeOnTheScreen();
+  test("shows a banner with the time of the last read", () => {
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(/^Showing data as of 9:15\sAM$/)).toBeOnTheScreen();
+  });
+
+  test("keeps the data", () => {
+    expect(screen.getByText("First value")).toBeOnTheScreen();
+  });
 });
 
-test("leaving airplane mode removes the banner and refetches", async () => {
-  await renderLoadedProbe();
-  await setAirplaneMode(true);
-  serveProbe(() => "Second value");
-  await setAirplaneMode(false);
+describe("leaving airplane mode", () => {
+  beforeEach(async () => {
+    await renderLoadedProbe();
+    await setAirplaneMode(true);
+    serveProbe(() => "Second value");
+    await setAirplaneMode(false);
+  });
 
-  expect(await screen.findByText("Second value")).toBeOnTheScreen();
-  expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+  test("refetches", async () => {
+    expect(await screen.findByText("Second value")).toBeOnTheScreen();
+  });
+
+  test("removes the banner", async () => {
+    await screen.findByText("Second value");
+
+    expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+  });
 });
 
 test("an unreachable server shows the banner although the phone is online", async () => {
@@ -60,25 +76,40 @@ test("the app recovers by itself when the server answers again", async () => {
   expect(screen.queryByText(UNREACHABLE_MESSAGE)).toBeNull();
 });
 
-test("one slow route shows its error without a retry or the banner", async () => {
-  serveProbe(() => Promise.reject(new AxiosError("timeout", AxiosError.ETIMEDOUT)));
-  await renderApp(PROBE_PATH, PROBE_OPTIONS);
-  await advanceTime(5000);
+describe("a timeout of one route", () => {
+  beforeEach(async () => {
+    serveProbe(() => Promise.reject(new AxiosError("timeout", AxiosError.ETIMEDOUT)));
+    await renderApp(PROBE_PATH, PROBE_OPTIONS);
+    await advanceTime(5000);
+  });
 
-  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
-  expect(countProbeRequests("get")).toBe(1);
-  expect(screen.queryByText(UNREACHABLE_MESSAGE)).toBeNull();
+  test("is shown as an error of its screen, without the banner", () => {
+    expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+    expect(screen.queryByText(UNREACHABLE_MESSAGE)).toBeNull();
+  });
+
+  test("is not retried", () => {
+    expect(countProbeRequests("get")).toBe(1);
+  });
 });
 
-test("an offline write fails at once and is not sent after reconnection", async () => {
-  await renderLoadedProbe();
-  await setAirplaneMode(true);
-  await pressButton("Write");
-  expect(screen.getByText("Write failed")).toBeOnTheScreen();
+describe("an offline write", () => {
+  beforeEach(async () => {
+    await renderLoadedProbe();
+    await setAirplaneMode(true);
+    await pressButton("Write");
+  });
 
-  await setAirplaneMode(false);
-  await advanceTime(60_000);
-  expect(countProbeRequests("post")).toBe(0);
+  test("fails at once", () => {
+    expect(screen.getByText("Write failed")).toBeOnTheScreen();
+  });
+
+  test("is not sent after reconnection", async () => {
+    await setAirplaneMode(false);
+    await advanceTime(60_000);
+
+    expect(countProbeRequests("post")).toBe(0);
+  });
 });
 
 test("a cold start shows cached data before any request answers", async () => {

@@ -24,6 +24,13 @@ async function receiveProgress(subjectId: string, revision: number, text: string
   await advanceTime(10);
 }
 
+async function renderStreamingReply(): Promise<string> {
+  const { id } = addMessage({ state: "streaming" });
+  await renderApp("/assistant");
+  await screen.findByText("Thinking…");
+  return id;
+}
+
 describe("setup and consent", () => {
   test("a server without a model says so and offers no composer", async () => {
     assistantState.status = { providerName: null, hasConsent: false };
@@ -33,16 +40,28 @@ describe("setup and consent", () => {
     expect(screen.queryByLabelText("Message")).toBeNull();
   });
 
-  test("declining sends nothing and keeps the text", async () => {
-    assistantState.status.hasConsent = false;
-    await renderApp("/assistant");
-    await sendMessage("Hello");
-    expect(screen.getByText(/Countersign sends the following to Example AI/)).toBeOnTheScreen();
+  describe("a first message without consent", () => {
+    beforeEach(async () => {
+      assistantState.status.hasConsent = false;
+      await renderApp("/assistant");
+      await sendMessage("Hello");
+    });
 
-    await pressButton("Not now");
+    test("the consent dialog names the provider", () => {
+      expect(screen.getByText(/Countersign sends the following to Example AI/)).toBeOnTheScreen();
+    });
 
-    expect(listQuestions()).toEqual([]);
-    expect(screen.getByLabelText("Message")).toHaveDisplayValue("Hello");
+    test("declining sends nothing", async () => {
+      await pressButton("Not now");
+
+      expect(listQuestions()).toEqual([]);
+    });
+
+    test("declining keeps the text", async () => {
+      await pressButton("Not now");
+
+      expect(screen.getByLabelText("Message")).toHaveDisplayValue("Hello");
+    });
   });
 
   test("allowing sends the question that was waiting", async () => {
@@ -69,28 +88,44 @@ describe("setup and consent", () => {
 });
 
 describe("composer", () => {
-  test("a sent message has its photo and empties the composer", async () => {
-    await renderApp("/assistant");
-    await pressButton("Attach a photo");
-    await screen.findByRole("button", { name: "Remove photo" });
+  describe("a message with a photo", () => {
+    beforeEach(async () => {
+      await renderApp("/assistant");
+      await pressButton("Attach a photo");
+      await screen.findByRole("button", { name: "Remove photo" });
+      await sendMessage(" Use this ");
+    });
 
-    await sendMessage(" Use this ");
+    test("is sent with the photo", () => {
+      expect(listQuestions()).toEqual([expect.objectContaining({ text: "Use this", imageId: expect.any(String) })]);
+    });
 
-    expect(listQuestions()).toEqual([expect.objectContaining({ text: "Use this", imageId: expect.any(String) })]);
-    expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
-    expect(screen.queryByRole("button", { name: "Remove photo" })).toBeNull();
+    test("leaves an empty composer", () => {
+      expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
+      expect(screen.queryByRole("button", { name: "Remove photo" })).toBeNull();
+    });
   });
 
-  test("a failed message stays, and sending it again repeats its id", async () => {
-    fakeServer.failRoute("post", "/assistant/messages", new FakeApiError(429, "rate_limited"));
-    await renderApp("/assistant");
-    await sendMessage("Hello");
-    expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+  describe("a failed message", () => {
+    beforeEach(async () => {
+      fakeServer.failRoute("post", "/assistant/messages", new FakeApiError(429, "rate_limited"));
+      await renderApp("/assistant");
+      await sendMessage("Hello");
+    });
 
-    await pressButton("Send message");
+    test("shows the cause", async () => {
+      expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
+    });
 
-    const [first, second] = listQuestions();
-    expect(second).toEqual(first);
+    test("is sent again with the same id and text", async () => {
+      await screen.findByText(/Too many attempts/);
+
+      await pressButton("Send message");
+
+      const [first, second] = listQuestions();
+
+      expect(second).toEqual(first);
+    });
   });
 
   test("a message over the limit is kept whole and cannot be sent", async () => {
@@ -102,28 +137,47 @@ describe("composer", () => {
     expect(screen.getByRole("button", { name: "Send message" })).toBeDisabled();
   });
 
-  test("offline, the chat stays readable and nothing can be sent", async () => {
-    addMessage({ text: "Spend is flat." });
-    await renderApp("/assistant");
-    await fillField("Message", "Hello");
+  describe("offline", () => {
+    beforeEach(async () => {
+      addMessage({ text: "Spend is flat." });
+      await renderApp("/assistant");
+      await fillField("Message", "Hello");
+      await setAirplaneMode(true);
+    });
 
-    await setAirplaneMode(true);
+    test("the chat stays readable", () => {
+      expect(screen.getByText("Spend is flat.")).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText("Spend is flat.")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Send message" })).toBeDisabled();
+    test("nothing can be sent", () => {
+      expect(screen.getByRole("button", { name: "Send message" })).toBeDisabled();
+    });
   });
 });
 
 describe("replies", () => {
-  test("the lookup and the text stream in, and a late event is ignored", async () => {
-    const { id } = addMessage({ state: "streaming" });
-    await renderApp("/assistant");
-    await screen.findByText("Thinking…");
+  test("a streaming reply names the running lookup", async () => {
+    const replyId = await renderStreamingReply();
 
-    await receiveProgress(id, 2, "", "findings");
+    await receiveProgress(replyId, 2, "", "findings");
+
     expect(screen.getByText("Looking up findings…")).toBeOnTheScreen();
-    await receiveProgress(id, 4, "Two campaigns");
-    await receiveProgress(id, 3, "Two");
+  });
+
+  test("a streaming reply shows its text after a lookup", async () => {
+    const replyId = await renderStreamingReply();
+    await receiveProgress(replyId, 2, "", "findings");
+
+    await receiveProgress(replyId, 4, "Two campaigns");
+
+    expect(screen.getByText("Two campaigns")).toBeOnTheScreen();
+  });
+
+  test("a progress event with an older revision is ignored", async () => {
+    const replyId = await renderStreamingReply();
+    await receiveProgress(replyId, 4, "Two campaigns");
+
+    await receiveProgress(replyId, 3, "Two");
 
     expect(screen.getByText("Two campaigns")).toBeOnTheScreen();
   });
@@ -148,14 +202,21 @@ describe("replies", () => {
     expect(await screen.findByText("You stopped this reply.")).toBeOnTheScreen();
   });
 
-  test("a failed reply names its cause and can be retried", async () => {
-    addMessage({ state: "failed", failure: "provider_busy" });
-    await renderApp("/assistant");
-    await screen.findByText(/The model is busy/);
+  describe("a failed reply", () => {
+    beforeEach(async () => {
+      addMessage({ state: "failed", failure: "provider_busy" });
+      await renderApp("/assistant");
+    });
 
-    await pressButton("Try again");
+    test("names its cause", async () => {
+      expect(await screen.findByText(/The model is busy/)).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText("Thinking…")).toBeOnTheScreen();
+    test("can be retried", async () => {
+      await pressButton("Try again");
+
+      expect(await screen.findByText("Thinking…")).toBeOnTheScreen();
+    });
   });
 
   test("a refused action is reported whatever the model claims", async () => {

@@ -62,16 +62,24 @@ test("a stale draft shows the current budget", async () => {
   expect(await screen.findByText(/\$900/)).toBeOnTheScreen();
 });
 
-test("an edited draft is sent with the new amount, which the card then shows", async () => {
-  await renderDraft();
-  await pressButton(/^Edit draft/);
-  await fillField(/^New daily budget/, "1100");
+describe("a draft that was edited before sending", () => {
+  beforeEach(async () => {
+    await renderDraft();
+    await pressButton(/^Edit draft/);
+    await fillField(/^New daily budget/, "1100");
+    await pressButton("Send for approval");
+  });
 
-  await pressButton("Send for approval");
+  test("shows the new amount as waiting", async () => {
+    expect(await screen.findByText("Waiting")).toBeOnTheScreen();
+    expect(screen.getByText("$1,100")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Waiting")).toBeOnTheScreen();
-  expect(screen.getByText("$1,100")).toBeOnTheScreen();
-  expect(fakeServer.getRequests("post", "/proposals")).toEqual([]);
+  test("creates no separate proposal", async () => {
+    await screen.findByText("Waiting");
+
+    expect(fakeServer.getRequests("post", "/proposals")).toEqual([]);
+  });
 });
 
 test("a user who may not propose cannot send", async () => {

@@ -43,13 +43,19 @@ test("names each invalid field and sends nothing", async () => {
   expect(fakeServer.getRequests("post", "/auth/login")).toEqual([]);
 });
 
-test("reports wrong credentials and keeps the email", async () => {
-  await renderSignIn();
+describe("wrong credentials", () => {
+  beforeEach(async () => {
+    await renderSignIn();
+    await submitCredentials(CURRENT_USER.email, "wrong password");
+  });
 
-  await submitCredentials(CURRENT_USER.email, "wrong password");
+  test("are reported", () => {
+    expect(screen.getByText(/email and password don’t match/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/email and password don’t match/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Email")).toHaveDisplayValue(CURRENT_USER.email);
+  test("keep the typed email", () => {
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(CURRENT_USER.email);
+  });
 });
 
 test("signs in on a second attempt after a timeout", async () => {
@@ -64,15 +70,21 @@ test("signs in on a second attempt after a timeout", async () => {
   expect(screen).toHavePathname("/scope");
 });
 
-test("continues an unconfirmed sign-up on the code screen", async () => {
-  await renderSignIn();
-  const details = { signUpId: SIGN_UP_ID, email: NEW_USER_EMAIL, resendInSeconds: 0 };
-  fakeServer.failRoute("post", "/auth/login", new FakeApiError(403, "email_not_verified", details));
+describe("an unconfirmed sign-up", () => {
+  beforeEach(async () => {
+    await renderSignIn();
+    const details = { signUpId: SIGN_UP_ID, email: NEW_USER_EMAIL, resendInSeconds: 0 };
+    fakeServer.failRoute("post", "/auth/login", new FakeApiError(403, "email_not_verified", details));
+    await submitCredentials(NEW_USER_EMAIL, PASSWORD);
+  });
 
-  await submitCredentials(NEW_USER_EMAIL, PASSWORD);
+  test("continues on the code screen", () => {
+    expect(screen).toHavePathname("/verify");
+  });
 
-  expect(screen).toHavePathname("/verify");
-  expect(screen.getByRole("button", { name: "Send a new code" })).toBeEnabled();
+  test("can request a new code at once", () => {
+    expect(screen.getByRole("button", { name: "Send a new code" })).toBeEnabled();
+  });
 });
 
 test("masks the password until the user reveals it", async () => {

@@ -29,10 +29,15 @@ describe("sign up", () => {
     ]);
   });
 
-  test("opens the code screen, which names the address", async () => {
+  test("opens the code screen", async () => {
     await submitSignUp();
 
     expect(screen).toHavePathname("/verify");
+  });
+
+  test("names the address that the code was sent to", async () => {
+    await submitSignUp();
+
     expect(screen.getByText(NEW_USER_EMAIL)).toBeOnTheScreen();
   });
 
@@ -102,12 +107,19 @@ describe("verify code", () => {
     expect(getVerifyBodies()).toEqual([]);
   });
 
-  test("clears a wrong code and shows the attempts left", async () => {
+  test("shows the attempts left after a wrong code", async () => {
     await submitSignUp();
 
     await fillField(CODE_LABEL, "000000");
 
     expect(screen.getByText("That code isn’t right. Attempts left: 4.")).toBeOnTheScreen();
+  });
+
+  test("clears a wrong code", async () => {
+    await submitSignUp();
+
+    await fillField(CODE_LABEL, "000000");
+
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue("");
   });
 
@@ -129,14 +141,22 @@ describe("verify code", () => {
     expect(screen.getByRole("button", { name: "Send a new code in 40s" })).toBeDisabled();
   });
 
-  test("resends after 60 seconds and restarts the countdown", async () => {
-    await submitSignUp();
-    await advanceTime(60_000);
+  describe("a resend after 60 seconds", () => {
+    beforeEach(async () => {
+      await submitSignUp();
+      await advanceTime(60_000);
+      await pressButton("Send a new code");
+    });
 
-    await pressButton("Send a new code");
+    test("requests a new code", () => {
+      expect(fakeServer.getRequests("post", "/auth/resend").map(({ body }) => body)).toEqual([
+        { signUpId: SIGN_UP_ID },
+      ]);
+    });
 
-    expect(fakeServer.getRequests("post", "/auth/resend").map(({ body }) => body)).toEqual([{ signUpId: SIGN_UP_ID }]);
-    expect(screen.getByRole("button", { name: "Send a new code in 60s" })).toBeDisabled();
+    test("restarts the countdown", () => {
+      expect(screen.getByRole("button", { name: "Send a new code in 60s" })).toBeDisabled();
+    });
   });
 
   test("redirects to sign in without a pending sign-up", async () => {

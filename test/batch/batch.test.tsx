@@ -20,20 +20,30 @@ function addWaitingProposals(count: number): void {
 
 const getBatchRequests = () => fakeServer.getRequests("post", "/batches");
 
-test("selected proposals are approved with one device check", async () => {
+async function approveAllProposals() {
   addWaitingProposals(2);
   const { services } = await renderApp("/approvals");
-
   await pressButton("Select");
   await pressButton("Select all");
   await pressButton("Review 2 proposals");
   await pressButton("Approve 2 proposals");
+  return services;
+}
+
+test("the selected proposals are approved in one batch", async () => {
+  await approveAllProposals();
 
   expect(await screen.findByText("2 of 2 approved")).toBeOnTheScreen();
-  expect(services.authenticate).toHaveBeenCalledTimes(1);
   expect(getBatchRequests()).toMatchObject([
     { body: { action: "approve", proposalIds: ["proposal-1", "proposal-2"] } },
   ]);
+});
+
+test("a batch needs one device check", async () => {
+  const services = await approveAllProposals();
+  await screen.findByText("2 of 2 approved");
+
+  expect(services.authenticate).toHaveBeenCalledTimes(1);
 });
 
 test("a long press starts the selection with that card", async () => {
@@ -65,17 +75,30 @@ test("Select is absent if no proposal allows a batch action", async () => {
   expect(screen.queryByRole("button", { name: "Select" })).toBeNull();
 });
 
-test("the summary shows the net change, omitted lifetime budgets and conflicts", async () => {
-  addWaitingProposals(2);
-  const amounts = { beforeMinor: 100_000, afterMinor: 125_000, netMinor: 25_000 };
-  batchesState.budgetChanges = [{ currency: "USD", currencyOffset: 100, lifetimeBudgetCount: 1, ...amounts }];
-  batchesState.issues = { "proposal-2": "conflict" };
+describe("the summary", () => {
+  beforeEach(async () => {
+    addWaitingProposals(2);
+    const amounts = { beforeMinor: 100_000, afterMinor: 125_000, netMinor: 25_000 };
+    batchesState.budgetChanges = [{ currency: "USD", currencyOffset: 100, lifetimeBudgetCount: 1, ...amounts }];
+    batchesState.issues = { "proposal-2": "conflict" };
+    await renderApp(REVIEW_PATH);
+  });
 
-  await renderApp(REVIEW_PATH);
+  test("shows the net change", async () => {
+    expect(await screen.findByText("+$250")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("+$250")).toBeOnTheScreen();
-  expect(screen.getByText(/1 lifetime budget starts or stops/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Conflicts with another/)).toBeOnTheScreen();
+  test("counts the lifetime budgets that the net change omits", async () => {
+    await screen.findByText("+$250");
+
+    expect(screen.getByText(/1 lifetime budget starts or stops/)).toBeOnTheScreen();
+  });
+
+  test("marks a conflict", async () => {
+    await screen.findByText("+$250");
+
+    expect(screen.getByText(/^Conflicts with another/)).toBeOnTheScreen();
+  });
 });
 
 test("a proposal removed from the summary is not sent", async () => {
@@ -143,19 +166,28 @@ test("a retry after a request that did not arrive uses the same id", async () =>
   expect(second.body).toEqual(first.body);
 });
 
-test("Approvals links to a running batch, whose results follow live events", async () => {
-  addWaitingProposals(2);
-  putBatch("batch-1", "apply", [buildBatchItem("proposal-1"), buildBatchItem("proposal-2", { status: "pending" })]);
-  await renderApp("/approvals");
-  await pressButton("Applying: 1 of 2");
-  await screen.findByText("Queued");
+describe("a running batch", () => {
+  beforeEach(async () => {
+    addWaitingProposals(2);
+    putBatch("batch-1", "apply", [buildBatchItem("proposal-1"), buildBatchItem("proposal-2", { status: "pending" })]);
+    await renderApp("/approvals");
+    await pressButton("Applying: 1 of 2");
+  });
 
-  const refusedItem = buildBatchItem("proposal-2", { status: "refused", refusalCode: "writes_stopped" });
-  putBatch("batch-1", "apply", [buildBatchItem("proposal-1"), refusedItem]);
-  getSocket().receiveEvent("batch.changed", { orgId: ORG_ID, subjectId: "batch-1" });
-  await advanceTime(200);
+  test("opens from Approvals", async () => {
+    expect(await screen.findByText("Queued")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/^Writes stopped by admin/)).toBeOnTheScreen();
+  test("updates its results after an event", async () => {
+    await screen.findByText("Queued");
+    const refusedItem = buildBatchItem("proposal-2", { status: "refused", refusalCode: "writes_stopped" });
+    putBatch("batch-1", "apply", [buildBatchItem("proposal-1"), refusedItem]);
+
+    getSocket().receiveEvent("batch.changed", { orgId: ORG_ID, subjectId: "batch-1" });
+    await advanceTime(200);
+
+    expect(await screen.findByText(/^Writes stopped by admin/)).toBeOnTheScreen();
+  });
 });
 
 test("a refused pause says that the campaign may still be spending", async () => {

@@ -5,11 +5,23 @@ import { renderApp, setAirplaneMode } from "../support/renderApp";
 
 const CAMPAIGN_PATH = "/campaigns/campaign-1";
 
-test("shows the budget, ad sets and ads", async () => {
+test("shows the budget", async () => {
   await renderApp(CAMPAIGN_PATH);
 
   expect(await screen.findByText("$1,000")).toBeOnTheScreen();
+});
+
+test("lists an ad set with its action", async () => {
+  await renderApp(CAMPAIGN_PATH);
+  await screen.findByText("$1,000");
+
   expect(screen.getByRole("button", { name: "Pause, Broad US" })).toBeOnTheScreen();
+});
+
+test("lists the ads", async () => {
+  await renderApp(CAMPAIGN_PATH);
+  await screen.findByText("$1,000");
+
   expect(screen.getByText("Snow video")).toBeOnTheScreen();
 });
 

@@ -50,20 +50,40 @@ test("names the fixer's role and whom to ask", async () => {
   expect(screen.getByText("Ask Ada Okafor")).toBeOnTheScreen();
 });
 
-test("accounts with the same reason share one card, which expands to all of them", async () => {
-  await renderAccounts([...Array.from({ length: 9 }, () => EXPIRED_TOKEN), {}]);
-  expect(await screen.findByText("9 accounts need attention")).toBeOnTheScreen();
-  expect(screen.getAllByText("Access token expired")).toHaveLength(1);
+describe("accounts with the same reason", () => {
+  beforeEach(async () => {
+    await renderAccounts([...Array.from({ length: 9 }, () => EXPIRED_TOKEN), {}]);
+  });
 
-  await pressButton("Show all 9 accounts");
+  test("are counted in the summary", async () => {
+    expect(await screen.findByText("9 accounts need attention")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("Account 8")).toBeOnTheScreen();
+  test("share one card", async () => {
+    await screen.findByText("9 accounts need attention");
+
+    expect(screen.getAllByText("Access token expired")).toHaveLength(1);
+  });
+
+  test("are all listed on request", async () => {
+    await screen.findByText("9 accounts need attention");
+
+    await pressButton("Show all 9 accounts");
+
+    expect(screen.getByText("Account 8")).toBeOnTheScreen();
+  });
 });
 
-test("a disabled account that is readable needs attention", async () => {
+test("a disabled account needs attention", async () => {
   await renderAccounts([{ accountStatus: "disabled" }]);
 
   expect(await screen.findByText("Disabled by Meta")).toBeOnTheScreen();
+});
+
+test("a disabled account can count as readable", async () => {
+  await renderAccounts([{ accountStatus: "disabled" }]);
+  await screen.findByText("Disabled by Meta");
+
   expect(screen.getByText("1 of 1 ad account can be read.")).toBeOnTheScreen();
 });
 

@@ -58,26 +58,42 @@ test.each<[string, string, Partial<Finding>]>([
   expect(screen.getByText(sentence)).toBeOnTheScreen();
 });
 
-test("Today hides the card without findings, and shows it when one fires", async () => {
-  await renderApp("/today");
-  await advanceTime(200);
-  expect(screen.queryByText("Findings")).not.toBeOnTheScreen();
+describe("Today without findings", () => {
+  beforeEach(async () => {
+    await renderApp("/today");
+    await advanceTime(200);
+  });
 
-  addFinding();
-  getSocket().receiveEvent("finding.changed", {});
-  await advanceTime(200);
+  test("has no Findings card", () => {
+    expect(screen.queryByText("Findings")).not.toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(ROAS_SENTENCE)).toBeOnTheScreen();
+  test("shows a new finding after its event", async () => {
+    addFinding();
+    getSocket().receiveEvent("finding.changed", {});
+    await advanceTime(200);
+
+    expect(await screen.findByText(ROAS_SENTENCE)).toBeOnTheScreen();
+  });
 });
 
-test("Today shows three findings and links to all of them", async () => {
-  for (let index = 0; index < 4; index += 1) addFinding();
-  await renderApp("/today");
-  expect(await screen.findAllByText(ROAS_SENTENCE)).toHaveLength(3);
+describe("Today with four findings", () => {
+  beforeEach(async () => {
+    for (let index = 0; index < 4; index += 1) addFinding();
+    await renderApp("/today");
+  });
 
-  await pressButton("See all (4)");
+  test("shows three", async () => {
+    expect(await screen.findAllByText(ROAS_SENTENCE)).toHaveLength(3);
+  });
 
-  expect(screen).toHavePathname("/findings");
+  test("links to all of them", async () => {
+    await screen.findAllByText(ROAS_SENTENCE);
+
+    await pressButton("See all (4)");
+
+    expect(screen).toHavePathname("/findings");
+  });
 });
 
 test("Today reports a failed load instead of appearing to have no findings", async () => {
@@ -122,15 +138,23 @@ test("a finding with an open proposal links to it", async () => {
   expect(screen).toHavePathname("/proposals/proposal-1");
 });
 
-test("Snooze sends the period and removes the finding from the list", async () => {
-  addFinding();
-  await renderApp("/findings");
+describe("Snooze", () => {
+  beforeEach(async () => {
+    addFinding();
+    await renderApp("/findings");
+    await pressButton(/^Snooze, /);
+    await pressButton("Snooze for 3 days");
+  });
 
-  await pressButton(/^Snooze, /);
-  await pressButton("Snooze for 3 days");
+  test("removes the finding from the list", async () => {
+    expect(await screen.findByText("Nothing needs attention")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Nothing needs attention")).toBeOnTheScreen();
-  expect(fakeServer.getRequests("post", "/findings/{finding_id}/suppress")[0].body).toEqual({ dayCount: 3 });
+  test("sends the period", async () => {
+    await screen.findByText("Nothing needs attention");
+
+    expect(fakeServer.getRequests("post", "/findings/{finding_id}/suppress")[0].body).toEqual({ dayCount: 3 });
+  });
 });
 
 test("a failed snooze keeps the sheet open with the error", async () => {
@@ -145,18 +169,27 @@ test("a failed snooze keeps the sheet open with the error", async () => {
   expect(screen.getByText(/went wrong/)).toBeOnTheScreen();
 });
 
-test("Campaign detail shows a snoozed finding and can end the snooze", async () => {
-  addFinding(SUPPRESSED);
-  await renderApp("/campaigns/campaign-1");
-  expect(await screen.findByText(/^Snoozed until/)).toBeOnTheScreen();
+describe("Campaign detail with a snoozed finding", () => {
+  beforeEach(async () => {
+    addFinding(SUPPRESSED);
+    await renderApp("/campaigns/campaign-1");
+  });
 
-  await pressButton(/^End snooze/);
+  test("shows the end of the snooze", async () => {
+    expect(await screen.findByText(/^Snoozed until/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("button", { name: /^Snooze, / })).toBeOnTheScreen();
-  expect(findingsState.findings[0].suppressedUntil).toBeNull();
+  test("can end the snooze", async () => {
+    await screen.findByText(/^Snoozed until/);
+
+    await pressButton(/^End snooze/);
+
+    expect(await screen.findByRole("button", { name: /^Snooze, / })).toBeOnTheScreen();
+    expect(findingsState.findings[0].suppressedUntil).toBeNull();
+  });
 });
 
-test("offline, findings stay visible and their actions are disabled", async () => {
+test("offline, a finding's actions are disabled", async () => {
   addFinding();
   await renderApp("/findings");
   await screen.findByText(ROAS_SENTENCE);

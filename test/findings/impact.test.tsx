@@ -17,14 +17,28 @@ async function renderFirstCheck(overrides: Partial<ImpactCheck>) {
   await screen.findByText("First 24 hours");
 }
 
-test("a computed check compares spend and ROAS with the baseline, next to a pending one", async () => {
-  await renderFirstCheck(COMPUTED);
+describe("a computed check", () => {
+  beforeEach(() => renderFirstCheck(COMPUTED));
 
-  for (const text of ["$500.00", "vs. $400.00 before", "2.70×", "vs. 3.00× before", "−10%", "Measuring"]) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
-  expect(screen.getByText(/^Approximate/)).toBeOnTheScreen();
-  expect(screen.queryByText("Whole days")).not.toBeOnTheScreen();
+  test("compares spend with the baseline", () => {
+    expect(screen.getByText("$500.00")).toBeOnTheScreen();
+    expect(screen.getByText("vs. $400.00 before")).toBeOnTheScreen();
+  });
+
+  test("compares ROAS with the baseline", () => {
+    expect(screen.getByText("2.70×")).toBeOnTheScreen();
+    expect(screen.getByText("vs. 3.00× before")).toBeOnTheScreen();
+    expect(screen.getByText("−10%")).toBeOnTheScreen();
+  });
+
+  test("is shown next to a pending one", () => {
+    expect(screen.getByText("Measuring")).toBeOnTheScreen();
+  });
+
+  test("is labelled approximate instead of whole days", () => {
+    expect(screen.getByText(/^Approximate/)).toBeOnTheScreen();
+    expect(screen.queryByText("Whole days")).not.toBeOnTheScreen();
+  });
 });
 
 test("a check from whole days says so", async () => {

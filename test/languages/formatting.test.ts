@@ -107,10 +107,12 @@ describe("Arabic", () => {
     expect(exactUsedKey).toBe(`settings.scope.accountCount_${category}`);
   });
 
-  test("a sentence is marked right-to-left, and isolates a Latin name", () => {
-    const text = i18n.t("settings.stop.toggleHint", { organization: "Acme, Inc." });
+  test("a sentence is marked right-to-left", () => {
+    expect(i18n.t("settings.stop.toggleHint", { organization: "Acme, Inc." })).toMatch(/^\u200f/);
+  });
 
-    expect(text).toMatch(/^\u200f.*\u2068Acme, Inc\.\u2069/);
+  test("a Latin name in a sentence is isolated", () => {
+    expect(i18n.t("settings.stop.toggleHint", { organization: "Acme, Inc." })).toContain("\u2068Acme, Inc.\u2069");
   });
 
   test("an amount is isolated together with its sign", () => {

@@ -95,12 +95,21 @@ test("Arabic requests the right-to-left layout", async () => {
   expect(services.setLayoutDirection.mock.calls).toEqual([["ltr"], ["rtl"]]);
 });
 
-test("the language can be picked before sign-in", async () => {
-  await renderApp("/sign-in", { isSignedIn: false });
-  await pickLanguage(/Français/);
+describe("a language picked before sign-in", () => {
+  beforeEach(async () => {
+    await renderApp("/sign-in", { isSignedIn: false });
+    await pickLanguage(/Français/);
+  });
 
-  expect(await findHeading(fr.auth.signIn.title)).toBeOnTheScreen();
-  expect(fakeServer.getRequests("patch", "/me")).toEqual([]);
+  test("takes effect", async () => {
+    expect(await findHeading(fr.auth.signIn.title)).toBeOnTheScreen();
+  });
+
+  test("is not sent to the server", async () => {
+    await findHeading(fr.auth.signIn.title);
+
+    expect(fakeServer.getRequests("patch", "/me")).toEqual([]);
+  });
 });
 
 test("a picked language is saved in the profile once", async () => {

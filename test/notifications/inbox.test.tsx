@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "expo-router/testing-library";
-import { Platform } from "react-native";
 
 import type { Notification } from "@/services/notifications";
 
@@ -41,13 +40,21 @@ describe("the inbox", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test("pressing a row opens its proposal and marks it read", async () => {
-    const notification = addNotification({ subjectId: addProposal().id });
+  test("pressing a row opens its proposal", async () => {
+    addNotification({ subjectId: addProposal().id });
     await renderApp("/notifications");
 
     await pressButton(/asked for approval/);
 
     expect(screen).toHavePathname("/proposals/proposal-1");
+  });
+
+  test("pressing a row marks it read", async () => {
+    const notification = addNotification({ subjectId: addProposal().id });
+    await renderApp("/notifications");
+
+    await pressButton(/asked for approval/);
+
     expect(notification.readAt).not.toBeNull();
   });
 
@@ -74,15 +81,21 @@ describe("the inbox", () => {
     expect(await screen.findByText("No notifications yet")).toBeOnTheScreen();
   });
 
-  test("offline, the rows stay and cannot be marked", async () => {
-    addNotification();
-    await renderApp("/notifications");
-    await screen.findByRole("tab", { name: "Unread, 1" });
+  describe("offline", () => {
+    beforeEach(async () => {
+      addNotification();
+      await renderApp("/notifications");
+      await screen.findByRole("tab", { name: "Unread, 1" });
+      await setAirplaneMode(true);
+    });
 
-    await setAirplaneMode(true);
+    test("the rows stay", () => {
+      expect(screen.getByText("Mika Chen asked for approval")).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText("Mika Chen asked for approval")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Mark all as read" })).toBeDisabled();
+    test("the rows cannot be marked", () => {
+      expect(screen.getByRole("button", { name: "Mark all as read" })).toBeDisabled();
+    });
   });
 });
 
@@ -112,14 +125,21 @@ describe("preferences", () => {
     expect(screen.queryByText("Your proposals")).toBeNull();
   });
 
-  test("a failed save is shown and the switch returns", async () => {
-    fakeServer.failRoute("patch", "/me/notification-preferences", SERVER_ERROR);
-    await renderApp("/notification-preferences");
+  describe("a failed save", () => {
+    beforeEach(async () => {
+      fakeServer.failRoute("patch", "/me/notification-preferences", SERVER_ERROR);
+      await renderApp("/notification-preferences");
+      await turnSwitchOff();
+    });
 
-    await turnSwitchOff();
+    test("is shown", async () => {
+      expect(await screen.findByText("Couldn’t save that setting")).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText("Couldn’t save that setting")).toBeOnTheScreen();
-    // toBeChecked does not read Android's native switch.
-    expect(await findSwitch()).toHaveProp(Platform.select({ android: "on", default: "value" }), true);
+    test("restores the switch", async () => {
+      await screen.findByText("Couldn’t save that setting");
+
+      expect(await findSwitch()).toBeChecked();
+    });
   });
 });

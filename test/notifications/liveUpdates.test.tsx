@@ -39,20 +39,28 @@ test("a new proposal appears after its event", async () => {
   expect(await screen.findByRole("button", { name: /Winter Boots/ })).toBeOnTheScreen();
 });
 
-test("events with a refetch window cause one refetch, at a random time within it", async () => {
-  await renderEmptyApprovals();
-  jest.spyOn(Math, "random").mockReturnValue(0.5);
-  fakeServer.requests = [];
+describe("events with a refetch window", () => {
+  beforeEach(async () => {
+    await renderEmptyApprovals();
+    jest.spyOn(Math, "random").mockReturnValue(0.5);
+    fakeServer.requests = [];
+    for (let second = 0; second < 4; second += 1) {
+      getSocket().receiveEvent("proposal.changed", { refetchWindowMs: 10_000 });
+      await advanceTime(1000);
+    }
+  });
 
-  for (let second = 0; second < 4; second += 1) {
-    getSocket().receiveEvent("proposal.changed", { refetchWindowMs: 10_000 });
-    await advanceTime(1000);
-  }
-  const earlyRequestCount = fakeServer.getRequests("get", "/proposals").length;
-  await advanceTime(10_000);
-  jest.mocked(Math.random).mockRestore();
+  afterEach(() => jest.mocked(Math.random).mockRestore());
 
-  expect([earlyRequestCount, fakeServer.getRequests("get", "/proposals").length]).toEqual([0, 1]);
+  test("cause no refetch before the random delay", () => {
+    expect(fakeServer.getRequests("get", "/proposals")).toHaveLength(0);
+  });
+
+  test("cause one refetch within the window", async () => {
+    await advanceTime(10_000);
+
+    expect(fakeServer.getRequests("get", "/proposals")).toHaveLength(1);
+  });
 });
 
 test("thirty events in a burst cause one refetch", async () => {

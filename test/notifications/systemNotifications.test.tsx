@@ -108,13 +108,20 @@ describe("display", () => {
     expect(removeAllExcept).toHaveBeenLastCalledWith(["summary", unread.id]);
   });
 
-  test("signing out removes the notifications and stops polling", async () => {
+  test("signing out removes the notifications", async () => {
     addNotification();
-    const { removeAllExcept, setPollingEnabled } = await renderConnectedApp();
+    const { removeAllExcept } = await renderConnectedApp();
 
     await act(async () => endSession());
 
     expect(removeAllExcept).toHaveBeenLastCalledWith([]);
+  });
+
+  test("signing out stops polling", async () => {
+    const { setPollingEnabled } = await renderConnectedApp();
+
+    await act(async () => endSession());
+
     expect(setPollingEnabled.mock.calls).toEqual([[true], [false]]);
   });
 });
@@ -131,11 +138,17 @@ describe("a press that launches the app", () => {
     await advanceTime(100);
   }
 
-  test("opens the proposal, and only marks the notification read", async () => {
+  test("opens the proposal", async () => {
     await launchWithPress(addNotification({ subjectId: addProposal().id }));
 
     expect(screen).toHavePathname("/proposals/proposal-1");
+  });
+
+  test("makes no write except marking the notification read", async () => {
+    await launchWithPress(addNotification({ subjectId: addProposal().id }));
+
     const writes = fakeServer.requests.filter(({ method }) => method !== "get").map(({ path }) => path);
+
     expect(writes).toEqual(["/notifications/notification-1/read"]);
   });
 

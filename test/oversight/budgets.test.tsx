@@ -28,11 +28,18 @@ function addProjection(): void {
   oversightState.projections.push({ ...SHARED_FIELDS, before: 29_000, after: 32_500, approvedCount: 2 });
 }
 
-test("Today shows spend and the projection against the budget", async () => {
+test("Today shows spend against the budget", async () => {
   addBudget();
   await renderApp("/today");
 
   expect(await screen.findByText("$12,000 of $30,000 spent")).toBeOnTheScreen();
+});
+
+test("Today shows the projection with its overrun", async () => {
+  addBudget();
+  await renderApp("/today");
+  await screen.findByText("$12,000 of $30,000 spent");
+
   expect(screen.getByText("$32,500 projected by Jan 31")).toBeOnTheScreen();
   expect(screen.getByText("$2,500 over")).toBeOnTheScreen();
 });

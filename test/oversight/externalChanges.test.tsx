@@ -61,17 +61,25 @@ test("both actions are disabled offline", async () => {
   expect(screen.getByRole("button", { name: /^Propose revert/ })).toBeDisabled();
 });
 
-test("a revert is prefilled from the current value to the earlier one", async () => {
-  addExternalChange();
-  await renderApp("/external-changes");
+describe("a proposed revert", () => {
+  beforeEach(async () => {
+    addExternalChange();
+    await renderApp("/external-changes");
+    await pressButton(/^Propose revert/);
+    await pressButton("Send for approval");
+  });
 
-  await pressButton(/^Propose revert/);
-  await pressButton("Send for approval");
+  test("is linked from the change", async () => {
+    expect(await screen.findByRole("button", { name: /^View proposed revert/ })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("button", { name: /^View proposed revert/ })).toBeOnTheScreen();
-  expect(fakeServer.getRequests("post", "/external-changes/{change_id}/revert")).toMatchObject([
-    { body: { before: { dailyBudgetMinor: 100_000 }, after: { dailyBudgetMinor: 60_000 } } },
-  ]);
+  test("goes from the current value to the earlier one", async () => {
+    await screen.findByRole("button", { name: /^View proposed revert/ });
+
+    expect(fakeServer.getRequests("post", "/external-changes/{change_id}/revert")).toMatchObject([
+      { body: { before: { dailyBudgetMinor: 100_000 }, after: { dailyBudgetMinor: 60_000 } } },
+    ]);
+  });
 });
 
 test("an acknowledged change stays in its campaign's history", async () => {
@@ -105,12 +113,21 @@ describe("an applied proposal", () => {
     expect(await screen.findByRole("button", { name: "View proposed revert" })).toBeOnTheScreen();
   });
 
-  test("is suggested for a revert by a finding that notes another change", async () => {
-    const code = "roas_drop_after_change";
-    addFinding({ code, proposalId: "proposal-1", hasOtherChanges: true, suggestedChange: null });
-    await renderApp("/findings");
+  describe("that is followed by a ROAS drop has a finding that", () => {
+    beforeEach(async () => {
+      const code = "roas_drop_after_change";
+      addFinding({ code, proposalId: "proposal-1", hasOtherChanges: true, suggestedChange: null });
+      await renderApp("/findings");
+    });
 
-    expect(await screen.findByText(/another change in those days, and neither may be the cause/)).toBeOnTheScreen();
-    expect(await screen.findByRole("button", { name: /^Propose revert, ROAS down 60%/ })).toBeOnTheScreen();
+    test("notes another change in the same days", async () => {
+      expect(await screen.findByText(/another change in those days, and neither may be the cause/)).toBeOnTheScreen();
+    });
+
+    test("suggests a revert", async () => {
+      await screen.findByText(/another change in those days, and neither may be the cause/);
+
+      expect(await screen.findByRole("button", { name: /^Propose revert, ROAS down 60%/ })).toBeOnTheScreen();
+    });
   });
 });

@@ -41,7 +41,7 @@ async function openFilledForm() {
   return app;
 }
 
-test("sends a plan from input as people type it, and opens the proposal", async () => {
+test("sends a plan from input as people type it", async () => {
   await openEmptyForm();
   await fillField("Campaign name", " Winter launch ");
   await fillField("Daily budget", "50,00");
@@ -57,7 +57,14 @@ test("sends a plan from input as people type it, and opens the proposal", async 
 
   const [body] = getSentBodies();
   expect(body).toMatchObject({ type: "campaign_plan", after: PLAN, reason: "New season", expiresInHours: 24 });
-  expect(screen).toHavePathname(`/proposals/${body.id}`);
+});
+
+test("a sent plan opens its proposal", async () => {
+  await openFilledForm();
+
+  await submitForm();
+
+  expect(screen).toHavePathname(`/proposals/${getSentBodies()[0].id}`);
 });
 
 test("a member without the propose permission has no New campaign button", async () => {
@@ -86,12 +93,19 @@ test("the notice beside the button repeats the error of the first field", async 
   expect(screen.getAllByText("Choose an ad account.")).toHaveLength(2);
 });
 
-test("a copy sends the same values under a new id", async () => {
+test("a copy sends the same values", async () => {
   await openFilledForm();
 
   await submitForm();
 
   expect(getSentBodies()[0].after).toEqual(PLAN);
+});
+
+test("a copy has a new id", async () => {
+  await openFilledForm();
+
+  await submitForm();
+
   expect(getSentBodies()[0].id).not.toBe("proposal-1");
 });
 

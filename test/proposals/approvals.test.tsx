@@ -57,32 +57,51 @@ test("the tab bar's badge leaves out the steps that the user has no permission f
   expect(await screen.findByRole("tab", { name: "Approvals, 1" })).toBeOnTheScreen();
 });
 
-test("Decided groups proposals by day, with their states", async () => {
-  addProposal({ state: "out_of_date", waitingFor: null });
-  addProposal({
-    id: "proposal-2",
-    state: "applied",
-    waitingFor: null,
-    stateChangedAt: subDays(Date.now(), 1).toISOString(),
+describe("Decided", () => {
+  beforeEach(async () => {
+    addProposal({ state: "out_of_date", waitingFor: null });
+    addProposal({
+      id: "proposal-2",
+      state: "applied",
+      waitingFor: null,
+      stateChangedAt: subDays(Date.now(), 1).toISOString(),
+    });
+    await renderApp("/approvals");
+    fireEvent.press(await screen.findByRole("tab", { name: "Decided" }));
   });
-  await renderApp("/approvals");
 
-  fireEvent.press(await screen.findByRole("tab", { name: "Decided" }));
+  test("shows a proposal's state", async () => {
+    expect(await screen.findByText("Out of date")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Out of date")).toBeOnTheScreen();
-  expect(screen.getByRole("heading", { name: "Today" })).toBeOnTheScreen();
-  expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
+  test("groups proposals by day", async () => {
+    await screen.findByText("Out of date");
+
+    expect(screen.getByRole("heading", { name: "Today" })).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
+  });
 });
 
-test("says how many proposals wait in other accounts, and can show them", async () => {
-  updateOrganization({ scopeAccountIds: ["account-2"] });
-  addProposal();
-  await renderApp("/approvals");
-  await screen.findByText("1 more proposal is in an account you haven’t selected.");
+describe("a proposal in an account outside the scope", () => {
+  const NOTICE = "1 more proposal is in an account you haven’t selected.";
 
-  await pressButton("Show all accounts");
+  beforeEach(async () => {
+    updateOrganization({ scopeAccountIds: ["account-2"] });
+    addProposal();
+    await renderApp("/approvals");
+  });
 
-  expect(await screen.findByText("Winter Boots")).toBeOnTheScreen();
+  test("is counted in a notice", async () => {
+    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test("is listed after Show all accounts", async () => {
+    await screen.findByText(NOTICE);
+
+    await pressButton("Show all accounts");
+
+    expect(await screen.findByText("Winter Boots")).toBeOnTheScreen();
+  });
 });
 
 test("shows a skeleton until the empty state is known", async () => {

@@ -31,12 +31,19 @@ function failApplyAfterTransition(state: ProposalState, error: Error) {
   );
 }
 
-test("Approve names the change in the device check, then approves", async () => {
+test("Approve names the change in the device check", async () => {
   const services = await openProposal("waiting");
 
   await pressButton("Approve");
 
   expect(services.authenticate.mock.calls[0][0].message).toContain("from $1,000 to $1,250");
+});
+
+test("Approve approves the proposal", async () => {
+  await openProposal("waiting");
+
+  await pressButton("Approve");
+
   expect(getPostedPaths()).toEqual(["/proposals/proposal-1/approve"]);
   expect(await screen.findByText("Approved")).toBeOnTheScreen();
 });
@@ -107,24 +114,40 @@ test("Apply on an expired proposal shows Expired", async () => {
   expect(screen.queryByRole("button", { name: "Apply" })).toBeNull();
 });
 
-test("during a stop, Apply stays and shows the refusal", async () => {
-  await openProposal("approved");
-  fakeServer.failRoute("post", APPLY_PATH, new FakeApiError(409, "writes_stopped"));
+describe("Apply during a stop", () => {
+  beforeEach(async () => {
+    await openProposal("approved");
+    fakeServer.failRoute("post", APPLY_PATH, new FakeApiError(409, "writes_stopped"));
+    await pressButton("Apply");
+  });
 
-  await pressButton("Apply");
+  test("shows the refusal", async () => {
+    expect(await screen.findByText(/Writes stopped by admin/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/Writes stopped by admin/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Apply" })).toBeEnabled();
+  test("stays enabled", async () => {
+    await screen.findByText(/Writes stopped by admin/);
+
+    expect(screen.getByRole("button", { name: "Apply" })).toBeEnabled();
+  });
 });
 
-test("a timeout after the write shows the applied proposal, without a second request", async () => {
-  await openProposal("approved");
-  failApplyAfterTransition("applied", new AxiosError("timeout", AxiosError.ETIMEDOUT));
+describe("a timeout after the write", () => {
+  beforeEach(async () => {
+    await openProposal("approved");
+    failApplyAfterTransition("applied", new AxiosError("timeout", AxiosError.ETIMEDOUT));
+    await pressButton("Apply");
+  });
 
-  await pressButton("Apply");
+  test("shows the applied proposal", async () => {
+    expect(await screen.findByText("The change is live in Meta")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("The change is live in Meta")).toBeOnTheScreen();
-  expect(getPostedPaths()).toHaveLength(1);
+  test("causes no second request", async () => {
+    await screen.findByText("The change is live in Meta");
+
+    expect(getPostedPaths()).toHaveLength(1);
+  });
 });
 
 test("after a timeout, a retry is offered only once the proposal has been read again", async () => {

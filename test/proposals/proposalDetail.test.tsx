@@ -67,16 +67,21 @@ test("an unconfirmed write says to check Ads Manager", async () => {
   expect(screen.getByText("Not confirmed: check Ads Manager")).toBeOnTheScreen();
 });
 
-test("a failed pause warns of spending and links to Ads Manager", async () => {
-  const proposal = await openProposal({
-    type: "pause",
-    before: { status: "ACTIVE" },
-    after: { status: "PAUSED" },
-    state: "failed",
+describe("a failed pause", () => {
+  const openFailedPause = () =>
+    openProposal({ type: "pause", before: { status: "ACTIVE" }, after: { status: "PAUSED" }, state: "failed" });
+
+  test("warns of spending", async () => {
+    await openFailedPause();
+
+    expect(screen.getByText("This campaign may still be spending")).toBeOnTheScreen();
   });
 
-  await pressButton("Open in Ads Manager");
+  test("links to Ads Manager", async () => {
+    const proposal = await openFailedPause();
 
-  expect(screen.getByText("This campaign may still be spending")).toBeOnTheScreen();
-  expect(openURL).toHaveBeenCalledWith(proposal.adsManagerUrl);
+    await pressButton("Open in Ads Manager");
+
+    expect(openURL).toHaveBeenCalledWith(proposal.adsManagerUrl);
+  });
 });

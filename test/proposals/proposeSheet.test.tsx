@@ -56,10 +56,15 @@ test.each([
   expect(getSentBodies()).toEqual([]);
 });
 
-test("shows how it read the amount, and the change in percent", async () => {
+test("shows how it read the amount", async () => {
   await openBudgetSheet("1.234,50");
 
   expect(screen.getByText("Read as $1,234.50 per day.")).toBeOnTheScreen();
+});
+
+test("shows the change in percent", async () => {
+  await openBudgetSheet("1.234,50");
+
   expect(screen.getByText("+23.5%")).toBeOnTheScreen();
 });
 
@@ -160,21 +165,27 @@ test("a timeout after the server stored the proposal ends as sent", async () => 
   expect(await screen.findByText("Sent for approval")).toBeOnTheScreen();
 });
 
-test("campaign_changed shows the current budget, and the next attempt starts from it", async () => {
-  await openBudgetSheet("1200");
-  campaignsState.campaigns[0].dailyBudgetMinor = 90_000;
-  const restoreRoute = fakeServer.failRoute(
-    "post",
-    "/proposals",
-    new FakeApiError(409, "campaign_changed", { dailyBudgetMinor: 90_000 }),
-  );
-  await submitSheet();
-  await screen.findByText(/is now \$900/);
+describe("after campaign_changed", () => {
+  beforeEach(async () => {
+    await openBudgetSheet("1200");
+    campaignsState.campaigns[0].dailyBudgetMinor = 90_000;
+    const error = new FakeApiError(409, "campaign_changed", { dailyBudgetMinor: 90_000 });
+    const restoreRoute = fakeServer.failRoute("post", "/proposals", error);
+    await submitSheet();
+    restoreRoute();
+  });
 
-  restoreRoute();
-  await submitSheet();
+  test("the sheet shows the current budget", async () => {
+    expect(await screen.findByText(/is now \$900/)).toBeOnTheScreen();
+  });
 
-  expect(getSentBodies()[1]).toMatchObject({ before: { dailyBudgetMinor: 90_000 }, reason: "Stock is low." });
+  test("the next attempt starts from the current budget", async () => {
+    await screen.findByText(/is now \$900/);
+
+    await submitSheet();
+
+    expect(getSentBodies()[1]).toMatchObject({ before: { dailyBudgetMinor: 90_000 }, reason: "Stock is low." });
+  });
 });
 
 test("closing over typed text asks first and can keep it", async () => {

@@ -29,6 +29,13 @@ test("saves every account as null, so that later accounts are included", async (
   await pressButton("Work on 2 accounts");
 
   expect(getSavedScopes()).toEqual([{ accountIds: null }]);
+});
+
+test("selects the organization after saving", async () => {
+  await openAccountsStep();
+
+  await pressButton("Work on 2 accounts");
+
   expect(useSessionStore.getState().orgId).toBe(ORG_ID);
 });
 

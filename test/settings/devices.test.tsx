@@ -69,15 +69,23 @@ test("leaves only this device after signing out the others", async () => {
   expect(screen.queryByRole("button", { name: "Sign out others" })).toBeNull();
 });
 
-test("reports a failed sign-out and does not resend it", async () => {
-  fakeServer.failRoute("post", "/me/devices/sign-out-others", "timeout");
-  await renderApp("/devices");
+describe("a failed sign-out", () => {
+  beforeEach(async () => {
+    fakeServer.failRoute("post", "/me/devices/sign-out-others", "timeout");
+    await renderApp("/devices");
+    await pressButton("Sign out others");
+    await pressButton("Sign out");
+  });
 
-  await pressButton("Sign out others");
-  await pressButton("Sign out");
+  test("is reported", async () => {
+    expect(await screen.findByText("Couldn’t sign out the other devices")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Couldn’t sign out the other devices")).toBeOnTheScreen();
-  expect(getSignOutRequests()).toHaveLength(1);
+  test("is not sent again", async () => {
+    await screen.findByText("Couldn’t sign out the other devices");
+
+    expect(getSignOutRequests()).toHaveLength(1);
+  });
 });
 
 test("disables Sign out others offline", async () => {

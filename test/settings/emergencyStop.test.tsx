@@ -33,13 +33,20 @@ describe("stopping", () => {
     expect(getStopBodies()).toEqual([]);
   });
 
-  test("sends the stop after the device check and shows it", async () => {
+  test("sends the stop after the device check", async () => {
     const services = await openConfirmation(true);
 
     await pressButton("Stop writes");
 
     expect(services.authenticate).toHaveBeenCalledTimes(1);
     expect(getStopBodies()).toEqual([{ writeStopped: true }]);
+  });
+
+  test("shows who set the stop", async () => {
+    await openConfirmation(true);
+
+    await pressButton("Stop writes");
+
     expect(await screen.findByText(/^Dana Whitfield, since /)).toBeOnTheScreen();
   });
 
@@ -65,14 +72,22 @@ describe("stopping", () => {
     expect(screen.getByText(proposal.campaign.name)).toBeOnTheScreen();
   });
 
-  test("reports a stop that timed out without effect, and does not resend it", async () => {
-    fakeServer.failRoute("post", STOP_PATH, "timeout");
-    await openConfirmation(true);
+  describe("a stop that timed out without effect", () => {
+    beforeEach(async () => {
+      fakeServer.failRoute("post", STOP_PATH, "timeout");
+      await openConfirmation(true);
+      await pressButton("Stop writes");
+    });
 
-    await pressButton("Stop writes");
+    test("is reported", async () => {
+      expect(await screen.findByText("The stop isn’t confirmed")).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText("The stop isn’t confirmed")).toBeOnTheScreen();
-    expect(getStopBodies()).toHaveLength(1);
+    test("is not sent again", async () => {
+      await screen.findByText("The stop isn’t confirmed");
+
+      expect(getStopBodies()).toHaveLength(1);
+    });
   });
 
   test("shows a stop that timed out but took effect", async () => {
@@ -130,12 +145,20 @@ describe("a member during a stop", () => {
     expect(screen.getByText(/^Omar Reyes, since Jan \d/)).toBeOnTheScreen();
   });
 
-  test("reaches the explanation from the banner, without the switch", async () => {
+  test("reaches the explanation from the banner", async () => {
     await renderApp("/settings");
 
     await pressButton(/^Writes stopped by admin/);
 
     expect(await screen.findByText(/Only an owner or admin/)).toBeOnTheScreen();
+  });
+
+  test("has no switch", async () => {
+    await renderApp("/settings");
+
+    await pressButton(/^Writes stopped by admin/);
+    await screen.findByText(/Only an owner or admin/);
+
     expect(screen.queryByRole("switch")).toBeNull();
   });
 });

@@ -10,15 +10,20 @@ import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
 
 const renderSettings = () => renderApp("/settings", { routes: { scope: () => null } });
 
-test("shows the user with their role and permissions", async () => {
+test("shows the user's name and email", async () => {
+  await renderSettings();
+
+  expect(await screen.findByText(CURRENT_USER.name)).toBeOnTheScreen();
+  expect(screen.getByText(CURRENT_USER.email)).toBeOnTheScreen();
+});
+
+test("shows the user's role with its permissions", async () => {
   updateOrganization({ role: "approver", perms: ["propose", "approve"] });
 
   await renderSettings();
 
   expect(await screen.findByText("Approver")).toBeOnTheScreen();
   expect(screen.getByText("Propose · Approve")).toBeOnTheScreen();
-  expect(screen.getByText(CURRENT_USER.name)).toBeOnTheScreen();
-  expect(screen.getByText(CURRENT_USER.email)).toBeOnTheScreen();
 });
 
 test("opens the scope picker from the row that summarizes the scope", async () => {
@@ -67,15 +72,21 @@ test("switches to the chosen theme", async () => {
 });
 
 describe("sign out", () => {
-  test("revokes the session after the confirmation and opens sign in", async () => {
-    await renderSettings();
+  describe("after the confirmation", () => {
+    beforeEach(async () => {
+      await renderSettings();
+      await pressButton("Sign out");
+      await pressButton("Sign out");
+    });
 
-    await pressButton("Sign out");
-    await pressButton("Sign out");
+    test("revokes the session", () => {
+      expect(fakeServer.getRequests("post", "/auth/logout")).toHaveLength(1);
+    });
 
-    expect(fakeServer.getRequests("post", "/auth/logout")).toHaveLength(1);
-    expect(screen).toHavePathname("/sign-in");
-    expect(screen.queryByText("Sign out of Countersign?")).toBeNull();
+    test("opens sign-in without the dialog", () => {
+      expect(screen).toHavePathname("/sign-in");
+      expect(screen.queryByText("Sign out of Countersign?")).toBeNull();
+    });
   });
 
   test("keeps the session when the confirmation is cancelled", async () => {

@@ -67,8 +67,12 @@ describe("dates", () => {
     expect(formatCountdown(remainingMs)).toBe(expected);
   });
 
-  test("names today and yesterday", () => {
-    expect(["2027-01-10", "2027-01-09", "2027-01-08"].map(formatDay)).toEqual(["Today", "Yesterday", "Jan 8"]);
+  test.each([
+    ["2027-01-10", "Today"],
+    ["2027-01-09", "Yesterday"],
+    ["2027-01-08", "Jan 8"],
+  ])("formats the day %s as %s", (day, expected) => {
+    expect(formatDay(day)).toBe(expected);
   });
 
   test("adds the year to a date in another year", () => {
@@ -79,7 +83,11 @@ describe("dates", () => {
     expect(formatTimeAgo(Date.now() - 330_000)).toBe("5 minutes ago");
   });
 
-  test("formats whole days from 48 hours", () => {
-    expect([24, 36, 72].map(formatHourCount)).toEqual(["24 hours", "36 hours", "3 days"]);
+  test.each([
+    [24, "24 hours"],
+    [36, "36 hours"],
+    [72, "3 days"],
+  ])("formats %d hours as %s", (hourCount, expected) => {
+    expect(formatHourCount(hourCount)).toBe(expected);
   });
 });
