@@ -9,6 +9,16 @@ import { listUnnamedControls } from "./accessibleNames";
 import { setDeviceLanguages } from "./localizationMock";
 import { resetStores } from "./zustandMock";
 
+declare global {
+  namespace jest {
+    /** expo-router/testing-library registers these matchers without their types. */
+    interface Matchers<R> {
+      toHavePathname(pathname: string): R;
+      toHavePathnameWithParams(pathname: string): R;
+    }
+  }
+}
+
 jest.mock("zustand", () => jest.requireActual("./zustandMock").zustandMock);
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
