@@ -1,4 +1,4 @@
-import { NotFoundScreen } from "@/components/app/NotFoundScreen";
+import { NotFoundScreen } from "@/components/app/ErrorScreens";
 
 export default function NotFoundRoute() {
   return <NotFoundScreen />;

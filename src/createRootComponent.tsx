@@ -3,8 +3,7 @@ import "@/locales/i18n";
 import { ExpoRoot } from "expo-router";
 import type { ComponentType } from "react";
 
-import type { DeviceServices } from "@/device/DeviceServices";
-import { DeviceServicesContext } from "@/device/DeviceServicesContext";
+import { type DeviceServices, DeviceServicesContext } from "@/device/DeviceServices";
 
 const routeContext = require.context("../app", true, /\.tsx$/);
 

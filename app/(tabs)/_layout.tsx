@@ -6,8 +6,8 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import Stamp from "lucide-react-native/icons/stamp";
 import { useTranslation } from "react-i18next";
 
-import { useApprovalsBadge } from "@/components/proposals/useApprovalsBadge";
 import { TabBar } from "@/components/ui/TabBar";
+import { useApprovalsBadge } from "@/hooks/useProposals";
 
 export default function TabsLayout() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { CopyPlanScreen } from "@/components/plans/CopyPlanScreen";
-import { NewPlanScreen } from "@/components/plans/NewPlanScreen";
+import { CopyPlanScreen, NewPlanScreen } from "@/components/plans/NewPlanScreen";
 
 export default function NewPlanRoute() {
   const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();

@@ -1,3 +1,5 @@
+import { createContext, use } from "react";
+
 import type { TextDirection } from "@/locales/languages";
 
 import type { NotificationServices } from "./NotificationServices";
@@ -38,4 +40,12 @@ export interface DeviceServices {
   setLayoutDirection(direction: TextDirection): Promise<void>;
   playHaptic(kind: HapticKind): void;
   reportError(error: unknown): void;
+}
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  const services = use(DeviceServicesContext);
+  if (!services) throw new Error("useDeviceServices requires a DeviceServicesContext provider");
+  return services;
 }

@@ -1,15 +1,34 @@
 import Constants from "expo-constants";
 import * as Device from "expo-device";
+import * as Haptics from "expo-haptics";
+import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
 
 import { reportError, startCrashReporting } from "./crashReporting";
 import { createNotificationServices } from "./createNotificationServices";
-import type { DeviceServices } from "./DeviceServices";
-import { playHaptic } from "./haptics";
+import type { DeviceServices, HapticKind, SecureStorage } from "./DeviceServices";
 import { setLayoutDirection } from "./layoutDirection";
 import { authenticate } from "./localAuthentication";
 import { pickPhoto } from "./photoPicker";
-import { secureStorage } from "./secureStorage";
+
+// Readable by background tasks while the phone is locked, and never restored to another device from a backup.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const FEEDBACK_TYPES = {
+  success: Haptics.NotificationFeedbackType.Success,
+  warning: Haptics.NotificationFeedbackType.Warning,
+  error: Haptics.NotificationFeedbackType.Error,
+};
+
+function playHaptic(kind: HapticKind): void {
+  void (kind === "selection" ? Haptics.selectionAsync() : Haptics.notificationAsync(FEEDBACK_TYPES[kind]));
+}
+
+const secureStorage: SecureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
 
 /** Creates the native DeviceServices from the settings in app.config.ts, and starts crash reporting. */
 export function createDeviceServices(): DeviceServices {

@@ -7,15 +7,36 @@ import notifee, {
   type Notification,
 } from "@notifee/react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as BackgroundTask from "expo-background-task";
+import * as TaskManager from "expo-task-manager";
 import { Linking, Platform } from "react-native";
 
-import { definePollingTask, setPollingEnabled } from "./backgroundPolling";
 import { reportError } from "./crashReporting";
 import type { DeviceNotification, NotificationPermission, NotificationServices } from "./NotificationServices";
 
 const HAS_REQUESTED_KEY = "hasRequestedNotificationPermission";
 /** The drawable that plugins/withNotificationIcon.js adds. */
 const ANDROID_ICON = "notification_icon";
+
+const TASK_NAME = "poll-notifications";
+/** The shortest interval that Android allows. Both systems treat it as a minimum. */
+const INTERVAL_MINUTES = 15;
+
+function definePollingTask(poll: () => Promise<void>): void {
+  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+  TaskManager.defineTask(TASK_NAME, () =>
+    poll().then(
+      () => Success,
+      () => Failed,
+    ),
+  );
+}
+
+function setPollingEnabled(isEnabled: boolean): Promise<void> {
+  return isEnabled
+    ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES })
+    : BackgroundTask.unregisterTaskAsync(TASK_NAME);
+}
 
 async function getPermission(): Promise<NotificationPermission> {
   const { authorizationStatus } = await notifee.getNotificationSettings();

@@ -1,18 +1,16 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 
 import { type LiveEventName, subscribeToLiveEvent } from "@/services/liveConnection";
-import { coalesceCalls } from "@/utils/coalesceCalls";
-import { spreadCalls } from "@/utils/spreadCalls";
+import { coalesceCalls, spreadCalls } from "@/utils/callScheduling";
 
 import { ACCOUNTS_KEY } from "./useAccounts";
 import { ASSISTANT_KEY } from "./useAssistant";
 import { BATCHES_KEY } from "./useBatches";
 import { CAMPAIGNS_KEY } from "./useCampaigns";
 import { FINDINGS_KEY } from "./useFindings";
-import { INVITATIONS_KEY } from "./useInvitations";
 import { METRICS_KEY } from "./useMetrics";
 import { NOTIFICATIONS_KEY } from "./useNotifications";
-import { ORGANIZATIONS_KEY } from "./useOrganizations";
+import { INVITATIONS_KEY, ORGANIZATIONS_KEY } from "./useOrganizations";
 import { PROPOSALS_KEY } from "./useProposals";
 
 const EVERY_QUERY_KEY: QueryKey = [];

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { apiClient } from "@/services/apiClient";
-import { startFocusTracking } from "@/services/appFocus";
 import { startConnectivityMonitor } from "@/services/connectivity";
+import { startFocusTracking } from "@/services/queryClient";
 import { startSessionPersistence } from "@/services/sessionPersistence";
 
 /** Starts the app-wide services. Returns true once the session and cached queries are restored, without any request. */

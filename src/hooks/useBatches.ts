@@ -49,7 +49,7 @@ export function useRecentBatchesQuery() {
 }
 
 /** Without a batch, isOutcomeUnknown says that the server could not be asked whether it stored the request. */
-export type BatchStartResult = { batch: Batch } | { batch: null; error: unknown; isOutcomeUnknown: boolean };
+type BatchStartResult = { batch: Batch } | { batch: null; error: unknown; isOutcomeUnknown: boolean };
 
 /** "send" sends the request once. "check" only reads whether an earlier request with batchId was stored. */
 export type BatchCommand = { type: "send" } | { type: "check"; error: unknown };

@@ -1,10 +1,9 @@
 import { useLocales } from "expo-localization";
 import { useEffect, useState } from "react";
 
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { i18n } from "@/locales/i18n";
-import { type Language, LANGUAGES } from "@/locales/languages";
-import { matchLanguage } from "@/locales/matchLanguage";
+import { type Language, LANGUAGES, matchLanguage } from "@/locales/languages";
 import { isTransportError } from "@/services/apiError";
 import { patchProfile } from "@/services/profile";
 import { useIsOffline } from "@/stores/connectivityStore";

@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import {
   type LiveEvent,
   type LiveEventName,

@@ -2,7 +2,9 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tansta
 import { useIsFocused } from "expo-router";
 
 import {
+  fetchCampaignImpacts,
   fetchCampaignReport,
+  fetchProposalImpact,
   fetchSummary,
   type MetricsSummary,
   type Period,
@@ -11,6 +13,7 @@ import {
 import { useOrgId } from "@/stores/sessionStore";
 
 import { CAMPAIGNS_KEY } from "./useCampaigns";
+import { usePaginatedQuery } from "./usePaginatedQuery";
 
 export const METRICS_KEY = ["metrics"] as const;
 const BACKFILL_POLL_INTERVAL_MS = 5000;
@@ -44,4 +47,21 @@ export function useSyncMutation() {
   const orgId = useOrgId();
   const queryClient = useQueryClient();
   return useMutation({ mutationFn: () => postSyncRequest(orgId), onSettled: () => queryClient.invalidateQueries() });
+}
+
+/** Under CAMPAIGNS_KEY, which every apply and every sync invalidates. */
+const IMPACT_KEY = [...CAMPAIGNS_KEY, "impact"] as const;
+
+export function useCampaignImpactsQuery(campaignId: string) {
+  return usePaginatedQuery({
+    queryKey: [...IMPACT_KEY, useOrgId(), "campaign", campaignId],
+    fetchPage: (cursor) => fetchCampaignImpacts(campaignId, cursor),
+  });
+}
+
+export function useProposalImpactQuery(proposalId: string) {
+  return useQuery({
+    queryKey: [...IMPACT_KEY, useOrgId(), "proposal", proposalId],
+    queryFn: () => fetchProposalImpact(proposalId),
+  });
 }

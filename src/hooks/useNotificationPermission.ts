@@ -2,7 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { create } from "zustand";
 
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import type { NotificationPermission } from "@/device/NotificationServices";
 
 const usePermissionStore = create<{ permission?: NotificationPermission }>(() => ({}));

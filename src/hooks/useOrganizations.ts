@@ -1,7 +1,16 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { isTransportError } from "@/services/apiError";
-import { fetchOrganizations, type Organization, postStop, type StopRequest } from "@/services/organizations";
+import {
+  fetchInvitations,
+  fetchOrganizations,
+  fetchServerInfo,
+  type Organization,
+  postAcceptInvitation,
+  postDeclineInvitation,
+  postStop,
+  type StopRequest,
+} from "@/services/organizations";
 import { selectOrganization, useSessionStore } from "@/stores/sessionStore";
 import type { Schemas } from "@/types/schemas";
 
@@ -54,5 +63,35 @@ export function useWriteStopMutation(orgId: string) {
     mutationFn: (request: StopRequest) => setWriteStop(orgId, request),
     onSuccess: ({ writesInFlight, ...organization }) => updateCachedOrganization(queryClient, organization),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ORGANIZATIONS_KEY }),
+  });
+}
+
+export const useCanPropose = (): boolean => useCurrentOrganization()?.perms.includes("propose") ?? false;
+
+/** Returns undefined until the server has answered. */
+export function useConsoleUrl(): string | undefined {
+  return useQuery({ queryKey: ["serverInfo"], queryFn: fetchServerInfo }).data?.consoleUrl;
+}
+
+export const INVITATIONS_KEY = ["invitations"] as const;
+
+export function useInvitationsQuery() {
+  return useQuery({ queryKey: INVITATIONS_KEY, queryFn: fetchInvitations });
+}
+
+export function useAcceptInvitationMutation(invitationId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => postAcceptInvitation(invitationId),
+    onSettled: () =>
+      Promise.all([INVITATIONS_KEY, ORGANIZATIONS_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+  });
+}
+
+export function useDeclineInvitationMutation(invitationId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => postDeclineInvitation(invitationId),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: INVITATIONS_KEY }),
   });
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { type Country, fetchCountries, fetchPlanOptions } from "@/services/plans";
 import { useOrgId } from "@/stores/sessionStore";
-import { formatList } from "@/utils/lists";
+import { formatList } from "@/utils/text";
 
 // Each read of the options uses the ad account's request quota at Meta.
 const OPTIONS_STALE_TIME_MS = 5 * 60 * 1000;

@@ -1,17 +1,19 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import {
+  deleteDevice,
   fetchDeletionCheck,
+  fetchDevices,
   fetchProfile,
   patchProfile,
   postDeletion,
   postPassword,
+  postSignOutOthers,
   type Profile,
 } from "@/services/profile";
 import { endSession, updateSessionUser } from "@/stores/sessionStore";
 
 import { PASSWORD_GC_TIME_MS } from "./useAuth";
-import { DEVICES_KEY } from "./useDevices";
 
 const PROFILE_KEY = ["profile"] as const;
 const DELETION_CHECK_KEY = ["deletionCheck"] as const;
@@ -59,5 +61,27 @@ export function useDeleteAccountMutation() {
     onSuccess: endSession,
     onError: () => void queryClient.invalidateQueries({ queryKey: DELETION_CHECK_KEY }),
     gcTime: PASSWORD_GC_TIME_MS,
+  });
+}
+
+const DEVICES_KEY = ["devices"] as const;
+
+export function useDevicesQuery() {
+  return useQuery({ queryKey: DEVICES_KEY, queryFn: fetchDevices, staleTime: 0 });
+}
+
+export function useSignOutOthersMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: postSignOutOthers,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_KEY }),
+  });
+}
+
+export function useSignOutDeviceMutation(deviceId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteDevice(deviceId),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_KEY }),
   });
 }

@@ -16,7 +16,7 @@ import {
 import { useOrgId } from "@/stores/sessionStore";
 
 import { CAMPAIGNS_KEY } from "./useCampaigns";
-import { ORGANIZATIONS_KEY } from "./useOrganizations";
+import { ORGANIZATIONS_KEY, useCurrentOrganization } from "./useOrganizations";
 import { usePaginatedQuery } from "./usePaginatedQuery";
 
 export const PROPOSALS_KEY = ["proposals"] as const;
@@ -88,7 +88,7 @@ export function useCreateProposalMutation(postRequest = createProposal) {
   });
 }
 
-export interface CommandResult {
+interface CommandResult {
   /** The proposal as the server now has it, or null if the read after an error also failed. */
   proposal: ProposalDetail | null;
   error: unknown;
@@ -114,4 +114,12 @@ export function useProposalCommandMutation(proposalId: string) {
   }
 
   return useMutation({ mutationFn: runCommand, onSettled: () => void invalidateProposals() });
+}
+
+/** Counts the open proposals in the tabs where the user has a permission to act, or undefined for none. */
+export function useApprovalsBadge(): number | undefined {
+  const permissions = useCurrentOrganization()?.perms ?? [];
+  const { waiting = 0, toApply = 0 } = useProposalCountsQuery().data ?? {};
+  const count = (permissions.includes("approve") ? waiting : 0) + (permissions.includes("apply") ? toApply : 0);
+  return count || undefined;
 }

@@ -4,9 +4,8 @@ import "intl-pluralrules";
 import i18next, { type BackendModule, type ParseKeys, type PostProcessorModule } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { isolateText, markDirection } from "./bidi";
+import { getNumberFormat, isolateText, markDirection } from "./formatting";
 import type { Language } from "./languages";
-import { getNumberFormat } from "./numberFormat";
 import { loadResources } from "./resources";
 
 export type TranslationKey = ParseKeys;

@@ -1,6 +1,6 @@
 export type TextDirection = "ltr" | "rtl";
 
-export interface LanguageDefinition {
+interface LanguageDefinition {
   /** The language's name in itself. */
   name: string;
   direction: TextDirection;
@@ -115,4 +115,17 @@ export type Language = keyof typeof DEFINITIONS;
 
 export const LANGUAGES: Record<Language, LanguageDefinition> = DEFINITIONS;
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
-export const DEFAULT_LANGUAGE: Language = "en";
+const DEFAULT_LANGUAGE: Language = "en";
+
+/** Android before version 15 reports Indonesian with the obsolete code "in". */
+const getPrimarySubtag = (languageTag: string): string =>
+  languageTag.toLowerCase().split(/[-_]/)[0].replace(/^in$/, "id");
+
+/** Returns the first of the device's languages that the app has, in any region or script: pt-PT gives pt-BR. */
+export function matchLanguage(deviceLocales: readonly { languageTag: string }[]): Language {
+  for (const { languageTag } of deviceLocales) {
+    const language = LANGUAGE_CODES.find((code) => getPrimarySubtag(code) === getPrimarySubtag(languageTag));
+    if (language) return language;
+  }
+  return DEFAULT_LANGUAGE;
+}

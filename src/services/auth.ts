@@ -21,3 +21,17 @@ export async function postLogin(request: Schemas["LoginRequest"]): Promise<Schem
 export async function postLogout(): Promise<void> {
   await apiClient.post("/auth/logout");
 }
+
+export type PendingReset = Schemas["PendingPasswordReset"];
+
+export async function postPasswordReset(request: Schemas["PasswordResetRequest"]): Promise<PendingReset> {
+  return (await apiClient.post("/auth/password-reset", request)).data;
+}
+
+export async function postResetResend(resetId: string): Promise<PendingReset> {
+  return (await apiClient.post("/auth/password-reset/resend", { resetId })).data;
+}
+
+export async function postResetConfirm(request: Schemas["PasswordResetConfirmRequest"]): Promise<Schemas["Session"]> {
+  return (await apiClient.post("/auth/password-reset/confirm", request)).data;
+}

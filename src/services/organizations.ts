@@ -1,7 +1,6 @@
 import type { Schemas } from "@/types/schemas";
 
-import { apiClient } from "./apiClient";
-import { fetchAllPages } from "./fetchAllPages";
+import { apiClient, fetchAllPages } from "./apiClient";
 
 export type Organization = Schemas["Organization"];
 export type StopRequest = Schemas["StopRequest"];
@@ -12,4 +11,22 @@ export function fetchOrganizations(): Promise<Organization[]> {
 
 export async function postStop(orgId: string, request: StopRequest): Promise<Schemas["StopResult"]> {
   return (await apiClient.post(`/orgs/${orgId}/stop`, request)).data;
+}
+
+export async function fetchServerInfo(): Promise<Schemas["ServerInfo"]> {
+  return (await apiClient.get("/server-info")).data;
+}
+
+export type Invitation = Schemas["Invitation"];
+
+export async function fetchInvitations(): Promise<Invitation[]> {
+  return (await apiClient.get<Schemas["InvitationList"]>("/me/invitations")).data.items;
+}
+
+export async function postAcceptInvitation(invitationId: string): Promise<Organization> {
+  return (await apiClient.post(`/me/invitations/${invitationId}/accept`)).data;
+}
+
+export async function postDeclineInvitation(invitationId: string): Promise<void> {
+  await apiClient.post(`/me/invitations/${invitationId}/decline`);
 }

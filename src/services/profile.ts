@@ -1,6 +1,6 @@
 import type { Schemas } from "@/types/schemas";
 
-import { apiClient } from "./apiClient";
+import { apiClient, fetchAllPages } from "./apiClient";
 
 export type Profile = Schemas["User"];
 
@@ -22,4 +22,18 @@ export async function fetchDeletionCheck(): Promise<Schemas["AccountDeletionChec
 
 export async function postDeletion(password: string): Promise<void> {
   await apiClient.post("/me/deletion", { password });
+}
+
+export type Device = Schemas["Device"];
+
+export function fetchDevices(): Promise<Device[]> {
+  return fetchAllPages("/me/devices");
+}
+
+export async function postSignOutOthers(): Promise<void> {
+  await apiClient.post("/me/devices/sign-out-others");
+}
+
+export async function deleteDevice(deviceId: string): Promise<void> {
+  await apiClient.delete(`/me/devices/${deviceId}`);
 }

@@ -3,8 +3,7 @@ import { getLocales } from "expo-localization";
 import { create } from "zustand";
 
 import { i18n } from "@/locales/i18n";
-import { type Language, LANGUAGE_CODES } from "@/locales/languages";
-import { matchLanguage } from "@/locales/matchLanguage";
+import { type Language, LANGUAGE_CODES, matchLanguage } from "@/locales/languages";
 
 export const LANGUAGE_STORAGE_KEY = "language";
 

@@ -9,3 +9,6 @@ export function registerOverlay(overlayId: string): () => void {
   return () =>
     useOverlayStore.setState(({ overlayIds }) => ({ overlayIds: overlayIds.filter((id) => id !== overlayId) }));
 }
+
+/** The system's biometric or passcode prompt, which covers every overlay. */
+export const useDeviceCheckStore = create(() => ({ isPromptOpen: false }));

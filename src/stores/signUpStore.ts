@@ -7,7 +7,7 @@ export interface SignUpAttempt {
   resendAvailableAt: number;
 }
 
-export interface PendingSignUp {
+interface PendingSignUp {
   signUpId: string;
   email: string;
   resendInSeconds: number;

@@ -14,7 +14,7 @@ import { loadResources } from "@/locales/resources";
 import { formatNumber } from "./numbers";
 
 /** An ISO 8601 text, epoch milliseconds or a Date. A text without a time is that day in the device's time zone. */
-export type DateInput = string | number | Date;
+type DateInput = string | number | Date;
 
 const convertToDate = (date: DateInput): Date => (typeof date === "string" ? parseISO(date) : new Date(date));
 const getDateLocale = () => loadResources(getLanguage()).dateLocale;

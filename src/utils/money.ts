@@ -1,4 +1,4 @@
-import { isolateText } from "@/locales/bidi";
+import { isolateText } from "@/locales/formatting";
 import { getLanguage } from "@/locales/i18n";
 
 import { formatCompactNumber, formatDecimal, formatSigned, MISSING_VALUE } from "./numbers";
@@ -43,3 +43,10 @@ export function formatBudgetInput(amountMinor: number, unit: CurrencyUnit): stri
   const fractionDigits = amountMinor % unit.currencyOffset === 0 ? 0 : getFractionDigits(unit);
   return formatDecimal(amountMinor / unit.currencyOffset, fractionDigits, { useGrouping: false });
 }
+
+/** Whole units, because a projection is not precise enough for decimals. */
+export const formatMonthlyAmount = (amount: number, unit: CurrencyUnit): string => formatMoney(amount, unit, 0);
+
+/** At least one unit, so that an overrun is never shown as zero. */
+export const formatOverrun = (projectedSpend: number, budget: number, unit: CurrencyUnit): string =>
+  formatMonthlyAmount(Math.max(projectedSpend - budget, 1), unit);

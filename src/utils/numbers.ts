@@ -1,7 +1,6 @@
-import { isolateText, markDirection } from "@/locales/bidi";
+import { getNumberFormat, isolateText, markDirection } from "@/locales/formatting";
 import { getLanguage } from "@/locales/i18n";
 import { LANGUAGES } from "@/locales/languages";
-import { getNumberFormat } from "@/locales/numberFormat";
 
 /** Shown for a value that does not exist, such as a ratio with a zero denominator. */
 export const MISSING_VALUE = "–";
@@ -62,4 +61,16 @@ export function formatSignedPercent(ratio: number, maximumFractionDigits = 1): s
 /** Returns the relative change, 0.25 for +25%, or null when before is zero. */
 export function computeChangeRatio(before: number, after: number): number | null {
   return before === 0 ? null : (after - before) / before;
+}
+
+/** The code point of zero in the Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width digits. */
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10];
+
+/** Replaces the decimal digits of other scripts with ASCII digits. */
+export function normalizeDigits(text: string): string {
+  return Array.from(text, (character) => {
+    const codePoint = character.charCodeAt(0);
+    const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9);
+    return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
+  }).join("");
 }

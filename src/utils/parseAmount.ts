@@ -1,10 +1,9 @@
 import { getSymbolCurrencies } from "./currencySymbols";
 import { type CurrencyUnit, formatMoney, getFractionDigits } from "./money";
-import { normalizeDigits } from "./normalizeDigits";
-import { formatNumber } from "./numbers";
+import { formatNumber, normalizeDigits } from "./numbers";
 
 export type AmountError = "empty" | "invalid" | "other_currency" | "ambiguous" | "too_precise" | "too_large";
-export type ParsedAmount = { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: AmountError };
+type ParsedAmount = { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: AmountError };
 
 const MAX_TEXT_LENGTH = 64;
 const MAX_DIGIT_COUNT = 15;

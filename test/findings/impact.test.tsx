@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import type { ImpactCheck } from "@/services/impact";
+import type { ImpactCheck } from "@/services/metrics";
 
 import { fakeServer } from "../fakeServer/fakeServer";
 import { addImpact, buildPendingCheck } from "../fakeServer/resources/impact";

@@ -1,10 +1,10 @@
 import { i18n } from "@/locales/i18n";
 import { LANGUAGE_CODES } from "@/locales/languages";
 import { formatCountdown, formatDate, formatTimeAgo } from "@/utils/dates";
-import { formatList } from "@/utils/lists";
 import { formatBudget, formatCompactMoney, formatSignedBudget } from "@/utils/money";
 import { formatCompactNumber, formatPercent } from "@/utils/numbers";
 import { parseAmount } from "@/utils/parseAmount";
+import { formatList } from "@/utils/text";
 
 const EUR = { currency: "EUR", currencyOffset: 100 };
 

@@ -1,4 +1,4 @@
-import { matchLanguage } from "@/locales/matchLanguage";
+import { matchLanguage } from "@/locales/languages";
 
 test.each([
   [["en-GB"], "en"],

@@ -4,8 +4,7 @@ import { readdirSync } from "node:fs";
 import { resolve } from "node:path";
 import type { ComponentType, PropsWithChildren } from "react";
 
-import type { DeviceServices } from "@/device/DeviceServices";
-import { DeviceServicesContext } from "@/device/DeviceServicesContext";
+import { type DeviceServices, DeviceServicesContext } from "@/device/DeviceServices";
 import { queryClient } from "@/services/queryClient";
 import { SESSION_STORAGE_KEY } from "@/services/sessionPersistence";
 import type { SessionUser } from "@/stores/sessionStore";

@@ -6,7 +6,7 @@ const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const SAMPLE_COUNTS = Array.from({ length: 200 }, (_, count) => count);
 
 /** Returns each text by its dotted key. */
-export function flattenCatalog(catalog: Catalog, prefix = ""): Map<string, string> {
+function flattenCatalog(catalog: Catalog, prefix = ""): Map<string, string> {
   return new Map(
     Object.entries(catalog).flatMap(([name, value]): [string, string][] =>
       typeof value === "string" ? [[prefix + name, value]] : [...flattenCatalog(value, `${prefix}${name}.`)],

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { PageHeader } from "@/components/ui/PageHeader";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { useProfileQuery } from "@/hooks/useProfile";

@@ -1,17 +1,40 @@
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CheckAgainButton } from "@/components/scope/CheckAgainButton";
+import { Button } from "@/components/ui/Button";
 import { IntroductionCardSkeleton } from "@/components/ui/IntroductionCard";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { useDeletionCheckQuery } from "@/hooks/useProfile";
+import { useIsOffline } from "@/stores/connectivityStore";
 import type { Schemas } from "@/types/schemas";
 
 import { DeletionEffects } from "./DeletionEffects";
-import { DeleteAccountButton } from "./DeleteAccountButton";
+import { DeletionSheet } from "./DeletionSheet";
 import { SoleOwnerSteps } from "./SoleOwnerSteps";
+
+function DeleteAccountButton() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        label={t("account.deletion.title")}
+        icon={Trash2}
+        variant="danger"
+        size="large"
+        isDisabled={isOffline}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
 
 const canDelete = (check: Schemas["AccountDeletionCheck"]) => check.solelyOwnedOrganizations.length === 0;
 

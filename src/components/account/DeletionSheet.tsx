@@ -3,16 +3,15 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { buildPasswordSchema } from "@/components/auth/formSchemas";
+import { buildPasswordSchema } from "@/components/auth/formFields";
 import { AppText } from "@/components/ui/AppText";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useDeleteAccountMutation } from "@/hooks/useProfile";
 import { getErrorMessage } from "@/services/apiError";
 
-import { isPasswordRejected } from "./isPasswordRejected";
-import { SheetSubmitFooter } from "./SheetSubmitFooter";
+import { isPasswordRejected, SheetSubmitFooter } from "./SheetSubmitFooter";
 
 export function DeletionSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -9,14 +9,13 @@ import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
-import { Row } from "@/components/ui/Row";
-import { showToast } from "@/components/ui/showToast";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
-import { useAcceptInvitationMutation, useDeclineInvitationMutation } from "@/hooks/useInvitations";
+import { showToast } from "@/components/ui/toast";
+import { useAcceptInvitationMutation, useDeclineInvitationMutation } from "@/hooks/useOrganizations";
 import { getErrorMessage } from "@/services/apiError";
-import type { Invitation } from "@/services/invitations";
+import type { Invitation } from "@/services/organizations";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { formatDate } from "@/utils/dates";
 

@@ -3,10 +3,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { buildNameSchema } from "@/components/auth/formSchemas";
+import { buildNameSchema } from "@/components/auth/formFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useRenameMutation } from "@/hooks/useProfile";
 
 import { SheetSubmitFooter } from "./SheetSubmitFooter";

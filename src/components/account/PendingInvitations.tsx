@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
-import { useInvitationsQuery } from "@/hooks/useInvitations";
+import { useInvitationsQuery } from "@/hooks/useOrganizations";
 import { useIsOffline } from "@/stores/connectivityStore";
 
 import { InvitationCard } from "./InvitationCard";

@@ -1,9 +1,9 @@
 import { Button, type ButtonVariant } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { getErrorMessage, translateErrorCode } from "@/services/apiError";
+import { getErrorMessage, hasErrorCode, translateErrorCode } from "@/services/apiError";
 import { useIsOffline } from "@/stores/connectivityStore";
 
-import { isPasswordRejected } from "./isPasswordRejected";
+export const isPasswordRejected = (error: unknown): boolean => hasErrorCode(error, "password_incorrect");
 
 type SheetSubmitFooterProps = {
   label: string;

@@ -8,7 +8,7 @@ import { IntroductionCard } from "@/components/ui/IntroductionCard";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
-import { useConsoleUrl } from "@/hooks/useServerInfo";
+import { useConsoleUrl } from "@/hooks/useOrganizations";
 import type { Schemas } from "@/types/schemas";
 
 export function SoleOwnerSteps({ organizations }: { organizations: Schemas["OrganizationReference"][] }) {

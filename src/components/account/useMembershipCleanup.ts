@@ -1,7 +1,7 @@
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useLiveEvent } from "@/hooks/useLiveUpdates";
 import { NOTIFICATIONS_KEY } from "@/hooks/useNotifications";
 import { useOrganizationsQuery } from "@/hooks/useOrganizations";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { Divider } from "@/components/ui/Divider";
+import { Divider } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
 import type { AdAccount } from "@/services/accounts";
 import { formatTime, formatTimeAgo } from "@/utils/dates";

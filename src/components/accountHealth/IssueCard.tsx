@@ -3,13 +3,12 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Column } from "@/components/ui/Column";
+import { Column, Row } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { NumberedSteps } from "@/components/ui/NumberedSteps";
-import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { spacing } from "@/constants/theme";
-import { formatList } from "@/utils/lists";
+import { formatList } from "@/utils/text";
 
 import { AccountRows } from "./AccountRows";
 import type { IssueGroup } from "./groupAccounts";

@@ -7,7 +7,7 @@ type Delay = "rate_limited" | "sync_overdue" | "first_sync";
 export type IssueCode = NonNullable<AdAccount["unreadableReason"]> | Restriction | Delay;
 
 const SEVERITIES = ["unreadable", "restricted", "delayed"] as const;
-export type Severity = (typeof SEVERITIES)[number];
+type Severity = (typeof SEVERITIES)[number];
 
 type Issue = { code: IssueCode; severity: Severity; fixer: AdAccount["fixerHint"] };
 export type IssueGroup = Issue & { accounts: AdAccount[] };

@@ -1,13 +1,33 @@
-import type { ErrorBoundaryProps } from "expo-router";
+import { type ErrorBoundaryProps, router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useEffect } from "react";
+import Unlink from "lucide-react-native/icons/unlink";
+import { type ComponentProps, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen, ScreenBannerContext } from "@/components/ui/Screen";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { queryClient } from "@/services/queryClient";
 
-import { MessageScreen } from "./MessageScreen";
-import { navigateToStart } from "./navigateToStart";
+/** Empties the stack and opens the first screen for the current session. */
+function navigateToStart(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace("/");
+}
+
+/** A screen with one centred message. It omits the banners, which need providers that may have failed. */
+function MessageScreen(props: ComponentProps<typeof EmptyState>) {
+  return (
+    <ScreenBannerContext value={null}>
+      <Screen>
+        <View style={styles.content}>
+          <EmptyState {...props} />
+        </View>
+      </Screen>
+    </ScreenBannerContext>
+  );
+}
 
 /** Replaces the app when the root layout or one of its providers throws. */
 export function RootErrorScreen({ error, retry }: ErrorBoundaryProps) {
@@ -40,3 +60,17 @@ export function ScreenErrorScreen({ error, retry }: ErrorBoundaryProps) {
   }
   return <RootErrorScreen error={error} retry={leaveScreen} />;
 }
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <MessageScreen
+      icon={Unlink}
+      title={t("navigation.notFound.title")}
+      message={t("navigation.notFound.message")}
+      action={{ label: t("navigation.goHome"), onPress: navigateToStart }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, justifyContent: "center" } });

@@ -1,17 +1,43 @@
 import { Stack } from "expo-router";
+import { useEffect } from "react";
 
 import { useMembershipCleanup } from "@/components/account/useMembershipCleanup";
-import { NotificationHost } from "@/components/notifications/NotificationHost";
+import { PermissionPrompt } from "@/components/notifications/PermissionPrompt";
+import { useNotificationNavigation } from "@/components/notifications/useNotificationNavigation";
+import { useSystemNotifications } from "@/components/notifications/useSystemNotifications";
 import { StopBanner } from "@/components/settings/StopBanner";
-import { ScreenBannerContext } from "@/components/ui/ScreenBannerContext";
-import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
+import { ScreenBannerContext } from "@/components/ui/Screen";
+import { showToast } from "@/components/ui/toast";
+import { useIsMotionReduced } from "@/hooks/useAccessibility";
 import { useProfileLanguageSync } from "@/hooks/useLanguage";
+import { useLiveUpdates } from "@/hooks/useLiveUpdates";
+import { i18n } from "@/locales/i18n";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { ScreenErrorScreen } from "./ErrorScreens";
-import { OfflineBanner } from "./OfflineBanner";
-import { useOfflineAnnouncement } from "./useOfflineAnnouncement";
-import { useSignedOutToast } from "./useSignedOutToast";
+import { OfflineBanner, useOfflineAnnouncement } from "./OfflineBanner";
+
+/** Explains why sign-in opened after the server rejected the session's token. */
+function useSignedOutToast(): void {
+  const isTokenRejected = useSessionStore((state) => state.isTokenRejected);
+  useEffect(() => {
+    if (!isTokenRejected) return;
+    showToast({
+      tone: "info",
+      title: i18n.t("navigation.signedOut.title"),
+      message: i18n.t("navigation.signedOut.message"),
+    });
+  }, [isTokenRejected]);
+}
+
+/** Runs live updates and notifications beside the navigator, for as long as the app is open. */
+function NotificationHost() {
+  const hasOrganization = useSessionStore((state) => state.orgId !== null);
+  useLiveUpdates();
+  useSystemNotifications();
+  useNotificationNavigation();
+  return hasOrganization && <PermissionPrompt />;
+}
 
 const SCREEN_BANNERS = (
   <>

@@ -8,9 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useAssistantStatusQuery } from "@/hooks/useAssistant";
 import { useOrgId } from "@/stores/sessionStore";
 
-import { AssistantHeader } from "./AssistantHeader";
-import { ChatScreen } from "./ChatScreen";
-import { ChatSkeleton } from "./ChatSkeleton";
+import { AssistantHeader, ChatScreen, ChatSkeleton } from "./ChatScreen";
 
 export function AssistantScreen() {
   const { t } = useTranslation();

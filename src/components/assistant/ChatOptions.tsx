@@ -9,7 +9,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useClearChatMutation, useRevokeConsentMutation } from "@/hooks/useAssistant";
 import { getErrorMessage } from "@/services/apiError";
 import { useIsOffline } from "@/stores/connectivityStore";

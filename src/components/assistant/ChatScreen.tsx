@@ -1,22 +1,55 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
+import { IconButton } from "@/components/ui/IconButton";
+import { Column } from "@/components/ui/layout";
+import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
-import { showToast } from "@/components/ui/showToast";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
+import { showToast } from "@/components/ui/toast";
 import { useReplyActionMutation } from "@/hooks/useAssistant";
+import { useCurrentOrganization } from "@/hooks/useOrganizations";
 import { getErrorMessage } from "@/services/apiError";
 import type { ReplyAction } from "@/services/assistant";
 import { useIsOffline } from "@/stores/connectivityStore";
 
-import { AssistantHeader } from "./AssistantHeader";
 import { ChatOptions } from "./ChatOptions";
-import { ChatSkeleton } from "./ChatSkeleton";
 import { ChatStart } from "./ChatStart";
 import { ChatThread } from "./ChatThread";
 import { Composer } from "./Composer";
 import { ConsentDialog } from "./ConsentDialog";
 import { useLiveMessages } from "./useLiveMessages";
 import { useQuestionForm } from "./useQuestionForm";
+
+export function AssistantHeader({ onOpenOptions }: { onOpenOptions?: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <PageHeader
+      eyebrow={useCurrentOrganization()?.name}
+      title={t("assistant.title")}
+      trailing={
+        onOpenOptions && <IconButton icon={Ellipsis} label={t("assistant.options.title")} onPress={onOpenOptions} />
+      }
+    />
+  );
+}
+
+export function ChatSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Column align="flex-end">
+        <Skeleton width="60%" height={46} radius="field" />
+      </Column>
+      <Skeleton width="80%" height={112} radius="field" />
+      <Column align="flex-end">
+        <Skeleton width="45%" height={46} radius="field" />
+      </Column>
+      <Skeleton width="70%" height={68} radius="field" />
+    </SkeletonGroup>
+  );
+}
 
 export function ChatScreen({ providerName, hasConsent }: { providerName: string; hasConsent: boolean }) {
   const isOffline = useIsOffline();

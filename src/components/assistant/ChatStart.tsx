@@ -8,13 +8,12 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { DIAGONAL_GRADIENT, radii, shadows, spacing } from "@/constants/theme";
-import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
+import { useIsNarrowDisplay } from "@/hooks/useDisplay";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
 const SUGGESTIONS = [

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { spacing } from "@/constants/theme";
 import type { useMessagesQuery } from "@/hooks/useAssistant";
 import type { ChatMessage } from "@/services/assistant";

@@ -11,11 +11,11 @@ import { BareTextInput } from "@/components/ui/BareTextInput";
 import { FieldMessage } from "@/components/ui/FieldMessage";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { Touchable } from "@/components/ui/Touchable";
 import { radii, spacing } from "@/constants/theme";
-import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
+import { useIsNarrowDisplay } from "@/hooks/useDisplay";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { useIsOffline } from "@/stores/connectivityStore";
 

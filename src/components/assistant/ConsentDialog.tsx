@@ -4,10 +4,9 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
+import { Column, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
-import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useGrantConsentMutation } from "@/hooks/useAssistant";
 import { getErrorMessage } from "@/services/apiError";

@@ -8,9 +8,9 @@ import { describeProposeError } from "@/components/proposals/describeProposeErro
 import { isLargeIncrease, LargeIncreaseDialog } from "@/components/proposals/LargeIncreaseDialog";
 import { ProposeSheet } from "@/components/proposals/ProposeSheet";
 import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
-import { Row } from "@/components/ui/Row";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { useInvalidateAssistant, type useSendDraftMutation } from "@/hooks/useAssistant";
 import { getErrorMessage } from "@/services/apiError";
 import { type Draft, sendEditedDraft } from "@/services/assistant";

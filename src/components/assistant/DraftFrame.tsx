@@ -4,8 +4,7 @@ import { ChangeSummary } from "@/components/proposals/ChangeSummary";
 import { describeChange } from "@/components/proposals/describeChange";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import type { Draft } from "@/services/assistant";
 import type { CampaignPlan } from "@/services/plans";
 

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import { PlanFormScreen } from "@/components/plans/PlanFormScreen";
-import { navigateBack } from "@/components/ui/BackButton";
-import { FormSkeleton } from "@/components/ui/FormSkeleton";
-import { PageHeader } from "@/components/ui/PageHeader";
+import { navigateBack, PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
-import { showToast } from "@/components/ui/showToast";
+import { FormSkeleton } from "@/components/ui/skeletons";
+import { showToast } from "@/components/ui/toast";
 import { useDraftQuery, useInvalidateAssistant } from "@/hooks/useAssistant";
 import { useCreateProposalMutation } from "@/hooks/useProposals";
 import { sendEditedDraft } from "@/services/assistant";

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { radii } from "@/constants/theme";
 import { useCountryNames } from "@/hooks/usePlans";

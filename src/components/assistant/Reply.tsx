@@ -5,19 +5,45 @@ import { View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
+import { Column, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
-import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { radii, spacing } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAccessibility";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { type ChatMessage, isUnfinished } from "@/services/assistant";
 import { useIsOffline } from "@/stores/connectivityStore";
 
 import { DraftCard } from "./DraftCard";
-import { ACTIVITY_KEYS, FAILURE_KEYS, NOTICE_KEYS } from "./replyLabels";
 import { ReplyMarkdown } from "./ReplyMarkdown";
+
+const ACTIVITY_KEYS = {
+  thinking: "assistant.activity.thinking",
+  accounts: "assistant.activity.accounts",
+  performance: "assistant.activity.performance",
+  campaigns: "assistant.activity.campaigns",
+  findings: "assistant.activity.findings",
+  proposals: "assistant.activity.proposals",
+  impact: "assistant.activity.impact",
+  draft: "assistant.activity.draft",
+} as const;
+
+const FAILURE_KEYS = {
+  provider_busy: "assistant.failure.providerBusy",
+  provider_unavailable: "assistant.failure.providerUnavailable",
+  provider_refused: "assistant.failure.providerRefused",
+  timed_out: "assistant.failure.timedOut",
+  too_long: "assistant.failure.tooLong",
+  step_limit: "assistant.failure.stepLimit",
+  empty: "assistant.failure.empty",
+  interrupted: "assistant.failure.interrupted",
+} as const;
+
+const NOTICE_KEYS = {
+  action_unavailable: "assistant.notice.actionUnavailable",
+  lookup_refused: "assistant.notice.lookupRefused",
+  draft_refused: "assistant.notice.draftRefused",
+} as const;
 
 type ReplyProps = {
   reply: ChatMessage;

@@ -7,7 +7,7 @@ import Markdown, { type RenderRules } from "react-native-markdown-display";
 
 import { AppText } from "@/components/ui/AppText";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 
 import { useMarkdownStyles } from "./useMarkdownStyles";
 

@@ -4,13 +4,12 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { useTranslation } from "react-i18next";
 
 import { CommandFailureNotice } from "@/components/proposals/CommandFailureNotice";
-import { ProposalStateBadge } from "@/components/proposals/ProposalStateBadge";
+import { ProposalStateBadge } from "@/components/proposals/proposalBadges";
 import { useProposalCommands } from "@/components/proposals/useProposalCommands";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { SkeletonGroup } from "@/components/ui/SkeletonGroup";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { useProposalQuery } from "@/hooks/useProposals";
 import { isTransportError } from "@/services/apiError";
 import type { ProposalDetail } from "@/services/proposals";

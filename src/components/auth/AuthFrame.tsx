@@ -5,13 +5,13 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import type { IconComponent } from "@/components/ui/Icon";
+import { Column } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { radii, spacing } from "@/constants/theme";
+import { useIsMotionReduced } from "@/hooks/useAccessibility";
+import { useIsKeyboardVisible } from "@/hooks/useDisplay";
 import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
-import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
-import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 import { AuthHeader, FORM_OVERLAP } from "./AuthHeader";

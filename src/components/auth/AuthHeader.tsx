@@ -1,19 +1,49 @@
 import { LinearGradient } from "expo-linear-gradient";
+import Languages from "lucide-react-native/icons/languages";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Path } from "react-native-svg";
 
+import { LanguageSheet } from "@/components/settings/LanguageSheet";
 import { AppText } from "@/components/ui/AppText";
-import { BackButton } from "@/components/ui/BackButton";
-import { BrandMark } from "@/components/ui/BrandMark";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/layout";
+import { BackButton } from "@/components/ui/PageHeader";
 import { RadialHighlight } from "@/components/ui/RadialHighlight";
-import { Row } from "@/components/ui/Row";
 import { DIAGONAL_GRADIENT, spacing } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
-import { LanguageButton } from "./LanguageButton";
-
 export const FORM_OVERLAP = 30;
+
+/** The mark of assets/source/mark.svg. */
+function BrandMark({ size, color }: { size: number; color: string }) {
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="12 12 77 77" fill="none" stroke={color} strokeLinecap="round">
+        <Path d="M47 26C34 19 18 28 18 45C18 64 37 68 48 49L58 62L83 25" strokeWidth={9} strokeLinejoin="round" />
+        <Path d="M20 78H80" strokeWidth={6} opacity={0.55} />
+      </Svg>
+    </View>
+  );
+}
+
+function LanguageButton() {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={Languages}
+        label={t("settings.language.title")}
+        variant="onGradient"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <LanguageSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
 
 export function AuthHeader({ isCompact, onBack }: { isCompact: boolean; onBack?: () => void }) {
   const { t } = useTranslation();

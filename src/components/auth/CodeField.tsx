@@ -4,15 +4,15 @@ import { StyleSheet, type TextInput, View } from "react-native";
 import MaskInput from "react-native-mask-input";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import { FieldMessage } from "@/components/ui/FieldMessage";
+import { Column } from "@/components/ui/layout";
 import { radii, spacing } from "@/constants/theme";
 import { typography } from "@/constants/typography";
-import { useIsRtl } from "@/hooks/useIsRtl";
+import { useIsRtl } from "@/hooks/useDisplay";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { normalizeDigits } from "@/utils/normalizeDigits";
+import { normalizeDigits } from "@/utils/numbers";
 
-import { CODE_LENGTH } from "./formSchemas";
+import { CODE_LENGTH } from "./formFields";
 
 const DIGIT_IN_ANY_SCRIPT = /\p{Nd}/u;
 const CODE_MASK = Array.from({ length: CODE_LENGTH }, () => DIGIT_IN_ANY_SCRIPT);

@@ -3,11 +3,29 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
-import { showToast } from "@/components/ui/showToast";
+import { Column } from "@/components/ui/layout";
+import { showToast } from "@/components/ui/toast";
+import { useSecondsUntil } from "@/hooks/useTimers";
 import { getErrorMessage } from "@/services/apiError";
+import { formatNumber } from "@/utils/numbers";
 
-import { ResendCodeButton } from "./ResendCodeButton";
+interface ResendCodeButtonProps {
+  /** Epoch milliseconds. */
+  availableAt: number;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+function CountdownButton({ availableAt, ...buttonProps }: ResendCodeButtonProps) {
+  const { t } = useTranslation();
+  const seconds = useSecondsUntil(availableAt);
+  const label = seconds > 0 ? t("auth.verify.resendIn", { seconds: formatNumber(seconds) }) : t("auth.verify.resend");
+  return <Button {...buttonProps} label={label} variant="text" isDisabled={seconds > 0} />;
+}
+
+function ResendCodeButton(props: ResendCodeButtonProps) {
+  return <CountdownButton key={props.availableAt} {...props} />;
+}
 
 type CodeFormActionsProps<TResult> = {
   submitLabel: string;

@@ -2,10 +2,10 @@ import type { ComponentProps } from "react";
 import { type FieldValues, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Column } from "@/components/ui/Column";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { Column } from "@/components/ui/layout";
 
-import { MIN_PASSWORD_LENGTH } from "./formSchemas";
+import { MIN_PASSWORD_LENGTH } from "./formFields";
 import { PasswordStrengthMeter } from "./PasswordStrengthMeter";
 
 /** The last field of a form that sets a password, with the length rule and a strength meter. */

@@ -5,16 +5,15 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { Notice } from "@/components/ui/Notice";
-import { showToast } from "@/components/ui/showToast";
-import { useAndroidBack } from "@/hooks/useAndroidBack";
-import { type ResetAttempt, useConfirmResetMutation, useResendResetCodeMutation } from "@/hooks/usePasswordReset";
+import { showToast } from "@/components/ui/toast";
+import { type ResetAttempt, useConfirmResetMutation, useResendResetCodeMutation } from "@/hooks/useAuth";
+import { useAndroidBack } from "@/hooks/useGestures";
 import { getErrorMessage } from "@/services/apiError";
 
 import { AuthFrame } from "./AuthFrame";
 import { CodeField } from "./CodeField";
 import { CodeFormActions } from "./CodeFormActions";
-import { buildCodeSchema, buildNewPasswordSchema, CODE_LENGTH } from "./formSchemas";
-import { isCodeRejected } from "./isCodeRejected";
+import { buildCodeSchema, buildNewPasswordSchema, CODE_LENGTH, isCodeRejected } from "./formFields";
 import { NewPasswordField } from "./NewPasswordField";
 
 type ResetCodeStepProps = { attempt: ResetAttempt; onCodeSent: (attempt: ResetAttempt) => void; onBack: () => void };

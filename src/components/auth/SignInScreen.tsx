@@ -8,8 +8,8 @@ import { z } from "zod/v3";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { spacing } from "@/constants/theme";
 import { useSignInMutation } from "@/hooks/useAuth";
@@ -17,8 +17,7 @@ import { getErrorMessage, hasErrorCode } from "@/services/apiError";
 import { setSignUpAttempt } from "@/stores/signUpStore";
 
 import { AuthFrame } from "./AuthFrame";
-import { EMAIL_FIELD_PROPS } from "./emailFieldProps";
-import { buildEmailSchema, buildPasswordSchema } from "./formSchemas";
+import { buildEmailSchema, buildPasswordSchema, EMAIL_FIELD_PROPS } from "./formFields";
 
 const pendingSignUpSchema = z.object({ signUpId: z.string(), email: z.string(), resendInSeconds: z.number() });
 

@@ -6,17 +6,16 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
+import { navigateBack } from "@/components/ui/PageHeader";
 import { useSignUpMutation } from "@/hooks/useAuth";
 import { getErrorMessage, hasErrorCode } from "@/services/apiError";
 
 import { AuthFrame } from "./AuthFrame";
-import { EMAIL_FIELD_PROPS } from "./emailFieldProps";
-import { buildEmailSchema, buildNameSchema, buildNewPasswordSchema } from "./formSchemas";
+import { buildEmailSchema, buildNameSchema, buildNewPasswordSchema, EMAIL_FIELD_PROPS } from "./formFields";
 import { NewPasswordField } from "./NewPasswordField";
 
 const isEmailError = (error: Error): boolean => hasErrorCode(error, "email_already_used", "email_undeliverable");

@@ -4,7 +4,7 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { navigateBack } from "@/components/ui/BackButton";
+import { navigateBack } from "@/components/ui/PageHeader";
 import { useResendCodeMutation, useVerifyCodeMutation } from "@/hooks/useAuth";
 import { getErrorMessage } from "@/services/apiError";
 import type { SignUpAttempt } from "@/stores/signUpStore";
@@ -12,8 +12,7 @@ import type { SignUpAttempt } from "@/stores/signUpStore";
 import { AuthFrame } from "./AuthFrame";
 import { CodeField } from "./CodeField";
 import { CodeFormActions } from "./CodeFormActions";
-import { buildCodeSchema, CODE_LENGTH } from "./formSchemas";
-import { isCodeRejected } from "./isCodeRejected";
+import { buildCodeSchema, CODE_LENGTH, isCodeRejected } from "./formFields";
 
 export function VerifyCodeScreen({ attempt }: { attempt: SignUpAttempt }) {
   const { t } = useTranslation();

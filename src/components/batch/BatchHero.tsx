@@ -5,11 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
+import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAccessibility";
 import { i18n } from "@/locales/i18n";
 import type { Batch } from "@/services/batches";
 

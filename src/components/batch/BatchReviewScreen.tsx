@@ -6,19 +6,18 @@ import Send from "lucide-react-native/icons/send";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ProposalProjection } from "@/components/oversight/ProposalProjection";
+import { ProposalProjection } from "@/components/oversight/ProjectionSection";
 import { CommandFailureNotice } from "@/components/proposals/CommandFailureNotice";
-import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";
-import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
-import { PageHeader } from "@/components/ui/PageHeader";
+import { navigateBack, PageHeader } from "@/components/ui/PageHeader";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { Screen } from "@/components/ui/Screen";
+import { DetailSkeleton } from "@/components/ui/skeletons";
 import { useDeviceCheck } from "@/components/ui/useDeviceCheck";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { type BatchCommand, useBatchSummaryQuery, useStartBatchMutation } from "@/hooks/useBatches";
 import { isTransportError } from "@/services/apiError";
 import type { BatchAction } from "@/services/batches";
@@ -42,6 +41,10 @@ const ACTION_APPEARANCES = {
     promptKey: "batch.review.applyPrompt",
   },
 } as const;
+
+export function buildReviewLink(action: BatchAction, proposalIds: string[]) {
+  return { pathname: "/batches/new", params: { action, ids: proposalIds.join(",") } } as const;
+}
 
 export function BatchReviewScreen({ action, initialIds }: { action: BatchAction; initialIds: string[] }) {
   const { t } = useTranslation();

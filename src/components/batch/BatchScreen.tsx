@@ -4,18 +4,18 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
-import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { Screen } from "@/components/ui/Screen";
+import { DetailSkeleton } from "@/components/ui/skeletons";
 import { useBatchQuery } from "@/hooks/useBatches";
 import { markBatchSeen } from "@/stores/batchStore";
 import { formatDateTime } from "@/utils/dates";
 
 import { BatchHero } from "./BatchHero";
 import { BatchItems, hasProblem } from "./BatchItems";
-import { buildReviewLink } from "./buildReviewLink";
+import { buildReviewLink } from "./BatchReviewScreen";
 
 export function BatchScreen({ batchId }: { batchId: string }) {
   const { t } = useTranslation();

@@ -2,13 +2,11 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { Divider } from "@/components/ui/Divider";
 import { HeroCard } from "@/components/ui/HeroCard";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Divider, Row } from "@/components/ui/layout";
 import type { BatchSummary } from "@/services/batches";
 import { formatBudget, formatSignedBudget } from "@/utils/money";
+import { joinLabels } from "@/utils/text";
 
 type BudgetChange = BatchSummary["budgetChanges"][number];
 

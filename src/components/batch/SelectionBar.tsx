@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -5,11 +7,15 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
-import { useAndroidBack } from "@/hooks/useAndroidBack";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { Row } from "@/components/ui/layout";
+import { spacing } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAccessibility";
+import { useAndroidBack } from "@/hooks/useGestures";
+import type { BatchAction } from "@/services/batches";
 import { endSelection, setSelectedIds } from "@/stores/batchStore";
+import { useIsOffline } from "@/stores/connectivityStore";
 
+import { buildReviewLink } from "./BatchReviewScreen";
 import type { BatchSelectionState } from "./useBatchSelection";
 
 /** Replaces the filter row in selection mode. */
@@ -36,4 +42,24 @@ export function SelectionBar({ selection }: { selection: BatchSelectionState }) 
   );
 }
 
-const styles = StyleSheet.create({ count: { flexGrow: 1 } });
+export function ReviewSelectionButton({ action, proposalIds }: { action: BatchAction; proposalIds: string[] }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const count = proposalIds.length;
+  return (
+    <Button
+      size="large"
+      icon={ListChecks}
+      label={count > 0 ? t("batch.selection.review", { count }) : t("batch.selection.hint")}
+      isDisabled={count === 0 || isOffline}
+      onPress={() => router.navigate(buildReviewLink(action, proposalIds))}
+      style={styles.button}
+    />
+  );
+}
+
+// The raised Assistant tab extends into the footer.
+const styles = StyleSheet.create({
+  count: { flexGrow: 1 },
+  button: { marginBottom: spacing.sm },
+});

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/ui/showToast";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { showToast } from "@/components/ui/toast";
+import { useDeviceServices } from "@/device/DeviceServices";
 import type { ProposalsQuery } from "@/hooks/useProposals";
 import { getErrorMessage } from "@/services/apiError";
 import { type BatchAction, MAX_BATCH_SIZE } from "@/services/batches";

@@ -2,13 +2,13 @@ import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/components/scope/filterAccounts";
 import { Chip } from "@/components/ui/Chip";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { SearchField } from "@/components/ui/SearchField";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
 import type { AdAccount } from "@/services/accounts";
+import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
 
 type AccountFilterChipProps = {
   accounts: AdAccount[];

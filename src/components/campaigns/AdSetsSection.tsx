@@ -2,18 +2,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
-import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { spacing } from "@/constants/theme";
 import type { CampaignDetail } from "@/services/campaigns";
 import type { ChangeType } from "@/services/proposals";
 
+import { StatusBadge } from "./adObjectStatus";
+import { describeBudget, READ_ONLY_REASON_KEYS } from "./budgetLabels";
 import { ChangeButtons } from "./ChangeButtons";
-import { describeBudget } from "./describeBudget";
-import { READ_ONLY_REASON_KEYS } from "./readOnlyReasons";
-import { StatusBadge } from "./StatusBadge";
 
 type AdSetsSectionProps = { campaign: CampaignDetail; onPropose: (type: ChangeType, adSetId: string) => void };
 

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { formatMetric } from "@/components/metrics/metricDefinitions";
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import type { CampaignDetail } from "@/services/campaigns";
 import type { CampaignReport } from "@/services/metrics";
 
-import { StatusBadge } from "./StatusBadge";
+import { StatusBadge } from "./adObjectStatus";
 
 const COLLAPSED_AD_COUNT = 6;
 

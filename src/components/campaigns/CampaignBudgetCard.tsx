@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import type { CampaignDetail } from "@/services/campaigns";
 import { MISSING_VALUE } from "@/utils/numbers";
 
-import { describeBudget } from "./describeBudget";
-import { StatusBadge } from "./StatusBadge";
+import { StatusBadge } from "./adObjectStatus";
+import { describeBudget } from "./budgetLabels";
 
 export function CampaignBudgetCard({ campaign }: { campaign: CampaignDetail }) {
   const { t } = useTranslation();

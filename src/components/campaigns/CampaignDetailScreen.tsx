@@ -5,16 +5,15 @@ import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CampaignImpactSection } from "@/components/impact/CampaignImpactSection";
 import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
 import { PeriodControl } from "@/components/metrics/PeriodControl";
-import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
-import { SpendHero } from "@/components/metrics/SpendHero";
+import { SpendHero, SpendHeroSkeleton } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
 import { ExternalChangesSection } from "@/components/oversight/ExternalChangesSection";
 import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
-import { DetailSkeleton } from "@/components/ui/DetailSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { Screen } from "@/components/ui/Screen";
+import { DetailSkeleton } from "@/components/ui/skeletons";
 import { useCampaignQuery } from "@/hooks/useCampaigns";
 import { useCampaignReportQuery, useSyncMutation } from "@/hooks/useMetrics";
 import { hasErrorCode } from "@/services/apiError";
@@ -69,7 +68,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
         {report ? (
           <SpendHero report={report} unit={campaign.account} />
         ) : (
-          <QueryFallback query={reportQuery} skeleton={<ReportSkeleton part="hero" />} />
+          <QueryFallback query={reportQuery} skeleton={<SpendHeroSkeleton />} />
         )}
         <CampaignBudgetCard campaign={campaign} />
         <CampaignNotices campaign={campaign} />

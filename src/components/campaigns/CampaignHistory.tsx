@@ -3,25 +3,24 @@ import { useTranslation } from "react-i18next";
 
 import { ExternalChangeHistoryRow } from "@/components/oversight/ExternalChangeHistoryRow";
 import { describeChange } from "@/components/proposals/describeChange";
-import { ProposalStateBadge } from "@/components/proposals/ProposalStateBadge";
+import { ProposalStateBadge } from "@/components/proposals/proposalBadges";
 import { STATE_APPEARANCES } from "@/components/proposals/proposalStates";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { ValueChange } from "@/components/ui/ValueChange";
 import { useCampaignHistoryQuery } from "@/hooks/useCampaigns";
 import { useExternalChangesQuery } from "@/hooks/useOversight";
 import type { ExternalChange } from "@/services/oversight";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
-import { getUserName } from "@/utils/userName";
+import { getUserName, joinLabels } from "@/utils/text";
 
 function HistoryRow({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();

@@ -5,20 +5,20 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListCardItem } from "@/components/ui/ListCardItem";
+import { ListCardItem } from "@/components/ui/ListCard";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { spacing } from "@/constants/theme";
 import { useCampaignsQuery } from "@/hooks/useCampaigns";
+import { usePullToRefresh } from "@/hooks/useGestures";
 import { useSyncMutation } from "@/hooks/useMetrics";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { Campaign, CampaignListQuery } from "@/services/campaigns";
 
-import type { RowMetric } from "./campaignListOptions";
 import { CampaignListSkeleton } from "./CampaignListSkeleton";
 import { CampaignRow } from "./CampaignRow";
+import type { RowMetric } from "./useCampaignListOptions";
 
 type CampaignListProps = { listQuery: CampaignListQuery; metric: RowMetric; onClearFilter: () => void };
 

@@ -3,16 +3,15 @@ import { useTranslation } from "react-i18next";
 import { ChoiceChip } from "@/components/metrics/ChoiceChip";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { getMetricLabel } from "@/components/metrics/metricDefinitions";
-import { listPeriodChoices } from "@/components/metrics/periodLabels";
+import { listPeriodChoices } from "@/components/metrics/PeriodControl";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { selectPeriod } from "@/stores/reportStore";
 
 import { AccountFilterChip } from "./AccountFilterChip";
-import { ROW_METRICS } from "./campaignListOptions";
+import { getStatusLabel } from "./adObjectStatus";
 import { SortChip } from "./SortChip";
-import { getStatusLabel } from "./statusLabels";
-import type { CampaignListOptions } from "./useCampaignListOptions";
+import { type CampaignListOptions, ROW_METRICS } from "./useCampaignListOptions";
 
 const FILTER_STATUSES = ["ACTIVE", "PAUSED", "ARCHIVED", "DELETED"] as const;
 const DESCRIPTION_KEYS = {

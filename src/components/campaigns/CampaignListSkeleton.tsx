@@ -1,10 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import { Column } from "@/components/ui/Column";
+import { Column, Row } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
-import { Row } from "@/components/ui/Row";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { SkeletonGroup } from "@/components/ui/SkeletonGroup";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { spacing } from "@/constants/theme";
 
 const ROW_COUNT = 5;

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import type { CampaignDetail } from "@/services/campaigns";
 
-import { READ_ONLY_REASON_KEYS } from "./readOnlyReasons";
+import { READ_ONLY_REASON_KEYS } from "./budgetLabels";
 
 /** The campaign's open proposals, and why its budget cannot be changed here. */
 export function CampaignNotices({ campaign }: { campaign: CampaignDetail }) {

@@ -7,17 +7,15 @@ import { StyleSheet } from "react-native";
 import { describeMetric, formatMetric, getMetricLabel } from "@/components/metrics/metricDefinitions";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Column } from "@/components/ui/Column";
-import { joinLabels } from "@/components/ui/joinLabels";
+import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 import type { Campaign } from "@/services/campaigns";
+import { joinLabels } from "@/utils/text";
 
-import type { RowMetric } from "./campaignListOptions";
-import { StatusBadge } from "./StatusBadge";
-import { getStatusLabel } from "./statusLabels";
+import { getStatusLabel, StatusBadge } from "./adObjectStatus";
+import type { RowMetric } from "./useCampaignListOptions";
 
 type CampaignRowProps = {
   campaign: Campaign;

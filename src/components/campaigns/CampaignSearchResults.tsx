@@ -6,18 +6,17 @@ import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/EmptyState";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { ListCardItem } from "@/components/ui/ListCardItem";
+import { ListCardItem } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { useScopeAccounts } from "@/hooks/useAccounts";
 import type { CampaignIndexEntry } from "@/services/campaigns";
+import { joinLabels } from "@/utils/text";
 
+import { getStatusLabel, StatusBadge } from "./adObjectStatus";
 import { createCampaignSearch } from "./campaignSearch";
-import { StatusBadge } from "./StatusBadge";
-import { getStatusLabel } from "./statusLabels";
 
 // Matching time grows with the pattern, and a pasted name is identified by its start.
 const MAX_PATTERN_LENGTH = 64;

@@ -1,17 +1,36 @@
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NewCampaignButton } from "@/components/plans/NewCampaignButton";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
+import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
-import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useCampaignIndexQuery } from "@/hooks/useCampaigns";
+import { useAndroidBack } from "@/hooks/useGestures";
+import { useCanPropose } from "@/hooks/useOrganizations";
+import { useIsOffline } from "@/stores/connectivityStore";
 
 import { CampaignList } from "./CampaignList";
 import { CampaignListControls } from "./CampaignListControls";
 import { CampaignSearchResults } from "./CampaignSearchResults";
 import { useCampaignListOptions } from "./useCampaignListOptions";
+
+function NewCampaignButton() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  if (!useCanPropose()) return null;
+  return (
+    <IconButton
+      variant="primary"
+      icon={Plus}
+      label={t("plans.title")}
+      isDisabled={isOffline}
+      onPress={() => router.push("/plans/new")}
+    />
+  );
+}
 
 export function CampaignsScreen() {
   const { t } = useTranslation();

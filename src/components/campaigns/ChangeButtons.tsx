@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { CHANGE_ICONS } from "@/components/proposals/describeChange";
 import { Button } from "@/components/ui/Button";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import type { ChangeType } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
+import { joinLabels } from "@/utils/text";
 
 const LABEL_KEYS = {
   pause: "campaigns.actions.pause",

@@ -5,14 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import { getMetricLabel } from "@/components/metrics/metricDefinitions";
 import { Chip } from "@/components/ui/Chip";
-import { Column } from "@/components/ui/Column";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
 import type { CampaignOrder, CampaignSort } from "@/services/campaigns";
+import { joinLabels } from "@/utils/text";
 
-import { ROW_METRICS, SORTS_BY_METRIC } from "./campaignListOptions";
+import { ROW_METRICS, SORTS_BY_METRIC } from "./useCampaignListOptions";
 
 const DIRECTIONS = ["desc", "asc"] as const;
 const DIRECTION_KEYS = {

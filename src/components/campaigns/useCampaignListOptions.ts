@@ -1,13 +1,33 @@
 import { useState } from "react";
 
+import type { Metric } from "@/components/metrics/metricDefinitions";
 import { useScopeAccounts } from "@/hooks/useAccounts";
-import type { CampaignFilter, CampaignListQuery, CampaignOrder } from "@/services/campaigns";
+import type { AdAccount } from "@/services/accounts";
+import type { CampaignFilter, CampaignListQuery, CampaignOrder, CampaignSort } from "@/services/campaigns";
 import { useReportStore } from "@/stores/reportStore";
-
-import { countCurrencies, isMoneySort, ROW_METRICS, type RowMetric, SORTS_BY_METRIC } from "./campaignListOptions";
 
 // Purchases rank campaigns of every currency, so the default order hides none.
 const DEFAULT_ORDER: CampaignOrder = { sort: "purchases", direction: "desc" };
+
+export const ROW_METRICS = ["roas", "costPerPurchase", "ctr"] as const;
+export type RowMetric = (typeof ROW_METRICS)[number];
+
+export const SORTS_BY_METRIC = {
+  spend: "spend",
+  purchases: "purchases",
+  roas: "roas",
+  costPerPurchase: "cost_per_purchase",
+  ctr: "ctr",
+} as const satisfies Partial<Record<Metric, CampaignSort>>;
+
+const isMoneySort = (sort: CampaignSort): boolean => sort === "spend" || sort === "cost_per_purchase";
+
+/** Returns the currency of the most accounts first. */
+function countCurrencies(accounts: AdAccount[]): { currency: string; accountCount: number }[] {
+  return [...new Set(accounts.map(({ currency }) => currency))]
+    .map((currency) => ({ currency, accountCount: accounts.filter((account) => account.currency === currency).length }))
+    .sort((first, second) => second.accountCount - first.accountCount);
+}
 
 /** The user's choices on the Campaigns tab, and the request that they make. */
 export function useCampaignListOptions() {

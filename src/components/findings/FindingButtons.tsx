@@ -4,17 +4,42 @@ import AlarmClockOff from "lucide-react-native/icons/alarm-clock-off";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
-import { FindingRevertButton } from "@/components/oversight/FindingRevertButton";
-import type { RevertDraft } from "@/components/oversight/useRevertSheet";
+import { RevertButton, type RevertDraft } from "@/components/oversight/RevertButton";
 import { CHANGE_ICONS } from "@/components/proposals/describeChange";
 import { Button } from "@/components/ui/Button";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
+import { useRelatedChangesQuery } from "@/hooks/useOversight";
+import { useProposalQuery } from "@/hooks/useProposals";
 import type { Finding } from "@/services/findings";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { formatBudget } from "@/utils/money";
+import { joinLabels } from "@/utils/text";
 
 import { describeFinding } from "./describeFinding";
+
+type FindingRevertButtonProps = {
+  /** The applied proposal that the finding measured. */
+  proposalId: string;
+  reason: string;
+  context: string;
+  onPropose: (revert: RevertDraft) => void;
+};
+
+function FindingRevertButton({ proposalId, reason, context, onPropose }: FindingRevertButtonProps) {
+  const proposal = useProposalQuery(proposalId).data;
+  const status = useRelatedChangesQuery(proposalId).data?.revert;
+  if (!proposal?.campaignId || !status) return null;
+
+  return (
+    <RevertButton
+      status={status}
+      original={{ collection: "proposals", id: proposalId }}
+      target={{ campaignId: proposal.campaignId, adSetId: proposal.adSetId, reason }}
+      context={context}
+      onPropose={onPropose}
+    />
+  );
+}
 
 export interface FindingHandlers {
   onPropose: (finding: Finding) => void;

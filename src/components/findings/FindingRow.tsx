@@ -6,15 +6,14 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 import type { Finding } from "@/services/findings";
 import { formatDateTime } from "@/utils/dates";
+import { joinLabels } from "@/utils/text";
 
 import { describeFinding } from "./describeFinding";
 import { FindingButtons, type FindingHandlers } from "./FindingButtons";

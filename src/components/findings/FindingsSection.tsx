@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { formatBadgeCount } from "@/components/ui/CountBadge";
 import { ListCard } from "@/components/ui/ListCard";
+import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
-import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
 import { useFindingsQuery } from "@/hooks/useFindings";
 
 import { FindingRow } from "./FindingRow";

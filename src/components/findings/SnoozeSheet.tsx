@@ -5,17 +5,17 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useSuppressFindingMutation } from "@/hooks/useFindings";
 import { getErrorMessage } from "@/services/apiError";
 import type { Finding } from "@/services/findings";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { formatDateTime } from "@/utils/dates";
-import { joinDetails } from "@/utils/lists";
+import { joinDetails } from "@/utils/text";
 
 import { describeFinding } from "./describeFinding";
 

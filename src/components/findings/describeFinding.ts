@@ -15,7 +15,7 @@ import type { Finding } from "@/services/findings";
 import { formatDate } from "@/utils/dates";
 import { computeChangeRatio, formatPercent } from "@/utils/numbers";
 
-export interface FindingDescription {
+interface FindingDescription {
   icon: IconComponent;
   tone: Tone;
   title: string;

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRevertSheet } from "@/components/oversight/useRevertSheet";
+import { useRevertSheet } from "@/components/oversight/RevertButton";
 import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useUnsuppressFindingMutation } from "@/hooks/useFindings";
 import { getErrorMessage } from "@/services/apiError";
 import type { Finding } from "@/services/findings";

@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { describeChange } from "@/components/proposals/describeChange";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
-import { joinLabels } from "@/components/ui/joinLabels";
+import { Column } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
+import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
-import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
-import { useCampaignImpactsQuery } from "@/hooks/useImpact";
-import type { ChangeImpact } from "@/services/impact";
+import { useCampaignImpactsQuery } from "@/hooks/useMetrics";
+import type { ChangeImpact } from "@/services/metrics";
 import { formatDateTime } from "@/utils/dates";
+import { joinLabels } from "@/utils/text";
 
 import { ImpactChecks } from "./ImpactChecks";
 

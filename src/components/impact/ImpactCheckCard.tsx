@@ -7,13 +7,11 @@ import { formatShortMetric, getMetricLabel } from "@/components/metrics/metricDe
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
-import { Divider } from "@/components/ui/Divider";
+import { Column, Divider, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
-import { useRemainingTime } from "@/hooks/useRemainingTime";
-import type { ChangeImpact, ImpactCheck } from "@/services/impact";
+import { useRemainingTime } from "@/hooks/useTimers";
+import type { ChangeImpact, ImpactCheck } from "@/services/metrics";
 import { formatDateTime } from "@/utils/dates";
 import type { CurrencyUnit } from "@/utils/money";
 

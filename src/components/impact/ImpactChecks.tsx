@@ -2,10 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { spacing } from "@/constants/theme";
-import type { ChangeImpact } from "@/services/impact";
+import type { ChangeImpact } from "@/services/metrics";
 
 import { ImpactCheckCard } from "./ImpactCheckCard";
 

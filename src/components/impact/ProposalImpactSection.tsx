@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
+import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
-import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { SkeletonGroup } from "@/components/ui/SkeletonGroup";
-import { useProposalImpactQuery } from "@/hooks/useImpact";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
+import { useProposalImpactQuery } from "@/hooks/useMetrics";
 import type { Proposal } from "@/services/proposals";
 
 import { ImpactChecks } from "./ImpactChecks";

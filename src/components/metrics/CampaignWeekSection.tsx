@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { Section } from "@/components/ui/Section";
 import { useCampaignReportQuery } from "@/hooks/useMetrics";
 import type { Totals } from "@/services/metrics";
@@ -9,8 +9,7 @@ import type { CurrencyUnit } from "@/utils/money";
 
 import { WEEK_METRICS } from "./CampaignWeekStrip";
 import { MetricFigures } from "./MetricFigures";
-import { ReportSkeleton } from "./ReportSkeleton";
-import { TrendCard } from "./TrendCard";
+import { TrendCard, TrendCardSkeleton } from "./TrendCard";
 
 type CampaignWeekSectionProps = { campaignId: string; totals: Totals; unit: CurrencyUnit };
 
@@ -24,7 +23,7 @@ export function CampaignWeekSection({ campaignId, totals, unit }: CampaignWeekSe
         <Card>
           <MetricFigures metrics={WEEK_METRICS} totals={totals} comparison={report?.comparison} unit={unit} />
         </Card>
-        {isPending && <ReportSkeleton part="trend" />}
+        {isPending && <TrendCardSkeleton />}
         {report && <TrendCard trend={report.trend} appliedChanges={report.appliedChanges} unit={unit} />}
       </Column>
     </Section>

@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { i18n } from "@/locales/i18n";
 import type { Totals } from "@/services/metrics";
 import type { CurrencyUnit } from "@/utils/money";
+import { joinLabels } from "@/utils/text";
 
 import { describeMetric, formatShortMetric, getMetricLabel } from "./metricDefinitions";
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/Chip";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
 

@@ -1,8 +1,8 @@
 import MousePointerClick from "lucide-react-native/icons/mouse-pointer-click";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
 
+import { Row } from "@/components/ui/layout";
 import { MetricTile } from "@/components/ui/MetricTile";
-import { Row } from "@/components/ui/Row";
 import type { PeriodReport } from "@/services/metrics";
 import type { CurrencyUnit } from "@/utils/money";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { formatSignedPercent } from "@/utils/numbers";
 

@@ -1,8 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import type { PeriodReport, Totals } from "@/services/metrics";
 import type { CurrencyUnit } from "@/utils/money";
 

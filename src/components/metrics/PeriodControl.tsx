@@ -1,9 +1,21 @@
 import { useTranslation } from "react-i18next";
 
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { i18n } from "@/locales/i18n";
+import type { Period, PeriodReport } from "@/services/metrics";
 import { selectPeriod, useReportStore } from "@/stores/reportStore";
+import { formatDate } from "@/utils/dates";
 
-import { listPeriodChoices } from "./periodLabels";
+const LABEL_KEYS = { today: "today.period.today", "7d": "today.period.week", "30d": "today.period.month" } as const;
+const PERIODS: Period[] = ["today", "7d", "30d"];
+
+export const listPeriodChoices = () => PERIODS.map((value) => ({ value, label: i18n.t(LABEL_KEYS[value]) }));
+
+/** "Jan 3 – Jan 9" */
+export function formatReportDays({ firstDay, lastDay }: PeriodReport): string {
+  if (firstDay === lastDay) return formatDate(firstDay);
+  return i18n.t("today.period.range", { firstDay: formatDate(firstDay), lastDay: formatDate(lastDay) });
+}
 
 export function PeriodControl() {
   const { t } = useTranslation();

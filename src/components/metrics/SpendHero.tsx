@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { Divider } from "@/components/ui/Divider";
 import { HeroCard } from "@/components/ui/HeroCard";
-import { Row } from "@/components/ui/Row";
+import { Column, Divider, Row } from "@/components/ui/layout";
+import { SkeletonGroup } from "@/components/ui/Skeleton";
+import { HeroSkeleton } from "@/components/ui/skeletons";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { i18n } from "@/locales/i18n";
@@ -14,7 +14,7 @@ import type { CurrencyUnit } from "@/utils/money";
 import { MetricChange } from "./MetricChange";
 import { computeMetricChange, formatMetric } from "./metricDefinitions";
 import { MetricFigures } from "./MetricFigures";
-import { formatReportDays } from "./periodLabels";
+import { formatReportDays } from "./PeriodControl";
 
 const RESULT_METRICS = ["purchases", "purchaseValue", "roas"] as const;
 
@@ -63,6 +63,14 @@ export function SpendHero({ report, unit, label }: SpendHeroProps) {
       <Divider isOnGradient />
       <MetricFigures metrics={RESULT_METRICS} totals={totals} comparison={comparison} unit={unit} isOnGradient />
     </HeroCard>
+  );
+}
+
+export function SpendHeroSkeleton() {
+  return (
+    <SkeletonGroup>
+      <HeroSkeleton />
+    </SkeletonGroup>
   );
 }
 

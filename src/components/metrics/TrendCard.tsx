@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { CampaignReport, TrendPoint } from "@/services/metrics";
 import { formatDate } from "@/utils/dates";
 import type { CurrencyUnit } from "@/utils/money";
+import { joinLabels } from "@/utils/text";
 
 import { ChoiceChip } from "./ChoiceChip";
 import { formatAxisValue, formatMetric, formatShortMetric, getMetricLabel } from "./metricDefinitions";
@@ -89,6 +89,19 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
         ))}
       </Column>
     </Card>
+  );
+}
+
+export function TrendCardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <Skeleton width="35%" height={18} />
+        <Skeleton width="55%" height={12} />
+        <Skeleton height={176} />
+        <Skeleton height={56} radius="field" />
+      </Card>
+    </SkeletonGroup>
   );
 }
 

@@ -3,10 +3,10 @@ import { type GestureResponderEvent, I18nManager, StyleSheet, View } from "react
 import { LineChart, type lineDataItem } from "react-native-gifted-charts";
 
 import { AppText } from "@/components/ui/AppText";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import { spacing } from "@/constants/theme";
 import { typography } from "@/constants/typography";
-import { useIsRtl } from "@/hooks/useIsRtl";
+import { useIsRtl } from "@/hooks/useDisplay";
 import { useTheme } from "@/hooks/useTheme";
 import { formatDate } from "@/utils/dates";
 

@@ -1,15 +1,16 @@
 import { router } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/layout";
 import { PageHeader } from "@/components/ui/PageHeader";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { showToast } from "@/components/ui/showToast";
 import { StatusTabs } from "@/components/ui/StatusTabs";
+import { showToast } from "@/components/ui/toast";
 import { useMarkInboxReadMutation, useNotificationsQuery, useUnreadCountsQuery } from "@/hooks/useNotifications";
 import { getErrorMessage } from "@/services/apiError";
 import { useIsOffline } from "@/stores/connectivityStore";
@@ -62,5 +63,19 @@ export function InboxScreen() {
     >
       <NotificationList key={tab} tab={tab} query={query} />
     </Screen>
+  );
+}
+
+/** Opens the inbox. Its count includes every organization of the user. */
+export function NotificationBell() {
+  const { t } = useTranslation();
+  const count = useUnreadCountsQuery().data?.total ?? 0;
+  return (
+    <IconButton
+      icon={Bell}
+      label={count > 0 ? t("notifications.bellLabel", { count }) : t("notifications.title")}
+      badgeCount={count}
+      onPress={() => router.push("/notifications")}
+    />
   );
 }

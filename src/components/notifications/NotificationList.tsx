@@ -5,19 +5,19 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Column } from "@/components/ui/Column";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListCardItem } from "@/components/ui/ListCardItem";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { Column } from "@/components/ui/layout";
+import { ListCardItem } from "@/components/ui/ListCard";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { useEdgeToEdgePadding } from "@/components/ui/Screen";
-import { SectionHeading } from "@/components/ui/SectionHeading";
+import { SectionHeading } from "@/components/ui/Section";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { spacing } from "@/constants/theme";
+import { usePullToRefresh } from "@/hooks/useGestures";
 import { useInvalidateNotifications, type useNotificationsQuery } from "@/hooks/useNotifications";
 import { useOrganizationsQuery } from "@/hooks/useOrganizations";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { Notification } from "@/services/notifications";
 import { formatDay } from "@/utils/dates";
 

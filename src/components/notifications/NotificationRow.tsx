@@ -4,19 +4,17 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Column } from "@/components/ui/Column";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Notification } from "@/services/notifications";
 import { formatTime } from "@/utils/dates";
-import { joinDetails } from "@/utils/lists";
+import { joinDetails, joinLabels } from "@/utils/text";
 
 import { describeNotification } from "./describeNotification";
-import { openNotificationLink } from "./notificationLinks";
+import { openNotificationLink } from "./useNotificationNavigation";
 
 type NotificationRowProps = { notification: Notification; hasOrganizationName: boolean };
 

@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
 
 const HAS_ANSWERED_KEY = "hasAnsweredNotificationPrompt";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/ui/showToast";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { showToast } from "@/components/ui/toast";
 import { usePreferenceMutation } from "@/hooks/useNotifications";
 import { getErrorMessage } from "@/services/apiError";
 import type { NotificationPreference } from "@/services/notifications";

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { ListCard } from "@/components/ui/ListCard";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { Screen } from "@/components/ui/Screen";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { StatusTabs } from "@/components/ui/StatusTabs";
 import { usePreferencesQuery } from "@/hooks/useNotifications";
 import { useCurrentUser } from "@/stores/sessionStore";

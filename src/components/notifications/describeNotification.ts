@@ -9,7 +9,7 @@ import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { i18n, type TranslationKey } from "@/locales/i18n";
 import type { Notification } from "@/services/notifications";
-import { getUserName } from "@/utils/userName";
+import { getUserName } from "@/utils/text";
 
 import { isKnownKind, NOTIFICATION_KINDS } from "./notificationKinds";
 

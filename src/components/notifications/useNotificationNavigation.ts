@@ -1,17 +1,32 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
+import { create } from "zustand";
 
-import { showToast } from "@/components/ui/showToast";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { showToast } from "@/components/ui/toast";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { useMarkReadMutation } from "@/hooks/useNotifications";
 import { useOrganizationsQuery } from "@/hooks/useOrganizations";
+import type { Notification } from "@/services/notifications";
 import { selectOrganization, useSessionStore } from "@/stores/sessionStore";
 
-import { NOTIFICATION_KINDS } from "./notificationKinds";
-import { type NotificationLink, openNotificationLink, usePendingLinkStore } from "./notificationLinks";
+import { isKnownKind, NOTIFICATION_KINDS } from "./notificationKinds";
 
 const INBOX_PATH = "/notifications";
+
+type NotificationLink = Pick<Notification, "id" | "kind" | "orgId" | "subjectId">;
+
+const isId = (value: unknown): value is string => typeof value === "string" && /^[\w-]+$/.test(value);
+
+/** The destination that useNotificationNavigation opens as soon as the navigator is ready. */
+const usePendingLinkStore = create<{ link: NotificationLink | "inbox" | null }>(() => ({ link: null }));
+
+/** data is never used as an address. Unless it names a known kind and plain ids, the inbox opens. */
+export function openNotificationLink(data: unknown): void {
+  const { id, kind, orgId, subjectId }: Record<string, unknown> = Object(data);
+  const isValid = isKnownKind(kind) && isId(id) && isId(orgId) && isId(subjectId);
+  usePendingLinkStore.setState({ link: isValid ? { id, kind, orgId, subjectId } : "inbox" });
+}
 
 const clearPendingLink = () => usePendingLinkStore.setState({ link: null });
 

@@ -1,12 +1,11 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import type { DeviceServices } from "@/device/DeviceServices";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { type DeviceServices, useDeviceServices } from "@/device/DeviceServices";
 import { ApiError } from "@/services/apiError";
 import { subscribeToLiveEvent } from "@/services/liveConnection";
 import { useSessionStore } from "@/stores/sessionStore";
-import { coalesceCalls } from "@/utils/coalesceCalls";
+import { coalesceCalls } from "@/utils/callScheduling";
 
 import { stopSystemNotifications, syncSystemNotifications } from "./systemNotifications";
 

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
+import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
-import { Row } from "@/components/ui/Row";
 import { ValueChange } from "@/components/ui/ValueChange";
 import type { ExternalChange } from "@/services/oversight";
 

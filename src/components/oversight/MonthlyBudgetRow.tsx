@@ -3,14 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { spacing } from "@/constants/theme";
 import type { MonthlyBudget } from "@/services/oversight";
 import { formatDate } from "@/utils/dates";
+import { formatMonthlyAmount, formatOverrun } from "@/utils/money";
 
 import { BudgetBar } from "./BudgetBar";
-import { formatMonthlyAmount, formatOverrun } from "./formatMonthlyAmount";
 
 export function MonthlyBudgetRow({ budget }: { budget: MonthlyBudget }) {
   const { t } = useTranslation();

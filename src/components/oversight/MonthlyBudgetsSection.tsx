@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/ui/ListCard";
+import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
-import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
 import { useMonthlyBudgetsQuery } from "@/hooks/useOversight";
 
 import { MonthlyBudgetRow } from "./MonthlyBudgetRow";

@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/layout";
 import { NumberedSteps } from "@/components/ui/NumberedSteps";
-import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 

@@ -3,16 +3,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
+import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
-import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
 import { ValueChange } from "@/components/ui/ValueChange";
 import { spacing } from "@/constants/theme";
+import { useDraftProjectionsQuery, useProposalProjectionsQuery } from "@/hooks/useOversight";
+import { useDebouncedValue } from "@/hooks/useTimers";
 import type { ChangeProjection } from "@/services/oversight";
+import type { Change } from "@/services/proposals";
+import { formatMonthlyAmount, formatOverrun } from "@/utils/money";
 
 import { BudgetBar } from "./BudgetBar";
-import { formatMonthlyAmount, formatOverrun } from "./formatMonthlyAmount";
 import { ProjectionMethod } from "./ProjectionMethod";
 
 type ProjectionRowProps = { projection: ChangeProjection; hasAccountName: boolean; isStale: boolean };
@@ -64,12 +67,7 @@ type ProjectionSectionProps = {
 };
 
 /** Month-end spend before and after a change. It is hidden for accounts without a monthly budget. */
-export function ProjectionSection({
-  query,
-  variant,
-  hasAccountNames = false,
-  isStale = false,
-}: ProjectionSectionProps) {
+function ProjectionSection({ query, variant, hasAccountNames = false, isStale = false }: ProjectionSectionProps) {
   const { t } = useTranslation();
   if (!query.data?.length) return <SectionErrorNotice query={query} title={t("oversight.projection.loadFailed")} />;
 
@@ -88,6 +86,27 @@ export function ProjectionSection({
       </ListCard>
     </Section>
   );
+}
+
+type ProposalProjectionProps = { proposalIds: string[]; hasAccountNames?: boolean };
+
+export function ProposalProjection({ proposalIds, hasAccountNames }: ProposalProjectionProps) {
+  return <ProjectionSection query={useProposalProjectionsQuery(proposalIds)} hasAccountNames={hasAccountNames} />;
+}
+
+const DEBOUNCE_MS = 300;
+
+type DraftProjectionProps = { campaignId: string; adSetId?: string | null; after: Change["after"] };
+
+/** Follows the amount as it is typed. Without a valid amount it shows the current projection. */
+export function DraftProjection({ campaignId, adSetId, after }: DraftProjectionProps) {
+  const budgetMinor = after.dailyBudgetMinor || undefined;
+  const dailyBudgetMinor = useDebouncedValue(budgetMinor, DEBOUNCE_MS);
+  const values = { adSetId: adSetId ?? undefined, status: after.status, dailyBudgetMinor };
+  const query = useDraftProjectionsQuery(campaignId, values);
+  const isStale = query.isPlaceholderData || dailyBudgetMinor !== budgetMinor;
+
+  return <ProjectionSection query={query} variant="group" isStale={isStale} />;
 }
 
 const styles = StyleSheet.create({ row: { padding: spacing.lg }, stale: { opacity: 0.5 } });

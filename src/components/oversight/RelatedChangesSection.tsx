@@ -4,15 +4,14 @@ import { useTranslation } from "react-i18next";
 import { describeChange } from "@/components/proposals/describeChange";
 import { ProposalRow } from "@/components/proposals/ProposalRow";
 import { ListCard } from "@/components/ui/ListCard";
+import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
-import { SectionErrorNotice } from "@/components/ui/SectionErrorNotice";
 import { useRelatedChangesQuery } from "@/hooks/useOversight";
 import type { Proposal } from "@/services/proposals";
 import type { Schemas } from "@/types/schemas";
 
 import { ExternalChangeHistoryRow } from "./ExternalChangeHistoryRow";
-import { RevertButton } from "./RevertButton";
-import { useRevertSheet } from "./useRevertSheet";
+import { RevertButton, useRevertSheet } from "./RevertButton";
 
 function ChangeGroupSection({ title, group }: { title: string; group: Schemas["ChangeGroup"] }) {
   if (group.proposals.length + group.externalChanges.length === 0) return null;

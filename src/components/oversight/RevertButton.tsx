@@ -1,14 +1,31 @@
 import { router } from "expo-router";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ProposalDraft } from "@/components/proposals/ProposeSheet";
+import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
 import { Button } from "@/components/ui/Button";
-import { joinLabels } from "@/components/ui/joinLabels";
-import type { RevertOriginal, RevertStatus } from "@/services/oversight";
+import { createRevert, type RevertOriginal, type RevertStatus } from "@/services/oversight";
 import { useIsOffline } from "@/stores/connectivityStore";
+import { joinLabels } from "@/utils/text";
 
-import type { RevertDraft } from "./useRevertSheet";
+export interface RevertDraft {
+  original: RevertOriginal;
+  draft: ProposalDraft;
+}
+
+/** Render `revertSheet` outside any list, so that it keeps its input when a refetch removes the row. */
+export function useRevertSheet(): { openRevertSheet: (revert: RevertDraft) => void; revertSheet: ReactNode } {
+  const [revert, setRevert] = useState<RevertDraft | null>(null);
+  const revertSheet = revert && (
+    <ProposeSheet
+      draft={revert.draft}
+      postRequest={(request) => createRevert(revert.original, request)}
+      onClose={() => setRevert(null)}
+    />
+  );
+  return { openRevertSheet: setRevert, revertSheet };
+}
 
 type RevertButtonProps = {
   status: RevertStatus;

@@ -2,16 +2,15 @@ import Banknote from "lucide-react-native/icons/banknote";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Power from "lucide-react-native/icons/power";
 
-import { getStatusLabel } from "@/components/campaigns/statusLabels";
+import { getStatusLabel } from "@/components/campaigns/adObjectStatus";
 import type { IconComponent } from "@/components/ui/Icon";
-import { joinLabels } from "@/components/ui/joinLabels";
 import { i18n } from "@/locales/i18n";
 import type { ExternalChange } from "@/services/oversight";
 import { formatDateTime } from "@/utils/dates";
-import { joinDetails } from "@/utils/lists";
 import { type CurrencyUnit, formatBudget } from "@/utils/money";
+import { joinDetails, joinLabels } from "@/utils/text";
 
-export interface ExternalChangeDescription {
+interface ExternalChangeDescription {
   icon: IconComponent;
   title: string;
   /** Null for a new campaign. */

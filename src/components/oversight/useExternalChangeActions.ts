@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useAcknowledgeMutation } from "@/hooks/useOversight";
 import { getErrorMessage } from "@/services/apiError";
 
-import { type RevertDraft, useRevertSheet } from "./useRevertSheet";
+import { type RevertDraft, useRevertSheet } from "./RevertButton";
 
 export interface ExternalChangeHandlers {
   onAcknowledge: (changeId: string) => void;

@@ -5,9 +5,8 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
-import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";

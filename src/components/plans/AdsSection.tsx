@@ -11,7 +11,7 @@ import { Card } from "@/components/ui/Card";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import { Section } from "@/components/ui/Section";
 import { spacing } from "@/constants/theme";
 import { useIsUploadingPhoto } from "@/hooks/useImages";

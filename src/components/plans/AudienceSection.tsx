@@ -4,19 +4,18 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
-import { Column } from "@/components/ui/Column";
 import { FieldMessage } from "@/components/ui/FieldMessage";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { Column, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
-import { Row } from "@/components/ui/Row";
+import { FormSection } from "@/components/ui/Section";
 import { useCountriesQuery, useCountryNames } from "@/hooks/usePlans";
 
 import { CountryPicker } from "./CountryPicker";
-import { FormSection } from "./FormSection";
 import { PickerField } from "./PickerField";
+import { toggleValue } from "./planFormValues";
 import { AGE_LIMITS, CATEGORIES, CATEGORY_KEYS } from "./planLabels";
 import { requiresDisclosure } from "./planSchema";
-import { toggleValue } from "./toggleValue";
 import type { PlanControl } from "./usePlanForm";
 
 export function AudienceSection({ control }: { control: PlanControl }) {

@@ -4,15 +4,15 @@ import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { Column } from "@/components/ui/layout";
+import { FormSection } from "@/components/ui/Section";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { i18n } from "@/locales/i18n";
 import type { AdAccount } from "@/services/accounts";
 import { formatBudget } from "@/utils/money";
 import { parseAmount } from "@/utils/parseAmount";
 
-import { FormSection } from "./FormSection";
 import { OBJECTIVE_KEYS } from "./planLabels";
 import { SelectField } from "./SelectField";
 import type { PlanControl } from "./usePlanForm";

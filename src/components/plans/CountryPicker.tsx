@@ -9,18 +9,18 @@ import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen, SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { SelectableRow } from "@/components/ui/SelectableRow";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { spacing } from "@/constants/theme";
-import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
+import { useIsMotionReduced } from "@/hooks/useAccessibility";
 import { findCountryName, useCountriesQuery } from "@/hooks/usePlans";
+import { filterByName } from "@/utils/search";
 
-import { filterByName } from "./filterByName";
-import { toggleValue } from "./toggleValue";
+import { toggleValue } from "./planFormValues";
 
 type CountryPickerProps = { codes: string[]; onChange: (codes: string[]) => void; onClose: () => void };
 

@@ -5,8 +5,8 @@ import { ActivityIndicator } from "react-native-paper";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
 import { FieldMessage } from "@/components/ui/FieldMessage";
+import { Column } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";

@@ -3,10 +3,9 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
-import { Skeleton } from "@/components/ui/Skeleton";
-import { SkeletonGroup } from "@/components/ui/SkeletonGroup";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { getErrorMessage } from "@/services/apiError";
 import type { PlanOptions } from "@/services/plans";
 

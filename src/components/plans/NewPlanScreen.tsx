@@ -3,9 +3,13 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/ui/showToast";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
-import { useCreateProposalMutation } from "@/hooks/useProposals";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Screen } from "@/components/ui/Screen";
+import { FormSkeleton } from "@/components/ui/skeletons";
+import { showToast } from "@/components/ui/toast";
+import { useDeviceServices } from "@/device/DeviceServices";
+import { useCreateProposalMutation, useProposalQuery } from "@/hooks/useProposals";
 
 import { PlanFormScreen } from "./PlanFormScreen";
 import type { InitialPlanDraft } from "./planFormValues";
@@ -30,5 +34,21 @@ export function NewPlanScreen({ initialDraft }: { initialDraft?: InitialPlanDraf
       onSubmit={(draft) => mutation.mutateAsync({ ...draft, id: proposalId, type: "campaign_plan" })}
       onSubmitted={openProposal}
     />
+  );
+}
+
+/** A new plan that starts from the values of the plan proposalId. */
+export function CopyPlanScreen({ proposalId }: { proposalId: string }) {
+  const { t } = useTranslation();
+  const query = useProposalQuery(proposalId);
+
+  if (query.data) {
+    const { adAccountId, plan, reason } = query.data;
+    return <NewPlanScreen initialDraft={{ adAccountId, after: plan?.values, reason }} />;
+  }
+  return (
+    <Screen header={<PageHeader hasBackButton eyebrow={t("plans.eyebrow")} title={t("plans.title")} />}>
+      <QueryFallback query={query} skeleton={<FormSkeleton />} />
+    </Screen>
   );
 }

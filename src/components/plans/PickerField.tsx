@@ -2,13 +2,13 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { Keyboard } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import { FieldMessage } from "@/components/ui/FieldMessage";
 import { Icon } from "@/components/ui/Icon";
-import { joinLabels } from "@/components/ui/joinLabels";
+import { Column } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
+import { joinLabels } from "@/utils/text";
 
 type PickerFieldProps = {
   label: string;

@@ -8,8 +8,7 @@ import { ProposeSheet } from "@/components/proposals/ProposeSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useIsOffline } from "@/stores/connectivityStore";
 

@@ -5,21 +5,21 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
 import { FieldMessage } from "@/components/ui/FieldMessage";
 import { LabelValueRow } from "@/components/ui/LabelValueRow";
+import { Column } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
+import { useCanPropose } from "@/hooks/useOrganizations";
 import { useCountryNames } from "@/hooks/usePlans";
 import type { PlanDetail } from "@/services/plans";
 import type { ProposalDetail } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
-import { formatList } from "@/utils/lists";
 import { formatBudget } from "@/utils/money";
+import { formatList } from "@/utils/text";
 
 import { AdPreview } from "./AdPreview";
 import { CATEGORY_KEYS, formatAgeRange, getAdTitle, OBJECTIVE_KEYS } from "./planLabels";
-import { useCanPropose } from "./useCanPropose";
 
 /** Every value that an apply sends, and a preview of each ad. */
 export function PlanDetails({ proposal, plan }: { proposal: ProposalDetail; plan: PlanDetail }) {

@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import { useTranslation } from "react-i18next";
 
-import { FormSkeleton } from "@/components/ui/FormSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
+import { FormSkeleton } from "@/components/ui/skeletons";
 import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
 import { useOrgId } from "@/stores/sessionStore";
 

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Section } from "@/components/ui/Section";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAccessibility";
 import type { PlanDetail } from "@/services/plans";
 import type { ProposalDetail } from "@/services/proposals";
 import { formatNumber } from "@/utils/numbers";

@@ -6,8 +6,7 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import type { PlanStep } from "@/services/plans";
 import { formatNumber } from "@/utils/numbers";

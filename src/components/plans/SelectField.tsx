@@ -3,12 +3,12 @@ import { type FieldPathByValue, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { SearchField } from "@/components/ui/SearchField";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { filterByName } from "@/utils/search";
 
-import { filterByName } from "./filterByName";
 import { PickerField } from "./PickerField";
 import type { PlanFormValues } from "./planSchema";
 import type { PlanControl } from "./usePlanForm";

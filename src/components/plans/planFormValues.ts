@@ -38,3 +38,7 @@ export function buildFormValues(draft: InitialPlanDraft, accounts: AdAccount[]):
     expiresInHours: String(draft.expiresInHours ?? DEFAULT_EXPIRY_HOURS),
   };
 }
+
+export function toggleValue<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

@@ -2,7 +2,7 @@ import { i18n, type TranslationKey } from "@/locales/i18n";
 import type { CampaignPlan, PlannedAd } from "@/services/plans";
 import { formatNumber } from "@/utils/numbers";
 
-export type SpecialAdCategory = CampaignPlan["specialAdCategories"][number];
+type SpecialAdCategory = CampaignPlan["specialAdCategories"][number];
 
 /** The maximum stands for that age and over. */
 export const AGE_LIMITS = { min: 18, max: 65 };

@@ -1,12 +1,10 @@
 import { z } from "zod/v3";
 
-import { createNoteSchema } from "@/components/proposals/noteSchema";
-import { createExpirySchema, describeAmountError } from "@/components/proposals/proposeSchema";
+import { createExpirySchema, createNoteSchema, describeAmountError } from "@/components/proposals/proposeSchema";
 import { i18n } from "@/locales/i18n";
 import type { AdAccount } from "@/services/accounts";
 import type { Country, PlanDraft } from "@/services/plans";
-import { normalizeDigits } from "@/utils/normalizeDigits";
-import { formatNumber } from "@/utils/numbers";
+import { formatNumber, normalizeDigits } from "@/utils/numbers";
 import { parseAmount } from "@/utils/parseAmount";
 
 import { AGE_LIMITS, CALLS_TO_ACTION, CATEGORIES } from "./planLabels";
@@ -35,7 +33,7 @@ function createAgeSchema() {
 }
 
 /** People type links without a scheme. */
-export function completeLink(text: string): string {
+function completeLink(text: string): string {
   const link = text.trim();
   return link === "" || /^\w+:\/\//.test(link) ? link : `https://${link}`;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { getStatusLabel } from "@/components/campaigns/statusLabels";
+import { getStatusLabel } from "@/components/campaigns/adObjectStatus";
 import { AppText } from "@/components/ui/AppText";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";

@@ -1,13 +1,12 @@
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
+import { joinLabels } from "@/utils/text";
 
 import type { ChangeDescription } from "./describeChange";
 

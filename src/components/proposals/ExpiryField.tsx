@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
-import { Column } from "@/components/ui/Column";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { formatHourCount } from "@/utils/dates";
 
 import { DEFAULT_EXPIRY_HOURS, EXPIRY_HOUR_LIMITS } from "./proposeSchema";

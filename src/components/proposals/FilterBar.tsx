@@ -6,10 +6,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 
 import { FilterSheet } from "./FilterSheet";
-import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./queueFilters";
+import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./useQueueFilters";
 
 type FilterBarProps = {
   filters: QueueFilters;

@@ -2,23 +2,23 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/components/scope/filterAccounts";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { Row } from "@/components/ui/layout";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Row } from "@/components/ui/Row";
 import { SearchField } from "@/components/ui/SearchField";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { spacing } from "@/constants/theme";
 import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
 import { useProposersQuery } from "@/hooks/useProposals";
 import type { Proposal } from "@/services/proposals";
 import { useOrgId } from "@/stores/sessionStore";
-import { getUserName } from "@/utils/userName";
+import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
+import { getUserName } from "@/utils/text";
 
-import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./queueFilters";
+import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./useQueueFilters";
 
 const TYPES: Proposal["type"][] = ["pause", "resume", "set_daily_budget", "campaign_plan"];
 

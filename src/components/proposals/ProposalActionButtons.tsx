@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import type { ProposalAction } from "@/services/proposals";
 
 /** In display order: the main action is last, nearest the thumb. */

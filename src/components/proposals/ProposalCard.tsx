@@ -8,20 +8,17 @@ import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { SelectionMark } from "@/components/ui/SelectionMark";
 import { spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime, formatTime } from "@/utils/dates";
-import { getUserName } from "@/utils/userName";
+import { getUserName, joinLabels } from "@/utils/text";
 
 import { ChangeSummary } from "./ChangeSummary";
 import { describeChange } from "./describeChange";
-import { ExpiryCountdown } from "./ExpiryCountdown";
-import { ProposalStateBadge } from "./ProposalStateBadge";
+import { ExpiryCountdown, ProposalStateBadge } from "./proposalBadges";
 import { describeNextStep, isOpenState, STATE_APPEARANCES } from "./proposalStates";
 
 type ProposalCardProps = {

@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
 import { LabelValueRow } from "@/components/ui/LabelValueRow";
+import { Column, Row } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
-import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import type { Proposal } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
-import { getUserName } from "@/utils/userName";
+import { getUserName } from "@/utils/text";
 
 import { isOpenState } from "./proposalStates";
 

@@ -3,19 +3,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/Column";
-import { Divider } from "@/components/ui/Divider";
 import { HeroCard } from "@/components/ui/HeroCard";
 import { Icon } from "@/components/ui/Icon";
-import { joinLabels } from "@/components/ui/joinLabels";
-import { Row } from "@/components/ui/Row";
+import { Column, Divider, Row } from "@/components/ui/layout";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import type { Proposal } from "@/services/proposals";
+import { joinLabels } from "@/utils/text";
 
 import { describeChange } from "./describeChange";
-import { ExpiryCountdown } from "./ExpiryCountdown";
-import { ProposalStateBadge } from "./ProposalStateBadge";
+import { ExpiryCountdown, ProposalStateBadge } from "./proposalBadges";
 import { describeNextStep, isOpenState } from "./proposalStates";
 
 /** A longer value is set smaller, so that it stays on one line. */

@@ -8,20 +8,22 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { BatchSelectionState } from "@/components/batch/useBatchSelection";
+import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Column, Row } from "@/components/ui/layout";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
-import { SectionHeading } from "@/components/ui/SectionHeading";
+import { SectionHeading } from "@/components/ui/Section";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { spacing } from "@/constants/theme";
+import { usePullToRefresh } from "@/hooks/useGestures";
 import { type ProposalsQuery, useInvalidateProposals } from "@/hooks/useProposals";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { Proposal, StateGroup } from "@/services/proposals";
 import { formatDay } from "@/utils/dates";
 
 import { ProposalCard } from "./ProposalCard";
-import { ProposalListSkeleton } from "./ProposalListSkeleton";
 
 const EMPTY_STATES = {
   waiting: { icon: CheckCheck, title: "proposals.empty.waiting.title", message: "proposals.empty.waiting.message" },
@@ -34,6 +36,29 @@ const NO_MATCHES = {
   title: "batch.filters.empty.title",
   message: "batch.filters.empty.message",
 } as const;
+
+const CARD_COUNT = 3;
+
+function ProposalListSkeleton() {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
+        <Card key={index}>
+          <Column gap="md">
+            <Row justify="space-between">
+              <Skeleton width="35%" height={12} />
+              <Skeleton width={84} height={20} />
+            </Row>
+            <Skeleton width="70%" />
+            <Skeleton height={64} radius="field" />
+            <Skeleton width="85%" height={12} />
+            <Skeleton width="40%" height={20} />
+          </Column>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
 
 /** dayHeading is set on the first proposal of each day in Decided. */
 type ProposalListItem = { proposal: Proposal; dayHeading?: string };

@@ -5,7 +5,7 @@ import { Notice, type NoticeProps } from "@/components/ui/Notice";
 import { i18n } from "@/locales/i18n";
 import type { ProposalDetail } from "@/services/proposals";
 import { useCurrentUser } from "@/stores/sessionStore";
-import { getUserName } from "@/utils/userName";
+import { getUserName } from "@/utils/text";
 
 function describeFailure({ failureCode, failureMessage }: ProposalDetail): NoticeProps {
   if (failureCode === "outcome_unknown") {

@@ -2,14 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
-import { joinLabels } from "@/components/ui/joinLabels";
+import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
-import { Row } from "@/components/ui/Row";
 import { ValueChange } from "@/components/ui/ValueChange";
 import type { Tone } from "@/constants/theme";
 import type { Proposal } from "@/services/proposals";
-import { joinDetails } from "@/utils/lists";
-import { getUserName } from "@/utils/userName";
+import { getUserName, joinDetails, joinLabels } from "@/utils/text";
 
 import { describeChange } from "./describeChange";
 

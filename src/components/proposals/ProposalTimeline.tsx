@@ -7,15 +7,14 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
-import { Row } from "@/components/ui/Row";
+import { Column, Row } from "@/components/ui/layout";
 import { Section } from "@/components/ui/Section";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { ProposalDetail } from "@/services/proposals";
 import { formatDateTime } from "@/utils/dates";
-import { getUserName } from "@/utils/userName";
+import { getUserName } from "@/utils/text";
 
 import { STATE_APPEARANCES } from "./proposalStates";
 

@@ -8,11 +8,11 @@ import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
 import type { Proposal } from "@/services/proposals";
-import { getUserName } from "@/utils/userName";
+import { getUserName } from "@/utils/text";
 
 import { ChangeSummary } from "./ChangeSummary";
 import { describeChange } from "./describeChange";
-import { createNoteSchema } from "./noteSchema";
+import { createNoteSchema } from "./proposeSchema";
 
 type RejectSheetProps = {
   proposal: Proposal;

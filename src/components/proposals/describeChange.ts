@@ -5,7 +5,7 @@ import Play from "lucide-react-native/icons/play";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 
-import { getStatusLabel } from "@/components/campaigns/statusLabels";
+import { getStatusLabel } from "@/components/campaigns/adObjectStatus";
 import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { i18n } from "@/locales/i18n";
@@ -40,7 +40,7 @@ const TITLE_KEYS = {
   set_daily_budget: { campaign: "proposals.change.campaignBudget", adSet: "proposals.change.adSetBudget" },
 } as const;
 
-export function formatChangeValue({ status, dailyBudgetMinor }: Change["before"], unit: CurrencyUnit): string {
+function formatChangeValue({ status, dailyBudgetMinor }: Change["before"], unit: CurrencyUnit): string {
   if (dailyBudgetMinor !== undefined) return formatBudget(dailyBudgetMinor, unit);
   return status ? getStatusLabel(status) : MISSING_VALUE;
 }

@@ -1,4 +1,4 @@
-import { getStatusLabel } from "@/components/campaigns/statusLabels";
+import { getStatusLabel } from "@/components/campaigns/adObjectStatus";
 import { i18n } from "@/locales/i18n";
 import { getErrorMessage, hasErrorCode } from "@/services/apiError";
 import type { ChangeType } from "@/services/proposals";

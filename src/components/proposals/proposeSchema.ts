@@ -4,13 +4,22 @@ import { i18n } from "@/locales/i18n";
 import type { AdSet, CampaignDetail } from "@/services/campaigns";
 import type { Change, ChangeType } from "@/services/proposals";
 import { type CurrencyUnit, formatBudget, formatBudgetInput } from "@/utils/money";
-import { normalizeDigits } from "@/utils/normalizeDigits";
+import { formatNumber, normalizeDigits } from "@/utils/numbers";
 import { type AmountError, parseAmount } from "@/utils/parseAmount";
-
-import { createNoteSchema } from "./noteSchema";
 
 export const DEFAULT_EXPIRY_HOURS = 24;
 export const EXPIRY_HOUR_LIMITS = { min: 1, max: 168 };
+
+const MAX_NOTE_LENGTH = 2000;
+
+/** A required reason or note. The field has no maxLength, which would silently cut pasted text. */
+export function createNoteSchema(requiredMessage: string) {
+  return z
+    .string()
+    .trim()
+    .min(1, requiredMessage)
+    .max(MAX_NOTE_LENGTH, i18n.t("proposals.noteTooLong", { limit: formatNumber(MAX_NOTE_LENGTH) }));
+}
 
 export type ProposeFormValues = { amount: string; reason: string; expiresInHours: string };
 

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useDeviceCheck } from "@/components/ui/useDeviceCheck";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
+import { useDeviceServices } from "@/device/DeviceServices";
 import { useProposalCommandMutation } from "@/hooks/useProposals";
 import { getErrorMessage, isTransportError } from "@/services/apiError";
 import type { ProposalAction, ProposalCommand, ProposalDetail, ProposalState } from "@/services/proposals";
@@ -36,13 +36,13 @@ const PLAN_RESULT_TOASTS = {
 } as const;
 
 /** A command that left the proposal in state, as far as the app knows. */
-export interface CommandFailure {
+interface CommandFailure {
   action: ProposalAction;
   state: ProposalState;
   error: unknown;
 }
 
-export interface ProposalCommands {
+interface ProposalCommands {
   pendingAction: ProposalAction | null;
   failure: CommandFailure | null;
   /** Runs the device check, then the command. Resolves to whether the proposal's state changed. */

@@ -1,12 +1,28 @@
 import { useState } from "react";
 
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
-import type { StateGroup } from "@/services/proposals";
-
-import { hasFilters, type QueueFilters } from "./queueFilters";
+import { useDebouncedValue } from "@/hooks/useTimers";
+import type { Proposal, StateGroup } from "@/services/proposals";
 
 const SEARCH_DELAY_MS = 300;
 const MAX_SEARCH_LENGTH = 100;
+
+type NamedReference = { id: string; name: string };
+
+/** The filters of Approvals. They hold the names, so that their chips need no request. */
+export interface QueueFilters {
+  account?: NamedReference;
+  proposer?: NamedReference;
+  type?: Proposal["type"];
+}
+
+export const TYPE_LABEL_KEYS = {
+  pause: "batch.filters.types.pause",
+  resume: "batch.filters.types.resume",
+  set_daily_budget: "batch.filters.types.budget",
+  campaign_plan: "batch.filters.types.plan",
+} as const;
+
+export const hasFilters = (filters: QueueFilters): boolean => Object.values(filters).some(Boolean);
 
 /** The filters apply to every tab of Approvals, and the search only to Decided. */
 export function useQueueFilters(stateGroup: StateGroup) {

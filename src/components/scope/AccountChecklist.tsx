@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { spacing } from "@/constants/theme";

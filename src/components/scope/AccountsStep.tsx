@@ -5,22 +5,21 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Row } from "@/components/ui/Row";
 import { SearchField } from "@/components/ui/SearchField";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { useAccountsQuery, useScopeMutation } from "@/hooks/useAccounts";
 import type { AdAccount } from "@/services/accounts";
 import { getErrorMessage } from "@/services/apiError";
 import type { Organization } from "@/services/organizations";
 import { useIsOffline } from "@/stores/connectivityStore";
+import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
 
 import { AccountChecklist } from "./AccountChecklist";
 import { CheckAgainButton } from "./CheckAgainButton";
-import { enterOrganization } from "./enterOrganization";
-import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "./filterAccounts";
-import { ScopeFrame, type StepNavigation } from "./ScopeFrame";
+import { enterOrganization, ScopeFrame, type StepNavigation } from "./ScopeFrame";
 
 type AccountsStepProps = Pick<StepNavigation, "onChangeStep"> & {
   organization: Organization;

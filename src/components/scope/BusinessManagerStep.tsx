@@ -4,17 +4,16 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { Column } from "@/components/ui/layout";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SelectableRow } from "@/components/ui/SelectableRow";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { useBusinessManagersQuery } from "@/hooks/useAccounts";
 import type { BusinessManager } from "@/services/accounts";
 import type { Organization } from "@/services/organizations";
 
 import { CheckAgainButton } from "./CheckAgainButton";
-import { enterOrganization } from "./enterOrganization";
-import { ScopeFrame, type StepNavigation } from "./ScopeFrame";
+import { enterOrganization, ScopeFrame, type StepNavigation } from "./ScopeFrame";
 import { SetupSteps } from "./SetupSteps";
 
 type BusinessManagerStepProps = Pick<StepNavigation, "onChangeStep"> & {

@@ -2,7 +2,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { getErrorMessage } from "@/services/apiError";
 
 type CheckAgainButtonProps<Data> = {

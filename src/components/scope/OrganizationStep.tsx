@@ -7,13 +7,12 @@ import { PendingInvitations } from "@/components/account/PendingInvitations";
 import { ROLE_LABEL_KEYS } from "@/components/settings/ProfileHero";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
 import { IntroductionCard } from "@/components/ui/IntroductionCard";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
+import { Column } from "@/components/ui/layout";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SelectableRow } from "@/components/ui/SelectableRow";
-import { useInvitationsQuery } from "@/hooks/useInvitations";
-import { useOrganizationsQuery } from "@/hooks/useOrganizations";
+import { ListSkeleton } from "@/components/ui/skeletons";
+import { useInvitationsQuery, useOrganizationsQuery } from "@/hooks/useOrganizations";
 
 import { CheckAgainButton } from "./CheckAgainButton";
 import { ScopeFrame, type StepNavigation } from "./ScopeFrame";

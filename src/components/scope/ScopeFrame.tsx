@@ -1,15 +1,23 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";
-import { PageHeader } from "@/components/ui/PageHeader";
+import { navigateBack, PageHeader } from "@/components/ui/PageHeader";
 import { Screen } from "@/components/ui/Screen";
-import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useSignOutMutation } from "@/hooks/useAuth";
-import { useCurrentUser, useSessionStore } from "@/stores/sessionStore";
+import { useAndroidBack } from "@/hooks/useGestures";
+import { selectOrganization, useCurrentUser, useSessionStore } from "@/stores/sessionStore";
 
 import { type ScopeStep, StepIndicator } from "./StepIndicator";
+
+/** Leaves the scope picker for the screen that opened it, or for the first tab after sign-in. */
+export function enterOrganization(orgId: string): void {
+  const isFirstChoice = useSessionStore.getState().orgId === null;
+  selectOrganization(orgId);
+  if (isFirstChoice) router.replace("/");
+  else navigateBack();
+}
 
 export type StepNavigation = { step: ScopeStep; onChangeStep: (step: ScopeStep) => void };
 

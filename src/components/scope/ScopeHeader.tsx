@@ -6,8 +6,8 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/layout";
 import { Eyebrow, PageHeader } from "@/components/ui/PageHeader";
-import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 import { MAX_FONT_SCALE, typography } from "@/constants/typography";

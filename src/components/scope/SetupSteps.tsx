@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Column";
 import { HeroCard } from "@/components/ui/HeroCard";
+import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { NumberedSteps } from "@/components/ui/NumberedSteps";
-import { useConsoleUrl } from "@/hooks/useServerInfo";
+import { useConsoleUrl } from "@/hooks/useOrganizations";
 import { useCurrentUser } from "@/stores/sessionStore";
 
 const SETUP_TEXT_KEYS = {

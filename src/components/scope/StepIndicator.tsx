@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Row } from "@/components/ui/Row";
+import { Row } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";

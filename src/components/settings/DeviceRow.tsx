@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
 import type { TranslationKey } from "@/locales/i18n";
-import type { Device } from "@/services/devices";
+import type { Device } from "@/services/profile";
 import { formatTimeAgo } from "@/utils/dates";
-import { joinDetails } from "@/utils/lists";
+import { joinDetails } from "@/utils/text";
 
 import { SignOutDeviceButton } from "./SignOutDeviceButton";
 

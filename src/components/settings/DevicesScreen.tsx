@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { IntroductionCard, IntroductionCardSkeleton } from "@/components/ui/IntroductionCard";
 import { ListCard } from "@/components/ui/ListCard";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { useDevicesQuery } from "@/hooks/useDevices";
-import type { Device } from "@/services/devices";
+import { ListSkeleton } from "@/components/ui/skeletons";
+import { useDevicesQuery } from "@/hooks/useProfile";
+import type { Device } from "@/services/profile";
 
 import { DeviceRow } from "./DeviceRow";
 import { SignOutOthersButton } from "./SignOutOthersButton";

@@ -3,15 +3,15 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
 import { IntroductionCard, IntroductionCardSkeleton } from "@/components/ui/IntroductionCard";
-import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { Notice } from "@/components/ui/Notice";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
+import { ListSkeleton } from "@/components/ui/skeletons";
 import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrganizations";
 import type { Organization } from "@/services/organizations";
 
-import { describeStop } from "./describeStop";
+import { describeStop } from "./StopBanner";
 import { StopControl } from "./StopControl";
 import { StopEffects } from "./StopEffects";
 

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
-import { showToast } from "@/components/ui/showToast";
+import { showToast } from "@/components/ui/toast";
 import { useDeviceLanguage, useLanguage } from "@/hooks/useLanguage";
 import { type Language, LANGUAGE_CODES, LANGUAGES } from "@/locales/languages";
 import { selectLanguage, useLanguageStore } from "@/stores/languageStore";
-import { joinDetails } from "@/utils/lists";
+import { joinDetails } from "@/utils/text";
 
 export function LanguageSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

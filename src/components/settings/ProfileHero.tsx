@@ -2,13 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
-import { Column } from "@/components/ui/Column";
-import { Divider } from "@/components/ui/Divider";
 import { HeroCard } from "@/components/ui/HeroCard";
-import { Row } from "@/components/ui/Row";
+import { Column, Divider, Row } from "@/components/ui/layout";
 import type { Organization } from "@/services/organizations";
 import { useCurrentUser } from "@/stores/sessionStore";
-import { joinDetails } from "@/utils/lists";
+import { joinDetails } from "@/utils/text";
 
 export const ROLE_LABEL_KEYS = {
   owner: "settings.roles.owner",

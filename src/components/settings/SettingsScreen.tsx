@@ -5,22 +5,24 @@ import { useTranslation } from "react-i18next";
 
 import { PendingInvitations } from "@/components/account/PendingInvitations";
 import { AccountHealthRow } from "@/components/accountHealth/AccountHealthRow";
-import { FindingsSettingsRow } from "@/components/findings/FindingsSettingsRow";
-import { PreferencesLinkRow } from "@/components/notifications/PreferencesLinkRow";
-import { ExternalChangesSettingsRow, MonthlyBudgetsSettingsRow } from "@/components/oversight/OversightSettingsRows";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { useInvitationsQuery } from "@/hooks/useInvitations";
-import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrganizations";
+import { useCurrentOrganization, useInvitationsQuery, useOrganizationsQuery } from "@/hooks/useOrganizations";
 import { useProfileQuery } from "@/hooks/useProfile";
 
-import { EmergencyStopRow } from "./EmergencyStopRow";
-import { LanguageRow } from "./LanguageRow";
 import { ProfileHero } from "./ProfileHero";
-import { ScopeRow } from "./ScopeRow";
+import {
+  EmergencyStopRow,
+  ExternalChangesSettingsRow,
+  FindingsSettingsRow,
+  LanguageRow,
+  MonthlyBudgetsSettingsRow,
+  PreferencesLinkRow,
+  ScopeRow,
+} from "./settingsRows";
 import { SignOutRow } from "./SignOutRow";
 import { ThemeRow } from "./ThemeRow";
 

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
 import { IconButton } from "@/components/ui/IconButton";
-import { showToast } from "@/components/ui/showToast";
-import { useSignOutDeviceMutation } from "@/hooks/useDevices";
+import { showToast } from "@/components/ui/toast";
+import { useSignOutDeviceMutation } from "@/hooks/useProfile";
 import { getErrorMessage } from "@/services/apiError";
-import type { Device } from "@/services/devices";
+import type { Device } from "@/services/profile";
 import { useIsOffline } from "@/stores/connectivityStore";
 
 export function SignOutDeviceButton({ device: { id, deviceName: device } }: { device: Device }) {

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
-import { showToast } from "@/components/ui/showToast";
-import { useSignOutOthersMutation } from "@/hooks/useDevices";
+import { showToast } from "@/components/ui/toast";
+import { useSignOutOthersMutation } from "@/hooks/useProfile";
 import { getErrorMessage } from "@/services/apiError";
 import { useIsOffline } from "@/stores/connectivityStore";
 

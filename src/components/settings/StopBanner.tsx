@@ -1,11 +1,22 @@
 import { router, useRoute } from "expo-router";
+import type { TFunction } from "i18next";
 import OctagonPause from "lucide-react-native/icons/octagon-pause";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/Banner";
 import { useCurrentOrganization } from "@/hooks/useOrganizations";
+import type { Organization } from "@/services/organizations";
+import { formatDateTime } from "@/utils/dates";
+import { getUserName } from "@/utils/text";
 
-import { describeStop } from "./describeStop";
+/** Says who stopped the writes and when. stoppedBy is null once that user's account is deleted. */
+export function describeStop(t: TFunction, { stoppedBy, stoppedAt }: Organization): string {
+  if (!stoppedAt) return "";
+  const time = formatDateTime(stoppedAt);
+  return stoppedBy
+    ? t("settings.stop.sinceBy", { name: getUserName(stoppedBy), time })
+    : t("settings.stop.since", { time });
+}
 
 export function StopBanner() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import SunMoon from "lucide-react-native/icons/sun-moon";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";

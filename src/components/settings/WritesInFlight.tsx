@@ -1,7 +1,7 @@
 import Send from "lucide-react-native/icons/send";
 import { useTranslation } from "react-i18next";
 
-import { Column } from "@/components/ui/Column";
+import { Column } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";

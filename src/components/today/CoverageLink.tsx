@@ -9,7 +9,6 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
-import { joinLabels } from "@/components/ui/joinLabels";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
@@ -17,6 +16,7 @@ import type { MetricsSummary } from "@/services/metrics";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { formatDateTime, formatTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
+import { joinLabels } from "@/utils/text";
 
 /** "7 of 8 accounts, as of 9:15 AM" */
 export function CoverageLink({ coverage }: Pick<MetricsSummary, "coverage">) {

@@ -5,8 +5,8 @@ import Send from "lucide-react-native/icons/send";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/layout";
 import { MetricTile } from "@/components/ui/MetricTile";
-import { Row } from "@/components/ui/Row";
 import { useProposalCountsQuery } from "@/hooks/useProposals";
 import { formatNumber, MISSING_VALUE } from "@/utils/numbers";
 

@@ -6,17 +6,16 @@ import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
 import { PeriodControl } from "@/components/metrics/PeriodControl";
-import { ReportSkeleton } from "@/components/metrics/ReportSkeleton";
-import { SpendHero } from "@/components/metrics/SpendHero";
-import { TrendCard } from "@/components/metrics/TrendCard";
-import { NotificationBell } from "@/components/notifications/NotificationBell";
+import { SpendHero, SpendHeroSkeleton } from "@/components/metrics/SpendHero";
+import { TrendCard, TrendCardSkeleton } from "@/components/metrics/TrendCard";
+import { NotificationBell } from "@/components/notifications/InboxScreen";
 import { ExternalChangesSection } from "@/components/oversight/ExternalChangesSection";
 import { MonthlyBudgetsSection } from "@/components/oversight/MonthlyBudgetsSection";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Row } from "@/components/ui/layout";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { RefreshErrorNotice } from "@/components/ui/RefreshErrorNotice";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useSummaryQuery, useSyncMutation } from "@/hooks/useMetrics";
@@ -74,11 +73,11 @@ export function TodayScreen() {
           <CoverageLink coverage={summary.coverage} />
         </>
       ) : (
-        <QueryFallback query={query} skeleton={<ReportSkeleton part="hero" />} />
+        <QueryFallback query={query} skeleton={<SpendHeroSkeleton />} />
       )}
       {query.isPending && <Skeleton width="60%" height={20} />}
       <DecisionShortcuts />
-      {query.isPending && <ReportSkeleton part="trend" />}
+      {query.isPending && <TrendCardSkeleton />}
       {summary && unit && <TrendCard trend={summary.trend} unit={unit} />}
       {summary && unit && <EfficiencyTiles report={summary} unit={unit} />}
       <ExternalChangesSection />

@@ -1,9 +1,8 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { systemTypography } from "@/constants/systemTypography";
 import type { Theme, Tone } from "@/constants/theme";
-import { getMaxFontScale, type TextVariant, typography } from "@/constants/typography";
-import { useIsRtl } from "@/hooks/useIsRtl";
+import { getMaxFontScale, systemTypography, type TextVariant, typography } from "@/constants/typography";
+import { useIsRtl } from "@/hooks/useDisplay";
 import { useTheme } from "@/hooks/useTheme";
 import { getLanguage } from "@/locales/i18n";
 import { LANGUAGES } from "@/locales/languages";

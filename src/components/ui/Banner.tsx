@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, type Tone } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { joinLabels } from "@/utils/text";
+
 import { AppText } from "./AppText";
 import { Icon, type IconComponent } from "./Icon";
-import { joinLabels } from "./joinLabels";
 import { Touchable } from "./Touchable";
 
 type BannerProps = {

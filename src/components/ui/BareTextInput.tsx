@@ -4,9 +4,10 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { MIN_TOUCH_TARGET } from "@/constants/theme";
 import { MAX_FONT_SCALE, typography } from "@/constants/typography";
-import { useIsRtl } from "@/hooks/useIsRtl";
+import { useIsRtl } from "@/hooks/useDisplay";
 import { useTheme } from "@/hooks/useTheme";
-import { SheetContext } from "./SheetContext";
+
+import { SheetContext } from "./SheetParts";
 
 export type BareTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 

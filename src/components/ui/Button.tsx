@@ -3,8 +3,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { DIAGONAL_GRADIENT, radii, shadows, spacing, type Theme } from "@/constants/theme";
-import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
+import { useIsNarrowDisplay } from "@/hooks/useDisplay";
 import { useTheme } from "@/hooks/useTheme";
+
 import { AppText } from "./AppText";
 import { Icon, type IconComponent } from "./Icon";
 import { Touchable } from "./Touchable";

@@ -1,3 +1,4 @@
+import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -5,10 +6,11 @@ import { Modal } from "react-native-paper";
 
 import { radii, shadows, spacing, type Tone } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
+
 import { AppText } from "./AppText";
 import { Button } from "./Button";
-import { Column } from "./Column";
 import type { IconComponent } from "./Icon";
+import { Column } from "./layout";
 import { Overlay } from "./Overlay";
 import { TintedIcon } from "./TintedIcon";
 
@@ -80,6 +82,23 @@ export function ConfirmationDialog({
         </ScrollView>
       </Modal>
     </Overlay>
+  );
+}
+
+/** Asks before unsaved input is lost. Open while it is mounted. */
+export function DiscardDialog({ onConfirm, onCancel }: { onConfirm: () => void; onCancel: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmationDialog
+      icon={Trash2}
+      tone="danger"
+      title={t("common.discard.title")}
+      message={t("common.discard.message")}
+      confirmLabel={t("common.discard.confirm")}
+      cancelLabel={t("common.discard.cancel")}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
   );
 }
 

@@ -1,10 +1,11 @@
 import { StyleSheet } from "react-native";
 
 import { spacing, type Tone } from "@/constants/theme";
+
 import { AppText } from "./AppText";
 import { Button } from "./Button";
-import { Column } from "./Column";
 import type { IconComponent } from "./Icon";
+import { Column } from "./layout";
 import { TintedIcon } from "./TintedIcon";
 
 type EmptyStateProps = {

@@ -1,7 +1,8 @@
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import { useTranslation } from "react-i18next";
 
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAccessibility";
+
 import { EmptyState } from "./EmptyState";
 
 type ErrorStateProps = {

@@ -1,11 +1,12 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { StyleSheet, View } from "react-native";
 
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAccessibility";
 import { useTheme } from "@/hooks/useTheme";
+
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { Row } from "./Row";
+import { Row } from "./layout";
 
 /** The line under a field: its `error` if there is one, otherwise its `hint`. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }) {

@@ -1,6 +1,6 @@
 import { type ComponentProps, useState } from "react";
 
-import { DiscardDialog } from "./DiscardDialog";
+import { DiscardDialog } from "./ConfirmationDialog";
 import { Sheet } from "./Sheet";
 
 type FormSheetProps = ComponentProps<typeof Sheet> & {

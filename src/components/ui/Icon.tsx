@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet, View } from "react-native";
 
-import { useIsRtl } from "@/hooks/useIsRtl";
+import { useIsRtl } from "@/hooks/useDisplay";
 import { useTheme } from "@/hooks/useTheme";
 
 export type IconComponent = LucideIcon;

@@ -4,8 +4,8 @@ import { radii, spacing, type Tone } from "@/constants/theme";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
-import { Column } from "./Column";
 import type { IconComponent } from "./Icon";
+import { Column } from "./layout";
 import { Skeleton } from "./Skeleton";
 import { TintedIcon } from "./TintedIcon";
 

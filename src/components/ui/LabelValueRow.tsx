@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 
 import { spacing } from "@/constants/theme";
+
 import { AppText, type TextColor } from "./AppText";
-import { Column } from "./Column";
-import { Row } from "./Row";
+import { Column, Row } from "./layout";
 
 type LabelValueRowProps = { label: string; value: string; valueColor?: TextColor };
 

@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { useState } from "react";
 
-import { DiscardDialog } from "./DiscardDialog";
+import { DiscardDialog } from "./ConfirmationDialog";
 
 type LeaveGuardProps = {
   hasUnsavedInput: boolean;

@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing, type Tone } from "@/constants/theme";
+import { joinLabels } from "@/utils/text";
+
 import { AppText, type TextColor } from "./AppText";
-import { Column } from "./Column";
 import { Icon, type IconComponent } from "./Icon";
-import { joinLabels } from "./joinLabels";
+import { Column } from "./layout";
 import { TintedIcon } from "./TintedIcon";
 import { Touchable } from "./Touchable";
 

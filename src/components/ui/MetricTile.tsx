@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing, type Tone } from "@/constants/theme";
+import { joinLabels } from "@/utils/text";
+
 import { AppText } from "./AppText";
 import { Card } from "./Card";
-import { Column } from "./Column";
 import type { IconComponent } from "./Icon";
-import { joinLabels } from "./joinLabels";
-import { Row } from "./Row";
+import { Column, Row } from "./layout";
 import { TintedIcon } from "./TintedIcon";
 
 type MetricTileProps = {

@@ -5,13 +5,13 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet } from "react-native";
 
 import { radii, spacing, type Tone } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAccessibility";
 import { useTheme } from "@/hooks/useTheme";
+import { joinLabels } from "@/utils/text";
+
 import { AppText } from "./AppText";
-import { Column } from "./Column";
 import { Icon, type IconComponent } from "./Icon";
-import { joinLabels } from "./joinLabels";
-import { Row } from "./Row";
+import { Column, Row } from "./layout";
 import { Touchable } from "./Touchable";
 
 export type NoticeProps = {

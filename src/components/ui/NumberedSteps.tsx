@@ -5,8 +5,7 @@ import { createThemedStyles } from "@/hooks/useTheme";
 import { formatNumber } from "@/utils/numbers";
 
 import { AppText } from "./AppText";
-import { Column } from "./Column";
-import { Row } from "./Row";
+import { Column, Row } from "./layout";
 
 export function NumberedSteps({ steps }: { steps: string[] }) {
   const styles = useStyles();

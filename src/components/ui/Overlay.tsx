@@ -3,8 +3,9 @@ import { type ReactNode, useEffect, useId } from "react";
 import { Keyboard } from "react-native";
 import { Portal } from "react-native-paper";
 
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/useAccessibility";
 import { registerOverlay } from "@/stores/overlayStore";
+
 import { AccessibilityLayer } from "./AccessibilityLayer";
 
 /**

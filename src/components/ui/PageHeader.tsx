@@ -1,12 +1,29 @@
+import { router } from "expo-router";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ComponentProps, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
 import { MAX_FONT_SCALE } from "@/constants/typography";
-import { useIsNarrowDisplay } from "@/hooks/useIsNarrowDisplay";
+import { useIsNarrowDisplay } from "@/hooks/useDisplay";
+
 import { AppText } from "./AppText";
-import { BackButton } from "./BackButton";
-import { Row } from "./Row";
+import { IconButton } from "./IconButton";
+import { Row } from "./layout";
+
+/** A screen opened by a deep link has no history, so it returns to the start route. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+type BackButtonProps = { onPress?: () => void; variant?: "muted" | "onGradient" };
+
+export function BackButton({ onPress = navigateBack, variant }: BackButtonProps) {
+  const { t } = useTranslation();
+  return <IconButton icon={ChevronLeft} label={t("common.back")} variant={variant} onPress={onPress} isDirectional />;
+}
 
 type PageHeaderProps = {
   title: string;

@@ -3,15 +3,15 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
+import { usePullToRefresh } from "@/hooks/useGestures";
 import type { Page, usePaginatedQuery } from "@/hooks/usePaginatedQuery";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
 import { Card } from "./Card";
-import { ListSkeleton } from "./ListSkeleton";
 import { NextPageFooter } from "./NextPageFooter";
+import { RefreshErrorNotice } from "./queryErrorNotices";
 import { QueryFallback } from "./QueryFallback";
-import { RefreshErrorNotice } from "./RefreshErrorNotice";
 import { useEdgeToEdgePadding } from "./Screen";
+import { ListSkeleton } from "./skeletons";
 
 type PaginatedCardListProps<TPage extends Page> = {
   query: ReturnType<typeof usePaginatedQuery<TPage>>;

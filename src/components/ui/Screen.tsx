@@ -1,16 +1,32 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
-import { type ReactNode, use } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/constants/theme";
 import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { usePullToRefresh } from "@/hooks/useGestures";
 import { useTheme } from "@/hooks/useTheme";
+
 import { ActionFooter } from "./ActionFooter";
-import { PageBackground } from "./PageBackground";
-import { ScreenBannerContext } from "./ScreenBannerContext";
+import { RadialHighlight } from "./RadialHighlight";
+
+/** The banners that every `Screen` shows under its header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+/** The dark theme's gradient and highlights. The light page is a flat colour. */
+function PageBackground() {
+  const { isDark, colors, gradients } = useTheme();
+  if (!isDark) return null;
+  return (
+    <LinearGradient colors={gradients.page} style={styles.background}>
+      <RadialHighlight size={520} color={colors.highlightStart} opacity={0.12} position={{ top: -240, start: -220 }} />
+      <RadialHighlight size={520} color={colors.highlightEnd} opacity={0.12} position={{ top: -240, end: -220 }} />
+    </LinearGradient>
+  );
+}
 
 type ScreenProps = {
   /** A `PageHeader`. It stays fixed. */
@@ -85,6 +101,7 @@ export function Screen({ header, toolbar, footer, isScrollable = true, onRefresh
 }
 
 const styles = StyleSheet.create({
+  background: { ...StyleSheet.absoluteFill, overflow: "hidden", pointerEvents: "none" },
   fill: { flex: 1 },
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   content: { ...SCREEN_CONTENT_PADDING, flexGrow: 1, gap: spacing.lg },

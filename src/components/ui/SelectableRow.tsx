@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 
 import { radii } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
+import { joinLabels } from "@/utils/text";
+
 import type { IconComponent } from "./Icon";
-import { joinLabels } from "./joinLabels";
 import { ListRow } from "./ListRow";
 import { SelectionMark, type SelectionRole } from "./SelectionMark";
 import { Touchable } from "./Touchable";

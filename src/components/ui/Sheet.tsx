@@ -6,15 +6,14 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/constants/theme";
-import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { useAndroidBack } from "@/hooks/useGestures";
+
 import { ActionFooter } from "./ActionFooter";
 import { AppText } from "./AppText";
-import { Column } from "./Column";
 import { IconButton } from "./IconButton";
+import { Column, Row } from "./layout";
 import { Overlay } from "./Overlay";
-import { Row } from "./Row";
-import { SheetContext } from "./SheetContext";
-import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from "./SheetParts";
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetContext, SheetHandle } from "./SheetParts";
 
 type SheetProps = {
   title: string;

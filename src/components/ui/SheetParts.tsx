@@ -1,14 +1,17 @@
 // These replace the library's default parts, which have untranslated screen-reader labels.
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
-import type { PropsWithChildren } from "react";
+import { createContext, type PropsWithChildren } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { Extrapolation, FadeOut, interpolate, useAnimatedStyle } from "react-native-reanimated";
 
 import { radii, spacing } from "@/constants/theme";
-import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
+import { useIsMotionReduced } from "@/hooks/useAccessibility";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 const EXIT_DURATION_MS = 180;
+
+/** True inside a `Sheet`, where text inputs must report their focus to the sheet. */
+export const SheetContext = createContext(false);
 
 /** Fades the sheet out when it unmounts. */
 export function SheetContainer({ children }: PropsWithChildren) {

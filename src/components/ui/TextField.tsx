@@ -7,12 +7,13 @@ import { View } from "react-native";
 import { radii, spacing } from "@/constants/theme";
 import { fontFamilies, typography } from "@/constants/typography";
 import { createThemedStyles } from "@/hooks/useTheme";
+
 import { AppText } from "./AppText";
 import { BareTextInput, type BareTextInputProps } from "./BareTextInput";
-import { Column } from "./Column";
 import { FieldMessage } from "./FieldMessage";
 import { Icon, type IconComponent } from "./Icon";
 import { IconButton } from "./IconButton";
+import { Column } from "./layout";
 
 export type TextFieldProps = Omit<BareTextInputProps, "style" | "secureTextEntry"> & {
   label: string;

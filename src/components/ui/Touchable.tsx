@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { MIN_TOUCH_TARGET } from "@/constants/theme";
-import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
+import { useIsMotionReduced } from "@/hooks/useAccessibility";
 
 type TouchableProps = Omit<PressableProps, "style" | "children" | "aria-label"> & {
   /** The accessible name. */

@@ -6,11 +6,12 @@ import { PaperProvider } from "react-native-paper";
 
 import { buildNavigationTheme, buildPaperTheme } from "@/constants/libraryThemes";
 import { darkTheme, lightTheme } from "@/constants/theme";
-import { ReducedMotionContext, useReducedMotionSetting } from "@/hooks/useIsMotionReduced";
+import { ReducedMotionContext, useReducedMotionSetting } from "@/hooks/useAccessibility";
 import { ThemeContext } from "@/hooks/useTheme";
 import { useThemeStore } from "@/stores/themeStore";
+
 import { AccessibilityLayer } from "./AccessibilityLayer";
-import { ToastHost } from "./ToastHost";
+import { ToastHost } from "./toast";
 
 /** Provides the theme, and hosts sheets and dialogs in the order they open, with toasts above them. */
 export function UiProvider({ children }: { children: ReactNode }) {

@@ -2,7 +2,7 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 
 import { AppText, type TextColor } from "./AppText";
 import { Icon } from "./Icon";
-import { Row } from "./Row";
+import { Row } from "./layout";
 
 type ValueChangeProps = {
   before: string | null;

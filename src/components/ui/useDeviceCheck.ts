@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import type { DeviceCheckResult } from "@/device/DeviceServices";
-import { useDeviceServices } from "@/device/DeviceServicesContext";
-import { useDeviceCheckStore } from "@/stores/deviceCheckStore";
+import { type DeviceCheckResult, useDeviceServices } from "@/device/DeviceServices";
+import { useDeviceCheckStore } from "@/stores/overlayStore";
 
-import { showToast } from "./showToast";
+import { showToast } from "./toast";
 
 const FAILURE_TEXT_KEYS = {
   failed: { title: "errors.deviceCheck.failedTitle", message: "errors.deviceCheck.failed" },

@@ -1,6 +1,6 @@
 import { addHours } from "date-fns/addHours";
 
-import type { ChangeImpact, ImpactCheck } from "@/services/impact";
+import type { ChangeImpact, ImpactCheck } from "@/services/metrics";
 
 import { defineRoute } from "../route";
 import { defineState } from "../state";

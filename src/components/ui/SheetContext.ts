@@ -1,4 +1,0 @@
-import { createContext } from "react";
-
-/** True inside a `Sheet`, where text inputs must report their focus to the sheet. */
-export const SheetContext = createContext(false);

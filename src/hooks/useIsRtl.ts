@@ -1,5 +1,0 @@
-import { useTranslation } from "react-i18next";
-
-export function useIsRtl(): boolean {
-  return useTranslation().i18n.dir() === "rtl";
-}

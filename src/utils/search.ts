@@ -1,0 +1,27 @@
+import Fuse from "fuse.js";
+
+/** Ignores case, accents and small typing errors. The best match is first. */
+export function filterByName<Item extends { name: string }>(items: Item[], searchText: string): Item[] {
+  const query = searchText.trim();
+  if (!query) return items;
+  const index = new Fuse(items, { keys: ["name", "code"], threshold: 0.3, ignoreDiacritics: true });
+  return index.search(query).map(({ item }) => item);
+}
+
+export const MAX_ACCOUNTS_WITHOUT_SEARCH = 8;
+
+/** Matches searchText against names and Meta ids, whatever its letter case and accents. */
+export function filterAccounts<Item extends { name: string; externalId: string }>(
+  accounts: Item[],
+  searchText: string,
+): Item[] {
+  const pattern = searchText.trim();
+  if (pattern === "") return accounts;
+  const index = new Fuse(accounts, {
+    keys: ["name", "externalId"],
+    threshold: 0,
+    ignoreLocation: true,
+    ignoreDiacritics: true,
+  });
+  return index.search(pattern).map(({ item }) => item);
+}
