@@ -1,4 +1,4 @@
-import { AccountHealthScreen } from "@/components/accountHealth/AccountHealthScreen";
+import { AccountHealthScreen } from "@/components/adAccountHealth/AdAccountHealthScreen";
 
 export default function AccountHealthRoute() {
   return <AccountHealthScreen />;

@@ -1,4 +1,4 @@
-import { AccountScreen } from "@/components/account/AccountScreen";
+import { AccountScreen } from "@/components/user/UserScreen";
 
 export default function AccountRoute() {
   return <AccountScreen />;

@@ -1,4 +1,4 @@
-import { DeleteAccountScreen } from "@/components/account/DeleteAccountScreen";
+import { DeleteAccountScreen } from "@/components/user/DeleteUserScreen";
 
 export default function DeleteAccountRoute() {
   return <DeleteAccountScreen />;

@@ -1,4 +1,4 @@
-import { DevicesScreen } from "@/components/settings/DevicesScreen";
+import { DevicesScreen } from "@/components/devices/DevicesScreen";
 
 export default function DevicesRoute() {
   return <DevicesScreen />;

@@ -1,4 +1,4 @@
-import { EmergencyStopScreen } from "@/components/settings/EmergencyStopScreen";
+import { EmergencyStopScreen } from "@/components/emergencyStop/EmergencyStopScreen";
 
 export default function EmergencyStopRoute() {
   return <EmergencyStopScreen />;

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { ExternalChangesScreen } from "@/components/oversight/ExternalChangesScreen";
+import { ExternalChangesScreen } from "@/components/externalChanges/ExternalChangesScreen";
 
 export default function ExternalChangesRoute() {
   const { accounts } = useLocalSearchParams<{ accounts?: string }>();

@@ -1,4 +1,4 @@
-import { MonthlyBudgetsScreen } from "@/components/oversight/MonthlyBudgetsScreen";
+import { MonthlyBudgetsScreen } from "@/components/monthlyBudgets/MonthlyBudgetsScreen";
 
 export default function MonthlyBudgetsRoute() {
   return <MonthlyBudgetsScreen />;

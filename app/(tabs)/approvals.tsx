@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 
-import { ApprovalsScreen } from "@/components/proposals/ApprovalsScreen";
+import { ApprovalsScreen } from "@/components/approvals/ApprovalsScreen";
 import { useOrgId } from "@/stores/sessionStore";
 
 export default function ApprovalsRoute() {

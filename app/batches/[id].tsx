@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { BatchScreen } from "@/components/batch/BatchScreen";
+import { BatchScreen } from "@/components/batches/BatchScreen";
 
 export default function BatchRoute() {
   return <BatchScreen batchId={useLocalSearchParams<{ id: string }>().id} />;

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { BatchReviewScreen } from "@/components/batch/BatchReviewScreen";
+import { BatchReviewScreen } from "@/components/batches/BatchReviewScreen";
 
 export default function BatchReviewRoute() {
   const { action, ids = "" } = useLocalSearchParams<{ action?: string; ids?: string }>();

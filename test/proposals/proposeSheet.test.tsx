@@ -1,7 +1,7 @@
 import { AxiosError } from "axios";
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { ProposeSheet } from "@/components/proposals/ProposeSheet";
+import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import type { ChangeRequest } from "@/services/proposals";
 
 import { fakeServer } from "../fakeServer/fakeServer";

@@ -1,11 +1,11 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 
-import { useMembershipCleanup } from "@/components/account/useMembershipCleanup";
+import { StopBanner } from "@/components/emergencyStop/StopBanner";
 import { PermissionPrompt } from "@/components/notifications/PermissionPrompt";
 import { useNotificationNavigation } from "@/components/notifications/useNotificationNavigation";
 import { useSystemNotifications } from "@/components/notifications/useSystemNotifications";
-import { StopBanner } from "@/components/settings/StopBanner";
+import { useMembershipCleanup } from "@/components/organizations/useMembershipCleanup";
 import { ScreenBannerContext } from "@/components/ui/Screen";
 import { showToast } from "@/components/ui/toast";
 import { useIsMotionReduced } from "@/hooks/useAccessibility";

@@ -4,9 +4,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { describeProposeError } from "@/components/proposals/describeProposeError";
-import { isLargeIncrease, LargeIncreaseDialog } from "@/components/proposals/LargeIncreaseDialog";
-import { ProposeSheet } from "@/components/proposals/ProposeSheet";
+import { describeProposeError } from "@/components/changes/describeProposeError";
+import { isLargeIncrease, LargeIncreaseDialog } from "@/components/changes/LargeIncreaseDialog";
+import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";

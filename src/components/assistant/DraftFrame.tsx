@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { ChangeSummary } from "@/components/proposals/ChangeSummary";
-import { describeChange } from "@/components/proposals/describeChange";
+import { ChangeSummary } from "@/components/changes/ChangeSummary";
+import { describeChange } from "@/components/changes/describeChange";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/layout";

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 
-import { LanguageSheet } from "@/components/settings/LanguageSheet";
+import { LanguageSheet } from "@/components/language/LanguageSheet";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/layout";

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 
-import { ChoiceChip } from "@/components/metrics/ChoiceChip";
+import { getStatusLabel } from "@/components/changes/adObjectStatus";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { getMetricLabel } from "@/components/metrics/metricDefinitions";
 import { listPeriodChoices } from "@/components/metrics/PeriodControl";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
+import { ChoiceChip } from "@/components/ui/ChoiceChip";
 import { selectPeriod } from "@/stores/reportStore";
 
 import { AccountFilterChip } from "./AccountFilterChip";
-import { getStatusLabel } from "./adObjectStatus";
 import { SortChip } from "./SortChip";
 import { type CampaignListOptions, ROW_METRICS } from "./useCampaignListOptions";
 

@@ -4,6 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { getStatusLabel, StatusBadge } from "@/components/changes/adObjectStatus";
 import { describeMetric, formatMetric, getMetricLabel } from "@/components/metrics/metricDefinitions";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -14,7 +15,6 @@ import { spacing } from "@/constants/theme";
 import type { Campaign } from "@/services/campaigns";
 import { joinLabels } from "@/utils/text";
 
-import { getStatusLabel, StatusBadge } from "./adObjectStatus";
 import type { RowMetric } from "./useCampaignListOptions";
 
 type CampaignRowProps = {

@@ -5,6 +5,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getStatusLabel, StatusBadge } from "@/components/changes/adObjectStatus";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCardItem } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
@@ -15,7 +16,6 @@ import { useScopeAccounts } from "@/hooks/useAccounts";
 import type { CampaignIndexEntry } from "@/services/campaigns";
 import { joinLabels } from "@/utils/text";
 
-import { getStatusLabel, StatusBadge } from "./adObjectStatus";
 import { createCampaignSearch } from "./campaignSearch";
 
 // Matching time grows with the pattern, and a pasted name is identified by its start.

@@ -4,8 +4,8 @@ import AlarmClockOff from "lucide-react-native/icons/alarm-clock-off";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
-import { RevertButton, type RevertDraft } from "@/components/oversight/RevertButton";
-import { CHANGE_ICONS } from "@/components/proposals/describeChange";
+import { CHANGE_ICONS } from "@/components/changes/describeChange";
+import { RevertButton, type RevertDraft } from "@/components/proposalForm/RevertButton";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
 import { useRelatedChangesQuery } from "@/hooks/useOversight";

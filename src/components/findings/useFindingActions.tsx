@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRevertSheet } from "@/components/oversight/RevertButton";
-import { type ProposalDraft, ProposeSheet } from "@/components/proposals/ProposeSheet";
+import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
+import { useRevertSheet } from "@/components/proposalForm/RevertButton";
+import type { ProposalDraft } from "@/components/proposalForm/useProposeForm";
 import { showToast } from "@/components/ui/toast";
 import { useUnsuppressFindingMutation } from "@/hooks/useFindings";
 import { getErrorMessage } from "@/services/apiError";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { describeChange } from "@/components/proposals/describeChange";
+import { describeChange } from "@/components/changes/describeChange";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { ChoiceChip } from "@/components/ui/ChoiceChip";
 import { selectCurrency } from "@/stores/reportStore";
-
-import { ChoiceChip } from "./ChoiceChip";
 
 type CurrencyChipProps = { currencies: { currency: string; accountCount: number }[]; currency: string };
 

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
+import { ChoiceChip } from "@/components/ui/ChoiceChip";
 import { Column, Row } from "@/components/ui/layout";
 import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { radii, spacing } from "@/constants/theme";
@@ -14,7 +15,6 @@ import { formatDate } from "@/utils/dates";
 import type { CurrencyUnit } from "@/utils/money";
 import { joinLabels } from "@/utils/text";
 
-import { ChoiceChip } from "./ChoiceChip";
 import { formatAxisValue, formatMetric, formatShortMetric, getMetricLabel } from "./metricDefinitions";
 import { TrendChart } from "./TrendChart";
 import { buildSeries, summarizeSeries, TREND_METRICS, type TrendMetric } from "./trendSeries";

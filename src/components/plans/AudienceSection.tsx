@@ -8,11 +8,11 @@ import { FieldMessage } from "@/components/ui/FieldMessage";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Column, Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
+import { PickerField } from "@/components/ui/PickerField";
 import { FormSection } from "@/components/ui/Section";
 import { useCountriesQuery, useCountryNames } from "@/hooks/usePlans";
 
 import { CountryPicker } from "./CountryPicker";
-import { PickerField } from "./PickerField";
 import { toggleValue } from "./planFormValues";
 import { AGE_LIMITS, CATEGORIES, CATEGORY_KEYS } from "./planLabels";
 import { requiresDisclosure } from "./planSchema";

@@ -4,7 +4,7 @@ import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ProposeSheet } from "@/components/proposals/ProposeSheet";
+import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";

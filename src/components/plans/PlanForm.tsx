@@ -4,7 +4,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ExpiryField } from "@/components/proposals/ExpiryField";
+import { ExpiryField } from "@/components/proposalForm/ExpiryField";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { LeaveGuard } from "@/components/ui/LeaveGuard";

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Column } from "@/components/ui/layout";
+import { PickerField } from "@/components/ui/PickerField";
 import { SearchField } from "@/components/ui/SearchField";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { filterByName } from "@/utils/search";
 
-import { PickerField } from "./PickerField";
 import type { PlanFormValues } from "./planSchema";
 import type { PlanControl } from "./usePlanForm";
 

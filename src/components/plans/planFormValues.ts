@@ -1,4 +1,4 @@
-import { DEFAULT_EXPIRY_HOURS } from "@/components/proposals/proposeSchema";
+import { DEFAULT_EXPIRY_HOURS } from "@/components/proposalForm/proposeSchema";
 import type { AdAccount } from "@/services/accounts";
 import type { CampaignPlan, PlanDraft, PlannedAd } from "@/services/plans";
 import { formatBudgetInput } from "@/utils/money";

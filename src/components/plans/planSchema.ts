@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 
-import { createExpirySchema, createNoteSchema, describeAmountError } from "@/components/proposals/proposeSchema";
+import { describeAmountError } from "@/components/changes/BudgetField";
+import { createExpirySchema, createNoteSchema } from "@/components/proposalForm/proposeSchema";
 import { i18n } from "@/locales/i18n";
 import type { AdAccount } from "@/services/accounts";
 import type { Country, PlanDraft } from "@/services/plans";

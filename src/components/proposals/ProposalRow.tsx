@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { describeChange } from "@/components/changes/describeChange";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
@@ -8,8 +9,6 @@ import { ValueChange } from "@/components/ui/ValueChange";
 import type { Tone } from "@/constants/theme";
 import type { Proposal } from "@/services/proposals";
 import { getUserName, joinDetails, joinLabels } from "@/utils/text";
-
-import { describeChange } from "./describeChange";
 
 export type ProposalRowNote = { text: string; tone: Tone };
 

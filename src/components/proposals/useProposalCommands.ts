@@ -1,14 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { describeChange } from "@/components/changes/describeChange";
 import { showToast } from "@/components/ui/toast";
 import { useDeviceCheck } from "@/components/ui/useDeviceCheck";
 import { useDeviceServices } from "@/device/DeviceServices";
 import { useProposalCommandMutation } from "@/hooks/useProposals";
 import { getErrorMessage, isTransportError } from "@/services/apiError";
 import type { ProposalAction, ProposalCommand, ProposalDetail, ProposalState } from "@/services/proposals";
-
-import { describeChange } from "./describeChange";
 
 const PROMPT_KEYS = {
   approve: "proposals.prompt.approve",

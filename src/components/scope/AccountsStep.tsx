@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { CheckAgainButton } from "@/components/ui/CheckAgainButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
@@ -18,7 +19,6 @@ import { useIsOffline } from "@/stores/connectivityStore";
 import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
 
 import { AccountChecklist } from "./AccountChecklist";
-import { CheckAgainButton } from "./CheckAgainButton";
 import { enterOrganization, ScopeFrame, type StepNavigation } from "./ScopeFrame";
 
 type AccountsStepProps = Pick<StepNavigation, "onChangeStep"> & {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { CheckAgainButton } from "@/components/ui/CheckAgainButton";
 import { Column } from "@/components/ui/layout";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SelectableRow } from "@/components/ui/SelectableRow";
@@ -12,7 +13,6 @@ import { useBusinessManagersQuery } from "@/hooks/useAccounts";
 import type { BusinessManager } from "@/services/accounts";
 import type { Organization } from "@/services/organizations";
 
-import { CheckAgainButton } from "./CheckAgainButton";
 import { enterOrganization, ScopeFrame, type StepNavigation } from "./ScopeFrame";
 import { SetupSteps } from "./SetupSteps";
 

@@ -3,10 +3,11 @@ import Building2 from "lucide-react-native/icons/building-2";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { useTranslation } from "react-i18next";
 
-import { PendingInvitations } from "@/components/account/PendingInvitations";
-import { ROLE_LABEL_KEYS } from "@/components/settings/ProfileHero";
+import { ROLE_LABEL_KEYS } from "@/components/organizations/InvitationCard";
+import { PendingInvitations } from "@/components/organizations/PendingInvitations";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { CheckAgainButton } from "@/components/ui/CheckAgainButton";
 import { IntroductionCard } from "@/components/ui/IntroductionCard";
 import { Column } from "@/components/ui/layout";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -14,7 +15,6 @@ import { SelectableRow } from "@/components/ui/SelectableRow";
 import { ListSkeleton } from "@/components/ui/skeletons";
 import { useInvitationsQuery, useOrganizationsQuery } from "@/hooks/useOrganizations";
 
-import { CheckAgainButton } from "./CheckAgainButton";
 import { ScopeFrame, type StepNavigation } from "./ScopeFrame";
 import { SetupSteps } from "./SetupSteps";
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { ROLE_LABEL_KEYS } from "@/components/organizations/InvitationCard";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
 import { HeroCard } from "@/components/ui/HeroCard";
@@ -7,14 +8,6 @@ import { Column, Divider, Row } from "@/components/ui/layout";
 import type { Organization } from "@/services/organizations";
 import { useCurrentUser } from "@/stores/sessionStore";
 import { joinDetails } from "@/utils/text";
-
-export const ROLE_LABEL_KEYS = {
-  owner: "settings.roles.owner",
-  admin: "settings.roles.admin",
-  approver: "settings.roles.approver",
-  applier: "settings.roles.applier",
-  member: "settings.roles.member",
-} as const;
 
 const PERMISSION_LABEL_KEYS = [
   ["propose", "settings.permissions.propose"],

@@ -3,8 +3,8 @@ import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { useTranslation } from "react-i18next";
 
-import { PendingInvitations } from "@/components/account/PendingInvitations";
-import { AccountHealthRow } from "@/components/accountHealth/AccountHealthRow";
+import { AccountHealthRow } from "@/components/adAccountHealth/AdAccountHealthRow";
+import { PendingInvitations } from "@/components/organizations/PendingInvitations";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { PageHeader } from "@/components/ui/PageHeader";

@@ -9,14 +9,13 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LanguageSheet } from "@/components/language/LanguageSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
 import { LANGUAGES } from "@/locales/languages";
 import type { Organization } from "@/services/organizations";
 import { joinDetails } from "@/utils/text";
-
-import { LanguageSheet } from "./LanguageSheet";
 
 export function EmergencyStopRow({ organization }: { organization: Organization }) {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import { router } from "expo-router";
 import ChartSpline from "lucide-react-native/icons/chart-spline";
 import { useTranslation } from "react-i18next";
 
+import { ExternalChangesSection } from "@/components/externalChanges/ExternalChangesSection";
 import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
 import { PeriodControl } from "@/components/metrics/PeriodControl";
 import { SpendHero, SpendHeroSkeleton } from "@/components/metrics/SpendHero";
 import { TrendCard, TrendCardSkeleton } from "@/components/metrics/TrendCard";
+import { MonthlyBudgetsSection } from "@/components/monthlyBudgets/MonthlyBudgetsSection";
 import { NotificationBell } from "@/components/notifications/InboxScreen";
-import { ExternalChangesSection } from "@/components/oversight/ExternalChangesSection";
-import { MonthlyBudgetsSection } from "@/components/oversight/MonthlyBudgetsSection";
 import { ScopeHeader } from "@/components/scope/ScopeHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Row } from "@/components/ui/layout";

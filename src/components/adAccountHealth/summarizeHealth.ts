@@ -1,0 +1,32 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Timer from "lucide-react-native/icons/timer";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+
+import type { IconComponent } from "@/components/ui/Icon";
+import type { Tone } from "@/constants/theme";
+import { i18n } from "@/locales/i18n";
+import { formatNumber } from "@/utils/numbers";
+
+import type { AccountGroups } from "./groupAdAccounts";
+
+type HealthSummary = { icon: IconComponent; tone: Tone; title: string; message: string };
+
+export function summarizeHealth({ issues, healthyAccounts }: AccountGroups): HealthSummary {
+  const accounts = [...healthyAccounts, ...issues.flatMap((group) => group.accounts)];
+  const accountsToFix = issues.filter(({ severity }) => severity !== "delayed").flatMap((group) => group.accounts);
+  if (accountsToFix.length > 0) {
+    const readableCount = formatNumber(accounts.filter(({ readable }) => readable).length);
+    return {
+      icon: TriangleAlert,
+      tone: "warning",
+      title: i18n.t("accountHealth.summary.attention", { count: accountsToFix.length }),
+      message: i18n.t("accountHealth.summary.readable", { count: accounts.length, readableCount }),
+    };
+  }
+  if (issues.length > 0) {
+    const message = i18n.t("accountHealth.summary.delayedMessage");
+    return { icon: Timer, tone: "info", title: i18n.t("accountHealth.summary.delayed"), message };
+  }
+  const message = i18n.t("accountHealth.summary.healthyMessage");
+  return { icon: ShieldCheck, tone: "success", title: i18n.t("accountHealth.summary.healthy"), message };
+}

@@ -1,0 +1,58 @@
+import ImageIcon from "lucide-react-native/icons/image";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StatusBadge } from "@/components/changes/adObjectStatus";
+import { formatMetric } from "@/components/metrics/metricDefinitions";
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/layout";
+import { ListCard } from "@/components/ui/ListCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import type { CampaignDetail } from "@/services/campaigns";
+import type { CampaignReport } from "@/services/metrics";
+
+const COLLAPSED_AD_COUNT = 6;
+
+type AdsSectionProps = { campaign: CampaignDetail; report: CampaignReport | undefined };
+
+/** Lists the ads by their spend in the report's period. */
+export function AdsSection({ campaign: { ads, adSets, account }, report }: AdsSectionProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const getSpend = (adId: string) => (report?.totals ? (report.spendByAdId[adId] ?? 0) : null);
+  const sortedAds = [...ads].sort((first, second) => (getSpend(second.id) ?? 0) - (getSpend(first.id) ?? 0));
+  const visibleAds = isExpanded ? sortedAds : sortedAds.slice(0, COLLAPSED_AD_COUNT);
+  const expandAction = { label: t("campaigns.showAllAds", { total: ads.length }), onPress: () => setIsExpanded(true) };
+
+  return (
+    <Section title={t("campaigns.ads")} action={visibleAds.length < ads.length ? expandAction : undefined}>
+      <ListCard>
+        {ads.length === 0 && <ListRow title={t("campaigns.noAds")} titleColor="secondary" />}
+        {visibleAds.map((ad) => (
+          <ListRow
+            key={ad.id}
+            icon={ImageIcon}
+            tone="neutral"
+            title={ad.name}
+            subtitle={adSets.find(({ id }) => id === ad.adSetId)?.name}
+            trailing={
+              <Column gap="xs" align="flex-end">
+                <AppText variant="value" isTabular>
+                  {formatMetric("spend", getSpend(ad.id), account)}
+                </AppText>
+                <StatusBadge status={ad.effectiveStatus} />
+              </Column>
+            }
+          >
+            {!!ad.reviewFeedback && (
+              <AppText variant="caption" color="danger">
+                {ad.reviewFeedback}
+              </AppText>
+            )}
+          </ListRow>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import Banknote from "lucide-react-native/icons/banknote";
+import { useTranslation } from "react-i18next";
+
+import { StatusBadge } from "@/components/changes/adObjectStatus";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/layout";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import type { CampaignDetail } from "@/services/campaigns";
+import { MISSING_VALUE } from "@/utils/numbers";
+
+import { describeBudget } from "./budgetLabels";
+
+export function CampaignBudgetCard({ campaign }: { campaign: CampaignDetail }) {
+  const { t } = useTranslation();
+  const budget = describeBudget(campaign, campaign.account);
+  return (
+    <Card>
+      <Row accessible gap="md">
+        <TintedIcon icon={Banknote} />
+        <Column gap="xxs" isFlexible>
+          <AppText variant="overline" color="secondary">
+            {budget?.label ?? t("campaigns.fields.dailyBudget")}
+          </AppText>
+          <AppText variant="figure">{budget?.amount ?? MISSING_VALUE}</AppText>
+        </Column>
+        <StatusBadge status={campaign.effectiveStatus} size="medium" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ExternalChangesSection } from "@/components/externalChanges/ExternalChangesSection";
+import { FindingsSection } from "@/components/findings/FindingsSection";
+import { CampaignImpactSection } from "@/components/impact/CampaignImpactSection";
+import { EfficiencyTiles } from "@/components/metrics/EfficiencyTiles";
+import { PeriodControl } from "@/components/metrics/PeriodControl";
+import { SpendHero, SpendHeroSkeleton } from "@/components/metrics/SpendHero";
+import { TrendCard } from "@/components/metrics/TrendCard";
+import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
+import type { ProposalDraft } from "@/components/proposalForm/useProposeForm";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { Screen } from "@/components/ui/Screen";
+import { DetailSkeleton } from "@/components/ui/skeletons";
+import { useCampaignQuery } from "@/hooks/useCampaigns";
+import { useCampaignReportQuery, useSyncMutation } from "@/hooks/useMetrics";
+import { hasErrorCode } from "@/services/apiError";
+import type { ChangeType } from "@/services/proposals";
+import { useReportStore } from "@/stores/reportStore";
+
+import { AdSetsSection } from "./AdSetsSection";
+import { AdsSection } from "./AdsSection";
+import { CampaignBudgetCard } from "./CampaignBudgetCard";
+import { CampaignFacts } from "./CampaignFacts";
+import { CampaignHistory } from "./CampaignHistory";
+import { CampaignNotices } from "./CampaignNotices";
+import { ChangeButtons } from "./ChangeButtons";
+
+export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
+  const { t } = useTranslation();
+  const query = useCampaignQuery(campaignId);
+  const reportQuery = useCampaignReportQuery(
+    campaignId,
+    useReportStore((state) => state.period),
+  );
+  const syncMutation = useSyncMutation();
+  const [draft, setDraft] = useState<ProposalDraft | null>(null);
+  const campaign = query.data;
+  const report = reportQuery.data;
+
+  if (!campaign || hasErrorCode(query.error, "not_found")) {
+    return (
+      <Screen
+        header={<PageHeader hasBackButton title={t("campaigns.detailTitle")} />}
+        toolbar={query.isPending && <PeriodControl />}
+      >
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const openSheet = (type: ChangeType, adSetId?: string) => setDraft({ campaignId, adSetId, type });
+  return (
+    <>
+      <Screen
+        header={<PageHeader hasBackButton eyebrow={campaign.account.name} title={campaign.name} />}
+        toolbar={<PeriodControl />}
+        footer={
+          campaign.allowedActions.length > 0 && (
+            <ChangeButtons changeTypes={campaign.allowedActions} onPress={openSheet} />
+          )
+        }
+        onRefresh={syncMutation.mutateAsync}
+      >
+        <RefreshErrorNotice query={query.isError ? query : reportQuery} />
+        {report ? (
+          <SpendHero report={report} unit={campaign.account} />
+        ) : (
+          <QueryFallback query={reportQuery} skeleton={<SpendHeroSkeleton />} />
+        )}
+        <CampaignBudgetCard campaign={campaign} />
+        <CampaignNotices campaign={campaign} />
+        <ExternalChangesSection campaignId={campaignId} />
+        <FindingsSection campaignId={campaignId} />
+        {report && (
+          <>
+            <TrendCard trend={report.trend} appliedChanges={report.appliedChanges} unit={campaign.account} />
+            <EfficiencyTiles report={report} unit={campaign.account} />
+          </>
+        )}
+        <CampaignImpactSection campaignId={campaignId} />
+        <AdSetsSection campaign={campaign} onPropose={openSheet} />
+        <AdsSection campaign={campaign} report={report} />
+        <CampaignHistory campaignId={campaignId} />
+        <CampaignFacts campaign={campaign} />
+      </Screen>
+      {draft && <ProposeSheet draft={draft} onClose={() => setDraft(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { ChangeTarget, ProposeFormOutput, ProposeFormValues } from "@/components/proposalForm/proposeSchema";
+import { AppText } from "@/components/ui/AppText";
+import { Chip } from "@/components/ui/Chip";
+import { ChipRow } from "@/components/ui/ChipRow";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Column } from "@/components/ui/layout";
+import { i18n } from "@/locales/i18n";
+import { type CurrencyUnit, formatBudget, formatBudgetInput } from "@/utils/money";
+import { formatSignedPercent } from "@/utils/numbers";
+import { type AmountError, parseAmount } from "@/utils/parseAmount";
+
+const QUICK_CHANGE_RATIOS = [-0.2, -0.1, 0.1, 0.2, 0.5];
+
+const AMOUNT_ERROR_KEYS = {
+  empty: "proposals.amount.empty",
+  invalid: "proposals.amount.invalid",
+  other_currency: "proposals.amount.otherCurrency",
+  ambiguous: "proposals.amount.ambiguous",
+  too_precise: "proposals.amount.tooPrecise",
+  too_large: "proposals.amount.tooLarge",
+} as const;
+
+export function describeAmountError(error: AmountError, unit: CurrencyUnit): string {
+  if (error === "too_precise" && unit.currencyOffset === 1) return i18n.t("proposals.amount.wholeOnly", { ...unit });
+  const example = formatBudgetInput(Math.round(1234.5 * (unit.currencyOffset ?? 1)), unit);
+  return i18n.t(AMOUNT_ERROR_KEYS[error], { currency: unit.currency, example });
+}
+
+function describeLimits({ budgetLimits, unit }: ChangeTarget): string | undefined {
+  if (!budgetLimits) return undefined;
+  const min = formatBudget(budgetLimits.minMinor, unit);
+  if (budgetLimits.maxMinor === null) return i18n.t("proposals.amount.minimum", { min });
+  return i18n.t("proposals.amount.range", { min, max: formatBudget(budgetLimits.maxMinor, unit) });
+}
+
+type BudgetFieldProps = { control: Control<ProposeFormValues, unknown, ProposeFormOutput>; target: ChangeTarget };
+
+export function BudgetField({ control, target }: BudgetFieldProps) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: "amount" });
+  const { unit, dailyBudgetMinor } = target;
+  const { amountMinor } = parseAmount(field.value, unit);
+  const hint =
+    amountMinor === undefined
+      ? describeLimits(target)
+      : t("proposals.amount.readAs", { amount: formatBudget(amountMinor, unit) });
+
+  return (
+    <Column gap="xs">
+      <FormTextField
+        control={control}
+        name="amount"
+        variant="amount"
+        label={t("proposals.amount.label")}
+        hint={hint}
+        inputMode={unit.currencyOffset === 1 ? "numeric" : "decimal"}
+        trailing={
+          <AppText variant="bodyStrong" color="secondary">
+            {unit.currency}
+          </AppText>
+        }
+      />
+      {dailyBudgetMinor !== null && (
+        <ChipRow label={t("proposals.amount.quickChanges")}>
+          {QUICK_CHANGE_RATIOS.map((ratio) => {
+            const quickMinor = Math.round(dailyBudgetMinor * (1 + ratio));
+            return (
+              <Chip
+                key={ratio}
+                label={formatSignedPercent(ratio)}
+                isSelected={amountMinor === quickMinor}
+                onPress={() => field.onChange(formatBudgetInput(quickMinor, unit))}
+              />
+            );
+          })}
+        </ChipRow>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import { useTranslation } from "react-i18next";
+
+import { isOpenState } from "@/components/proposals/proposalStates";
+import { AppText } from "@/components/ui/AppText";
+import { Avatar } from "@/components/ui/Avatar";
+import { Card } from "@/components/ui/Card";
+import { LabelValueRow } from "@/components/ui/LabelValueRow";
+import { Column, Row } from "@/components/ui/layout";
+import { ListCard } from "@/components/ui/ListCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import type { Proposal } from "@/services/proposals";
+import { formatDateTime } from "@/utils/dates";
+import { getUserName } from "@/utils/text";
+
+/** The proposer's reason, then the target and the expiry. */
+export function ProposalFacts({ proposal }: { proposal: Proposal }) {
+  const { t } = useTranslation();
+  const { proposedBy, adSet } = proposal;
+  const time = formatDateTime(proposal.createdAt);
+
+  return (
+    <>
+      <Section title={t("proposals.propose.reason")}>
+        <Card>
+          <Column gap="md">
+            <Row gap="md">
+              <Avatar name={getUserName(proposedBy)} />
+              <Column gap="xxs" isFlexible>
+                <AppText variant="calloutStrong">{getUserName(proposedBy)}</AppText>
+                <AppText variant="footnote" color="secondary">
+                  {proposal.source === "assistant" ? t("proposals.detail.draftedWithAssistant", { time }) : time}
+                </AppText>
+              </Column>
+            </Row>
+            <AppText selectable>{proposal.reason}</AppText>
+          </Column>
+        </Card>
+      </Section>
+      <ListCard>
+        {proposal.campaignId && (
+          <ListRow
+            icon={Megaphone}
+            title={t("proposals.detail.openCampaign")}
+            subtitle={proposal.campaign.name}
+            onPress={() => router.push(`/campaigns/${proposal.campaignId}`)}
+          />
+        )}
+        {adSet && <LabelValueRow label={t("campaigns.fields.adSet")} value={adSet.name} />}
+        <LabelValueRow label={t("campaigns.fields.account")} value={proposal.account.name} />
+        {isOpenState(proposal.state) && (
+          <LabelValueRow label={t("proposals.detail.expires")} value={formatDateTime(proposal.expiresAt)} />
+        )}
+      </ListCard>
+    </>
+  );
+}

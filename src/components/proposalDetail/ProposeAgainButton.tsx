@@ -1,0 +1,49 @@
+import { differenceInHours } from "date-fns/differenceInHours";
+import { router } from "expo-router";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
+import type { ProposalDraft } from "@/components/proposalForm/useProposeForm";
+import { Button } from "@/components/ui/Button";
+import type { Proposal } from "@/services/proposals";
+
+/** Returns null for a plan, which has its own form. */
+function buildDraft({
+  type,
+  campaignId,
+  adSetId,
+  after,
+  reason,
+  createdAt,
+  expiresAt,
+}: Proposal): ProposalDraft | null {
+  if (type === "campaign_plan" || campaignId === null) return null;
+  const expiresInHours = Math.max(differenceInHours(expiresAt, createdAt, { roundingMethod: "round" }), 1);
+  return { type, campaignId, adSetId, dailyBudgetMinor: after.dailyBudgetMinor, reason, expiresInHours };
+}
+
+export function ProposeAgainButton({ proposal }: { proposal: Proposal }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const draft = buildDraft(proposal);
+
+  return (
+    <>
+      <Button
+        size="large"
+        icon={RotateCcw}
+        label={t("batch.proposeAgain")}
+        onPress={() => (draft ? setIsOpen(true) : router.push(`/plans/new?copyOf=${proposal.id}`))}
+      />
+      {isOpen && draft && (
+        <ProposeSheet
+          draft={draft}
+          onClose={() => setIsOpen(false)}
+          onProposed={({ id }) => router.replace(`/proposals/${id}`)}
+        />
+      )}
+    </>
+  );
+}

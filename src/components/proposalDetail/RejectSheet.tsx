@@ -1,0 +1,63 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod/v3";
+
+import { ChangeSummary } from "@/components/changes/ChangeSummary";
+import { describeChange } from "@/components/changes/describeChange";
+import { createNoteSchema } from "@/components/proposalForm/proposeSchema";
+import { Button } from "@/components/ui/Button";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { FormTextField } from "@/components/ui/FormTextField";
+import type { Proposal } from "@/services/proposals";
+import { getUserName } from "@/utils/text";
+
+type RejectSheetProps = {
+  proposal: Proposal;
+  /** Why the last attempt failed, or why none can be made. */
+  notice: ReactNode;
+  isDisabled: boolean;
+  onReject: (note: string) => Promise<void>;
+  onClose: () => void;
+};
+
+export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }: RejectSheetProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ note: createNoteSchema(t("proposals.reject.noteRequired")) })),
+    defaultValues: { note: "" },
+  });
+
+  return (
+    <FormSheet
+      title={t("proposals.reject.title")}
+      subtitle={proposal.campaign.name}
+      hasUnsavedInput={formState.isDirty}
+      isSubmitting={formState.isSubmitting}
+      onClose={onClose}
+      footer={
+        <>
+          {notice}
+          <Button
+            variant="danger"
+            size="large"
+            label={t("proposals.reject.submit")}
+            isLoading={formState.isSubmitting}
+            isDisabled={isDisabled}
+            onPress={() => void handleSubmit(({ note }) => onReject(note))()}
+          />
+        </>
+      }
+    >
+      <ChangeSummary change={describeChange(proposal, proposal.account)} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t("proposals.reject.note")}
+        hint={t("proposals.reject.noteHint", { name: getUserName(proposal.proposedBy) })}
+        multiline
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from "expo-crypto";
+import Send from "lucide-react-native/icons/send";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BudgetField } from "@/components/changes/BudgetField";
+import { ChangeSummary } from "@/components/changes/ChangeSummary";
+import { describeChange } from "@/components/changes/describeChange";
+import { describeProposeError } from "@/components/changes/describeProposeError";
+import { isLargeIncrease, LargeIncreaseDialog } from "@/components/changes/LargeIncreaseDialog";
+import { DraftProjection } from "@/components/monthlyBudgets/ProjectionSection";
+import { OtherOpenProposals } from "@/components/proposals/OtherOpenProposals";
+import { Button } from "@/components/ui/Button";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice, type NoticeProps } from "@/components/ui/Notice";
+import { QueryFallback } from "@/components/ui/QueryFallback";
+import { ListSkeleton } from "@/components/ui/skeletons";
+import { showToast } from "@/components/ui/toast";
+import { useDeviceServices } from "@/device/DeviceServices";
+import { useCreateProposalMutation } from "@/hooks/useProposals";
+import type { ChangeRequest, createProposal, ProposalDetail } from "@/services/proposals";
+import { useIsOffline } from "@/stores/connectivityStore";
+
+import { ExpiryField } from "./ExpiryField";
+import type { ProposeFormOutput } from "./proposeSchema";
+import { type ProposalDraft, useProposeForm } from "./useProposeForm";
+
+export type { ProposalDraft };
+
+const TITLE_KEYS = {
+  pause: "proposals.propose.pauseTitle",
+  resume: "proposals.propose.resumeTitle",
+  set_daily_budget: "proposals.propose.budgetTitle",
+} as const;
+
+type ProposeSheetProps = {
+  draft: ProposalDraft;
+  /** Replaces the API call that creates the proposal. */
+  postRequest?: typeof createProposal;
+  onClose: () => void;
+  onProposed?: (proposal: ProposalDetail) => void;
+};
+
+/** Open while it is mounted: `{draft && <ProposeSheet draft={draft} onClose={…} />}`. */
+export function ProposeSheet({ draft, postRequest, onClose, onProposed }: ProposeSheetProps) {
+  const { t } = useTranslation();
+  const { playHaptic } = useDeviceServices();
+  const isOffline = useIsOffline();
+  const { campaignQuery, target, form, change } = useProposeForm(draft);
+  const mutation = useCreateProposalMutation(postRequest);
+  // One id for every attempt, so that a retry after a lost response cannot create a second proposal.
+  const [proposalId] = useState(randomUUID);
+  const [unconfirmedRequest, setUnconfirmedRequest] = useState<ChangeRequest | null>(null);
+  const isAvailable = target?.allowedActions.includes(draft.type) ?? false;
+
+  function sendRequest(request: ChangeRequest) {
+    setUnconfirmedRequest(null);
+    mutation.mutate(request, {
+      onSuccess: (proposal) => {
+        playHaptic("success");
+        showToast({ title: t("proposals.propose.sent"), message: t("proposals.propose.sentMessage") });
+        onClose();
+        onProposed?.(proposal);
+      },
+    });
+  }
+
+  function submit({ reason, expiresInHours }: ProposeFormOutput) {
+    if (!change) return;
+    const request = { ...change, id: proposalId, campaignId: draft.campaignId, reason, expiresInHours };
+    if (isLargeIncrease(request)) setUnconfirmedRequest(request);
+    else sendRequest(request);
+  }
+
+  function getNotice(): NoticeProps | null {
+    if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
+    if (mutation.error && target)
+      return { tone: "danger", message: describeProposeError(mutation.error, draft.type, target.unit) };
+    return isAvailable ? null : { tone: "warning", message: t("errors.change_not_available") };
+  }
+
+  const notice = getNotice();
+  const footer = campaignQuery.data && (
+    <>
+      {notice && <Notice {...notice} />}
+      <Button
+        size="large"
+        icon={Send}
+        label={t("proposals.propose.submit")}
+        isLoading={mutation.isPending}
+        isDisabled={isOffline || !isAvailable}
+        onPress={() => void form.handleSubmit(submit)()}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FormSheet
+        title={t(TITLE_KEYS[draft.type])}
+        subtitle={target?.name}
+        hasUnsavedInput={form.formState.isDirty}
+        isSubmitting={mutation.isPending}
+        onClose={onClose}
+        footer={footer}
+      >
+        {!campaignQuery.data && <QueryFallback query={campaignQuery} skeleton={<ListSkeleton rowCount={4} />} />}
+        {target && change && (
+          <>
+            <ChangeSummary change={describeChange(change, target.unit)} />
+            <OtherOpenProposals campaignId={draft.campaignId} excludedId={proposalId} />
+            {draft.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
+            <FormTextField
+              control={form.control}
+              name="reason"
+              label={t("proposals.propose.reason")}
+              placeholder={t("proposals.propose.reasonPlaceholder")}
+              multiline
+            />
+            <DraftProjection campaignId={draft.campaignId} adSetId={draft.adSetId} after={change.after} />
+            <ExpiryField control={form.control} name="expiresInHours" />
+          </>
+        )}
+      </FormSheet>
+      {unconfirmedRequest && target && (
+        <LargeIncreaseDialog
+          change={unconfirmedRequest}
+          unit={target.unit}
+          onConfirm={() => sendRequest(unconfirmedRequest)}
+          onCancel={() => setUnconfirmedRequest(null)}
+        />
+      )}
+    </>
+  );
+}

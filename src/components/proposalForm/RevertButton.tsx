@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/Button";
+import { createRevert, type RevertOriginal, type RevertStatus } from "@/services/oversight";
+import { useIsOffline } from "@/stores/connectivityStore";
+import { joinLabels } from "@/utils/text";
+
+import { ProposeSheet } from "./ProposeSheet";
+import type { ProposalDraft } from "./useProposeForm";
+
+export interface RevertDraft {
+  original: RevertOriginal;
+  draft: ProposalDraft;
+}
+
+/** Render `revertSheet` outside any list, so that it keeps its input when a refetch removes the row. */
+export function useRevertSheet(): { openRevertSheet: (revert: RevertDraft) => void; revertSheet: ReactNode } {
+  const [revert, setRevert] = useState<RevertDraft | null>(null);
+  const revertSheet = revert && (
+    <ProposeSheet
+      draft={revert.draft}
+      postRequest={(request) => createRevert(revert.original, request)}
+      onClose={() => setRevert(null)}
+    />
+  );
+  return { openRevertSheet: setRevert, revertSheet };
+}
+
+type RevertButtonProps = {
+  status: RevertStatus;
+  original: RevertOriginal;
+  target: Pick<ProposalDraft, "campaignId" | "adSetId" | "reason">;
+  /** Added to the accessible name, where a screen has several of these buttons. */
+  context?: string;
+  size?: "small" | "medium";
+  onPropose: (revert: RevertDraft) => void;
+};
+
+/** Opens the existing revert, or else proposes one. Renders nothing if neither is possible. */
+export function RevertButton({ status, original, target, context, size = "small", onPropose }: RevertButtonProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { proposal, suggestedChange } = status;
+  const buildProps = (label: string) => ({ label, accessibilityLabel: joinLabels(label, context), size, icon: Undo2 });
+
+  if (proposal) {
+    const label = proposal.state === "applied" ? t("oversight.revert.viewApplied") : t("oversight.revert.viewProposed");
+    return <Button {...buildProps(label)} variant="outline" onPress={() => router.push(`/proposals/${proposal.id}`)} />;
+  }
+  if (!suggestedChange) return null;
+
+  const draft = {
+    ...target,
+    type: suggestedChange.type,
+    dailyBudgetMinor: suggestedChange.dailyBudgetMinor ?? undefined,
+  };
+  return (
+    <Button
+      {...buildProps(t("oversight.revert.propose"))}
+      variant="outline"
+      isDisabled={isOffline}
+      onPress={() => onPropose({ original, draft })}
+    />
+  );
+}
