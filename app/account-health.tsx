@@ -1,5 +1,5 @@
-import { AccountHealthScreen } from "@/components/adAccountHealth/AdAccountHealthScreen";
+import { AdAccountHealthScreen } from "@/components/adAccountHealth/AdAccountHealthScreen";
 
-export default function AccountHealthRoute() {
-  return <AccountHealthScreen />;
+export default function AdAccountHealthRoute() {
+  return <AdAccountHealthScreen />;
 }

@@ -1,5 +1,5 @@
-import { AccountScreen } from "@/components/user/UserScreen";
+import { UserScreen } from "@/components/user/UserScreen";
 
-export default function AccountRoute() {
-  return <AccountScreen />;
+export default function UserRoute() {
+  return <UserScreen />;
 }

@@ -1,5 +1,5 @@
-import { DeleteAccountScreen } from "@/components/user/DeleteUserScreen";
+import { DeleteUserScreen } from "@/components/user/DeleteUserScreen";
 
-export default function DeleteAccountRoute() {
-  return <DeleteAccountScreen />;
+export default function DeleteUserRoute() {
+  return <DeleteUserScreen />;
 }

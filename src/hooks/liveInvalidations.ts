@@ -3,7 +3,7 @@ import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import { type LiveEventName, subscribeToLiveEvent } from "@/services/liveConnection";
 import { coalesceCalls, spreadCalls } from "@/utils/callScheduling";
 
-import { ACCOUNTS_KEY } from "./useAccounts";
+import { AD_ACCOUNTS_KEY } from "./useAdAccounts";
 import { ASSISTANT_KEY } from "./useAssistant";
 import { BATCHES_KEY } from "./useBatches";
 import { CAMPAIGNS_KEY } from "./useCampaigns";
@@ -19,8 +19,8 @@ const INVALIDATED_KEYS: [LiveEventName, QueryKey[]][] = [
   ["connected", [EVERY_QUERY_KEY]],
   ["membership.changed", [EVERY_QUERY_KEY]],
   ["organization.changed", [ORGANIZATIONS_KEY, PROPOSALS_KEY, NOTIFICATIONS_KEY]],
-  ["account.changed", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY, NOTIFICATIONS_KEY]],
-  ["account.synced", [ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY]],
+  ["account.changed", [AD_ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY, NOTIFICATIONS_KEY]],
+  ["account.synced", [AD_ACCOUNTS_KEY, CAMPAIGNS_KEY, METRICS_KEY]],
   ["batch.changed", [BATCHES_KEY]],
   ["proposal.changed", [PROPOSALS_KEY, BATCHES_KEY, CAMPAIGNS_KEY, NOTIFICATIONS_KEY]],
   ["finding.changed", [FINDINGS_KEY, NOTIFICATIONS_KEY]],

@@ -2,9 +2,9 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tansta
 
 import {
   acknowledgeExternalChange,
-  type DraftValues,
+  type PreviewValues,
   type ExternalChangeFilter,
-  fetchDraftProjections,
+  fetchPreviewProjections,
   fetchExternalChanges,
   fetchMonthlyBudgets,
   fetchProposalProjections,
@@ -59,10 +59,10 @@ export function useProposalProjectionsQuery(proposalIds: string[]) {
   });
 }
 
-export function useDraftProjectionsQuery(campaignId: string, values: DraftValues) {
+export function usePreviewProjectionsQuery(campaignId: string, values: PreviewValues) {
   return useQuery({
-    queryKey: [...OVERSIGHT_KEY, useOrgId(), "draftProjections", campaignId, values],
-    queryFn: () => fetchDraftProjections(campaignId, values),
+    queryKey: [...OVERSIGHT_KEY, useOrgId(), "previewProjections", campaignId, values],
+    queryFn: () => fetchPreviewProjections(campaignId, values),
     placeholderData: keepPreviousData,
     meta: { persist: false },
   });

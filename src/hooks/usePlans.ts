@@ -9,11 +9,11 @@ import { formatList } from "@/utils/text";
 const OPTIONS_STALE_TIME_MS = 5 * 60 * 1000;
 const COUNTRIES_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 
-export function usePlanOptionsQuery(accountId: string | undefined) {
+export function usePlanOptionsQuery(adAccountId: string | undefined) {
   const orgId = useOrgId();
   return useQuery({
-    queryKey: ["planOptions", orgId, accountId],
-    queryFn: accountId ? () => fetchPlanOptions(accountId) : skipToken,
+    queryKey: ["planOptions", orgId, adAccountId],
+    queryFn: adAccountId ? () => fetchPlanOptions(adAccountId) : skipToken,
     staleTime: OPTIONS_STALE_TIME_MS,
     meta: { persist: false },
   });

@@ -54,7 +54,7 @@ export function useDeletionCheckQuery() {
   return useQuery({ queryKey: DELETION_CHECK_KEY, queryFn: fetchDeletionCheck, staleTime: 0 });
 }
 
-export function useDeleteAccountMutation() {
+export function useDeleteUserMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: postDeletion,

@@ -23,7 +23,7 @@ export interface RevertOriginal {
   id: string;
 }
 
-export type DraftValues = Change["after"] & { adSetId?: string };
+export type PreviewValues = Change["after"] & { adSetId?: string };
 
 export async function fetchExternalChanges(orgId: string, filter: ExternalChangeFilter, cursor?: string) {
   const params = { orgId, ...filter, cursor };
@@ -52,7 +52,7 @@ export async function fetchProposalProjections(orgId: string, proposalIds: strin
   return (await apiClient.get<Schemas["ChangeProjectionPage"]>("/budget-projections", { params })).data.items;
 }
 
-export async function fetchDraftProjections(campaignId: string, params: DraftValues) {
+export async function fetchPreviewProjections(campaignId: string, params: PreviewValues) {
   const path = `/campaigns/${campaignId}/budget-projection`;
   return (await apiClient.get<Schemas["ChangeProjectionPage"]>(path, { params })).data.items;
 }

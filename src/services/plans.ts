@@ -11,10 +11,10 @@ export type PlanRequest = Schemas["PlanRequest"];
 export type Country = Schemas["Country"];
 
 /** What the plan form edits: a request without its id. */
-export type PlanDraft = Omit<PlanRequest, "id" | "type">;
+export type PlanInput = Omit<PlanRequest, "id" | "type">;
 
-export async function fetchPlanOptions(accountId: string) {
-  return (await apiClient.get<PlanOptions>(`/accounts/${accountId}/plan-options`)).data;
+export async function fetchPlanOptions(adAccountId: string) {
+  return (await apiClient.get<PlanOptions>(`/accounts/${adAccountId}/plan-options`)).data;
 }
 
 export async function fetchCountries(locale: string) {

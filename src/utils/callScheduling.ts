@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 100;
 const REPEAT_DELAY_MS = 1000;
 
-const sleep = (durationMs: number) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const waitForDelay = (durationMs: number) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /**
  * Returns a function that requests a run of task, which must not reject. Runs never overlap, a burst of requests
@@ -13,11 +13,11 @@ export function coalesceCalls(task: () => Promise<unknown>): () => void {
 
   async function runWhileRequested(): Promise<void> {
     isRunning = true;
-    await sleep(INITIAL_DELAY_MS);
+    await waitForDelay(INITIAL_DELAY_MS);
     while (isRequested) {
       isRequested = false;
       await task();
-      await sleep(REPEAT_DELAY_MS);
+      await waitForDelay(REPEAT_DELAY_MS);
     }
     isRunning = false;
   }

@@ -8,16 +8,16 @@ export function filterByName<Item extends { name: string }>(items: Item[], searc
   return index.search(query).map(({ item }) => item);
 }
 
-export const MAX_ACCOUNTS_WITHOUT_SEARCH = 8;
+export const MAX_AD_ACCOUNTS_WITHOUT_SEARCH = 8;
 
 /** Matches searchText against names and Meta ids, whatever its letter case and accents. */
-export function filterAccounts<Item extends { name: string; externalId: string }>(
-  accounts: Item[],
+export function filterAdAccounts<Item extends { name: string; externalId: string }>(
+  adAccounts: Item[],
   searchText: string,
 ): Item[] {
   const pattern = searchText.trim();
-  if (pattern === "") return accounts;
-  const index = new Fuse(accounts, {
+  if (pattern === "") return adAccounts;
+  const index = new Fuse(adAccounts, {
     keys: ["name", "externalId"],
     threshold: 0,
     ignoreLocation: true,

@@ -21,5 +21,5 @@ export function joinLabels(...labels: OptionalText[]): string {
   return labels.filter(Boolean).join(", ");
 }
 
-/** Returns the name to show for user. The API sends an empty name for a deleted account. */
+/** Returns the name to show for user. The API sends an empty name for a deleted user. */
 export const getUserName = (user: { name: string }): string => user.name || i18n.t("account.deletedUser");

@@ -1,7 +1,7 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { screen } from "expo-router/testing-library";
 
-import type { AdAccount } from "@/services/accounts";
+import type { AdAccount } from "@/services/adAccounts";
 
 import { fakeServer } from "../fakeServer/fakeServer";
 import { accountsState, buildAccount } from "../fakeServer/resources/accounts";

@@ -3,16 +3,16 @@ import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
-import { useAccountsQuery } from "@/hooks/useAccounts";
+import { useAdAccountsQuery } from "@/hooks/useAdAccounts";
 import { useOrgId } from "@/stores/sessionStore";
 
-import { groupAccounts } from "./groupAdAccounts";
+import { groupAdAccounts } from "./groupAdAccounts";
 import { summarizeHealth } from "./summarizeHealth";
 
-export function AccountHealthRow() {
+export function AdAccountHealthRow() {
   const { t } = useTranslation();
-  const { data, dataUpdatedAt } = useAccountsQuery(useOrgId());
-  const summary = data?.items.length ? summarizeHealth(groupAccounts(data.items, dataUpdatedAt)) : undefined;
+  const { data, dataUpdatedAt } = useAdAccountsQuery(useOrgId());
+  const summary = data?.items.length ? summarizeHealth(groupAdAccounts(data.items, dataUpdatedAt)) : undefined;
   return (
     <ListRow
       icon={HeartPulse}

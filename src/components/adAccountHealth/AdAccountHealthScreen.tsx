@@ -15,7 +15,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { ListSkeleton } from "@/components/ui/skeletons";
 import { showToast } from "@/components/ui/toast";
-import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
+import { useAdAccountsQuery, useScopeAdAccounts } from "@/hooks/useAdAccounts";
 import { useSyncMutation } from "@/hooks/useMetrics";
 import { useCurrentOrganization } from "@/hooks/useOrganizations";
 import { useTheme } from "@/hooks/useTheme";
@@ -23,8 +23,8 @@ import { getErrorMessage } from "@/services/apiError";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { useCurrentUser, useOrgId } from "@/stores/sessionStore";
 
-import { AccountRows } from "./AdAccountRows";
-import { groupAccounts } from "./groupAdAccounts";
+import { AdAccountRows } from "./AdAccountRows";
+import { groupAdAccounts } from "./groupAdAccounts";
 import { IssueCard } from "./IssueCard";
 import { summarizeHealth } from "./summarizeHealth";
 
@@ -65,12 +65,12 @@ function RequestSyncButton() {
 }
 
 /** Covers every account that the member may access, whatever the scope. */
-export function AccountHealthScreen() {
+export function AdAccountHealthScreen() {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const userId = useCurrentUser().id;
-  const query = useAccountsQuery(useOrgId());
-  const scopeAccounts = useScopeAccounts();
+  const query = useAdAccountsQuery(useOrgId());
+  const scopeAdAccounts = useScopeAdAccounts();
   const header = <PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("accountHealth.title")} />;
 
   if (!query.data?.items.length) {
@@ -90,10 +90,12 @@ export function AccountHealthScreen() {
   }
 
   const { items, admins } = query.data;
-  const groups = groupAccounts(items, query.dataUpdatedAt);
+  const groups = groupAdAccounts(items, query.dataUpdatedAt);
   const adminNames = admins.some(({ id }) => id === userId) ? [] : admins.map(({ name }) => name);
   // A requested sync covers only the scope.
-  const hasFixableIssue = groupAccounts(scopeAccounts, query.dataUpdatedAt).issues.some(({ fixer }) => fixer !== null);
+  const hasFixableIssue = groupAdAccounts(scopeAdAccounts, query.dataUpdatedAt).issues.some(
+    ({ fixer }) => fixer !== null,
+  );
 
   return (
     <Screen header={header} footer={hasFixableIssue && <RequestSyncButton />} onRefresh={query.refetch}>
@@ -102,11 +104,11 @@ export function AccountHealthScreen() {
       {groups.issues.map((group) => (
         <IssueCard key={group.code} group={group} adminNames={adminNames} />
       ))}
-      {groups.healthyAccounts.length > 0 && (
+      {groups.healthyAdAccounts.length > 0 && (
         <Section variant="group" title={t("accountHealth.healthyAccounts")}>
           <ListCard>
-            <AccountRows
-              accounts={groups.healthyAccounts}
+            <AdAccountRows
+              adAccounts={groups.healthyAdAccounts}
               trailing={<Icon icon={CircleCheck} size={20} color={tones.success.icon} />}
             />
           </ListCard>

@@ -5,17 +5,17 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Divider } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
-import type { AdAccount } from "@/services/accounts";
+import type { AdAccount } from "@/services/adAccounts";
 import { formatTime, formatTimeAgo } from "@/utils/dates";
 
 const COLLAPSED_ROW_COUNT = 8;
 
-type AccountRowsProps = { accounts: AdAccount[]; isRateLimited?: boolean; trailing?: ReactNode };
+type AdAccountRowsProps = { adAccounts: AdAccount[]; isRateLimited?: boolean; trailing?: ReactNode };
 
-export function AccountRows({ accounts, isRateLimited, trailing }: AccountRowsProps) {
+export function AdAccountRows({ adAccounts, isRateLimited, trailing }: AdAccountRowsProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleAccounts = isExpanded ? accounts : accounts.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleAdAccounts = isExpanded ? adAccounts : adAccounts.slice(0, COLLAPSED_ROW_COUNT);
 
   function describeSync({ lastSyncedAt, syncDeferredUntil }: AdAccount): string {
     const lastSync = lastSyncedAt
@@ -27,16 +27,16 @@ export function AccountRows({ accounts, isRateLimited, trailing }: AccountRowsPr
 
   return (
     <View>
-      {visibleAccounts.map((account, index) => (
-        <Fragment key={account.id}>
+      {visibleAdAccounts.map((adAccount, index) => (
+        <Fragment key={adAccount.id}>
           {index > 0 && <Divider />}
-          <ListRow title={account.name} subtitle={describeSync(account)} trailing={trailing} />
+          <ListRow title={adAccount.name} subtitle={describeSync(adAccount)} trailing={trailing} />
         </Fragment>
       ))}
-      {visibleAccounts.length < accounts.length && (
+      {visibleAdAccounts.length < adAccounts.length && (
         <Button
           variant="text"
-          label={t("accountHealth.showAll", { count: accounts.length })}
+          label={t("accountHealth.showAll", { count: adAccounts.length })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -10,7 +10,7 @@ import { TintedIcon } from "@/components/ui/TintedIcon";
 import { spacing } from "@/constants/theme";
 import { formatList } from "@/utils/text";
 
-import { AccountRows } from "./AdAccountRows";
+import { AdAccountRows } from "./AdAccountRows";
 import type { IssueGroup } from "./groupAdAccounts";
 import { ISSUE_DEFINITIONS } from "./issueDefinitions";
 
@@ -45,8 +45,8 @@ export function IssueCard({ group, adminNames }: { group: IssueGroup; adminNames
         </Row>
         <AppText variant="callout">{t(explanation)}</AppText>
       </Column>
-      <AccountRows
-        accounts={group.accounts}
+      <AdAccountRows
+        adAccounts={group.adAccounts}
         isRateLimited={group.code === "rate_limited"}
         trailing={<Badge tone={tone} label={t(labelKey)} />}
       />

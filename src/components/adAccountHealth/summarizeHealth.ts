@@ -7,20 +7,20 @@ import type { Tone } from "@/constants/theme";
 import { i18n } from "@/locales/i18n";
 import { formatNumber } from "@/utils/numbers";
 
-import type { AccountGroups } from "./groupAdAccounts";
+import type { AdAccountGroups } from "./groupAdAccounts";
 
 type HealthSummary = { icon: IconComponent; tone: Tone; title: string; message: string };
 
-export function summarizeHealth({ issues, healthyAccounts }: AccountGroups): HealthSummary {
-  const accounts = [...healthyAccounts, ...issues.flatMap((group) => group.accounts)];
-  const accountsToFix = issues.filter(({ severity }) => severity !== "delayed").flatMap((group) => group.accounts);
-  if (accountsToFix.length > 0) {
-    const readableCount = formatNumber(accounts.filter(({ readable }) => readable).length);
+export function summarizeHealth({ issues, healthyAdAccounts }: AdAccountGroups): HealthSummary {
+  const adAccounts = [...healthyAdAccounts, ...issues.flatMap((group) => group.adAccounts)];
+  const adAccountsToFix = issues.filter(({ severity }) => severity !== "delayed").flatMap((group) => group.adAccounts);
+  if (adAccountsToFix.length > 0) {
+    const readableCount = formatNumber(adAccounts.filter(({ readable }) => readable).length);
     return {
       icon: TriangleAlert,
       tone: "warning",
-      title: i18n.t("accountHealth.summary.attention", { count: accountsToFix.length }),
-      message: i18n.t("accountHealth.summary.readable", { count: accounts.length, readableCount }),
+      title: i18n.t("accountHealth.summary.attention", { count: adAccountsToFix.length }),
+      message: i18n.t("accountHealth.summary.readable", { count: adAccounts.length, readableCount }),
     };
   }
   if (issues.length > 0) {

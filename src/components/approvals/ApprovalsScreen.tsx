@@ -28,7 +28,8 @@ type ApprovalsScreenProps = { stateGroup: StateGroup; onChangeStateGroup: (state
 export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScreenProps) {
   const { t } = useTranslation();
   const [allAccounts, setAllAccounts] = useState(false);
-  const { filters, setFilters, searchText, setSearchText, parameters, isNarrowed, clear } = useQueueFilters(stateGroup);
+  const { filters, setFilters, searchText, setSearchText, parameters, isNarrowed, clearFilters } =
+    useQueueFilters(stateGroup);
   const query = useProposalsQuery({ stateGroup, allAccounts, ...parameters });
   const selection = useBatchSelection(stateGroup, query);
   useAndroidBack(() => setSearchText(""), { isEnabled: stateGroup === "decided" && searchText !== "" });
@@ -39,8 +40,8 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
     waitingInOtherAccounts = 0,
     toApplyInOtherAccounts = 0,
   } = useProposalCountsQuery().data ?? {};
-  const otherAccountCounts = { waiting: waitingInOtherAccounts, to_apply: toApplyInOtherAccounts, decided: 0 };
-  const otherAccountCount = otherAccountCounts[stateGroup];
+  const otherAdAccountCounts = { waiting: waitingInOtherAccounts, to_apply: toApplyInOtherAccounts, decided: 0 };
+  const otherAdAccountCount = otherAdAccountCounts[stateGroup];
 
   const tabs = [
     {
@@ -56,14 +57,14 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
     { value: "decided", label: t("proposals.tabs.decided") },
   ] as const;
 
-  const scopeNotice = (allAccounts || otherAccountCount > 0) && (
+  const scopeNotice = (allAccounts || otherAdAccountCount > 0) && (
     <Notice
       tone="primary"
       icon={Layers}
       message={
         allAccounts
           ? t("proposals.otherAccounts.included")
-          : t("proposals.otherAccounts.count", { count: otherAccountCount })
+          : t("proposals.otherAccounts.count", { count: otherAdAccountCount })
       }
       action={{
         label: allAccounts ? t("proposals.otherAccounts.hide") : t("proposals.otherAccounts.show"),
@@ -114,7 +115,7 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
         query={query}
         selection={selection}
         notice={notice}
-        onClearFilters={isNarrowed ? clear : undefined}
+        onClearFilters={isNarrowed ? clearFilters : undefined}
       />
     </Screen>
   );

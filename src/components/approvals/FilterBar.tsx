@@ -44,7 +44,7 @@ export function ActiveFilterChips({ filters, onChange }: Pick<FilterBarProps, "f
   const labels = {
     type: filters.type && t(TYPE_LABEL_KEYS[filters.type]),
     proposer: filters.proposer?.name,
-    account: filters.account?.name,
+    adAccount: filters.adAccount?.name,
   };
   return (
     <ChipRow role="group" label={t("batch.filters.active")}>

@@ -11,11 +11,11 @@ import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import { ListSkeleton } from "@/components/ui/skeletons";
 import { spacing } from "@/constants/theme";
-import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
+import { useAdAccountsQuery, useScopeAdAccounts } from "@/hooks/useAdAccounts";
 import { useProposersQuery } from "@/hooks/useProposals";
 import type { Proposal } from "@/services/proposals";
 import { useOrgId } from "@/stores/sessionStore";
-import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
+import { filterAdAccounts, MAX_AD_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
 import { getUserName } from "@/utils/text";
 
 import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./useQueueFilters";
@@ -58,9 +58,9 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const proposersQuery = useProposersQuery();
-  const accountsQuery = useAccountsQuery(useOrgId());
-  const scopeAccounts = useScopeAccounts();
-  const accounts = (allAccounts && accountsQuery.data?.items) || scopeAccounts;
+  const adAccountsQuery = useAdAccountsQuery(useOrgId());
+  const scopeAdAccounts = useScopeAdAccounts();
+  const adAccounts = (allAccounts && adAccountsQuery.data?.items) || scopeAdAccounts;
 
   const footer = (
     <Row>
@@ -96,14 +96,14 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
         </Section>
       )}
       <Section variant="group" title={t("batch.filters.account")}>
-        {!accountsQuery.data && <QueryFallback query={accountsQuery} skeleton={<ListSkeleton rowCount={1} />} />}
-        {accounts.length > MAX_ACCOUNTS_WITHOUT_SEARCH && (
+        {!adAccountsQuery.data && <QueryFallback query={adAccountsQuery} skeleton={<ListSkeleton rowCount={1} />} />}
+        {adAccounts.length > MAX_AD_ACCOUNTS_WITHOUT_SEARCH && (
           <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
         )}
         <OptionChips
-          options={filterAccounts(accounts, searchText)}
-          selectedId={filters.account?.id}
-          onChange={(account) => onChange({ ...filters, account })}
+          options={filterAdAccounts(adAccounts, searchText)}
+          selectedId={filters.adAccount?.id}
+          onChange={(adAccount) => onChange({ ...filters, adAccount })}
         />
       </Section>
     </Sheet>

@@ -33,8 +33,8 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
   const { account, campaign, adSet, proposedBy, state } = proposal;
   const change = describeChange(proposal, account);
   const isSelecting = isSelected !== undefined;
-  const toggle = onToggle && proposal.batchAction !== null ? () => onToggle(proposal.id) : undefined;
-  const isApprovedAlone = isSelecting && !toggle && proposal.allowedActions.includes("approve");
+  const toggleProposal = onToggle && proposal.batchAction !== null ? () => onToggle(proposal.id) : undefined;
+  const isApprovedAlone = isSelecting && !toggleProposal && proposal.allowedActions.includes("approve");
   const nextStep = isApprovedAlone ? { label: t("batch.selection.planAlone") } : describeNextStep(proposal);
   const isOpen = isOpenState(state);
   const accessibilityLabel = joinLabels(
@@ -54,13 +54,13 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
       accessibilityLabel={accessibilityLabel}
       role={isSelecting ? "checkbox" : "button"}
       aria-checked={isSelected}
-      disabled={isSelecting && !toggle}
-      onPress={() => (isSelecting ? toggle?.() : router.push(`/proposals/${proposal.id}`))}
-      onLongPress={toggle}
-      style={[styles.card, isSelected && styles.selected, isSelecting && !toggle && styles.disabled]}
+      disabled={isSelecting && !toggleProposal}
+      onPress={() => (isSelecting ? toggleProposal?.() : router.push(`/proposals/${proposal.id}`))}
+      onLongPress={toggleProposal}
+      style={[styles.card, isSelected && styles.selected, isSelecting && !toggleProposal && styles.disabled]}
     >
       <Row gap="md">
-        {isSelecting && toggle && <SelectionMark role="checkbox" isSelected={isSelected} />}
+        {isSelecting && toggleProposal && <SelectionMark role="checkbox" isSelected={isSelected} />}
         <Column gap="xxs" isFlexible>
           <Row gap="xs" isWrapping>
             <AppText variant="overline" color="secondary" numberOfLines={1} style={styles.account}>

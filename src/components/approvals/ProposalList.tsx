@@ -96,7 +96,7 @@ export function ProposalList({ stateGroup, query, selection, notice, onClearFilt
         <ProposalCard
           proposal={proposal}
           isSelected={selection.isActive ? selection.selectedIds.includes(proposal.id) : undefined}
-          onToggle={selection.toggle}
+          onToggle={selection.toggleProposal}
         />
       </View>
     );

@@ -18,7 +18,7 @@ export interface BatchSelectionState {
   selectedIds: string[];
   isEverythingSelected: boolean;
   isSelectingAll: boolean;
-  toggle: (proposalId: string) => void;
+  toggleProposal: (proposalId: string) => void;
   selectAll: () => Promise<void>;
 }
 
@@ -39,7 +39,7 @@ export function useBatchSelection(stateGroup: StateGroup, query: ProposalsQuery)
 
   const showLimit = () => showToast({ tone: "info", title: t("batch.selection.limit", { limit: MAX_BATCH_SIZE }) });
 
-  function toggle(proposalId: string): void {
+  function toggleProposal(proposalId: string): void {
     playHaptic("selection");
     if (selectedIds.includes(proposalId)) deselectProposal(proposalId);
     else if (selectedIds.length < MAX_BATCH_SIZE) setSelectedIds([...selectedIds, proposalId]);
@@ -68,7 +68,7 @@ export function useBatchSelection(stateGroup: StateGroup, query: ProposalsQuery)
     isEverythingSelected:
       selectedIds.length === MAX_BATCH_SIZE || (selectedIds.length === selectableIds.length && !query.hasNextPage),
     isSelectingAll,
-    toggle,
+    toggleProposal,
     selectAll,
   };
 }

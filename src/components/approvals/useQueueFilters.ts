@@ -10,7 +10,7 @@ type NamedReference = { id: string; name: string };
 
 /** The filters of Approvals. They hold the names, so that their chips need no request. */
 export interface QueueFilters {
-  account?: NamedReference;
+  adAccount?: NamedReference;
   proposer?: NamedReference;
   type?: Proposal["type"];
 }
@@ -30,9 +30,14 @@ export function useQueueFilters(stateGroup: StateGroup) {
   const [searchText, setSearchText] = useState("");
   const debouncedText = useDebouncedValue([...searchText.trim()].slice(0, MAX_SEARCH_LENGTH).join(""), SEARCH_DELAY_MS);
   const search = stateGroup === "decided" && debouncedText ? debouncedText : undefined;
-  const parameters = { accountId: filters.account?.id, proposedById: filters.proposer?.id, type: filters.type, search };
+  const parameters = {
+    accountId: filters.adAccount?.id,
+    proposedById: filters.proposer?.id,
+    type: filters.type,
+    search,
+  };
 
-  function clear(): void {
+  function clearFilters(): void {
     setFilters({});
     setSearchText("");
   }
@@ -44,6 +49,6 @@ export function useQueueFilters(stateGroup: StateGroup) {
     setSearchText,
     parameters,
     isNarrowed: hasFilters(filters) || !!search,
-    clear,
+    clearFilters,
   };
 }

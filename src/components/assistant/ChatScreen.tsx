@@ -20,8 +20,8 @@ import { ChatStart } from "./ChatStart";
 import { ChatThread } from "./ChatThread";
 import { Composer } from "./Composer";
 import { ConsentDialog } from "./ConsentDialog";
-import { useLiveMessages } from "./useLiveMessages";
 import { useQuestionForm } from "./useQuestionForm";
+import { useStreamedMessages } from "./useStreamedMessages";
 
 export function AssistantHeader({ onOpenOptions }: { onOpenOptions?: () => void }) {
   const { t } = useTranslation();
@@ -53,16 +53,16 @@ export function ChatSkeleton() {
 
 export function ChatScreen({ providerName, hasConsent }: { providerName: string; hasConsent: boolean }) {
   const isOffline = useIsOffline();
-  const { query, messages, unfinishedReplyId } = useLiveMessages();
+  const { query, messages, unfinishedReplyId } = useStreamedMessages();
   const form = useQuestionForm();
   const replyMutation = useReplyActionMutation();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
-  const [awaitingConsent, setAwaitingConsent] = useState<{ run: () => void } | null>(null);
+  const [consentRequest, setConsentRequest] = useState<{ action: () => void } | null>(null);
   const hasMessages = !!messages?.length;
 
-  function runWithConsent(run: () => void) {
-    if (hasConsent) run();
-    else setAwaitingConsent({ run });
+  function runWithConsent(action: () => void) {
+    if (hasConsent) action();
+    else setConsentRequest({ action });
   }
 
   function sendReplyAction(replyId: string, action: ReplyAction) {
@@ -75,7 +75,7 @@ export function ChatScreen({ providerName, hasConsent }: { providerName: string;
   const composer = messages && (
     <Composer
       form={form}
-      onSubmit={() => runWithConsent(form.submit)}
+      onSubmit={() => runWithConsent(form.submitQuestion)}
       onStop={unfinishedReplyId ? () => sendReplyAction(unfinishedReplyId, "cancel") : undefined}
     />
   );
@@ -111,11 +111,11 @@ export function ChatScreen({ providerName, hasConsent }: { providerName: string;
           onClose={() => setAreOptionsOpen(false)}
         />
       )}
-      {awaitingConsent && (
+      {consentRequest && (
         <ConsentDialog
           providerName={providerName}
-          onGranted={awaitingConsent.run}
-          onClose={() => setAwaitingConsent(null)}
+          onGranted={consentRequest.action}
+          onClose={() => setConsentRequest(null)}
         />
       )}
     </>

@@ -22,7 +22,7 @@ export function ConsentDialog({ providerName, onGranted, onClose }: ConsentDialo
   const { t } = useTranslation();
   const mutation = useGrantConsentMutation();
 
-  function finish() {
+  function handleConsentGranted() {
     onClose();
     onGranted();
   }
@@ -35,7 +35,7 @@ export function ConsentDialog({ providerName, onGranted, onClose }: ConsentDialo
       confirmLabel={t("assistant.consent.allow")}
       cancelLabel={t("assistant.consent.decline")}
       isPending={mutation.isPending}
-      onConfirm={() => mutation.mutate(providerName, { onSuccess: finish })}
+      onConfirm={() => mutation.mutate(providerName, { onSuccess: handleConsentGranted })}
       onCancel={onClose}
     >
       <Column gap="md">

@@ -29,7 +29,7 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
   // Null for a plan.
   const change = type !== "campaign_plan" && campaignId ? { ...draft, type, campaignId } : null;
 
-  function send() {
+  function sendDraft() {
     closeOverlay();
     mutation.mutate(undefined, { onSuccess: () => playHaptic("success") });
   }
@@ -59,16 +59,16 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
           label={t("proposals.propose.submit")}
           isLoading={mutation.isPending}
           isDisabled={isOffline}
-          onPress={() => (change && isLargeIncrease(change) ? setOpenOverlay("largeIncrease") : send())}
+          onPress={() => (change && isLargeIncrease(change) ? setOpenOverlay("largeIncrease") : sendDraft())}
           style={styles.button}
         />
       </Row>
       {change && openOverlay === "largeIncrease" && (
-        <LargeIncreaseDialog change={change} unit={draft.account} onConfirm={send} onCancel={closeOverlay} />
+        <LargeIncreaseDialog change={change} unit={draft.account} onConfirm={sendDraft} onCancel={closeOverlay} />
       )}
       {change && openOverlay === "edit" && (
         <ProposeSheet
-          draft={{ ...change, dailyBudgetMinor: draft.after.dailyBudgetMinor }}
+          prefill={{ ...change, dailyBudgetMinor: draft.after.dailyBudgetMinor }}
           postRequest={(request) => sendEditedDraft(draft.id, request)}
           onProposed={() => void invalidateAssistant()}
           onClose={closeOverlay}

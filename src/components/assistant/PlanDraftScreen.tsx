@@ -27,7 +27,7 @@ export function PlanDraftScreen({ draftId }: { draftId: string }) {
     const { adAccountId, plan, reason } = query.data;
     return (
       <PlanFormScreen
-        initialDraft={{ adAccountId, after: plan ?? undefined, reason }}
+        prefill={{ adAccountId, after: plan ?? undefined, reason }}
         submitLabel={t("proposals.propose.submit")}
         onSubmit={(values) => mutation.mutateAsync({ ...values, id: draftId, type: "campaign_plan" })}
         onSubmitted={returnToChat}

@@ -33,7 +33,7 @@ export function SentDraftCard({ proposalId }: { proposalId: string }) {
 function LoadedProposalCard({ proposal, query }: { proposal: ProposalDetail; query: UseQueryResult<ProposalDetail> }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { pendingAction, failure, send } = useProposalCommands(proposal);
+  const { pendingAction, failure, sendCommand } = useProposalCommands(proposal);
   const isOutcomeUnknown = isTransportError(failure?.error) && query.isError;
 
   return (
@@ -53,7 +53,7 @@ function LoadedProposalCard({ proposal, query }: { proposal: ProposalDetail; que
             label={t("assistant.apply.allow")}
             isLoading={pendingAction !== null}
             isDisabled={isOffline || isOutcomeUnknown}
-            onPress={() => void send({ action: "allow_assistant_apply" })}
+            onPress={() => void sendCommand({ action: "allow_assistant_apply" })}
           />
         )}
       </Column>

@@ -56,7 +56,7 @@ export function useQuestionForm() {
     canSubmit: (length > 0 || imageId !== null) && !isTooLong && !upload.isPending,
     choosePhoto: () => upload.mutate(undefined, { onSuccess: (image) => image && setImageId(image.id) }),
     removePhoto: () => setImageId(null),
-    submit: () => sendQuestion({ text: text.trim(), imageId }, clearSentInput),
+    submitQuestion: () => sendQuestion({ text: text.trim(), imageId }, clearSentInput),
     sendSuggestion: (suggestion: string) => sendQuestion({ text: suggestion, imageId: null }),
   };
 }

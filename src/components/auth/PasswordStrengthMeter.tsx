@@ -24,7 +24,7 @@ const FAIR_SCORE = 12;
 const STRONG_SCORE = 18;
 
 /** An estimate for the meter, which never blocks a password: its length, plus 2 for each kind of character. */
-function ratePassword(password: string): PasswordStrength {
+function estimatePasswordStrength(password: string): PasswordStrength {
   const characters = [...password.replace(COMMON_SEQUENCES, "")];
   if (characters.length < MIN_PASSWORD_LENGTH || new Set(characters).size < MIN_DISTINCT_CHARACTERS) return "weak";
   const score = characters.length + 2 * CHARACTER_CLASSES.filter((pattern) => pattern.test(password)).length;
@@ -35,7 +35,7 @@ function ratePassword(password: string): PasswordStrength {
 export function PasswordStrengthMeter({ password }: { password: string }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
-  const { segmentCount, tone, labelKey } = LEVELS[ratePassword(password)];
+  const { segmentCount, tone, labelKey } = LEVELS[estimatePasswordStrength(password)];
   useAnnouncement(password === "" ? undefined : t(labelKey));
   if (password === "") return null;
   return (

@@ -139,7 +139,7 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
         isDisabled={isLocked}
         onRemove={removeProposal}
       />
-      <ProposalProjection proposalIds={validItems.map(({ proposal }) => proposal.id)} hasAccountNames />
+      <ProposalProjection proposalIds={validItems.map(({ proposal }) => proposal.id)} hasAdAccountNames />
       <Notice message={action === "apply" ? t("batch.review.applyNote") : t("batch.review.approveNote")} />
     </Screen>
   );

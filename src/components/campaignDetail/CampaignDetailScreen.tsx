@@ -9,7 +9,7 @@ import { PeriodControl } from "@/components/metrics/PeriodControl";
 import { SpendHero, SpendHeroSkeleton } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
-import type { ProposalDraft } from "@/components/proposalForm/useProposeForm";
+import type { ChangePrefill } from "@/components/proposalForm/useProposeForm";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -37,7 +37,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
     useReportStore((state) => state.period),
   );
   const syncMutation = useSyncMutation();
-  const [draft, setDraft] = useState<ProposalDraft | null>(null);
+  const [prefill, setPrefill] = useState<ChangePrefill | null>(null);
   const campaign = query.data;
   const report = reportQuery.data;
 
@@ -52,7 +52,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
     );
   }
 
-  const openSheet = (type: ChangeType, adSetId?: string) => setDraft({ campaignId, adSetId, type });
+  const openSheet = (type: ChangeType, adSetId?: string) => setPrefill({ campaignId, adSetId, type });
   return (
     <>
       <Screen
@@ -87,7 +87,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
         <CampaignHistory campaignId={campaignId} />
         <CampaignFacts campaign={campaign} />
       </Screen>
-      {draft && <ProposeSheet draft={draft} onClose={() => setDraft(null)} />}
+      {prefill && <ProposeSheet prefill={prefill} onClose={() => setPrefill(null)} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { ChipRow } from "@/components/ui/ChipRow";
 import { ChoiceChip } from "@/components/ui/ChoiceChip";
 import { selectPeriod } from "@/stores/reportStore";
 
-import { AccountFilterChip } from "./AccountFilterChip";
+import { AdAccountFilterChip } from "./AdAccountFilterChip";
 import { SortChip } from "./SortChip";
 import { type CampaignListOptions, ROW_METRICS } from "./useCampaignListOptions";
 
@@ -22,7 +22,7 @@ const DESCRIPTION_KEYS = {
 
 export function CampaignListControls({ options }: { options: CampaignListOptions }) {
   const { t } = useTranslation();
-  const { accounts, filter, listQuery, setFilter } = options;
+  const { adAccounts, filter, listQuery, setFilter } = options;
 
   return (
     <ChipRow role="toolbar" label={t("campaigns.filters.title")}>
@@ -44,10 +44,10 @@ export function CampaignListControls({ options }: { options: CampaignListOptions
         value={options.metric}
         onChange={options.selectMetric}
       />
-      {accounts.length > 1 && (
-        <AccountFilterChip
-          accounts={accounts}
-          accountId={filter.accountId}
+      {adAccounts.length > 1 && (
+        <AdAccountFilterChip
+          adAccounts={adAccounts}
+          adAccountId={filter.accountId}
           onChange={(accountId) => setFilter({ ...filter, accountId })}
         />
       )}

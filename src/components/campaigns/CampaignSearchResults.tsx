@@ -12,7 +12,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { ListSkeleton } from "@/components/ui/skeletons";
-import { useScopeAccounts } from "@/hooks/useAccounts";
+import { useScopeAdAccounts } from "@/hooks/useAdAccounts";
 import type { CampaignIndexEntry } from "@/services/campaigns";
 import { joinLabels } from "@/utils/text";
 
@@ -26,20 +26,20 @@ type CampaignSearchResultsProps = { searchText: string; query: UseQueryResult<Ca
 /** Searches every campaign in scope, whatever the list's filters and loaded pages. */
 export function CampaignSearchResults({ searchText, query }: CampaignSearchResultsProps) {
   const { t } = useTranslation();
-  const accounts = useScopeAccounts();
+  const adAccounts = useScopeAdAccounts();
   const pattern = useDeferredValue(searchText.trim().slice(0, MAX_PATTERN_LENGTH));
   const searchCampaigns = useMemo(() => query.data && createCampaignSearch(query.data), [query.data]);
   const results = useMemo(() => searchCampaigns?.(pattern), [searchCampaigns, pattern]);
 
   function renderResult({ item, index: rowIndex }: { item: CampaignIndexEntry; index: number }) {
-    const accountName = accounts.find(({ id }) => id === item.adAccountId)?.name;
+    const adAccountName = adAccounts.find(({ id }) => id === item.adAccountId)?.name;
     return (
       <ListCardItem isFirst={rowIndex === 0} isLast={item === results?.at(-1)}>
         <ListRow
           title={item.name}
-          subtitle={accountName}
+          subtitle={adAccountName}
           trailing={<StatusBadge status={item.status} />}
-          accessibilityLabel={joinLabels(item.name, accountName, getStatusLabel(item.status))}
+          accessibilityLabel={joinLabels(item.name, adAccountName, getStatusLabel(item.status))}
           onPress={() => router.push(`/campaigns/${item.id}`)}
         />
       </ListCardItem>

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import type { Metric } from "@/components/metrics/metricDefinitions";
-import { useScopeAccounts } from "@/hooks/useAccounts";
-import type { AdAccount } from "@/services/accounts";
+import { useScopeAdAccounts } from "@/hooks/useAdAccounts";
+import type { AdAccount } from "@/services/adAccounts";
 import type { CampaignFilter, CampaignListQuery, CampaignOrder, CampaignSort } from "@/services/campaigns";
 import { useReportStore } from "@/stores/reportStore";
 
@@ -23,24 +23,27 @@ export const SORTS_BY_METRIC = {
 const isMoneySort = (sort: CampaignSort): boolean => sort === "spend" || sort === "cost_per_purchase";
 
 /** Returns the currency of the most accounts first. */
-function countCurrencies(accounts: AdAccount[]): { currency: string; accountCount: number }[] {
-  return [...new Set(accounts.map(({ currency }) => currency))]
-    .map((currency) => ({ currency, accountCount: accounts.filter((account) => account.currency === currency).length }))
+function countCurrencies(adAccounts: AdAccount[]): { currency: string; accountCount: number }[] {
+  return [...new Set(adAccounts.map(({ currency }) => currency))]
+    .map((currency) => ({
+      currency,
+      accountCount: adAccounts.filter((adAccount) => adAccount.currency === currency).length,
+    }))
     .sort((first, second) => second.accountCount - first.accountCount);
 }
 
 /** The user's choices on the Campaigns tab, and the request that they make. */
 export function useCampaignListOptions() {
-  const accounts = useScopeAccounts();
+  const adAccounts = useScopeAdAccounts();
   const { period, currency: chosenCurrency } = useReportStore();
   const [chosenFilter, setFilter] = useState<CampaignFilter>({});
   const [order, setOrder] = useState(DEFAULT_ORDER);
   const [metric, setMetric] = useState<RowMetric>("roas");
 
   // The chosen account and currency stop applying when they leave the scope.
-  const account = accounts.find(({ id }) => id === chosenFilter.accountId);
-  const filter = { ...chosenFilter, accountId: account?.id };
-  const currencies = isMoneySort(order.sort) ? countCurrencies(account ? [account] : accounts) : [];
+  const adAccount = adAccounts.find(({ id }) => id === chosenFilter.accountId);
+  const filter = { ...chosenFilter, accountId: adAccount?.id };
+  const currencies = isMoneySort(order.sort) ? countCurrencies(adAccount ? [adAccount] : adAccounts) : [];
   const currency = (currencies.find((group) => group.currency === chosenCurrency) ?? currencies.at(0))?.currency;
   const listQuery: CampaignListQuery = { ...filter, ...order, period, currency };
 
@@ -56,7 +59,7 @@ export function useCampaignListOptions() {
     setMetric(selectedMetric);
   }
 
-  return { accounts, currencies, filter, order, metric, listQuery, setFilter, selectOrder, selectMetric };
+  return { adAccounts, currencies, filter, order, metric, listQuery, setFilter, selectOrder, selectMetric };
 }
 
 export type CampaignListOptions = ReturnType<typeof useCampaignListOptions>;

@@ -9,7 +9,7 @@ import type { Organization } from "@/services/organizations";
 import { formatDateTime } from "@/utils/dates";
 import { getUserName } from "@/utils/text";
 
-/** Says who stopped the writes and when. stoppedBy is null once that user's account is deleted. */
+/** Says who stopped the writes and when. stoppedBy is null once that user is deleted. */
 export function describeStop(t: TFunction, { stoppedBy, stoppedAt }: Organization): string {
   if (!stoppedAt) return "";
   const time = formatDateTime(stoppedAt);

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type RevertDraft, useRevertSheet } from "@/components/proposalForm/RevertButton";
+import { type RevertPrefill, useRevertSheet } from "@/components/proposalForm/RevertButton";
 import { showToast } from "@/components/ui/toast";
 import { useAcknowledgeMutation } from "@/hooks/useOversight";
 import { getErrorMessage } from "@/services/apiError";
 
 export interface ExternalChangeHandlers {
   onAcknowledge: (changeId: string) => void;
-  onProposeRevert: (revert: RevertDraft) => void;
+  onProposeRevert: (revert: RevertPrefill) => void;
   /** The change whose acknowledgement is in flight. */
   pendingChangeId: string | undefined;
 }

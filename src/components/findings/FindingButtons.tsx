@@ -5,7 +5,7 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
 import { CHANGE_ICONS } from "@/components/changes/describeChange";
-import { RevertButton, type RevertDraft } from "@/components/proposalForm/RevertButton";
+import { RevertButton, type RevertPrefill } from "@/components/proposalForm/RevertButton";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
 import { useRelatedChangesQuery } from "@/hooks/useOversight";
@@ -22,7 +22,7 @@ type FindingRevertButtonProps = {
   proposalId: string;
   reason: string;
   context: string;
-  onPropose: (revert: RevertDraft) => void;
+  onPropose: (revert: RevertPrefill) => void;
 };
 
 function FindingRevertButton({ proposalId, reason, context, onPropose }: FindingRevertButtonProps) {
@@ -43,7 +43,7 @@ function FindingRevertButton({ proposalId, reason, context, onPropose }: Finding
 
 export interface FindingHandlers {
   onPropose: (finding: Finding) => void;
-  onProposeRevert: (revert: RevertDraft) => void;
+  onProposeRevert: (revert: RevertPrefill) => void;
   onSuppress: (finding: Finding) => void;
   onUnsuppress: (finding: Finding) => void;
   /** The finding whose unsuppression is in flight. */

@@ -30,7 +30,7 @@ export function SnoozeSheet({ finding, onClose }: { finding: Finding; onClose: (
   const [selectedDayCount, setSelectedDayCount] = useState(DEFAULT_DAY_COUNT);
   const formatEnd = (dayCount: number) => formatDateTime(addDays(openedAt, dayCount));
 
-  function submit() {
+  function submitSnooze() {
     mutation.mutate(selectedDayCount, {
       onSuccess: () => {
         showToast({ title: t("findings.snoozedUntil", { time: formatEnd(selectedDayCount) }) });
@@ -48,7 +48,7 @@ export function SnoozeSheet({ finding, onClose }: { finding: Finding; onClose: (
         label={t("findings.snooze.confirm", { count: selectedDayCount })}
         isLoading={mutation.isPending}
         isDisabled={isOffline}
-        onPress={submit}
+        onPress={submitSnooze}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import { useRevertSheet } from "@/components/proposalForm/RevertButton";
-import type { ProposalDraft } from "@/components/proposalForm/useProposeForm";
+import type { ChangePrefill } from "@/components/proposalForm/useProposeForm";
 import { showToast } from "@/components/ui/toast";
 import { useUnsuppressFindingMutation } from "@/hooks/useFindings";
 import { getErrorMessage } from "@/services/apiError";
@@ -13,7 +13,7 @@ import { describeFinding } from "./describeFinding";
 import type { FindingHandlers } from "./FindingButtons";
 import { SnoozeSheet } from "./SnoozeSheet";
 
-function buildProposalDraft(finding: Finding): ProposalDraft | null {
+function buildPrefill(finding: Finding): ChangePrefill | null {
   const change = finding.suggestedChange;
   if (!change || !finding.campaignId) return null;
   const { type, dailyBudgetMinor } = change;
@@ -24,13 +24,13 @@ function buildProposalDraft(finding: Finding): ProposalDraft | null {
 /** Render `sheets` outside the list, so that an open sheet keeps its input when a sync removes its finding. */
 export function useFindingActions(): { handlers: FindingHandlers; sheets: ReactNode } {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState<ProposalDraft | null>(null);
+  const [prefill, setPrefill] = useState<ChangePrefill | null>(null);
   const [findingToSuppress, setFindingToSuppress] = useState<Finding | null>(null);
   const { openRevertSheet, revertSheet } = useRevertSheet();
   const unsuppression = useUnsuppressFindingMutation();
 
   const handlers: FindingHandlers = {
-    onPropose: (finding) => setDraft(buildProposalDraft(finding)),
+    onPropose: (finding) => setPrefill(buildPrefill(finding)),
     onProposeRevert: openRevertSheet,
     onSuppress: setFindingToSuppress,
     onUnsuppress: ({ id }) =>
@@ -43,7 +43,7 @@ export function useFindingActions(): { handlers: FindingHandlers; sheets: ReactN
   };
   const sheets = (
     <>
-      {draft && <ProposeSheet draft={draft} onClose={() => setDraft(null)} />}
+      {prefill && <ProposeSheet prefill={prefill} onClose={() => setPrefill(null)} />}
       {revertSheet}
       {findingToSuppress && <SnoozeSheet finding={findingToSuppress} onClose={() => setFindingToSuppress(null)} />}
     </>

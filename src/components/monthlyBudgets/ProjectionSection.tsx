@@ -9,7 +9,7 @@ import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
 import { ValueChange } from "@/components/ui/ValueChange";
 import { spacing } from "@/constants/theme";
-import { useDraftProjectionsQuery, useProposalProjectionsQuery } from "@/hooks/useOversight";
+import { usePreviewProjectionsQuery, useProposalProjectionsQuery } from "@/hooks/useOversight";
 import { useDebouncedValue } from "@/hooks/useTimers";
 import type { ChangeProjection } from "@/services/oversight";
 import type { Change } from "@/services/proposals";
@@ -18,9 +18,9 @@ import { formatMonthlyAmount, formatOverrun } from "@/utils/money";
 import { BudgetBar } from "./BudgetBar";
 import { ProjectionMethod } from "./ProjectionMethod";
 
-type ProjectionRowProps = { projection: ChangeProjection; hasAccountName: boolean; isStale: boolean };
+type ProjectionRowProps = { projection: ChangeProjection; hasAdAccountName: boolean; isStale: boolean };
 
-function ProjectionRow({ projection, hasAccountName, isStale }: ProjectionRowProps) {
+function ProjectionRow({ projection, hasAdAccountName, isStale }: ProjectionRowProps) {
   const { t } = useTranslation();
   const { account, amount, isOverrun, approvedCount } = projection;
   const [budget, before, after] = [amount, projection.before, projection.after].map((value) =>
@@ -29,7 +29,7 @@ function ProjectionRow({ projection, hasAccountName, isStale }: ProjectionRowPro
 
   return (
     <Column aria-busy={isStale} style={[styles.row, isStale && styles.stale]}>
-      {hasAccountName && <AppText variant="bodyStrong">{account.name}</AppText>}
+      {hasAdAccountName && <AppText variant="bodyStrong">{account.name}</AppText>}
       <ValueChange
         before={before === after ? null : before}
         after={after}
@@ -61,13 +61,13 @@ function ProjectionRow({ projection, hasAccountName, isStale }: ProjectionRowPro
 type ProjectionSectionProps = {
   query: UseQueryResult<ChangeProjection[]>;
   variant?: "section" | "group";
-  hasAccountNames?: boolean;
+  hasAdAccountNames?: boolean;
   /** Dims figures that belong to an earlier input. */
   isStale?: boolean;
 };
 
 /** Month-end spend before and after a change. It is hidden for accounts without a monthly budget. */
-function ProjectionSection({ query, variant, hasAccountNames = false, isStale = false }: ProjectionSectionProps) {
+function ProjectionSection({ query, variant, hasAdAccountNames = false, isStale = false }: ProjectionSectionProps) {
   const { t } = useTranslation();
   if (!query.data?.length) return <SectionErrorNotice query={query} title={t("oversight.projection.loadFailed")} />;
 
@@ -78,7 +78,7 @@ function ProjectionSection({ query, variant, hasAccountNames = false, isStale = 
           <ProjectionRow
             key={projection.adAccountId}
             projection={projection}
-            hasAccountName={hasAccountNames}
+            hasAdAccountName={hasAdAccountNames}
             isStale={isStale}
           />
         ))}
@@ -88,22 +88,22 @@ function ProjectionSection({ query, variant, hasAccountNames = false, isStale = 
   );
 }
 
-type ProposalProjectionProps = { proposalIds: string[]; hasAccountNames?: boolean };
+type ProposalProjectionProps = { proposalIds: string[]; hasAdAccountNames?: boolean };
 
-export function ProposalProjection({ proposalIds, hasAccountNames }: ProposalProjectionProps) {
-  return <ProjectionSection query={useProposalProjectionsQuery(proposalIds)} hasAccountNames={hasAccountNames} />;
+export function ProposalProjection({ proposalIds, hasAdAccountNames }: ProposalProjectionProps) {
+  return <ProjectionSection query={useProposalProjectionsQuery(proposalIds)} hasAdAccountNames={hasAdAccountNames} />;
 }
 
 const DEBOUNCE_MS = 300;
 
-type DraftProjectionProps = { campaignId: string; adSetId?: string | null; after: Change["after"] };
+type PreviewProjectionProps = { campaignId: string; adSetId?: string | null; after: Change["after"] };
 
 /** Follows the amount as it is typed. Without a valid amount it shows the current projection. */
-export function DraftProjection({ campaignId, adSetId, after }: DraftProjectionProps) {
+export function PreviewProjection({ campaignId, adSetId, after }: PreviewProjectionProps) {
   const budgetMinor = after.dailyBudgetMinor || undefined;
   const dailyBudgetMinor = useDebouncedValue(budgetMinor, DEBOUNCE_MS);
   const values = { adSetId: adSetId ?? undefined, status: after.status, dailyBudgetMinor };
-  const query = useDraftProjectionsQuery(campaignId, values);
+  const query = usePreviewProjectionsQuery(campaignId, values);
   const isStale = query.isPlaceholderData || dailyBudgetMinor !== budgetMinor;
 
   return <ProjectionSection query={query} variant="group" isStale={isStale} />;

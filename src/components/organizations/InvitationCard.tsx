@@ -31,15 +31,15 @@ type InvitationCardProps = { invitation: Invitation; onAccepted?: (orgId: string
 export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const accept = useAcceptInvitationMutation(invitation.id);
-  const decline = useDeclineInvitationMutation(invitation.id);
+  const acceptMutation = useAcceptInvitationMutation(invitation.id);
+  const declineMutation = useDeclineInvitationMutation(invitation.id);
   const [isDeclining, setIsDeclining] = useState(false);
   const organization = invitation.organization.name;
 
   // An answer removes this card, and the callbacks of mutate() do not run after an unmount.
   async function acceptInvitation() {
     try {
-      const { id } = await accept.mutateAsync();
+      const { id } = await acceptMutation.mutateAsync();
       showToast({ title: t("account.invitations.accepted", { organization }) });
       onAccepted?.(id);
     } catch (error) {
@@ -49,7 +49,7 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
 
   async function declineInvitation() {
     try {
-      await decline.mutateAsync();
+      await declineMutation.mutateAsync();
       showToast({ tone: "info", title: t("account.invitations.declined") });
     } catch (error) {
       showToast({ tone: "danger", title: getErrorMessage(error) });
@@ -81,7 +81,7 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
           label={t("account.invitations.decline")}
           accessibilityLabel={t("account.invitations.declineLabel", { organization })}
           variant="secondary"
-          isDisabled={isOffline || accept.isPending}
+          isDisabled={isOffline || acceptMutation.isPending}
           onPress={() => setIsDeclining(true)}
           style={styles.action}
         />
@@ -89,7 +89,7 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
           label={t("account.invitations.accept")}
           accessibilityLabel={t("account.invitations.acceptLabel", { organization })}
           isDisabled={isOffline}
-          isLoading={accept.isPending}
+          isLoading={acceptMutation.isPending}
           onPress={acceptInvitation}
           style={styles.action}
         />
@@ -100,7 +100,7 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
           title={t("account.invitations.declineTitle")}
           message={t("account.invitations.declineMessage", { organization })}
           confirmLabel={t("account.invitations.decline")}
-          isPending={decline.isPending}
+          isPending={declineMutation.isPending}
           onConfirm={declineInvitation}
           onCancel={() => setIsDeclining(false)}
         />

@@ -9,7 +9,7 @@ import { Column } from "@/components/ui/layout";
 import { FormSection } from "@/components/ui/Section";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { i18n } from "@/locales/i18n";
-import type { AdAccount } from "@/services/accounts";
+import type { AdAccount } from "@/services/adAccounts";
 import { formatBudget } from "@/utils/money";
 import { parseAmount } from "@/utils/parseAmount";
 
@@ -22,24 +22,30 @@ const OBJECTIVES = [
   { objective: "OUTCOME_TRAFFIC", icon: MousePointerClick },
 ] as const;
 
-function describeBudget(amountText: string, account?: AdAccount, minBudgetMinor?: number): string | undefined {
-  if (!account) return i18n.t("plans.form.currencyHint");
-  const { amountMinor } = parseAmount(amountText, account);
-  if (amountMinor) return i18n.t("proposals.amount.readAs", { amount: formatBudget(amountMinor, account) });
+function describeBudget(amountText: string, adAccount?: AdAccount, minBudgetMinor?: number): string | undefined {
+  if (!adAccount) return i18n.t("plans.form.currencyHint");
+  const { amountMinor } = parseAmount(amountText, adAccount);
+  if (amountMinor) return i18n.t("proposals.amount.readAs", { amount: formatBudget(amountMinor, adAccount) });
   return minBudgetMinor
-    ? i18n.t("proposals.amount.minimum", { min: formatBudget(minBudgetMinor, account) })
+    ? i18n.t("proposals.amount.minimum", { min: formatBudget(minBudgetMinor, adAccount) })
     : undefined;
 }
 
 type CampaignSectionProps = {
   control: PlanControl;
-  accounts: AdAccount[];
-  account: AdAccount | undefined;
+  adAccounts: AdAccount[];
+  adAccount: AdAccount | undefined;
   minBudgetMinor: number | undefined;
-  onAccountChange: () => void;
+  onAdAccountChange: () => void;
 };
 
-export function CampaignSection({ control, accounts, account, minBudgetMinor, onAccountChange }: CampaignSectionProps) {
+export function CampaignSection({
+  control,
+  adAccounts,
+  adAccount,
+  minBudgetMinor,
+  onAdAccountChange,
+}: CampaignSectionProps) {
   const { t } = useTranslation();
   const { field: objectiveField } = useController({ control, name: "objective" });
   const amountText = useWatch({ control, name: "dailyBudgetMinor" });
@@ -50,8 +56,8 @@ export function CampaignSection({ control, accounts, account, minBudgetMinor, on
         control={control}
         name="adAccountId"
         label={t("plans.fields.account")}
-        choices={accounts.map(({ id, name, currency }) => ({ value: id, name, caption: currency }))}
-        onChange={onAccountChange}
+        choices={adAccounts.map(({ id, name, currency }) => ({ value: id, name, caption: currency }))}
+        onChange={onAdAccountChange}
       />
       <FormTextField control={control} name="name" label={t("plans.fields.name")} />
       <Column role="radiogroup" aria-label={t("plans.fields.objective")}>
@@ -72,11 +78,11 @@ export function CampaignSection({ control, accounts, account, minBudgetMinor, on
         name="dailyBudgetMinor"
         variant="amount"
         label={t("plans.fields.budget")}
-        hint={describeBudget(amountText, account, minBudgetMinor)}
-        inputMode={account?.currencyOffset === 1 ? "numeric" : "decimal"}
+        hint={describeBudget(amountText, adAccount, minBudgetMinor)}
+        inputMode={adAccount?.currencyOffset === 1 ? "numeric" : "decimal"}
         trailing={
           <AppText variant="bodyStrong" color="secondary">
-            {account?.currency}
+            {adAccount?.currency}
           </AppText>
         }
       />

@@ -19,7 +19,7 @@ import type { PlanControl } from "./usePlanForm";
 
 type EditableAdPreviewProps = { control: PlanControl; index: number; pageName: string };
 
-/** The live preview of the ad at index, which is also its photo field. */
+/** The preview of the ad at index, which is also its photo field. */
 export function EditableAdPreview({ control, index, pageName }: EditableAdPreviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -12,9 +12,9 @@ import { useDeviceServices } from "@/device/DeviceServices";
 import { useCreateProposalMutation, useProposalQuery } from "@/hooks/useProposals";
 
 import { PlanFormScreen } from "./PlanFormScreen";
-import type { InitialPlanDraft } from "./planFormValues";
+import type { PlanPrefill } from "./planFormValues";
 
-export function NewPlanScreen({ initialDraft }: { initialDraft?: InitialPlanDraft }) {
+export function NewPlanScreen({ prefill }: { prefill?: PlanPrefill }) {
   const { t } = useTranslation();
   const { playHaptic } = useDeviceServices();
   const mutation = useCreateProposalMutation();
@@ -29,9 +29,9 @@ export function NewPlanScreen({ initialDraft }: { initialDraft?: InitialPlanDraf
 
   return (
     <PlanFormScreen
-      initialDraft={initialDraft}
+      prefill={prefill}
       submitLabel={t("proposals.propose.submit")}
-      onSubmit={(draft) => mutation.mutateAsync({ ...draft, id: proposalId, type: "campaign_plan" })}
+      onSubmit={(input) => mutation.mutateAsync({ ...input, id: proposalId, type: "campaign_plan" })}
       onSubmitted={openProposal}
     />
   );
@@ -44,7 +44,7 @@ export function CopyPlanScreen({ proposalId }: { proposalId: string }) {
 
   if (query.data) {
     const { adAccountId, plan, reason } = query.data;
-    return <NewPlanScreen initialDraft={{ adAccountId, after: plan?.values, reason }} />;
+    return <NewPlanScreen prefill={{ adAccountId, after: plan?.values, reason }} />;
   }
   return (
     <Screen header={<PageHeader hasBackButton eyebrow={t("plans.eyebrow")} title={t("plans.title")} />}>

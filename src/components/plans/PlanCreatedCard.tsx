@@ -45,7 +45,7 @@ export function PlanCreatedCard({ campaignId, canProposeResume }: { campaignId: 
       </Column>
       {isProposing && (
         <ProposeSheet
-          draft={{ campaignId, type: "resume" }}
+          prefill={{ campaignId, type: "resume" }}
           onClose={() => setIsProposing(false)}
           onProposed={({ id }) => router.push(`/proposals/${id}`)}
         />

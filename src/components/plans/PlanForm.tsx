@@ -14,37 +14,37 @@ import { FormSection } from "@/components/ui/Section";
 import { useIsKeyboardVisible } from "@/hooks/useDisplay";
 import { useIsUploadingPhoto } from "@/hooks/useImages";
 import { useCountriesQuery } from "@/hooks/usePlans";
-import type { AdAccount } from "@/services/accounts";
+import type { AdAccount } from "@/services/adAccounts";
 import { getErrorMessage, hasErrorCode } from "@/services/apiError";
-import type { PlanDraft } from "@/services/plans";
+import type { PlanInput } from "@/services/plans";
 import { useIsOffline } from "@/stores/connectivityStore";
 
 import { AdsSection } from "./AdsSection";
 import { AudienceSection } from "./AudienceSection";
 import { CampaignSection } from "./CampaignSection";
 import { IdentityFields } from "./IdentityFields";
-import type { InitialPlanDraft } from "./planFormValues";
+import type { PlanPrefill } from "./planFormValues";
 import { describePlanIssues, listErrorMessages } from "./planIssues";
-import { buildDraft, type PlanFormOutput } from "./planSchema";
+import { buildPlanInput, type PlanFormOutput } from "./planSchema";
 import { usePlanForm } from "./usePlanForm";
 
 export type PlanSubmission = {
   submitLabel: string;
   /** Rejects with the API's error. The issues of plan_invalid are shown beside their fields. */
-  onSubmit: (draft: PlanDraft) => Promise<unknown>;
+  onSubmit: (input: PlanInput) => Promise<unknown>;
   /** Called once onSubmit has succeeded and the screen no longer asks before it is left. */
   onSubmitted: () => void;
 };
 
-type PlanFormProps = PlanSubmission & { header: ReactNode; accounts: AdAccount[]; initialDraft: InitialPlanDraft };
+type PlanFormProps = PlanSubmission & { header: ReactNode; adAccounts: AdAccount[]; prefill: PlanPrefill };
 
-export function PlanForm({ header, accounts, initialDraft, submitLabel, onSubmit, onSubmitted }: PlanFormProps) {
+export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, onSubmitted }: PlanFormProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isUploading = useIsUploadingPhoto();
   const countries = useCountriesQuery().data;
-  const { form, account, optionsQuery, clearAccountAssets } = usePlanForm(initialDraft, accounts);
+  const { form, adAccount, optionsQuery, clearAdAccountAssets } = usePlanForm(prefill, adAccounts);
   const { control, formState } = form;
   const mutation = useMutation({ mutationFn: onSubmit });
 
@@ -54,14 +54,14 @@ export function PlanForm({ header, accounts, initialDraft, submitLabel, onSubmit
   }, [mutation.isSuccess]);
 
   function showIssues(error: unknown) {
-    if (!account) return;
-    describePlanIssues(error, account).forEach(({ field, message }, index) =>
+    if (!adAccount) return;
+    describePlanIssues(error, adAccount).forEach(({ field, message }, index) =>
       form.setError(field, { message }, { shouldFocus: index === 0 }),
     );
   }
 
-  function submit(output: PlanFormOutput) {
-    mutation.mutate(buildDraft(output, countries), { onError: showIssues });
+  function submitPlan(output: PlanFormOutput) {
+    mutation.mutate(buildPlanInput(output, countries), { onError: showIssues });
   }
 
   function getNotice(): NoticeProps | null {
@@ -87,7 +87,7 @@ export function PlanForm({ header, accounts, initialDraft, submitLabel, onSubmit
         label={submitLabel}
         isLoading={mutation.isPending}
         isDisabled={isOffline || isUploading}
-        onPress={() => void form.handleSubmit(submit)()}
+        onPress={() => void form.handleSubmit(submitPlan)()}
       />
     </>
   );
@@ -96,10 +96,10 @@ export function PlanForm({ header, accounts, initialDraft, submitLabel, onSubmit
     <Screen header={header} footer={footer}>
       <CampaignSection
         control={control}
-        accounts={accounts}
-        account={account}
+        adAccounts={adAccounts}
+        adAccount={adAccount}
         minBudgetMinor={optionsQuery.data?.minDailyBudgetMinor}
-        onAccountChange={clearAccountAssets}
+        onAdAccountChange={clearAdAccountAssets}
       />
       <AudienceSection control={control} />
       <FormSection title={t("plans.sections.identity")}>

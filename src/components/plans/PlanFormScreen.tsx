@@ -7,29 +7,28 @@ import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
 import { FormSkeleton } from "@/components/ui/skeletons";
-import { useAccountsQuery, useScopeAccounts } from "@/hooks/useAccounts";
+import { useAdAccountsQuery, useScopeAdAccounts } from "@/hooks/useAdAccounts";
 import { useOrgId } from "@/stores/sessionStore";
 
 import { PlanForm, type PlanSubmission } from "./PlanForm";
-import type { InitialPlanDraft } from "./planFormValues";
+import type { PlanPrefill } from "./planFormValues";
 
-type PlanFormScreenProps = PlanSubmission & { initialDraft?: InitialPlanDraft };
+type PlanFormScreenProps = PlanSubmission & { prefill?: PlanPrefill };
 
-/** The plan form as a whole screen. It offers the accounts in the scope, and that of initialDraft. */
-export function PlanFormScreen({ initialDraft = {}, ...submission }: PlanFormScreenProps) {
+/** The plan form as a whole screen. It offers the ad accounts in the scope, and that of prefill. */
+export function PlanFormScreen({ prefill = {}, ...submission }: PlanFormScreenProps) {
   const { t } = useTranslation();
-  const query = useAccountsQuery(useOrgId());
-  const scopeAccounts = useScopeAccounts();
-  const accounts = query.data?.items.filter(
-    (account) => account.id === initialDraft.adAccountId || scopeAccounts.includes(account),
+  const query = useAdAccountsQuery(useOrgId());
+  const scopeAdAccounts = useScopeAdAccounts();
+  const adAccounts = query.data?.items.filter(
+    (adAccount) => adAccount.id === prefill.adAccountId || scopeAdAccounts.includes(adAccount),
   );
   const header = <PageHeader hasBackButton eyebrow={t("plans.eyebrow")} title={t("plans.title")} />;
 
-  if (accounts?.length)
-    return <PlanForm header={header} accounts={accounts} initialDraft={initialDraft} {...submission} />;
+  if (adAccounts?.length) return <PlanForm header={header} adAccounts={adAccounts} prefill={prefill} {...submission} />;
   return (
     <Screen header={header}>
-      {accounts ? (
+      {adAccounts ? (
         <EmptyState
           icon={Megaphone}
           title={t("plans.noAccounts.title")}

@@ -1,13 +1,13 @@
 import { DEFAULT_EXPIRY_HOURS } from "@/components/proposalForm/proposeSchema";
-import type { AdAccount } from "@/services/accounts";
-import type { CampaignPlan, PlanDraft, PlannedAd } from "@/services/plans";
+import type { AdAccount } from "@/services/adAccounts";
+import type { CampaignPlan, PlanInput, PlannedAd } from "@/services/plans";
 import { formatBudgetInput } from "@/utils/money";
 
 import { AGE_LIMITS } from "./planLabels";
 import type { PlanFormValues } from "./planSchema";
 
 /** Any part of a plan, to prefill the form. */
-export type InitialPlanDraft = Partial<Omit<PlanDraft, "after">> & {
+export type PlanPrefill = Partial<Omit<PlanInput, "after">> & {
   after?: Partial<Omit<CampaignPlan, "ads">> & { ads?: Partial<PlannedAd>[] };
 };
 
@@ -15,15 +15,15 @@ export function buildAdValues(ad: Partial<PlannedAd> = {}): PlannedAd {
   return { imageId: "", text: "", headline: "", link: "", callToAction: "SHOP_NOW", ...ad };
 }
 
-export function buildFormValues(draft: InitialPlanDraft, accounts: AdAccount[]): PlanFormValues {
-  const plan = draft.after ?? {};
-  const defaultAccountId = accounts.length === 1 ? accounts[0].id : undefined;
-  const account = accounts.find(({ id }) => id === (draft.adAccountId ?? defaultAccountId));
+export function buildFormValues(prefill: PlanPrefill, adAccounts: AdAccount[]): PlanFormValues {
+  const plan = prefill.after ?? {};
+  const defaultAdAccountId = adAccounts.length === 1 ? adAccounts[0].id : undefined;
+  const adAccount = adAccounts.find(({ id }) => id === (prefill.adAccountId ?? defaultAdAccountId));
   return {
-    adAccountId: account?.id ?? "",
+    adAccountId: adAccount?.id ?? "",
     name: plan.name ?? "",
     objective: plan.objective ?? "OUTCOME_SALES",
-    dailyBudgetMinor: account && plan.dailyBudgetMinor ? formatBudgetInput(plan.dailyBudgetMinor, account) : "",
+    dailyBudgetMinor: adAccount && plan.dailyBudgetMinor ? formatBudgetInput(plan.dailyBudgetMinor, adAccount) : "",
     specialAdCategories: plan.specialAdCategories ?? [],
     countries: plan.countries ?? [],
     ageMin: String(plan.ageMin ?? AGE_LIMITS.min),
@@ -34,8 +34,8 @@ export function buildFormValues(draft: InitialPlanDraft, accounts: AdAccount[]):
     instagramUserId: plan.instagramUserId ?? "",
     pixelId: plan.pixelId ?? "",
     ads: plan.ads?.length ? plan.ads.map((ad) => buildAdValues(ad)) : [buildAdValues()],
-    reason: draft.reason ?? "",
-    expiresInHours: String(draft.expiresInHours ?? DEFAULT_EXPIRY_HOURS),
+    reason: prefill.reason ?? "",
+    expiresInHours: String(prefill.expiresInHours ?? DEFAULT_EXPIRY_HOURS),
   };
 }
 

@@ -3,8 +3,8 @@ import { z } from "zod/v3";
 import { describeAmountError } from "@/components/changes/BudgetField";
 import { createExpirySchema, createNoteSchema } from "@/components/proposalForm/proposeSchema";
 import { i18n } from "@/locales/i18n";
-import type { AdAccount } from "@/services/accounts";
-import type { Country, PlanDraft } from "@/services/plans";
+import type { AdAccount } from "@/services/adAccounts";
+import type { Country, PlanInput } from "@/services/plans";
 import { formatNumber, normalizeDigits } from "@/utils/numbers";
 import { parseAmount } from "@/utils/parseAmount";
 
@@ -52,25 +52,25 @@ function createAdSchema() {
   });
 }
 
-function createAmountSchema(account: AdAccount | undefined) {
+function createAmountSchema(adAccount: AdAccount | undefined) {
   return z.string().transform((text, context) => {
     // Without an account there is no currency, and the account field has the error.
-    if (!account) return z.NEVER;
-    const { amountMinor, error } = parseAmount(text, account);
+    if (!adAccount) return z.NEVER;
+    const { amountMinor, error } = parseAmount(text, adAccount);
     if (amountMinor) return amountMinor;
-    const message = error && error !== "empty" ? describeAmountError(error, account) : i18n.t("plans.errors.budget");
+    const message = error && error !== "empty" ? describeAmountError(error, adAccount) : i18n.t("plans.errors.budget");
     context.addIssue({ code: "custom", message });
     return z.NEVER;
   });
 }
 
 /** Checks that each field is present and readable. The server checks Meta's rules, and names the fields. */
-export function createPlanSchema(account: AdAccount | undefined) {
+export function createPlanSchema(adAccount: AdAccount | undefined) {
   return z.object({
-    adAccountId: z.string().refine(() => account !== undefined, i18n.t("plans.errors.account")),
+    adAccountId: z.string().refine(() => adAccount !== undefined, i18n.t("plans.errors.account")),
     name: createTextSchema(MAX_NAME_LENGTH).min(1, i18n.t("plans.errors.name")),
     objective: z.enum(["OUTCOME_SALES", "OUTCOME_TRAFFIC"]),
-    dailyBudgetMinor: createAmountSchema(account),
+    dailyBudgetMinor: createAmountSchema(adAccount),
     specialAdCategories: z.array(createChoiceSchema(CATEGORIES)),
     countries: z.array(z.string()).min(1, i18n.t("plans.errors.countries")),
     ageMin: createAgeSchema(),
@@ -95,7 +95,7 @@ export function requiresDisclosure(codes: string[], countries: Country[] | undef
 }
 
 /** Omits the values of fields that the form hides, so that the approver sees only what the proposer saw. */
-export function buildDraft(output: PlanFormOutput, countries: Country[] | undefined): PlanDraft {
+export function buildPlanInput(output: PlanFormOutput, countries: Country[] | undefined): PlanInput {
   const { adAccountId, reason, expiresInHours, ...plan } = output;
   const hasDisclosure = requiresDisclosure(plan.countries, countries);
   const after = {

@@ -3,29 +3,29 @@ import { useEffect } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
 
 import { usePlanOptionsQuery } from "@/hooks/usePlans";
-import type { AdAccount } from "@/services/accounts";
+import type { AdAccount } from "@/services/adAccounts";
 import type { PlanOptions } from "@/services/plans";
 
-import { buildFormValues, type InitialPlanDraft } from "./planFormValues";
+import { buildFormValues, type PlanPrefill } from "./planFormValues";
 import { createPlanSchema, type PlanFormOutput, type PlanFormValues } from "./planSchema";
 
 export type PlanControl = Control<PlanFormValues, unknown, PlanFormOutput>;
 
-const ACCOUNT_DEPENDENT_FIELDS = ["pageId", "instagramUserId", "pixelId"] as const;
+const AD_ACCOUNT_ASSET_FIELDS = ["pageId", "instagramUserId", "pixelId"] as const;
 
 const getOnlyAssetId = (assets: PlanOptions["pages"]) => (assets.length === 1 ? assets[0].externalId : "");
 
-export function usePlanForm(initialDraft: InitialPlanDraft, accounts: AdAccount[]) {
-  const findAccount = (accountId: string) => accounts.find(({ id }) => id === accountId);
+export function usePlanForm(prefill: PlanPrefill, adAccounts: AdAccount[]) {
+  const findAdAccount = (adAccountId: string) => adAccounts.find(({ id }) => id === adAccountId);
   const form = useForm<PlanFormValues, unknown, PlanFormOutput>({
-    defaultValues: buildFormValues(initialDraft, accounts),
+    defaultValues: buildFormValues(prefill, adAccounts),
     resolver: (values, context, resolverOptions) =>
-      zodResolver(createPlanSchema(findAccount(values.adAccountId)))(values, context, resolverOptions),
+      zodResolver(createPlanSchema(findAdAccount(values.adAccountId)))(values, context, resolverOptions),
   });
   const { control, getValues, setValue, getFieldState, clearErrors } = form;
   const { defaultValues } = form.formState;
-  const account = findAccount(useWatch({ control, name: "adAccountId" }));
-  const optionsQuery = usePlanOptionsQuery(account?.id);
+  const adAccount = findAdAccount(useWatch({ control, name: "adAccountId" }));
+  const optionsQuery = usePlanOptionsQuery(adAccount?.id);
   const options = optionsQuery.data;
 
   useEffect(() => {
@@ -33,7 +33,7 @@ export function usePlanForm(initialDraft: InitialPlanDraft, accounts: AdAccount[
     setValue("pageId", getOnlyAssetId(options.pages));
     setValue("instagramUserId", getOnlyAssetId(options.instagramProfiles));
     setValue("pixelId", getOnlyAssetId(options.pixels));
-    clearErrors(ACCOUNT_DEPENDENT_FIELDS);
+    clearErrors(AD_ACCOUNT_ASSET_FIELDS);
     // An account's default disclosure replaces the previous account's, but never what the user typed.
     const defaults = [
       ["dsaBeneficiary", options.defaultDsaBeneficiary],
@@ -44,9 +44,9 @@ export function usePlanForm(initialDraft: InitialPlanDraft, accounts: AdAccount[
     }
   }, [options, getValues, setValue, getFieldState, clearErrors, defaultValues]);
 
-  function clearAccountAssets() {
-    for (const name of ACCOUNT_DEPENDENT_FIELDS) setValue(name, "");
+  function clearAdAccountAssets() {
+    for (const name of AD_ACCOUNT_ASSET_FIELDS) setValue(name, "");
   }
 
-  return { form, account, optionsQuery, clearAccountAssets };
+  return { form, adAccount, optionsQuery, clearAdAccountAssets };
 }

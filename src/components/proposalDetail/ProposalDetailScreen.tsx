@@ -52,7 +52,7 @@ type ProposalDetailViewProps = { proposal: ProposalDetail; query: UseQueryResult
 
 function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
   const { t } = useTranslation();
-  const { pendingAction, failure, send } = useProposalCommands(proposal);
+  const { pendingAction, failure, sendCommand } = useProposalCommands(proposal);
   const [openOverlay, setOpenOverlay] = useState<"reject" | "withdraw" | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
   const isOutcomeUnknown = isTransportError(failure?.error) && query.isError;
@@ -61,11 +61,11 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
 
   function handleAction(action: ProposalAction) {
     if (action === "reject" || action === "withdraw") setOpenOverlay(action);
-    else void send({ action });
+    else void sendCommand({ action });
   }
 
-  async function reject(note: string) {
-    if (await send({ action: "reject", note })) closeOverlay();
+  async function rejectProposal(note: string) {
+    if (await sendCommand({ action: "reject", note })) closeOverlay();
   }
 
   const failureNotice = failure && (
@@ -121,7 +121,7 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
           proposal={proposal}
           notice={failure?.action === "reject" && failureNotice}
           isDisabled={isDisabled}
-          onReject={reject}
+          onReject={rejectProposal}
           onClose={closeOverlay}
         />
       )}
@@ -132,7 +132,7 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
           message={t("proposals.withdraw.message")}
           confirmLabel={t("proposals.withdraw.confirm")}
           isPending={pendingAction === "withdraw"}
-          onConfirm={() => void send({ action: "withdraw" }).then(closeOverlay)}
+          onConfirm={() => void sendCommand({ action: "withdraw" }).then(closeOverlay)}
           onCancel={closeOverlay}
         />
       )}

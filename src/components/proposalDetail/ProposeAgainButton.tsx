@@ -5,12 +5,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
-import type { ProposalDraft } from "@/components/proposalForm/useProposeForm";
+import type { ChangePrefill } from "@/components/proposalForm/useProposeForm";
 import { Button } from "@/components/ui/Button";
 import type { Proposal } from "@/services/proposals";
 
 /** Returns null for a plan, which has its own form. */
-function buildDraft({
+function buildPrefill({
   type,
   campaignId,
   adSetId,
@@ -18,7 +18,7 @@ function buildDraft({
   reason,
   createdAt,
   expiresAt,
-}: Proposal): ProposalDraft | null {
+}: Proposal): ChangePrefill | null {
   if (type === "campaign_plan" || campaignId === null) return null;
   const expiresInHours = Math.max(differenceInHours(expiresAt, createdAt, { roundingMethod: "round" }), 1);
   return { type, campaignId, adSetId, dailyBudgetMinor: after.dailyBudgetMinor, reason, expiresInHours };
@@ -27,7 +27,7 @@ function buildDraft({
 export function ProposeAgainButton({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const draft = buildDraft(proposal);
+  const prefill = buildPrefill(proposal);
 
   return (
     <>
@@ -35,11 +35,11 @@ export function ProposeAgainButton({ proposal }: { proposal: Proposal }) {
         size="large"
         icon={RotateCcw}
         label={t("batch.proposeAgain")}
-        onPress={() => (draft ? setIsOpen(true) : router.push(`/plans/new?copyOf=${proposal.id}`))}
+        onPress={() => (prefill ? setIsOpen(true) : router.push(`/plans/new?copyOf=${proposal.id}`))}
       />
-      {isOpen && draft && (
+      {isOpen && prefill && (
         <ProposeSheet
-          draft={draft}
+          prefill={prefill}
           onClose={() => setIsOpen(false)}
           onProposed={({ id }) => router.replace(`/proposals/${id}`)}
         />

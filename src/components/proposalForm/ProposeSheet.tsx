@@ -9,7 +9,7 @@ import { ChangeSummary } from "@/components/changes/ChangeSummary";
 import { describeChange } from "@/components/changes/describeChange";
 import { describeProposeError } from "@/components/changes/describeProposeError";
 import { isLargeIncrease, LargeIncreaseDialog } from "@/components/changes/LargeIncreaseDialog";
-import { DraftProjection } from "@/components/monthlyBudgets/ProjectionSection";
+import { PreviewProjection } from "@/components/monthlyBudgets/ProjectionSection";
 import { OtherOpenProposals } from "@/components/proposals/OtherOpenProposals";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
@@ -25,9 +25,9 @@ import { useIsOffline } from "@/stores/connectivityStore";
 
 import { ExpiryField } from "./ExpiryField";
 import type { ProposeFormOutput } from "./proposeSchema";
-import { type ProposalDraft, useProposeForm } from "./useProposeForm";
+import { type ChangePrefill, useProposeForm } from "./useProposeForm";
 
-export type { ProposalDraft };
+export type { ChangePrefill };
 
 const TITLE_KEYS = {
   pause: "proposals.propose.pauseTitle",
@@ -36,24 +36,24 @@ const TITLE_KEYS = {
 } as const;
 
 type ProposeSheetProps = {
-  draft: ProposalDraft;
+  prefill: ChangePrefill;
   /** Replaces the API call that creates the proposal. */
   postRequest?: typeof createProposal;
   onClose: () => void;
   onProposed?: (proposal: ProposalDetail) => void;
 };
 
-/** Open while it is mounted: `{draft && <ProposeSheet draft={draft} onClose={…} />}`. */
-export function ProposeSheet({ draft, postRequest, onClose, onProposed }: ProposeSheetProps) {
+/** Open while it is mounted: `{prefill && <ProposeSheet prefill={prefill} onClose={…} />}`. */
+export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: ProposeSheetProps) {
   const { t } = useTranslation();
   const { playHaptic } = useDeviceServices();
   const isOffline = useIsOffline();
-  const { campaignQuery, target, form, change } = useProposeForm(draft);
+  const { campaignQuery, target, form, change } = useProposeForm(prefill);
   const mutation = useCreateProposalMutation(postRequest);
   // One id for every attempt, so that a retry after a lost response cannot create a second proposal.
   const [proposalId] = useState(randomUUID);
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<ChangeRequest | null>(null);
-  const isAvailable = target?.allowedActions.includes(draft.type) ?? false;
+  const isAvailable = target?.allowedActions.includes(prefill.type) ?? false;
 
   function sendRequest(request: ChangeRequest) {
     setUnconfirmedRequest(null);
@@ -67,9 +67,9 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
     });
   }
 
-  function submit({ reason, expiresInHours }: ProposeFormOutput) {
+  function submitChange({ reason, expiresInHours }: ProposeFormOutput) {
     if (!change) return;
-    const request = { ...change, id: proposalId, campaignId: draft.campaignId, reason, expiresInHours };
+    const request = { ...change, id: proposalId, campaignId: prefill.campaignId, reason, expiresInHours };
     if (isLargeIncrease(request)) setUnconfirmedRequest(request);
     else sendRequest(request);
   }
@@ -77,7 +77,7 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
   function getNotice(): NoticeProps | null {
     if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
     if (mutation.error && target)
-      return { tone: "danger", message: describeProposeError(mutation.error, draft.type, target.unit) };
+      return { tone: "danger", message: describeProposeError(mutation.error, prefill.type, target.unit) };
     return isAvailable ? null : { tone: "warning", message: t("errors.change_not_available") };
   }
 
@@ -91,7 +91,7 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
         label={t("proposals.propose.submit")}
         isLoading={mutation.isPending}
         isDisabled={isOffline || !isAvailable}
-        onPress={() => void form.handleSubmit(submit)()}
+        onPress={() => void form.handleSubmit(submitChange)()}
       />
     </>
   );
@@ -99,7 +99,7 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
   return (
     <>
       <FormSheet
-        title={t(TITLE_KEYS[draft.type])}
+        title={t(TITLE_KEYS[prefill.type])}
         subtitle={target?.name}
         hasUnsavedInput={form.formState.isDirty}
         isSubmitting={mutation.isPending}
@@ -110,8 +110,8 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
         {target && change && (
           <>
             <ChangeSummary change={describeChange(change, target.unit)} />
-            <OtherOpenProposals campaignId={draft.campaignId} excludedId={proposalId} />
-            {draft.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
+            <OtherOpenProposals campaignId={prefill.campaignId} excludedId={proposalId} />
+            {prefill.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
             <FormTextField
               control={form.control}
               name="reason"
@@ -119,7 +119,7 @@ export function ProposeSheet({ draft, postRequest, onClose, onProposed }: Propos
               placeholder={t("proposals.propose.reasonPlaceholder")}
               multiline
             />
-            <DraftProjection campaignId={draft.campaignId} adSetId={draft.adSetId} after={change.after} />
+            <PreviewProjection campaignId={prefill.campaignId} adSetId={prefill.adSetId} after={change.after} />
             <ExpiryField control={form.control} name="expiresInHours" />
           </>
         )}

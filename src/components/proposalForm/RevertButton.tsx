@@ -9,19 +9,19 @@ import { useIsOffline } from "@/stores/connectivityStore";
 import { joinLabels } from "@/utils/text";
 
 import { ProposeSheet } from "./ProposeSheet";
-import type { ProposalDraft } from "./useProposeForm";
+import type { ChangePrefill } from "./useProposeForm";
 
-export interface RevertDraft {
+export interface RevertPrefill {
   original: RevertOriginal;
-  draft: ProposalDraft;
+  prefill: ChangePrefill;
 }
 
 /** Render `revertSheet` outside any list, so that it keeps its input when a refetch removes the row. */
-export function useRevertSheet(): { openRevertSheet: (revert: RevertDraft) => void; revertSheet: ReactNode } {
-  const [revert, setRevert] = useState<RevertDraft | null>(null);
+export function useRevertSheet(): { openRevertSheet: (revert: RevertPrefill) => void; revertSheet: ReactNode } {
+  const [revert, setRevert] = useState<RevertPrefill | null>(null);
   const revertSheet = revert && (
     <ProposeSheet
-      draft={revert.draft}
+      prefill={revert.prefill}
       postRequest={(request) => createRevert(revert.original, request)}
       onClose={() => setRevert(null)}
     />
@@ -32,11 +32,11 @@ export function useRevertSheet(): { openRevertSheet: (revert: RevertDraft) => vo
 type RevertButtonProps = {
   status: RevertStatus;
   original: RevertOriginal;
-  target: Pick<ProposalDraft, "campaignId" | "adSetId" | "reason">;
+  target: Pick<ChangePrefill, "campaignId" | "adSetId" | "reason">;
   /** Added to the accessible name, where a screen has several of these buttons. */
   context?: string;
   size?: "small" | "medium";
-  onPropose: (revert: RevertDraft) => void;
+  onPropose: (revert: RevertPrefill) => void;
 };
 
 /** Opens the existing revert, or else proposes one. Renders nothing if neither is possible. */
@@ -52,7 +52,7 @@ export function RevertButton({ status, original, target, context, size = "small"
   }
   if (!suggestedChange) return null;
 
-  const draft = {
+  const prefill = {
     ...target,
     type: suggestedChange.type,
     dailyBudgetMinor: suggestedChange.dailyBudgetMinor ?? undefined,
@@ -62,7 +62,7 @@ export function RevertButton({ status, original, target, context, size = "small"
       {...buildProps(t("oversight.revert.propose"))}
       variant="outline"
       isDisabled={isOffline}
-      onPress={() => onPropose({ original, draft })}
+      onPress={() => onPropose({ original, prefill })}
     />
   );
 }

@@ -9,7 +9,7 @@ import { formatBudgetInput } from "@/utils/money";
 import { buildChange, type ChangeTarget, createProposeSchema, DEFAULT_EXPIRY_HOURS } from "./proposeSchema";
 
 /** What to propose. The optional values prefill the form; the current values are read from the server. */
-export interface ProposalDraft {
+export interface ChangePrefill {
   campaignId: string;
   adSetId?: string | null;
   type: ChangeType;
@@ -18,26 +18,26 @@ export interface ProposalDraft {
   expiresInHours?: number;
 }
 
-function findTarget(campaign: CampaignDetail, { adSetId }: ProposalDraft): ChangeTarget | undefined {
+function findTarget(campaign: CampaignDetail, { adSetId }: ChangePrefill): ChangeTarget | undefined {
   const item = adSetId ? campaign.adSets.find(({ id }) => id === adSetId) : campaign;
   return item && { ...item, unit: campaign.account };
 }
 
-export function useProposeForm(draft: ProposalDraft) {
-  const campaignQuery = useCampaignQuery(draft.campaignId);
-  const target = campaignQuery.data && findTarget(campaignQuery.data, draft);
+export function useProposeForm(prefill: ChangePrefill) {
+  const campaignQuery = useCampaignQuery(prefill.campaignId);
+  const target = campaignQuery.data && findTarget(campaignQuery.data, prefill);
   const form = useForm({
-    resolver: zodResolver(createProposeSchema(draft.type, target)),
+    resolver: zodResolver(createProposeSchema(prefill.type, target)),
     // values, unlike defaultValues, lets the prefilled amount wait for the account's currency.
     values: {
-      amount: target && draft.dailyBudgetMinor ? formatBudgetInput(draft.dailyBudgetMinor, target.unit) : "",
-      reason: draft.reason ?? "",
-      expiresInHours: String(draft.expiresInHours ?? DEFAULT_EXPIRY_HOURS),
+      amount: target && prefill.dailyBudgetMinor ? formatBudgetInput(prefill.dailyBudgetMinor, target.unit) : "",
+      reason: prefill.reason ?? "",
+      expiresInHours: String(prefill.expiresInHours ?? DEFAULT_EXPIRY_HOURS),
     },
     resetOptions: { keepDirtyValues: true },
   });
   const amountText = useWatch({ control: form.control, name: "amount" });
-  const change = target && { ...buildChange(draft.type, target, amountText), adSetId: draft.adSetId };
+  const change = target && { ...buildChange(prefill.type, target, amountText), adSetId: prefill.adSetId };
 
   return { campaignQuery, target, form, change };
 }

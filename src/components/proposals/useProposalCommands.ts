@@ -45,7 +45,7 @@ interface ProposalCommands {
   pendingAction: ProposalAction | null;
   failure: CommandFailure | null;
   /** Runs the device check, then the command. Resolves to whether the proposal's state changed. */
-  send: (command: ProposalCommand) => Promise<boolean>;
+  sendCommand: (command: ProposalCommand) => Promise<boolean>;
 }
 
 export function useProposalCommands(proposal: ProposalDetail): ProposalCommands {
@@ -63,7 +63,7 @@ export function useProposalCommands(proposal: ProposalDetail): ProposalCommands 
     playHaptic(!isRefused && result?.tone === "success" ? "success" : "warning");
   }
 
-  async function execute(command: ProposalCommand): Promise<boolean> {
+  async function executeCommand(command: ProposalCommand): Promise<boolean> {
     setFailure(null);
     const { proposal: current, error } = await mutation.mutateAsync(command);
     if (current && current.state !== proposal.state) {
@@ -75,19 +75,19 @@ export function useProposalCommands(proposal: ProposalDetail): ProposalCommands 
     return false;
   }
 
-  async function send(command: ProposalCommand): Promise<boolean> {
-    if (command.action === "withdraw") return execute(command);
+  async function sendCommand(command: ProposalCommand): Promise<boolean> {
+    if (command.action === "withdraw") return executeCommand(command);
 
     const change = describeChange(proposal, proposal.account).sentence;
     const prompt = t(PROMPT_KEYS[command.action], { change, name: (proposal.adSet ?? proposal.campaign).name });
     let hasStateChanged = false;
-    await runWithDeviceCheck(prompt, async () => (hasStateChanged = await execute(command)));
+    await runWithDeviceCheck(prompt, async () => (hasStateChanged = await executeCommand(command)));
     return hasStateChanged;
   }
 
   return {
     pendingAction: mutation.isPending ? mutation.variables.action : null,
     failure: failure?.state === proposal.state ? failure : null,
-    send,
+    sendCommand,
   };
 }

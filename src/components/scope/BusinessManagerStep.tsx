@@ -9,8 +9,8 @@ import { Column } from "@/components/ui/layout";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { ListSkeleton } from "@/components/ui/skeletons";
-import { useBusinessManagersQuery } from "@/hooks/useAccounts";
-import type { BusinessManager } from "@/services/accounts";
+import { useBusinessManagersQuery } from "@/hooks/useAdAccounts";
+import type { BusinessManager } from "@/services/adAccounts";
 import type { Organization } from "@/services/organizations";
 
 import { enterOrganization, ScopeFrame, type StepNavigation } from "./ScopeFrame";
@@ -57,7 +57,7 @@ export function BusinessManagerStep({ organization, selectedId, onSelect, onChan
           size="large"
           label={t("scope.continue")}
           isDisabled={!query.data}
-          onPress={() => onChangeStep("accounts")}
+          onPress={() => onChangeStep("adAccounts")}
         />
       }
     >

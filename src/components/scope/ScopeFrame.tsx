@@ -37,7 +37,7 @@ export function ScopeFrame({ step, onChangeStep, title, eyebrow, toolbar, ...scr
   const hasOrganization = useSessionStore((state) => state.orgId !== null);
   const signOut = useSignOutMutation();
   // Without a screen to return to, Android back would close the app.
-  useAndroidBack(() => onChangeStep(step === "accounts" ? "businessManager" : "organization"), {
+  useAndroidBack(() => onChangeStep(step === "adAccounts" ? "businessManager" : "organization"), {
     isEnabled: !hasOrganization && step !== "organization",
   });
 

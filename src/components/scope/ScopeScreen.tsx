@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useOrganizationsQuery } from "@/hooks/useOrganizations";
 import { useSessionStore } from "@/stores/sessionStore";
 
-import { AccountsStep } from "./AccountsStep";
+import { AdAccountsStep } from "./AdAccountsStep";
 import { BusinessManagerStep } from "./BusinessManagerStep";
 import { OrganizationStep } from "./OrganizationStep";
 import type { ScopeStep } from "./StepIndicator";
@@ -13,7 +13,7 @@ export function ScopeScreen() {
   const [orgId, setOrgId] = useState(useSessionStore((state) => state.orgId));
   const [businessManagerId, setBusinessManagerId] = useState<string | null>(null);
   // A member of one organization who reopens the picker wants to change the accounts.
-  const [step, setStep] = useState<ScopeStep>(orgId && organizations.length === 1 ? "accounts" : "organization");
+  const [step, setStep] = useState<ScopeStep>(orgId && organizations.length === 1 ? "adAccounts" : "organization");
   const organization = organizations.length === 1 ? organizations[0] : organizations.find(({ id }) => id === orgId);
 
   function handleSelectOrganization(selectedId: string) {
@@ -36,5 +36,5 @@ export function ScopeScreen() {
       />
     );
   }
-  return <AccountsStep organization={organization} businessManagerId={businessManagerId} onChangeStep={setStep} />;
+  return <AdAccountsStep organization={organization} businessManagerId={businessManagerId} onChangeStep={setStep} />;
 }

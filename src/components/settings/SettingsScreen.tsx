@@ -3,7 +3,7 @@ import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import { useTranslation } from "react-i18next";
 
-import { AccountHealthRow } from "@/components/adAccountHealth/AdAccountHealthRow";
+import { AdAccountHealthRow } from "@/components/adAccountHealth/AdAccountHealthRow";
 import { PendingInvitations } from "@/components/organizations/PendingInvitations";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
@@ -29,10 +29,13 @@ import { ThemeRow } from "./ThemeRow";
 export function SettingsScreen() {
   const { t } = useTranslation();
   const queries = [useOrganizationsQuery(), useInvitationsQuery(), useProfileQuery()];
-  const refetch = () => Promise.all(queries.map((query) => query.refetch()));
+  const refetchQueries = () => Promise.all(queries.map((query) => query.refetch()));
   const organization = useCurrentOrganization();
   return (
-    <Screen header={<PageHeader eyebrow={t("common.appName")} title={t("settings.title")} />} onRefresh={refetch}>
+    <Screen
+      header={<PageHeader eyebrow={t("common.appName")} title={t("settings.title")} />}
+      onRefresh={refetchQueries}
+    >
       <ProfileHero organization={organization} />
       {organization?.perms.includes("stop") && (
         <Section variant="group" title={t("settings.groups.safety")}>
@@ -45,7 +48,7 @@ export function SettingsScreen() {
       <Section variant="group" title={t("settings.groups.workspace")}>
         <ListCard>
           <ScopeRow organization={organization} />
-          <AccountHealthRow />
+          <AdAccountHealthRow />
           <FindingsSettingsRow />
           <ExternalChangesSettingsRow />
           <MonthlyBudgetsSettingsRow />

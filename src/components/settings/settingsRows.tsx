@@ -32,14 +32,14 @@ export function EmergencyStopRow({ organization }: { organization: Organization 
 
 export function ScopeRow({ organization }: { organization: Organization | undefined }) {
   const { t } = useTranslation();
-  const accountSummary = organization?.scopeAccountIds
+  const adAccountSummary = organization?.scopeAccountIds
     ? t("settings.scope.accountCount", { count: organization.scopeAccountIds.length })
     : t("settings.scope.allAccounts");
   return (
     <ListRow
       icon={Building2}
       title={t("settings.scope.title")}
-      subtitle={organization && joinDetails(organization.name, accountSummary)}
+      subtitle={organization && joinDetails(organization.name, adAccountSummary)}
       onPress={() => router.push("/scope")}
     />
   );

@@ -26,9 +26,9 @@ export function CoverageLink({ coverage }: Pick<MetricsSummary, "coverage">) {
   const { accountCount, coveredAccountCount, asOf } = coverage;
   const isComplete = coveredAccountCount === accountCount;
   const isSyncing = coverage.isSyncing && !isOffline;
-  const accounts = t("today.coverage.accounts", { covered: formatNumber(coveredAccountCount), count: accountCount });
+  const countText = t("today.coverage.accounts", { covered: formatNumber(coveredAccountCount), count: accountCount });
   const time = asOf && (isToday(asOf) ? formatTime(asOf) : formatDateTime(asOf));
-  const text = time ? t("today.coverage.asOf", { accounts, time }) : accounts;
+  const text = time ? t("today.coverage.asOf", { accounts: countText, time }) : countText;
 
   return (
     <Touchable

@@ -17,7 +17,7 @@ import { DeletionEffects } from "./DeletionEffects";
 import { DeletionSheet } from "./DeletionSheet";
 import { SoleOwnerSteps } from "./SoleOwnerSteps";
 
-function DeleteAccountButton() {
+function DeleteUserButton() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -38,7 +38,7 @@ function DeleteAccountButton() {
 
 const canDelete = (check: Schemas["AccountDeletionCheck"]) => check.solelyOwnedOrganizations.length === 0;
 
-export function DeleteAccountScreen() {
+export function DeleteUserScreen() {
   const { t } = useTranslation();
   const query = useDeletionCheckQuery();
   const header = <PageHeader eyebrow={t("account.title")} title={t("account.deletion.title")} hasBackButton />;
@@ -63,7 +63,7 @@ export function DeleteAccountScreen() {
     );
   }
   return (
-    <Screen header={header} footer={<DeleteAccountButton />}>
+    <Screen header={header} footer={<DeleteUserButton />}>
       <DeletionEffects />
     </Screen>
   );

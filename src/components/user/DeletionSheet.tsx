@@ -8,14 +8,14 @@ import { AppText } from "@/components/ui/AppText";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { showToast } from "@/components/ui/toast";
-import { useDeleteAccountMutation } from "@/hooks/useProfile";
+import { useDeleteUserMutation } from "@/hooks/useProfile";
 import { getErrorMessage } from "@/services/apiError";
 
 import { isPasswordRejected, SheetSubmitFooter } from "./SheetSubmitFooter";
 
 export function DeletionSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const deleteAccount = useDeleteAccountMutation();
+  const deleteUser = useDeleteUserMutation();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ password: buildPasswordSchema(t) })),
     defaultValues: { password: "" },
@@ -23,9 +23,9 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
 
   // Success removes this sheet, and the callbacks of mutate() do not run after an unmount.
   const submitForm = handleSubmit(async ({ password }) => {
-    if (deleteAccount.isPending) return;
+    if (deleteUser.isPending) return;
     try {
-      await deleteAccount.mutateAsync(password);
+      await deleteUser.mutateAsync(password);
       showToast({ title: t("account.deletion.done") });
     } catch (error) {
       if (isPasswordRejected(error)) setError("password", { message: getErrorMessage(error) }, { shouldFocus: true });
@@ -35,14 +35,14 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
   return (
     <FormSheet
       title={t("account.deletion.confirmTitle")}
-      isSubmitting={deleteAccount.isPending}
+      isSubmitting={deleteUser.isPending}
       onClose={onClose}
       footer={
         <SheetSubmitFooter
           label={t("account.deletion.confirm")}
           variant="danger"
-          error={deleteAccount.error}
-          isPending={deleteAccount.isPending}
+          error={deleteUser.error}
+          isPending={deleteUser.isPending}
           onSubmit={submitForm}
         />
       }

@@ -13,15 +13,15 @@ import { SheetSubmitFooter } from "./SheetSubmitFooter";
 
 export function NameSheet({ currentName, onClose }: { currentName: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const rename = useRenameMutation();
+  const renameMutation = useRenameMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ name: buildNameSchema(t) })),
     defaultValues: { name: currentName },
   });
 
   const submitForm = handleSubmit(({ name }) => {
-    if (rename.isPending) return;
-    rename.mutate(name, {
+    if (renameMutation.isPending) return;
+    renameMutation.mutate(name, {
       onSuccess: () => {
         showToast({ title: t("account.name.saved") });
         onClose();
@@ -33,13 +33,13 @@ export function NameSheet({ currentName, onClose }: { currentName: string; onClo
     <FormSheet
       title={t("account.name.title")}
       hasUnsavedInput={formState.isDirty}
-      isSubmitting={rename.isPending}
+      isSubmitting={renameMutation.isPending}
       onClose={onClose}
       footer={
         <SheetSubmitFooter
           label={t("account.name.save")}
-          error={rename.error}
-          isPending={rename.isPending}
+          error={renameMutation.error}
+          isPending={renameMutation.isPending}
           onSubmit={submitForm}
         />
       }

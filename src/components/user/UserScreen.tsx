@@ -18,7 +18,7 @@ import { useCurrentUser } from "@/stores/sessionStore";
 import { NameSheet } from "./NameSheet";
 import { PasswordSheet } from "./PasswordSheet";
 
-export function AccountScreen() {
+export function UserScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useProfileQuery();

@@ -1,4 +1,4 @@
-import type { AdAccount, BusinessManager } from "@/services/accounts";
+import type { AdAccount, BusinessManager } from "@/services/adAccounts";
 
 import { ORG_ID } from "../../support/identity";
 import { defineRoute } from "../route";

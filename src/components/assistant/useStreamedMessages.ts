@@ -13,7 +13,7 @@ function applyProgress(message: ChatMessage, progress: ReplyProgress | null): Ch
 }
 
 /** The chat with the streamed text of its unfinished reply, which is also polled in case the socket is down. */
-export function useLiveMessages() {
+export function useStreamedMessages() {
   const query = useMessagesQuery();
   const { items, refetch } = query;
   const isOffline = useIsOffline();

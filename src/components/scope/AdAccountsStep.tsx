@@ -11,37 +11,37 @@ import { Notice } from "@/components/ui/Notice";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { SearchField } from "@/components/ui/SearchField";
 import { ListSkeleton } from "@/components/ui/skeletons";
-import { useAccountsQuery, useScopeMutation } from "@/hooks/useAccounts";
-import type { AdAccount } from "@/services/accounts";
+import { useAdAccountsQuery, useScopeMutation } from "@/hooks/useAdAccounts";
+import type { AdAccount } from "@/services/adAccounts";
 import { getErrorMessage } from "@/services/apiError";
 import type { Organization } from "@/services/organizations";
 import { useIsOffline } from "@/stores/connectivityStore";
-import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
+import { filterAdAccounts, MAX_AD_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
 
-import { AccountChecklist } from "./AccountChecklist";
+import { AdAccountChecklist } from "./AdAccountChecklist";
 import { enterOrganization, ScopeFrame, type StepNavigation } from "./ScopeFrame";
 
-type AccountsStepProps = Pick<StepNavigation, "onChangeStep"> & {
+type AdAccountsStepProps = Pick<StepNavigation, "onChangeStep"> & {
   organization: Organization;
   businessManagerId: string | null;
 };
 
 /** Returns the stored scope within accounts, or all of them if it includes none. */
-function getInitialSelection(accounts: AdAccount[], { scopeAccountIds }: Organization): string[] {
-  const accountIds = accounts.map(({ id }) => id);
-  const storedIds = accountIds.filter((id) => scopeAccountIds?.includes(id));
-  return storedIds.length > 0 ? storedIds : accountIds;
+function getInitialSelection(adAccounts: AdAccount[], { scopeAccountIds }: Organization): string[] {
+  const adAccountIds = adAccounts.map(({ id }) => id);
+  const storedIds = adAccountIds.filter((id) => scopeAccountIds?.includes(id));
+  return storedIds.length > 0 ? storedIds : adAccountIds;
 }
 
-export function AccountsStep({ organization, businessManagerId, onChangeStep }: AccountsStepProps) {
+export function AdAccountsStep({ organization, businessManagerId, onChangeStep }: AdAccountsStepProps) {
   const { t } = useTranslation();
-  const query = useAccountsQuery(organization.id);
+  const query = useAdAccountsQuery(organization.id);
   const mutation = useScopeMutation(organization.id);
   const isOffline = useIsOffline();
   const [searchText, setSearchText] = useState("");
   const [editedIds, setEditedIds] = useState<string[] | null>(null);
   const frameProps = {
-    step: "accounts",
+    step: "adAccounts",
     title: t("scope.chooseAccounts"),
     eyebrow: organization.name,
     onChangeStep,
@@ -56,8 +56,8 @@ export function AccountsStep({ organization, businessManagerId, onChangeStep }: 
   }
 
   const isOffered = ({ bmId }: AdAccount) => businessManagerId === null || bmId === businessManagerId;
-  const accounts = query.data.items.filter(isOffered);
-  if (accounts.length === 0) {
+  const adAccounts = query.data.items.filter(isOffered);
+  if (adAccounts.length === 0) {
     const footer = (
       <>
         <CheckAgainButton query={query} isReady={({ items }) => items.some(isOffered)} />
@@ -71,24 +71,24 @@ export function AccountsStep({ organization, businessManagerId, onChangeStep }: 
     );
   }
 
-  const selectedIds = editedIds ?? getInitialSelection(accounts, organization);
-  const areAllSelected = selectedIds.length === accounts.length;
+  const selectedIds = editedIds ?? getInitialSelection(adAccounts, organization);
+  const areAllSelected = selectedIds.length === adAccounts.length;
   const scopeAccountIds = selectedIds.length === query.data.items.length ? null : selectedIds;
 
   const toolbar = (
     <>
-      {accounts.length > MAX_ACCOUNTS_WITHOUT_SEARCH && (
+      {adAccounts.length > MAX_AD_ACCOUNTS_WITHOUT_SEARCH && (
         <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
       )}
       <Row justify="space-between">
         <AppText variant="captionStrong" color="secondary" accessibilityLiveRegion="polite">
-          {t("scope.selectedCount", { selected: selectedIds.length, total: accounts.length })}
+          {t("scope.selectedCount", { selected: selectedIds.length, total: adAccounts.length })}
         </AppText>
         <Button
           size="small"
           variant="text"
           label={areAllSelected ? t("scope.clearAll") : t("scope.selectAll")}
-          onPress={() => setEditedIds(areAllSelected ? [] : accounts.map(({ id }) => id))}
+          onPress={() => setEditedIds(areAllSelected ? [] : adAccounts.map(({ id }) => id))}
         />
       </Row>
     </>
@@ -108,8 +108,8 @@ export function AccountsStep({ organization, businessManagerId, onChangeStep }: 
 
   return (
     <ScopeFrame {...frameProps} isScrollable={false} toolbar={toolbar} footer={footer}>
-      <AccountChecklist
-        accounts={filterAccounts(accounts, searchText)}
+      <AdAccountChecklist
+        adAccounts={filterAdAccounts(adAccounts, searchText)}
         selectedIds={selectedIds}
         onChange={setEditedIds}
       />

@@ -9,15 +9,15 @@ import { Row } from "@/components/ui/layout";
 import { SCREEN_CONTENT_PADDING } from "@/components/ui/Screen";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { spacing } from "@/constants/theme";
-import type { AdAccount } from "@/services/accounts";
+import type { AdAccount } from "@/services/adAccounts";
 
-type AccountChecklistProps = {
-  accounts: AdAccount[];
+type AdAccountChecklistProps = {
+  adAccounts: AdAccount[];
   selectedIds: string[];
   onChange: (selectedIds: string[]) => void;
 };
 
-export function AccountChecklist({ accounts, selectedIds, onChange }: AccountChecklistProps) {
+export function AdAccountChecklist({ adAccounts, selectedIds, onChange }: AdAccountChecklistProps) {
   const { t } = useTranslation();
 
   function renderItem({ item: { id, name, currency, externalId, readable } }: { item: AdAccount }) {
@@ -44,7 +44,7 @@ export function AccountChecklist({ accounts, selectedIds, onChange }: AccountChe
 
   return (
     <FlashList
-      data={accounts}
+      data={adAccounts}
       extraData={selectedIds}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}

@@ -7,28 +7,28 @@ import { Column } from "@/components/ui/layout";
 import { SearchField } from "@/components/ui/SearchField";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
-import type { AdAccount } from "@/services/accounts";
-import { filterAccounts, MAX_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
+import type { AdAccount } from "@/services/adAccounts";
+import { filterAdAccounts, MAX_AD_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
 
-type AccountFilterChipProps = {
-  accounts: AdAccount[];
-  accountId: string | undefined;
-  onChange: (accountId: string | undefined) => void;
+type AdAccountFilterChipProps = {
+  adAccounts: AdAccount[];
+  adAccountId: string | undefined;
+  onChange: (adAccountId: string | undefined) => void;
 };
 
 /** A chip that opens a sheet for choosing one of accounts, or all of them. */
-export function AccountFilterChip({ accounts, accountId, onChange }: AccountFilterChipProps) {
+export function AdAccountFilterChip({ adAccounts, adAccountId, onChange }: AdAccountFilterChipProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState("");
-  const selectedName = accounts.find(({ id }) => id === accountId)?.name;
+  const selectedName = adAccounts.find(({ id }) => id === adAccountId)?.name;
 
   function closeSheet() {
     setIsOpen(false);
     setSearchText("");
   }
 
-  function selectAccount(selectedId: string | undefined) {
+  function selectAdAccount(selectedId: string | undefined) {
     onChange(selectedId);
     closeSheet();
   }
@@ -47,22 +47,22 @@ export function AccountFilterChip({ accounts, accountId, onChange }: AccountFilt
       />
       {isOpen && (
         <Sheet title={t("campaigns.filters.accountTitle")} onClose={closeSheet}>
-          {accounts.length > MAX_ACCOUNTS_WITHOUT_SEARCH && (
+          {adAccounts.length > MAX_AD_ACCOUNTS_WITHOUT_SEARCH && (
             <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
           )}
           <Column role="radiogroup" aria-label={t("campaigns.filters.accountTitle")}>
             <SelectableRow
               title={t("campaigns.filters.anyAccount")}
-              isSelected={!accountId}
-              onPress={() => selectAccount(undefined)}
+              isSelected={!adAccountId}
+              onPress={() => selectAdAccount(undefined)}
             />
-            {filterAccounts(accounts, searchText).map(({ id, name, currency }) => (
+            {filterAdAccounts(adAccounts, searchText).map(({ id, name, currency }) => (
               <SelectableRow
                 key={id}
                 title={name}
                 subtitle={currency}
-                isSelected={id === accountId}
-                onPress={() => selectAccount(id)}
+                isSelected={id === adAccountId}
+                onPress={() => selectAdAccount(id)}
               />
             ))}
           </Column>
