@@ -22,4 +22,4 @@ export function joinLabels(...labels: OptionalText[]): string {
 }
 
 /** Returns the name to show for user. The API sends an empty name for a deleted user. */
-export const getUserName = (user: { name: string }): string => user.name || i18n.t("account.deletedUser");
+export const getUserName = (user: { name: string }): string => user.name || i18n.t("user.deletedUser");

@@ -84,11 +84,11 @@ test("a list uses the language's separator", async () => {
 });
 
 test("a count is formatted as a number", () => {
-  expect(i18n.t("settings.scope.accountCount", { count: 2000 })).toBe("2,000 ad accounts");
+  expect(i18n.t("settings.scope.adAccountCount", { count: 2000 })).toBe("2,000 ad accounts");
 });
 
 test("a value is not HTML-escaped", () => {
-  expect(i18n.t("settings.stop.toggleHint", { organization: "<A&B>" })).toBe("For everyone in <A&B>");
+  expect(i18n.t("emergencyStop.toggleHint", { organization: "<A&B>" })).toBe("For everyone in <A&B>");
 });
 
 describe("Arabic", () => {
@@ -102,17 +102,17 @@ describe("Arabic", () => {
     [11, "many"],
     [100, "other"],
   ])("the count %d selects the form %s", (count, category) => {
-    const { exactUsedKey } = i18n.t("settings.scope.accountCount", { count, returnDetails: true });
+    const { exactUsedKey } = i18n.t("settings.scope.adAccountCount", { count, returnDetails: true });
 
     expect(exactUsedKey).toBe(`settings.scope.accountCount_${category}`);
   });
 
   test("a sentence is marked right-to-left", () => {
-    expect(i18n.t("settings.stop.toggleHint", { organization: "Acme, Inc." })).toMatch(/^\u200f/);
+    expect(i18n.t("emergencyStop.toggleHint", { organization: "Acme, Inc." })).toMatch(/^\u200f/);
   });
 
   test("a Latin name in a sentence is isolated", () => {
-    expect(i18n.t("settings.stop.toggleHint", { organization: "Acme, Inc." })).toContain("\u2068Acme, Inc.\u2069");
+    expect(i18n.t("emergencyStop.toggleHint", { organization: "Acme, Inc." })).toContain("\u2068Acme, Inc.\u2069");
   });
 
   test("an amount is isolated together with its sign", () => {

@@ -14,7 +14,7 @@ import { setDeviceLanguages } from "../support/localizationMock";
 import { advanceTime, renderApp, restartApp, setAirplaneMode } from "../support/renderApp";
 
 async function pickLanguage(name: RegExp) {
-  await pressButton(new RegExp(`^${i18n.t("settings.language.title")}`));
+  await pressButton(new RegExp(`^${i18n.t("language.title")}`));
   fireEvent.press(await screen.findByRole("radio", { name }));
   await advanceTime(10);
 }

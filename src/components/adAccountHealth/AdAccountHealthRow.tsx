@@ -17,7 +17,7 @@ export function AdAccountHealthRow() {
     <ListRow
       icon={HeartPulse}
       tone={summary?.tone}
-      title={t("accountHealth.title")}
+      title={t("adAccountHealth.title")}
       subtitle={summary?.title}
       onPress={() => router.push("/account-health")}
     />

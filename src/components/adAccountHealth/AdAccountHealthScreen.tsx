@@ -44,11 +44,11 @@ function RequestSyncButton() {
       onSuccess: () =>
         showToast({
           tone: "info",
-          title: t("accountHealth.checkAgain.started"),
-          message: t("accountHealth.checkAgain.startedMessage"),
+          title: t("adAccountHealth.checkAgain.started"),
+          message: t("adAccountHealth.checkAgain.startedMessage"),
         }),
       onError: (error) =>
-        showToast({ tone: "danger", title: t("accountHealth.checkAgain.failed"), message: getErrorMessage(error) }),
+        showToast({ tone: "danger", title: t("adAccountHealth.checkAgain.failed"), message: getErrorMessage(error) }),
     });
   }
 
@@ -56,7 +56,7 @@ function RequestSyncButton() {
     <Button
       size="large"
       icon={RefreshCw}
-      label={t("accountHealth.checkAgain.action")}
+      label={t("adAccountHealth.checkAgain.action")}
       isLoading={mutation.isPending}
       isDisabled={isOffline}
       onPress={requestSync}
@@ -71,7 +71,9 @@ export function AdAccountHealthScreen() {
   const userId = useCurrentUser().id;
   const query = useAdAccountsQuery(useOrgId());
   const scopeAdAccounts = useScopeAdAccounts();
-  const header = <PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("accountHealth.title")} />;
+  const header = (
+    <PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("adAccountHealth.title")} />
+  );
 
   if (!query.data?.items.length) {
     return (
@@ -79,8 +81,8 @@ export function AdAccountHealthScreen() {
         {query.data ? (
           <EmptyState
             icon={Building2}
-            title={t("accountHealth.empty.title")}
-            message={t("accountHealth.empty.message")}
+            title={t("adAccountHealth.empty.title")}
+            message={t("adAccountHealth.empty.message")}
           />
         ) : (
           <QueryFallback query={query} skeleton={SKELETON} />
@@ -105,7 +107,7 @@ export function AdAccountHealthScreen() {
         <IssueCard key={group.code} group={group} adminNames={adminNames} />
       ))}
       {groups.healthyAdAccounts.length > 0 && (
-        <Section variant="group" title={t("accountHealth.healthyAccounts")}>
+        <Section variant="group" title={t("adAccountHealth.healthyAdAccounts")}>
           <ListCard>
             <AdAccountRows
               adAccounts={groups.healthyAdAccounts}

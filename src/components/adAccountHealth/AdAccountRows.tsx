@@ -19,10 +19,10 @@ export function AdAccountRows({ adAccounts, isRateLimited, trailing }: AdAccount
 
   function describeSync({ lastSyncedAt, syncDeferredUntil }: AdAccount): string {
     const lastSync = lastSyncedAt
-      ? t("accountHealth.updated", { time: formatTimeAgo(lastSyncedAt) })
-      : t("accountHealth.neverUpdated");
+      ? t("adAccountHealth.updated", { time: formatTimeAgo(lastSyncedAt) })
+      : t("adAccountHealth.neverUpdated");
     if (!isRateLimited || !syncDeferredUntil) return lastSync;
-    return `${lastSync}\n${t("accountHealth.resumesAt", { time: formatTime(syncDeferredUntil) })}`;
+    return `${lastSync}\n${t("adAccountHealth.resumesAt", { time: formatTime(syncDeferredUntil) })}`;
   }
 
   return (
@@ -36,7 +36,7 @@ export function AdAccountRows({ adAccounts, isRateLimited, trailing }: AdAccount
       {visibleAdAccounts.length < adAccounts.length && (
         <Button
           variant="text"
-          label={t("accountHealth.showAll", { count: adAccounts.length })}
+          label={t("adAccountHealth.showAll", { count: adAccounts.length })}
           onPress={() => setIsExpanded(true)}
         />
       )}

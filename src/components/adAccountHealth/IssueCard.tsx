@@ -15,15 +15,15 @@ import type { IssueGroup } from "./groupAdAccounts";
 import { ISSUE_DEFINITIONS } from "./issueDefinitions";
 
 const SEVERITY_STYLES = {
-  unreadable: { tone: "warning", labelKey: "accountHealth.severities.unreadable" },
-  restricted: { tone: "warning", labelKey: "accountHealth.severities.restricted" },
-  delayed: { tone: "info", labelKey: "accountHealth.severities.delayed" },
+  unreadable: { tone: "warning", labelKey: "adAccountHealth.severities.unreadable" },
+  restricted: { tone: "warning", labelKey: "adAccountHealth.severities.restricted" },
+  delayed: { tone: "info", labelKey: "adAccountHealth.severities.delayed" },
 } as const;
 
 const FIXER_KEYS = {
-  organization_admin: "accountHealth.fixers.organizationAdmin",
-  meta_business_admin: "accountHealth.fixers.metaBusinessAdmin",
-  server_operator: "accountHealth.fixers.serverOperator",
+  organization_admin: "adAccountHealth.fixers.organizationAdmin",
+  meta_business_admin: "adAccountHealth.fixers.metaBusinessAdmin",
+  server_operator: "adAccountHealth.fixers.serverOperator",
 } as const;
 
 /** adminNames is empty for a viewer who is an owner or admin, and so has nobody to ask. */
@@ -54,18 +54,18 @@ export function IssueCard({ group, adminNames }: { group: IssueGroup; adminNames
         <Column gap="lg" style={styles.part}>
           <Column gap="xs">
             <AppText variant="overline" color="secondary">
-              {t("accountHealth.whoCanFix")}
+              {t("adAccountHealth.whoCanFix")}
             </AppText>
             <AppText variant="bodyStrong">{t(FIXER_KEYS[group.fixer])}</AppText>
             {adminNames.length > 0 && (
               <AppText variant="caption" color="secondary">
-                {t("accountHealth.fixers.askAdmins", { names: formatList(adminNames) })}
+                {t("adAccountHealth.fixers.askAdmins", { names: formatList(adminNames) })}
               </AppText>
             )}
           </Column>
           <Column>
             <AppText variant="overline" color="secondary">
-              {t("accountHealth.howToFix")}
+              {t("adAccountHealth.howToFix")}
             </AppText>
             <NumberedSteps steps={steps.map((stepKey) => t(stepKey))} />
           </Column>
@@ -73,7 +73,7 @@ export function IssueCard({ group, adminNames }: { group: IssueGroup; adminNames
       )}
       {group.severity === "unreadable" && (
         <AppText variant="footnote" color="secondary" selectable style={styles.part}>
-          {t("accountHealth.reasonCode", { code: group.code })}
+          {t("adAccountHealth.reasonCode", { code: group.code })}
         </AppText>
       )}
     </ListCard>

@@ -19,14 +19,14 @@ export function summarizeHealth({ issues, healthyAdAccounts }: AdAccountGroups):
     return {
       icon: TriangleAlert,
       tone: "warning",
-      title: i18n.t("accountHealth.summary.attention", { count: adAccountsToFix.length }),
-      message: i18n.t("accountHealth.summary.readable", { count: adAccounts.length, readableCount }),
+      title: i18n.t("adAccountHealth.summary.attention", { count: adAccountsToFix.length }),
+      message: i18n.t("adAccountHealth.summary.readable", { count: adAccounts.length, readableCount }),
     };
   }
   if (issues.length > 0) {
-    const message = i18n.t("accountHealth.summary.delayedMessage");
-    return { icon: Timer, tone: "info", title: i18n.t("accountHealth.summary.delayed"), message };
+    const message = i18n.t("adAccountHealth.summary.delayedMessage");
+    return { icon: Timer, tone: "info", title: i18n.t("adAccountHealth.summary.delayed"), message };
   }
-  const message = i18n.t("accountHealth.summary.healthyMessage");
-  return { icon: ShieldCheck, tone: "success", title: i18n.t("accountHealth.summary.healthy"), message };
+  const message = i18n.t("adAccountHealth.summary.healthyMessage");
+  return { icon: ShieldCheck, tone: "success", title: i18n.t("adAccountHealth.summary.healthy"), message };
 }

@@ -46,15 +46,15 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
   const tabs = [
     {
       value: "waiting",
-      label: t("proposals.tabs.waiting"),
+      label: t("approvals.tabs.waiting"),
       count: waiting + (allAccounts ? waitingInOtherAccounts : 0),
     },
     {
       value: "to_apply",
-      label: t("proposals.tabs.toApply"),
+      label: t("approvals.tabs.toApply"),
       count: toApply + (allAccounts ? toApplyInOtherAccounts : 0),
     },
-    { value: "decided", label: t("proposals.tabs.decided") },
+    { value: "decided", label: t("approvals.tabs.decided") },
   ] as const;
 
   const scopeNotice = (allAccounts || otherAdAccountCount > 0) && (
@@ -63,11 +63,11 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
       icon={Layers}
       message={
         allAccounts
-          ? t("proposals.otherAccounts.included")
-          : t("proposals.otherAccounts.count", { count: otherAdAccountCount })
+          ? t("approvals.otherAdAccounts.included")
+          : t("approvals.otherAdAccounts.count", { count: otherAdAccountCount })
       }
       action={{
-        label: allAccounts ? t("proposals.otherAccounts.hide") : t("proposals.otherAccounts.show"),
+        label: allAccounts ? t("approvals.otherAdAccounts.hide") : t("approvals.otherAdAccounts.show"),
         onPress: () => setAllAccounts(!allAccounts),
       }}
     />
@@ -83,11 +83,16 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
   const filterBar = (
     <FilterBar filters={filters} allAccounts={allAccounts} onChange={setFilters}>
       {stateGroup === "decided" && (
-        <SearchField label={t("batch.search")} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t("approvals.search")} value={searchText} onChangeText={setSearchText} />
       )}
       {selection.action && (
         <Row justify="flex-end">
-          <Chip role="button" icon={ListChecks} label={t("batch.selection.start")} onPress={() => setSelectedIds([])} />
+          <Chip
+            role="button"
+            icon={ListChecks}
+            label={t("approvals.selection.start")}
+            onPress={() => setSelectedIds([])}
+          />
         </Row>
       )}
     </FilterBar>
@@ -96,10 +101,10 @@ export function ApprovalsScreen({ stateGroup, onChangeStateGroup }: ApprovalsScr
   return (
     <Screen
       isScrollable={false}
-      header={<ScopeHeader title={t("proposals.title")} trailing={<NotificationBell />} />}
+      header={<ScopeHeader title={t("approvals.title")} trailing={<NotificationBell />} />}
       toolbar={
         <>
-          <StatusTabs label={t("proposals.title")} tabs={tabs} value={stateGroup} onChange={onChangeStateGroup} />
+          <StatusTabs label={t("approvals.title")} tabs={tabs} value={stateGroup} onChange={onChangeStateGroup} />
           {selection.isActive ? <SelectionBar selection={selection} /> : filterBar}
           <ActiveFilterChips filters={filters} onChange={setFilters} />
         </>

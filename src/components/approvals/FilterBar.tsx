@@ -24,7 +24,7 @@ export function FilterBar({ filters, allAccounts, onChange, children }: FilterBa
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Row>
-      <Chip role="button" icon={ListFilter} label={t("batch.filters.open")} onPress={() => setIsSheetOpen(true)} />
+      <Chip role="button" icon={ListFilter} label={t("approvals.filters.open")} onPress={() => setIsSheetOpen(true)} />
       <View style={styles.content}>{children}</View>
       {isSheetOpen && (
         <FilterSheet
@@ -47,7 +47,7 @@ export function ActiveFilterChips({ filters, onChange }: Pick<FilterBarProps, "f
     adAccount: filters.adAccount?.name,
   };
   return (
-    <ChipRow role="group" label={t("batch.filters.active")}>
+    <ChipRow role="group" label={t("approvals.filters.active")}>
       {Object.entries(labels).map(
         ([name, label]) =>
           !!label && (
@@ -56,7 +56,7 @@ export function ActiveFilterChips({ filters, onChange }: Pick<FilterBarProps, "f
               role="button"
               isSelected
               label={label}
-              accessibilityLabel={t("batch.filters.remove", { name: label })}
+              accessibilityLabel={t("approvals.filters.remove", { name: label })}
               trailingIcon={X}
               onPress={() => onChange({ ...filters, [name]: undefined })}
             />

@@ -67,18 +67,18 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
       <Button
         size="large"
         variant="secondary"
-        label={t("batch.filters.clear")}
+        label={t("approvals.filters.clear")}
         isDisabled={!hasFilters(filters)}
         onPress={() => onChange({})}
         style={styles.button}
       />
-      <Button size="large" label={t("batch.filters.done")} onPress={onClose} style={styles.button} />
+      <Button size="large" label={t("approvals.filters.done")} onPress={onClose} style={styles.button} />
     </Row>
   );
 
   return (
-    <Sheet title={t("batch.filters.title")} onClose={onClose} footer={footer}>
-      <Section variant="group" title={t("batch.filters.type")}>
+    <Sheet title={t("approvals.filters.title")} onClose={onClose} footer={footer}>
+      <Section variant="group" title={t("approvals.filters.type")}>
         <OptionChips
           options={TYPES.map((id) => ({ id, name: t(TYPE_LABEL_KEYS[id]) }))}
           selectedId={filters.type}
@@ -86,7 +86,7 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
         />
       </Section>
       {proposersQuery.data?.length !== 0 && (
-        <Section variant="group" title={t("batch.filters.proposer")}>
+        <Section variant="group" title={t("approvals.filters.proposer")}>
           {!proposersQuery.data && <QueryFallback query={proposersQuery} skeleton={<ListSkeleton rowCount={1} />} />}
           <OptionChips
             options={proposersQuery.data?.map((user) => ({ ...user, name: getUserName(user) })) ?? []}
@@ -95,10 +95,10 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
           />
         </Section>
       )}
-      <Section variant="group" title={t("batch.filters.account")}>
+      <Section variant="group" title={t("approvals.filters.adAccount")}>
         {!adAccountsQuery.data && <QueryFallback query={adAccountsQuery} skeleton={<ListSkeleton rowCount={1} />} />}
         {adAccounts.length > MAX_AD_ACCOUNTS_WITHOUT_SEARCH && (
-          <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
+          <SearchField label={t("scope.searchAdAccounts")} value={searchText} onChangeText={setSearchText} />
         )}
         <OptionChips
           options={filterAdAccounts(adAccounts, searchText)}

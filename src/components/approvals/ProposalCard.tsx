@@ -35,7 +35,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
   const isSelecting = isSelected !== undefined;
   const toggleProposal = onToggle && proposal.batchAction !== null ? () => onToggle(proposal.id) : undefined;
   const isApprovedAlone = isSelecting && !toggleProposal && proposal.allowedActions.includes("approve");
-  const nextStep = isApprovedAlone ? { label: t("batch.selection.planAlone") } : describeNextStep(proposal);
+  const nextStep = isApprovedAlone ? { label: t("approvals.selection.planAlone") } : describeNextStep(proposal);
   const isOpen = isOpenState(state);
   const accessibilityLabel = joinLabels(
     campaign.name,
@@ -44,9 +44,9 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
     change.sentence,
     proposal.reason,
     proposal.campaignWeek && describeCampaignWeek(proposal.campaignWeek, account),
-    t("proposals.timeline.created", { name: getUserName(proposedBy) }),
+    t("proposalDetail.timeline.created", { name: getUserName(proposedBy) }),
     nextStep?.label ?? t(STATE_APPEARANCES[state].labelKey),
-    isOpen && t("proposals.expiresAt", { time: formatDateTime(proposal.expiresAt) }),
+    isOpen && t("approvals.expiresAt", { time: formatDateTime(proposal.expiresAt) }),
   );
 
   return (
@@ -73,7 +73,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
           </AppText>
           {adSet && (
             <AppText variant="caption" color="secondary" numberOfLines={1}>
-              {t("proposals.adSetName", { name: adSet.name })}
+              {t("changes.adSet.caption", { name: adSet.name })}
             </AppText>
           )}
         </Column>
@@ -89,7 +89,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
           <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.shrinking}>
             {getUserName(proposedBy)}
           </AppText>
-          {proposal.source === "assistant" && <Badge icon={Sparkles} tone="primary" label={t("proposals.assistant")} />}
+          {proposal.source === "assistant" && <Badge icon={Sparkles} tone="primary" label={t("approvals.assistant")} />}
         </Row>
         <AppText variant="footnoteStrong" color={nextStep?.tone ?? "secondary"}>
           {nextStep?.label ?? formatTime(proposal.stateChangedAt)}

@@ -26,15 +26,15 @@ import { ProposalCard } from "./ProposalCard";
 import type { BatchSelectionState } from "./useBatchSelection";
 
 const EMPTY_STATES = {
-  waiting: { icon: CheckCheck, title: "proposals.empty.waiting.title", message: "proposals.empty.waiting.message" },
-  to_apply: { icon: Inbox, title: "proposals.empty.toApply.title", message: "proposals.empty.toApply.message" },
-  decided: { icon: ScrollText, title: "proposals.empty.decided.title", message: "proposals.empty.decided.message" },
+  waiting: { icon: CheckCheck, title: "approvals.empty.waiting.title", message: "approvals.empty.waiting.message" },
+  to_apply: { icon: Inbox, title: "approvals.empty.toApply.title", message: "approvals.empty.toApply.message" },
+  decided: { icon: ScrollText, title: "approvals.empty.decided.title", message: "approvals.empty.decided.message" },
 } as const;
 
 const NO_MATCHES = {
   icon: SearchX,
-  title: "batch.filters.empty.title",
-  message: "batch.filters.empty.message",
+  title: "approvals.filters.empty.title",
+  message: "approvals.filters.empty.message",
 } as const;
 
 const CARD_COUNT = 3;
@@ -126,7 +126,7 @@ export function ProposalList({ stateGroup, query, selection, notice, onClearFilt
             icon={emptyState.icon}
             title={t(emptyState.title)}
             message={t(emptyState.message)}
-            action={onClearFilters && { label: t("batch.filters.empty.clear"), onPress: onClearFilters }}
+            action={onClearFilters && { label: t("approvals.filters.empty.clear"), onPress: onClearFilters }}
           />
         ) : (
           <QueryFallback query={query} skeleton={<ProposalListSkeleton />} />

@@ -21,7 +21,7 @@ import type { BatchSelectionState } from "./useBatchSelection";
 /** Replaces the filter row in selection mode. */
 export function SelectionBar({ selection }: { selection: BatchSelectionState }) {
   const { t } = useTranslation();
-  const countText = t("batch.selection.count", { count: selection.selectedIds.length });
+  const countText = t("approvals.selection.count", { count: selection.selectedIds.length });
   useAnnouncement(countText);
   useAndroidBack(endSelection);
 
@@ -34,7 +34,7 @@ export function SelectionBar({ selection }: { selection: BatchSelectionState }) 
       <Button
         size="small"
         variant="text"
-        label={selection.isEverythingSelected ? t("batch.selection.none") : t("batch.selection.all")}
+        label={selection.isEverythingSelected ? t("approvals.selection.none") : t("approvals.selection.all")}
         isLoading={selection.isSelectingAll}
         onPress={() => (selection.isEverythingSelected ? setSelectedIds([]) : void selection.selectAll())}
       />
@@ -50,7 +50,7 @@ export function ReviewSelectionButton({ action, proposalIds }: { action: BatchAc
     <Button
       size="large"
       icon={ListChecks}
-      label={count > 0 ? t("batch.selection.review", { count }) : t("batch.selection.hint")}
+      label={count > 0 ? t("approvals.selection.review", { count }) : t("approvals.selection.hint")}
       isDisabled={count === 0 || isOffline}
       onPress={() => router.navigate(buildReviewLink(action, proposalIds))}
       style={styles.button}

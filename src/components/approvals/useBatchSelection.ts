@@ -37,7 +37,7 @@ export function useBatchSelection(stateGroup: StateGroup, query: ProposalsQuery)
 
   useEffect(() => endSelection, [stateGroup]);
 
-  const showLimit = () => showToast({ tone: "info", title: t("batch.selection.limit", { limit: MAX_BATCH_SIZE }) });
+  const showLimit = () => showToast({ tone: "info", title: t("approvals.selection.limit", { limit: MAX_BATCH_SIZE }) });
 
   function toggleProposal(proposalId: string): void {
     playHaptic("selection");

@@ -16,10 +16,10 @@ export interface QueueFilters {
 }
 
 export const TYPE_LABEL_KEYS = {
-  pause: "batch.filters.types.pause",
-  resume: "batch.filters.types.resume",
-  set_daily_budget: "batch.filters.types.budget",
-  campaign_plan: "batch.filters.types.plan",
+  pause: "changes.pause.filter",
+  resume: "changes.resume.filter",
+  set_daily_budget: "changes.dailyBudget.filter",
+  campaign_plan: "changes.plan.filter",
 } as const;
 
 export const hasFilters = (filters: QueueFilters): boolean => Object.values(filters).some(Boolean);

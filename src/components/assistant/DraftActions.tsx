@@ -56,7 +56,7 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
         />
         <Button
           icon={Send}
-          label={t("proposals.propose.submit")}
+          label={t("proposalForm.submit")}
           isLoading={mutation.isPending}
           isDisabled={isOffline}
           onPress={() => (change && isLargeIncrease(change) ? setOpenOverlay("largeIncrease") : sendDraft())}

@@ -19,7 +19,7 @@ export function PlanDraftScreen({ draftId }: { draftId: string }) {
 
   function returnToChat() {
     void invalidateAssistant();
-    showToast({ title: t("proposals.propose.sent"), message: t("proposals.propose.sentMessage") });
+    showToast({ title: t("proposalForm.sent"), message: t("proposalForm.sentMessage") });
     navigateBack();
   }
 
@@ -28,7 +28,7 @@ export function PlanDraftScreen({ draftId }: { draftId: string }) {
     return (
       <PlanFormScreen
         prefill={{ adAccountId, after: plan ?? undefined, reason }}
-        submitLabel={t("proposals.propose.submit")}
+        submitLabel={t("proposalForm.submit")}
         onSubmit={(values) => mutation.mutateAsync({ ...values, id: draftId, type: "campaign_plan" })}
         onSubmitted={returnToChat}
       />

@@ -19,7 +19,7 @@ import { ReplyMarkdown } from "./ReplyMarkdown";
 
 const ACTIVITY_KEYS = {
   thinking: "assistant.activity.thinking",
-  accounts: "assistant.activity.accounts",
+  accounts: "assistant.activity.adAccounts",
   performance: "assistant.activity.performance",
   campaigns: "assistant.activity.campaigns",
   findings: "assistant.activity.findings",

@@ -34,12 +34,7 @@ function LanguageButton() {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
-        icon={Languages}
-        label={t("settings.language.title")}
-        variant="onGradient"
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton icon={Languages} label={t("language.title")} variant="onGradient" onPress={() => setIsOpen(true)} />
       {isOpen && <LanguageSheet onClose={() => setIsOpen(false)} />}
     </>
   );

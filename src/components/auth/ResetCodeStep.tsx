@@ -32,7 +32,7 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
     if (confirmReset.isPending) return;
     try {
       await confirmReset.mutateAsync(values);
-      showToast({ title: t("account.password.changed"), message: t("account.password.othersSignedOut") });
+      showToast({ title: t("user.password.changed"), message: t("user.password.othersSignedOut") });
     } catch (error) {
       if (!isCodeRejected(error)) return;
       setValue("code", "");
@@ -43,7 +43,7 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
   return (
     <AuthFrame
       title={t("auth.verify.title")}
-      subtitle={t("account.reset.codeSubtitle")}
+      subtitle={t("auth.reset.codeSubtitle")}
       emailAddress={attempt.email}
       onBack={onBack}
     >
@@ -65,7 +65,7 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
       <NewPasswordField
         control={control}
         name="newPassword"
-        label={t("account.password.new")}
+        label={t("user.password.new")}
         placeholder={t("auth.placeholders.newPassword")}
         variant="inset"
         icon={Lock}
@@ -75,7 +75,7 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
         <Notice tone="danger" message={getErrorMessage(confirmReset.error)} />
       )}
       <CodeFormActions
-        submitLabel={t("account.reset.submit")}
+        submitLabel={t("auth.reset.submit")}
         isSubmitting={confirmReset.isPending}
         onSubmit={submitForm}
         resendCode={resendCode}

@@ -33,12 +33,7 @@ function ResetEmailStep({ initialEmail, onCodeSent }: ResetEmailStepProps) {
   });
 
   return (
-    <AuthFrame
-      icon={KeyRound}
-      title={t("account.reset.title")}
-      subtitle={t("account.reset.subtitle")}
-      onBack={navigateBack}
-    >
+    <AuthFrame icon={KeyRound} title={t("auth.reset.title")} subtitle={t("auth.reset.subtitle")} onBack={navigateBack}>
       <FormTextField
         {...EMAIL_FIELD_PROPS}
         control={control}
@@ -50,13 +45,8 @@ function ResetEmailStep({ initialEmail, onCodeSent }: ResetEmailStepProps) {
       />
       {startReset.error && <Notice tone="danger" message={getErrorMessage(startReset.error)} />}
       <Column>
-        <Button
-          label={t("account.reset.sendCode")}
-          size="large"
-          isLoading={startReset.isPending}
-          onPress={submitForm}
-        />
-        <Button label={t("account.reset.backToSignIn")} variant="text" onPress={() => router.dismissTo("/sign-in")} />
+        <Button label={t("auth.reset.sendCode")} size="large" isLoading={startReset.isPending} onPress={submitForm} />
+        <Button label={t("auth.reset.backToSignIn")} variant="text" onPress={() => router.dismissTo("/sign-in")} />
       </Column>
     </AuthFrame>
   );

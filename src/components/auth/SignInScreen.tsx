@@ -63,7 +63,7 @@ export function SignInScreen() {
         onSubmitEditing={() => submitForm()}
       />
       <Button
-        label={t("account.reset.link")}
+        label={t("auth.reset.link")}
         variant="text"
         size="small"
         onPress={() => router.push({ pathname: "/reset-password", params: { email: getValues("email") } })}
@@ -73,10 +73,10 @@ export function SignInScreen() {
       <Button label={t("auth.signIn.submit")} size="large" isLoading={signIn.isPending} onPress={submitForm} />
       <Column gap="md" style={styles.signUp}>
         <AppText variant="callout" color="secondary" isCentered>
-          {t("auth.signIn.noAccount")}
+          {t("auth.signIn.signUpPrompt")}
         </AppText>
         <Button
-          label={t("auth.signIn.createAccount")}
+          label={t("auth.signIn.signUp")}
           variant="outline"
           size="large"
           onPress={() => router.navigate("/sign-up")}

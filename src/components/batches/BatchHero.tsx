@@ -16,15 +16,15 @@ import { describeProgress } from "./describeBatch";
 
 function describeStatus({ action, finishedAt, itemCount, succeededCount }: Batch, problemCount: number) {
   const { t } = i18n;
-  if (!finishedAt) return { icon: Hourglass, tone: "primary", message: t("batch.progress.continues") } as const;
+  if (!finishedAt) return { icon: Hourglass, tone: "primary", message: t("batches.progress.continues") } as const;
   if (problemCount > 0) {
-    const message = t("batch.progress.problems", { count: problemCount });
+    const message = t("batches.progress.problems", { count: problemCount });
     return { icon: TriangleAlert, tone: "warning", message } as const;
   }
   if (succeededCount < itemCount) {
-    return { icon: Hourglass, tone: "info", message: t("proposals.notice.applying.message") } as const;
+    return { icon: Hourglass, tone: "info", message: t("proposalDetail.notice.applying.message") } as const;
   }
-  const message = action === "apply" ? t("batch.progress.allApplied") : t("batch.progress.allApproved");
+  const message = action === "apply" ? t("batches.progress.allApplied") : t("batches.progress.allApproved");
   return { icon: CircleCheck, tone: "success", message } as const;
 }
 
@@ -51,7 +51,7 @@ export function BatchHero({ batch, problemCount }: { batch: Batch; problemCount:
       <ProgressBar
         fraction={doneCount / Math.max(batch.itemCount, 1)}
         tone={batch.finishedAt ? "success" : "primary"}
-        label={t("batch.progress.label")}
+        label={t("batches.progress.label")}
       />
     </Card>
   );

@@ -20,8 +20,8 @@ function SpendWarning({ item }: { item: BatchItem }) {
     <View style={styles.warning}>
       <Notice
         tone="warning"
-        title={item.proposal.adSetId ? t("proposals.notice.adSetMaySpend") : t("proposals.notice.campaignMaySpend")}
-        action={{ label: t("campaigns.openAdsManager"), onPress: () => void openURL(item.adsManagerUrl) }}
+        title={item.proposal.adSetId ? t("changes.adSet.maySpend") : t("changes.campaign.maySpend")}
+        action={{ label: t("common.openAdsManager"), onPress: () => void openURL(item.adsManagerUrl) }}
       />
     </View>
   );

@@ -30,15 +30,15 @@ import { SummaryItems } from "./SummaryItems";
 const ACTION_APPEARANCES = {
   approve: {
     icon: Check,
-    titleKey: "batch.review.approveTitle",
-    submitKey: "batch.review.approve",
-    promptKey: "batch.review.approvePrompt",
+    titleKey: "batches.review.approveTitle",
+    submitKey: "batches.review.approve",
+    promptKey: "batches.review.approvePrompt",
   },
   apply: {
     icon: Send,
-    titleKey: "batch.review.applyTitle",
-    submitKey: "batch.review.apply",
-    promptKey: "batch.review.applyPrompt",
+    titleKey: "batches.review.applyTitle",
+    submitKey: "batches.review.apply",
+    promptKey: "batches.review.applyPrompt",
   },
 } as const;
 
@@ -64,7 +64,7 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
   const items = query.data?.items.filter(({ proposal }) => proposalIds.includes(proposal.id)) ?? [];
   const validItems = items.filter(({ issue }) => issue === null);
   const count = items.filter(({ issue }) => issue !== "unavailable").length;
-  const header = <PageHeader hasBackButton eyebrow={t("batch.review.eyebrow")} title={t(titleKey)} />;
+  const header = <PageHeader hasBackButton eyebrow={t("batches.review.eyebrow")} title={t(titleKey)} />;
 
   function sendCommand(command: BatchCommand): void {
     mutation.mutate(command, {
@@ -86,9 +86,9 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
       <Screen header={header}>
         <EmptyState
           icon={ListChecks}
-          title={t("batch.review.empty.title")}
-          message={t("batch.review.empty.message")}
-          action={{ label: t("batch.backToApprovals"), onPress: navigateBack }}
+          title={t("batches.review.empty.title")}
+          message={t("batches.review.empty.message")}
+          action={{ label: t("batches.backToApprovals"), onPress: navigateBack }}
         />
       </Screen>
     );
@@ -104,7 +104,7 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
   const isNotStarted = failure && !failure.isOutcomeUnknown && isTransportError(failure.error);
   const footer = (
     <>
-      {isNotStarted && <Notice tone="danger" message={t("batch.review.notStarted")} />}
+      {isNotStarted && <Notice tone="danger" message={t("batches.review.notStarted")} />}
       {failure && !isNotStarted && (
         <CommandFailureNotice
           error={failure.error}
@@ -128,19 +128,19 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
       {!failure && <RefreshErrorNotice query={query} />}
       <BudgetChangeHero summary={query.data} />
       <SummaryItems
-        title={t("batch.review.issues")}
+        title={t("batches.review.issues")}
         items={items.filter(({ issue }) => issue !== null)}
         isDisabled={isLocked}
         onRemove={removeProposal}
       />
       <SummaryItems
-        title={t("batch.review.changes", { count: validItems.length })}
+        title={t("batches.review.changes", { count: validItems.length })}
         items={validItems}
         isDisabled={isLocked}
         onRemove={removeProposal}
       />
       <ProposalProjection proposalIds={validItems.map(({ proposal }) => proposal.id)} hasAdAccountNames />
-      <Notice message={action === "apply" ? t("batch.review.applyNote") : t("batch.review.approveNote")} />
+      <Notice message={action === "apply" ? t("batches.review.applyNote") : t("batches.review.approveNote")} />
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ export function BatchScreen({ batchId }: { batchId: string }) {
 
   if (!batch) {
     return (
-      <Screen header={<PageHeader hasBackButton title={t("batch.results.title")} />}>
+      <Screen header={<PageHeader hasBackButton title={t("batches.results.title")} />}>
         <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       </Screen>
     );
@@ -44,21 +44,21 @@ export function BatchScreen({ batchId }: { batchId: string }) {
     .map(({ proposal }) => proposal.id);
   const canApplyNext = isFinished && applicableIds.length > 0;
 
-  const title = isFinished ? t("batch.results.title") : t("batch.progress.label");
+  const title = isFinished ? t("batches.results.title") : t("batches.progress.label");
   const footer = (
     <>
       {canApplyNext && (
         <Button
           size="large"
           icon={Send}
-          label={t("batch.results.applyNext", { count: applicableIds.length })}
+          label={t("batches.results.applyNext", { count: applicableIds.length })}
           onPress={() => router.replace(buildReviewLink("apply", applicableIds))}
         />
       )}
       <Button
         size="large"
         variant={isFinished && !canApplyNext ? "primary" : "secondary"}
-        label={t("batch.backToApprovals")}
+        label={t("batches.backToApprovals")}
         onPress={() => router.dismissTo("/approvals")}
       />
     </>
@@ -72,9 +72,9 @@ export function BatchScreen({ batchId }: { batchId: string }) {
     >
       <RefreshErrorNotice query={query} />
       <BatchHero batch={batch} problemCount={problemItems.length} />
-      <BatchItems title={t("batch.results.problems")} items={problemItems} action={action} />
-      <BatchItems title={t("batch.results.open")} items={openItems} action={action} />
-      <BatchItems title={t("batch.results.succeeded")} items={succeededItems} action={action} />
+      <BatchItems title={t("batches.results.problems")} items={problemItems} action={action} />
+      <BatchItems title={t("batches.results.open")} items={openItems} action={action} />
+      <BatchItems title={t("batches.results.succeeded")} items={succeededItems} action={action} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ type BudgetChange = BatchSummary["budgetChanges"][number];
 function CurrencyTotal({ change, isOnly }: { change: BudgetChange; isOnly: boolean }) {
   const { t } = useTranslation();
   const net = formatSignedBudget(change.netMinor, change);
-  const totals = t("batch.review.totals", {
+  const totals = t("batches.review.totals", {
     before: formatBudget(change.beforeMinor, change),
     after: formatBudget(change.afterMinor, change),
   });
@@ -39,19 +39,19 @@ export function BudgetChangeHero({ summary: { budgetChanges, planCount } }: { su
   const { t } = useTranslation();
   const lifetimeCount = budgetChanges.reduce((sum, change) => sum + change.lifetimeBudgetCount, 0);
   const notes = [
-    budgetChanges.length > 0 && t("batch.review.netNote"),
-    lifetimeCount > 0 && t("batch.review.lifetimeNote", { count: lifetimeCount }),
-    planCount > 0 && t("batch.review.planNote", { count: planCount }),
+    budgetChanges.length > 0 && t("batches.review.netNote"),
+    lifetimeCount > 0 && t("batches.review.lifetimeNote", { count: lifetimeCount }),
+    planCount > 0 && t("batches.review.planNote", { count: planCount }),
   ].filter((note) => note !== false);
 
   return (
     <HeroCard>
       <AppText variant="calloutStrong" color="onGradientSecondary" role="heading">
-        {t("batch.review.netChange")}
+        {t("batches.review.netChange")}
       </AppText>
       {budgetChanges.length === 0 && (
         <AppText variant="headline" color="onGradient">
-          {t("batch.review.noChange")}
+          {t("batches.review.noChange")}
         </AppText>
       )}
       {budgetChanges.map((change) => (

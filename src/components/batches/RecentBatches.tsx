@@ -32,7 +32,7 @@ export function RecentBatches({ batches }: { batches: BatchProgress[] }) {
           icon={ListChecks}
           tone={getTone(batch)}
           title={describeProgress(batch)}
-          subtitle={batch.finishedAt ? t("batch.results.view") : undefined}
+          subtitle={batch.finishedAt ? t("batches.results.view") : undefined}
           onPress={() => router.push(`/batches/${batch.id}`)}
         >
           {!batch.finishedAt && <ProgressBar fraction={batch.finishedCount / Math.max(batch.itemCount, 1)} />}

@@ -12,10 +12,10 @@ import type { BatchSummary } from "@/services/batches";
 type SummaryItem = BatchSummary["items"][number];
 
 function describeIssue({ issue, proposal }: SummaryItem): ProposalRowNote | undefined {
-  if (issue === "conflict") return { tone: "warning", text: i18n.t("batch.review.conflict") };
+  if (issue === "conflict") return { tone: "warning", text: i18n.t("batches.review.conflict") };
   if (issue === null) return undefined;
   const state = i18n.t(STATE_APPEARANCES[proposal.state].labelKey);
-  return { tone: "warning", text: i18n.t("batch.review.unavailable", { state }) };
+  return { tone: "warning", text: i18n.t("batches.review.unavailable", { state }) };
 }
 
 type SummaryItemsProps = {
@@ -41,7 +41,7 @@ export function SummaryItems({ title, items, isDisabled, onRemove }: SummaryItem
               <IconButton
                 icon={X}
                 variant="plain"
-                label={t("batch.review.remove", { name: item.proposal.campaign.name })}
+                label={t("batches.review.remove", { name: item.proposal.campaign.name })}
                 isDisabled={isDisabled}
                 onPress={() => onRemove(item.proposal.id)}
               />

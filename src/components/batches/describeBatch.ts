@@ -6,8 +6,8 @@ import { formatTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
 
 const PROGRESS_KEYS = {
-  approve: { running: "batch.progress.approving", finished: "batch.progress.approved" },
-  apply: { running: "batch.progress.applying", finished: "batch.progress.applied" },
+  approve: { running: "batches.progress.approving", finished: "batches.progress.approved" },
+  apply: { running: "batches.progress.applying", finished: "batches.progress.applied" },
 } as const;
 
 /** Counts the finished items while the batch runs, and the successful ones after it. */
@@ -19,20 +19,20 @@ export function describeProgress({ action, finishedAt, finishedCount, succeededC
 }
 
 function describeWait({ waitReason, waitUntil }: BatchItem): ProposalRowNote {
-  if (waitReason === "campaign_busy") return { tone: "warning", text: i18n.t("batch.item.campaignBusy") };
-  if (waitUntil) return { tone: "warning", text: i18n.t("batch.item.quota", { time: formatTime(waitUntil) }) };
-  return { tone: "neutral", text: i18n.t("batch.item.pending") };
+  if (waitReason === "campaign_busy") return { tone: "warning", text: i18n.t("batches.item.campaignBusy") };
+  if (waitUntil) return { tone: "warning", text: i18n.t("batches.item.quota", { time: formatTime(waitUntil) }) };
+  return { tone: "neutral", text: i18n.t("batches.item.pending") };
 }
 
 function describeFailure({ proposal: { failureCode, failureMessage } }: BatchItem): string {
-  if (failureCode === "outcome_unknown") return i18n.t("proposals.notice.unconfirmed.title");
-  if (failureMessage) return i18n.t("batch.item.refusedByMeta", { message: failureMessage });
+  if (failureCode === "outcome_unknown") return i18n.t("proposalDetail.notice.unconfirmed.title");
+  if (failureMessage) return i18n.t("batches.item.refusedByMeta", { message: failureMessage });
   return i18n.t("proposals.result.failed");
 }
 
 function describeRefusal({ refusalCode }: BatchItem): string {
-  if (refusalCode === "interrupted") return i18n.t("batch.item.interrupted");
-  if (refusalCode === "batch_timed_out") return i18n.t("batch.item.timedOut");
+  if (refusalCode === "interrupted") return i18n.t("batches.item.interrupted");
+  if (refusalCode === "batch_timed_out") return i18n.t("batches.item.timedOut");
   return translateErrorCode(refusalCode ?? "unknown");
 }
 
@@ -42,7 +42,7 @@ export function describeItem(item: BatchItem, action: BatchAction): ProposalRowN
     case "pending":
       return describeWait(item);
     case "running":
-      return { tone: "primary", text: t("batch.item.running") };
+      return { tone: "primary", text: t("batches.item.running") };
     case "unconfirmed":
       return { tone: "info", text: t("proposals.waitingFor.metaConfirmation") };
     case "succeeded":

@@ -20,9 +20,9 @@ export function AdSetsSection({ campaign, onPropose }: AdSetsSectionProps) {
   const { t } = useTranslation();
 
   return (
-    <Section title={t("campaigns.adSets")}>
+    <Section title={t("campaignDetail.adSets")}>
       <ListCard>
-        {campaign.adSets.length === 0 && <ListRow title={t("campaigns.noAdSets")} titleColor="secondary" />}
+        {campaign.adSets.length === 0 && <ListRow title={t("campaignDetail.noAdSets")} titleColor="secondary" />}
         {campaign.adSets.map((adSet) => {
           const budget = describeBudget(adSet, campaign.account);
           const reason = adSet.budgetReadOnlyReason;

@@ -23,12 +23,15 @@ export function AdsSection({ campaign: { ads, adSets, account }, report }: AdsSe
   const getSpend = (adId: string) => (report?.totals ? (report.spendByAdId[adId] ?? 0) : null);
   const sortedAds = [...ads].sort((first, second) => (getSpend(second.id) ?? 0) - (getSpend(first.id) ?? 0));
   const visibleAds = isExpanded ? sortedAds : sortedAds.slice(0, COLLAPSED_AD_COUNT);
-  const expandAction = { label: t("campaigns.showAllAds", { total: ads.length }), onPress: () => setIsExpanded(true) };
+  const expandAction = {
+    label: t("campaignDetail.showAllAds", { total: ads.length }),
+    onPress: () => setIsExpanded(true),
+  };
 
   return (
-    <Section title={t("campaigns.ads")} action={visibleAds.length < ads.length ? expandAction : undefined}>
+    <Section title={t("campaignDetail.ads")} action={visibleAds.length < ads.length ? expandAction : undefined}>
       <ListCard>
-        {ads.length === 0 && <ListRow title={t("campaigns.noAds")} titleColor="secondary" />}
+        {ads.length === 0 && <ListRow title={t("campaignDetail.noAds")} titleColor="secondary" />}
         {visibleAds.map((ad) => (
           <ListRow
             key={ad.id}

@@ -20,7 +20,7 @@ export function CampaignBudgetCard({ campaign }: { campaign: CampaignDetail }) {
         <TintedIcon icon={Banknote} />
         <Column gap="xxs" isFlexible>
           <AppText variant="overline" color="secondary">
-            {budget?.label ?? t("campaigns.fields.dailyBudget")}
+            {budget?.label ?? t("campaignDetail.fields.dailyBudget")}
           </AppText>
           <AppText variant="figure">{budget?.amount ?? MISSING_VALUE}</AppText>
         </Column>

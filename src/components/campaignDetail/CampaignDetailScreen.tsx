@@ -44,7 +44,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
   if (!campaign || hasErrorCode(query.error, "not_found")) {
     return (
       <Screen
-        header={<PageHeader hasBackButton title={t("campaigns.detailTitle")} />}
+        header={<PageHeader hasBackButton title={t("campaignDetail.title")} />}
         toolbar={query.isPending && <PeriodControl />}
       >
         <QueryFallback query={query} skeleton={<DetailSkeleton />} />

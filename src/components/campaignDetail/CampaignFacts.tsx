@@ -15,20 +15,20 @@ export function CampaignFacts({ campaign }: { campaign: CampaignDetail }) {
   const { account, spendCapMinor, stopAt } = campaign;
 
   return (
-    <Section title={t("campaigns.details")}>
+    <Section title={t("campaignDetail.details")}>
       <ListCard>
         <LabelValueRow label={t("plans.fields.name")} value={campaign.name} />
-        <LabelValueRow label={t("campaigns.fields.account")} value={account.name} />
-        <LabelValueRow label={t("campaigns.fields.timeZone")} value={account.timezoneName.replaceAll("_", " ")} />
+        <LabelValueRow label={t("campaignDetail.fields.adAccount")} value={account.name} />
+        <LabelValueRow label={t("campaignDetail.fields.timeZone")} value={account.timezoneName.replaceAll("_", " ")} />
         {!!spendCapMinor && (
-          <LabelValueRow label={t("campaigns.fields.spendCap")} value={formatBudget(spendCapMinor, account)} />
+          <LabelValueRow label={t("campaignDetail.fields.spendCap")} value={formatBudget(spendCapMinor, account)} />
         )}
-        {!!stopAt && <LabelValueRow label={t("campaigns.fields.ends")} value={formatDateTime(stopAt)} />}
-        <LabelValueRow label={t("campaigns.fields.synced")} value={formatTimeAgo(campaign.syncedAt)} />
-        <LabelValueRow label={t("campaigns.fields.metaId")} value={campaign.externalId} />
+        {!!stopAt && <LabelValueRow label={t("campaignDetail.fields.ends")} value={formatDateTime(stopAt)} />}
+        <LabelValueRow label={t("campaignDetail.fields.synced")} value={formatTimeAgo(campaign.syncedAt)} />
+        <LabelValueRow label={t("campaignDetail.fields.metaId")} value={campaign.externalId} />
         <ListRow
           icon={ExternalLink}
-          title={t("campaigns.openAdsManager")}
+          title={t("common.openAdsManager")}
           hasChevron={false}
           onPress={() => void openURL(campaign.adsManagerUrl)}
         />

@@ -34,7 +34,7 @@ function HistoryRow({ proposal }: { proposal: Proposal }) {
       icon={icon}
       tone={proposal.state === "applied" ? tone : "neutral"}
       title={title}
-      subtitle={proposal.adSet ? t("proposals.adSetName", { name: proposal.adSet.name }) : undefined}
+      subtitle={proposal.adSet ? t("changes.adSet.caption", { name: proposal.adSet.name }) : undefined}
       hasChevron={false}
       accessibilityLabel={joinLabels(sentence, proposal.adSet?.name, stateLabel, caption)}
       onPress={() => router.push(`/proposals/${proposal.id}`)}
@@ -74,10 +74,10 @@ export function CampaignHistory({ campaignId }: { campaignId: string }) {
   const hasNextPageError = queries.some((query) => query.isFetchNextPageError);
 
   return (
-    <Section title={t("today.campaigns.history")}>
+    <Section title={t("campaignDetail.history")}>
       {proposalQuery.items ? (
         <ListCard>
-          {entries.length === 0 && <ListRow title={t("today.campaigns.noHistory")} titleColor="secondary" />}
+          {entries.length === 0 && <ListRow title={t("campaignDetail.noHistory")} titleColor="secondary" />}
           {entries.map((entry) =>
             "changedAt" in entry ? (
               <ExternalChangeHistoryRow key={entry.id} change={entry} />
@@ -89,11 +89,11 @@ export function CampaignHistory({ campaignId }: { campaignId: string }) {
       ) : (
         <QueryFallback query={proposalQuery} skeleton={<ListSkeleton rowCount={2} />} />
       )}
-      <SectionErrorNotice query={changeQuery} title={t("oversight.changes.loadFailed")} />
+      <SectionErrorNotice query={changeQuery} title={t("externalChanges.loadFailed")} />
       {queries.some((query) => query.hasNextPage) && (
         <Button
           variant="secondary"
-          label={t(hasNextPageError ? "common.retryNextPage" : "today.campaigns.showOlder")}
+          label={t(hasNextPageError ? "common.retryNextPage" : "campaignDetail.showOlder")}
           isLoading={queries.some((query) => query.isFetchingNextPage)}
           onPress={() => queries.forEach((query) => query.loadMore())}
         />

@@ -26,7 +26,7 @@ export function CampaignNotices({ campaign }: { campaign: CampaignDetail }) {
         <ListCard>
           <ListRow
             icon={Hourglass}
-            title={t("campaigns.openProposals", { count: openProposalIds.length })}
+            title={t("campaignDetail.openProposals", { count: openProposalIds.length })}
             onPress={openProposals}
           />
         </ListCard>

@@ -9,9 +9,9 @@ import { useIsOffline } from "@/stores/connectivityStore";
 import { joinLabels } from "@/utils/text";
 
 const LABEL_KEYS = {
-  pause: "campaigns.actions.pause",
-  resume: "campaigns.actions.resume",
-  set_daily_budget: "campaigns.actions.setDailyBudget",
+  pause: "changes.pause.action",
+  resume: "changes.resume.action",
+  set_daily_budget: "changes.dailyBudget.action",
 } as const;
 
 type ChangeButtonsProps = {

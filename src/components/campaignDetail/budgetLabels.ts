@@ -3,12 +3,20 @@ import type { Campaign, CampaignDetail } from "@/services/campaigns";
 import { type CurrencyUnit, formatBudget } from "@/utils/money";
 
 const BUDGET_KINDS = [
-  { field: "dailyBudgetMinor", labelKey: "campaigns.fields.dailyBudget", periodKey: "campaigns.budget.perDay" },
-  { field: "lifetimeBudgetMinor", labelKey: "campaigns.fields.lifetimeBudget", periodKey: "campaigns.budget.lifetime" },
+  {
+    field: "dailyBudgetMinor",
+    labelKey: "campaignDetail.fields.dailyBudget",
+    periodKey: "campaignDetail.budget.perDay",
+  },
+  {
+    field: "lifetimeBudgetMinor",
+    labelKey: "campaignDetail.fields.lifetimeBudget",
+    periodKey: "campaignDetail.budget.lifetime",
+  },
   {
     field: "adSetsDailyBudgetMinor",
-    labelKey: "campaigns.fields.adSetsBudget",
-    periodKey: "campaigns.budget.adSetsPerDay",
+    labelKey: "campaignDetail.fields.adSetsBudget",
+    periodKey: "campaignDetail.budget.adSetsPerDay",
   },
 ] as const;
 
@@ -33,11 +41,11 @@ export function describeBudget(budgets: Budgets, unit: CurrencyUnit): BudgetDesc
 }
 
 export const READ_ONLY_REASON_KEYS = {
-  lifetime_budget: "campaigns.readOnly.lifetimeBudget",
-  owned_by_ad_sets: "campaigns.readOnly.ownedByAdSets",
-  owned_by_campaign: "campaigns.readOnly.ownedByCampaign",
-  archived_or_deleted: "campaigns.readOnly.archivedOrDeleted",
-  unlisted_currency: "campaigns.readOnly.unlistedCurrency",
-  account_unreadable: "campaigns.readOnly.accountUnreadable",
-  permission_denied: "campaigns.readOnly.permissionDenied",
+  lifetime_budget: "campaignDetail.readOnly.lifetimeBudget",
+  owned_by_ad_sets: "campaignDetail.readOnly.ownedByAdSets",
+  owned_by_campaign: "campaignDetail.readOnly.ownedByCampaign",
+  archived_or_deleted: "campaignDetail.readOnly.archivedOrDeleted",
+  unlisted_currency: "campaignDetail.readOnly.unlistedCurrency",
+  account_unreadable: "campaignDetail.readOnly.adAccountUnreadable",
+  permission_denied: "campaignDetail.readOnly.permissionDenied",
 } as const satisfies Record<NonNullable<CampaignDetail["budgetReadOnlyReason"]>, TranslationKey>;

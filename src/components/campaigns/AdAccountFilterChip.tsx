@@ -38,21 +38,21 @@ export function AdAccountFilterChip({ adAccounts, adAccountId, onChange }: AdAcc
       <Chip
         role="button"
         icon={ListFilter}
-        label={selectedName ?? t("campaigns.filters.account")}
-        accessibilityLabel={t("campaigns.filters.accountLabel", {
-          name: selectedName ?? t("campaigns.filters.anyAccount"),
+        label={selectedName ?? t("campaigns.filters.adAccount")}
+        accessibilityLabel={t("campaigns.filters.adAccountLabel", {
+          name: selectedName ?? t("campaigns.filters.anyAdAccount"),
         })}
         isSelected={selectedName !== undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t("campaigns.filters.accountTitle")} onClose={closeSheet}>
+        <Sheet title={t("campaigns.filters.adAccountTitle")} onClose={closeSheet}>
           {adAccounts.length > MAX_AD_ACCOUNTS_WITHOUT_SEARCH && (
-            <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
+            <SearchField label={t("scope.searchAdAccounts")} value={searchText} onChangeText={setSearchText} />
           )}
-          <Column role="radiogroup" aria-label={t("campaigns.filters.accountTitle")}>
+          <Column role="radiogroup" aria-label={t("campaigns.filters.adAccountTitle")}>
             <SelectableRow
-              title={t("campaigns.filters.anyAccount")}
+              title={t("campaigns.filters.anyAdAccount")}
               isSelected={!adAccountId}
               onPress={() => selectAdAccount(undefined)}
             />

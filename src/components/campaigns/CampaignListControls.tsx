@@ -15,9 +15,9 @@ import { type CampaignListOptions, ROW_METRICS } from "./useCampaignListOptions"
 
 const FILTER_STATUSES = ["ACTIVE", "PAUSED", "ARCHIVED", "DELETED"] as const;
 const DESCRIPTION_KEYS = {
-  roas: "today.metrics.roasFormula",
-  costPerPurchase: "today.metrics.costPerPurchaseFormula",
-  ctr: "today.metrics.ctrFormula",
+  roas: "metrics.roasFormula",
+  costPerPurchase: "metrics.costPerPurchaseFormula",
+  ctr: "metrics.ctrFormula",
 } as const;
 
 export function CampaignListControls({ options }: { options: CampaignListOptions }) {
@@ -27,7 +27,7 @@ export function CampaignListControls({ options }: { options: CampaignListOptions
   return (
     <ChipRow role="toolbar" label={t("campaigns.filters.title")}>
       <ChoiceChip
-        title={t("today.period.label")}
+        title={t("metrics.period.label")}
         choices={listPeriodChoices()}
         value={listQuery.period}
         onChange={selectPeriod}
@@ -35,7 +35,7 @@ export function CampaignListControls({ options }: { options: CampaignListOptions
       <SortChip order={options.order} onChange={options.selectOrder} />
       {!!listQuery.currency && <CurrencyChip currencies={options.currencies} currency={listQuery.currency} />}
       <ChoiceChip
-        title={t("today.campaigns.metric")}
+        title={t("campaigns.metric")}
         choices={ROW_METRICS.map((value) => ({
           value,
           label: getMetricLabel(value),

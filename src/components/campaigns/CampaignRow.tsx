@@ -30,11 +30,11 @@ export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpen
   const proposalLabel = openProposalIds.length > 0 && t("campaigns.proposalCount", { count: openProposalIds.length });
   const figures = (["spend", "purchases", metric] as const).map((key) => describeMetric(key, metrics?.[key], account));
   const purchases = metrics
-    ? t("today.campaigns.purchaseCount", {
+    ? t("campaigns.purchaseCount", {
         count: metrics.purchases,
         total: formatMetric("purchases", metrics.purchases, account),
       })
-    : t("today.campaigns.notRead");
+    : t("campaigns.notRead");
 
   return (
     <Touchable

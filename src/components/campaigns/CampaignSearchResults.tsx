@@ -60,8 +60,8 @@ export function CampaignSearchResults({ searchText, query }: CampaignSearchResul
           <EmptyState
             icon={SearchX}
             tone="neutral"
-            title={t("today.campaigns.noResults")}
-            message={t("today.campaigns.noResultsMessage", { text: pattern })}
+            title={t("campaigns.noResults")}
+            message={t("campaigns.noResultsMessage", { text: pattern })}
           />
         ) : (
           <QueryFallback query={query} skeleton={<ListSkeleton rowCount={4} />} />

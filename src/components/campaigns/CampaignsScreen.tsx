@@ -43,7 +43,7 @@ export function CampaignsScreen() {
   const toolbar = (
     <>
       <SearchField
-        label={t("today.campaigns.search")}
+        label={t("campaigns.search")}
         value={searchText}
         onChangeText={setSearchText}
         onFocus={prefetchIndex}

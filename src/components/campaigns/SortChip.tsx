@@ -15,20 +15,20 @@ import { ROW_METRICS, SORTS_BY_METRIC } from "./useCampaignListOptions";
 
 const DIRECTIONS = ["desc", "asc"] as const;
 const DIRECTION_KEYS = {
-  name: { asc: "today.campaigns.nameAscending", desc: "today.campaigns.nameDescending" },
-  metric: { asc: "today.campaigns.lowestFirst", desc: "today.campaigns.highestFirst" },
+  name: { asc: "campaigns.nameAscending", desc: "campaigns.nameDescending" },
+  metric: { asc: "campaigns.lowestFirst", desc: "campaigns.highestFirst" },
 } as const;
 
 export function SortChip({ order, onChange }: { order: CampaignOrder; onChange: (order: CampaignOrder) => void }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const title = t("today.campaigns.sort");
+  const title = t("campaigns.sort");
   const choices: { sort: CampaignSort; label: string }[] = [
     ...(["spend", "purchases", ...ROW_METRICS] as const).map((metric) => ({
       sort: SORTS_BY_METRIC[metric],
       label: getMetricLabel(metric),
     })),
-    { sort: "name", label: t("today.campaigns.name") },
+    { sort: "name", label: t("campaigns.name") },
   ];
   const label = choices.find(({ sort }) => sort === order.sort)?.label ?? title;
   const directionKeys = DIRECTION_KEYS[order.sort === "name" ? "name" : "metric"];
@@ -45,7 +45,7 @@ export function SortChip({ order, onChange }: { order: CampaignOrder; onChange: 
         role="button"
         icon={order.direction === "desc" ? ArrowDownWideNarrow : ArrowUpNarrowWide}
         label={label}
-        accessibilityLabel={t("today.titleAndValue", {
+        accessibilityLabel={t("common.titleAndValue", {
           title,
           value: joinLabels(label, t(directionKeys[order.direction])),
         })}
@@ -53,7 +53,7 @@ export function SortChip({ order, onChange }: { order: CampaignOrder; onChange: 
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          <Row role="radiogroup" aria-label={t("today.campaigns.direction")} isWrapping>
+          <Row role="radiogroup" aria-label={t("campaigns.direction")} isWrapping>
             {DIRECTIONS.map((direction) => (
               <Chip
                 key={direction}

@@ -15,16 +15,16 @@ import { type AmountError, parseAmount } from "@/utils/parseAmount";
 const QUICK_CHANGE_RATIOS = [-0.2, -0.1, 0.1, 0.2, 0.5];
 
 const AMOUNT_ERROR_KEYS = {
-  empty: "proposals.amount.empty",
-  invalid: "proposals.amount.invalid",
-  other_currency: "proposals.amount.otherCurrency",
-  ambiguous: "proposals.amount.ambiguous",
-  too_precise: "proposals.amount.tooPrecise",
-  too_large: "proposals.amount.tooLarge",
+  empty: "changes.amount.empty",
+  invalid: "changes.amount.invalid",
+  other_currency: "changes.amount.otherCurrency",
+  ambiguous: "changes.amount.ambiguous",
+  too_precise: "changes.amount.tooPrecise",
+  too_large: "changes.amount.tooLarge",
 } as const;
 
 export function describeAmountError(error: AmountError, unit: CurrencyUnit): string {
-  if (error === "too_precise" && unit.currencyOffset === 1) return i18n.t("proposals.amount.wholeOnly", { ...unit });
+  if (error === "too_precise" && unit.currencyOffset === 1) return i18n.t("changes.amount.wholeOnly", { ...unit });
   const example = formatBudgetInput(Math.round(1234.5 * (unit.currencyOffset ?? 1)), unit);
   return i18n.t(AMOUNT_ERROR_KEYS[error], { currency: unit.currency, example });
 }
@@ -32,8 +32,8 @@ export function describeAmountError(error: AmountError, unit: CurrencyUnit): str
 function describeLimits({ budgetLimits, unit }: ChangeTarget): string | undefined {
   if (!budgetLimits) return undefined;
   const min = formatBudget(budgetLimits.minMinor, unit);
-  if (budgetLimits.maxMinor === null) return i18n.t("proposals.amount.minimum", { min });
-  return i18n.t("proposals.amount.range", { min, max: formatBudget(budgetLimits.maxMinor, unit) });
+  if (budgetLimits.maxMinor === null) return i18n.t("changes.amount.minimum", { min });
+  return i18n.t("changes.amount.range", { min, max: formatBudget(budgetLimits.maxMinor, unit) });
 }
 
 type BudgetFieldProps = { control: Control<ProposeFormValues, unknown, ProposeFormOutput>; target: ChangeTarget };
@@ -46,7 +46,7 @@ export function BudgetField({ control, target }: BudgetFieldProps) {
   const hint =
     amountMinor === undefined
       ? describeLimits(target)
-      : t("proposals.amount.readAs", { amount: formatBudget(amountMinor, unit) });
+      : t("changes.amount.readAs", { amount: formatBudget(amountMinor, unit) });
 
   return (
     <Column gap="xs">
@@ -54,7 +54,7 @@ export function BudgetField({ control, target }: BudgetFieldProps) {
         control={control}
         name="amount"
         variant="amount"
-        label={t("proposals.amount.label")}
+        label={t("changes.amount.label")}
         hint={hint}
         inputMode={unit.currencyOffset === 1 ? "numeric" : "decimal"}
         trailing={
@@ -64,7 +64,7 @@ export function BudgetField({ control, target }: BudgetFieldProps) {
         }
       />
       {dailyBudgetMinor !== null && (
-        <ChipRow label={t("proposals.amount.quickChanges")}>
+        <ChipRow label={t("changes.amount.quickChanges")}>
           {QUICK_CHANGE_RATIOS.map((ratio) => {
             const quickMinor = Math.round(dailyBudgetMinor * (1 + ratio));
             return (

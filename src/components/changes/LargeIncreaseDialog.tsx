@@ -26,10 +26,10 @@ export function LargeIncreaseDialog({ change, unit, onConfirm, onCancel }: Large
     <ConfirmationDialog
       icon={TriangleAlert}
       tone="warning"
-      title={t("proposals.largeIncrease.title", { factor })}
-      message={t("proposals.largeIncrease.message", { before, after })}
-      confirmLabel={t("proposals.largeIncrease.confirm", { after })}
-      cancelLabel={t("proposals.largeIncrease.cancel")}
+      title={t("changes.largeIncrease.title", { factor })}
+      message={t("changes.largeIncrease.message", { before, after })}
+      confirmLabel={t("changes.largeIncrease.confirm", { after })}
+      cancelLabel={t("changes.largeIncrease.cancel")}
       onConfirm={onConfirm}
       onCancel={onCancel}
     />

@@ -4,18 +4,18 @@ import { i18n } from "@/locales/i18n";
 
 /** Meta's values of status and effective_status. */
 const STATUS_APPEARANCES = {
-  ACTIVE: { labelKey: "campaigns.status.active", tone: "success" },
-  PAUSED: { labelKey: "campaigns.status.paused", tone: "neutral" },
-  ARCHIVED: { labelKey: "campaigns.status.archived", tone: "neutral" },
-  DELETED: { labelKey: "campaigns.status.deleted", tone: "neutral" },
-  CAMPAIGN_PAUSED: { labelKey: "campaigns.status.campaignPaused", tone: "neutral" },
-  ADSET_PAUSED: { labelKey: "campaigns.status.adSetPaused", tone: "neutral" },
-  IN_PROCESS: { labelKey: "campaigns.status.inProcess", tone: "info" },
-  PENDING_REVIEW: { labelKey: "campaigns.status.inReview", tone: "info" },
-  PREAPPROVED: { labelKey: "campaigns.status.inReview", tone: "info" },
-  PENDING_BILLING_INFO: { labelKey: "campaigns.status.needsBilling", tone: "warning" },
-  WITH_ISSUES: { labelKey: "campaigns.status.withIssues", tone: "warning" },
-  DISAPPROVED: { labelKey: "campaigns.status.rejected", tone: "danger" },
+  ACTIVE: { labelKey: "changes.status.active", tone: "success" },
+  PAUSED: { labelKey: "changes.status.paused", tone: "neutral" },
+  ARCHIVED: { labelKey: "changes.status.archived", tone: "neutral" },
+  DELETED: { labelKey: "changes.status.deleted", tone: "neutral" },
+  CAMPAIGN_PAUSED: { labelKey: "changes.status.campaignPaused", tone: "neutral" },
+  ADSET_PAUSED: { labelKey: "changes.status.adSetPaused", tone: "neutral" },
+  IN_PROCESS: { labelKey: "changes.status.inProcess", tone: "info" },
+  PENDING_REVIEW: { labelKey: "changes.status.inReview", tone: "info" },
+  PREAPPROVED: { labelKey: "changes.status.inReview", tone: "info" },
+  PENDING_BILLING_INFO: { labelKey: "changes.status.needsBilling", tone: "warning" },
+  WITH_ISSUES: { labelKey: "changes.status.withIssues", tone: "warning" },
+  DISAPPROVED: { labelKey: "changes.status.rejected", tone: "danger" },
 } as const;
 
 const isKnownStatus = (status: string): status is keyof typeof STATUS_APPEARANCES => status in STATUS_APPEARANCES;

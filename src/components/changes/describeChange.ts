@@ -36,9 +36,9 @@ export const CHANGE_ICONS: Record<ChangeType, IconComponent> = {
 const CHANGE_TONES: Record<ChangeType, Tone> = { pause: "warning", resume: "success", set_daily_budget: "primary" };
 
 const TITLE_KEYS = {
-  pause: { campaign: "proposals.change.pauseCampaign", adSet: "proposals.change.pauseAdSet" },
-  resume: { campaign: "proposals.change.resumeCampaign", adSet: "proposals.change.resumeAdSet" },
-  set_daily_budget: { campaign: "proposals.change.campaignBudget", adSet: "proposals.change.adSetBudget" },
+  pause: { campaign: "changes.pause.campaignTitle", adSet: "changes.pause.adSetTitle" },
+  resume: { campaign: "changes.resume.campaignTitle", adSet: "changes.resume.adSetTitle" },
+  set_daily_budget: { campaign: "changes.dailyBudget.campaignTitle", adSet: "changes.dailyBudget.adSetTitle" },
 } as const;
 
 function formatChangeValue({ status, dailyBudgetMinor }: Change["before"], unit: CurrencyUnit): string {
@@ -49,7 +49,7 @@ function formatChangeValue({ status, dailyBudgetMinor }: Change["before"], unit:
 function describePlan({ dailyBudgetMinor = 0 }: Change["after"], unit: CurrencyUnit): ChangeDescription {
   const title = i18n.t("plans.title");
   const after = i18n.t("plans.amountPerDay", { amount: formatBudget(dailyBudgetMinor, unit) });
-  const sentence = i18n.t("plans.sentence", { budget: after });
+  const sentence = i18n.t("changes.plan.sentence", { budget: after });
   return { title, icon: Megaphone, tone: "info", before: null, after, difference: null, sentence };
 }
 
@@ -61,7 +61,7 @@ export function describeChange(change: DescribedChange, unit: CurrencyUnit): Cha
   const title = i18n.t(TITLE_KEYS[change.type][change.adSetId ? "adSet" : "campaign"]);
   const before = formatChangeValue(change.before, unit);
   const after = formatChangeValue(change.after, unit);
-  const sentence = i18n.t("proposals.change.sentence", { title, before, after });
+  const sentence = i18n.t("changes.sentence", { title, before, after });
   const description = { title, before, after, sentence, tone: CHANGE_TONES[change.type] };
 
   const beforeMinor = change.before.dailyBudgetMinor ?? 0;

@@ -14,9 +14,9 @@ export function describeProposeError(error: unknown, type: ChangeType, unit: Cur
   if (hasErrorCode(error, "campaign_changed")) {
     const { status, dailyBudgetMinor } = error.details;
     if (type !== "set_daily_budget")
-      return i18n.t("proposals.propose.statusChanged", { status: getStatusLabel(String(status)) });
+      return i18n.t("changes.statusConflict", { status: getStatusLabel(String(status)) });
     if (typeof dailyBudgetMinor === "number") {
-      return i18n.t("proposals.propose.budgetChanged", { amount: formatBudget(dailyBudgetMinor, unit) });
+      return i18n.t("changes.dailyBudget.conflict", { amount: formatBudget(dailyBudgetMinor, unit) });
     }
   }
   return getErrorMessage(error);

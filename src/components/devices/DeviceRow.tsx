@@ -11,15 +11,15 @@ import { joinDetails } from "@/utils/text";
 import { SignOutDeviceButton } from "./SignOutDeviceButton";
 
 const PLATFORM_LABEL_KEYS: Partial<Record<string, TranslationKey>> = {
-  ios: "settings.devices.platforms.ios",
-  android: "settings.devices.platforms.android",
-  web: "settings.devices.platforms.web",
+  ios: "devices.platforms.ios",
+  android: "devices.platforms.android",
+  web: "devices.platforms.web",
 };
 
 export function DeviceRow({ device }: { device: Device }) {
   const { t } = useTranslation();
   const labelKey = PLATFORM_LABEL_KEYS[device.platform];
-  const activity = device.current ? t("settings.devices.activeNow") : formatTimeAgo(device.lastSeenAt);
+  const activity = device.current ? t("devices.activeNow") : formatTimeAgo(device.lastSeenAt);
   return (
     <ListRow
       icon={device.platform === "web" ? Globe : Smartphone}

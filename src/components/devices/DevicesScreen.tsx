@@ -35,7 +35,7 @@ export function DevicesScreen() {
   const hasOtherDevices = otherDevices.length > 0;
   return (
     <Screen
-      header={<PageHeader eyebrow={t("settings.title")} title={t("settings.devices.title")} hasBackButton />}
+      header={<PageHeader eyebrow={t("settings.title")} title={t("devices.title")} hasBackButton />}
       footer={hasOtherDevices && <SignOutOthersButton deviceCount={otherDevices.length} />}
       onRefresh={query.refetch}
     >
@@ -53,11 +53,11 @@ export function DevicesScreen() {
         <>
           <IntroductionCard
             icon={MonitorSmartphone}
-            title={t("settings.devices.signedInCount", { count: devices.length })}
-            message={hasOtherDevices ? t("settings.devices.advice") : t("settings.devices.noOthers")}
+            title={t("devices.signedInCount", { count: devices.length })}
+            message={hasOtherDevices ? t("devices.advice") : t("devices.noOthers")}
           />
-          <DeviceSection title={t("settings.devices.current")} devices={devices.filter((device) => device.current)} />
-          <DeviceSection title={t("settings.devices.others")} devices={otherDevices} />
+          <DeviceSection title={t("devices.current")} devices={devices.filter((device) => device.current)} />
+          <DeviceSection title={t("devices.others")} devices={otherDevices} />
         </>
       )}
     </Screen>

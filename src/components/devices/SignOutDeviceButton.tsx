@@ -20,9 +20,13 @@ export function SignOutDeviceButton({ device: { id, deviceName: device } }: { de
   async function confirmSignOut() {
     try {
       await signOutDevice.mutateAsync();
-      showToast({ title: t("account.device.signedOut", { device }) });
+      showToast({ title: t("devices.signOutDevice.signedOut", { device }) });
     } catch (error) {
-      showToast({ tone: "danger", title: t("account.device.failed", { device }), message: getErrorMessage(error) });
+      showToast({
+        tone: "danger",
+        title: t("devices.signOutDevice.failed", { device }),
+        message: getErrorMessage(error),
+      });
     }
     setIsConfirming(false);
   }
@@ -31,7 +35,7 @@ export function SignOutDeviceButton({ device: { id, deviceName: device } }: { de
     <>
       <IconButton
         icon={LogOut}
-        label={t("account.device.signOutLabel", { device })}
+        label={t("devices.signOutDevice.signOutLabel", { device })}
         isDirectional
         isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
@@ -40,8 +44,8 @@ export function SignOutDeviceButton({ device: { id, deviceName: device } }: { de
         <ConfirmationDialog
           icon={LogOut}
           tone="danger"
-          title={t("account.device.confirmTitle", { device })}
-          message={t("account.device.confirmMessage")}
+          title={t("devices.signOutDevice.confirmTitle", { device })}
+          message={t("devices.signOutDevice.confirmMessage")}
           confirmLabel={t("settings.signOut.action")}
           isPending={signOutDevice.isPending}
           onConfirm={confirmSignOut}

@@ -19,9 +19,9 @@ export function SignOutOthersButton({ deviceCount }: { deviceCount: number }) {
   async function confirmSignOut() {
     try {
       await signOutOthers.mutateAsync();
-      showToast({ title: t("settings.devices.signedOut") });
+      showToast({ title: t("devices.signedOut") });
     } catch (error) {
-      showToast({ tone: "danger", title: t("settings.devices.signOutFailed"), message: getErrorMessage(error) });
+      showToast({ tone: "danger", title: t("devices.signOutFailed"), message: getErrorMessage(error) });
     }
     setIsConfirming(false);
   }
@@ -29,7 +29,7 @@ export function SignOutOthersButton({ deviceCount }: { deviceCount: number }) {
   return (
     <>
       <Button
-        label={t("settings.devices.signOutOthers")}
+        label={t("devices.signOutOthers")}
         icon={LogOut}
         variant="danger"
         size="large"
@@ -40,8 +40,8 @@ export function SignOutOthersButton({ deviceCount }: { deviceCount: number }) {
         <ConfirmationDialog
           icon={LogOut}
           tone="danger"
-          title={t("settings.devices.confirmTitle", { count: deviceCount })}
-          message={t("settings.devices.confirmMessage")}
+          title={t("devices.confirmTitle", { count: deviceCount })}
+          message={t("devices.confirmMessage")}
           confirmLabel={t("settings.signOut.action")}
           isPending={signOutOthers.isPending}
           onConfirm={confirmSignOut}

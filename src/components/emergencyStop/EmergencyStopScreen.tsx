@@ -21,15 +21,15 @@ function StopStatus({ organization }: { organization: Organization }) {
     <IntroductionCard
       icon={OctagonPause}
       tone="danger"
-      title={t("settings.stop.stoppedTitle")}
+      title={t("emergencyStop.stoppedTitle")}
       message={describeStop(t, organization)}
     />
   ) : (
     <IntroductionCard
       icon={ShieldCheck}
       tone="success"
-      title={t("settings.stop.allowedTitle")}
-      message={t("settings.stop.allowedMessage")}
+      title={t("emergencyStop.allowedTitle")}
+      message={t("emergencyStop.allowedMessage")}
     />
   );
 }
@@ -40,7 +40,7 @@ export function EmergencyStopScreen() {
   const organization = useCurrentOrganization();
   return (
     <Screen
-      header={<PageHeader eyebrow={organization?.name} title={t("settings.stop.title")} hasBackButton />}
+      header={<PageHeader eyebrow={organization?.name} title={t("emergencyStop.title")} hasBackButton />}
       onRefresh={query.refetch}
     >
       {!organization && (
@@ -59,7 +59,7 @@ export function EmergencyStopScreen() {
           {organization.perms.includes("stop") ? (
             <StopControl organization={organization} />
           ) : (
-            <Notice message={t("settings.stop.noPermission")} />
+            <Notice message={t("emergencyStop.noPermission")} />
           )}
           <StopEffects />
         </>

@@ -14,8 +14,8 @@ export function describeStop(t: TFunction, { stoppedBy, stoppedAt }: Organizatio
   if (!stoppedAt) return "";
   const time = formatDateTime(stoppedAt);
   return stoppedBy
-    ? t("settings.stop.sinceBy", { name: getUserName(stoppedBy), time })
-    : t("settings.stop.since", { time });
+    ? t("emergencyStop.sinceBy", { name: getUserName(stoppedBy), time })
+    : t("emergencyStop.since", { time });
 }
 
 export function StopBanner() {
@@ -27,7 +27,7 @@ export function StopBanner() {
     <Banner
       tone="danger"
       icon={OctagonPause}
-      message={t("settings.stop.stoppedTitle")}
+      message={t("emergencyStop.stoppedTitle")}
       detail={describeStop(t, organization)}
       onPress={() => router.push("/emergency-stop")}
     />

@@ -17,21 +17,21 @@ import type { Organization, StopRequest } from "@/services/organizations";
 import { WritesInFlight } from "./WritesInFlight";
 
 const ENABLE_TEXT_KEYS = {
-  title: "settings.stop.enable.title",
-  message: "settings.stop.enable.message",
-  confirm: "settings.stop.enable.confirm",
-  prompt: "settings.stop.enable.prompt",
-  done: "settings.stop.enable.done",
-  failed: "settings.stop.enable.failed",
+  title: "emergencyStop.enable.title",
+  message: "emergencyStop.enable.message",
+  confirm: "emergencyStop.enable.confirm",
+  prompt: "emergencyStop.enable.prompt",
+  done: "emergencyStop.enable.done",
+  failed: "emergencyStop.enable.failed",
 } as const;
 
 const LIFT_TEXT_KEYS = {
-  title: "settings.stop.lift.title",
-  message: "settings.stop.lift.message",
-  confirm: "settings.stop.lift.confirm",
-  prompt: "settings.stop.lift.prompt",
-  done: "settings.stop.lift.done",
-  failed: "settings.stop.lift.failed",
+  title: "emergencyStop.lift.title",
+  message: "emergencyStop.lift.message",
+  confirm: "emergencyStop.lift.confirm",
+  prompt: "emergencyStop.lift.prompt",
+  done: "emergencyStop.lift.done",
+  failed: "emergencyStop.lift.failed",
 } as const;
 
 const getTextKeys = ({ writeStopped }: StopRequest) => (writeStopped ? ENABLE_TEXT_KEYS : LIFT_TEXT_KEYS);
@@ -70,8 +70,8 @@ export function StopControl({ organization }: { organization: Organization }) {
       <ListCard>
         <SwitchRow
           tone="danger"
-          title={t("settings.stop.toggle")}
-          subtitle={t("settings.stop.toggleHint", { organization: organization.name })}
+          title={t("emergencyStop.toggle")}
+          subtitle={t("emergencyStop.toggleHint", { organization: organization.name })}
           value={organization.writeStopped}
           onValueChange={openConfirmation}
         />
@@ -88,7 +88,7 @@ export function StopControl({ organization }: { organization: Organization }) {
           onConfirm={() => runWithDeviceCheck(t(getTextKeys(request).prompt), () => sendRequest(request))}
           onCancel={() => setRequest(null)}
         >
-          {request.writeStopped && <Notice tone="warning" title={t("settings.stop.enable.warning")} />}
+          {request.writeStopped && <Notice tone="warning" title={t("emergencyStop.enable.warning")} />}
         </ConfirmationDialog>
       )}
     </>

@@ -10,25 +10,25 @@ import { Section } from "@/components/ui/Section";
 export function StopEffects() {
   const { t } = useTranslation();
   return (
-    <Section variant="group" title={t("settings.stop.effects.title")}>
+    <Section variant="group" title={t("emergencyStop.effects.title")}>
       <ListCard>
         <ListRow
           icon={Ban}
           tone="danger"
-          title={t("settings.stop.effects.writesTitle")}
-          subtitle={t("settings.stop.effects.writes")}
+          title={t("emergencyStop.effects.writesTitle")}
+          subtitle={t("emergencyStop.effects.writes")}
         />
         <ListRow
           icon={Megaphone}
           tone="warning"
-          title={t("settings.stop.effects.adsTitle")}
-          subtitle={t("settings.stop.effects.ads")}
+          title={t("emergencyStop.effects.adsTitle")}
+          subtitle={t("emergencyStop.effects.ads")}
         />
         <ListRow
           icon={Users}
           tone="info"
-          title={t("settings.stop.effects.teamTitle")}
-          subtitle={t("settings.stop.effects.team")}
+          title={t("emergencyStop.effects.teamTitle")}
+          subtitle={t("emergencyStop.effects.team")}
         />
       </ListCard>
     </Section>

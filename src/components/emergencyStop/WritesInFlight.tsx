@@ -10,14 +10,14 @@ import type { Schemas } from "@/types/schemas";
 /** The writes that were sent before the stop and are not confirmed yet; null if they are unknown. */
 export function WritesInFlight({ proposals }: { proposals: Schemas["Proposal"][] | null }) {
   const { t } = useTranslation();
-  if (proposals === null) return <Notice tone="warning" message={t("settings.stop.inFlight.message")} />;
+  if (proposals === null) return <Notice tone="warning" message={t("emergencyStop.inFlight.message")} />;
   if (proposals.length === 0) return null;
   return (
     <Column>
       <Notice
         tone="warning"
-        title={t("settings.stop.inFlight.title", { count: proposals.length })}
-        message={t("settings.stop.inFlight.message")}
+        title={t("emergencyStop.inFlight.title", { count: proposals.length })}
+        message={t("emergencyStop.inFlight.message")}
         isAnnounced
       />
       <ListCard>

@@ -19,11 +19,11 @@ export function ExternalChangeHistoryRow({ change }: { change: ExternalChange })
       icon={icon}
       tone="warning"
       title={title}
-      subtitle={change.adSet ? t("proposals.adSetName", { name: change.adSet.name }) : undefined}
+      subtitle={change.adSet ? t("changes.adSet.caption", { name: change.adSet.name }) : undefined}
     >
       <Row justify="space-between" isWrapping>
         <ValueChange before={before} after={after} sentence={sentence} variant="value" />
-        <Badge tone="warning" label={t("oversight.changes.badge")} />
+        <Badge tone="warning" label={t("externalChanges.badge")} />
       </Row>
       <AppText variant="footnote" color="secondary">
         {attribution}

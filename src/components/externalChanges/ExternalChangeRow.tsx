@@ -33,10 +33,9 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
   const isOffline = useIsOffline();
   const { icon, title, before, after, sentence, attribution } = describeExternalChange(change);
   const { id, campaignId, adSetId, campaign, adSet, account, acknowledgedBy } = change;
-  const adSetName = adSet && t("proposals.adSetName", { name: adSet.name });
+  const adSetName = adSet && t("changes.adSet.caption", { name: adSet.name });
   const details = joinDetails(adSetName, !isOnCampaignScreen && account.name);
-  const acknowledgement =
-    acknowledgedBy && t("oversight.changes.acknowledgedBy", { name: getUserName(acknowledgedBy) });
+  const acknowledgement = acknowledgedBy && t("externalChanges.acknowledgedBy", { name: getUserName(acknowledgedBy) });
   const context = joinLabels(title, campaign.name);
 
   const summary = (
@@ -90,14 +89,14 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
         <RevertButton
           status={change.revert}
           original={{ collection: "external-changes", id }}
-          target={{ campaignId, adSetId, reason: t("oversight.revert.externalReason", { change: sentence }) }}
+          target={{ campaignId, adSetId, reason: t("externalChanges.revertReason", { change: sentence }) }}
           context={context}
           onPropose={handlers.onProposeRevert}
         />
         {change.canAcknowledge && (
           <Button
-            label={t("oversight.changes.acknowledge")}
-            accessibilityLabel={joinLabels(t("oversight.changes.acknowledge"), context)}
+            label={t("externalChanges.acknowledge")}
+            accessibilityLabel={joinLabels(t("externalChanges.acknowledge"), context)}
             size="small"
             variant="secondary"
             icon={Check}

@@ -14,8 +14,8 @@ import { ExternalChangeRow } from "./ExternalChangeRow";
 import { useExternalChangeActions } from "./useExternalChangeActions";
 
 const EMPTY_STATE_KEYS = {
-  open: { title: "oversight.changes.empty.open.title", message: "oversight.changes.empty.open.message" },
-  all: { title: "oversight.changes.empty.all.title", message: "oversight.changes.empty.all.message" },
+  open: { title: "externalChanges.empty.open.title", message: "externalChanges.empty.open.message" },
+  all: { title: "externalChanges.empty.all.title", message: "externalChanges.empty.all.message" },
 } as const;
 
 export function ExternalChangesScreen({ allAccounts }: { allAccounts: boolean }) {
@@ -26,11 +26,11 @@ export function ExternalChangesScreen({ allAccounts }: { allAccounts: boolean })
   // The first tab's query stays mounted, so that its count does not disappear while the other tab loads.
   const openCount = useExternalChangesQuery({ state: "open", allAccounts }).data?.pages[0].openCount;
   const { handlers, revertSheet } = useExternalChangeActions();
-  const title = t("oversight.changes.title");
+  const title = t("externalChanges.title");
   const emptyKeys = EMPTY_STATE_KEYS[state];
   const tabs = [
-    { value: "open", label: t("oversight.changes.tabs.open"), count: openCount },
-    { value: "all", label: t("oversight.changes.tabs.all") },
+    { value: "open", label: t("externalChanges.tabs.open"), count: openCount },
+    { value: "all", label: t("externalChanges.tabs.all") },
   ] as const;
 
   return (

@@ -19,16 +19,16 @@ export function ExternalChangesSection({ campaignId }: { campaignId?: string }) 
   const { handlers, revertSheet } = useExternalChangeActions();
   const total = formatNumber(query.data?.pages[0].openCount ?? 0);
   const listAction = {
-    label: t("oversight.changes.seeAll", { total }),
+    label: t("externalChanges.seeAll", { total }),
     onPress: () => router.push("/external-changes"),
   };
   const hasListAction = !campaignId || query.hasNextPage;
 
   return (
     <>
-      <SectionErrorNotice query={query} title={t("oversight.changes.loadFailed")} />
+      <SectionErrorNotice query={query} title={t("externalChanges.loadFailed")} />
       {!!query.items?.length && (
-        <Section title={t("oversight.changes.title")} action={hasListAction ? listAction : undefined}>
+        <Section title={t("externalChanges.title")} action={hasListAction ? listAction : undefined}>
           <ListCard>
             {query.items.map((change) => (
               <ExternalChangeRow

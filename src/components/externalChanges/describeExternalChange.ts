@@ -23,10 +23,10 @@ interface ExternalChangeDescription {
 }
 
 const KIND_APPEARANCES = {
-  status: { icon: Power, titleKey: "oversight.changes.kinds.status" },
-  daily_budget_minor: { icon: Banknote, titleKey: "oversight.changes.kinds.dailyBudget" },
-  lifetime_budget_minor: { icon: Banknote, titleKey: "oversight.changes.kinds.lifetimeBudget" },
-  creation: { icon: Megaphone, titleKey: "oversight.changes.kinds.creation" },
+  status: { icon: Power, titleKey: "externalChanges.kinds.status" },
+  daily_budget_minor: { icon: Banknote, titleKey: "externalChanges.kinds.dailyBudget" },
+  lifetime_budget_minor: { icon: Banknote, titleKey: "externalChanges.kinds.lifetimeBudget" },
+  creation: { icon: Megaphone, titleKey: "externalChanges.kinds.creation" },
 } as const;
 
 type Values = ExternalChange["after"];
@@ -34,7 +34,7 @@ type Values = ExternalChange["after"];
 function formatValue({ status, dailyBudgetMinor, lifetimeBudgetMinor }: Values, unit: CurrencyUnit): string {
   if (status) return getStatusLabel(status);
   const budgetMinor = dailyBudgetMinor ?? lifetimeBudgetMinor;
-  return budgetMinor ? formatBudget(budgetMinor, unit) : i18n.t("proposals.differences.none");
+  return budgetMinor ? formatBudget(budgetMinor, unit) : i18n.t("proposalDetail.differences.none");
 }
 
 function formatNewCampaign({ status, dailyBudgetMinor, lifetimeBudgetMinor }: Values, unit: CurrencyUnit): string {
@@ -42,14 +42,14 @@ function formatNewCampaign({ status, dailyBudgetMinor, lifetimeBudgetMinor }: Va
     status && getStatusLabel(status),
     !!dailyBudgetMinor && i18n.t("plans.amountPerDay", { amount: formatBudget(dailyBudgetMinor, unit) }),
     !!lifetimeBudgetMinor &&
-      i18n.t("oversight.changes.lifetimeAmount", { amount: formatBudget(lifetimeBudgetMinor, unit) }),
+      i18n.t("externalChanges.lifetimeAmount", { amount: formatBudget(lifetimeBudgetMinor, unit) }),
   );
 }
 
 function formatAttribution({ actorName: name, changedAt, isTimeExact }: ExternalChange): string {
   const time = formatDateTime(changedAt);
-  if (name) return i18n.t("oversight.changes.byPerson", { name, time });
-  return isTimeExact ? i18n.t("oversight.changes.byUnknown", { time }) : i18n.t("oversight.changes.noticed", { time });
+  if (name) return i18n.t("externalChanges.byPerson", { name, time });
+  return isTimeExact ? i18n.t("externalChanges.byUnknown", { time }) : i18n.t("externalChanges.noticed", { time });
 }
 
 export function describeExternalChange(change: ExternalChange): ExternalChangeDescription {
@@ -61,6 +61,6 @@ export function describeExternalChange(change: ExternalChange): ExternalChangeDe
   }
   const before = formatValue(change.before, change.account);
   const after = formatValue(change.after, change.account);
-  const sentence = i18n.t("proposals.change.sentence", { title: description.title, before, after });
+  const sentence = i18n.t("changes.sentence", { title: description.title, before, after });
   return { ...description, before, after, sentence };
 }

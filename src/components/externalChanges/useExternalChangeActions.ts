@@ -21,11 +21,11 @@ export function useExternalChangeActions(): { handlers: ExternalChangeHandlers; 
   const handlers: ExternalChangeHandlers = {
     onAcknowledge: (changeId) =>
       mutation.mutate(changeId, {
-        onSuccess: () => showToast({ title: t("oversight.changes.acknowledged") }),
+        onSuccess: () => showToast({ title: t("externalChanges.acknowledged") }),
         onError: (error) =>
           showToast({
             tone: "danger",
-            title: t("oversight.changes.acknowledgeFailed"),
+            title: t("externalChanges.acknowledgeFailed"),
             message: getErrorMessage(error),
           }),
       }),

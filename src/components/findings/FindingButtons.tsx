@@ -60,8 +60,8 @@ export function FindingButtons({ finding, title, handlers, hasProposalLink }: Fi
   const buildProps = (label: string) =>
     ({ label, accessibilityLabel: joinLabels(label, context), size: "small" }) as const;
   const proposeLabel = suggestedChange?.dailyBudgetMinor
-    ? t("findings.proposeBudget", { budget: formatBudget(suggestedChange.dailyBudgetMinor, finding.account) })
-    : t("findings.proposePause");
+    ? t("changes.dailyBudget.suggestion", { budget: formatBudget(suggestedChange.dailyBudgetMinor, finding.account) })
+    : t("changes.pause.suggestion");
 
   return (
     <Row isWrapping>

@@ -64,15 +64,15 @@ const METRIC_FINDINGS = {
     icon: TrendingDown,
     tone: "warning",
     metric: "roas",
-    titleKey: "oversight.findings.roasDrop.title",
-    sentenceKey: "oversight.findings.roasDrop.sentence",
+    titleKey: "findings.roasDropAfterChange.title",
+    sentenceKey: "findings.roasDropAfterChange.sentence",
   },
   budget_overrun: {
     icon: Wallet,
     tone: "warning",
     metric: "spend",
-    titleKey: "oversight.findings.overrun.title",
-    sentenceKey: "oversight.findings.overrun.sentence",
+    titleKey: "findings.budgetOverrun.title",
+    sentenceKey: "findings.budgetOverrun.sentence",
   },
   no_delivery: {
     icon: EyeOff,
@@ -128,7 +128,7 @@ export function describeFinding(finding: Finding): FindingDescription {
   const { icon, tone, metric, titleKey, sentenceKey } = METRIC_FINDINGS[finding.code as MetricFindingCode];
   const parameters = formatParameters(finding, metric);
   const sentence = finding.hasOtherChanges
-    ? i18n.t("oversight.findings.roasDrop.sentenceWithOtherChanges", parameters)
+    ? i18n.t("findings.roasDropAfterChange.sentenceWithOtherChanges", parameters)
     : i18n.t(sentenceKey, parameters);
   return { icon, tone, title: i18n.t(titleKey, parameters), sentence };
 }

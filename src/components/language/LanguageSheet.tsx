@@ -16,17 +16,17 @@ export function LanguageSheet({ onClose }: { onClose: () => void }) {
   const { direction } = LANGUAGES[useLanguage()];
 
   const describeRestart = (language: Language) =>
-    LANGUAGES[language].direction === direction ? undefined : t("settings.language.restarts");
+    LANGUAGES[language].direction === direction ? undefined : t("language.restarts");
 
   function saveSelection(language: Language | null) {
     selectLanguage(language).then(onClose, () => showToast({ tone: "danger", title: t("errors.unknown") }));
   }
 
   return (
-    <Sheet title={t("settings.language.title")} subtitle={t("settings.language.description")} onClose={onClose}>
+    <Sheet title={t("language.title")} subtitle={t("language.description")} onClose={onClose}>
       <Column role="radiogroup">
         <SelectableRow
-          title={t("settings.language.system")}
+          title={t("language.system")}
           subtitle={joinDetails(LANGUAGES[deviceLanguage].name, describeRestart(deviceLanguage))}
           isSelected={selectedLanguage === null}
           onPress={() => saveSelection(null)}

@@ -18,7 +18,7 @@ export function CampaignWeekSection({ campaignId, totals, unit }: CampaignWeekSe
   const { t } = useTranslation();
   const { data: report, isPending } = useCampaignReportQuery(campaignId, "7d");
   return (
-    <Section title={t("today.campaigns.campaignLastWeek")}>
+    <Section title={t("metrics.campaignLastWeek")}>
       <Column gap="md">
         <Card>
           <MetricFigures metrics={WEEK_METRICS} totals={totals} comparison={report?.comparison} unit={unit} />

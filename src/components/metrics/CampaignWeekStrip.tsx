@@ -15,7 +15,7 @@ export const WEEK_METRICS = ["spend", "purchases", "roas"] as const;
 
 export function describeCampaignWeek(totals: Totals, unit: CurrencyUnit): string {
   const figures = WEEK_METRICS.map((metric) => describeMetric(metric, totals[metric], unit));
-  return joinLabels(i18n.t("today.campaigns.campaignLastWeek"), ...figures);
+  return joinLabels(i18n.t("metrics.campaignLastWeek"), ...figures);
 }
 
 /** The campaign's last 7 days in one line of a proposal card. */
@@ -25,7 +25,7 @@ export function CampaignWeekStrip({ totals, unit }: { totals: Totals; unit: Curr
   return (
     <Column gap="xs" style={styles.strip}>
       <AppText variant="overline" color="secondary">
-        {t("today.campaigns.campaignLastWeek")}
+        {t("metrics.campaignLastWeek")}
       </AppText>
       <Row gap="xs" justify="space-between" isWrapping>
         {WEEK_METRICS.map((metric) => (

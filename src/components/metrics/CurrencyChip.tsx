@@ -11,12 +11,12 @@ export function CurrencyChip({ currencies, currency }: CurrencyChipProps) {
   if (currencies.length < 2) return null;
   return (
     <ChoiceChip
-      title={t("today.currency.label")}
-      subtitle={t("today.currency.hint")}
+      title={t("metrics.currency.label")}
+      subtitle={t("metrics.currency.hint")}
       choices={currencies.map((group) => ({
         value: group.currency,
         label: group.currency,
-        description: t("today.currency.accountCount", { count: group.accountCount }),
+        description: t("metrics.currency.adAccountCount", { count: group.accountCount }),
       }))}
       value={currency}
       onChange={selectCurrency}

@@ -33,7 +33,7 @@ export function MetricChange({ metric, comparison, isOnGradient }: MetricChangeP
   return (
     <Row gap="xxs">
       {sign !== 0 && <Icon icon={sign > 0 ? ArrowUpRight : ArrowDownRight} size={14} color={color} />}
-      <AppText variant="captionStrong" aria-label={t("today.comparison.changeLabel", { change })} style={{ color }}>
+      <AppText variant="captionStrong" aria-label={t("metrics.comparison.changeLabel", { change })} style={{ color }}>
         {change}
       </AppText>
     </Row>

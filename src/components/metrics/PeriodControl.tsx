@@ -6,7 +6,11 @@ import type { Period, PeriodReport } from "@/services/metrics";
 import { selectPeriod, useReportStore } from "@/stores/reportStore";
 import { formatDate } from "@/utils/dates";
 
-const LABEL_KEYS = { today: "today.period.today", "7d": "today.period.week", "30d": "today.period.month" } as const;
+const LABEL_KEYS = {
+  today: "metrics.period.today",
+  "7d": "metrics.period.week",
+  "30d": "metrics.period.month",
+} as const;
 const PERIODS: Period[] = ["today", "7d", "30d"];
 
 export const listPeriodChoices = () => PERIODS.map((value) => ({ value, label: i18n.t(LABEL_KEYS[value]) }));
@@ -14,7 +18,7 @@ export const listPeriodChoices = () => PERIODS.map((value) => ({ value, label: i
 /** "Jan 3 – Jan 9" */
 export function formatReportDays({ firstDay, lastDay }: PeriodReport): string {
   if (firstDay === lastDay) return formatDate(firstDay);
-  return i18n.t("today.period.range", { firstDay: formatDate(firstDay), lastDay: formatDate(lastDay) });
+  return i18n.t("metrics.period.range", { firstDay: formatDate(firstDay), lastDay: formatDate(lastDay) });
 }
 
 export function PeriodControl() {
@@ -22,7 +26,7 @@ export function PeriodControl() {
   const period = useReportStore((state) => state.period);
   return (
     <SegmentedControl
-      label={t("today.period.label")}
+      label={t("metrics.period.label")}
       choices={listPeriodChoices()}
       value={period}
       onChange={selectPeriod}

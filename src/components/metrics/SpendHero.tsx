@@ -20,14 +20,14 @@ const RESULT_METRICS = ["purchases", "purchaseValue", "roas"] as const;
 
 /** Today is a partial day, so it gets yesterday's total for reference instead of a change. */
 function describeComparison({ period, totals, comparison, trend }: PeriodReport, unit: CurrencyUnit): string {
-  if (!totals) return i18n.t("today.comparison.notRead");
+  if (!totals) return i18n.t("metrics.comparison.notRead");
   if (period === "today") {
     const yesterday = trend.at(-2);
-    if (!yesterday || yesterday.spend === null || yesterday.isPartial) return i18n.t("today.comparison.soFar");
-    return i18n.t("today.comparison.soFarWithYesterday", { amount: formatMetric("spend", yesterday.spend, unit) });
+    if (!yesterday || yesterday.spend === null || yesterday.isPartial) return i18n.t("metrics.comparison.soFar");
+    return i18n.t("metrics.comparison.soFarWithYesterday", { amount: formatMetric("spend", yesterday.spend, unit) });
   }
-  if (computeMetricChange("spend", comparison) === null) return i18n.t("today.comparison.unavailable");
-  return i18n.t(period === "7d" ? "today.comparison.week" : "today.comparison.month");
+  if (computeMetricChange("spend", comparison) === null) return i18n.t("metrics.comparison.unavailable");
+  return i18n.t(period === "7d" ? "metrics.comparison.week" : "metrics.comparison.month");
 }
 
 type SpendHeroProps = { report: PeriodReport; unit: CurrencyUnit; label?: string };
@@ -42,7 +42,7 @@ export function SpendHero({ report, unit, label }: SpendHeroProps) {
       <Column accessible gap="xxs">
         <Row justify="space-between" isWrapping>
           <AppText variant="calloutStrong" color="onGradientSecondary" style={styles.label}>
-            {label ?? t("today.metrics.spend")}
+            {label ?? t("metrics.spend")}
           </AppText>
           <Row style={styles.days}>
             <AppText variant="footnoteStrong" color="onGradient">

@@ -38,9 +38,9 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
     selected &&
     joinLabels(
       formatDate(selected.day),
-      selected.isMissing && t("today.comparison.notRead"),
-      selected.isPartial && t("today.trend.partial"),
-      selected.hasChange && t("today.trend.changeApplied"),
+      selected.isMissing && t("metrics.comparison.notRead"),
+      selected.isPartial && t("metrics.trend.partial"),
+      selected.hasChange && t("metrics.trend.changeApplied"),
     );
 
   return (
@@ -48,14 +48,14 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
       <Row align="flex-start">
         <Column gap="xxs" isFlexible>
           <AppText role="heading" variant="heading" isTabular>
-            {selected ? selectedValue : t("today.trend.title")}
+            {selected ? selectedValue : t("metrics.trend.title")}
           </AppText>
           <AppText variant="footnote" color="secondary">
-            {selectedCaption ?? t("today.trend.hint")}
+            {selectedCaption ?? t("metrics.trend.hint")}
           </AppText>
         </Column>
         <ChoiceChip
-          title={t("today.trend.metricLabel")}
+          title={t("metrics.trend.metricLabel")}
           choices={TREND_METRICS.map((value) => ({ value, label: getMetricLabel(value) }))}
           value={metric}
           onChange={setMetric}
@@ -66,7 +66,7 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
         selectedIndex={selected ? series.indexOf(selected) : null}
         onSelect={(index) => setSelectedDay(series[index].day)}
         formatAxisValue={(value) => formatAxisValue(metric, value, unit)}
-        label={joinLabels(t("today.trend.title"), getMetricLabel(metric))}
+        label={joinLabels(t("metrics.trend.title"), getMetricLabel(metric))}
         valueText={selected ? joinLabels(selectedCaption, selectedValue) : joinLabels(...summaryLines)}
       />
       {changeDays.length > 0 && (
@@ -74,8 +74,8 @@ export function TrendCard({ trend, unit, appliedChanges = [] }: TrendCardProps) 
           <Badge
             tone="warning"
             icon={CircleDot}
-            label={t("today.titleAndValue", {
-              title: t("today.trend.changeApplied"),
+            label={t("common.titleAndValue", {
+              title: t("metrics.trend.changeApplied"),
               value: joinLabels(...changeDays.map(formatDate)),
             })}
           />

@@ -5,12 +5,12 @@ import { computeChangeRatio, formatCompactNumber, formatDecimal, formatNumber, M
 
 /** betterSign is the sign of a change that is an improvement, or 0 if neither is. */
 export const METRICS = {
-  spend: { labelKey: "today.metrics.spend", kind: "money", betterSign: 0 },
-  purchases: { labelKey: "today.metrics.purchases", kind: "count", betterSign: 1 },
-  purchaseValue: { labelKey: "today.metrics.purchaseValue", kind: "money", betterSign: 1 },
-  roas: { labelKey: "today.metrics.roas", kind: "multiple", betterSign: 1 },
-  costPerPurchase: { labelKey: "today.metrics.costPerPurchase", kind: "money", betterSign: -1 },
-  ctr: { labelKey: "today.metrics.ctr", kind: "percent", betterSign: 1 },
+  spend: { labelKey: "metrics.spend", kind: "money", betterSign: 0 },
+  purchases: { labelKey: "metrics.purchases", kind: "count", betterSign: 1 },
+  purchaseValue: { labelKey: "metrics.purchaseValue", kind: "money", betterSign: 1 },
+  roas: { labelKey: "metrics.roas", kind: "multiple", betterSign: 1 },
+  costPerPurchase: { labelKey: "metrics.costPerPurchase", kind: "money", betterSign: -1 },
+  ctr: { labelKey: "metrics.ctr", kind: "percent", betterSign: 1 },
 } as const satisfies Partial<Record<keyof Totals, object>>;
 
 export type Metric = keyof typeof METRICS;
@@ -28,7 +28,7 @@ export function formatMetric(metric: Metric, value: MetricValue, unit: CurrencyU
     case "count":
       return formatNumber(value);
     case "multiple":
-      return i18n.t("today.metrics.roasValue", { value: formatDecimal(value, 2) });
+      return i18n.t("metrics.roasValue", { value: formatDecimal(value, 2) });
     case "percent":
       return formatDecimal(value / 100, 2, { style: "percent" });
   }
@@ -53,5 +53,5 @@ export function computeMetricChange(metric: Metric, comparison: MetricComparison
 
 /** "ROAS: 2.40×", for a screen reader. */
 export function describeMetric(metric: Metric, value: MetricValue, unit: CurrencyUnit): string {
-  return i18n.t("today.titleAndValue", { title: getMetricLabel(metric), value: formatMetric(metric, value, unit) });
+  return i18n.t("common.titleAndValue", { title: getMetricLabel(metric), value: formatMetric(metric, value, unit) });
 }

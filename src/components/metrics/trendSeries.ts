@@ -37,9 +37,9 @@ function describeExtremes(series: SeriesPoint[], formatValue: (value: number) =>
     .map(({ day, value }) => ({ day: formatDate(day), value: formatValue(value) }));
   const lowest = rankedPoints.at(0);
   const highest = rankedPoints.at(-1);
-  if (!lowest || !highest) return [i18n.t("today.trend.noSummary")];
-  if (lowest.value === highest.value) return [i18n.t("today.trend.constantSummary", lowest)];
-  return [i18n.t("today.trend.highest", highest), i18n.t("today.trend.lowest", lowest)];
+  if (!lowest || !highest) return [i18n.t("metrics.trend.noSummary")];
+  if (lowest.value === highest.value) return [i18n.t("metrics.trend.constantSummary", lowest)];
+  return [i18n.t("metrics.trend.highest", highest), i18n.t("metrics.trend.lowest", lowest)];
 }
 
 /** Returns lines of text: the highest and lowest day, and the number of partial and missing days. */
@@ -47,8 +47,8 @@ export function summarizeSeries(series: SeriesPoint[], formatValue: (value: numb
   const partialCount = series.filter(({ isPartial }) => isPartial).length;
   const missingCount = series.filter(({ isMissing }) => isMissing).length;
   const lines = describeExtremes(series, formatValue);
-  if (partialCount > 0) lines.push(i18n.t("today.trend.partialDays", { count: partialCount }));
-  if (missingCount > 0) lines.push(i18n.t("today.trend.missingDays", { count: missingCount }));
+  if (partialCount > 0) lines.push(i18n.t("metrics.trend.partialDays", { count: partialCount }));
+  if (missingCount > 0) lines.push(i18n.t("metrics.trend.missingDays", { count: missingCount }));
   return lines;
 }
 

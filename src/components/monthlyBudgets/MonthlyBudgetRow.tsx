@@ -26,7 +26,7 @@ export function MonthlyBudgetRow({ budget }: { budget: MonthlyBudget }) {
       <Column accessible gap="xxs" style={styles.row}>
         {name}
         <AppText variant="caption" color="secondary">
-          {t("oversight.budgets.notImported", { budget: formatAmount(amount) })}
+          {t("monthlyBudgets.notImported", { budget: formatAmount(amount) })}
         </AppText>
       </Column>
     );
@@ -39,10 +39,10 @@ export function MonthlyBudgetRow({ budget }: { budget: MonthlyBudget }) {
         {isOverrun ? (
           <Badge
             tone="warning"
-            label={t("oversight.budgets.over", { amount: formatOverrun(projectedSpend, amount, account) })}
+            label={t("monthlyBudgets.over", { amount: formatOverrun(projectedSpend, amount, account) })}
           />
         ) : (
-          <Badge tone="success" label={t("oversight.budgets.onTrack")} />
+          <Badge tone="success" label={t("monthlyBudgets.onTrack")} />
         )}
       </Row>
       <BudgetBar
@@ -53,10 +53,10 @@ export function MonthlyBudgetRow({ budget }: { budget: MonthlyBudget }) {
       />
       <Column gap="xxs">
         <AppText variant="calloutStrong" isTabular>
-          {t("oversight.budgets.spentOfBudget", { spend: formatAmount(spend), budget: formatAmount(amount) })}
+          {t("monthlyBudgets.spentOfBudget", { spend: formatAmount(spend), budget: formatAmount(amount) })}
         </AppText>
         <AppText variant="caption" color={isOverrun ? "warning" : "secondary"} isTabular>
-          {t("oversight.budgets.projected", { amount: formatAmount(projectedSpend), date: formatDate(lastDay) })}
+          {t("monthlyBudgets.projected", { amount: formatAmount(projectedSpend), date: formatDate(lastDay) })}
         </AppText>
       </Column>
     </Column>

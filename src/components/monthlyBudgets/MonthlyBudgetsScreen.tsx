@@ -20,9 +20,7 @@ export function MonthlyBudgetsScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={
-        <PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("oversight.budgets.title")} />
-      }
+      header={<PageHeader hasBackButton eyebrow={useCurrentOrganization()?.name} title={t("monthlyBudgets.title")} />}
     >
       <PaginatedCardList
         query={query}
@@ -32,8 +30,8 @@ export function MonthlyBudgetsScreen() {
         emptyState={
           <EmptyState
             icon={Wallet}
-            title={t("oversight.budgets.empty.title")}
-            message={t("oversight.budgets.empty.message")}
+            title={t("monthlyBudgets.empty.title")}
+            message={t("monthlyBudgets.empty.message")}
           />
         }
         footer={

@@ -15,11 +15,11 @@ const ROW_COUNT = 3;
 export function MonthlyBudgetsSection() {
   const { t } = useTranslation();
   const query = useMonthlyBudgetsQuery(ROW_COUNT);
-  if (!query.items?.length) return <SectionErrorNotice query={query} title={t("oversight.budgets.loadFailed")} />;
+  if (!query.items?.length) return <SectionErrorNotice query={query} title={t("monthlyBudgets.loadFailed")} />;
 
-  const listAction = { label: t("oversight.budgets.seeAll"), onPress: () => router.push("/monthly-budgets") };
+  const listAction = { label: t("monthlyBudgets.seeAll"), onPress: () => router.push("/monthly-budgets") };
   return (
-    <Section title={t("oversight.budgets.title")} action={query.hasNextPage ? listAction : undefined}>
+    <Section title={t("monthlyBudgets.title")} action={query.hasNextPage ? listAction : undefined}>
       <ListCard>
         {query.items.map((budget) => (
           <MonthlyBudgetRow key={budget.adAccountId} budget={budget} />

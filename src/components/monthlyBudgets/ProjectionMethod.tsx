@@ -15,7 +15,7 @@ import { spacing } from "@/constants/theme";
 export function ProjectionMethod() {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const label = t("oversight.method.toggle");
+  const label = t("monthlyBudgets.method.toggle");
 
   return (
     <View style={styles.container}>
@@ -30,10 +30,14 @@ export function ProjectionMethod() {
       {isExpanded && (
         <Column gap="md" style={styles.explanation}>
           <NumberedSteps
-            steps={[t("oversight.method.spend"), t("oversight.method.daily"), t("oversight.method.lifetime")]}
+            steps={[
+              t("monthlyBudgets.method.spend"),
+              t("monthlyBudgets.method.daily"),
+              t("monthlyBudgets.method.lifetime"),
+            ]}
           />
           <AppText variant="caption" color="secondary">
-            {t("oversight.method.caveat")}
+            {t("monthlyBudgets.method.caveat")}
           </AppText>
         </Column>
       )}

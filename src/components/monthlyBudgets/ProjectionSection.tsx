@@ -33,7 +33,7 @@ function ProjectionRow({ projection, hasAdAccountName, isStale }: ProjectionRowP
       <ValueChange
         before={before === after ? null : before}
         after={after}
-        sentence={t("oversight.projection.sentence", { before, after })}
+        sentence={t("monthlyBudgets.projection.sentence", { before, after })}
         color={isOverrun ? "warning" : "default"}
       />
       <BudgetBar
@@ -45,12 +45,12 @@ function ProjectionRow({ projection, hasAdAccountName, isStale }: ProjectionRowP
       <Column gap="xxs">
         <AppText variant={isOverrun ? "captionStrong" : "caption"} color={isOverrun ? "warning" : "secondary"}>
           {isOverrun
-            ? t("oversight.projection.over", { budget, amount: formatOverrun(projection.after, amount, account) })
-            : t("oversight.projection.within", { budget })}
+            ? t("monthlyBudgets.projection.over", { budget, amount: formatOverrun(projection.after, amount, account) })
+            : t("monthlyBudgets.projection.within", { budget })}
         </AppText>
         {approvedCount > 0 && (
           <AppText variant="caption" color="secondary">
-            {t("oversight.projection.approvedCount", { count: approvedCount })}
+            {t("monthlyBudgets.projection.approvedCount", { count: approvedCount })}
           </AppText>
         )}
       </Column>
@@ -69,10 +69,11 @@ type ProjectionSectionProps = {
 /** Month-end spend before and after a change. It is hidden for accounts without a monthly budget. */
 function ProjectionSection({ query, variant, hasAdAccountNames = false, isStale = false }: ProjectionSectionProps) {
   const { t } = useTranslation();
-  if (!query.data?.length) return <SectionErrorNotice query={query} title={t("oversight.projection.loadFailed")} />;
+  if (!query.data?.length)
+    return <SectionErrorNotice query={query} title={t("monthlyBudgets.projection.loadFailed")} />;
 
   return (
-    <Section variant={variant} title={t("oversight.projection.title")}>
+    <Section variant={variant} title={t("monthlyBudgets.projection.title")}>
       <ListCard>
         {query.data.map((projection) => (
           <ProjectionRow

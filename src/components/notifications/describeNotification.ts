@@ -24,10 +24,10 @@ const OUTCOME_HEADINGS: Partial<Record<string, Heading<TranslationKey>>> = {
 };
 
 const CHANGE_KEYS: Partial<Record<string, TranslationKey>> = {
-  pause: "notifications.changes.pause",
-  resume: "notifications.changes.resume",
-  set_daily_budget: "notifications.changes.setDailyBudget",
-  campaign_plan: "notifications.changes.campaignPlan",
+  pause: "changes.pause.notification",
+  resume: "changes.resume.notification",
+  set_daily_budget: "changes.dailyBudget.notification",
+  campaign_plan: "changes.plan.notification",
 };
 
 /** Returns the texts for the inbox and for the system notification. It works without the React tree. */
@@ -40,7 +40,7 @@ export function describeNotification(notification: Notification): Heading<string
   const definition = NOTIFICATION_KINDS[kind];
   const { icon, tone, title } =
     (kind === "proposal_outcome" && OUTCOME_HEADINGS[parameters.proposalState]) || definition;
-  const change = i18n.t(CHANGE_KEYS[parameters.proposalType] ?? "notifications.changes.other", { replace: parameters });
+  const change = i18n.t(CHANGE_KEYS[parameters.proposalType] ?? "notifications.unknownChange", { replace: parameters });
   const replace = {
     ...parameters,
     orgName,

@@ -95,10 +95,10 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   account_unreadable: {
     icon: Unplug,
     tone: "warning",
-    title: "notifications.kinds.accountUnreadable.title",
-    body: "notifications.kinds.accountUnreadable.body",
-    preferenceTitle: "notifications.kinds.accountUnreadable.preferenceTitle",
-    preferenceDescription: "notifications.kinds.accountUnreadable.preferenceDescription",
+    title: "notifications.kinds.adAccountUnreadable.title",
+    body: "notifications.kinds.adAccountUnreadable.body",
+    preferenceTitle: "notifications.kinds.adAccountUnreadable.preferenceTitle",
+    preferenceDescription: "notifications.kinds.adAccountUnreadable.preferenceDescription",
     buildHref: () => "/account-health",
   },
   writes_stopped: {

@@ -19,11 +19,11 @@ import { useIsOffline } from "@/stores/connectivityStore";
 import { formatDate } from "@/utils/dates";
 
 export const ROLE_LABEL_KEYS = {
-  owner: "settings.roles.owner",
-  admin: "settings.roles.admin",
-  approver: "settings.roles.approver",
-  applier: "settings.roles.applier",
-  member: "settings.roles.member",
+  owner: "organizations.roles.owner",
+  admin: "organizations.roles.admin",
+  approver: "organizations.roles.approver",
+  applier: "organizations.roles.applier",
+  member: "organizations.roles.member",
 } as const;
 
 type InvitationCardProps = { invitation: Invitation; onAccepted?: (orgId: string) => void };
@@ -40,7 +40,7 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
   async function acceptInvitation() {
     try {
       const { id } = await acceptMutation.mutateAsync();
-      showToast({ title: t("account.invitations.accepted", { organization }) });
+      showToast({ title: t("organizations.invitations.accepted", { organization }) });
       onAccepted?.(id);
     } catch (error) {
       showToast({ tone: "danger", title: getErrorMessage(error) });
@@ -50,7 +50,7 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
   async function declineInvitation() {
     try {
       await declineMutation.mutateAsync();
-      showToast({ tone: "info", title: t("account.invitations.declined") });
+      showToast({ tone: "info", title: t("organizations.invitations.declined") });
     } catch (error) {
       showToast({ tone: "danger", title: getErrorMessage(error) });
     }
@@ -65,29 +65,29 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
           <Column gap="xxs">
             <AppText variant="bodyStrong">{organization}</AppText>
             <AppText variant="caption" color="secondary">
-              {t("account.invitations.invitedBy", { name: invitation.invitedBy.name })}
+              {t("organizations.invitations.invitedBy", { name: invitation.invitedBy.name })}
             </AppText>
           </Column>
           <Row isWrapping>
             <Badge tone="primary" label={t(ROLE_LABEL_KEYS[invitation.role])} />
             <AppText variant="footnote" color="secondary">
-              {t("account.invitations.expires", { date: formatDate(invitation.expiresAt) })}
+              {t("organizations.invitations.expires", { date: formatDate(invitation.expiresAt) })}
             </AppText>
           </Row>
         </Column>
       </Row>
       <Row align="stretch">
         <Button
-          label={t("account.invitations.decline")}
-          accessibilityLabel={t("account.invitations.declineLabel", { organization })}
+          label={t("organizations.invitations.decline")}
+          accessibilityLabel={t("organizations.invitations.declineLabel", { organization })}
           variant="secondary"
           isDisabled={isOffline || acceptMutation.isPending}
           onPress={() => setIsDeclining(true)}
           style={styles.action}
         />
         <Button
-          label={t("account.invitations.accept")}
-          accessibilityLabel={t("account.invitations.acceptLabel", { organization })}
+          label={t("organizations.invitations.accept")}
+          accessibilityLabel={t("organizations.invitations.acceptLabel", { organization })}
           isDisabled={isOffline}
           isLoading={acceptMutation.isPending}
           onPress={acceptInvitation}
@@ -97,9 +97,9 @@ export function InvitationCard({ invitation, onAccepted }: InvitationCardProps) 
       {isDeclining && (
         <ConfirmationDialog
           icon={MailX}
-          title={t("account.invitations.declineTitle")}
-          message={t("account.invitations.declineMessage", { organization })}
-          confirmLabel={t("account.invitations.decline")}
+          title={t("organizations.invitations.declineTitle")}
+          message={t("organizations.invitations.declineMessage", { organization })}
+          confirmLabel={t("organizations.invitations.decline")}
           isPending={declineMutation.isPending}
           onConfirm={declineInvitation}
           onCancel={() => setIsDeclining(false)}

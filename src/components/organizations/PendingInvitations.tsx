@@ -15,11 +15,11 @@ export function PendingInvitations({ onAccepted }: { onAccepted?: (orgId: string
 
   if (isLoadingError && !isOffline) {
     const action = { label: t("common.retry"), onPress: refetch };
-    return <Notice tone="warning" title={t("account.invitations.loadFailed")} action={action} />;
+    return <Notice tone="warning" title={t("organizations.invitations.loadFailed")} action={action} />;
   }
   if (!invitations?.length) return null;
   return (
-    <Section variant="group" title={t("account.invitations.title", { count: invitations.length })}>
+    <Section variant="group" title={t("organizations.invitations.title", { count: invitations.length })}>
       {invitations.map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} onAccepted={onAccepted} />
       ))}

@@ -36,7 +36,7 @@ export function useMembershipCleanup(): void {
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(id) });
       // The inbox spans organizations, so its keys contain no organization id.
       void queryClient.resetQueries({ queryKey: NOTIFICATIONS_KEY });
-      showToast({ tone: "info", title: i18n.t("account.membershipEnded", { organization: name }) });
+      showToast({ tone: "info", title: i18n.t("organizations.membershipEnded", { organization: name }) });
     }
   }, [organizations, queryClient]);
 }

@@ -25,9 +25,9 @@ const OBJECTIVES = [
 function describeBudget(amountText: string, adAccount?: AdAccount, minBudgetMinor?: number): string | undefined {
   if (!adAccount) return i18n.t("plans.form.currencyHint");
   const { amountMinor } = parseAmount(amountText, adAccount);
-  if (amountMinor) return i18n.t("proposals.amount.readAs", { amount: formatBudget(amountMinor, adAccount) });
+  if (amountMinor) return i18n.t("changes.amount.readAs", { amount: formatBudget(amountMinor, adAccount) });
   return minBudgetMinor
-    ? i18n.t("proposals.amount.minimum", { min: formatBudget(minBudgetMinor, adAccount) })
+    ? i18n.t("changes.amount.minimum", { min: formatBudget(minBudgetMinor, adAccount) })
     : undefined;
 }
 
@@ -55,7 +55,7 @@ export function CampaignSection({
       <SelectField
         control={control}
         name="adAccountId"
-        label={t("plans.fields.account")}
+        label={t("plans.fields.adAccount")}
         choices={adAccounts.map(({ id, name, currency }) => ({ value: id, name, caption: currency }))}
         onChange={onAdAccountChange}
       />

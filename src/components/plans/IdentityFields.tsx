@@ -27,7 +27,7 @@ export function IdentityFields({ control, optionsQuery }: IdentityFieldsProps) {
   if (!adAccountId) {
     return (
       <AppText variant="callout" color="secondary">
-        {t("plans.form.accountFirst")}
+        {t("plans.form.adAccountFirst")}
       </AppText>
     );
   }

@@ -23,14 +23,14 @@ export function NewPlanScreen({ prefill }: { prefill?: PlanPrefill }) {
 
   function openProposal() {
     playHaptic("success");
-    showToast({ title: t("proposals.propose.sent"), message: t("proposals.propose.sentMessage") });
+    showToast({ title: t("proposalForm.sent"), message: t("proposalForm.sentMessage") });
     router.replace(`/proposals/${proposalId}`);
   }
 
   return (
     <PlanFormScreen
       prefill={prefill}
-      submitLabel={t("proposals.propose.submit")}
+      submitLabel={t("proposalForm.submit")}
       onSubmit={(input) => mutation.mutateAsync({ ...input, id: proposalId, type: "campaign_plan" })}
       onSubmitted={openProposal}
     />

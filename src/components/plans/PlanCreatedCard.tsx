@@ -39,7 +39,7 @@ export function PlanCreatedCard({ campaignId, canProposeResume }: { campaignId: 
         )}
         <Button
           variant="secondary"
-          label={t("proposals.detail.openCampaign")}
+          label={t("proposalDetail.openCampaign")}
           onPress={() => router.push(`/campaigns/${campaignId}`)}
         />
       </Column>

@@ -65,7 +65,7 @@ export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, o
   }
 
   function getNotice(): NoticeProps | null {
-    if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
+    if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposalForm.offline") };
     // The form is longer than the screen, so the first error is repeated beside the button.
     const messages = listErrorMessages(formState.errors, form.getValues());
     if (messages.length > 0) {
@@ -110,8 +110,8 @@ export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, o
         <FormTextField
           control={control}
           name="reason"
-          label={t("proposals.propose.reason")}
-          placeholder={t("proposals.propose.reasonPlaceholder")}
+          label={t("proposalForm.reason")}
+          placeholder={t("proposalForm.reasonPlaceholder")}
           multiline
         />
         <ExpiryField control={control} name="expiresInHours" />

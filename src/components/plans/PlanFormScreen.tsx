@@ -31,9 +31,9 @@ export function PlanFormScreen({ prefill = {}, ...submission }: PlanFormScreenPr
       {adAccounts ? (
         <EmptyState
           icon={Megaphone}
-          title={t("plans.noAccounts.title")}
-          message={t("plans.noAccounts.message")}
-          action={{ label: t("plans.noAccounts.action"), onPress: () => router.push("/scope") }}
+          title={t("plans.noAdAccounts.title")}
+          message={t("plans.noAdAccounts.message")}
+          action={{ label: t("plans.noAdAccounts.action"), onPress: () => router.push("/scope") }}
         />
       ) : (
         <QueryFallback query={query} skeleton={<FormSkeleton />} />

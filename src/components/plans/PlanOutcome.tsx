@@ -53,7 +53,7 @@ function PlanFailure({ proposal, plan: { steps } }: PlanOutcomeProps) {
     ({ kind, status }) => kind === "campaign" && ["created", "unknown"].includes(status),
   );
   const adsManagerAction = {
-    label: t("campaigns.openAdsManager"),
+    label: t("common.openAdsManager"),
     onPress: () => void openURL(proposal.adsManagerUrl),
   };
 

@@ -15,7 +15,7 @@ const MAX_NAME_LENGTH = 200;
 const MAX_LINK_LENGTH = 1000;
 
 function createTextSchema(maxLength: number) {
-  const message = i18n.t("proposals.noteTooLong", { limit: formatNumber(maxLength) });
+  const message = i18n.t("proposalForm.noteTooLong", { limit: formatNumber(maxLength) });
   return z.string().trim().max(maxLength, message);
 }
 
@@ -67,7 +67,7 @@ function createAmountSchema(adAccount: AdAccount | undefined) {
 /** Checks that each field is present and readable. The server checks Meta's rules, and names the fields. */
 export function createPlanSchema(adAccount: AdAccount | undefined) {
   return z.object({
-    adAccountId: z.string().refine(() => adAccount !== undefined, i18n.t("plans.errors.account")),
+    adAccountId: z.string().refine(() => adAccount !== undefined, i18n.t("plans.errors.adAccount")),
     name: createTextSchema(MAX_NAME_LENGTH).min(1, i18n.t("plans.errors.name")),
     objective: z.enum(["OUTCOME_SALES", "OUTCOME_TRAFFIC"]),
     dailyBudgetMinor: createAmountSchema(adAccount),
@@ -81,7 +81,7 @@ export function createPlanSchema(adAccount: AdAccount | undefined) {
     instagramUserId: z.string(),
     pixelId: z.string(),
     ads: z.array(createAdSchema()),
-    reason: createNoteSchema(i18n.t("proposals.propose.reasonRequired")),
+    reason: createNoteSchema(i18n.t("proposalForm.reasonRequired")),
     expiresInHours: createExpirySchema(),
   });
 }

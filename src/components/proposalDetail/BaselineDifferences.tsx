@@ -13,21 +13,24 @@ import { type CurrencyUnit, formatBudget } from "@/utils/money";
 type BaselineDifference = ProposalDetail["baselineDifferences"][number];
 
 const FIELD_LABEL_KEYS = {
-  status: "campaigns.fields.status",
-  daily_budget_minor: "campaigns.fields.dailyBudget",
-  lifetime_budget_minor: "campaigns.fields.lifetimeBudget",
-  spend_cap_minor: "campaigns.fields.spendCap",
-  updated_at: "proposals.differences.edited",
+  status: "campaignDetail.fields.status",
+  daily_budget_minor: "campaignDetail.fields.dailyBudget",
+  lifetime_budget_minor: "campaignDetail.fields.lifetimeBudget",
+  spend_cap_minor: "campaignDetail.fields.spendCap",
+  updated_at: "proposalDetail.differences.edited",
 } as const;
 
 function formatValue(value: BaselineDifference["before"], unit: CurrencyUnit): string {
   if (typeof value === "number") return formatBudget(value, unit);
-  return typeof value === "string" ? getStatusLabel(value) : i18n.t("proposals.differences.none");
+  return typeof value === "string" ? getStatusLabel(value) : i18n.t("proposalDetail.differences.none");
 }
 
 function formatDifference({ field, before, after }: BaselineDifference, unit: CurrencyUnit): string {
   if (field === "updated_at" && typeof after === "string") return formatDateTime(after);
-  return i18n.t("proposals.differences.values", { before: formatValue(before, unit), after: formatValue(after, unit) });
+  return i18n.t("proposalDetail.differences.values", {
+    before: formatValue(before, unit),
+    after: formatValue(after, unit),
+  });
 }
 
 /** Lists what changed in Meta after the proposal was made. */
@@ -36,7 +39,7 @@ export function BaselineDifferences({ proposal }: { proposal: ProposalDetail }) 
   if (proposal.baselineDifferences.length === 0) return null;
 
   return (
-    <Section title={t("proposals.differences.title")}>
+    <Section title={t("proposalDetail.differences.title")}>
       <ListCard>
         {proposal.baselineDifferences.map((difference, index) => (
           <ListRow key={index} title={t(FIELD_LABEL_KEYS[difference.field])} subtitle={difference.objectName}>

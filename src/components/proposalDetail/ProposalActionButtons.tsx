@@ -11,10 +11,10 @@ import type { ProposalAction } from "@/services/proposals";
 /** In display order: the main action is last, nearest the thumb. */
 const ACTION_BUTTONS = [
   { action: "allow_assistant_apply", labelKey: "assistant.apply.allow", variant: "outline", icon: Sparkles },
-  { action: "withdraw", labelKey: "proposals.actions.withdraw", variant: "secondary", icon: undefined },
-  { action: "reject", labelKey: "proposals.actions.reject", variant: "dangerOutline", icon: undefined },
-  { action: "approve", labelKey: "proposals.actions.approve", variant: "primary", icon: Check },
-  { action: "apply", labelKey: "proposals.actions.apply", variant: "primary", icon: Send },
+  { action: "withdraw", labelKey: "proposalDetail.actions.withdraw", variant: "secondary", icon: undefined },
+  { action: "reject", labelKey: "proposalDetail.actions.reject", variant: "dangerOutline", icon: undefined },
+  { action: "approve", labelKey: "proposalDetail.actions.approve", variant: "primary", icon: Check },
+  { action: "apply", labelKey: "proposalDetail.actions.apply", variant: "primary", icon: Send },
 ] as const;
 
 type ProposalActionButtonsProps = {

@@ -42,7 +42,7 @@ export function ProposalDetailScreen({ proposalId }: { proposalId: string }) {
     return <ProposalDetailView key={proposalId} proposal={query.data} query={query} />;
   }
   return (
-    <Screen header={<PageHeader hasBackButton title={t("proposals.detail.title")} />}>
+    <Screen header={<PageHeader hasBackButton title={t("proposalDetail.title")} />}>
       <QueryFallback query={query} skeleton={<DetailSkeleton />} />
     </Screen>
   );
@@ -128,9 +128,9 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
       {openOverlay === "withdraw" && (
         <ConfirmationDialog
           icon={Undo2}
-          title={t("proposals.withdraw.title")}
-          message={t("proposals.withdraw.message")}
-          confirmLabel={t("proposals.withdraw.confirm")}
+          title={t("proposalDetail.withdraw.title")}
+          message={t("proposalDetail.withdraw.message")}
+          confirmLabel={t("proposalDetail.withdraw.confirm")}
           isPending={pendingAction === "withdraw"}
           onConfirm={() => void sendCommand({ action: "withdraw" }).then(closeOverlay)}
           onCancel={closeOverlay}

@@ -23,7 +23,7 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
 
   return (
     <>
-      <Section title={t("proposals.propose.reason")}>
+      <Section title={t("proposalForm.reason")}>
         <Card>
           <Column gap="md">
             <Row gap="md">
@@ -31,7 +31,7 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
               <Column gap="xxs" isFlexible>
                 <AppText variant="calloutStrong">{getUserName(proposedBy)}</AppText>
                 <AppText variant="footnote" color="secondary">
-                  {proposal.source === "assistant" ? t("proposals.detail.draftedWithAssistant", { time }) : time}
+                  {proposal.source === "assistant" ? t("proposalDetail.draftedWithAssistant", { time }) : time}
                 </AppText>
               </Column>
             </Row>
@@ -43,15 +43,15 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
         {proposal.campaignId && (
           <ListRow
             icon={Megaphone}
-            title={t("proposals.detail.openCampaign")}
+            title={t("proposalDetail.openCampaign")}
             subtitle={proposal.campaign.name}
             onPress={() => router.push(`/campaigns/${proposal.campaignId}`)}
           />
         )}
-        {adSet && <LabelValueRow label={t("campaigns.fields.adSet")} value={adSet.name} />}
-        <LabelValueRow label={t("campaigns.fields.account")} value={proposal.account.name} />
+        {adSet && <LabelValueRow label={t("changes.adSet.label")} value={adSet.name} />}
+        <LabelValueRow label={t("campaignDetail.fields.adAccount")} value={proposal.account.name} />
         {isOpenState(proposal.state) && (
-          <LabelValueRow label={t("proposals.detail.expires")} value={formatDateTime(proposal.expiresAt)} />
+          <LabelValueRow label={t("proposalDetail.expires")} value={formatDateTime(proposal.expiresAt)} />
         )}
       </ListCard>
     </>

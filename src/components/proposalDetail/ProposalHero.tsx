@@ -22,7 +22,7 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
   const { colors } = useTheme();
   const change = describeChange(proposal, proposal.account);
   const nextStep = describeNextStep(proposal);
-  const difference = change.difference && t("proposals.change.difference", change.difference);
+  const difference = change.difference && t("changes.difference", change.difference);
 
   return (
     <HeroCard>
@@ -38,7 +38,7 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
         </AppText>
         {proposal.adSet && (
           <AppText variant="caption" color="onGradientSecondary" isCentered>
-            {t("proposals.adSetName", { name: proposal.adSet.name })}
+            {t("changes.adSet.caption", { name: proposal.adSet.name })}
           </AppText>
         )}
         <Row justify="center" isWrapping style={styles.values}>
@@ -77,7 +77,7 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
           variant="captionStrong"
           color="onGradient"
           isCentered
-          aria-label={joinLabels(t("proposals.detail.nextStep"), nextStep.label)}
+          aria-label={joinLabels(t("proposalDetail.nextStep"), nextStep.label)}
         >
           {nextStep.label}
         </AppText>

@@ -10,13 +10,13 @@ import { getUserName } from "@/utils/text";
 function describeFailure({ failureCode, failureMessage }: ProposalDetail): NoticeProps {
   if (failureCode === "outcome_unknown") {
     return {
-      title: i18n.t("proposals.notice.unconfirmed.title"),
-      message: i18n.t("proposals.notice.unconfirmed.message"),
+      title: i18n.t("proposalDetail.notice.unconfirmed.title"),
+      message: i18n.t("proposalDetail.notice.unconfirmed.message"),
     };
   }
   return {
-    title: i18n.t("proposals.notice.failed.title"),
-    message: failureMessage ?? i18n.t("proposals.notice.failed.message"),
+    title: i18n.t("proposalDetail.notice.failed.title"),
+    message: failureMessage ?? i18n.t("proposalDetail.notice.failed.message"),
   };
 }
 
@@ -29,22 +29,22 @@ function describeState(proposal: ProposalDetail, userId: string): NoticeProps | 
   switch (proposal.state) {
     case "waiting": {
       const needsOtherApprover = proposal.proposedBy.id === userId && !proposal.allowedActions.includes("approve");
-      return needsOtherApprover ? { message: t("proposals.notice.ownProposal") } : null;
+      return needsOtherApprover ? { message: t("proposalDetail.notice.ownProposal") } : null;
     }
     case "applying":
-      return { title: t("proposals.notice.applying.title"), message: t("proposals.notice.applying.message") };
+      return { title: t("proposalDetail.notice.applying.title"), message: t("proposalDetail.notice.applying.message") };
     case "rejected":
       return {
         tone: "neutral",
-        title: t("proposals.timeline.rejected", { name: proposal.decidedBy && getUserName(proposal.decidedBy) }),
+        title: t("proposalDetail.timeline.rejected", { name: proposal.decidedBy && getUserName(proposal.decidedBy) }),
         message: proposal.decisionNote ?? undefined,
       };
     case "failed":
       return { tone: "danger", ...describeFailure(proposal) };
     case "expired":
-      return { tone: "neutral", message: t("proposals.notice.expired") };
+      return { tone: "neutral", message: t("proposalDetail.notice.expired") };
     case "out_of_date":
-      return { tone: "warning", message: t("proposals.notice.outOfDate") };
+      return { tone: "warning", message: t("proposalDetail.notice.outOfDate") };
     default:
       return null;
   }
@@ -60,7 +60,7 @@ export function ProposalNotices({ proposal, isApplyRefused }: ProposalNoticesPro
     proposal.waitingFor === "stop_lift" ||
     ["failed", "out_of_date", "expired"].includes(proposal.state);
   const adsManagerAction = {
-    label: t("campaigns.openAdsManager"),
+    label: t("common.openAdsManager"),
     onPress: () => void openURL(proposal.adsManagerUrl),
   };
   const mayStillSpend = proposal.type === "pause" && isBlocked;
@@ -74,7 +74,7 @@ export function ProposalNotices({ proposal, isApplyRefused }: ProposalNoticesPro
       {mayStillSpend && (
         <Notice
           tone="warning"
-          title={proposal.adSetId ? t("proposals.notice.adSetMaySpend") : t("proposals.notice.campaignMaySpend")}
+          title={proposal.adSetId ? t("changes.adSet.maySpend") : t("changes.campaign.maySpend")}
           action={adsManagerAction}
         />
       )}

@@ -25,17 +25,17 @@ const EVENT_APPEARANCES = {
 } as const;
 
 const EVENT_TITLE_KEYS = {
-  created: "proposals.timeline.created",
-  approved: "proposals.timeline.approved",
-  rejected: "proposals.timeline.rejected",
-  withdrawn: "proposals.timeline.withdrawn",
+  created: "proposalDetail.timeline.created",
+  approved: "proposalDetail.timeline.approved",
+  rejected: "proposalDetail.timeline.rejected",
+  withdrawn: "proposalDetail.timeline.withdrawn",
   assistant_apply_allowed: "assistant.apply.timeline",
-  applying: "proposals.timeline.applying",
-  released: "proposals.timeline.released",
-  applied: "proposals.timeline.applied",
-  failed: "proposals.timeline.failed",
-  expired: "proposals.timeline.expired",
-  out_of_date: "proposals.timeline.outOfDate",
+  applying: "proposalDetail.timeline.applying",
+  released: "proposalDetail.timeline.released",
+  applied: "proposalDetail.timeline.applied",
+  failed: "proposalDetail.timeline.failed",
+  expired: "proposalDetail.timeline.expired",
+  out_of_date: "proposalDetail.timeline.outOfDate",
 } as const;
 
 export function ProposalTimeline({ proposal }: { proposal: ProposalDetail }) {
@@ -43,7 +43,7 @@ export function ProposalTimeline({ proposal }: { proposal: ProposalDetail }) {
   const styles = useStyles();
 
   return (
-    <Section title={t("proposals.timeline.title")}>
+    <Section title={t("proposalDetail.timeline.title")}>
       <Card>
         <View role="list">
           {proposal.timeline.map(({ kind, actor, createdAt }, index) => {
@@ -64,7 +64,7 @@ export function ProposalTimeline({ proposal }: { proposal: ProposalDetail }) {
                       {formatDateTime(createdAt)}
                     </AppText>
                     {kind === "approved" && actor?.id === proposal.proposedBy.id && (
-                      <Badge tone="warning" label={t("proposals.timeline.selfApproved")} />
+                      <Badge tone="warning" label={t("proposalDetail.timeline.selfApproved")} />
                     )}
                   </Row>
                 </Column>

@@ -34,7 +34,7 @@ export function ProposeAgainButton({ proposal }: { proposal: Proposal }) {
       <Button
         size="large"
         icon={RotateCcw}
-        label={t("batch.proposeAgain")}
+        label={t("proposalDetail.proposeAgain")}
         onPress={() => (prefill ? setIsOpen(true) : router.push(`/plans/new?copyOf=${proposal.id}`))}
       />
       {isOpen && prefill && (

@@ -25,13 +25,13 @@ type RejectSheetProps = {
 export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }: RejectSheetProps) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ note: createNoteSchema(t("proposals.reject.noteRequired")) })),
+    resolver: zodResolver(z.object({ note: createNoteSchema(t("proposalDetail.reject.noteRequired")) })),
     defaultValues: { note: "" },
   });
 
   return (
     <FormSheet
-      title={t("proposals.reject.title")}
+      title={t("proposalDetail.reject.title")}
       subtitle={proposal.campaign.name}
       hasUnsavedInput={formState.isDirty}
       isSubmitting={formState.isSubmitting}
@@ -42,7 +42,7 @@ export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }:
           <Button
             variant="danger"
             size="large"
-            label={t("proposals.reject.submit")}
+            label={t("proposalDetail.reject.submit")}
             isLoading={formState.isSubmitting}
             isDisabled={isDisabled}
             onPress={() => void handleSubmit(({ note }) => onReject(note))()}
@@ -54,8 +54,8 @@ export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }:
       <FormTextField
         control={control}
         name="note"
-        label={t("proposals.reject.note")}
-        hint={t("proposals.reject.noteHint", { name: getUserName(proposal.proposedBy) })}
+        label={t("proposalDetail.reject.note")}
+        hint={t("proposalDetail.reject.noteHint", { name: getUserName(proposal.proposedBy) })}
         multiline
       />
     </FormSheet>

@@ -39,10 +39,12 @@ export function RelatedChangesSection({ proposal, campaignId }: { proposal: Prop
   const { t } = useTranslation();
   const query = useRelatedChangesQuery(proposal.id);
   const { openRevertSheet, revertSheet } = useRevertSheet();
-  if (!query.data) return <SectionErrorNotice query={query} title={t("oversight.revert.loadFailed")} />;
+  if (!query.data) return <SectionErrorNotice query={query} title={t("proposalDetail.revert.loadFailed")} />;
 
   const { invalidatedBy, reverted, revert } = query.data;
-  const reason = t("oversight.revert.proposalReason", { change: describeChange(proposal, proposal.account).sentence });
+  const reason = t("proposalDetail.revert.proposalReason", {
+    change: describeChange(proposal, proposal.account).sentence,
+  });
   return (
     <>
       <RevertButton
@@ -52,8 +54,8 @@ export function RelatedChangesSection({ proposal, campaignId }: { proposal: Prop
         size="medium"
         onPropose={openRevertSheet}
       />
-      <ChangeGroupSection title={t("oversight.revert.causeTitle")} group={invalidatedBy} />
-      <ChangeGroupSection title={t("oversight.revert.originalTitle")} group={reverted} />
+      <ChangeGroupSection title={t("proposalDetail.revert.causeTitle")} group={invalidatedBy} />
+      <ChangeGroupSection title={t("proposalDetail.revert.originalTitle")} group={reverted} />
       {revertSheet}
     </>
   );

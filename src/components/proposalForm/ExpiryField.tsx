@@ -29,8 +29,8 @@ export function ExpiryField<Values extends FieldValues, Output>({ control, name 
 
   return (
     <Column gap="xs">
-      <AppText variant="captionStrong">{t("proposals.propose.expiry")}</AppText>
-      <Row role="radiogroup" aria-label={t("proposals.propose.expiry")} isWrapping>
+      <AppText variant="captionStrong">{t("proposalForm.expiry")}</AppText>
+      <Row role="radiogroup" aria-label={t("proposalForm.expiry")} isWrapping>
         {PRESET_HOURS.map((hours) => (
           <Chip
             key={hours}
@@ -39,14 +39,14 @@ export function ExpiryField<Values extends FieldValues, Output>({ control, name 
             onPress={() => selectPreset(hours)}
           />
         ))}
-        <Chip label={t("proposals.propose.customExpiry")} isSelected={isCustom} onPress={() => setIsCustom(true)} />
+        <Chip label={t("proposalForm.customExpiry")} isSelected={isCustom} onPress={() => setIsCustom(true)} />
       </Row>
       {isCustom && (
         <FormTextField
           control={control}
           name={name}
-          label={t("proposals.propose.expiryHours")}
-          hint={t("proposals.propose.expiryRange", EXPIRY_HOUR_LIMITS)}
+          label={t("proposalForm.expiryHours")}
+          hint={t("proposalForm.expiryRange", EXPIRY_HOUR_LIMITS)}
           inputMode="numeric"
           autoFocus
           selectTextOnFocus

@@ -30,9 +30,9 @@ import { type ChangePrefill, useProposeForm } from "./useProposeForm";
 export type { ChangePrefill };
 
 const TITLE_KEYS = {
-  pause: "proposals.propose.pauseTitle",
-  resume: "proposals.propose.resumeTitle",
-  set_daily_budget: "proposals.propose.budgetTitle",
+  pause: "changes.pause.formTitle",
+  resume: "changes.resume.formTitle",
+  set_daily_budget: "changes.dailyBudget.formTitle",
 } as const;
 
 type ProposeSheetProps = {
@@ -60,7 +60,7 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
     mutation.mutate(request, {
       onSuccess: (proposal) => {
         playHaptic("success");
-        showToast({ title: t("proposals.propose.sent"), message: t("proposals.propose.sentMessage") });
+        showToast({ title: t("proposalForm.sent"), message: t("proposalForm.sentMessage") });
         onClose();
         onProposed?.(proposal);
       },
@@ -75,7 +75,7 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
   }
 
   function getNotice(): NoticeProps | null {
-    if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposals.propose.offline") };
+    if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposalForm.offline") };
     if (mutation.error && target)
       return { tone: "danger", message: describeProposeError(mutation.error, prefill.type, target.unit) };
     return isAvailable ? null : { tone: "warning", message: t("errors.change_not_available") };
@@ -88,7 +88,7 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
       <Button
         size="large"
         icon={Send}
-        label={t("proposals.propose.submit")}
+        label={t("proposalForm.submit")}
         isLoading={mutation.isPending}
         isDisabled={isOffline || !isAvailable}
         onPress={() => void form.handleSubmit(submitChange)()}
@@ -115,8 +115,8 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
             <FormTextField
               control={form.control}
               name="reason"
-              label={t("proposals.propose.reason")}
-              placeholder={t("proposals.propose.reasonPlaceholder")}
+              label={t("proposalForm.reason")}
+              placeholder={t("proposalForm.reasonPlaceholder")}
               multiline
             />
             <PreviewProjection campaignId={prefill.campaignId} adSetId={prefill.adSetId} after={change.after} />

@@ -47,7 +47,8 @@ export function RevertButton({ status, original, target, context, size = "small"
   const buildProps = (label: string) => ({ label, accessibilityLabel: joinLabels(label, context), size, icon: Undo2 });
 
   if (proposal) {
-    const label = proposal.state === "applied" ? t("oversight.revert.viewApplied") : t("oversight.revert.viewProposed");
+    const label =
+      proposal.state === "applied" ? t("proposalForm.revert.viewApplied") : t("proposalForm.revert.viewProposed");
     return <Button {...buildProps(label)} variant="outline" onPress={() => router.push(`/proposals/${proposal.id}`)} />;
   }
   if (!suggestedChange) return null;
@@ -59,7 +60,7 @@ export function RevertButton({ status, original, target, context, size = "small"
   };
   return (
     <Button
-      {...buildProps(t("oversight.revert.propose"))}
+      {...buildProps(t("proposalForm.revert.propose"))}
       variant="outline"
       isDisabled={isOffline}
       onPress={() => onPropose({ original, prefill })}

@@ -19,7 +19,7 @@ export function createNoteSchema(requiredMessage: string) {
     .string()
     .trim()
     .min(1, requiredMessage)
-    .max(MAX_NOTE_LENGTH, i18n.t("proposals.noteTooLong", { limit: formatNumber(MAX_NOTE_LENGTH) }));
+    .max(MAX_NOTE_LENGTH, i18n.t("proposalForm.noteTooLong", { limit: formatNumber(MAX_NOTE_LENGTH) }));
 }
 
 export type ProposeFormValues = { amount: string; reason: string; expiresInHours: string };
@@ -53,7 +53,7 @@ export function buildChange(type: ChangeType, target: ChangeTarget, amountText: 
 }
 
 export function createExpirySchema() {
-  const expiryMessage = i18n.t("proposals.propose.expiryInvalid", EXPIRY_HOUR_LIMITS);
+  const expiryMessage = i18n.t("proposalForm.expiryInvalid", EXPIRY_HOUR_LIMITS);
   return z
     .string()
     .transform((text) => normalizeDigits(text).trim())
@@ -68,7 +68,7 @@ export function createProposeSchema(type: ChangeType, target: ChangeTarget | und
       const message = type === "set_daily_budget" && target && findBudgetError(amountText, target);
       if (message) context.addIssue({ code: "custom", message });
     }),
-    reason: createNoteSchema(i18n.t("proposals.propose.reasonRequired")),
+    reason: createNoteSchema(i18n.t("proposalForm.reasonRequired")),
     expiresInHours: createExpirySchema(),
   });
 }

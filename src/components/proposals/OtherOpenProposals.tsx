@@ -17,7 +17,7 @@ export function OtherOpenProposals({ campaignId, excludedId, onOpen }: OtherOpen
   if (proposals.length === 0) return null;
 
   return (
-    <Section variant="group" title={t("batch.otherOpen.title")}>
+    <Section variant="group" title={t("proposals.otherOpen.title")}>
       <ListCard>
         {proposals.map((proposal) => {
           const nextStep = describeNextStep(proposal);
@@ -34,7 +34,7 @@ export function OtherOpenProposals({ campaignId, excludedId, onOpen }: OtherOpen
         })}
       </ListCard>
       <AppText variant="footnote" color="secondary">
-        {t("batch.otherOpen.note")}
+        {t("proposals.otherOpen.note")}
       </AppText>
     </Section>
   );

@@ -27,7 +27,7 @@ export function ProposalRow({ proposal, isCampaignKnown, hasReason, note, traili
   const { t } = useTranslation();
   const { account, campaign, adSet, proposedBy, reason } = proposal;
   const change = describeChange(proposal, account);
-  const adSetName = adSet && t("proposals.adSetName", { name: adSet.name });
+  const adSetName = adSet && t("changes.adSet.caption", { name: adSet.name });
   const title = isCampaignKnown ? change.title : campaign.name;
   const subtitle = joinDetails(!isCampaignKnown && account.name, adSetName);
 
@@ -51,7 +51,7 @@ export function ProposalRow({ proposal, isCampaignKnown, hasReason, note, traili
       </Row>
       {hasReason && (
         <AppText variant="caption" color="secondary" numberOfLines={2}>
-          {t("batch.reason", { name: getUserName(proposedBy), reason })}
+          {t("proposals.reasonBy", { name: getUserName(proposedBy), reason })}
         </AppText>
       )}
       {note && (

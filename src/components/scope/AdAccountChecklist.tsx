@@ -27,7 +27,7 @@ export function AdAccountChecklist({ adAccounts, selectedIds, onChange }: AdAcco
         <SelectableRow
           role="checkbox"
           title={name}
-          subtitle={t("scope.accountDetails", { currency, id: externalId.replace("act_", "") })}
+          subtitle={t("scope.adAccountDetails", { currency, id: externalId.replace("act_", "") })}
           childrenLabel={readable ? undefined : t("scope.unreadable")}
           isSelected={isSelected}
           onPress={() => onChange(isSelected ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id])}

@@ -42,7 +42,7 @@ export function AdAccountsStep({ organization, businessManagerId, onChangeStep }
   const [editedIds, setEditedIds] = useState<string[] | null>(null);
   const frameProps = {
     step: "adAccounts",
-    title: t("scope.chooseAccounts"),
+    title: t("scope.chooseAdAccounts"),
     eyebrow: organization.name,
     onChangeStep,
   } as const;
@@ -66,7 +66,7 @@ export function AdAccountsStep({ organization, businessManagerId, onChangeStep }
     );
     return (
       <ScopeFrame {...frameProps} footer={footer}>
-        <EmptyState icon={FolderOpen} title={t("scope.noAccounts.title")} message={t("scope.noAccounts.message")} />
+        <EmptyState icon={FolderOpen} title={t("scope.noAdAccounts.title")} message={t("scope.noAdAccounts.message")} />
       </ScopeFrame>
     );
   }
@@ -78,7 +78,7 @@ export function AdAccountsStep({ organization, businessManagerId, onChangeStep }
   const toolbar = (
     <>
       {adAccounts.length > MAX_AD_ACCOUNTS_WITHOUT_SEARCH && (
-        <SearchField label={t("scope.searchAccounts")} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t("scope.searchAdAccounts")} value={searchText} onChangeText={setSearchText} />
       )}
       <Row justify="space-between">
         <AppText variant="captionStrong" color="secondary" accessibilityLiveRegion="polite">

@@ -48,7 +48,7 @@ export function OrganizationStep({ selectedId, onSelect, onChangeStep }: Organiz
             isReady={(count) => count > 0}
           />
         )}
-        <Button variant="text" label={t("account.manage")} onPress={() => router.push("/account")} />
+        <Button variant="text" label={t("user.manage")} onPress={() => router.push("/account")} />
       </>
     );
     return (
@@ -56,8 +56,8 @@ export function OrganizationStep({ selectedId, onSelect, onChangeStep }: Organiz
         {hasInvitations && (
           <IntroductionCard
             icon={UsersRound}
-            title={t("account.invitations.welcomeTitle")}
-            message={t("account.invitations.welcomeMessage")}
+            title={t("organizations.invitations.welcomeTitle")}
+            message={t("organizations.invitations.welcomeMessage")}
           />
         )}
         <PendingInvitations onAccepted={onSelect} />

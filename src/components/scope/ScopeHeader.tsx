@@ -17,7 +17,8 @@ import { useTheme } from "@/hooks/useTheme";
 function ScopeButton({ organizationName, accountCount }: { organizationName: string; accountCount?: number }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const label = accountCount === undefined ? t("scope.allAccounts") : t("scope.accountCount", { count: accountCount });
+  const label =
+    accountCount === undefined ? t("scope.allAdAccounts") : t("scope.adAccountCount", { count: accountCount });
 
   return (
     <Touchable

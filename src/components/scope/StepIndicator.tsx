@@ -10,7 +10,7 @@ import { createThemedStyles } from "@/hooks/useTheme";
 const STEPS = [
   { step: "organization", labelKey: "scope.steps.organization" },
   { step: "businessManager", labelKey: "scope.steps.businessManager" },
-  { step: "adAccounts", labelKey: "scope.steps.accounts" },
+  { step: "adAccounts", labelKey: "scope.steps.adAccounts" },
 ] as const;
 
 export type ScopeStep = (typeof STEPS)[number]["step"];

@@ -54,19 +54,19 @@ export function SettingsScreen() {
           <MonthlyBudgetsSettingsRow />
         </ListCard>
       </Section>
-      <Section variant="group" title={t("settings.groups.account")}>
+      <Section variant="group" title={t("settings.groups.user")}>
         <ListCard>
           <ListRow
             icon={CircleUserRound}
-            title={t("account.title")}
-            subtitle={t("account.summary")}
+            title={t("user.title")}
+            subtitle={t("user.summary")}
             onPress={() => router.push("/account")}
           />
           <ListRow
             icon={MonitorSmartphone}
             tone="info"
-            title={t("settings.devices.title")}
-            subtitle={t("settings.devices.summary")}
+            title={t("devices.title")}
+            subtitle={t("devices.summary")}
             onPress={() => router.push("/devices")}
           />
           <PreferencesLinkRow />

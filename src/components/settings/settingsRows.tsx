@@ -23,8 +23,8 @@ export function EmergencyStopRow({ organization }: { organization: Organization 
     <ListRow
       icon={OctagonPause}
       tone="danger"
-      title={t("settings.stop.title")}
-      subtitle={organization.writeStopped ? t("settings.stop.summaryOn") : t("settings.stop.summaryOff")}
+      title={t("emergencyStop.title")}
+      subtitle={organization.writeStopped ? t("emergencyStop.summaryOn") : t("emergencyStop.summaryOff")}
       onPress={() => router.push("/emergency-stop")}
     />
   );
@@ -33,8 +33,8 @@ export function EmergencyStopRow({ organization }: { organization: Organization 
 export function ScopeRow({ organization }: { organization: Organization | undefined }) {
   const { t } = useTranslation();
   const adAccountSummary = organization?.scopeAccountIds
-    ? t("settings.scope.accountCount", { count: organization.scopeAccountIds.length })
-    : t("settings.scope.allAccounts");
+    ? t("settings.scope.adAccountCount", { count: organization.scopeAccountIds.length })
+    : t("settings.scope.allAdAccounts");
   return (
     <ListRow
       icon={Building2}
@@ -65,8 +65,8 @@ export function ExternalChangesSettingsRow() {
     <ListRow
       icon={ShieldAlert}
       tone="info"
-      title={t("oversight.changes.title")}
-      subtitle={t("oversight.changes.settingsSummary")}
+      title={t("externalChanges.title")}
+      subtitle={t("externalChanges.settingsSummary")}
       onPress={() => router.push("/external-changes")}
     />
   );
@@ -78,8 +78,8 @@ export function MonthlyBudgetsSettingsRow() {
     <ListRow
       icon={Wallet}
       tone="success"
-      title={t("oversight.budgets.title")}
-      subtitle={t("oversight.budgets.settingsSummary")}
+      title={t("monthlyBudgets.title")}
+      subtitle={t("monthlyBudgets.settingsSummary")}
       onPress={() => router.push("/monthly-budgets")}
     />
   );
@@ -109,7 +109,7 @@ export function LanguageRow() {
       <ListRow
         icon={Languages}
         tone="success"
-        title={t("settings.language.title")}
+        title={t("language.title")}
         subtitle={LANGUAGES[language].name}
         onPress={() => setIsOpen(true)}
       />

@@ -26,7 +26,7 @@ export function CoverageLink({ coverage }: Pick<MetricsSummary, "coverage">) {
   const { accountCount, coveredAccountCount, asOf } = coverage;
   const isComplete = coveredAccountCount === accountCount;
   const isSyncing = coverage.isSyncing && !isOffline;
-  const countText = t("today.coverage.accounts", { covered: formatNumber(coveredAccountCount), count: accountCount });
+  const countText = t("today.coverage.adAccounts", { covered: formatNumber(coveredAccountCount), count: accountCount });
   const time = asOf && (isToday(asOf) ? formatTime(asOf) : formatDateTime(asOf));
   const text = time ? t("today.coverage.asOf", { accounts: countText, time }) : countText;
 

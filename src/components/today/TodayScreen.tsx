@@ -66,7 +66,7 @@ export function TodayScreen() {
             unit={unit}
             label={
               summary.currencies.length > 1
-                ? t("today.currency.spend", { count: unit.accountCount, currency: unit.currency })
+                ? t("today.spendInCurrency", { count: unit.accountCount, currency: unit.currency })
                 : undefined
             }
           />

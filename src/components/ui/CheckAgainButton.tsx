@@ -18,14 +18,14 @@ export function CheckAgainButton<Data>({ query, isReady }: CheckAgainButtonProps
   async function checkAgain() {
     const { data, error } = await query.refetch();
     if (error) showToast({ tone: "danger", title: getErrorMessage(error) });
-    else if (data && !isReady(data)) showToast({ tone: "info", title: t("scope.setup.notReady") });
+    else if (data && !isReady(data)) showToast({ tone: "info", title: t("common.checkAgain.notReady") });
   }
 
   return (
     <Button
       size="large"
       icon={RefreshCw}
-      label={t("scope.setup.checkAgain")}
+      label={t("common.checkAgain.action")}
       isLoading={query.isFetching}
       onPress={checkAgain}
     />

@@ -37,7 +37,7 @@ export function ChoiceChip<Value extends string>({
       <Chip
         role="button"
         label={label}
-        accessibilityLabel={t("today.titleAndValue", { title, value: label })}
+        accessibilityLabel={t("common.titleAndValue", { title, value: label })}
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />

@@ -24,7 +24,7 @@ function DeleteUserButton() {
   return (
     <>
       <Button
-        label={t("account.deletion.title")}
+        label={t("user.deletion.title")}
         icon={Trash2}
         variant="danger"
         size="large"
@@ -41,7 +41,7 @@ const canDelete = (check: Schemas["AccountDeletionCheck"]) => check.solelyOwnedO
 export function DeleteUserScreen() {
   const { t } = useTranslation();
   const query = useDeletionCheckQuery();
-  const header = <PageHeader eyebrow={t("account.title")} title={t("account.deletion.title")} hasBackButton />;
+  const header = <PageHeader eyebrow={t("user.title")} title={t("user.deletion.title")} hasBackButton />;
 
   if (!query.data) {
     const skeleton = (

@@ -17,27 +17,22 @@ export function DeletionEffects() {
       <IntroductionCard
         icon={UserX}
         tone="danger"
-        title={t("account.deletion.introTitle")}
-        message={t("account.deletion.intro", { email })}
+        title={t("user.deletion.introTitle")}
+        message={t("user.deletion.intro", { email })}
       />
       <ListCard>
         <ListRow
           icon={Trash2}
           tone="danger"
-          title={t("account.deletion.removedTitle")}
-          subtitle={t("account.deletion.removed")}
+          title={t("user.deletion.removedTitle")}
+          subtitle={t("user.deletion.removed")}
         />
-        <ListRow
-          icon={Archive}
-          tone="info"
-          title={t("account.deletion.keptTitle")}
-          subtitle={t("account.deletion.kept")}
-        />
+        <ListRow icon={Archive} tone="info" title={t("user.deletion.keptTitle")} subtitle={t("user.deletion.kept")} />
         <ListRow
           icon={ShieldOff}
           tone="warning"
-          title={t("account.deletion.approvalsTitle")}
-          subtitle={t("account.deletion.approvals")}
+          title={t("user.deletion.approvalsTitle")}
+          subtitle={t("user.deletion.approvals")}
         />
       </ListCard>
     </>

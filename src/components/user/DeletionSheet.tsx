@@ -26,7 +26,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
     if (deleteUser.isPending) return;
     try {
       await deleteUser.mutateAsync(password);
-      showToast({ title: t("account.deletion.done") });
+      showToast({ title: t("user.deletion.done") });
     } catch (error) {
       if (isPasswordRejected(error)) setError("password", { message: getErrorMessage(error) }, { shouldFocus: true });
     }
@@ -34,12 +34,12 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <FormSheet
-      title={t("account.deletion.confirmTitle")}
+      title={t("user.deletion.confirmTitle")}
       isSubmitting={deleteUser.isPending}
       onClose={onClose}
       footer={
         <SheetSubmitFooter
-          label={t("account.deletion.confirm")}
+          label={t("user.deletion.confirm")}
           variant="danger"
           error={deleteUser.error}
           isPending={deleteUser.isPending}
@@ -47,11 +47,11 @@ export function DeletionSheet({ onClose }: { onClose: () => void }) {
         />
       }
     >
-      <AppText color="secondary">{t("account.deletion.confirmMessage")}</AppText>
+      <AppText color="secondary">{t("user.deletion.confirmMessage")}</AppText>
       <FormTextField
         control={control}
         name="password"
-        label={t("account.deletion.password")}
+        label={t("user.deletion.password")}
         isPassword
         autoComplete="current-password"
         enterKeyHint="done"

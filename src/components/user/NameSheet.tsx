@@ -23,7 +23,7 @@ export function NameSheet({ currentName, onClose }: { currentName: string; onClo
     if (renameMutation.isPending) return;
     renameMutation.mutate(name, {
       onSuccess: () => {
-        showToast({ title: t("account.name.saved") });
+        showToast({ title: t("user.name.saved") });
         onClose();
       },
     });
@@ -31,13 +31,13 @@ export function NameSheet({ currentName, onClose }: { currentName: string; onClo
 
   return (
     <FormSheet
-      title={t("account.name.title")}
+      title={t("user.name.title")}
       hasUnsavedInput={formState.isDirty}
       isSubmitting={renameMutation.isPending}
       onClose={onClose}
       footer={
         <SheetSubmitFooter
-          label={t("account.name.save")}
+          label={t("user.name.save")}
           error={renameMutation.error}
           isPending={renameMutation.isPending}
           onSubmit={submitForm}
@@ -48,7 +48,7 @@ export function NameSheet({ currentName, onClose }: { currentName: string; onClo
         control={control}
         name="name"
         label={t("auth.fields.name")}
-        hint={t("account.name.hint")}
+        hint={t("user.name.hint")}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

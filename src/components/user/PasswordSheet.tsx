@@ -27,7 +27,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
     if (changePassword.isPending) return;
     changePassword.mutate(passwords, {
       onSuccess: () => {
-        showToast({ title: t("account.password.changed"), message: t("account.password.othersSignedOut") });
+        showToast({ title: t("user.password.changed"), message: t("user.password.othersSignedOut") });
         onClose();
       },
       onError: (error) => {
@@ -40,14 +40,14 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <FormSheet
-      title={t("account.password.title")}
-      subtitle={t("account.password.summary")}
+      title={t("user.password.title")}
+      subtitle={t("user.password.summary")}
       hasUnsavedInput={formState.isDirty}
       isSubmitting={changePassword.isPending}
       onClose={onClose}
       footer={
         <SheetSubmitFooter
-          label={t("account.password.title")}
+          label={t("user.password.title")}
           error={changePassword.error}
           isPending={changePassword.isPending}
           onSubmit={submitForm}
@@ -57,7 +57,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       <FormTextField
         control={control}
         name="currentPassword"
-        label={t("account.password.current")}
+        label={t("user.password.current")}
         isPassword
         autoComplete="current-password"
         enterKeyHint="next"
@@ -67,7 +67,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
       <NewPasswordField
         control={control}
         name="newPassword"
-        label={t("account.password.new")}
+        label={t("user.password.new")}
         onSubmitEditing={() => submitForm()}
       />
     </FormSheet>

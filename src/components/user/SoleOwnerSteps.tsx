@@ -19,10 +19,10 @@ export function SoleOwnerSteps({ organizations }: { organizations: Schemas["Orga
       <IntroductionCard
         icon={Crown}
         tone="warning"
-        title={t("account.deletion.ownerTitle")}
-        message={t("account.deletion.ownerMessage")}
+        title={t("user.deletion.ownerTitle")}
+        message={t("user.deletion.ownerMessage")}
       />
-      <Section variant="group" title={t("account.deletion.ownedOrganizations")}>
+      <Section variant="group" title={t("user.deletion.ownedOrganizations")}>
         <ListCard>
           {organizations.map(({ id, name }) => (
             <ListRow key={id} icon={Building2} title={name} />
@@ -31,7 +31,7 @@ export function SoleOwnerSteps({ organizations }: { organizations: Schemas["Orga
       </Section>
       {!!consoleUrl && (
         <ListCard>
-          <ListRow icon={Globe} tone="info" title={t("account.deletion.consoleTitle")}>
+          <ListRow icon={Globe} tone="info" title={t("user.deletion.consoleTitle")}>
             <AppText variant="caption" color="secondary" selectable>
               {consoleUrl}
             </AppText>

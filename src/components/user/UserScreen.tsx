@@ -25,28 +25,23 @@ export function UserScreen() {
   const [openSheet, setOpenSheet] = useState<"name" | "password" | null>(null);
   return (
     <Screen
-      header={<PageHeader eyebrow={t("settings.title")} title={t("account.title")} hasBackButton />}
+      header={<PageHeader eyebrow={t("settings.title")} title={t("user.title")} hasBackButton />}
       onRefresh={query.refetch}
     >
       <RefreshErrorNotice query={query} />
-      <Section variant="group" title={t("account.groups.profile")}>
+      <Section variant="group" title={t("user.groups.profile")}>
         <ListCard>
-          <ListRow
-            icon={User}
-            title={t("account.name.title")}
-            subtitle={user.name}
-            onPress={() => setOpenSheet("name")}
-          />
+          <ListRow icon={User} title={t("user.name.title")} subtitle={user.name} onPress={() => setOpenSheet("name")} />
           <ListRow icon={Mail} tone="neutral" title={t("auth.fields.email")} subtitle={user.email} />
         </ListCard>
       </Section>
-      <Section variant="group" title={t("account.groups.security")}>
+      <Section variant="group" title={t("user.groups.security")}>
         <ListCard>
           <ListRow
             icon={KeyRound}
             tone="info"
-            title={t("account.password.title")}
-            subtitle={t("account.password.summary")}
+            title={t("user.password.title")}
+            subtitle={t("user.password.summary")}
             onPress={() => setOpenSheet("password")}
           />
         </ListCard>
@@ -56,8 +51,8 @@ export function UserScreen() {
           icon={Trash2}
           tone="danger"
           titleColor="danger"
-          title={t("account.deletion.title")}
-          subtitle={t("account.deletion.summary")}
+          title={t("user.deletion.title")}
+          subtitle={t("user.deletion.summary")}
           onPress={() => router.push("/delete-account")}
         />
       </ListCard>
