@@ -2,14 +2,14 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tansta
 
 import {
   acknowledgeExternalChange,
-  type PreviewValues,
   type ExternalChangeFilter,
-  fetchPreviewProjections,
   fetchExternalChanges,
   fetchMonthlyBudgets,
+  fetchPreviewProjections,
   fetchProposalProjections,
   fetchRelatedChanges,
 } from "@/services/oversight";
+import type { ChangeValues, TargetIds } from "@/services/proposals";
 import { useOrgId } from "@/stores/sessionStore";
 
 import { CAMPAIGNS_KEY } from "./useCampaigns";
@@ -59,10 +59,10 @@ export function useProposalProjectionsQuery(proposalIds: string[]) {
   });
 }
 
-export function usePreviewProjectionsQuery(campaignId: string, values: PreviewValues) {
+export function usePreviewProjectionsQuery(targetIds: TargetIds, after: ChangeValues) {
   return useQuery({
-    queryKey: [...OVERSIGHT_KEY, useOrgId(), "previewProjections", campaignId, values],
-    queryFn: () => fetchPreviewProjections(campaignId, values),
+    queryKey: [...OVERSIGHT_KEY, useOrgId(), "previewProjections", targetIds, after],
+    queryFn: () => fetchPreviewProjections(targetIds, after),
     placeholderData: keepPreviousData,
     meta: { persist: false },
   });

@@ -1,7 +1,7 @@
 import type { Schemas } from "@/types/schemas";
 
 import { apiClient } from "./apiClient";
-import type { Change, createProposal, ProposalDetail } from "./proposals";
+import type { ChangeValues, createProposal, ProposalDetail, TargetIds } from "./proposals";
 
 export type ExternalChange = Schemas["ExternalChange"];
 export type RevertStatus = Schemas["RevertStatus"];
@@ -22,8 +22,6 @@ export interface RevertOriginal {
   collection: "proposals" | "external-changes";
   id: string;
 }
-
-export type PreviewValues = Change["after"] & { adSetId?: string };
 
 export async function fetchExternalChanges(orgId: string, filter: ExternalChangeFilter, cursor?: string) {
   const params = { orgId, ...filter, cursor };
@@ -52,7 +50,8 @@ export async function fetchProposalProjections(orgId: string, proposalIds: strin
   return (await apiClient.get<Schemas["ChangeProjectionPage"]>("/budget-projections", { params })).data.items;
 }
 
-export async function fetchPreviewProjections(campaignId: string, params: PreviewValues) {
+export async function fetchPreviewProjections({ campaignId, ...nestedIds }: TargetIds, after: ChangeValues) {
+  const params = { ...nestedIds, ...after };
   const path = `/campaigns/${campaignId}/budget-projection`;
   return (await apiClient.get<Schemas["ChangeProjectionPage"]>(path, { params })).data.items;
 }

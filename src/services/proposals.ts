@@ -8,7 +8,13 @@ export type ProposalDetail = Schemas["ProposalDetail"];
 export type ProposalAction = Proposal["allowedActions"][number];
 export type ProposalState = Proposal["state"];
 export type ChangeRequest = Schemas["ChangeRequest"];
+/** The types that change an existing ad object. ProposalType also includes the campaign plan. */
 export type ChangeType = ChangeRequest["type"];
+export type ProposalType = Proposal["type"];
+export type ChangeValues = Schemas["ChangeValue"];
+export type TargetIdField = Extract<keyof ChangeRequest, `${string}Id`>;
+/** Identifies the ad object that a change writes to. */
+export type TargetIds = Pick<ChangeRequest, TargetIdField>;
 export type Change = Pick<ChangeRequest, "type" | "before" | "after">;
 export type StateGroup = "waiting" | "to_apply" | "decided";
 export type ProposalCommand = { action: Exclude<ProposalAction, "reject"> } | { action: "reject"; note: string };
@@ -19,7 +25,7 @@ export interface ProposalFilter {
   allAccounts: boolean;
   accountId?: string;
   proposedById?: string;
-  type?: Proposal["type"];
+  type?: ProposalType;
   search?: string;
 }
 
@@ -43,6 +49,14 @@ export async function fetchProposal(proposalId: string) {
   return (await apiClient.get<ProposalDetail>(`/proposals/${encodeURIComponent(proposalId)}`)).data;
 }
 
+function hasRequestedValues(stored: ProposalDetail, request: ChangeRequest | Schemas["PlanRequest"]): boolean {
+  const requestedValues = new Map(Object.entries(request.after));
+  return (
+    stored.reason === request.reason &&
+    Object.entries(stored.after).every(([field, value]) => requestedValues.get(field) === value)
+  );
+}
+
 /** If the response is lost, reads request.id to learn whether the server stored the proposal. */
 export async function createProposal(request: ChangeRequest | Schemas["PlanRequest"]) {
   try {
@@ -51,8 +65,7 @@ export async function createProposal(request: ChangeRequest | Schemas["PlanReque
     if (!isTransportError(error)) throw error;
     const stored = await fetchProposal(request.id).catch(() => null);
     // An earlier attempt with the same id can have stored values that the user has edited since.
-    if (stored?.reason !== request.reason || stored.after.dailyBudgetMinor !== request.after.dailyBudgetMinor)
-      throw error;
+    if (!stored || !hasRequestedValues(stored, request)) throw error;
     return stored;
   }
 }

@@ -199,9 +199,9 @@ test("closing over typed text asks first and can keep it", async () => {
 
 test("another screen can open it with a prefilled change and reason", async () => {
   const prefill = {
-    campaignId: "campaign-1",
     type: "set_daily_budget",
-    dailyBudgetMinor: 80_050,
+    targetIds: { campaignId: "campaign-1" },
+    after: { dailyBudgetMinor: 80_050 },
     reason: "ROAS fell.",
   } as const;
   await renderApp("/devices", { routes: { devices: () => <ProposeSheet prefill={prefill} onClose={jest.fn()} /> } });

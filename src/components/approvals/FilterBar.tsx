@@ -4,12 +4,13 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PROPOSAL_DEFINITIONS } from "@/components/changes/changeDefinitions";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { Row } from "@/components/ui/layout";
 
 import { FilterSheet } from "./FilterSheet";
-import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./useQueueFilters";
+import { hasFilters, type QueueFilters } from "./useQueueFilters";
 
 type FilterBarProps = {
   filters: QueueFilters;
@@ -42,7 +43,7 @@ export function ActiveFilterChips({ filters, onChange }: Pick<FilterBarProps, "f
   const { t } = useTranslation();
   if (!hasFilters(filters)) return null;
   const labels = {
-    type: filters.type && t(TYPE_LABEL_KEYS[filters.type]),
+    type: filters.type && t(PROPOSAL_DEFINITIONS[filters.type].filterLabelKey),
     proposer: filters.proposer?.name,
     adAccount: filters.adAccount?.name,
   };

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { PROPOSAL_DEFINITIONS, PROPOSAL_TYPES } from "@/components/changes/changeDefinitions";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/layout";
@@ -13,14 +14,11 @@ import { ListSkeleton } from "@/components/ui/skeletons";
 import { spacing } from "@/constants/theme";
 import { useAdAccountsQuery, useScopeAdAccounts } from "@/hooks/useAdAccounts";
 import { useProposersQuery } from "@/hooks/useProposals";
-import type { Proposal } from "@/services/proposals";
 import { useOrgId } from "@/stores/sessionStore";
 import { filterAdAccounts, MAX_AD_ACCOUNTS_WITHOUT_SEARCH } from "@/utils/search";
 import { getUserName } from "@/utils/text";
 
-import { hasFilters, type QueueFilters, TYPE_LABEL_KEYS } from "./useQueueFilters";
-
-const TYPES: Proposal["type"][] = ["pause", "resume", "set_daily_budget", "campaign_plan"];
+import { hasFilters, type QueueFilters } from "./useQueueFilters";
 
 type OptionChipsProps<Option> = {
   options: Option[];
@@ -80,7 +78,7 @@ export function FilterSheet({ filters, allAccounts, onChange, onClose }: FilterS
     <Sheet title={t("approvals.filters.title")} onClose={onClose} footer={footer}>
       <Section variant="group" title={t("approvals.filters.type")}>
         <OptionChips
-          options={TYPES.map((id) => ({ id, name: t(TYPE_LABEL_KEYS[id]) }))}
+          options={PROPOSAL_TYPES.map((id) => ({ id, name: t(PROPOSAL_DEFINITIONS[id].filterLabelKey) }))}
           selectedId={filters.type}
           onChange={(option) => onChange({ ...filters, type: option?.id })}
         />

@@ -3,8 +3,9 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { describeChange } from "@/components/changes/changeDefinitions";
 import { ChangeSummary } from "@/components/changes/ChangeSummary";
-import { describeChange } from "@/components/changes/describeChange";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { CampaignWeekStrip, describeCampaignWeek } from "@/components/metrics/CampaignWeekStrip";
 import { ExpiryCountdown, ProposalStateBadge } from "@/components/proposals/proposalBadges";
 import { describeNextStep, isOpenState, STATE_APPEARANCES } from "@/components/proposals/proposalStates";
@@ -30,8 +31,9 @@ type ProposalCardProps = {
 export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, onToggle }: ProposalCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { account, campaign, adSet, proposedBy, state } = proposal;
+  const { account, campaign, proposedBy, state } = proposal;
   const change = describeChange(proposal, account);
+  const nestedTarget = describeNestedTarget(proposal);
   const isSelecting = isSelected !== undefined;
   const toggleProposal = onToggle && proposal.batchAction !== null ? () => onToggle(proposal.id) : undefined;
   const isApprovedAlone = isSelecting && !toggleProposal && proposal.allowedActions.includes("approve");
@@ -39,7 +41,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
   const isOpen = isOpenState(state);
   const accessibilityLabel = joinLabels(
     campaign.name,
-    adSet?.name,
+    nestedTarget?.name,
     account.name,
     change.sentence,
     proposal.reason,
@@ -71,9 +73,9 @@ export const ProposalCard = memo(function ProposalCard({ proposal, isSelected, o
           <AppText variant="heading" numberOfLines={2}>
             {campaign.name}
           </AppText>
-          {adSet && (
+          {nestedTarget && (
             <AppText variant="caption" color="secondary" numberOfLines={1}>
-              {t("changes.adSet.caption", { name: adSet.name })}
+              {nestedTarget.caption}
             </AppText>
           )}
         </Column>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useDebouncedValue } from "@/hooks/useTimers";
-import type { Proposal, StateGroup } from "@/services/proposals";
+import type { ProposalType, StateGroup } from "@/services/proposals";
 
 const SEARCH_DELAY_MS = 300;
 const MAX_SEARCH_LENGTH = 100;
@@ -12,15 +12,8 @@ type NamedReference = { id: string; name: string };
 export interface QueueFilters {
   adAccount?: NamedReference;
   proposer?: NamedReference;
-  type?: Proposal["type"];
+  type?: ProposalType;
 }
-
-export const TYPE_LABEL_KEYS = {
-  pause: "changes.pause.filter",
-  resume: "changes.resume.filter",
-  set_daily_budget: "changes.dailyBudget.filter",
-  campaign_plan: "changes.plan.filter",
-} as const;
 
 export const hasFilters = (filters: QueueFilters): boolean => Object.values(filters).some(Boolean);
 

@@ -4,8 +4,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { describeProposeError } from "@/components/changes/describeProposeError";
-import { isLargeIncrease, LargeIncreaseDialog } from "@/components/changes/LargeIncreaseDialog";
+import { buildChangePrefill, CHANGE_DEFINITIONS, describeProposeError } from "@/components/changes/changeDefinitions";
+import { isLargeIncrease } from "@/components/changes/LargeIncreaseDialog";
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
@@ -23,11 +23,11 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
   const { playHaptic } = useDeviceServices();
   const isOffline = useIsOffline();
   const invalidateAssistant = useInvalidateAssistant();
-  const [openOverlay, setOpenOverlay] = useState<"edit" | "largeIncrease" | null>(null);
+  const [openOverlay, setOpenOverlay] = useState<"edit" | "confirmation" | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
-  const { type, campaignId } = draft;
   // Null for a plan.
-  const change = type !== "campaign_plan" && campaignId ? { ...draft, type, campaignId } : null;
+  const prefill = buildChangePrefill(draft);
+  const confirmation = prefill && CHANGE_DEFINITIONS[prefill.type].confirmation;
 
   function sendDraft() {
     closeOverlay();
@@ -41,7 +41,9 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
         <Notice
           tone="danger"
           message={
-            change ? describeProposeError(mutation.error, change.type, draft.account) : getErrorMessage(mutation.error)
+            prefill
+              ? describeProposeError(mutation.error, prefill.type, draft.account)
+              : getErrorMessage(mutation.error)
           }
         />
       )}
@@ -51,7 +53,7 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
           label={t("assistant.draft.edit")}
           accessibilityLabel={t("assistant.draft.editLabel", { name: draft.campaign.name })}
           isDisabled={isOffline || mutation.isPending}
-          onPress={() => (change ? setOpenOverlay("edit") : router.push(`/drafts/${draft.id}`))}
+          onPress={() => (prefill ? setOpenOverlay("edit") : router.push(`/drafts/${draft.id}`))}
           style={styles.button}
         />
         <Button
@@ -59,16 +61,16 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
           label={t("proposalForm.submit")}
           isLoading={mutation.isPending}
           isDisabled={isOffline}
-          onPress={() => (change && isLargeIncrease(change) ? setOpenOverlay("largeIncrease") : sendDraft())}
+          onPress={() => (confirmation && isLargeIncrease(draft) ? setOpenOverlay("confirmation") : sendDraft())}
           style={styles.button}
         />
       </Row>
-      {change && openOverlay === "largeIncrease" && (
-        <LargeIncreaseDialog change={change} unit={draft.account} onConfirm={sendDraft} onCancel={closeOverlay} />
+      {confirmation && openOverlay === "confirmation" && (
+        <confirmation.Dialog change={draft} unit={draft.account} onConfirm={sendDraft} onCancel={closeOverlay} />
       )}
-      {change && openOverlay === "edit" && (
+      {prefill && openOverlay === "edit" && (
         <ProposeSheet
-          prefill={{ ...change, dailyBudgetMinor: draft.after.dailyBudgetMinor }}
+          prefill={prefill}
           postRequest={(request) => sendEditedDraft(draft.id, request)}
           onProposed={() => void invalidateAssistant()}
           onClose={closeOverlay}

@@ -1,24 +1,28 @@
 import type { ReactNode } from "react";
 
+import { describeChange } from "@/components/changes/changeDefinitions";
 import { ChangeSummary } from "@/components/changes/ChangeSummary";
-import { describeChange } from "@/components/changes/describeChange";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/layout";
 import type { Draft } from "@/services/assistant";
 import type { CampaignPlan } from "@/services/plans";
+import type { ProposalDetail } from "@/services/proposals";
 
 import { PlanSummary } from "./PlanSummary";
 
 type DraftFrameProps = {
   /** A draft, or the proposal that was sent from it. */
-  change: Pick<Draft, "account" | "campaign" | "adSet" | "adSetId" | "type" | "before" | "after" | "reason">;
+  change: Draft | ProposalDetail;
   plan?: CampaignPlan | null;
   badge: ReactNode;
   children: ReactNode;
 };
 
 export function DraftFrame({ change, plan, badge, children }: DraftFrameProps) {
+  const nestedTarget = describeNestedTarget(change);
+
   return (
     <Card>
       <Column gap="md">
@@ -30,9 +34,9 @@ export function DraftFrame({ change, plan, badge, children }: DraftFrameProps) {
             {badge}
           </Row>
           <AppText variant="heading">{change.campaign.name}</AppText>
-          {change.adSet && (
+          {nestedTarget && (
             <AppText variant="caption" color="secondary">
-              {change.adSet.name}
+              {nestedTarget.name}
             </AppText>
           )}
         </Column>

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { getTargetDefinition } from "@/components/changes/targets";
 import { ProposalRow } from "@/components/proposals/ProposalRow";
 import { ListCard } from "@/components/ui/ListCard";
 import { Notice } from "@/components/ui/Notice";
@@ -20,7 +21,7 @@ function SpendWarning({ item }: { item: BatchItem }) {
     <View style={styles.warning}>
       <Notice
         tone="warning"
-        title={item.proposal.adSetId ? t("changes.adSet.maySpend") : t("changes.campaign.maySpend")}
+        title={t(getTargetDefinition(item.proposal).maySpendKey)}
         action={{ label: t("common.openAdsManager"), onPress: () => void openURL(item.adsManagerUrl) }}
       />
     </View>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { StatusBadge } from "@/components/changes/adObjectStatus";
+import type { ChangePrefill } from "@/components/changes/changeDefinitions";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
@@ -9,12 +10,11 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { spacing } from "@/constants/theme";
 import type { CampaignDetail } from "@/services/campaigns";
-import type { ChangeType } from "@/services/proposals";
 
 import { describeBudget, READ_ONLY_REASON_KEYS } from "./budgetLabels";
 import { ChangeButtons } from "./ChangeButtons";
 
-type AdSetsSectionProps = { campaign: CampaignDetail; onPropose: (type: ChangeType, adSetId: string) => void };
+type AdSetsSectionProps = { campaign: CampaignDetail; onPropose: (prefill: ChangePrefill) => void };
 
 export function AdSetsSection({ campaign, onPropose }: AdSetsSectionProps) {
   const { t } = useTranslation();
@@ -29,8 +29,8 @@ export function AdSetsSection({ campaign, onPropose }: AdSetsSectionProps) {
           const buttons = adSet.allowedActions.length > 0 && (
             <ChangeButtons
               changeTypes={adSet.allowedActions}
-              adSetName={adSet.name}
-              onPress={(type) => onPropose(type, adSet.id)}
+              nestedName={adSet.name}
+              onPress={(type) => onPropose({ type, targetIds: { campaignId: campaign.id, adSetId: adSet.id } })}
             />
           );
           return (

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { ChangePrefill } from "@/components/changes/changeDefinitions";
 import { ExternalChangesSection } from "@/components/externalChanges/ExternalChangesSection";
 import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CampaignImpactSection } from "@/components/impact/CampaignImpactSection";
@@ -9,7 +10,6 @@ import { PeriodControl } from "@/components/metrics/PeriodControl";
 import { SpendHero, SpendHeroSkeleton } from "@/components/metrics/SpendHero";
 import { TrendCard } from "@/components/metrics/TrendCard";
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
-import type { ChangePrefill } from "@/components/proposalForm/useProposeForm";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
@@ -18,7 +18,6 @@ import { DetailSkeleton } from "@/components/ui/skeletons";
 import { useCampaignQuery } from "@/hooks/useCampaigns";
 import { useCampaignReportQuery, useSyncMutation } from "@/hooks/useMetrics";
 import { hasErrorCode } from "@/services/apiError";
-import type { ChangeType } from "@/services/proposals";
 import { useReportStore } from "@/stores/reportStore";
 
 import { AdSetsSection } from "./AdSetsSection";
@@ -52,7 +51,6 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
     );
   }
 
-  const openSheet = (type: ChangeType, adSetId?: string) => setPrefill({ campaignId, adSetId, type });
   return (
     <>
       <Screen
@@ -60,7 +58,10 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
         toolbar={<PeriodControl />}
         footer={
           campaign.allowedActions.length > 0 && (
-            <ChangeButtons changeTypes={campaign.allowedActions} onPress={openSheet} />
+            <ChangeButtons
+              changeTypes={campaign.allowedActions}
+              onPress={(type) => setPrefill({ type, targetIds: { campaignId } })}
+            />
           )
         }
         onRefresh={syncMutation.mutateAsync}
@@ -82,7 +83,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
           </>
         )}
         <CampaignImpactSection campaignId={campaignId} />
-        <AdSetsSection campaign={campaign} onPropose={openSheet} />
+        <AdSetsSection campaign={campaign} onPropose={setPrefill} />
         <AdsSection campaign={campaign} report={report} />
         <CampaignHistory campaignId={campaignId} />
         <CampaignFacts campaign={campaign} />

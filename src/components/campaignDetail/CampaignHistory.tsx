@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { describeChange } from "@/components/changes/describeChange";
+import { describeChange } from "@/components/changes/changeDefinitions";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { ExternalChangeHistoryRow } from "@/components/externalChanges/ExternalChangeHistoryRow";
 import { ProposalStateBadge } from "@/components/proposals/proposalBadges";
 import { STATE_APPEARANCES } from "@/components/proposals/proposalStates";
@@ -25,6 +26,7 @@ import { getUserName, joinLabels } from "@/utils/text";
 function HistoryRow({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const { title, icon, tone, before, after, sentence } = describeChange(proposal, proposal.account);
+  const nestedTarget = describeNestedTarget(proposal);
   const actor = proposal.appliedBy ?? proposal.decidedBy ?? proposal.proposedBy;
   const caption = joinLabels(formatDateTime(proposal.stateChangedAt), getUserName(actor));
   const stateLabel = t(STATE_APPEARANCES[proposal.state].labelKey);
@@ -34,9 +36,9 @@ function HistoryRow({ proposal }: { proposal: Proposal }) {
       icon={icon}
       tone={proposal.state === "applied" ? tone : "neutral"}
       title={title}
-      subtitle={proposal.adSet ? t("changes.adSet.caption", { name: proposal.adSet.name }) : undefined}
+      subtitle={nestedTarget?.caption}
       hasChevron={false}
-      accessibilityLabel={joinLabels(sentence, proposal.adSet?.name, stateLabel, caption)}
+      accessibilityLabel={joinLabels(sentence, nestedTarget?.name, stateLabel, caption)}
       onPress={() => router.push(`/proposals/${proposal.id}`)}
     >
       <Row justify="space-between" isWrapping>

@@ -1,27 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { CHANGE_ICONS } from "@/components/changes/describeChange";
+import { CHANGE_DEFINITIONS } from "@/components/changes/changeDefinitions";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
 import type { ChangeType } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { joinLabels } from "@/utils/text";
 
-const LABEL_KEYS = {
-  pause: "changes.pause.action",
-  resume: "changes.resume.action",
-  set_daily_budget: "changes.dailyBudget.action",
-} as const;
-
 type ChangeButtonsProps = {
   changeTypes: ChangeType[];
-  /** Set for an ad set's buttons, which are small and name it. */
-  adSetName?: string;
+  /** Set for an object inside a campaign, whose buttons are small and name it. */
+  nestedName?: string;
   onPress: (type: ChangeType) => void;
 };
 
-export function ChangeButtons({ changeTypes, adSetName, onPress }: ChangeButtonsProps) {
+export function ChangeButtons({ changeTypes, nestedName, onPress }: ChangeButtonsProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
 
@@ -30,14 +24,14 @@ export function ChangeButtons({ changeTypes, adSetName, onPress }: ChangeButtons
       {changeTypes.map((type) => (
         <Button
           key={type}
-          label={t(LABEL_KEYS[type])}
-          accessibilityLabel={joinLabels(t(LABEL_KEYS[type]), adSetName)}
-          icon={CHANGE_ICONS[type]}
-          size={adSetName ? "small" : "large"}
-          variant={!adSetName && type === changeTypes.at(-1) ? "primary" : "secondary"}
+          label={t(CHANGE_DEFINITIONS[type].actionLabelKey)}
+          accessibilityLabel={joinLabels(t(CHANGE_DEFINITIONS[type].actionLabelKey), nestedName)}
+          icon={CHANGE_DEFINITIONS[type].icon}
+          size={nestedName ? "small" : "large"}
+          variant={!nestedName && type === changeTypes.at(-1) ? "primary" : "secondary"}
           isDisabled={isOffline}
           onPress={() => onPress(type)}
-          style={!adSetName && styles.growing}
+          style={!nestedName && styles.growing}
         />
       ))}
     </Row>

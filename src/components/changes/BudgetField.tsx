@@ -1,7 +1,6 @@
-import { type Control, useController } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { ChangeTarget, ProposeFormOutput, ProposeFormValues } from "@/components/proposalForm/proposeSchema";
 import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
@@ -11,6 +10,9 @@ import { i18n } from "@/locales/i18n";
 import { type CurrencyUnit, formatBudget, formatBudgetInput } from "@/utils/money";
 import { formatSignedPercent } from "@/utils/numbers";
 import { type AmountError, parseAmount } from "@/utils/parseAmount";
+
+import type { ChangeFieldsProps } from "./definitionTypes";
+import type { ChangeTarget } from "./targets";
 
 const QUICK_CHANGE_RATIOS = [-0.2, -0.1, 0.1, 0.2, 0.5];
 
@@ -36,11 +38,9 @@ function describeLimits({ budgetLimits, unit }: ChangeTarget): string | undefine
   return i18n.t("changes.amount.range", { min, max: formatBudget(budgetLimits.maxMinor, unit) });
 }
 
-type BudgetFieldProps = { control: Control<ProposeFormValues, unknown, ProposeFormOutput>; target: ChangeTarget };
-
-export function BudgetField({ control, target }: BudgetFieldProps) {
+export function BudgetField({ control, target }: ChangeFieldsProps) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: "amount" });
+  const { field } = useController({ control, name: "input.amount" });
   const { unit, dailyBudgetMinor } = target;
   const { amountMinor } = parseAmount(field.value, unit);
   const hint =
@@ -52,7 +52,7 @@ export function BudgetField({ control, target }: BudgetFieldProps) {
     <Column gap="xs">
       <FormTextField
         control={control}
-        name="amount"
+        name="input.amount"
         variant="amount"
         label={t("changes.amount.label")}
         hint={hint}

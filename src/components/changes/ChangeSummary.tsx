@@ -8,7 +8,7 @@ import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { joinLabels } from "@/utils/text";
 
-import type { ChangeDescription } from "./describeChange";
+import type { ChangeDescription } from "./definitionTypes";
 
 /** A change's before and after values in one panel, for cards and sheets. */
 export function ChangeSummary({ change }: { change: ChangeDescription }) {

@@ -2,25 +2,23 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
-import type { Change } from "@/services/proposals";
-import type { CurrencyUnit } from "@/utils/money";
+import { formatBudget } from "@/utils/money";
 import { formatNumber } from "@/utils/numbers";
 
-import { describeChange } from "./describeChange";
+import type { BeforeAndAfter, ChangeConfirmationProps } from "./definitionTypes";
 
 const CONFIRMATION_FACTOR = 2;
 
-function computeBudgetFactor({ before, after }: Change): number {
+function computeBudgetFactor({ before, after }: BeforeAndAfter): number {
   return before.dailyBudgetMinor && after.dailyBudgetMinor ? after.dailyBudgetMinor / before.dailyBudgetMinor : 1;
 }
 
-export const isLargeIncrease = (change: Change): boolean => computeBudgetFactor(change) >= CONFIRMATION_FACTOR;
+export const isLargeIncrease = (change: BeforeAndAfter): boolean => computeBudgetFactor(change) >= CONFIRMATION_FACTOR;
 
-type LargeIncreaseDialogProps = { change: Change; unit: CurrencyUnit; onConfirm: () => void; onCancel: () => void };
-
-export function LargeIncreaseDialog({ change, unit, onConfirm, onCancel }: LargeIncreaseDialogProps) {
+export function LargeIncreaseDialog({ change, unit, onConfirm, onCancel }: ChangeConfirmationProps) {
   const { t } = useTranslation();
-  const { before, after } = describeChange(change, unit);
+  const before = formatBudget(change.before.dailyBudgetMinor ?? 0, unit);
+  const after = formatBudget(change.after.dailyBudgetMinor ?? 0, unit);
   const factor = formatNumber(computeBudgetFactor(change), { maximumFractionDigits: 1 });
   return (
     <ConfirmationDialog

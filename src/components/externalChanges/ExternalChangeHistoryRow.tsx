@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { describeNestedTarget } from "@/components/changes/targets";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Row } from "@/components/ui/layout";
@@ -15,12 +16,7 @@ export function ExternalChangeHistoryRow({ change }: { change: ExternalChange })
   const { icon, title, before, after, sentence, attribution } = describeExternalChange(change);
 
   return (
-    <ListRow
-      icon={icon}
-      tone="warning"
-      title={title}
-      subtitle={change.adSet ? t("changes.adSet.caption", { name: change.adSet.name }) : undefined}
-    >
+    <ListRow icon={icon} tone="warning" title={title} subtitle={describeNestedTarget(change)?.caption}>
       <Row justify="space-between" isWrapping>
         <ValueChange before={before} after={after} sentence={sentence} variant="value" />
         <Badge tone="warning" label={t("externalChanges.badge")} />

@@ -4,6 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { buildTargetIds, describeNestedTarget } from "@/components/changes/targets";
 import { RevertButton } from "@/components/proposalForm/RevertButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -32,9 +33,8 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { icon, title, before, after, sentence, attribution } = describeExternalChange(change);
-  const { id, campaignId, adSetId, campaign, adSet, account, acknowledgedBy } = change;
-  const adSetName = adSet && t("changes.adSet.caption", { name: adSet.name });
-  const details = joinDetails(adSetName, !isOnCampaignScreen && account.name);
+  const { id, campaignId, campaign, account, acknowledgedBy } = change;
+  const details = joinDetails(describeNestedTarget(change)?.caption, !isOnCampaignScreen && account.name);
   const acknowledgement = acknowledgedBy && t("externalChanges.acknowledgedBy", { name: getUserName(acknowledgedBy) });
   const context = joinLabels(title, campaign.name);
 
@@ -89,7 +89,8 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
         <RevertButton
           status={change.revert}
           original={{ collection: "external-changes", id }}
-          target={{ campaignId, adSetId, reason: t("externalChanges.revertReason", { change: sentence }) }}
+          targetIds={buildTargetIds(campaignId, change)}
+          reason={t("externalChanges.revertReason", { change: sentence })}
           context={context}
           onPropose={handlers.onProposeRevert}
         />

@@ -4,7 +4,8 @@ import AlarmClockOff from "lucide-react-native/icons/alarm-clock-off";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
-import { CHANGE_ICONS } from "@/components/changes/describeChange";
+import { CHANGE_DEFINITIONS } from "@/components/changes/changeDefinitions";
+import { buildTargetIds } from "@/components/changes/targets";
 import { RevertButton, type RevertPrefill } from "@/components/proposalForm/RevertButton";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
@@ -12,7 +13,6 @@ import { useRelatedChangesQuery } from "@/hooks/useOversight";
 import { useProposalQuery } from "@/hooks/useProposals";
 import type { Finding } from "@/services/findings";
 import { useIsOffline } from "@/stores/connectivityStore";
-import { formatBudget } from "@/utils/money";
 import { joinLabels } from "@/utils/text";
 
 import { describeFinding } from "./describeFinding";
@@ -34,7 +34,8 @@ function FindingRevertButton({ proposalId, reason, context, onPropose }: Finding
     <RevertButton
       status={status}
       original={{ collection: "proposals", id: proposalId }}
-      target={{ campaignId: proposal.campaignId, adSetId: proposal.adSetId, reason }}
+      targetIds={buildTargetIds(proposal.campaignId, proposal)}
+      reason={reason}
       context={context}
       onPropose={onPropose}
     />
@@ -59,17 +60,14 @@ export function FindingButtons({ finding, title, handlers, hasProposalLink }: Fi
   const context = joinLabels(title, (finding.campaign ?? finding.account).name);
   const buildProps = (label: string) =>
     ({ label, accessibilityLabel: joinLabels(label, context), size: "small" }) as const;
-  const proposeLabel = suggestedChange?.dailyBudgetMinor
-    ? t("changes.dailyBudget.suggestion", { budget: formatBudget(suggestedChange.dailyBudgetMinor, finding.account) })
-    : t("changes.pause.suggestion");
 
   return (
     <Row isWrapping>
       {suggestedChange && (
         <Button
-          {...buildProps(proposeLabel)}
+          {...buildProps(CHANGE_DEFINITIONS[suggestedChange.type].describeSuggestion(suggestedChange, finding.account))}
           variant="outline"
-          icon={CHANGE_ICONS[suggestedChange.type]}
+          icon={CHANGE_DEFINITIONS[suggestedChange.type].icon}
           isDisabled={isOffline}
           onPress={() => handlers.onPropose(finding)}
         />

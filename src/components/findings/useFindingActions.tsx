@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { ChangePrefill } from "@/components/changes/changeDefinitions";
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import { useRevertSheet } from "@/components/proposalForm/RevertButton";
-import type { ChangePrefill } from "@/components/proposalForm/useProposeForm";
 import { showToast } from "@/components/ui/toast";
 import { useUnsuppressFindingMutation } from "@/hooks/useFindings";
 import { getErrorMessage } from "@/services/apiError";
@@ -14,11 +14,10 @@ import type { FindingHandlers } from "./FindingButtons";
 import { SnoozeSheet } from "./SnoozeSheet";
 
 function buildPrefill(finding: Finding): ChangePrefill | null {
-  const change = finding.suggestedChange;
-  if (!change || !finding.campaignId) return null;
-  const { type, dailyBudgetMinor } = change;
+  const { suggestedChange, campaignId } = finding;
+  if (!suggestedChange || !campaignId) return null;
   const reason = describeFinding(finding).sentence;
-  return { campaignId: finding.campaignId, type, dailyBudgetMinor: dailyBudgetMinor ?? undefined, reason };
+  return { type: suggestedChange.type, targetIds: { campaignId }, after: suggestedChange, reason };
 }
 
 /** Render `sheets` outside the list, so that an open sheet keeps its input when a sync removes its finding. */

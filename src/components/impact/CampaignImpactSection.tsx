@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { describeChange } from "@/components/changes/describeChange";
+import { describeChange } from "@/components/changes/changeDefinitions";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
@@ -24,7 +25,10 @@ function AppliedChangeRow({ impact }: { impact: ChangeImpact }) {
         icon={change.icon}
         tone={change.tone}
         title={change.sentence}
-        subtitle={joinLabels(impact.adSet?.name, t("impact.appliedAt", { time: formatDateTime(impact.appliedAt) }))}
+        subtitle={joinLabels(
+          describeNestedTarget(impact)?.name,
+          t("impact.appliedAt", { time: formatDateTime(impact.appliedAt) }),
+        )}
         onPress={() => router.push(`/proposals/${impact.proposalId}`)}
       />
     </ListCard>

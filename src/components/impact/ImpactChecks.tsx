@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { getTargetDefinition } from "@/components/changes/targets";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/layout";
 import { spacing } from "@/constants/theme";
@@ -12,9 +13,10 @@ import { ImpactCheckCard } from "./ImpactCheckCard";
 export function ImpactChecks({ impact }: { impact: ChangeImpact }) {
   const { t } = useTranslation();
   const { checks } = impact;
+  const { impactNoteKey } = getTargetDefinition(impact);
   const notes = [
     t("impact.note"),
-    impact.adSet && t("impact.adSetNote"),
+    impactNoteKey && t(impactNoteKey),
     checks.some(({ method }) => method === "whole_days") && t("impact.wholeDays.note"),
     checks.some(({ state }) => state === "insufficient_data") && t("impact.insufficientData.note"),
   ];

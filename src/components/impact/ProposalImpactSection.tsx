@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { PROPOSAL_DEFINITIONS } from "@/components/changes/changeDefinitions";
 import { Column, Row } from "@/components/ui/layout";
 import { SectionErrorNotice } from "@/components/ui/queryErrorNotices";
 import { Section } from "@/components/ui/Section";
@@ -36,8 +37,7 @@ function AppliedChangeImpact({ proposalId }: { proposalId: string }) {
   );
 }
 
-/** A plan has no earlier week to compare with, and so no impact checks. */
 export function ProposalImpactSection({ proposal }: { proposal: Pick<Proposal, "id" | "type" | "state"> }) {
-  if (proposal.state !== "applied" || proposal.type === "campaign_plan") return null;
+  if (proposal.state !== "applied" || !PROPOSAL_DEFINITIONS[proposal.type].hasImpactChecks) return null;
   return <AppliedChangeImpact proposalId={proposal.id} />;
 }

@@ -12,7 +12,7 @@ import { spacing } from "@/constants/theme";
 import { usePreviewProjectionsQuery, useProposalProjectionsQuery } from "@/hooks/useOversight";
 import { useDebouncedValue } from "@/hooks/useTimers";
 import type { ChangeProjection } from "@/services/oversight";
-import type { Change } from "@/services/proposals";
+import type { ChangeValues, TargetIds } from "@/services/proposals";
 import { formatMonthlyAmount, formatOverrun } from "@/utils/money";
 
 import { BudgetBar } from "./BudgetBar";
@@ -97,15 +97,15 @@ export function ProposalProjection({ proposalIds, hasAdAccountNames }: ProposalP
 
 const DEBOUNCE_MS = 300;
 
-type PreviewProjectionProps = { campaignId: string; adSetId?: string | null; after: Change["after"] };
+type PreviewProjectionProps = { targetIds: TargetIds; after: ChangeValues };
 
-/** Follows the amount as it is typed. Without a valid amount it shows the current projection. */
-export function PreviewProjection({ campaignId, adSetId, after }: PreviewProjectionProps) {
-  const budgetMinor = after.dailyBudgetMinor || undefined;
-  const dailyBudgetMinor = useDebouncedValue(budgetMinor, DEBOUNCE_MS);
-  const values = { adSetId: adSetId ?? undefined, status: after.status, dailyBudgetMinor };
-  const query = usePreviewProjectionsQuery(campaignId, values);
-  const isStale = query.isPlaceholderData || dailyBudgetMinor !== budgetMinor;
+/** Follows the values as they are typed. Without a valid value it shows the current projection. */
+export function PreviewProjection({ targetIds, after }: PreviewProjectionProps) {
+  // Debounced as text, because `after` is a new object in every render. The server refuses an amount of zero.
+  const valuesJson = JSON.stringify(after, (_field, value) => value || undefined);
+  const debouncedJson = useDebouncedValue(valuesJson, DEBOUNCE_MS);
+  const query = usePreviewProjectionsQuery(targetIds, JSON.parse(debouncedJson));
+  const isStale = query.isPlaceholderData || debouncedJson !== valuesJson;
 
   return <ProjectionSection query={query} variant="group" isStale={isStale} />;
 }

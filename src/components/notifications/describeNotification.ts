@@ -5,6 +5,7 @@ import RefreshCwOff from "lucide-react-native/icons/refresh-cw-off";
 import ThumbsUp from "lucide-react-native/icons/thumbs-up";
 import TimerOff from "lucide-react-native/icons/timer-off";
 
+import { isProposalType, PROPOSAL_DEFINITIONS } from "@/components/changes/changeDefinitions";
 import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { i18n, type TranslationKey } from "@/locales/i18n";
@@ -23,12 +24,11 @@ const OUTCOME_HEADINGS: Partial<Record<string, Heading<TranslationKey>>> = {
   out_of_date: { icon: RefreshCwOff, tone: "warning", title: "notifications.outcomes.outOfDate" },
 };
 
-const CHANGE_KEYS: Partial<Record<string, TranslationKey>> = {
-  pause: "changes.pause.notification",
-  resume: "changes.resume.notification",
-  set_daily_budget: "changes.dailyBudget.notification",
-  campaign_plan: "changes.plan.notification",
-};
+function getChangeKey(proposalType: string): TranslationKey {
+  return isProposalType(proposalType)
+    ? PROPOSAL_DEFINITIONS[proposalType].notificationKey
+    : "notifications.unknownChange";
+}
 
 /** Returns the texts for the inbox and for the system notification. It works without the React tree. */
 export function describeNotification(notification: Notification): Heading<string> & { body: string } {
@@ -40,7 +40,7 @@ export function describeNotification(notification: Notification): Heading<string
   const definition = NOTIFICATION_KINDS[kind];
   const { icon, tone, title } =
     (kind === "proposal_outcome" && OUTCOME_HEADINGS[parameters.proposalState]) || definition;
-  const change = i18n.t(CHANGE_KEYS[parameters.proposalType] ?? "notifications.unknownChange", { replace: parameters });
+  const change = i18n.t(getChangeKey(parameters.proposalType), { replace: parameters });
   const replace = {
     ...parameters,
     orgName,

@@ -45,7 +45,7 @@ export function PlanCreatedCard({ campaignId, canProposeResume }: { campaignId: 
       </Column>
       {isProposing && (
         <ProposeSheet
-          prefill={{ campaignId, type: "resume" }}
+          prefill={{ type: "resume", targetIds: { campaignId } }}
           onClose={() => setIsProposing(false)}
           onProposed={({ id }) => router.push(`/proposals/${id}`)}
         />

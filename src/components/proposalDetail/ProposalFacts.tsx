@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import { useTranslation } from "react-i18next";
 
+import { describeNestedTarget } from "@/components/changes/targets";
 import { isOpenState } from "@/components/proposals/proposalStates";
 import { AppText } from "@/components/ui/AppText";
 import { Avatar } from "@/components/ui/Avatar";
@@ -18,7 +19,8 @@ import { getUserName } from "@/utils/text";
 /** The proposer's reason, then the target and the expiry. */
 export function ProposalFacts({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
-  const { proposedBy, adSet } = proposal;
+  const { proposedBy } = proposal;
+  const nestedTarget = describeNestedTarget(proposal);
   const time = formatDateTime(proposal.createdAt);
 
   return (
@@ -48,7 +50,7 @@ export function ProposalFacts({ proposal }: { proposal: Proposal }) {
             onPress={() => router.push(`/campaigns/${proposal.campaignId}`)}
           />
         )}
-        {adSet && <LabelValueRow label={t("changes.adSet.label")} value={adSet.name} />}
+        {nestedTarget && <LabelValueRow label={nestedTarget.label} value={nestedTarget.name} />}
         <LabelValueRow label={t("campaignDetail.fields.adAccount")} value={proposal.account.name} />
         {isOpenState(proposal.state) && (
           <LabelValueRow label={t("proposalDetail.expires")} value={formatDateTime(proposal.expiresAt)} />

@@ -2,7 +2,8 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { describeChange } from "@/components/changes/describeChange";
+import { describeChange } from "@/components/changes/changeDefinitions";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { ExpiryCountdown, ProposalStateBadge } from "@/components/proposals/proposalBadges";
 import { describeNextStep, isOpenState } from "@/components/proposals/proposalStates";
 import { AppText } from "@/components/ui/AppText";
@@ -22,13 +23,14 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
   const { colors } = useTheme();
   const change = describeChange(proposal, proposal.account);
   const nextStep = describeNextStep(proposal);
-  const difference = change.difference && t("changes.difference", change.difference);
+  const nestedTarget = describeNestedTarget(proposal);
+  const difference = change.difference?.summary;
 
   return (
     <HeroCard>
       <Column
         accessible
-        aria-label={joinLabels(change.sentence, proposal.adSet?.name, difference)}
+        aria-label={joinLabels(change.sentence, nestedTarget?.name, difference)}
         align="center"
         gap="xs"
         style={styles.change}
@@ -36,9 +38,9 @@ export function ProposalHero({ proposal }: { proposal: Proposal }) {
         <AppText variant="calloutStrong" color="onGradientSecondary" isCentered>
           {change.title}
         </AppText>
-        {proposal.adSet && (
+        {nestedTarget && (
           <AppText variant="caption" color="onGradientSecondary" isCentered>
-            {t("changes.adSet.caption", { name: proposal.adSet.name })}
+            {nestedTarget.caption}
           </AppText>
         )}
         <Row justify="center" isWrapping style={styles.values}>

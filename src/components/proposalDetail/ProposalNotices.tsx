@@ -1,6 +1,7 @@
 import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 
+import { getTargetDefinition } from "@/components/changes/targets";
 import { Notice, type NoticeProps } from "@/components/ui/Notice";
 import { i18n } from "@/locales/i18n";
 import type { ProposalDetail } from "@/services/proposals";
@@ -72,11 +73,7 @@ export function ProposalNotices({ proposal, isApplyRefused }: ProposalNoticesPro
         <Notice {...stateNotice} action={isUnconfirmed && !mayStillSpend ? adsManagerAction : undefined} />
       )}
       {mayStillSpend && (
-        <Notice
-          tone="warning"
-          title={proposal.adSetId ? t("changes.adSet.maySpend") : t("changes.campaign.maySpend")}
-          action={adsManagerAction}
-        />
+        <Notice tone="warning" title={t(getTargetDefinition(proposal).maySpendKey)} action={adsManagerAction} />
       )}
     </>
   );

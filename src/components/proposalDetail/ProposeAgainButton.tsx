@@ -4,24 +4,16 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { buildChangePrefill, type ChangePrefill } from "@/components/changes/changeDefinitions";
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
-import type { ChangePrefill } from "@/components/proposalForm/useProposeForm";
 import { Button } from "@/components/ui/Button";
 import type { Proposal } from "@/services/proposals";
 
 /** Returns null for a plan, which has its own form. */
-function buildPrefill({
-  type,
-  campaignId,
-  adSetId,
-  after,
-  reason,
-  createdAt,
-  expiresAt,
-}: Proposal): ChangePrefill | null {
-  if (type === "campaign_plan" || campaignId === null) return null;
-  const expiresInHours = Math.max(differenceInHours(expiresAt, createdAt, { roundingMethod: "round" }), 1);
-  return { type, campaignId, adSetId, dailyBudgetMinor: after.dailyBudgetMinor, reason, expiresInHours };
+function buildPrefill(proposal: Proposal): ChangePrefill | null {
+  const prefill = buildChangePrefill(proposal);
+  const lifetimeHours = differenceInHours(proposal.expiresAt, proposal.createdAt, { roundingMethod: "round" });
+  return prefill && { ...prefill, expiresInHours: Math.max(lifetimeHours, 1) };
 }
 
 export function ProposeAgainButton({ proposal }: { proposal: Proposal }) {

@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
+import { describeChange } from "@/components/changes/changeDefinitions";
 import { ChangeSummary } from "@/components/changes/ChangeSummary";
-import { describeChange } from "@/components/changes/describeChange";
 import { createNoteSchema } from "@/components/proposalForm/proposeSchema";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";

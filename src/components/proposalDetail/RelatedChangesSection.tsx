@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { describeChange } from "@/components/changes/describeChange";
+import { describeChange } from "@/components/changes/changeDefinitions";
+import { buildTargetIds } from "@/components/changes/targets";
 import { ExternalChangeHistoryRow } from "@/components/externalChanges/ExternalChangeHistoryRow";
 import { RevertButton, useRevertSheet } from "@/components/proposalForm/RevertButton";
 import { ProposalRow } from "@/components/proposals/ProposalRow";
@@ -50,7 +51,8 @@ export function RelatedChangesSection({ proposal, campaignId }: { proposal: Prop
       <RevertButton
         status={revert}
         original={{ collection: "proposals", id: proposal.id }}
-        target={{ campaignId, adSetId: proposal.adSetId, reason }}
+        targetIds={buildTargetIds(campaignId, proposal)}
+        reason={reason}
         size="medium"
         onPropose={openRevertSheet}
       />

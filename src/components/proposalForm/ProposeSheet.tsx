@@ -4,11 +4,14 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BudgetField } from "@/components/changes/BudgetField";
+import {
+  CHANGE_DEFINITIONS,
+  type ChangePrefill,
+  describeChange,
+  describeProposeError,
+} from "@/components/changes/changeDefinitions";
 import { ChangeSummary } from "@/components/changes/ChangeSummary";
-import { describeChange } from "@/components/changes/describeChange";
-import { describeProposeError } from "@/components/changes/describeProposeError";
-import { isLargeIncrease, LargeIncreaseDialog } from "@/components/changes/LargeIncreaseDialog";
+import type { ChangeFormOutput } from "@/components/changes/definitionTypes";
 import { PreviewProjection } from "@/components/monthlyBudgets/ProjectionSection";
 import { OtherOpenProposals } from "@/components/proposals/OtherOpenProposals";
 import { Button } from "@/components/ui/Button";
@@ -24,16 +27,7 @@ import type { ChangeRequest, createProposal, ProposalDetail } from "@/services/p
 import { useIsOffline } from "@/stores/connectivityStore";
 
 import { ExpiryField } from "./ExpiryField";
-import type { ProposeFormOutput } from "./proposeSchema";
-import { type ChangePrefill, useProposeForm } from "./useProposeForm";
-
-export type { ChangePrefill };
-
-const TITLE_KEYS = {
-  pause: "changes.pause.formTitle",
-  resume: "changes.resume.formTitle",
-  set_daily_budget: "changes.dailyBudget.formTitle",
-} as const;
+import { useProposeForm } from "./useProposeForm";
 
 type ProposeSheetProps = {
   prefill: ChangePrefill;
@@ -48,6 +42,7 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
   const { t } = useTranslation();
   const { playHaptic } = useDeviceServices();
   const isOffline = useIsOffline();
+  const { formTitleKey, Fields, confirmation } = CHANGE_DEFINITIONS[prefill.type];
   const { campaignQuery, target, form, change } = useProposeForm(prefill);
   const mutation = useCreateProposalMutation(postRequest);
   // One id for every attempt, so that a retry after a lost response cannot create a second proposal.
@@ -67,10 +62,10 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
     });
   }
 
-  function submitChange({ reason, expiresInHours }: ProposeFormOutput) {
-    if (!change) return;
-    const request = { ...change, id: proposalId, campaignId: prefill.campaignId, reason, expiresInHours };
-    if (isLargeIncrease(request)) setUnconfirmedRequest(request);
+  function submitChange({ reason, expiresInHours }: ChangeFormOutput) {
+    if (!target || !change) return;
+    const request = { ...change, id: proposalId, reason, expiresInHours };
+    if (confirmation?.isRequired(change, target)) setUnconfirmedRequest(request);
     else sendRequest(request);
   }
 
@@ -99,7 +94,7 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
   return (
     <>
       <FormSheet
-        title={t(TITLE_KEYS[prefill.type])}
+        title={t(formTitleKey)}
         subtitle={target?.name}
         hasUnsavedInput={form.formState.isDirty}
         isSubmitting={mutation.isPending}
@@ -110,8 +105,8 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
         {target && change && (
           <>
             <ChangeSummary change={describeChange(change, target.unit)} />
-            <OtherOpenProposals campaignId={prefill.campaignId} excludedId={proposalId} />
-            {prefill.type === "set_daily_budget" && <BudgetField control={form.control} target={target} />}
+            <OtherOpenProposals campaignId={change.campaignId} excludedId={proposalId} />
+            {Fields && <Fields control={form.control} target={target} />}
             <FormTextField
               control={form.control}
               name="reason"
@@ -119,13 +114,13 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
               placeholder={t("proposalForm.reasonPlaceholder")}
               multiline
             />
-            <PreviewProjection campaignId={prefill.campaignId} adSetId={prefill.adSetId} after={change.after} />
+            <PreviewProjection targetIds={prefill.targetIds} after={change.after} />
             <ExpiryField control={form.control} name="expiresInHours" />
           </>
         )}
       </FormSheet>
-      {unconfirmedRequest && target && (
-        <LargeIncreaseDialog
+      {unconfirmedRequest && target && confirmation && (
+        <confirmation.Dialog
           change={unconfirmedRequest}
           unit={target.unit}
           onConfirm={() => sendRequest(unconfirmedRequest)}

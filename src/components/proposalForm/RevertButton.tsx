@@ -3,13 +3,14 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { ChangePrefill } from "@/components/changes/changeDefinitions";
 import { Button } from "@/components/ui/Button";
 import { createRevert, type RevertOriginal, type RevertStatus } from "@/services/oversight";
+import type { TargetIds } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
 import { joinLabels } from "@/utils/text";
 
 import { ProposeSheet } from "./ProposeSheet";
-import type { ChangePrefill } from "./useProposeForm";
 
 export interface RevertPrefill {
   original: RevertOriginal;
@@ -32,7 +33,8 @@ export function useRevertSheet(): { openRevertSheet: (revert: RevertPrefill) => 
 type RevertButtonProps = {
   status: RevertStatus;
   original: RevertOriginal;
-  target: Pick<ChangePrefill, "campaignId" | "adSetId" | "reason">;
+  targetIds: TargetIds;
+  reason: string;
   /** Added to the accessible name, where a screen has several of these buttons. */
   context?: string;
   size?: "small" | "medium";
@@ -40,7 +42,15 @@ type RevertButtonProps = {
 };
 
 /** Opens the existing revert, or else proposes one. Renders nothing if neither is possible. */
-export function RevertButton({ status, original, target, context, size = "small", onPropose }: RevertButtonProps) {
+export function RevertButton({
+  status,
+  original,
+  targetIds,
+  reason,
+  context,
+  size = "small",
+  onPropose,
+}: RevertButtonProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { proposal, suggestedChange } = status;
@@ -53,11 +63,7 @@ export function RevertButton({ status, original, target, context, size = "small"
   }
   if (!suggestedChange) return null;
 
-  const prefill = {
-    ...target,
-    type: suggestedChange.type,
-    dailyBudgetMinor: suggestedChange.dailyBudgetMinor ?? undefined,
-  };
+  const prefill = { type: suggestedChange.type, targetIds, after: suggestedChange, reason };
   return (
     <Button
       {...buildProps(t("proposalForm.revert.propose"))}

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describeChange } from "@/components/changes/describeChange";
+import { describeChange } from "@/components/changes/changeDefinitions";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
@@ -25,11 +26,10 @@ type ProposalRowProps = {
 /** A proposal in a few lines, for a ListCard. */
 export function ProposalRow({ proposal, isCampaignKnown, hasReason, note, trailing, onPress }: ProposalRowProps) {
   const { t } = useTranslation();
-  const { account, campaign, adSet, proposedBy, reason } = proposal;
+  const { account, campaign, proposedBy, reason } = proposal;
   const change = describeChange(proposal, account);
-  const adSetName = adSet && t("changes.adSet.caption", { name: adSet.name });
   const title = isCampaignKnown ? change.title : campaign.name;
-  const subtitle = joinDetails(!isCampaignKnown && account.name, adSetName);
+  const subtitle = joinDetails(!isCampaignKnown && account.name, describeNestedTarget(proposal)?.caption);
 
   return (
     <ListRow

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { describeChange } from "@/components/changes/describeChange";
+import { describeChange } from "@/components/changes/changeDefinitions";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { showToast } from "@/components/ui/toast";
 import { useDeviceCheck } from "@/components/ui/useDeviceCheck";
 import { useDeviceServices } from "@/device/DeviceServices";
@@ -79,7 +80,10 @@ export function useProposalCommands(proposal: ProposalDetail): ProposalCommands 
     if (command.action === "withdraw") return executeCommand(command);
 
     const change = describeChange(proposal, proposal.account).sentence;
-    const prompt = t(PROMPT_KEYS[command.action], { change, name: (proposal.adSet ?? proposal.campaign).name });
+    const prompt = t(PROMPT_KEYS[command.action], {
+      change,
+      name: (describeNestedTarget(proposal) ?? proposal.campaign).name,
+    });
     let hasStateChanged = false;
     await runWithDeviceCheck(prompt, async () => (hasStateChanged = await executeCommand(command)));
     return hasStateChanged;
