@@ -2,25 +2,68 @@ const expoConfig = require("eslint-config-expo/flat");
 const i18next = require("eslint-plugin-i18next");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const { readdirSync } = require("node:fs");
+const { join } = require("node:path");
 
 const PRODUCTION_FILES = ["index.ts", "app/**/*.{ts,tsx}", "src/**/*.{ts,tsx}"];
 
-const domainComponentDirectories = readdirSync("src/components")
-  .filter((name) => name !== "ui")
-  .map((name) => `src/components/${name}`);
+/** Every directory of src/components. Each may import only those after it. */
+const FEATURES = [
+  "app",
+  "today",
+  "approvals",
+  "assistant",
+  "campaigns",
+  "settings",
+  "campaignDetail",
+  "proposalDetail",
+  "batches",
+  "notifications",
+  "findings",
+  "externalChanges",
+  "impact",
+  "plans",
+  "proposalForm",
+  "proposals",
+  "monthlyBudgets",
+  "changes",
+  "metrics",
+  "emergencyStop",
+  "adAccountHealth",
+  "scope",
+  "organizations",
+  "devices",
+  "user",
+  "auth",
+  "language",
+  "ui",
+];
 
 /** A module may import from its own layer and from the layers after it. */
 const LAYERS = [
   ["dev", "test"],
-  ["index.ts", "app"],
-  domainComponentDirectories,
-  ["src/components/ui"],
+  ["index.ts", "app", "src/createRootComponent.tsx"],
+  ...FEATURES.map((name) => [`src/components/${name}`]),
   ["src/hooks"],
   ["src/services"],
   ["src/stores"],
   ["src/device"],
   ["src/constants", "src/locales", "src/utils", "src/types"],
 ];
+
+/** Throws unless LAYERS names exactly the entries of src and src/components, since no rule would restrict another. */
+function assertLayersAreExhaustive() {
+  const actualPaths = ["src", "src/components"]
+    .flatMap((directory) => readdirSync(join(__dirname, directory)).map((name) => `${directory}/${name}`))
+    .filter((path) => path !== "src/components" && !path.includes("/."));
+  const listedPaths = LAYERS.flat().filter((path) => path.startsWith("src/"));
+  const problems = [
+    ...actualPaths.filter((path) => !listedPaths.includes(path)).map((path) => `${path} is not listed`),
+    ...listedPaths.filter((path) => !actualPaths.includes(path)).map((path) => `${path} does not exist`),
+  ];
+  if (problems.length > 0) throw new Error(`Update FEATURES or LAYERS in eslint.config.js: ${problems.join(", ")}`);
+}
+
+assertLayersAreExhaustive();
 
 /** Each of these entry points adds its whole library to the bundle. */
 const BARREL_IMPORTS = [
@@ -75,10 +118,7 @@ module.exports = defineConfig([
       "import/no-restricted-paths": [
         "error",
         {
-          zones: [
-            { target: "src", from: LAYERS[0] },
-            ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
-          ],
+          zones: LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
         },
       ],
       "no-restricted-imports": ["error", { paths: [...BARREL_IMPORTS, ...NATIVE_ONLY_IMPORTS] }],
