@@ -1,3 +1,4 @@
+import type { paths } from "@/types/api";
 import type { Schemas } from "@/types/schemas";
 
 import { apiClient } from "./apiClient";
@@ -16,7 +17,7 @@ export interface CampaignFilter {
   status?: "ACTIVE" | "PAUSED" | "ARCHIVED" | "DELETED";
 }
 
-export type CampaignSort = "name" | "spend" | "purchases" | "roas" | "cost_per_purchase" | "ctr";
+export type CampaignSort = NonNullable<paths["/campaigns"]["get"]["parameters"]["query"]["sort"]>;
 
 export interface CampaignOrder {
   sort: CampaignSort;

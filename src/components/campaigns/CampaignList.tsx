@@ -4,6 +4,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { RatioMetric } from "@/components/metrics/metricDefinitions";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCardItem } from "@/components/ui/ListCard";
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
@@ -18,9 +19,8 @@ import type { Campaign, CampaignListQuery } from "@/services/campaigns";
 
 import { CampaignListSkeleton } from "./CampaignListSkeleton";
 import { CampaignRow } from "./CampaignRow";
-import type { RowMetric } from "./useCampaignListOptions";
 
-type CampaignListProps = { listQuery: CampaignListQuery; metric: RowMetric; onClearFilter: () => void };
+type CampaignListProps = { listQuery: CampaignListQuery; metric: RatioMetric; onClearFilter: () => void };
 
 function mapMaxSpendByCurrency(campaigns: Campaign[]): Record<string, number> {
   const maxSpend: Record<string, number> = {};

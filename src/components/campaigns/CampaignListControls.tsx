@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { getStatusLabel } from "@/components/changes/adObjectStatus";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
-import { getMetricLabel } from "@/components/metrics/metricDefinitions";
+import { getMetricLabel, METRIC_DEFINITIONS, RATIO_METRICS } from "@/components/metrics/metricDefinitions";
 import { listPeriodChoices } from "@/components/metrics/PeriodControl";
 import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
@@ -11,14 +11,9 @@ import { selectPeriod } from "@/stores/reportStore";
 
 import { AdAccountFilterChip } from "./AdAccountFilterChip";
 import { SortChip } from "./SortChip";
-import { type CampaignListOptions, ROW_METRICS } from "./useCampaignListOptions";
+import type { CampaignListOptions } from "./useCampaignListOptions";
 
 const FILTER_STATUSES = ["ACTIVE", "PAUSED", "ARCHIVED", "DELETED"] as const;
-const DESCRIPTION_KEYS = {
-  roas: "metrics.roasFormula",
-  costPerPurchase: "metrics.costPerPurchaseFormula",
-  ctr: "metrics.ctrFormula",
-} as const;
 
 export function CampaignListControls({ options }: { options: CampaignListOptions }) {
   const { t } = useTranslation();
@@ -36,10 +31,10 @@ export function CampaignListControls({ options }: { options: CampaignListOptions
       {!!listQuery.currency && <CurrencyChip currencies={options.currencies} currency={listQuery.currency} />}
       <ChoiceChip
         title={t("campaigns.metric")}
-        choices={ROW_METRICS.map((value) => ({
+        choices={RATIO_METRICS.map((value) => ({
           value,
           label: getMetricLabel(value),
-          description: t(DESCRIPTION_KEYS[value]),
+          description: t(METRIC_DEFINITIONS[value].formulaKey),
         }))}
         value={options.metric}
         onChange={options.selectMetric}

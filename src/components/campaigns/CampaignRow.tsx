@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { getStatusLabel, StatusBadge } from "@/components/changes/adObjectStatus";
-import { describeMetric, formatMetric, getMetricLabel } from "@/components/metrics/metricDefinitions";
+import { describeMetric, formatMetric, getMetricLabel, type RatioMetric } from "@/components/metrics/metricDefinitions";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Column, Row } from "@/components/ui/layout";
@@ -15,11 +15,9 @@ import { spacing } from "@/constants/theme";
 import type { Campaign } from "@/services/campaigns";
 import { joinLabels } from "@/utils/text";
 
-import type { RowMetric } from "./useCampaignListOptions";
-
 type CampaignRowProps = {
   campaign: Campaign;
-  metric: RowMetric;
+  metric: RatioMetric;
   /** The spend that fills the bar, in the campaign's currency. */
   maxSpend: number;
 };

@@ -3,15 +3,13 @@ import ArrowUpNarrowWide from "lucide-react-native/icons/arrow-up-narrow-wide";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getMetricLabel } from "@/components/metrics/metricDefinitions";
+import { getMetricLabel, METRIC_DEFINITIONS, SORTABLE_METRICS } from "@/components/metrics/metricDefinitions";
 import { Chip } from "@/components/ui/Chip";
 import { Column, Row } from "@/components/ui/layout";
 import { SelectableRow } from "@/components/ui/SelectableRow";
 import { Sheet } from "@/components/ui/Sheet";
 import type { CampaignOrder, CampaignSort } from "@/services/campaigns";
 import { joinLabels } from "@/utils/text";
-
-import { ROW_METRICS, SORTS_BY_METRIC } from "./useCampaignListOptions";
 
 const DIRECTIONS = ["desc", "asc"] as const;
 const DIRECTION_KEYS = {
@@ -24,8 +22,8 @@ export function SortChip({ order, onChange }: { order: CampaignOrder; onChange: 
   const [isOpen, setIsOpen] = useState(false);
   const title = t("campaigns.sort");
   const choices: { sort: CampaignSort; label: string }[] = [
-    ...(["spend", "purchases", ...ROW_METRICS] as const).map((metric) => ({
-      sort: SORTS_BY_METRIC[metric],
+    ...SORTABLE_METRICS.map((metric) => ({
+      sort: METRIC_DEFINITIONS[metric].code,
       label: getMetricLabel(metric),
     })),
     { sort: "name", label: t("campaigns.name") },

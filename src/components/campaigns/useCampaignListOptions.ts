@@ -1,6 +1,11 @@
 import { useState } from "react";
 
-import type { Metric } from "@/components/metrics/metricDefinitions";
+import {
+  METRIC_DEFINITIONS,
+  METRICS_BY_CODE,
+  RATIO_METRICS,
+  type RatioMetric,
+} from "@/components/metrics/metricDefinitions";
 import { useScopeAdAccounts } from "@/hooks/useAdAccounts";
 import type { AdAccount } from "@/services/adAccounts";
 import type { CampaignFilter, CampaignListQuery, CampaignOrder, CampaignSort } from "@/services/campaigns";
@@ -9,18 +14,8 @@ import { useReportStore } from "@/stores/reportStore";
 // Purchases rank campaigns of every currency, so the default order hides none.
 const DEFAULT_ORDER: CampaignOrder = { sort: "purchases", direction: "desc" };
 
-export const ROW_METRICS = ["roas", "costPerPurchase", "ctr"] as const;
-export type RowMetric = (typeof ROW_METRICS)[number];
-
-export const SORTS_BY_METRIC = {
-  spend: "spend",
-  purchases: "purchases",
-  roas: "roas",
-  costPerPurchase: "cost_per_purchase",
-  ctr: "ctr",
-} as const satisfies Partial<Record<Metric, CampaignSort>>;
-
-const isMoneySort = (sort: CampaignSort): boolean => sort === "spend" || sort === "cost_per_purchase";
+const isMoneySort = (sort: CampaignSort): boolean =>
+  sort !== "name" && METRIC_DEFINITIONS[METRICS_BY_CODE[sort]].format === "money";
 
 /** Returns the currency of the most accounts first. */
 function countCurrencies(adAccounts: AdAccount[]): { currency: string; accountCount: number }[] {
@@ -38,7 +33,7 @@ export function useCampaignListOptions() {
   const { period, currency: chosenCurrency } = useReportStore();
   const [chosenFilter, setFilter] = useState<CampaignFilter>({});
   const [order, setOrder] = useState(DEFAULT_ORDER);
-  const [metric, setMetric] = useState<RowMetric>("roas");
+  const [metric, setMetric] = useState<RatioMetric>("roas");
 
   // The chosen account and currency stop applying when they leave the scope.
   const adAccount = adAccounts.find(({ id }) => id === chosenFilter.accountId);
@@ -50,12 +45,13 @@ export function useCampaignListOptions() {
   /** Sorting by a ratio also shows it. */
   function selectOrder(selectedOrder: CampaignOrder) {
     setOrder(selectedOrder);
-    setMetric(ROW_METRICS.find((candidate) => SORTS_BY_METRIC[candidate] === selectedOrder.sort) ?? metric);
+    setMetric(RATIO_METRICS.find((candidate) => METRIC_DEFINITIONS[candidate].code === selectedOrder.sort) ?? metric);
   }
 
   /** A list that is sorted by the shown ratio follows it. */
-  function selectMetric(selectedMetric: RowMetric) {
-    if (order.sort === SORTS_BY_METRIC[metric]) setOrder({ ...order, sort: SORTS_BY_METRIC[selectedMetric] });
+  function selectMetric(selectedMetric: RatioMetric) {
+    if (order.sort === METRIC_DEFINITIONS[metric].code)
+      setOrder({ ...order, sort: METRIC_DEFINITIONS[selectedMetric].code });
     setMetric(selectedMetric);
   }
 

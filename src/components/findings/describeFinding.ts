@@ -7,7 +7,7 @@ import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import Wallet from "lucide-react-native/icons/wallet";
 
-import { formatMetric, getMetricLabel, type Metric } from "@/components/metrics/metricDefinitions";
+import { formatMetric, getMetricLabel, type Metric, METRICS_BY_CODE } from "@/components/metrics/metricDefinitions";
 import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { i18n, type TranslationKey } from "@/locales/i18n";
@@ -83,13 +83,6 @@ const METRIC_FINDINGS = {
   },
 } as const satisfies Record<MetricFindingCode, MetricFinding>;
 
-const ALERT_METRICS: Record<Rule["metric"], Metric> = {
-  spend: "spend",
-  purchases: "purchases",
-  roas: "roas",
-  cost_per_purchase: "costPerPurchase",
-  ctr: "ctr",
-};
 const ALERT_SENTENCE_KEYS = { above: "findings.alert.above", below: "findings.alert.below" } as const;
 
 function formatParameters(finding: Finding, metric: Metric) {
@@ -109,7 +102,10 @@ function formatParameters(finding: Finding, metric: Metric) {
 }
 
 function describeAlert(finding: Finding, rule: Rule): FindingDescription {
-  const sentence = i18n.t(ALERT_SENTENCE_KEYS[rule.comparison], formatParameters(finding, ALERT_METRICS[rule.metric]));
+  const sentence = i18n.t(
+    ALERT_SENTENCE_KEYS[rule.comparison],
+    formatParameters(finding, METRICS_BY_CODE[rule.metric]),
+  );
   return { icon: BellRing, tone: "primary", title: rule.name, sentence };
 }
 

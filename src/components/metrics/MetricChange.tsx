@@ -8,7 +8,7 @@ import { Row } from "@/components/ui/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { formatSignedPercent } from "@/utils/numbers";
 
-import { computeMetricChange, type Metric, type MetricComparison, METRICS } from "./metricDefinitions";
+import { computeMetricChange, type Metric, METRIC_DEFINITIONS, type MetricComparison } from "./metricDefinitions";
 
 // A smaller change is displayed as 0%.
 const MIN_VISIBLE_CHANGE = 0.0005;
@@ -23,7 +23,7 @@ export function MetricChange({ metric, comparison, isOnGradient }: MetricChangeP
   if (ratio === null) return null;
 
   const sign = Math.abs(ratio) < MIN_VISIBLE_CHANGE ? 0 : Math.sign(ratio);
-  const improvement = sign * METRICS[metric].betterSign;
+  const improvement = sign * METRIC_DEFINITIONS[metric].betterSign;
   const palette = isOnGradient
     ? { better: colors.onGradientPositive, worse: colors.onGradientNegative, neutral: colors.onGradient }
     : { better: tones.success.solid, worse: tones.danger.solid, neutral: colors.textSecondary };

@@ -15,9 +15,16 @@ import { formatDate } from "@/utils/dates";
 import type { CurrencyUnit } from "@/utils/money";
 import { joinLabels } from "@/utils/text";
 
-import { formatAxisValue, formatMetric, formatShortMetric, getMetricLabel } from "./metricDefinitions";
+import {
+  formatAxisValue,
+  formatMetric,
+  formatShortMetric,
+  getMetricLabel,
+  TREND_METRICS,
+  type TrendMetric,
+} from "./metricDefinitions";
 import { TrendChart } from "./TrendChart";
-import { buildSeries, summarizeSeries, TREND_METRICS, type TrendMetric } from "./trendSeries";
+import { buildSeries, summarizeSeries } from "./trendSeries";
 
 type TrendCardProps = { trend: TrendPoint[]; unit: CurrencyUnit; appliedChanges?: CampaignReport["appliedChanges"] };
 

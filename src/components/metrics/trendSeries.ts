@@ -2,8 +2,7 @@ import { i18n } from "@/locales/i18n";
 import type { TrendPoint } from "@/services/metrics";
 import { formatDate } from "@/utils/dates";
 
-export const TREND_METRICS = ["spend", "purchases", "roas"] as const;
-export type TrendMetric = (typeof TREND_METRICS)[number];
+import { METRIC_DEFINITIONS, type TrendMetric } from "./metricDefinitions";
 
 export interface SeriesPoint {
   day: string;
@@ -14,15 +13,10 @@ export interface SeriesPoint {
   hasChange: boolean;
 }
 
-function getPointValue(point: TrendPoint, metric: TrendMetric): number | null {
-  if (metric !== "roas") return point[metric];
-  return point.spend ? (point.purchaseValue ?? 0) / point.spend : null;
-}
-
 export function buildSeries(trend: TrendPoint[], metric: TrendMetric, changeDays: string[]): SeriesPoint[] {
   return trend.map((point) => ({
     day: point.day,
-    value: getPointValue(point, metric),
+    value: METRIC_DEFINITIONS[metric].getTrendValue(point),
     isMissing: point.spend === null,
     isPartial: point.isPartial,
     hasChange: changeDays.includes(point.day),
