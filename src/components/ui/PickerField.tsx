@@ -1,14 +1,14 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
-import { radii, spacing } from "@/constants/theme";
-import { createThemedStyles } from "@/hooks/useTheme";
+import { spacing } from "@/constants/theme";
 import { joinLabels } from "@/utils/text";
 
 import { AppText } from "./AppText";
 import { FieldMessage } from "./FieldMessage";
 import { Icon } from "./Icon";
 import { Column } from "./layout";
+import { useFieldStyles } from "./TextField";
 import { Touchable } from "./Touchable";
 
 type PickerFieldProps = {
@@ -22,7 +22,7 @@ type PickerFieldProps = {
 
 /** Looks like a text field, and opens a picker. */
 export function PickerField({ label, value, placeholder, error, hint, onPress }: PickerFieldProps) {
-  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
 
   function openPicker() {
     Keyboard.dismiss();
@@ -31,14 +31,14 @@ export function PickerField({ label, value, placeholder, error, hint, onPress }:
 
   return (
     <Column gap="xs">
-      <AppText aria-hidden variant="captionStrong" style={styles.label}>
+      <AppText aria-hidden variant="captionStrong" style={fieldStyles.label}>
         {label}
       </AppText>
       <Touchable
         label={joinLabels(label, value || placeholder)}
         accessibilityHint={error ?? hint}
         onPress={openPicker}
-        style={[styles.frame, !!error && styles.invalidFrame]}
+        style={[fieldStyles.frame, styles.frame, !!error && fieldStyles.invalidFrame]}
       >
         <AppText variant="input" color={value ? "default" : "secondary"} style={styles.value}>
           {value || placeholder}
@@ -50,20 +50,7 @@ export function PickerField({ label, value, placeholder, error, hint, onPress }:
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
-  label: { marginBottom: spacing.xxs },
-  frame: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.muted,
-  },
-  invalidFrame: { borderColor: tones.danger.solid },
+const styles = StyleSheet.create({
+  frame: { minHeight: 52, paddingVertical: spacing.md },
   value: { flex: 1 },
-}));
+});

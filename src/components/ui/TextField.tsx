@@ -42,23 +42,24 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isInset = variant === "inset";
   return (
     <Column gap="xs">
       {!isInset && (
-        <AppText aria-hidden variant="captionStrong" style={styles.label}>
+        <AppText aria-hidden variant="captionStrong" style={fieldStyles.label}>
           {label}
         </AppText>
       )}
       <View
         style={[
-          styles.frame,
+          fieldStyles.frame,
           isInset && styles.insetFrame,
           isPassword && styles.passwordFrame,
           isFocused && styles.focusedFrame,
-          !!error && styles.invalidFrame,
+          !!error && fieldStyles.invalidFrame,
           !!error && isFocused && styles.invalidRing,
         ]}
       >
@@ -106,7 +107,8 @@ export function TextField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+/** The label and frame that every field has. */
+export const useFieldStyles = createThemedStyles(({ colors, tones }) => ({
   label: { marginBottom: spacing.xxs },
   frame: {
     flexDirection: "row",
@@ -118,10 +120,13 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.muted,
   },
+  invalidFrame: { borderColor: tones.danger.solid },
+}));
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   insetFrame: { backgroundColor: colors.elevated },
   passwordFrame: { paddingEnd: spacing.xs },
   focusedFrame: { borderColor: tones.primary.solid, boxShadow: `0 0 0 4px ${colors.focusRing}` },
-  invalidFrame: { borderColor: tones.danger.solid },
   invalidRing: { boxShadow: `0 0 0 4px ${colors.invalidRing}` },
   body: { flex: 1, minWidth: 0 },
   // The input extends under the inset label, so that a tap on the label focuses it.
