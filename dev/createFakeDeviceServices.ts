@@ -12,7 +12,7 @@ import type { TextDirection } from "@/locales/languages";
 import { showFakeDeviceCheck } from "./FakeDeviceCheckPrompt";
 
 /** Store "undetermined" or "denied" under this key to see those states. */
-const PERMISSION_KEY = "fakeNotificationPermission";
+const NOTIFICATION_PERMISSION_KEY = "fakeNotificationPermission";
 
 /** On a phone, textAlign="left" means the start edge. react-native-web does not swap it. */
 const TEXT_ALIGNMENT_RULE = '[dir="rtl"] [style*="text-align: left"] { text-align: right !important; }';
@@ -33,14 +33,14 @@ async function setDocumentDirection(direction: TextDirection): Promise<void> {
 }
 
 async function getPermission(): Promise<NotificationPermission> {
-  return ((await AsyncStorage.getItem(PERMISSION_KEY)) as NotificationPermission | null) ?? "granted";
+  return ((await AsyncStorage.getItem(NOTIFICATION_PERMISSION_KEY)) as NotificationPermission | null) ?? "granted";
 }
 
 /** Logs each notification to the console, and does not poll in the background. */
 const fakeNotificationServices: NotificationServices = {
   getPermission,
-  requestPermission: () => AsyncStorage.removeItem(PERMISSION_KEY).then(getPermission),
-  openSystemSettings: () => AsyncStorage.removeItem(PERMISSION_KEY),
+  requestPermission: () => AsyncStorage.removeItem(NOTIFICATION_PERMISSION_KEY).then(getPermission),
+  openSystemSettings: () => AsyncStorage.removeItem(NOTIFICATION_PERMISSION_KEY),
   display: async ({ title, body }) => console.info(`Notification: ${title} | ${body}`),
   removeAllExcept: async () => {},
   addPressListener: () => () => {},

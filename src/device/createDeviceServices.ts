@@ -12,22 +12,22 @@ import { authenticate } from "./localAuthentication";
 import { pickPhoto } from "./photoPicker";
 
 // Readable by background tasks while the phone is locked, and never restored to another device from a backup.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-const FEEDBACK_TYPES = {
+const HAPTIC_FEEDBACK_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,
   warning: Haptics.NotificationFeedbackType.Warning,
   error: Haptics.NotificationFeedbackType.Error,
 };
 
 function playHaptic(kind: HapticKind): void {
-  void (kind === "selection" ? Haptics.selectionAsync() : Haptics.notificationAsync(FEEDBACK_TYPES[kind]));
+  void (kind === "selection" ? Haptics.selectionAsync() : Haptics.notificationAsync(HAPTIC_FEEDBACK_TYPES[kind]));
 }
 
 const secureStorage: SecureStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  getItem: (key) => SecureStore.getItemAsync(key, SECURE_STORE_OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, SECURE_STORE_OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
 };
 
 /** Creates the native DeviceServices from the settings in app.config.ts, and starts crash reporting. */

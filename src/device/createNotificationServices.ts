@@ -18,13 +18,13 @@ const HAS_REQUESTED_KEY = "hasRequestedNotificationPermission";
 /** The drawable that plugins/withNotificationIcon.js adds. */
 const ANDROID_ICON = "notification_icon";
 
-const TASK_NAME = "poll-notifications";
+const POLLING_TASK_NAME = "poll-notifications";
 /** The shortest interval that Android allows. Both systems treat it as a minimum. */
-const INTERVAL_MINUTES = 15;
+const POLLING_INTERVAL_MINUTES = 15;
 
 function definePollingTask(poll: () => Promise<void>): void {
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
-  TaskManager.defineTask(TASK_NAME, () =>
+  TaskManager.defineTask(POLLING_TASK_NAME, () =>
     poll().then(
       () => Success,
       () => Failed,
@@ -34,8 +34,8 @@ function definePollingTask(poll: () => Promise<void>): void {
 
 function setPollingEnabled(isEnabled: boolean): Promise<void> {
   return isEnabled
-    ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES })
-    : BackgroundTask.unregisterTaskAsync(TASK_NAME);
+    ? BackgroundTask.registerTaskAsync(POLLING_TASK_NAME, { minimumInterval: POLLING_INTERVAL_MINUTES })
+    : BackgroundTask.unregisterTaskAsync(POLLING_TASK_NAME);
 }
 
 async function getPermission(): Promise<NotificationPermission> {

@@ -19,6 +19,8 @@ export const METRICS_KEY = ["metrics"] as const;
 const BACKFILL_POLL_INTERVAL_MS = 5000;
 
 const isBackfilling = ({ coverage }: MetricsSummary) => coverage.isSyncing && coverage.backfillProgress !== null;
+/** Under CAMPAIGNS_KEY, which every apply and every sync invalidates. */
+const IMPACT_KEY = [...CAMPAIGNS_KEY, "impact"] as const;
 
 export function useSummaryQuery(period: Period, currency: string | undefined) {
   const orgId = useOrgId();
@@ -48,9 +50,6 @@ export function useSyncMutation() {
   const queryClient = useQueryClient();
   return useMutation({ mutationFn: () => postSyncRequest(orgId), onSettled: () => queryClient.invalidateQueries() });
 }
-
-/** Under CAMPAIGNS_KEY, which every apply and every sync invalidates. */
-const IMPACT_KEY = [...CAMPAIGNS_KEY, "impact"] as const;
 
 export function useCampaignImpactsQuery(campaignId: string) {
   return usePaginatedQuery({

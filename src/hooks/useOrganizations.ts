@@ -15,6 +15,7 @@ import { selectOrganization, useSessionStore } from "@/stores/sessionStore";
 import type { Schemas } from "@/types/schemas";
 
 export const ORGANIZATIONS_KEY = ["organizations"] as const;
+export const INVITATIONS_KEY = ["invitations"] as const;
 
 /** Also leaves the current organization if the user is no longer one of its members. */
 async function loadOrganizations(): Promise<Organization[]> {
@@ -72,8 +73,6 @@ export const useCanPropose = (): boolean => useCurrentOrganization()?.perms.incl
 export function useConsoleUrl(): string | undefined {
   return useQuery({ queryKey: ["serverInfo"], queryFn: fetchServerInfo }).data?.consoleUrl;
 }
-
-export const INVITATIONS_KEY = ["invitations"] as const;
 
 export function useInvitationsQuery() {
   return useQuery({ queryKey: INVITATIONS_KEY, queryFn: fetchInvitations });

@@ -17,6 +17,7 @@ import { PASSWORD_GC_TIME_MS } from "./useAuth";
 
 const PROFILE_KEY = ["profile"] as const;
 const DELETION_CHECK_KEY = ["deletionCheck"] as const;
+const DEVICES_KEY = ["devices"] as const;
 
 /** Also updates the session's user, whose name may have been changed on another device. */
 async function loadProfile(): Promise<Profile> {
@@ -63,8 +64,6 @@ export function useDeleteUserMutation() {
     gcTime: PASSWORD_GC_TIME_MS,
   });
 }
-
-const DEVICES_KEY = ["devices"] as const;
 
 export function useDevicesQuery() {
   return useQuery({ queryKey: DEVICES_KEY, queryFn: fetchDevices, staleTime: 0 });

@@ -1,6 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from "date-fns/constants";
 import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
 
+const TICK_INTERVAL_MS = 1000;
+
 /** Rounds down to what a countdown shows: seconds in the last hour, and minutes before it. */
 function getRemainingMs(deadlineMs: number): number {
   const remainingMs = Math.max(deadlineMs - Date.now(), 0);
@@ -17,8 +19,6 @@ export function useRemainingTime(deadline: string): number {
   const getSnapshot = useCallback(() => getRemainingMs(Date.parse(deadline)), [deadline]);
   return useSyncExternalStore(subscribeToClock, getSnapshot);
 }
-
-const TICK_INTERVAL_MS = 1000;
 
 /** Counts down to deadline (epoch milliseconds). Give the caller a key of deadline, so that a new one restarts it. */
 export function useSecondsUntil(deadline: number): number {

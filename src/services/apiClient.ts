@@ -5,6 +5,7 @@ import { endRejectedSession, useSessionStore } from "@/stores/sessionStore";
 import { convertAxiosError } from "./apiError";
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_PAGE_SIZE = 200;
 
 /** Sends the session token with each request, and rejects with ApiError. */
 export const apiClient = axios.create({
@@ -34,8 +35,6 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   }
   throw convertAxiosError(error);
 });
-
-const MAX_PAGE_SIZE = 200;
 
 /** Reads every page of a short list. A list that can be long uses usePaginatedQuery. */
 export async function fetchAllPages<Item>(path: string, params: object = {}): Promise<Item[]> {

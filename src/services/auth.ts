@@ -2,6 +2,8 @@ import type { Schemas } from "@/types/schemas";
 
 import { apiClient } from "./apiClient";
 
+export type PendingReset = Schemas["PendingPasswordReset"];
+
 export async function postSignUp(request: Schemas["SignUpRequest"]): Promise<Schemas["PendingSignUp"]> {
   return (await apiClient.post("/auth/signup", request)).data;
 }
@@ -21,8 +23,6 @@ export async function postLogin(request: Schemas["LoginRequest"]): Promise<Schem
 export async function postLogout(): Promise<void> {
   await apiClient.post("/auth/logout");
 }
-
-export type PendingReset = Schemas["PendingPasswordReset"];
 
 export async function postPasswordReset(request: Schemas["PasswordResetRequest"]): Promise<PendingReset> {
   return (await apiClient.post("/auth/password-reset", request)).data;

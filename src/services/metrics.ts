@@ -8,6 +8,9 @@ export type Totals = Schemas["Totals"];
 export type TrendPoint = Schemas["TrendPoint"];
 export type Period = MetricsSummary["period"];
 export type PeriodReport = Pick<MetricsSummary, "period" | "firstDay" | "lastDay" | "totals" | "comparison" | "trend">;
+export type ChangeImpact = Schemas["ChangeImpact"];
+export type ImpactCheck = Schemas["ImpactCheck"];
+const IMPACT_PAGE_SIZE = 2;
 
 /** The server chooses the currency if currency is undefined or not in scope. */
 export async function fetchSummary(orgId: string, period: Period, currency: string | undefined) {
@@ -23,14 +26,9 @@ export async function postSyncRequest(orgId: string): Promise<void> {
   await apiClient.post(`/orgs/${orgId}/sync`);
 }
 
-export type ChangeImpact = Schemas["ChangeImpact"];
-export type ImpactCheck = Schemas["ImpactCheck"];
-
-const CAMPAIGN_PAGE_SIZE = 2;
-
 export async function fetchCampaignImpacts(campaignId: string, cursor?: string) {
   const path = `/campaigns/${encodeURIComponent(campaignId)}/impact`;
-  const params = { cursor, limit: CAMPAIGN_PAGE_SIZE };
+  const params = { cursor, limit: IMPACT_PAGE_SIZE };
   return (await apiClient.get<Schemas["ChangeImpactPage"]>(path, { params })).data;
 }
 

@@ -4,6 +4,7 @@ import { apiClient, fetchAllPages } from "./apiClient";
 
 export type Organization = Schemas["Organization"];
 export type StopRequest = Schemas["StopRequest"];
+export type Invitation = Schemas["Invitation"];
 
 export function fetchOrganizations(): Promise<Organization[]> {
   return fetchAllPages("/orgs");
@@ -16,8 +17,6 @@ export async function postStop(orgId: string, request: StopRequest): Promise<Sch
 export async function fetchServerInfo(): Promise<Schemas["ServerInfo"]> {
   return (await apiClient.get("/server-info")).data;
 }
-
-export type Invitation = Schemas["Invitation"];
 
 export async function fetchInvitations(): Promise<Invitation[]> {
   return (await apiClient.get<Schemas["InvitationList"]>("/me/invitations")).data.items;

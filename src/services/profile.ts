@@ -3,6 +3,7 @@ import type { Schemas } from "@/types/schemas";
 import { apiClient, fetchAllPages } from "./apiClient";
 
 export type Profile = Schemas["User"];
+export type Device = Schemas["Device"];
 
 export async function fetchProfile(): Promise<Profile> {
   return (await apiClient.get("/me")).data;
@@ -23,8 +24,6 @@ export async function fetchDeletionCheck(): Promise<Schemas["AccountDeletionChec
 export async function postDeletion(password: string): Promise<void> {
   await apiClient.post("/me/deletion", { password });
 }
-
-export type Device = Schemas["Device"];
 
 export function fetchDevices(): Promise<Device[]> {
   return fetchAllPages("/me/devices");

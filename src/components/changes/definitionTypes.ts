@@ -29,7 +29,7 @@ export type BeforeAndAfter = Pick<Change, "before" | "after">;
 export type SuggestedValues = { [Field in keyof ChangeValues]?: ChangeValues[Field] | null };
 
 /** The text of each field that the change type adds to the Propose sheet, by field name. */
-export type ChangeInput = Record<string, string>;
+type ChangeInput = Record<string, string>;
 
 export type ChangeFormValues = { input: ChangeInput; reason: string; expiresInHours: string };
 export type ChangeFormOutput = { input: ChangeInput; reason: string; expiresInHours: number };

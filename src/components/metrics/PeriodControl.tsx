@@ -6,14 +6,14 @@ import type { Period, PeriodReport } from "@/services/metrics";
 import { selectPeriod, useReportStore } from "@/stores/reportStore";
 import { formatDate } from "@/utils/dates";
 
-const LABEL_KEYS = {
+const PERIOD_LABEL_KEYS = {
   today: "metrics.period.today",
   "7d": "metrics.period.week",
   "30d": "metrics.period.month",
 } as const;
 const PERIODS: Period[] = ["today", "7d", "30d"];
 
-export const listPeriodChoices = () => PERIODS.map((value) => ({ value, label: i18n.t(LABEL_KEYS[value]) }));
+export const listPeriodChoices = () => PERIODS.map((value) => ({ value, label: i18n.t(PERIOD_LABEL_KEYS[value]) }));
 
 /** "Jan 3 – Jan 9" */
 export function formatReportDays({ firstDay, lastDay }: PeriodReport): string {

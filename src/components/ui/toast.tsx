@@ -11,7 +11,7 @@ type ToastTone = "success" | "info" | "warning" | "danger";
 
 type ToastContent = { tone?: ToastTone; title: string; message?: string };
 
-const DURATIONS_MS: Record<ToastTone, number> = {
+const TOAST_DURATIONS_MS: Record<ToastTone, number> = {
   success: 3500,
   info: 3500,
   warning: 5000,
@@ -19,7 +19,7 @@ const DURATIONS_MS: Record<ToastTone, number> = {
 };
 
 export function showToast({ tone = "success", title, message }: ToastContent): void {
-  Toast.show({ type: tone, text1: title, text2: message, visibilityTime: DURATIONS_MS[tone] });
+  Toast.show({ type: tone, text1: title, text2: message, visibilityTime: TOAST_DURATIONS_MS[tone] });
 }
 
 function renderToast(tone: ToastTone, { text1, text2, isVisible }: ToastConfigParams<unknown>) {
