@@ -33,7 +33,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   notifications: NotificationServices;
   /** Shows the system's biometric prompt, which falls back to the device passcode. */
-  authenticate(prompt: DeviceCheckPrompt): Promise<DeviceCheckResult>;
+  authenticateUser(prompt: DeviceCheckPrompt): Promise<DeviceCheckResult>;
   /** Shows the system's photo picker. Resolves to null if the user cancels. */
   pickPhoto(): Promise<PickedPhoto | null>;
   /** Reloads the app if it is laid out in the other direction. */

@@ -16,7 +16,7 @@ export interface NotificationServices {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
-  display(notification: DeviceNotification): Promise<void>;
+  displayNotification(notification: DeviceNotification): Promise<void>;
   /** Removes every displayed notification whose id is not in retainedIds. */
   removeAllExcept(retainedIds: string[]): Promise<void>;
   /** Also reports a press that happened before the call, such as the one that launched the app. */

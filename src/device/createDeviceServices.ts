@@ -7,7 +7,7 @@ import { createNotificationServices } from "./createNotificationServices";
 import type { DeviceServices } from "./DeviceServices";
 import { playHaptic } from "./haptics";
 import { setLayoutDirection } from "./layoutDirection";
-import { authenticate } from "./localAuthentication";
+import { authenticateUser } from "./localAuthentication";
 import { pickPhoto } from "./photoPicker";
 import { secureStorage } from "./secureStorage";
 
@@ -24,7 +24,7 @@ export function createDeviceServices(): DeviceServices {
     platform: Platform.OS === "ios" ? "ios" : "android",
     secureStorage,
     notifications: createNotificationServices(),
-    authenticate,
+    authenticateUser,
     pickPhoto,
     setLayoutDirection,
     playHaptic,

@@ -53,7 +53,7 @@ async function requestPermission(): Promise<NotificationPermission> {
 }
 
 /** The notification has no action buttons: a decision is made only in the app, after the device check. */
-async function displayNotification({ channelName, ...content }: DeviceNotification): Promise<void> {
+async function displayWithNotifee({ channelName, ...content }: DeviceNotification): Promise<void> {
   const visibility = AndroidVisibility.PRIVATE;
   const channel = { id: "activity", name: channelName, importance: AndroidImportance.HIGH, visibility };
   const channelId = await notifee.createChannel(channel);
@@ -100,9 +100,9 @@ export function createNotificationServices(): NotificationServices {
     getPermission,
     requestPermission,
     openSystemSettings: () => (Platform.OS === "android" ? notifee.openNotificationSettings() : Linking.openSettings()),
-    display(notification) {
+    displayNotification(notification) {
       if (notification.id === lastPressedId) lastPressedId = undefined;
-      return displayNotification(notification);
+      return displayWithNotifee(notification);
     },
     removeAllExcept,
     addPressListener(listener) {

@@ -11,7 +11,7 @@ const RESULT_BY_ERROR: Partial<Record<LocalAuthentication.LocalAuthenticationErr
   passcode_not_set: "no_passcode",
 };
 
-export async function authenticate({ message, cancelLabel }: DeviceCheckPrompt): Promise<DeviceCheckResult> {
+export async function authenticateUser({ message, cancelLabel }: DeviceCheckPrompt): Promise<DeviceCheckResult> {
   const securityLevel = await LocalAuthentication.getEnrolledLevelAsync();
   if (securityLevel === LocalAuthentication.SecurityLevel.NONE) return "no_passcode";
 

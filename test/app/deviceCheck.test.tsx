@@ -28,7 +28,7 @@ test("the prompt shows the action's message", async () => {
   const services = await renderStaleProbe();
   await pressWrite();
 
-  expect(services.authenticate).toHaveBeenCalledWith({ message: "Write the probe", cancelLabel: "Cancel" });
+  expect(services.authenticateUser).toHaveBeenCalledWith({ message: "Write the probe", cancelLabel: "Cancel" });
 });
 
 test("a passed check runs the action once", async () => {
@@ -40,7 +40,7 @@ test("a passed check runs the action once", async () => {
 
 test.each(["inactive", "background"] as const)("a cancelled check makes no call after AppState=%s", async (state) => {
   const services = await renderStaleProbe();
-  services.authenticate.mockImplementation(async () => {
+  services.authenticateUser.mockImplementation(async () => {
     emitAppStates(state);
     return "cancelled";
   });
@@ -65,7 +65,7 @@ test.each([
   ["failed", "Couldn’t confirm it’s you"],
 ] as const)("the result %s is explained and makes no call", async (result, expectedTitle) => {
   const services = await renderStaleProbe();
-  services.authenticate.mockResolvedValue(result);
+  services.authenticateUser.mockResolvedValue(result);
   await pressWrite();
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
@@ -75,7 +75,7 @@ test.each([
 describe("an exception in the prompt", () => {
   beforeEach(async () => {
     const services = await renderStaleProbe();
-    services.authenticate.mockRejectedValueOnce(new Error("No foreground activity"));
+    services.authenticateUser.mockRejectedValueOnce(new Error("No foreground activity"));
     await pressWrite();
   });
 
@@ -92,9 +92,9 @@ describe("an exception in the prompt", () => {
 
 test("a second press opens no second prompt", async () => {
   const services = await renderStaleProbe();
-  services.authenticate.mockReturnValue(new Promise(() => {}));
+  services.authenticateUser.mockReturnValue(new Promise(() => {}));
   await pressWrite();
   await pressWrite();
 
-  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(services.authenticateUser).toHaveBeenCalledTimes(1);
 });

@@ -94,17 +94,17 @@ test("an applier allows the assistant to apply from the card", async () => {
 
   await pressButton(ALLOW_LABEL);
 
-  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(services.authenticateUser).toHaveBeenCalledTimes(1);
   expect(fakeServer.getRequests("post", APPLY_PATH)).toHaveLength(1);
   expect(screen.queryByRole("button", { name: ALLOW_LABEL })).toBeNull();
 });
 
 test("a cancelled device check in Proposal detail sends no permission", async () => {
   const { services } = await renderApp(`/proposals/${addApprovedProposal().id}`);
-  services.authenticate.mockResolvedValue("cancelled");
+  services.authenticateUser.mockResolvedValue("cancelled");
 
   await pressButton(ALLOW_LABEL);
 
-  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(services.authenticateUser).toHaveBeenCalledTimes(1);
   expect(fakeServer.getRequests("post", APPLY_PATH)).toEqual([]);
 });

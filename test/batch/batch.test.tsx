@@ -43,7 +43,7 @@ test("a batch needs one device check", async () => {
   const services = await approveAllProposals();
   await screen.findByText("2 of 2 approved");
 
-  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(services.authenticateUser).toHaveBeenCalledTimes(1);
 });
 
 test("a long press starts the selection with that card", async () => {
@@ -115,11 +115,11 @@ test("a proposal removed from the summary is not sent", async () => {
 test("a cancelled device check makes no call", async () => {
   addWaitingProposals(2);
   const { services } = await renderApp(REVIEW_PATH);
-  services.authenticate.mockResolvedValue("cancelled");
+  services.authenticateUser.mockResolvedValue("cancelled");
 
   await pressButton("Approve 2 proposals");
 
-  expect(services.authenticate).toHaveBeenCalledTimes(1);
+  expect(services.authenticateUser).toHaveBeenCalledTimes(1);
   expect(getBatchRequests()).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { accountsState } from "../fakeServer/resources/accounts";
+import { adAccountsState } from "../fakeServer/resources/adAccounts";
 import { buildCampaign, campaignsState } from "../fakeServer/resources/campaigns";
 import { buildTotals } from "../fakeServer/resources/metrics";
 import { pressButton } from "../support/interactions";
@@ -10,7 +10,7 @@ import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
 const getLastQuery = () => fakeServer.getRequests("get", "/campaigns").at(-1)?.query;
 
 test("shows each spend in its account's currency", async () => {
-  campaignsState.campaigns.push(buildCampaign({ id: "campaign-2", account: accountsState.accounts[1] }));
+  campaignsState.campaigns.push(buildCampaign({ id: "campaign-2", account: adAccountsState.accounts[1] }));
   campaignsState.totalsById["campaign-2"] = buildTotals({ spend: 5000 });
 
   await renderApp("/campaigns");

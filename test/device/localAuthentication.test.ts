@@ -1,6 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
 
-import { authenticate } from "@/device/localAuthentication";
+import { authenticateUser } from "@/device/localAuthentication";
 
 jest.mock("expo-local-authentication");
 
@@ -20,17 +20,17 @@ function setScreenLock(securityLevel: SecurityLevel): void {
 beforeEach(() => setScreenLock(SecurityLevel.BIOMETRIC_STRONG));
 
 test("succeeds when the biometric check passes", async () => {
-  expect(await authenticate(PROMPT)).toBe("success");
+  expect(await authenticateUser(PROMPT)).toBe("success");
 });
 
 test("falls back to the passcode on a phone without biometrics", async () => {
   setScreenLock(SecurityLevel.SECRET);
 
-  expect(await authenticate(PROMPT)).toBe("success");
+  expect(await authenticateUser(PROMPT)).toBe("success");
 });
 
 test("shows the app's texts in the prompt", async () => {
-  await authenticate(PROMPT);
+  await authenticateUser(PROMPT);
 
   expect(authenticateAsync).toHaveBeenCalledWith(
     expect.objectContaining({ promptMessage: "Approve this change", cancelLabel: "Cancel" }),
@@ -40,7 +40,7 @@ test("shows the app's texts in the prompt", async () => {
 test("opens no prompt on a phone without a screen lock", async () => {
   setScreenLock(SecurityLevel.NONE);
 
-  expect(await authenticate(PROMPT)).toBe("no_passcode");
+  expect(await authenticateUser(PROMPT)).toBe("no_passcode");
   expect(authenticateAsync).not.toHaveBeenCalled();
 });
 
@@ -56,5 +56,5 @@ test.each([
 ] as const)("maps the error %s to %s", async (error, expectedResult) => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
 
-  expect(await authenticate(PROMPT)).toBe(expectedResult);
+  expect(await authenticateUser(PROMPT)).toBe(expectedResult);
 });

@@ -14,7 +14,7 @@ const CONTENT = { id: "1", title: "Title", body: "Body", channelName: "Channel",
 const PRESS_EVENT = { type: EventType.PRESS, detail: { notification: CONTENT } };
 
 async function displayNotification(content = CONTENT) {
-  await createNotificationServices().display(content);
+  await createNotificationServices().displayNotification(content);
   return notifeeState.displayedNotifications[0];
 }
 
@@ -99,7 +99,7 @@ describe("the press listener", () => {
     services.addPressListener(listener);
     await notifeeState.foregroundHandler?.(PRESS_EVENT);
 
-    await services.display(CONTENT);
+    await services.displayNotification(CONTENT);
     await notifeeState.foregroundHandler?.(PRESS_EVENT);
 
     expect(listener).toHaveBeenCalledTimes(2);

@@ -8,7 +8,7 @@ import ja from "@/locales/ja.json";
 import { LANGUAGE_STORAGE_KEY } from "@/stores/languageStore";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { accountState } from "../fakeServer/resources/account";
+import { userState } from "../fakeServer/resources/user";
 import { pressButton } from "../support/interactions";
 import { setDeviceLanguages } from "../support/localizationMock";
 import { advanceTime, renderApp, restartApp, setAirplaneMode } from "../support/renderApp";
@@ -127,5 +127,5 @@ test("a language picked offline is saved after reconnection", async () => {
   await setAirplaneMode(false);
   await advanceTime(5000);
 
-  expect(accountState.profile.locale).toBe("it");
+  expect(userState.profile.locale).toBe("it");
 });

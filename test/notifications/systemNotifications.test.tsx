@@ -44,58 +44,60 @@ describe("display", () => {
   });
 
   test("a push that is delivered twice is displayed once", async () => {
-    const { display } = await renderConnectedApp();
+    const { displayNotification } = await renderConnectedApp();
     addNotification();
 
     await receiveEvent("notification.pushed");
     await receiveEvent("notification.pushed");
 
-    expect(display.mock.calls).toEqual([[expect.objectContaining({ title: "Mika Chen asked for approval" })]]);
+    expect(displayNotification.mock.calls).toEqual([
+      [expect.objectContaining({ title: "Mika Chen asked for approval" })],
+    ]);
   });
 
   test("a push that was missed is displayed after the reconnection", async () => {
-    const { display } = await renderConnectedApp();
+    const { displayNotification } = await renderConnectedApp();
     addNotification();
 
     await connectSocket();
 
-    expect(display).toHaveBeenCalledTimes(1);
+    expect(displayNotification).toHaveBeenCalledTimes(1);
   });
 
   test("what arrived before the app was opened is not displayed", async () => {
     addNotification();
-    const { display } = await renderConnectedApp();
+    const { displayNotification } = await renderConnectedApp();
 
     await receiveEvent("notification.pushed");
 
-    expect(display).not.toHaveBeenCalled();
+    expect(displayNotification).not.toHaveBeenCalled();
   });
 
   test("what arrived before a launch in the background is displayed", async () => {
     AppState.currentState = "background";
     addNotification();
 
-    const { display } = await renderConnectedApp();
+    const { displayNotification } = await renderConnectedApp();
 
-    expect(display).toHaveBeenCalledTimes(1);
+    expect(displayNotification).toHaveBeenCalledTimes(1);
   });
 
   test("thirty notifications are displayed as one summary", async () => {
-    const { display } = await renderConnectedApp();
+    const { displayNotification } = await renderConnectedApp();
     for (let index = 0; index < 30; index++) addNotification();
 
     await receiveEvent("notification.pushed");
 
-    expect(display.mock.calls).toEqual([[expect.objectContaining({ title: "30 new notifications" })]]);
+    expect(displayNotification.mock.calls).toEqual([[expect.objectContaining({ title: "30 new notifications" })]]);
   });
 
   test("nothing is displayed without the permission", async () => {
-    const { display } = await renderConnectedApp(createServices("denied"));
+    const { displayNotification } = await renderConnectedApp(createServices("denied"));
     addNotification();
 
     await receiveEvent("notification.pushed");
 
-    expect(display).not.toHaveBeenCalled();
+    expect(displayNotification).not.toHaveBeenCalled();
   });
 
   test("a notification that was read elsewhere is removed", async () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import type { PlanRequest } from "@/services/plans";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { accountsState } from "../fakeServer/resources/accounts";
+import { adAccountsState } from "../fakeServer/resources/adAccounts";
 import { updateOrganization } from "../fakeServer/resources/organizations";
 import { buildPlanFields, PLAN, plansState } from "../fakeServer/resources/plans";
 import { addProposal } from "../fakeServer/resources/proposals";
@@ -29,7 +29,7 @@ async function openEmptyForm() {
   const app = await renderApp("/campaigns");
   await pressButton("New campaign");
   await pressButton(/^Ad account/);
-  await selectOption("radio", new RegExp(accountsState.accounts[0].name));
+  await selectOption("radio", new RegExp(adAccountsState.accounts[0].name));
   return app;
 }
 

@@ -36,7 +36,7 @@ test("Approve names the change in the device check", async () => {
 
   await pressButton("Approve");
 
-  expect(services.authenticate.mock.calls[0][0].message).toContain("from $1,000 to $1,250");
+  expect(services.authenticateUser.mock.calls[0][0].message).toContain("from $1,000 to $1,250");
 });
 
 test("Approve approves the proposal", async () => {
@@ -52,7 +52,7 @@ test.each([
   ["waiting", "Approve"],
   ["approved", "Apply"],
 ] as const)("a cancelled device check on a %s proposal makes no call", async (state, buttonName) => {
-  (await openProposal(state)).authenticate.mockResolvedValue("cancelled");
+  (await openProposal(state)).authenticateUser.mockResolvedValue("cancelled");
   fakeServer.requests = [];
 
   await pressButton(buttonName);
@@ -84,7 +84,7 @@ test("Reject sends the note", async () => {
 });
 
 test("a cancelled device check keeps the rejection note", async () => {
-  (await openProposal("waiting")).authenticate.mockResolvedValue("cancelled");
+  (await openProposal("waiting")).authenticateUser.mockResolvedValue("cancelled");
 
   await pressButton("Reject");
   await fillField("Note", "Too soon.");

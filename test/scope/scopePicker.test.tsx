@@ -3,7 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { accountsState, buildAccount, buildBusinessManager } from "../fakeServer/resources/accounts";
+import { adAccountsState, buildAdAccount, buildBusinessManager } from "../fakeServer/resources/adAccounts";
 import { buildOrganization, organizationsState, updateOrganization } from "../fakeServer/resources/organizations";
 import { ORG_ID } from "../support/identity";
 import { fillField, pressButton } from "../support/interactions";
@@ -66,8 +66,8 @@ test("requires at least one account", async () => {
 });
 
 test("offers only the accounts of the chosen business manager", async () => {
-  accountsState.businessManagers.push(buildBusinessManager({ id: "business-2", name: "Europe" }));
-  accountsState.accounts.push(buildAccount({ id: "account-3", bmId: "business-2", name: "Fjord Living" }));
+  adAccountsState.businessManagers.push(buildBusinessManager({ id: "business-2", name: "Europe" }));
+  adAccountsState.accounts.push(buildAdAccount({ id: "account-3", bmId: "business-2", name: "Fjord Living" }));
   await openBusinessManagerStep();
 
   fireEvent.press(await screen.findByRole("radio", { name: /Europe/ }));
@@ -78,8 +78,8 @@ test("offers only the accounts of the chosen business manager", async () => {
 });
 
 test("search ignores letter case, accents and surrounding spaces", async () => {
-  accountsState.accounts = Array.from({ length: 9 }, (_, index) => buildAccount({ id: `account-${index}` }));
-  accountsState.accounts[8].name = "Möbel München";
+  adAccountsState.accounts = Array.from({ length: 9 }, (_, index) => buildAdAccount({ id: `account-${index}` }));
+  adAccountsState.accounts[8].name = "Möbel München";
   await openAccountsStep();
 
   await fillField("Search accounts", " MUNCHEN ");
@@ -119,7 +119,7 @@ test("without an organization, the user can sign out", async () => {
 });
 
 test("without a connected business manager, it shows the setup steps", async () => {
-  accountsState.businessManagers = [buildBusinessManager({ connected: false })];
+  adAccountsState.businessManagers = [buildBusinessManager({ connected: false })];
 
   await openBusinessManagerStep();
 
@@ -128,7 +128,7 @@ test("without a connected business manager, it shows the setup steps", async () 
 });
 
 test("the accessible name of an unreadable account includes its badge", async () => {
-  accountsState.accounts[0].readable = false;
+  adAccountsState.accounts[0].readable = false;
 
   await openAccountsStep();
 

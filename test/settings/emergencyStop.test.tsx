@@ -38,7 +38,7 @@ describe("stopping", () => {
 
     await pressButton("Stop writes");
 
-    expect(services.authenticate).toHaveBeenCalledTimes(1);
+    expect(services.authenticateUser).toHaveBeenCalledTimes(1);
     expect(getStopBodies()).toEqual([{ writeStopped: true }]);
   });
 
@@ -52,7 +52,7 @@ describe("stopping", () => {
 
   test("sends nothing when the device check is cancelled", async () => {
     const services = await openConfirmation(true);
-    services.authenticate.mockResolvedValue("cancelled");
+    services.authenticateUser.mockResolvedValue("cancelled");
 
     await pressButton("Stop writes");
 
@@ -110,7 +110,7 @@ describe("lifting", () => {
 
     await pressButton("Allow writes");
 
-    expect(services.authenticate).toHaveBeenCalledTimes(1);
+    expect(services.authenticateUser).toHaveBeenCalledTimes(1);
     expect(await screen.findByText("Writes are allowed")).toBeOnTheScreen();
   });
 

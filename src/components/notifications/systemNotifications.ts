@@ -44,7 +44,8 @@ export async function syncSystemNotifications(device: NotificationServices, { is
 
   await device.removeAllExcept(pushable.length > 0 ? [SUMMARY_ID, ...pushable.map(({ id }) => id)] : []);
   const unhandled = pushable.filter(({ id }) => !handledIds.includes(id));
-  for (const notification of canDisplay ? buildSystemNotifications(unhandled) : []) await device.display(notification);
+  for (const notification of canDisplay ? buildSystemNotifications(unhandled) : [])
+    await device.displayNotification(notification);
   const ids = [...unhandled.map(({ id }) => id), ...handledIds].slice(0, MAX_HANDLED_ID_COUNT);
   await AsyncStorage.setItem(HANDLED_IDS_KEY, JSON.stringify(ids));
 }

@@ -23,7 +23,7 @@ export function useDeviceCheck(): (promptMessage: string, action: () => unknown)
     if (useDeviceCheckStore.getState().isPromptOpen) return "cancelled";
     useDeviceCheckStore.setState({ isPromptOpen: true });
     try {
-      return await services.authenticate({ message, cancelLabel: t("common.cancel") });
+      return await services.authenticateUser({ message, cancelLabel: t("common.cancel") });
     } catch (error) {
       services.reportError(error);
       return "failed";

@@ -5,7 +5,7 @@ import { ORG_ID } from "../../support/identity";
 import { findById, selectPage } from "../lookups";
 import { defineRoute } from "../route";
 import { defineState } from "../state";
-import { buildAccount } from "./accounts";
+import { buildAdAccount } from "./adAccounts";
 import { buildTotals } from "./metrics";
 
 export function buildAdSet(overrides: Partial<AdSet> = {}): AdSet {
@@ -26,7 +26,7 @@ export function buildAdSet(overrides: Partial<AdSet> = {}): AdSet {
 }
 
 export function buildCampaign(overrides: Partial<CampaignDetail> = {}): CampaignDetail {
-  const account = overrides.account ?? buildAccount();
+  const account = overrides.account ?? buildAdAccount();
   return {
     id: "campaign-1",
     orgId: ORG_ID,

@@ -5,8 +5,8 @@ import { queryClient } from "@/services/queryClient";
 import { useSessionStore } from "@/stores/sessionStore";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { accountState, buildInvitation, CONSOLE_URL } from "../fakeServer/resources/account";
-import { accountsState, buildBusinessManager } from "../fakeServer/resources/accounts";
+import { userState, buildInvitation, CONSOLE_URL } from "../fakeServer/resources/user";
+import { adAccountsState, buildBusinessManager } from "../fakeServer/resources/adAccounts";
 import { metricsState } from "../fakeServer/resources/metrics";
 import { buildOrganization, organizationsState, updateOrganization } from "../fakeServer/resources/organizations";
 import { FakeApiError } from "../fakeServer/route";
@@ -23,7 +23,7 @@ async function receiveEvent(eventName: string) {
 }
 
 async function openSettingsWithInvitation() {
-  accountState.invitations = [buildInvitation()];
+  userState.invitations = [buildInvitation()];
   await renderApp("/settings");
   await screen.findByText("Ada Okafor invited you");
 }
@@ -46,7 +46,7 @@ const listOrganizationQueries = () =>
   queryClient.getQueriesData({ predicate: ({ queryKey }) => queryKey.includes(ORG_ID) });
 
 test("accepting an invitation in the picker selects its organization", async () => {
-  accountState.invitations = [buildInvitation()];
+  userState.invitations = [buildInvitation()];
   await renderApp("/scope", { orgId: null });
 
   await pressButton("Accept the invitation to Northwind Studio");
@@ -59,7 +59,7 @@ test("a new invitation appears without a refresh", async () => {
   await renderApp("/scope", { orgId: null });
   await screen.findByText("Get set up");
 
-  accountState.invitations = [buildInvitation()];
+  userState.invitations = [buildInvitation()];
   await receiveEvent("invitation.changed");
 
   expect(await screen.findByText("Northwind Studio")).toBeOnTheScreen();
@@ -93,13 +93,13 @@ test("the setup steps name the server's console address", async () => {
 });
 
 test("the picker replaces the setup steps when the connection arrives", async () => {
-  accountsState.businessManagers = [];
+  adAccountsState.businessManagers = [];
   await renderApp("/scope", { orgId: null });
   await screen.findByRole("radio");
   await pressButton("Continue");
   await screen.findByText("Connect a business manager");
 
-  accountsState.businessManagers = [buildBusinessManager()];
+  adAccountsState.businessManagers = [buildBusinessManager()];
   await receiveEvent("account.changed");
 
   expect(await screen.findByText("Connected to Meta")).toBeOnTheScreen();

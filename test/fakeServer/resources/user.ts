@@ -18,7 +18,7 @@ export function buildInvitation(): Schemas["Invitation"] {
   };
 }
 
-export const accountState = defineState(() => ({
+export const userState = defineState(() => ({
   profile: { ...SESSION.user },
   invitations: [] as Schemas["Invitation"][],
   solelyOwnedOrganizations: [] as Schemas["OrganizationReference"][],
@@ -36,18 +36,18 @@ function requirePassword(password: string): undefined {
 }
 
 function removeInvitation(invitationId: string): Schemas["Invitation"] {
-  const invitation = accountState.invitations.find(({ id }) => id === invitationId);
+  const invitation = userState.invitations.find(({ id }) => id === invitationId);
   if (!invitation) throw new FakeApiError(404, "not_found");
-  accountState.invitations = accountState.invitations.filter((other) => other !== invitation);
+  userState.invitations = userState.invitations.filter((other) => other !== invitation);
   return invitation;
 }
 
 export const routes = [
   defineRoute("get", "/server-info", () => ({ consoleUrl: CONSOLE_URL })),
-  defineRoute("get", "/me", () => accountState.profile),
-  defineRoute("patch", "/me", ({ body }) => Object.assign(accountState.profile, body)),
+  defineRoute("get", "/me", () => userState.profile),
+  defineRoute("patch", "/me", ({ body }) => Object.assign(userState.profile, body)),
   defineRoute("post", "/me/password", ({ body }) => requirePassword(body.currentPassword)),
-  defineRoute("get", "/me/deletion", () => ({ solelyOwnedOrganizations: accountState.solelyOwnedOrganizations })),
+  defineRoute("get", "/me/deletion", () => ({ solelyOwnedOrganizations: userState.solelyOwnedOrganizations })),
   defineRoute("post", "/me/deletion", ({ body }) => requirePassword(body.password)),
   defineRoute("post", "/auth/password-reset", () => PENDING_RESET),
   defineRoute("post", "/auth/password-reset/resend", () => PENDING_RESET),
@@ -55,7 +55,7 @@ export const routes = [
     if (body.code !== EMAILED_CODE) throw new FakeApiError(422, "code_incorrect", { attemptsLeft: 4 });
     return SESSION;
   }),
-  defineRoute("get", "/me/invitations", () => ({ items: accountState.invitations })),
+  defineRoute("get", "/me/invitations", () => ({ items: userState.invitations })),
   defineRoute("post", "/me/invitations/{invitation_id}/accept", ({ pathParams }) => {
     const { organization, role } = removeInvitation(pathParams.invitation_id);
     const joinedOrganization = buildOrganization({ ...organization, role });

@@ -4,7 +4,7 @@ import { screen } from "expo-router/testing-library";
 import type { AdAccount } from "@/services/adAccounts";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { accountsState, buildAccount } from "../fakeServer/resources/accounts";
+import { adAccountsState, buildAdAccount } from "../fakeServer/resources/adAccounts";
 import { pressButton } from "../support/interactions";
 import { renderApp, setAirplaneMode } from "../support/renderApp";
 
@@ -12,8 +12,8 @@ const getIsoTimeAfterMinutes = (minutes: number) => addMinutes(Date.now(), minut
 const EXPIRED_TOKEN = { readable: false, unreadableReason: "token_expired", fixerHint: "organization_admin" } as const;
 
 async function renderAccounts(accounts: Partial<AdAccount>[], path = "/account-health") {
-  accountsState.accounts = accounts.map((overrides, index) =>
-    buildAccount({
+  adAccountsState.accounts = accounts.map((overrides, index) =>
+    buildAdAccount({
       id: `account-${index}`,
       name: `Account ${index}`,
       lastSyncedAt: getIsoTimeAfterMinutes(-5),

@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { accountState, CONSOLE_URL } from "../fakeServer/resources/account";
+import { userState, CONSOLE_URL } from "../fakeServer/resources/user";
 import { PASSWORD } from "../fakeServer/resources/auth";
 import { organizationsState } from "../fakeServer/resources/organizations";
 import { ORG_ID } from "../support/identity";
@@ -80,7 +80,7 @@ test("an incorrect password keeps the user on the deletion screen", async () => 
 });
 
 test("a sole owner is told which organization to hand over, and where", async () => {
-  accountState.solelyOwnedOrganizations = [{ id: ORG_ID, name: "Harborlight Media" }];
+  userState.solelyOwnedOrganizations = [{ id: ORG_ID, name: "Harborlight Media" }];
 
   await renderApp("/delete-account");
 

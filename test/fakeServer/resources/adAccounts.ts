@@ -18,7 +18,7 @@ export function buildBusinessManager(overrides: Partial<BusinessManager> = {}): 
   };
 }
 
-export function buildAccount(overrides: Partial<AdAccount> = {}): AdAccount {
+export function buildAdAccount(overrides: Partial<AdAccount> = {}): AdAccount {
   return {
     ...SYNCED_SOURCE,
     id: "account-1",
@@ -37,20 +37,26 @@ export function buildAccount(overrides: Partial<AdAccount> = {}): AdAccount {
   };
 }
 
-export const accountsState = defineState(() => ({
+export const adAccountsState = defineState(() => ({
   businessManagers: [buildBusinessManager()],
   accounts: [
-    buildAccount(),
-    buildAccount({ id: "account-2", externalId: "act_102", name: "Kissa Coffee", currency: "JPY", currencyOffset: 1 }),
+    buildAdAccount(),
+    buildAdAccount({
+      id: "account-2",
+      externalId: "act_102",
+      name: "Kissa Coffee",
+      currency: "JPY",
+      currencyOffset: 1,
+    }),
   ],
   admins: [{ id: "admin-1", name: "Ada Okafor" }],
 }));
 
 export const routes = [
-  defineRoute("get", "/business-managers", () => ({ items: accountsState.businessManagers, nextCursor: null })),
+  defineRoute("get", "/business-managers", () => ({ items: adAccountsState.businessManagers, nextCursor: null })),
   defineRoute("get", "/accounts", () => ({
-    items: accountsState.accounts,
-    admins: accountsState.admins,
+    items: adAccountsState.accounts,
+    admins: adAccountsState.admins,
     nextCursor: null,
   })),
 ];
