@@ -104,7 +104,7 @@ describe("Arabic", () => {
   ])("the count %d selects the form %s", (count, category) => {
     const { exactUsedKey } = i18n.t("settings.scope.adAccountCount", { count, returnDetails: true });
 
-    expect(exactUsedKey).toBe(`settings.scope.accountCount_${category}`);
+    expect(exactUsedKey).toBe(`settings.scope.adAccountCount_${category}`);
   });
 
   test("a sentence is marked right-to-left", () => {
