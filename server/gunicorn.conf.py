@@ -9,7 +9,7 @@ worker_class = "gevent"
 control_socket_disable = True
 # Longer than the idle timeout of clients and proxies, so that a connection is not closed just as a request reuses it.
 keepalive = 75
-# After SIGTERM, requests in flight have this many seconds. An apply takes at most 15.
+# After SIGTERM, requests in flight have this many seconds.
 graceful_timeout = 30
 # The application logs each request. If --access-logfile is passed too, it omits the query string and the referrer.
 access_log_format = '%(h)s %(t)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms %({x-request-id}o)s'

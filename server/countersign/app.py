@@ -11,8 +11,8 @@ from countersign.api.rate_limits import init_rate_limits
 from countersign.api.registry import init_api
 from countersign.api.sockets import SocketServer
 from countersign.cli.registry import register_commands
-from countersign.core.adapters import Adapters
 from countersign.core.database import db
+from countersign.core.interfaces import Adapters
 from countersign.core.runtime import init_runtime
 from countersign.core.settings import Settings
 from countersign.core.tasks import init_celery

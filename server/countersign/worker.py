@@ -4,7 +4,7 @@ from celery import Celery
 from celery.signals import setup_logging, worker_process_init
 
 from countersign.core.database import db
-from countersign.production import create_production_app
+from countersign.production.application import create_production_app
 
 app = create_production_app()
 celery: Celery = app.extensions["celery"]

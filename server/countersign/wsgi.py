@@ -1,5 +1,5 @@
 """Production entry of gunicorn and of the Flask CLI."""
 
-from countersign.production import create_production_app
+from countersign.production.application import create_production_app
 
 app = create_production_app()

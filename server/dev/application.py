@@ -9,11 +9,11 @@ from uuid import UUID
 from flask import Flask
 
 from countersign.app import create_app
-from countersign.core.adapters import Adapters
 from countersign.core.database import JsonObject
-from countersign.core.redis_relay import RedisSocketRelay
-from countersign.core.smtp_mailer import SmtpMailer
+from countersign.core.interfaces import Adapters
 from countersign.notifications.push import SocketPushSender
+from countersign.production.redis_relay import RedisSocketRelay
+from countersign.production.smtp_mailer import SmtpMailer
 from dev.demo_model.model import DemoModel
 from dev.environment import create_dev_settings
 

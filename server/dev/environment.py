@@ -13,7 +13,7 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 from countersign.app import create_app
-from countersign.core.adapters import Adapters
+from countersign.core.interfaces import Adapters
 from countersign.core.settings import Settings
 from tests.fakes.mailer import CollectingMailer
 from tests.fakes.push_sender import CollectingPushSender

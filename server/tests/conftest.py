@@ -5,8 +5,8 @@ from sqlalchemy import text
 from countersign.api.rate_limits import limiter
 from countersign.app import create_app
 from countersign.audit.models import AuditEvent
-from countersign.core.adapters import Adapters
 from countersign.core.database import Base, db
+from countersign.core.interfaces import Adapters
 from dev.environment import create_dev_settings, create_temporary_database
 from tests.fakes.assistant_model import ScriptedModel
 from tests.fakes.clock import FakeClock

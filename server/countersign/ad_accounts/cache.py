@@ -36,27 +36,27 @@ def store_accounts(business_manager: BusinessManager, platform_accounts: Sequenc
     for platform_account in platform_accounts:
         account = accounts.get(platform_account.external_id)
         if account is None:
-            _add_account(business_manager, platform_account)
+            add_account(business_manager, platform_account)
             continue
-        if account.bm_id != business_manager.id and _should_reassign(account, platform_account):
+        if account.bm_id != business_manager.id and should_reassign(account, platform_account):
             account.bm_id, account.next_sync_at = business_manager.id, get_now()
-            _record_event(account, "reassigned", {"bm_id": str(business_manager.id)})
+            record_event(account, "reassigned", {"bm_id": str(business_manager.id)})
         update_account_details(account, platform_account)
 
 
 def update_account_details(account: AdAccount, platform_account: PlatformAdAccount) -> None:
     status = STATUSES_BY_META_CODE.get(platform_account.account_status, AccountStatus.UNKNOWN)
     if account.account_status not in (None, status):
-        _record_event(account, "status_changed", {"status": status, "previous_status": account.account_status})
+        record_event(account, "status_changed", {"status": status, "previous_status": account.account_status})
     account.account_status = status
     account.name = platform_account.name
     account.currency = platform_account.currency
-    account.currency_offset = _find_currency_offset(platform_account.currency)
+    account.currency_offset = find_currency_offset(platform_account.currency)
     account.timezone_name = platform_account.timezone_name
     account.min_daily_budget_minor = platform_account.min_daily_budget_minor
 
 
-def _add_account(business_manager: BusinessManager, platform_account: PlatformAdAccount) -> None:
+def add_account(business_manager: BusinessManager, platform_account: PlatformAdAccount) -> None:
     account = AdAccount(
         id=uuid4(),
         org_id=business_manager.org_id,
@@ -66,22 +66,22 @@ def _add_account(business_manager: BusinessManager, platform_account: PlatformAd
     )
     update_account_details(account, platform_account)
     db.session.add(account)
-    _record_event(account, "imported", {"external_id": account.external_id})
+    record_event(account, "imported", {"external_id": account.external_id})
 
 
-def _should_reassign(account: AdAccount, platform_account: PlatformAdAccount) -> bool:
+def should_reassign(account: AdAccount, platform_account: PlatformAdAccount) -> bool:
     """True if the account's own connection has lost it, and the token that listed it has been granted access."""
     return account.unreadable_reason in REASONS_FOR_REASSIGNMENT and bool(platform_account.user_tasks)
 
 
-def _find_currency_offset(currency: str) -> int | None:
+def find_currency_offset(currency: str) -> int | None:
     try:
         return get_currency_offset(currency)
     except UnlistedCurrencyError:
         return None
 
 
-def _record_event(account: AdAccount, verb: str, details: JsonObject) -> None:
+def record_event(account: AdAccount, verb: str, details: JsonObject) -> None:
     record_audit_event(
         f"ad_account.{verb}",
         subject_id=account.id,

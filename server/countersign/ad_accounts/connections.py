@@ -9,12 +9,12 @@ from sqlalchemy.dialects.postgresql import insert
 
 from countersign.ad_accounts.cache import store_accounts
 from countersign.ad_accounts.credential_check import check_credentials
+from countersign.ad_accounts.credentials import decrypt_secret, encrypt_secret
 from countersign.ad_accounts.errors import AppCredentialsInvalidError
 from countersign.ad_accounts.health import set_account_health
 from countersign.ad_accounts.models import AdAccount, BusinessManager, UnreadableReason
 from countersign.audit.events import record_audit_event
-from countersign.core.database import db
-from countersign.core.encryption import decrypt_secret, encrypt_secret
+from countersign.core.database import commit_before_request, db
 from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphCredentials
 from countersign.meta_api.tokens import PAGE_SCOPES
@@ -28,15 +28,14 @@ class ConnectionResult:
     missing_page_scopes: list[str]
 
 
-def connect_business_manager(
+def commit_connection(
     org_id: UUID, business_id: str, credentials: GraphCredentials, *, actor_id: UUID | None = None
 ) -> ConnectionResult:
     """Check the credentials, then store them and make every sync due. A known business_id keeps its history."""
     credentials = GraphCredentials(
         credentials.access_token.strip(), credentials.app_id.strip(), credentials.app_secret.strip()
     )
-    # Ends the caller's transaction, which would otherwise stay open during the requests.
-    db.session.commit()
+    commit_before_request()
     check = check_credentials(business_id.strip(), credentials)
 
     statement = insert(BusinessManager).values(
@@ -48,8 +47,8 @@ def connect_business_manager(
         connected=False,
     )
     db.session.execute(statement.on_conflict_do_nothing())
-    business_manager = _lock_business_manager(org_id, check.business.external_id)
-    _record_event(business_manager, "token_replaced" if business_manager.connected else "connected", actor_id)
+    business_manager = lock_business_manager(org_id, check.business.external_id)
+    record_event(business_manager, "token_replaced" if business_manager.connected else "connected", actor_id)
     business_manager.connected = True
     business_manager.unreadable_reason = None
     business_manager.app_id = credentials.app_id
@@ -59,7 +58,7 @@ def connect_business_manager(
 
     store_accounts(business_manager, check.accounts)
     now = get_now()
-    for source in (business_manager, *_lock_accounts(business_manager)):
+    for source in (business_manager, *lock_accounts(business_manager)):
         source.next_sync_at = max(now, source.sync_deferred_until or now)
     db.session.commit()
     return ConnectionResult(business_manager, len(check.accounts), sorted(PAGE_SCOPES - check.token.scopes))
@@ -73,37 +72,35 @@ def replace_access_token(
         raise AppCredentialsInvalidError("The business manager is disconnected: connect it with the app ID and secret")
     app_secret = decrypt_secret(business_manager.app_secret_ciphertext)
     credentials = GraphCredentials(access_token, business_manager.app_id, app_secret)
-    return connect_business_manager(
-        business_manager.org_id, business_manager.external_id, credentials, actor_id=actor_id
-    )
+    return commit_connection(business_manager.org_id, business_manager.external_id, credentials, actor_id=actor_id)
 
 
-def disconnect_business_manager(business_manager: BusinessManager, *, actor_id: UUID | None = None) -> None:
+def commit_disconnection(business_manager: BusinessManager, *, actor_id: UUID | None = None) -> None:
     """Erase the credentials and stop the syncs. Accounts, campaigns and proposals stay."""
-    business_manager = _lock_business_manager(business_manager.org_id, business_manager.external_id)
+    business_manager = lock_business_manager(business_manager.org_id, business_manager.external_id)
     if business_manager.connected:
-        _record_event(business_manager, "disconnected", actor_id)
+        record_event(business_manager, "disconnected", actor_id)
         business_manager.connected = False
         business_manager.unreadable_reason = UnreadableReason.DISCONNECTED
         business_manager.access_token_ciphertext = business_manager.app_secret_ciphertext = None
         business_manager.token_expires_at = business_manager.next_sync_at = None
-        for account in _lock_accounts(business_manager):
+        for account in lock_accounts(business_manager):
             account.next_sync_at = None
             set_account_health(account, UnreadableReason.DISCONNECTED)
     db.session.commit()
 
 
-def _lock_business_manager(org_id: UUID, external_id: str) -> BusinessManager:
+def lock_business_manager(org_id: UUID, external_id: str) -> BusinessManager:
     statement = select(BusinessManager).filter_by(org_id=org_id, external_id=external_id)
     return db.session.scalars(statement.with_for_update(key_share=True).execution_options(populate_existing=True)).one()
 
 
-def _lock_accounts(business_manager: BusinessManager) -> Sequence[AdAccount]:
+def lock_accounts(business_manager: BusinessManager) -> Sequence[AdAccount]:
     statement = select(AdAccount).filter_by(bm_id=business_manager.id).order_by(AdAccount.id)
     return db.session.scalars(statement.with_for_update(key_share=True).execution_options(populate_existing=True)).all()
 
 
-def _record_event(business_manager: BusinessManager, verb: str, actor_id: UUID | None) -> None:
+def record_event(business_manager: BusinessManager, verb: str, actor_id: UUID | None) -> None:
     record_audit_event(
         f"business_manager.{verb}",
         subject_id=business_manager.id,

@@ -34,7 +34,7 @@ def check_credentials(business_id: str, credentials: GraphCredentials) -> Creden
         raise BusinessInaccessibleError("The business manager ID must consist of digits")
     runtime = get_runtime()
     client = GraphClient(runtime.http_client, runtime.settings.meta_api_url, credentials, TIMEOUT_SECONDS)
-    token = _check_token(client)
+    token = check_token(client)
     try:
         return CredentialCheck(token, fetch_business(client, business_id), list_business_accounts(client, business_id))
     except GraphError as error:
@@ -42,17 +42,17 @@ def check_credentials(business_id: str, credentials: GraphCredentials) -> Creden
             raise BusinessInaccessibleError(
                 f"Business manager {business_id} does not exist, or the token's system user does not belong to it"
             ) from error
-        raise _convert_error(error) from error
+        raise convert_error(error) from error
 
 
-def _check_token(client: GraphClient) -> TokenInfo:
+def check_token(client: GraphClient) -> TokenInfo:
     app_id = client.credentials.app_id
     try:
         token = fetch_token_info(client)
     except GraphError as error:
         if error.kind in (GraphErrorKind.TOKEN_INVALID, GraphErrorKind.APP_SECRET_INVALID):
             raise AppCredentialsInvalidError("Meta does not accept this app ID with this app secret") from error
-        raise _convert_error(error) from error
+        raise convert_error(error) from error
 
     if token.expires_at is not None and token.expires_at <= get_now():
         raise TokenExpiredError(f"The access token expired on {token.expires_at:%Y-%m-%d}", expired_at=token.expires_at)
@@ -69,7 +69,7 @@ def _check_token(client: GraphClient) -> TokenInfo:
     return token
 
 
-def _convert_error(error: GraphError) -> ConnectionRefusalError:
+def convert_error(error: GraphError) -> ConnectionRefusalError:
     if error.kind in (GraphErrorKind.UNAVAILABLE, GraphErrorKind.RATE_LIMITED):
         return ConnectionCheckUnavailableError(f"The credentials could not be checked now: {error.user_message}")
     return ConnectionRefusalError(f"Meta refused the check: {error.user_message}", meta_message=error.user_message)

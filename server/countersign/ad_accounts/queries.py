@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from countersign.ad_accounts.models import AdAccount, BusinessManager
 from countersign.auth.models import User
 from countersign.core.database import db
+from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter
 from countersign.organizations.models import Membership, Role
 
@@ -33,3 +34,10 @@ def list_organization_admins(org_id: UUID) -> Sequence[User]:
         .where(Membership.org_id == org_id, Membership.role.in_([Role.OWNER, Role.ADMIN]))
     )
     return db.session.scalars(statement.order_by(User.name, User.id)).all()
+
+
+def get_accessible_account(membership: Membership, ad_account_id: UUID) -> AdAccount:
+    account = db.session.get(AdAccount, ad_account_id)
+    if account is None or account.org_id != membership.org_id or not membership.can_access_account(account.id):
+        raise NotFoundError(f"AdAccount id={ad_account_id} was not found")
+    return account

@@ -13,7 +13,7 @@ from countersign.organizations.live_events import emit_to_user
 from countersign.organizations.models import Membership
 
 
-def set_scope(membership: Membership, account_ids: list[UUID] | None) -> Membership:
+def commit_scope(membership: Membership, account_ids: list[UUID] | None) -> Membership:
     """Store account_ids as the member's scope. None selects every accessible account, later ones included."""
     if account_ids is not None:
         account_ids = sorted(set(account_ids))

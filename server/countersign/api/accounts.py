@@ -5,8 +5,7 @@ from uuid import UUID
 
 from countersign.ad_accounts.models import BusinessManager
 from countersign.ad_accounts.queries import list_accounts, list_business_managers, list_organization_admins
-from countersign.api.authentication import get_request_membership
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership
 from countersign.api.schemas.accounts import AdAccountPageSchema, BusinessManagerPageSchema, SyncRequestResultSchema
 from countersign.api.schemas.base import OrgQuerySchema
 from countersign.core.pagination import Page

@@ -3,8 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.proposals import build_response
 from countersign.api.rate_limits import limiter
 from countersign.api.schemas.assistant import (
@@ -22,9 +21,10 @@ from countersign.assistant import chat
 from countersign.assistant.chat import MessageView, Question
 from countersign.assistant.consent import AssistantStatus, grant_consent, load_assistant_status, revoke_consent
 from countersign.assistant.drafts import DraftView, get_draft_view, send_draft, send_edited_draft
+from countersign.assistant.reply_states import commit_stalled_reply_failures
 from countersign.core.pagination import Page
-from countersign.proposals.apply import apply_proposal
-from countersign.proposals.assistant_permission import allow_assistant_apply
+from countersign.proposals.apply.assistant_permission import commit_assistant_permission
+from countersign.proposals.apply.procedure import apply_proposal
 from countersign.proposals.creation import ChangeRequest
 from countersign.proposals.plans.creation import PlanRequest
 from countersign.proposals.views import ProposalDetailView
@@ -63,7 +63,10 @@ def delete_consent() -> AssistantStatus:
 @blueprint.response(200, ChatMessagePageSchema)
 def get_messages(org_id: UUID, cursor: str | None, limit: int) -> Page[MessageView]:
     """List the user's chat in the organization, latest first."""
-    return chat.list_messages(get_request_membership(org_id), cursor, limit)
+    membership = get_request_membership(org_id)
+    # The periodic task does the same, but not while every worker is down.
+    commit_stalled_reply_failures(chat.build_chat_filter(membership))
+    return chat.list_messages(membership, cursor, limit)
 
 
 @blueprint.post("/assistant/messages")
@@ -83,7 +86,7 @@ def post_message(org_id: UUID, locale: str | None, **values: Any) -> Page[Messag
 @blueprint.response(200, ChatMessagePageSchema)
 def delete_messages(org_id: UUID) -> Page[MessageView]:
     """Delete the chat with its drafts. Proposals that were sent from it remain."""
-    chat.clear_chat(get_request_membership(org_id))
+    chat.commit_chat_deletion(get_request_membership(org_id))
     return list_latest_messages(org_id)
 
 
@@ -91,7 +94,7 @@ def delete_messages(org_id: UUID) -> Page[MessageView]:
 @blueprint.response(200, ChatMessagePageSchema)
 def post_cancellation(message_id: UUID) -> Page[MessageView]:
     reply = chat.get_reply(get_request_user().id, message_id)
-    chat.cancel_reply(reply)
+    chat.commit_reply_cancellation(reply)
     return list_latest_messages(reply.org_id)
 
 
@@ -133,7 +136,7 @@ def post_edited_draft(request: ChangeRequest | PlanRequest, draft_id: UUID) -> P
 def post_assistant_apply(proposal_id: UUID) -> ProposalDetailView:
     """Set assistantApplyAllowed on this approved assistant proposal, then apply it with every check of Apply."""
     user_id = get_request_user().id
-    allow_assistant_apply(user_id, proposal_id)
+    commit_assistant_permission(user_id, proposal_id)
     return build_response(apply_proposal(user_id, proposal_id))
 
 

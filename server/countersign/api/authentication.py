@@ -1,19 +1,34 @@
-"""Flask-JWT-Extended callbacks, and the identity of the current request."""
+"""The access token check of every route, and the identity of the current request."""
 
 from typing import Any
 from uuid import UUID
 
 from flask import Flask, Response, request
-from flask_jwt_extended import JWTManager, get_current_user
+from flask_jwt_extended import JWTManager, get_current_user, verify_jwt_in_request
+from flask_smorest import Blueprint
 
+from countersign.api.bodies import OrjsonParser
 from countersign.api.error_handlers import create_error_response
 from countersign.auth.models import DeviceSession, User
-from countersign.auth.sessions import find_active_session, resume_device_session
+from countersign.auth.sessions import commit_session_use, find_active_session
 from countersign.organizations.access import get_membership
 from countersign.organizations.models import Membership
 
 # A closed app polls these, so they do not count as use of the session.
 BACKGROUND_ENDPOINTS = {"notifications.get_pushable_notifications"}
+
+
+def create_blueprint(name: str, *, is_public: bool = False) -> Blueprint:
+    """Its routes require an access token unless is_public is set."""
+    blueprint = Blueprint(name, __name__)
+    blueprint.ARGUMENTS_PARSER = OrjsonParser()
+    if not is_public:
+        blueprint.before_request(require_access_token)
+    return blueprint
+
+
+def require_access_token() -> None:
+    verify_jwt_in_request()
 
 
 def init_authentication(app: Flask) -> None:
@@ -25,7 +40,7 @@ def init_authentication(app: Flask) -> None:
 
 
 def load_device_session(_header: dict[str, Any], claims: dict[str, Any]) -> DeviceSession | None:
-    load_session = find_active_session if request.endpoint in BACKGROUND_ENDPOINTS else resume_device_session
+    load_session = find_active_session if request.endpoint in BACKGROUND_ENDPOINTS else commit_session_use
     return load_session(UUID(claims["sub"]))
 
 

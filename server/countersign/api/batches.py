@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.schemas.base import OrgQuerySchema
 from countersign.api.schemas.batches import (
     BatchPageSchema,
@@ -11,11 +10,13 @@ from countersign.api.schemas.batches import (
     BatchSummarySchema,
 )
 from countersign.core.pagination import Page
-from countersign.proposals.batches.creation import start_batch
+from countersign.metrics.rollups import commit_overdue_rollups
+from countersign.proposals.batches.creation import commit_batch_start
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.batches.queries import list_recent_batches
 from countersign.proposals.batches.summary import BatchSummary, build_summary
 from countersign.proposals.batches.views import BatchView, build_batch_view, load_batch_view
+from countersign.proposals.expiry import commit_due_expiries
 
 blueprint = create_blueprint("batches")
 
@@ -25,7 +26,10 @@ blueprint = create_blueprint("batches")
 @blueprint.response(200, BatchSummarySchema)
 def post_batch_summary(org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchSummary:
     """Describe what a batch would do, in execution order. It approves and applies nothing."""
-    return build_summary(get_request_membership(org_id), action, proposal_ids)
+    membership = get_request_membership(org_id)
+    commit_due_expiries(org_id)
+    commit_overdue_rollups(org_id)
+    return build_summary(membership, action, proposal_ids)
 
 
 @blueprint.post("/batches")
@@ -33,7 +37,7 @@ def post_batch_summary(org_id: UUID, action: BatchAction, proposal_ids: list[UUI
 @blueprint.response(201, BatchSchema)
 def post_batch(batch_id: UUID, org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchView:
     """Approve the proposals now, or apply them in the worker. A repeated request returns the stored batch."""
-    start_batch(get_request_membership(org_id), batch_id, action, proposal_ids)
+    commit_batch_start(get_request_membership(org_id), batch_id, action, proposal_ids)
     return load_batch_view(get_request_user().id, batch_id)
 
 

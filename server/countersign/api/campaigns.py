@@ -3,14 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
-from countersign.api.campaign_views import (
-    CampaignDetailView,
-    CampaignListView,
-    build_campaign_detail_view,
-    build_campaign_list_views,
-)
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.schemas.base import OrgQuerySchema, PageQuerySchema
 from countersign.api.schemas.campaigns import (
     CampaignDetailSchema,
@@ -23,8 +16,16 @@ from countersign.campaigns.models import Campaign
 from countersign.campaigns.queries import list_campaign_index
 from countersign.core.pagination import Page
 from countersign.metrics.campaign_list import CampaignListQuery, list_campaign_metrics
+from countersign.metrics.rollups import commit_overdue_rollups
 from countersign.organizations.access import get_accessible_resource
 from countersign.proposals.campaign_history import list_decided_proposals
+from countersign.proposals.campaign_views import (
+    CampaignDetailView,
+    CampaignListView,
+    build_campaign_detail_view,
+    build_campaign_list_views,
+)
+from countersign.proposals.expiry import commit_due_expiries
 from countersign.proposals.views import ProposalView, build_views
 
 blueprint = create_blueprint("campaigns")
@@ -35,7 +36,9 @@ blueprint = create_blueprint("campaigns")
 @blueprint.response(200, CampaignPageSchema)
 def get_campaigns(org_id: UUID, cursor: str | None, limit: int, **query: Any) -> Page[CampaignListView]:
     """List the campaigns in the member's scope, with their totals for a period"""
-    page = list_campaign_metrics(get_request_membership(org_id), CampaignListQuery(**query), cursor, limit)
+    membership = get_request_membership(org_id)
+    commit_overdue_rollups(org_id)
+    page = list_campaign_metrics(membership, CampaignListQuery(**query), cursor, limit)
     return Page(build_campaign_list_views(page.items), page.next_cursor)
 
 
@@ -61,5 +64,6 @@ def get_campaign(campaign_id: UUID) -> CampaignDetailView:
 def get_campaign_history(campaign_id: UUID, cursor: str | None, limit: int) -> Page[ProposalView]:
     """List a campaign's decided proposals, latest first"""
     campaign, membership = get_accessible_resource(get_request_user().id, Campaign, campaign_id)
+    commit_due_expiries(campaign.org_id)
     page = list_decided_proposals(campaign, cursor, limit)
     return Page(build_views(page.items, membership), page.next_cursor)

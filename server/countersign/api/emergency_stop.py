@@ -2,12 +2,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from countersign.api.authentication import get_request_membership
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership
 from countersign.api.schemas.emergency_stop import StopRequestSchema, StopResultSchema
 from countersign.organizations.models import Membership
+from countersign.proposals.emergency_stop import commit_stop, commit_stop_lift
 from countersign.proposals.queries import list_writes_in_flight
-from countersign.proposals.stop_changes import lift_stop, stop_writes
 from countersign.proposals.views import ProposalView, build_views
 
 blueprint = create_blueprint("emergency_stop")
@@ -26,7 +25,7 @@ def post_stop(org_id: UUID, write_stopped: bool, stopped_at: datetime | None) ->
     """Set or lift the emergency stop. It blocks writes to Meta; ads keep running and reads continue."""
     membership = get_request_membership(org_id)
     if write_stopped:
-        stop_writes(membership)
+        commit_stop(membership)
     else:
-        lift_stop(membership, stopped_at)
+        commit_stop_lift(membership, stopped_at)
     return StopResult(membership, build_views(list_writes_in_flight(membership), membership))

@@ -1,9 +1,19 @@
-from countersign.api.blueprint import create_blueprint
-from countersign.api.schemas.health import HealthSchema, ServerInfoSchema
-from countersign.core.console_url import build_console_url
+from marshmallow import fields
+
+from countersign.api.authentication import create_blueprint
+from countersign.api.schemas.base import ResponseSchema
+from countersign.core.runtime import build_console_url
 from countersign.operations.readiness import require_migrated_database
 
 blueprint = create_blueprint("health", is_public=True)
+
+
+class HealthSchema(ResponseSchema):
+    status = fields.String()
+
+
+class ServerInfoSchema(ResponseSchema):
+    console_url = fields.String()
 
 
 @blueprint.get("/health")

@@ -2,21 +2,31 @@ from uuid import UUID
 
 from flask import Response, request
 from flask_jwt_extended import get_jwt_identity
+from flask_smorest.fields import Upload
+from marshmallow import fields
 from werkzeug.datastructures import FileStorage
 
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.rate_limits import limiter
-from countersign.api.schemas.base import OrgQuerySchema
-from countersign.api.schemas.images import ImageSchema, ImageUploadSchema
+from countersign.api.schemas.base import OrgQuerySchema, RequestSchema, ResponseSchema
 from countersign.images.encoding import MAX_FILE_BYTES, build_file_size_error
 from countersign.images.models import IMAGE_MEDIA_TYPE, Image
-from countersign.images.storage import store_image
+from countersign.images.storage import commit_new_image
 from countersign.proposals.plans.image_access import get_visible_image
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 blueprint = create_blueprint("images")
+
+
+class ImageUploadSchema(RequestSchema):
+    file = Upload(required=True)
+
+
+class ImageSchema(ResponseSchema):
+    id = fields.UUID()
+    width = fields.Integer()
+    height = fields.Integer()
 
 
 @blueprint.before_request
@@ -34,7 +44,7 @@ def set_body_limit() -> None:
 @blueprint.response(201, ImageSchema)
 def post_image(org_id: UUID, file: FileStorage) -> Image:
     """Store a photo of up to 10 MB and 50 megapixels as an upright JPEG without metadata."""
-    return store_image(get_request_membership(org_id), file.read())
+    return commit_new_image(get_request_membership(org_id), file.read())
 
 
 @blueprint.get("/images/<uuid:image_id>")

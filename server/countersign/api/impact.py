@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from countersign.api.authentication import get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_user
 from countersign.api.schemas.base import PageQuerySchema
 from countersign.api.schemas.impact import ChangeImpactPageSchema
 from countersign.campaigns.models import Campaign

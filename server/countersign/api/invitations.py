@@ -2,11 +2,13 @@
 
 from uuid import UUID
 
-from countersign.api.authentication import get_request_user
-from countersign.api.blueprint import create_blueprint
-from countersign.api.schemas.invitations import InvitationListSchema
-from countersign.api.schemas.organizations import OrganizationSchema
-from countersign.organizations.invitations import accept_invitation, decline_invitation, list_pending_invitations
+from countersign.api.authentication import create_blueprint, get_request_user
+from countersign.api.schemas.organizations import InvitationListSchema, OrganizationSchema
+from countersign.organizations.invitations import (
+    commit_invitation_acceptance,
+    commit_invitation_refusal,
+    list_pending_invitations,
+)
 from countersign.organizations.models import Membership
 
 blueprint = create_blueprint("invitations")
@@ -23,11 +25,11 @@ def get_invitations() -> dict[str, object]:
 @blueprint.response(200, OrganizationSchema)
 def post_accept_invitation(invitation_id: UUID) -> Membership:
     """Join the organization. An expired invitation gives 409 invitation_expired."""
-    return accept_invitation(get_request_user(), invitation_id)
+    return commit_invitation_acceptance(get_request_user(), invitation_id)
 
 
 @blueprint.post("/me/invitations/<uuid:invitation_id>/decline")
 @blueprint.response(204)
 def post_decline_invitation(invitation_id: UUID) -> None:
     """Delete the invitation without joining."""
-    decline_invitation(get_request_user(), invitation_id)
+    commit_invitation_refusal(get_request_user(), invitation_id)

@@ -1,19 +1,23 @@
-"""The signed-in user's profile, password, device sessions and account deletion."""
+"""The signed-in user's profile, password, device sessions and deletion."""
 
 from uuid import UUID
 
-from countersign.account_deletion import delete_account
-from countersign.api import rate_limits
-from countersign.api.authentication import get_request_session, get_request_user
-from countersign.api.blueprint import create_blueprint
-from countersign.api.schemas.account_deletion import AccountDeletionCheckSchema, AccountDeletionRequestSchema
+from countersign.account_deletion import commit_user_deletion
+from countersign.api.authentication import create_blueprint, get_request_session, get_request_user
 from countersign.api.schemas.base import PageQuerySchema
-from countersign.api.schemas.passwords import PasswordChangeRequestSchema
-from countersign.api.schemas.users import DevicePageSchema, SignOutResultSchema, UserSchema, UserUpdateSchema
-from countersign.auth.devices import list_device_sessions, sign_out_device, sign_out_other_devices
+from countersign.api.schemas.passwords import AccountDeletionRequestSchema, PasswordChangeRequestSchema
+from countersign.api.schemas.users import (
+    AccountDeletionCheckSchema,
+    DevicePageSchema,
+    SignOutResultSchema,
+    UserSchema,
+    UserUpdateSchema,
+)
+from countersign.api.sign_in_limits import limit_password_checks
+from countersign.auth.devices import commit_device_sign_out, commit_other_sign_outs, list_device_sessions
 from countersign.auth.models import DeviceSession, User
 from countersign.auth.password_changes import change_password
-from countersign.auth.users import update_profile
+from countersign.auth.users import commit_profile_update
 from countersign.core.pagination import Page
 from countersign.organizations.ownership import list_solely_owned_organizations
 
@@ -32,16 +36,16 @@ def get_me() -> User:
 @blueprint.response(200, UserSchema)
 def patch_me(name: str | None = None, locale: str | None = None) -> User:
     """Change the display name or the language."""
-    return update_profile(get_request_user(), name, locale)
+    return commit_profile_update(get_request_user(), name, locale)
 
 
 @blueprint.post("/me/password")
 @blueprint.arguments(PasswordChangeRequestSchema, as_kwargs=True)
 @blueprint.response(204)
-@rate_limits.limit_failed_passwords_per_session
 def post_password(current_password: str, new_password: str) -> None:
     """Change the password and sign out every other device."""
-    change_password(get_request_session(), current_password, new_password)
+    with limit_password_checks(get_request_session()):
+        change_password(get_request_session(), current_password, new_password)
 
 
 @blueprint.get("/me/deletion")
@@ -54,10 +58,10 @@ def get_deletion_check() -> dict[str, object]:
 @blueprint.post("/me/deletion")
 @blueprint.arguments(AccountDeletionRequestSchema, as_kwargs=True)
 @blueprint.response(204)
-@rate_limits.limit_failed_passwords_per_session
 def post_deletion(password: str) -> None:
     """Delete the account. A sole owner gets 409 last_owner, with the organizations in the details."""
-    delete_account(get_request_user(), password)
+    with limit_password_checks(get_request_session()):
+        commit_user_deletion(get_request_user(), password)
 
 
 @blueprint.get("/me/devices")
@@ -72,18 +76,18 @@ def get_devices(cursor: str | None, limit: int) -> Page[DeviceSession]:
 @blueprint.response(200, SignOutResultSchema)
 def post_sign_out_others() -> dict[str, int]:
     """Sign out every device except the current one."""
-    return {"signed_out_count": sign_out_other_devices(get_request_session())}
+    return {"signed_out_count": commit_other_sign_outs(get_request_session())}
 
 
 @blueprint.delete("/me/devices/<uuid:device_id>")
 @blueprint.response(204)
 def delete_device(device_id: UUID) -> None:
     """Sign out one device."""
-    sign_out_device(get_request_user().id, device_id)
+    commit_device_sign_out(get_request_user().id, device_id)
 
 
 @blueprint.post("/auth/logout")
 @blueprint.response(204)
 def post_logout() -> None:
     """Sign out the current device."""
-    sign_out_device(get_request_user().id, get_request_session().id)
+    commit_device_sign_out(get_request_user().id, get_request_session().id)

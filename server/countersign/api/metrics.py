@@ -3,8 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.schemas.metrics import (
     CampaignReportSchema,
     MetricsSummarySchema,

@@ -3,8 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.schemas.notifications import (
     InboxReadRequestSchema,
     NotificationPageSchema,
@@ -15,14 +14,14 @@ from countersign.api.schemas.notifications import (
 )
 from countersign.core.pagination import Page
 from countersign.notifications.inbox import (
+    commit_inbox_read,
+    commit_notification_read,
     count_unread_notifications,
     list_notifications,
-    mark_inbox_read,
-    mark_notification_read,
 )
 from countersign.notifications.kinds import NotificationKind
 from countersign.notifications.models import Notification
-from countersign.notifications.preferences import KindPreference, list_preferences, update_preference
+from countersign.notifications.preferences import KindPreference, commit_preference, list_preferences
 from countersign.notifications.push import list_pushable_notifications
 
 blueprint = create_blueprint("notifications")
@@ -57,7 +56,7 @@ def get_pushable_notifications() -> Page[Notification]:
 @blueprint.response(204)
 def post_notification_read(notification_id: UUID) -> None:
     """Mark one notification as read."""
-    mark_notification_read(get_request_user().id, notification_id)
+    commit_notification_read(get_request_user().id, notification_id)
 
 
 @blueprint.post("/notifications/read")
@@ -65,7 +64,7 @@ def post_notification_read(notification_id: UUID) -> None:
 @blueprint.response(204)
 def post_inbox_read(created_until: datetime) -> None:
     """Mark every notification up to createdUntil as read."""
-    mark_inbox_read(get_request_user().id, created_until)
+    commit_inbox_read(get_request_user().id, created_until)
 
 
 @blueprint.get("/me/notification-preferences")
@@ -81,5 +80,5 @@ def get_preferences() -> Page[KindPreference]:
 def patch_preference(kind: NotificationKind, **channels: bool) -> Page[KindPreference]:
     """Enable or disable the channels of one kind."""
     user_id = get_request_user().id
-    update_preference(user_id, kind, **channels)
+    commit_preference(user_id, kind, **channels)
     return Page(list_preferences(user_id))

@@ -1,8 +1,7 @@
 from uuid import UUID
 
-from countersign.ad_accounts.scope import set_scope
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.ad_accounts.scope import commit_scope
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.schemas.base import PageQuerySchema
 from countersign.api.schemas.organizations import OrganizationPageSchema, OrganizationSchema, ScopeRequestSchema
 from countersign.core.pagination import Page
@@ -32,4 +31,4 @@ def get_organization(org_id: UUID) -> Membership:
 @blueprint.response(200, OrganizationSchema)
 def put_scope(org_id: UUID, account_ids: list[UUID] | None) -> Membership:
     """Choose the ad accounts that the user works on in this organization."""
-    return set_scope(get_request_membership(org_id), account_ids)
+    return commit_scope(get_request_membership(org_id), account_ids)

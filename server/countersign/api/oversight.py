@@ -3,8 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from countersign.api.authentication import get_request_membership, get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.proposals import build_response
 from countersign.api.schemas.oversight import (
     CampaignProjectionQuerySchema,
@@ -20,15 +19,19 @@ from countersign.api.schemas.proposal_requests import ChangeRequestSchema
 from countersign.api.schemas.proposals import ProposalDetailSchema
 from countersign.campaigns.models import Campaign
 from countersign.core.pagination import Page
+from countersign.external_changes.models import ExternalChange
+from countersign.external_changes.queries import ExternalChangePage, commit_acknowledgement, list_external_changes
+from countersign.external_changes.related_changes import RelatedChanges, load_related_changes
+from countersign.external_changes.reverts import commit_revert_proposal
+from countersign.findings.budget_overruns import commit_stale_projections
+from countersign.monthly_budgets.active_budgets import SpendChange
+from countersign.monthly_budgets.budgets import list_scope_budgets
+from countersign.monthly_budgets.models import MonthlyBudget
 from countersign.organizations.access import get_accessible_resource
-from countersign.oversight.budgets import list_scope_budgets
-from countersign.oversight.change_projections import ChangeProjection, project_campaign_change, project_proposals
-from countersign.oversight.external_changes import ExternalChangePage, acknowledge_change, list_external_changes
-from countersign.oversight.models import ExternalChange, MonthlyBudget
-from countersign.oversight.related_changes import RelatedChanges, load_related_changes
-from countersign.oversight.reverts import propose_revert
 from countersign.proposals.creation import ChangeRequest
 from countersign.proposals.models import Proposal
+from countersign.proposals.projections import ChangeProjection, project_change, project_proposals
+from countersign.proposals.targets import TargetIds, resolve_target
 from countersign.proposals.views import ProposalDetailView
 
 blueprint = create_blueprint("oversight")
@@ -46,7 +49,7 @@ def get_external_changes(org_id: UUID, **query: Any) -> ExternalChangePage:
 @blueprint.response(204)
 def post_acknowledgement(change_id: UUID) -> None:
     """Mark an external change as reviewed for the whole team"""
-    acknowledge_change(get_request_user().id, change_id)
+    commit_acknowledgement(get_request_user().id, change_id)
 
 
 @blueprint.post("/external-changes/<uuid:change_id>/revert")
@@ -54,7 +57,7 @@ def post_acknowledgement(change_id: UUID) -> None:
 @blueprint.response(201, ProposalDetailSchema)
 def post_external_change_revert(request: ChangeRequest, change_id: UUID) -> ProposalDetailView:
     """Propose a change, linked to the external change that it reverts"""
-    return build_response(propose_revert(get_request_user().id, ExternalChange, change_id, request))
+    return build_response(commit_revert_proposal(get_request_user().id, ExternalChange, change_id, request))
 
 
 @blueprint.post("/proposals/<uuid:proposal_id>/revert")
@@ -62,7 +65,7 @@ def post_external_change_revert(request: ChangeRequest, change_id: UUID) -> Prop
 @blueprint.response(201, ProposalDetailSchema)
 def post_proposal_revert(request: ChangeRequest, proposal_id: UUID) -> ProposalDetailView:
     """Propose a change, linked to the applied proposal that it reverts"""
-    return build_response(propose_revert(get_request_user().id, Proposal, proposal_id, request))
+    return build_response(commit_revert_proposal(get_request_user().id, Proposal, proposal_id, request))
 
 
 @blueprint.get("/proposals/<uuid:proposal_id>/related-changes")
@@ -77,7 +80,9 @@ def get_related_changes(proposal_id: UUID) -> RelatedChanges:
 @blueprint.response(200, MonthlyBudgetPageSchema)
 def get_monthly_budgets(org_id: UUID, cursor: str | None, limit: int) -> Page[MonthlyBudget]:
     """List the monthly budgets in the member's scope, by descending ratio of projection to budget"""
-    return list_scope_budgets(get_request_membership(org_id), cursor, limit)
+    membership = get_request_membership(org_id)
+    commit_stale_projections(org_id)
+    return list_scope_budgets(membership, cursor, limit)
 
 
 @blueprint.get("/budget-projections")
@@ -94,4 +99,4 @@ def get_proposal_projections(org_id: UUID, proposal_ids: list[UUID]) -> Page[Cha
 def get_campaign_projection(campaign_id: UUID, ad_set_id: UUID | None, **after: Any) -> Page[ChangeProjection]:
     """Project month-end spend before and after a new status or daily budget. Empty without a monthly budget"""
     campaign, _ = get_accessible_resource(get_request_user().id, Campaign, campaign_id)
-    return Page(project_campaign_change(campaign, ad_set_id, after))
+    return Page(project_change(resolve_target(campaign, TargetIds(campaign_id, ad_set_id)), SpendChange(**after)))

@@ -2,9 +2,8 @@
 
 from uuid import UUID
 
-from countersign.api import rate_limits
 from countersign.api.auth import sign_in_device
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint
 from countersign.api.schemas.auth import SessionSchema
 from countersign.api.schemas.passwords import (
     PasswordResetConfirmRequestSchema,
@@ -12,8 +11,13 @@ from countersign.api.schemas.passwords import (
     PasswordResetResendRequestSchema,
     PendingPasswordResetSchema,
 )
+from countersign.api.sign_in_limits import limit_code_checks, limit_code_mails, limit_code_resends
 from countersign.auth.models import EmailCode
-from countersign.auth.password_changes import complete_password_reset, send_password_reset_code, start_password_reset
+from countersign.auth.password_changes import (
+    commit_password_reset_start,
+    complete_password_reset,
+    send_password_reset_code,
+)
 
 blueprint = create_blueprint("password_reset", is_public=True)
 
@@ -22,35 +26,29 @@ blueprint = create_blueprint("password_reset", is_public=True)
 @blueprint.doc(security=[])
 @blueprint.arguments(PasswordResetRequestSchema, as_kwargs=True)
 @blueprint.response(201, PendingPasswordResetSchema)
-@rate_limits.limit_bursts_per_email
-@rate_limits.limit_sent_codes_per_email
-@rate_limits.limit_code_requests_per_address
 def post_password_reset(email: str, locale: str) -> EmailCode:
     """Start a password reset and mail its code."""
-    return start_password_reset(email, locale)
+    with limit_code_mails(email):
+        return commit_password_reset_start(email, locale)
 
 
 @blueprint.post("/auth/password-reset/resend")
 @blueprint.doc(security=[])
 @blueprint.arguments(PasswordResetResendRequestSchema, as_kwargs=True)
 @blueprint.response(200, PendingPasswordResetSchema)
-@rate_limits.limit_bursts_per_email
-@rate_limits.limit_sent_codes_per_email
-@rate_limits.limit_code_requests_per_address
 def post_password_reset_resend(reset_id: UUID) -> EmailCode:
     """Mail a new code, which replaces the previous one."""
-    return send_password_reset_code(reset_id)
+    with limit_code_resends(reset_id):
+        return send_password_reset_code(reset_id)
 
 
 @blueprint.post("/auth/password-reset/confirm")
 @blueprint.doc(security=[])
 @blueprint.arguments(PasswordResetConfirmRequestSchema, as_kwargs=True)
 @blueprint.response(200, SessionSchema)
-@rate_limits.limit_bursts_per_email
-@rate_limits.limit_failed_codes_per_email
-@rate_limits.limit_failed_codes_per_address
 def post_password_reset_confirm(
     reset_id: UUID, code: str, new_password: str, device_name: str, platform: str
 ) -> dict[str, object]:
     """Store the new password, sign out every device and sign this one in."""
-    return sign_in_device(complete_password_reset(reset_id, code, new_password), device_name, platform)
+    with limit_code_checks(reset_id):
+        return sign_in_device(complete_password_reset(reset_id, code, new_password), device_name, platform)

@@ -4,13 +4,12 @@ from uuid import UUID
 
 from flask_jwt_extended import get_jwt_identity
 
-from countersign.api.authentication import get_request_user
-from countersign.api.blueprint import create_blueprint
+from countersign.api.authentication import create_blueprint, get_request_user
 from countersign.api.rate_limits import limiter
 from countersign.api.schemas.plans import CountryPageSchema, CountryQuerySchema, PlanOptionsSchema
 from countersign.core.pagination import Page
 from countersign.proposals.plans.countries import Country, list_countries
-from countersign.proposals.plans.options import PlanOptions, fetch_plan_options, get_account_for_plan
+from countersign.proposals.plans.options import PlanOptions, commit_and_fetch_plan_options, get_account_for_plan
 
 blueprint = create_blueprint("plans")
 
@@ -21,7 +20,7 @@ blueprint = create_blueprint("plans")
 def get_plan_options(account_id: UUID) -> PlanOptions:
     """Read from Meta the pages, Instagram profiles, pixels and minimum budget that a plan in this account can use."""
     account, _ = get_account_for_plan(get_request_user().id, account_id)
-    return fetch_plan_options(account)
+    return commit_and_fetch_plan_options(account)
 
 
 @blueprint.get("/countries")

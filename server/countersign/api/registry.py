@@ -25,9 +25,8 @@ from countersign.api import (
     proposals,
 )
 from countersign.api.authentication import init_authentication
+from countersign.api.bodies import OrjsonProvider, refuse_oversized_chunked_body
 from countersign.api.error_handlers import register_error_handlers
-from countersign.api.json_provider import OrjsonProvider
-from countersign.api.request_bodies import refuse_oversized_chunked_body
 from countersign.api.schemas.base import ErrorSchema
 
 BLUEPRINTS: list[Blueprint] = [

@@ -11,7 +11,7 @@ from gevent.monkey import is_module_patched
 from jwt import PyJWTError
 
 from countersign.auth.sessions import find_active_session
-from countersign.core.adapters import SocketMessage
+from countersign.core.interfaces import SocketMessage
 from countersign.core.runtime import get_adapters
 
 NAMESPACE = "/"

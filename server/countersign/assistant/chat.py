@@ -9,9 +9,8 @@ from sqlalchemy import ColumnElement, Select, delete, select
 from countersign.assistant.consent import get_consented_model
 from countersign.assistant.drafts import DraftView, load_draft_views
 from countersign.assistant.errors import MessageIdConflictError, ReplyInProgressError, ReplyNotRetryableError
-from countersign.assistant.message_access import build_readable_filter
-from countersign.assistant.models import IS_UNFINISHED, ChatMessage, MessageRole, MessageState
-from countersign.assistant.reply_states import end_replies, fail_stalled_replies
+from countersign.assistant.models import IS_UNFINISHED, ChatMessage, MessageRole, MessageState, build_readable_filter
+from countersign.assistant.reply_states import commit_stalled_reply_failures, end_replies
 from countersign.assistant.tasks import write_reply
 from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
@@ -48,9 +47,7 @@ def build_chat_filter(membership: Membership) -> ColumnElement[bool]:
 
 
 def list_messages(membership: Membership, cursor: str | None, limit: int) -> Page[MessageView]:
-    # The periodic task does the same, but not while every worker is down.
-    fail_stalled_replies(build_chat_filter(membership))
-    page = select_page(_select_readable_messages(membership), LATEST_FIRST, cursor, limit)
+    page = select_page(select_readable_messages(membership), LATEST_FIRST, cursor, limit)
     drafts = load_draft_views(membership, [message.id for message in page.items])
     return Page([MessageView(message, drafts.get(message.id, [])) for message in page.items], page.next_cursor)
 
@@ -60,7 +57,8 @@ def ask_question(membership: Membership, question: Question) -> None:
     get_consented_model(membership.user_id)
     if question.image_id and not can_view_image(membership, question.image_id):
         raise NotFoundError(f"Image id={question.image_id} was not found")
-    _lock_chat(membership)
+    commit_stalled_reply_failures(build_chat_filter(membership))
+    lock_chat(membership)
     if stored := db.session.get(ChatMessage, question.id):
         stored_question = Question(stored.id, stored.text, stored.image_id, stored.locale)
         if (stored.org_id, stored.user_id, stored_question) != (membership.org_id, membership.user_id, question):
@@ -76,7 +74,7 @@ def ask_question(membership: Membership, question: Question) -> None:
     # The question takes the lower sequence_number.
     db.session.flush()
     reply = ChatMessage(id=uuid4(), role=MessageRole.ASSISTANT, locale=question.locale, revision=0, **shared_values)
-    _queue_reply(membership, reply)
+    commit_queued_reply(membership, reply)
 
 
 def get_reply(user_id: UUID, reply_id: UUID) -> ChatMessage:
@@ -86,7 +84,7 @@ def get_reply(user_id: UUID, reply_id: UUID) -> ChatMessage:
     return reply
 
 
-def cancel_reply(reply: ChatMessage) -> None:
+def commit_reply_cancellation(reply: ChatMessage) -> None:
     """A reply that has already ended stays as it is."""
     end_replies(ChatMessage.id == reply.id, MessageState.CANCELLED)
     db.session.commit()
@@ -95,17 +93,19 @@ def cancel_reply(reply: ChatMessage) -> None:
 def retry_reply(membership: Membership, reply: ChatMessage) -> None:
     """Write the chat's latest reply again after it failed or was cancelled."""
     get_consented_model(membership.user_id)
-    _lock_chat(membership)
-    statement = _select_readable_messages(membership).order_by(ChatMessage.sequence_number.desc())
+    commit_stalled_reply_failures(build_chat_filter(membership))
+    lock_chat(membership)
+    statement = select_readable_messages(membership).order_by(ChatMessage.sequence_number.desc())
     latest = db.session.scalar(statement.limit(1))
     if latest is not reply or reply.state not in (MessageState.FAILED, MessageState.CANCELLED):
         raise ReplyNotRetryableError(f"reply_id={reply.id} is not the latest message, or has state={reply.state}")
-    _queue_reply(membership, reply)
+    commit_queued_reply(membership, reply)
 
 
-def clear_chat(membership: Membership) -> None:
+def commit_chat_deletion(membership: Membership) -> None:
     """Delete the messages with their drafts and photos. Sent proposals remain, with the photos that they use."""
-    _lock_chat(membership)
+    commit_stalled_reply_failures(build_chat_filter(membership))
+    lock_chat(membership)
     statement = delete(ChatMessage).where(build_chat_filter(membership)).returning(ChatMessage.image_id)
     image_ids = [*filter(None, db.session.scalars(statement))]
     delete_unreferenced_images(build_id_filter(Image.id, image_ids))
@@ -113,19 +113,18 @@ def clear_chat(membership: Membership) -> None:
     db.session.commit()
 
 
-def _select_readable_messages(membership: Membership) -> Select[ChatMessage]:
+def select_readable_messages(membership: Membership) -> Select[ChatMessage]:
     statement = select(ChatMessage).where(build_chat_filter(membership), build_readable_filter(membership.account_ids))
     return statement.execution_options(populate_existing=True)
 
 
-def _lock_chat(membership: Membership) -> None:
+def lock_chat(membership: Membership) -> None:
     """Serialize the requests of one chat on its membership row, so that it has at most one unfinished reply."""
-    fail_stalled_replies(build_chat_filter(membership))
     statement = select(Membership.user_id).filter_by(org_id=membership.org_id, user_id=membership.user_id)
     db.session.execute(statement.with_for_update(key_share=True))
 
 
-def _queue_reply(membership: Membership, reply: ChatMessage) -> None:
+def commit_queued_reply(membership: Membership, reply: ChatMessage) -> None:
     reply.state, reply.attempt_id, reply.updated_at = MessageState.QUEUED, uuid4(), get_now()
     reply.text, reply.failure, reply.notices = "", None, []
     reply.account_ids = membership.account_ids

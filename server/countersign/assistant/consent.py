@@ -52,7 +52,7 @@ def grant_consent(user_id: UUID, provider_name: str) -> None:
     values = {"provider_name": provider_name, "granted_at": get_now()}
     statement = insert(AssistantConsent).values(user_id=user_id, **values)
     db.session.execute(statement.on_conflict_do_update(index_elements=["user_id"], set_=values))
-    _commit_change(user_id, "granted", provider_name)
+    commit_consent_change(user_id, "granted", provider_name)
 
 
 def revoke_consent(user_id: UUID) -> None:
@@ -60,10 +60,10 @@ def revoke_consent(user_id: UUID) -> None:
     statement = delete(AssistantConsent).filter_by(user_id=user_id).returning(AssistantConsent.provider_name)
     if provider_name := db.session.scalar(statement):
         end_replies(ChatMessage.user_id == user_id, MessageState.CANCELLED)
-        _commit_change(user_id, "revoked", provider_name)
+        commit_consent_change(user_id, "revoked", provider_name)
 
 
-def _commit_change(user_id: UUID, verb: str, provider_name: str) -> None:
+def commit_consent_change(user_id: UUID, verb: str, provider_name: str) -> None:
     details = {"provider_name": provider_name}
     record_audit_event(f"user.assistant_consent_{verb}", subject_id=user_id, actor_id=user_id, details=details)
     emit_to_user("assistant.changed", user_id)

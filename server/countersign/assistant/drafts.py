@@ -10,18 +10,19 @@ from sqlalchemy.orm import joinedload
 
 from countersign.ad_accounts.scope import require_accessible_accounts
 from countersign.assistant.errors import DraftTargetChangedError
-from countersign.assistant.message_access import build_readable_filter
-from countersign.assistant.models import ChatMessage, Draft
+from countersign.assistant.models import ChatMessage, Draft, build_readable_filter
 from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter, get_accessible_resource
 from countersign.organizations.live_events import emit_to_user
 from countersign.organizations.models import Membership, Permission
+from countersign.proposals.changes.registry import get_change_definition
 from countersign.proposals.creation import ChangeRequest, create_proposal
-from countersign.proposals.models import Proposal, ProposalSource, ProposalType
+from countersign.proposals.expiry import commit_due_expiry
+from countersign.proposals.models import CHANGE_TYPES, Proposal, ProposalSource, ProposalType
 from countersign.proposals.plans.creation import PlanRequest, create_plan_proposal
 from countersign.proposals.plans.plan import CampaignPlan, parse_plan
-from countersign.proposals.queries import get_proposal
+from countersign.proposals.targets import get_target, get_target_ids, has_target_ids
 from countersign.proposals.views import CampaignReference
 
 
@@ -37,6 +38,13 @@ class DraftView:
     @property
     def can_send(self) -> bool:
         return self.row.proposal is None and self.viewer.has_permission(Permission.PROPOSE)
+
+    @property
+    def needs_confirmation(self) -> bool:
+        draft = self.row
+        return draft.type in CHANGE_TYPES and get_change_definition(draft.type).needs_confirmation(
+            draft.before, draft.after
+        )
 
     @property
     def campaign(self) -> CampaignReference:
@@ -78,15 +86,17 @@ def send_draft(user_id: UUID, draft_id: UUID) -> Proposal:
     """Propose the stored values. A draft that was already sent returns its proposal."""
     draft = get_draft_view(user_id, draft_id).row
     if draft.proposal:
-        return get_proposal(user_id, draft.proposal.id)
-    if draft.campaign_id is None:
-        return _propose(user_id, PlanRequest(draft.id, draft.ad_account_id, parse_plan(draft.after), draft.reason))
-    return _propose(
-        user_id,
-        ChangeRequest(
-            draft.id, draft.type, draft.campaign_id, draft.before, draft.after, draft.reason, draft.ad_set_id
-        ),
-    )
+        proposal, _ = get_accessible_resource(user_id, Proposal, draft.proposal.id)
+        commit_due_expiry(proposal)
+        return proposal
+    return commit_draft_proposal(user_id, build_request(draft))
+
+
+def build_request(draft: Draft) -> ChangeRequest | PlanRequest:
+    if draft.type is ProposalType.CAMPAIGN_PLAN:
+        return PlanRequest(draft.id, draft.ad_account_id, parse_plan(draft.after), draft.reason)
+    target_ids = get_target_ids(get_target(draft))
+    return ChangeRequest(draft.id, draft.type, target_ids, draft.before, draft.after, draft.reason)
 
 
 def send_edited_draft(user_id: UUID, draft_id: UUID, request: ChangeRequest | PlanRequest) -> Proposal:
@@ -97,14 +107,13 @@ def send_edited_draft(user_id: UUID, draft_id: UUID, request: ChangeRequest | Pl
         require_accessible_accounts(view.viewer, [request.ad_account_id])
         has_same_target = draft.type == ProposalType.CAMPAIGN_PLAN
     else:
-        draft_target = (draft.type, draft.campaign_id, draft.ad_set_id)
-        has_same_target = (request.type, request.campaign_id, request.ad_set_id) == draft_target
+        has_same_target = request.type == draft.type and has_target_ids(draft, request.target_ids)
     if not has_same_target:
         raise DraftTargetChangedError(f"The request has another type or target than draft_id={draft_id}")
-    return _propose(user_id, replace(request, id=draft_id))
+    return commit_draft_proposal(user_id, replace(request, id=draft_id))
 
 
-def _propose(user_id: UUID, request: ChangeRequest | PlanRequest) -> Proposal:
+def commit_draft_proposal(user_id: UUID, request: ChangeRequest | PlanRequest) -> Proposal:
     if isinstance(request, PlanRequest):
         proposal = create_plan_proposal(user_id, request, ProposalSource.ASSISTANT)
     else:

@@ -2,12 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Identity, Index, text
+from sqlalchemy import ColumnElement, ForeignKey, ForeignKeyConstraint, Identity, Index, exists, text, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import AdSet, Campaign
 from countersign.core.database import Base, JsonObject, UuidPrimaryKey
+from countersign.organizations.models import Membership
 from countersign.proposals.models import Proposal, ProposalType
 
 
@@ -125,3 +126,16 @@ class Draft(Base):
     account: Mapped[AdAccount] = relationship()
     campaign: Mapped[Campaign | None] = relationship()
     ad_set: Mapped[AdSet | None] = relationship()
+
+
+# Model text cannot be attributed to one ad account, so a message needs every account that its user had then.
+HAS_UNCHANGED_ACCESS = exists().where(
+    Membership.org_id == ChatMessage.org_id,
+    Membership.user_id == ChatMessage.user_id,
+    Membership.account_ids.is_not_distinct_from(ChatMessage.account_ids),
+)
+
+
+def build_readable_filter(account_ids: list[UUID] | None) -> ColumnElement[bool]:
+    """Match the messages that were written with access to account_ids at most. None means every account."""
+    return true() if account_ids is None else ChatMessage.account_ids.contained_by(account_ids)

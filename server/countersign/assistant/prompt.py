@@ -7,8 +7,7 @@ from babel import Locale
 from PIL import Image as Pillow
 from sqlalchemy import select
 
-from countersign.assistant.message_access import build_readable_filter
-from countersign.assistant.models import ChatMessage, MessageRole, MessageState
+from countersign.assistant.models import ChatMessage, MessageRole, MessageState, build_readable_filter
 from countersign.core.assistant_model import ModelTurn, Turn, UserTurn
 from countersign.core.database import db
 from countersign.core.runtime import get_now

@@ -37,7 +37,7 @@ def end_replies(condition: ColumnElement[bool], state: MessageState, **values: A
     return replies
 
 
-def fail_stalled_replies(condition: ColumnElement[bool]) -> int:
+def commit_stalled_reply_failures(condition: ColumnElement[bool]) -> int:
     """End the replies whose task was lost or whose worker was killed, and return their count."""
     max_update_interval = timedelta(seconds=get_settings().assistant_timeout_seconds) + STALL_MARGIN
     is_stalled = ChatMessage.updated_at < get_now() - max_update_interval

@@ -7,14 +7,13 @@ from uuid import UUID
 
 from countersign.assistant.consent import get_consented_model
 from countersign.assistant.errors import AssistantNotConfiguredError, ConsentRequiredError
-from countersign.assistant.message_access import HAS_UNCHANGED_ACCESS
-from countersign.assistant.models import ChatMessage, MessageState, ReplyActivity, ReplyFailure
+from countersign.assistant.models import HAS_UNCHANGED_ACCESS, ChatMessage, MessageState, ReplyActivity, ReplyFailure
 from countersign.assistant.prompt import build_instructions, load_history
 from countersign.assistant.reply_states import emit_progress, end_replies, update_replies
 from countersign.assistant.tools.registry import list_tool_definitions
 from countersign.assistant.tools.runner import ToolRunner, get_activity
 from countersign.core.assistant_model import ModelError, ModelRequest, ModelTurn, ToolCall, ToolTurn
-from countersign.core.database import db
+from countersign.core.database import commit_before_request, db
 from countersign.core.runtime import get_now
 
 MAX_STEP_COUNT = 8
@@ -36,7 +35,7 @@ class ReplyFailedError(Exception):
         self.failure = failure
 
 
-def run_reply_attempt(reply_id: UUID, attempt_id: UUID) -> None:
+def commit_reply_attempt(reply_id: UUID, attempt_id: UUID) -> None:
     """Only the first delivery of the task starts the attempt, so the provider is never asked twice for it."""
     is_attempt = (ChatMessage.id == reply_id) & (ChatMessage.attempt_id == attempt_id)
     replies = update_replies(is_attempt & (ChatMessage.state == MessageState.QUEUED), state=MessageState.STREAMING)
@@ -46,17 +45,17 @@ def run_reply_attempt(reply_id: UUID, attempt_id: UUID) -> None:
 
     writer = ReplyWriter(replies[0])
     try:
-        writer.run_steps()
-        writer.end(MessageState.COMPLETE)
+        writer.run_model_steps()
+        writer.commit_end(MessageState.COMPLETE)
     except (AttemptEndedError, ConsentRequiredError, AssistantNotConfiguredError):
-        writer.end(MessageState.CANCELLED)
+        writer.commit_end(MessageState.CANCELLED)
     except ReplyFailedError as error:
-        writer.end(MessageState.FAILED, error.failure)
+        writer.commit_end(MessageState.FAILED, error.failure)
     except ModelError as error:
         logger.warning("The model failed for reply_id=%s: %s", reply_id, error)
-        writer.end(MessageState.FAILED, ReplyFailure(error.kind))
+        writer.commit_end(MessageState.FAILED, ReplyFailure(error.kind))
     except Exception:
-        writer.end(MessageState.FAILED, ReplyFailure.INTERRUPTED)
+        writer.commit_end(MessageState.FAILED, ReplyFailure.INTERRUPTED)
         raise
 
 
@@ -70,7 +69,7 @@ class ReplyWriter:
         self.tool_call_count = 0
         self.started_at = self.saved_at = get_now()
 
-    def run_steps(self) -> None:
+    def run_model_steps(self) -> None:
         instructions, turns = build_instructions(self.reply.locale), load_history(self.reply)
         for _ in range(MAX_STEP_COUNT):
             turn = self.stream_turn(ModelRequest(instructions, tuple(turns), list_tool_definitions()))
@@ -82,15 +81,14 @@ class ReplyWriter:
             if turn.text:
                 self.text += "\n\n"
             for call in turn.tool_calls:
-                self.save_progress(get_activity(call))
+                self.commit_progress(get_activity(call))
                 turns.append(ToolTurn(call.id, self.tool_runner.run_call(call)))
         raise ReplyFailedError(ReplyFailure.STEP_LIMIT)
 
     def stream_turn(self, request: ModelRequest) -> ModelTurn:
-        self.save_progress(self.tool_runner.latest_activity)
+        self.commit_progress(self.tool_runner.latest_activity)
         model = get_consented_model(self.user_id)
-        # No database connection is held while the model answers.
-        db.session.commit()
+        commit_before_request()
         start_index, tool_calls = len(self.text), []
         with closing(model.stream_turn(request)) as outputs:
             for output in outputs:
@@ -100,7 +98,7 @@ class ReplyWriter:
                 else:
                     self.append_text(output)
                 if get_now() - self.saved_at >= PROGRESS_INTERVAL:
-                    self.save_progress(None if len(self.text) > start_index else self.tool_runner.latest_activity)
+                    self.commit_progress(None if len(self.text) > start_index else self.tool_runner.latest_activity)
         return ModelTurn(self.text[start_index:], tool_calls)
 
     def count_tool_call(self) -> None:
@@ -114,7 +112,7 @@ class ReplyWriter:
         # PostgreSQL stores neither NUL nor an unpaired surrogate.
         self.text += fragment.replace("\0", "").encode(errors="replace").decode()
 
-    def save_progress(self, activity: ReplyActivity | None) -> None:
+    def commit_progress(self, activity: ReplyActivity | None) -> None:
         self.saved_at = get_now()
         if self.saved_at - self.started_at > MAX_REPLY_DURATION:
             raise ReplyFailedError(ReplyFailure.TIMED_OUT)
@@ -124,7 +122,7 @@ class ReplyWriter:
         emit_progress(replies[0])
         db.session.commit()
 
-    def end(self, state: MessageState, failure: ReplyFailure | None = None) -> None:
+    def commit_end(self, state: MessageState, failure: ReplyFailure | None = None) -> None:
         """Drafts are stored only with a complete reply."""
         db.session.rollback()
         notices = self.tool_runner.list_notices()

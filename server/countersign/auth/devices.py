@@ -22,7 +22,7 @@ def list_device_sessions(current_session: DeviceSession, cursor: str | None, lim
     return select_page(statement, SortOrder("devices", columns, is_descending=True), cursor, limit)
 
 
-def sign_out_device(user_id: UUID, session_id: UUID) -> None:
+def commit_device_sign_out(user_id: UUID, session_id: UUID) -> None:
     """Revoke one session of user_id. A repeated request succeeds and changes nothing."""
     device_session = db.session.get(DeviceSession, session_id)
     if device_session is None or device_session.user_id != user_id:
@@ -31,7 +31,7 @@ def sign_out_device(user_id: UUID, session_id: UUID) -> None:
     db.session.commit()
 
 
-def sign_out_other_devices(current_session: DeviceSession) -> int:
+def commit_other_sign_outs(current_session: DeviceSession) -> int:
     """Revoke the user's sessions except current_session, and return their number."""
     user_id = current_session.user_id
     revoked_ids = revoke_sessions(user_id, DeviceSession.id != current_session.id, actor_id=user_id)

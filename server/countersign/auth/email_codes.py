@@ -41,7 +41,7 @@ def create_email_code(purpose: CodePurpose, email: str, locale: str) -> EmailCod
     return email_code
 
 
-def send_email_code(code_id: UUID, purpose: CodePurpose, template_name: str | None = None) -> EmailCode:
+def commit_and_send_email_code(code_id: UUID, purpose: CodePurpose, template_name: str | None = None) -> EmailCode:
     """Mail a new code. The previous code stays valid if the mail fails, and no lock is held during SMTP."""
     email_code = lock_email_code(code_id, purpose)
     if wait_seconds := get_resend_wait_seconds(email_code):
@@ -68,7 +68,7 @@ def send_email_code(code_id: UUID, purpose: CodePurpose, template_name: str | No
     return email_code
 
 
-def verify_email_code(code_id: UUID, purpose: CodePurpose, code: str) -> EmailCode:
+def commit_code_attempt(code_id: UUID, purpose: CodePurpose, code: str) -> EmailCode:
     """Return the locked row if code is correct. The caller calls delete_email_codes in the same transaction."""
     email_code = lock_email_code(code_id, purpose)
     if email_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS:
@@ -93,7 +93,7 @@ def delete_email_codes(purpose: CodePurpose, email: str) -> None:
     db.session.execute(delete(EmailCode).where(EmailCode.id.in_(code_ids)))
 
 
-def delete_expired_requests() -> None:
+def commit_expired_request_deletion() -> None:
     db.session.execute(delete(EmailCode).where(EmailCode.created_at <= get_now() - REQUEST_LIFETIME))
     db.session.commit()
 
@@ -104,6 +104,10 @@ def lock_email_code(code_id: UUID, purpose: CodePurpose) -> EmailCode:
     if email_code is None or email_code.purpose != purpose or email_code.created_at <= get_now() - REQUEST_LIFETIME:
         raise CodeRequestNotFoundError(f"No pending request has id={code_id} and purpose={purpose}")
     return email_code
+
+
+def find_code_email(code_id: UUID) -> str | None:
+    return db.session.scalar(select(EmailCode.email).filter_by(id=code_id))
 
 
 def get_resend_wait_seconds(email_code: EmailCode) -> int:

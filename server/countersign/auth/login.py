@@ -9,8 +9,8 @@ from countersign.auth.users import find_user_by_email
 def authenticate_user(email: str, password: str) -> User:
     """Return the user. Every outcome costs two queries and one hash, whether or not the email is known."""
     user, sign_up = find_user_by_email(email), find_latest_sign_up(email)
-    account = user or sign_up
-    is_password_correct = verify_password(account.password_hash if account else None, password)
+    password_owner = user or sign_up
+    is_password_correct = verify_password(password_owner.password_hash if password_owner else None, password)
     if is_password_correct and user:
         return user
     if is_password_correct and sign_up:

@@ -9,7 +9,7 @@ from countersign.core.database import Base, UuidPrimaryKey
 
 
 class User(Base):
-    """The row of a deleted account stays for the history that refers to it, with an empty name."""
+    """The row of a deleted user stays for the history that refers to it, with an empty name."""
 
     __tablename__ = "users"
 
@@ -20,10 +20,6 @@ class User(Base):
     password_hash: Mapped[str]
     locale: Mapped[str] = mapped_column(default="en")
     created_at: Mapped[datetime]
-
-    @property
-    def is_deleted(self) -> bool:
-        return not self.name
 
 
 class DeviceSession(Base):

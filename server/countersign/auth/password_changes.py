@@ -7,11 +7,11 @@ from sqlalchemy import ColumnElement
 from countersign.audit.events import record_audit_event
 from countersign.auth.devices import revoke_sessions
 from countersign.auth.email_codes import (
+    commit_and_send_email_code,
+    commit_code_attempt,
     create_email_code,
     delete_email_codes,
     lock_email_code,
-    send_email_code,
-    verify_email_code,
 )
 from countersign.auth.errors import CodeRequestNotFoundError, PasswordIncorrectError
 from countersign.auth.models import CodePurpose, DeviceSession, EmailCode, User
@@ -29,35 +29,35 @@ def require_password(user: User, password: str) -> None:
 def change_password(current_session: DeviceSession, current_password: str, new_password: str) -> None:
     user = current_session.user
     require_password(user, current_password)
-    _store_password(user, new_password, "user.password_changed", DeviceSession.id != current_session.id)
+    commit_password(user, new_password, "user.password_changed", DeviceSession.id != current_session.id)
 
 
-def start_password_reset(email: str, locale: str) -> EmailCode:
+def commit_password_reset_start(email: str, locale: str) -> EmailCode:
     email_code = create_email_code(CodePurpose.PASSWORD_RESET, normalize_email(email), locale)
     db.session.commit()
     return send_password_reset_code(email_code.id)
 
 
 def send_password_reset_code(reset_id: UUID) -> EmailCode:
-    """Mail a code, or a notice without one if the address has no account.
+    """Mail a code, or a notice without one if the address has no user.
 
     Both cases run the same queries and one SMTP exchange, so the result, errors and duration reveal nothing.
     """
-    has_account = find_user_by_email(lock_email_code(reset_id, CodePurpose.PASSWORD_RESET).email) is not None
-    template_name = "password_reset_code" if has_account else "password_reset_no_account"
-    return send_email_code(reset_id, CodePurpose.PASSWORD_RESET, template_name)
+    has_user = find_user_by_email(lock_email_code(reset_id, CodePurpose.PASSWORD_RESET).email) is not None
+    template_name = "password_reset_code" if has_user else "password_reset_no_account"
+    return commit_and_send_email_code(reset_id, CodePurpose.PASSWORD_RESET, template_name)
 
 
 def complete_password_reset(reset_id: UUID, code: str, new_password: str) -> User:
     """Store new_password and revoke every session. The caller signs the requesting device in."""
-    user = find_user_by_email(verify_email_code(reset_id, CodePurpose.PASSWORD_RESET, code).email)
+    user = find_user_by_email(commit_code_attempt(reset_id, CodePurpose.PASSWORD_RESET, code).email)
     if user is None:
         raise CodeRequestNotFoundError(f"Password reset id={reset_id} has no user")
-    _store_password(user, new_password, "user.password_reset")
+    commit_password(user, new_password, "user.password_reset")
     return user
 
 
-def _store_password(user: User, password: str, event_kind: str, *session_conditions: ColumnElement[bool]) -> None:
+def commit_password(user: User, password: str, event_kind: str, *session_conditions: ColumnElement[bool]) -> None:
     user.password_hash = hash_password(password)
     # The UPDATE waits for a login that holds the row lock, so that the revocation includes its session.
     db.session.flush()

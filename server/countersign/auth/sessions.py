@@ -18,7 +18,7 @@ IDLE_TIMEOUT = timedelta(days=30)
 LAST_SEEN_RESOLUTION = timedelta(minutes=5)
 
 
-def create_device_session(user: User, device_name: str, platform: str) -> DeviceSession:
+def commit_new_session(user: User, device_name: str, platform: str) -> DeviceSession:
     """A concurrent password change either precedes the lock and refuses this login, or follows and revokes it."""
     if not lock_unchanged_password(user):
         raise InvalidCredentialsError("The email or password is incorrect")
@@ -49,7 +49,7 @@ def find_active_session(session_id: UUID) -> DeviceSession | None:
     return device_session
 
 
-def resume_device_session(session_id: UUID) -> DeviceSession | None:
+def commit_session_use(session_id: UUID) -> DeviceSession | None:
     """Return the session if it is active, and record its use."""
     now = get_now()
     device_session = find_active_session(session_id)

@@ -6,10 +6,10 @@ from sqlalchemy import select
 
 from countersign.auth.email_codes import (
     REQUEST_LIFETIME,
+    commit_and_send_email_code,
+    commit_code_attempt,
     create_email_code,
     delete_email_codes,
-    send_email_code,
-    verify_email_code,
 )
 from countersign.auth.errors import EmailAlreadyUsedError
 from countersign.auth.models import CodePurpose, EmailCode, SignUp, User
@@ -19,7 +19,7 @@ from countersign.core.database import db
 from countersign.core.runtime import get_now
 
 
-def start_sign_up(name: str, email: str, password: str, locale: str) -> EmailCode:
+def commit_sign_up_start(name: str, email: str, password: str, locale: str) -> EmailCode:
     """Store the attempt, then mail its code. After a mail failure, a login with the same password resumes it."""
     password_hash = hash_password(password)
     if find_user_by_email(email):
@@ -31,11 +31,11 @@ def start_sign_up(name: str, email: str, password: str, locale: str) -> EmailCod
 
 
 def send_sign_up_code(sign_up_id: UUID) -> EmailCode:
-    return send_email_code(sign_up_id, CodePurpose.SIGN_UP)
+    return commit_and_send_email_code(sign_up_id, CodePurpose.SIGN_UP)
 
 
-def complete_sign_up(sign_up_id: UUID, code: str) -> User:
-    email_code = verify_email_code(sign_up_id, CodePurpose.SIGN_UP, code)
+def commit_sign_up_completion(sign_up_id: UUID, code: str) -> User:
+    email_code = commit_code_attempt(sign_up_id, CodePurpose.SIGN_UP, code)
     sign_up = db.session.get_one(SignUp, sign_up_id)
     user = create_user(sign_up.name, email_code.email, sign_up.password_hash, email_code.locale)
     delete_email_codes(CodePurpose.SIGN_UP, user.email)

@@ -1,8 +1,8 @@
 from celery import shared_task
 
-from countersign.auth.email_codes import delete_expired_requests
+from countersign.auth.email_codes import commit_expired_request_deletion
 
 
 @shared_task(name="prune-email-codes")
 def prune_email_codes() -> None:
-    delete_expired_requests()
+    commit_expired_request_deletion()

@@ -8,8 +8,8 @@ from countersign.audit.events import record_audit_event
 from countersign.auth.errors import EmailAlreadyUsedError
 from countersign.auth.models import User
 from countersign.core.database import db
-from countersign.core.locales import DEFAULT_LOCALE
 from countersign.core.runtime import get_now
+from countersign.core.settings import DEFAULT_LOCALE
 
 
 def normalize_email(email: str) -> str:
@@ -38,7 +38,7 @@ def create_user(name: str, email: str, password_hash: str, locale: str = DEFAULT
     return user
 
 
-def update_profile(user: User, name: str | None = None, locale: str | None = None) -> User:
+def commit_profile_update(user: User, name: str | None = None, locale: str | None = None) -> User:
     """Store the values that are not None. The audit event names the changed fields, without personal data."""
     requested_values = {"name": name, "locale": locale}
     changes = {field: value for field, value in requested_values.items() if value not in (None, getattr(user, field))}

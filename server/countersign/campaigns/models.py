@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from urllib.parse import urlencode
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
@@ -18,6 +19,7 @@ class ObjectStatus(StrEnum):
     DELETED = "DELETED"
 
 
+ADS_MANAGER_URL = "https://adsmanager.facebook.com/adsmanager/manage/campaigns"
 EDITABLE_STATUSES = (ObjectStatus.ACTIVE, ObjectStatus.PAUSED)
 
 
@@ -82,3 +84,10 @@ class Ad(CachedObject):
     ad_set_id: Mapped[UUID] = mapped_column(ForeignKey("ad_sets.id", ondelete="CASCADE"), index=True)
     # Meta's explanation of a rejection or delivery issue, one reason per line.
     review_feedback: Mapped[str | None]
+
+
+def build_ads_manager_url(account: AdAccount, campaign_external_id: str | None) -> str:
+    query = {"act": account.external_id.removeprefix("act_")}
+    if campaign_external_id:
+        query["selected_campaign_ids"] = campaign_external_id
+    return f"{ADS_MANAGER_URL}?{urlencode(query)}"

@@ -5,7 +5,7 @@ import click
 from flask.cli import with_appcontext
 from sqlalchemy import select
 
-from countersign.ad_accounts.connections import connect_business_manager, disconnect_business_manager
+from countersign.ad_accounts.connections import commit_connection, commit_disconnection
 from countersign.ad_accounts.errors import ConnectionRefusalError
 from countersign.ad_accounts.models import AdAccount, BusinessManager
 from countersign.cli.lookups import get_organization
@@ -32,7 +32,7 @@ def run_connect_business_manager(org_id: UUID, business_id: str, app_id: str) ->
     access_token = read_secret("META_ACCESS_TOKEN", "System-user token")
     credentials = GraphCredentials(access_token, app_id, read_secret("META_APP_SECRET", "App secret"))
     try:
-        result = connect_business_manager(organization.id, business_id, credentials)
+        result = commit_connection(organization.id, business_id, credentials)
     except ConnectionRefusalError as error:
         raise click.ClickException(f"{error.message}. Nothing was saved.") from None
     click.echo(f"Connected {result.business_manager.name}. Ad accounts found: {result.account_count}.")
@@ -52,7 +52,7 @@ def run_disconnect_business_manager(org_id: UUID, business_id: str) -> None:
     business_manager = db.session.scalar(statement)
     if business_manager is None:
         raise click.ClickException(f"The organization has no business manager {business_id}.")
-    disconnect_business_manager(business_manager)
+    commit_disconnection(business_manager)
     click.echo(f"Disconnected {business_manager.name}.")
 
 

@@ -5,7 +5,7 @@ from dataclasses import asdict
 import click
 from flask.cli import with_appcontext
 
-from countersign.operations.key_rotation import MissingKeyError, reencrypt_credentials
+from countersign.operations.key_rotation import MissingKeyError, commit_reencryption
 from countersign.operations.restore import secure_restored_database
 
 
@@ -14,7 +14,7 @@ from countersign.operations.restore import secure_restored_database
 def run_rotate_encryption_key() -> None:
     """Encrypt the stored Meta credentials with the first key of TOKEN_ENCRYPTION_KEYS."""
     try:
-        row_count = reencrypt_credentials()
+        row_count = commit_reencryption()
     except MissingKeyError as error:
         advice = "Nothing was changed. Add its key to TOKEN_ENCRYPTION_KEYS, or disconnect it."
         raise click.ClickException(f"{error}. {advice}") from None

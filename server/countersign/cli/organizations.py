@@ -7,7 +7,12 @@ from sqlalchemy import select
 from countersign.ad_accounts.models import AdAccount
 from countersign.cli.lookups import get_organization, get_user
 from countersign.core.database import db
-from countersign.organizations.members import MAX_NAME_LENGTH, AlreadyMemberError, add_member, create_organization
+from countersign.organizations.members import (
+    MAX_NAME_LENGTH,
+    AlreadyMemberError,
+    commit_new_member,
+    create_organization,
+)
 from countersign.organizations.models import Organization, Role
 
 
@@ -47,7 +52,7 @@ def run_add_member(org_id: UUID, email: str, role: Role, account_external_ids: t
     organization, user = get_organization(org_id), get_user(email)
     account_ids = sorted({get_account_id(org_id, external_id) for external_id in account_external_ids})
     try:
-        add_member(organization, user, role, account_ids=account_ids or None)
+        commit_new_member(organization, user, role, account_ids=account_ids or None)
     except AlreadyMemberError:
         raise click.ClickException(f"{user.email} is already a member of {organization.name}.") from None
     click.echo(f"Added {user.email} to {organization.name} as {role}.")

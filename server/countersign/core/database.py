@@ -7,7 +7,19 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, ColumnElement, DateTime, Enum, MetaData, Text, Uuid, any_, bindparam, literal
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    literal,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
@@ -53,3 +65,18 @@ def build_id_filter(column: QueryableAttribute[Any], ids: Sequence[UUID]) -> Col
     if len(ids) == 1:
         return column == ids[0]
     return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def list_foreign_keys_to(table_name: str) -> list[ForeignKey]:
+    target_table = Base.metadata.tables[table_name]
+    return [
+        foreign_key
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.references(target_table)
+    ]
+
+
+def commit_before_request() -> None:
+    """End the transaction, so that no connection or lock is held while another service answers."""
+    db.session.commit()

@@ -1,13 +1,19 @@
-"""Access to the settings and adapters of the current Flask application."""
+"""Access to the settings, adapters and request id of the current Flask application."""
 
+from contextvars import ContextVar
 from dataclasses import dataclass, field
 from datetime import datetime
 
 import httpx
 from flask import Flask, current_app
 
-from countersign.core.adapters import Adapters
+from countersign.core.interfaces import Adapters
 from countersign.core.settings import Settings
+
+CONSOLE_PATH = "/console"
+
+# Connects the log lines of a request, and of the tasks that it queues.
+current_request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
 
 
 @dataclass(frozen=True)
@@ -37,3 +43,8 @@ def get_adapters() -> Adapters:
 def get_now() -> datetime:
     """Return the current time in UTC. Queries take it as a parameter and never call SQL now()."""
     return get_adapters().clock()
+
+
+def build_console_url(path: str = "") -> str:
+    """Return the absolute URL of a console page. It is based on PUBLIC_URL, never on a request's Host header."""
+    return f"{get_settings().public_url.rstrip('/')}{CONSOLE_PATH}{path}"

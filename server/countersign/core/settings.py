@@ -4,6 +4,10 @@ from cryptography.fernet import Fernet, MultiFernet
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+# The languages of the app and of mail.
+SUPPORTED_LOCALES = ("en", "es", "pt-BR", "fr", "de", "it", "ja", "zh-Hans", "id", "vi", "th", "ar")
+DEFAULT_LOCALE = "en"
+
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)

@@ -4,22 +4,22 @@ from collections.abc import Iterable
 from functools import partial
 from uuid import UUID
 
-from countersign.core.adapters import SocketMessage
 from countersign.core.database import JsonObject
+from countersign.core.interfaces import SocketMessage
 from countersign.core.runtime import get_adapters
 from countersign.core.transactions import run_after_commit
 
 
 def emit_to_sessions(session_ids: Iterable[UUID], event_name: str, data: JsonObject) -> None:
     """Send the event after the caller's commit."""
-    _publish_after_commit(SocketMessage([*map(str, session_ids)], event_name, data))
+    publish_after_commit(SocketMessage([*map(str, session_ids)], event_name, data))
 
 
 def close_session_sockets(session_ids: Iterable[UUID]) -> None:
     """Disconnect the sockets of session_ids after the caller's commit."""
-    _publish_after_commit(SocketMessage([*map(str, session_ids)], event_name=None))
+    publish_after_commit(SocketMessage([*map(str, session_ids)], event_name=None))
 
 
-def _publish_after_commit(message: SocketMessage) -> None:
+def publish_after_commit(message: SocketMessage) -> None:
     if message.session_ids:
         run_after_commit(partial(get_adapters().socket_relay.publish, message))

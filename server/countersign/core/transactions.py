@@ -8,8 +8,7 @@ from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
 from countersign.core.database import db
-from countersign.core.request_ids import current_request_id
-from countersign.core.runtime import get_adapters
+from countersign.core.runtime import current_request_id, get_adapters
 
 CALLBACKS_KEY = "after_commit_callbacks"
 # Bounds the backlog while Redis does not answer. Clients refetch and periodic tasks find what was skipped.

@@ -4,8 +4,8 @@ from datetime import timedelta
 from decimal import Decimal
 
 from countersign.findings.activity import CampaignActivity
+from countersign.findings.check_results import CheckResult, ConditionStatus, Measurement
 from countersign.findings.models import FindingCode
-from countersign.findings.verdicts import Evidence, NoEvidence, Verdict
 from countersign.metrics.definitions import Totals
 from countersign.metrics.periods import DayRange
 
@@ -24,7 +24,7 @@ MIN_SPIKE_BASELINE_DAY_COUNT = 5
 MIN_BASELINE_IMPRESSIONS = 3000
 
 
-def run_built_in_checks(activity: CampaignActivity) -> dict[FindingCode, Verdict]:
+def run_built_in_checks(activity: CampaignActivity) -> dict[FindingCode, CheckResult]:
     return check_efficiency(activity) | {
         FindingCode.SPEND_SPIKE: check_spend_spike(activity),
         FindingCode.NO_DELIVERY: check_no_delivery(activity),
@@ -32,7 +32,7 @@ def run_built_in_checks(activity: CampaignActivity) -> dict[FindingCode, Verdict
     }
 
 
-def check_efficiency(activity: CampaignActivity) -> dict[FindingCode, Verdict]:
+def check_efficiency(activity: CampaignActivity) -> dict[FindingCode, CheckResult]:
     """These conditions usually have one cause, so only the first that holds is reported.
 
     They use whole days, because purchases are reported later than the spend that led to them.
@@ -45,16 +45,16 @@ def check_efficiency(activity: CampaignActivity) -> dict[FindingCode, Verdict]:
     recent_days = activity.get_past_range(RECENT_DAY_COUNT)
     baseline_days = activity.get_past_range(BASELINE_DAY_COUNT, last_day_age=RECENT_DAY_COUNT + 1)
     if not activity.has_data(recent_days, baseline_days):
-        return dict.fromkeys(checks, NoEvidence.UNDECIDED)
+        return dict.fromkeys(checks, ConditionStatus.INSUFFICIENT_DATA)
 
-    verdicts: dict[FindingCode, Verdict] = dict.fromkeys(checks, NoEvidence.REFUTED)
+    check_results: dict[FindingCode, CheckResult] = dict.fromkeys(checks, ConditionStatus.NOT_MET)
     for code, check in checks.items():
-        if evidence := check(activity, recent_days, activity.sum_days(baseline_days)):
-            return verdicts | {code: evidence}
-    return verdicts
+        if measurement := check(activity, recent_days, activity.sum_days(baseline_days)):
+            return check_results | {code: measurement}
+    return check_results
 
 
-def check_spend_without_purchases(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
+def check_spend_without_purchases(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Measurement | None:
     recent = activity.sum_days(days)
     purchase_count = activity.sum_days(DayRange(days.first_day, activity.today)).purchases
     if purchase_count or not recent.spend or recent.clicks < MIN_CLICKS_WITHOUT_PURCHASE:
@@ -65,25 +65,25 @@ def check_spend_without_purchases(activity: CampaignActivity, days: DayRange, ba
         is_purchase_expected = activity.campaign.objective in SALES_OBJECTIVES
     if not is_purchase_expected:
         return None
-    return Evidence(days.first_day, days.last_day, recent.spend, baseline.cost_per_purchase)
+    return Measurement(days.first_day, days.last_day, recent.spend, baseline.cost_per_purchase)
 
 
-def check_roas_drop(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
+def check_roas_drop(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Measurement | None:
     recent = activity.sum_days(days)
     if recent.roas is None or not baseline.roas or not has_comparable_volume(recent, baseline):
         return None
     if recent.roas > MAX_ROAS_FACTOR * baseline.roas:
         return None
-    return Evidence(days.first_day, days.last_day, recent.roas, baseline.roas)
+    return Measurement(days.first_day, days.last_day, recent.roas, baseline.roas)
 
 
-def check_cost_per_purchase_spike(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Evidence | None:
+def check_cost_per_purchase_spike(activity: CampaignActivity, days: DayRange, baseline: Totals) -> Measurement | None:
     recent = activity.sum_days(days)
     if not recent.cost_per_purchase or not baseline.cost_per_purchase or not has_comparable_volume(recent, baseline):
         return None
     if recent.cost_per_purchase < MIN_COST_FACTOR * baseline.cost_per_purchase:
         return None
-    return Evidence(days.first_day, days.last_day, recent.cost_per_purchase, baseline.cost_per_purchase)
+    return Measurement(days.first_day, days.last_day, recent.cost_per_purchase, baseline.cost_per_purchase)
 
 
 def has_comparable_volume(recent: Totals, baseline: Totals) -> bool:
@@ -92,47 +92,47 @@ def has_comparable_volume(recent: Totals, baseline: Totals) -> bool:
     return baseline.purchases >= MIN_COMPARED_PURCHASES and has_enough_spend
 
 
-def check_spend_spike(activity: CampaignActivity) -> Verdict:
+def check_spend_spike(activity: CampaignActivity) -> CheckResult:
     """Today counts although it is partial, because its spend can only grow."""
     spike_days = activity.get_past_range(2, last_day_age=0)
     baseline_days = activity.get_past_range(BASELINE_DAY_COUNT, last_day_age=2)
     if not activity.has_data(spike_days, baseline_days):
-        return NoEvidence.UNDECIDED
+        return ConditionStatus.INSUFFICIENT_DATA
     baseline = activity.sum_days(baseline_days)
     delivery_day_count = len(activity.list_delivery_days(baseline_days))
     if delivery_day_count < MIN_SPIKE_BASELINE_DAY_COUNT or baseline.impressions < MIN_BASELINE_IMPRESSIONS:
-        return NoEvidence.REFUTED
+        return ConditionStatus.NOT_MET
     # The team's own change explains a new level of spend.
     if activity.last_applied_day and activity.last_applied_day >= activity.today - timedelta(days=RECENT_DAY_COUNT):
-        return NoEvidence.REFUTED
+        return ConditionStatus.NOT_MET
 
     daily_spend = baseline.spend / delivery_day_count
     spend, day = max((activity.totals_by_day.get(day, Totals()).spend, day) for day in spike_days.list_days())
     is_spike = daily_spend > 0 and spend >= MIN_SPIKE_FACTOR * daily_spend
-    return Evidence(day, day, spend, daily_spend) if is_spike else NoEvidence.REFUTED
+    return Measurement(day, day, spend, daily_spend) if is_spike else ConditionStatus.NOT_MET
 
 
-def check_no_delivery(activity: CampaignActivity) -> Verdict:
+def check_no_delivery(activity: CampaignActivity) -> CheckResult:
     recent_days = activity.get_past_range(2, last_day_age=0)
     baseline_days = activity.get_past_range(PAST_DAY_COUNT - 1, last_day_age=2)
     if activity.list_delivery_days(recent_days):
-        return NoEvidence.REFUTED
+        return ConditionStatus.NOT_MET
     baseline = activity.sum_days(baseline_days)
     # An open finding stays open after the last delivery has left baseline_days.
     if not activity.has_data(recent_days, baseline_days) or baseline.impressions < MIN_BASELINE_IMPRESSIONS:
-        return NoEvidence.UNDECIDED
+        return ConditionStatus.INSUFFICIENT_DATA
     # The campaign may have been paused for a part of recent_days.
     if activity.last_edit_day >= recent_days.first_day:
-        return NoEvidence.UNDECIDED
+        return ConditionStatus.INSUFFICIENT_DATA
     delivery_days = activity.list_delivery_days(baseline_days)
     first_day_without_delivery = delivery_days[-1] + timedelta(days=1)
-    return Evidence(first_day_without_delivery, activity.today, Decimal(0), baseline.spend / len(delivery_days))
+    return Measurement(first_day_without_delivery, activity.today, Decimal(0), baseline.spend / len(delivery_days))
 
 
-def check_rejected_ads(activity: CampaignActivity) -> Verdict:
+def check_rejected_ads(activity: CampaignActivity) -> CheckResult:
     if not activity.rejected_ads:
-        return NoEvidence.REFUTED
+        return ConditionStatus.NOT_MET
     first_ad, ad_count = activity.rejected_ads[0], Decimal(len(activity.rejected_ads))
-    return Evidence(
+    return Measurement(
         activity.today, activity.today, ad_count, ad_name=first_ad.name, review_feedback=first_ad.review_feedback
     )

@@ -12,8 +12,6 @@ from countersign.core.database import Base, UuidPrimaryKey
 from countersign.metrics.definitions import Metric
 from countersign.proposals.models import OPEN_STATES, Proposal
 
-AlertMetric = Metric
-
 
 class AlertComparison(StrEnum):
     ABOVE = "above"
@@ -64,8 +62,8 @@ class FindingCode(StrEnum):
     NO_DELIVERY = "no_delivery"
 
 
-# The oversight package evaluates these.
-OVERSIGHT_CODES = (FindingCode.ROAS_DROP_AFTER_CHANGE, FindingCode.BUDGET_OVERRUN)
+# budget_overruns and external_changes.revert_findings evaluate these.
+SEPARATELY_EVALUATED_CODES = (FindingCode.ROAS_DROP_AFTER_CHANGE, FindingCode.BUDGET_OVERRUN)
 PRIORITIES_BY_CODE = {code: priority for priority, code in enumerate(reversed(FindingCode))}
 
 
@@ -107,7 +105,7 @@ class Finding(Base):
     cleared_at: Mapped[datetime | None]
     suppressed_until: Mapped[datetime | None]
 
-    # The fields of Evidence, from the latest evaluation in which the condition held.
+    # The fields of Measurement, from the latest evaluation in which the condition held.
     first_day: Mapped[date]
     last_day: Mapped[date]
     value: Mapped[Decimal]

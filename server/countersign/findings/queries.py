@@ -15,10 +15,11 @@ from countersign.core.database import db
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.core.runtime import get_now
 from countersign.findings.models import Finding
-from countersign.findings.suggestions import SuggestedChange, suggest_change
+from countersign.findings.suggestions import suggest_change
 from countersign.findings.suppression import SUPPRESSION_PERMISSION
 from countersign.organizations.access import build_access_filter, build_scope_filter
 from countersign.organizations.models import Membership
+from countersign.proposals.changes.registry import SuggestedChange
 
 MOST_URGENT_FIRST = SortOrder("finding_priority", (Finding.priority, Finding.fired_at, Finding.id), is_descending=True)
 # Counting stops here, so that a page costs the same with any number of findings. The app shows "99+".

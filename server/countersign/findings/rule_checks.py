@@ -4,8 +4,8 @@ from decimal import Decimal
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.findings.activity import CampaignActivity
+from countersign.findings.check_results import CheckResult, ConditionStatus, Measurement
 from countersign.findings.models import AlertComparison, AlertRule, AlertWindow
-from countersign.findings.verdicts import Evidence, NoEvidence, Verdict
 from countersign.metrics.definitions import ADDITIVE_METRICS
 from countersign.metrics.periods import DayRange
 
@@ -24,17 +24,17 @@ def is_account_covered(rule: AlertRule, account: AdAccount) -> bool:
     return is_listed and rule.currency in (None, account.currency)
 
 
-def check_rule(rule: AlertRule, activity: CampaignActivity) -> Verdict:
+def check_rule(rule: AlertRule, activity: CampaignActivity) -> CheckResult:
     last_day_age = 0 if rule.window is AlertWindow.TODAY else 1
     days = activity.get_past_range(DAY_COUNTS_BY_WINDOW[rule.window], last_day_age=last_day_age)
     if not activity.has_data(days):
-        return NoEvidence.UNDECIDED
+        return ConditionStatus.INSUFFICIENT_DATA
     value: Decimal | int | None = getattr(activity.sum_days(days), rule.metric)
     if value is None or not has_minimum_volume(rule, activity, days):
-        return NoEvidence.REFUTED
+        return ConditionStatus.NOT_MET
     if not is_threshold_crossed(rule, value):
-        return NoEvidence.REFUTED
-    return Evidence(days.first_day, days.last_day, Decimal(value), rule.threshold)
+        return ConditionStatus.NOT_MET
+    return Measurement(days.first_day, days.last_day, Decimal(value), rule.threshold)
 
 
 def is_threshold_crossed(rule: AlertRule, value: Decimal | int) -> bool:

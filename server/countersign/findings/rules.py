@@ -15,13 +15,13 @@ from countersign.core.errors import NotFoundError, PermissionDeniedError
 from countersign.core.runtime import get_now
 from countersign.core.tasks import enqueue_task
 from countersign.findings.activity import load_campaign_activities
+from countersign.findings.check_results import Measurement
 from countersign.findings.errors import AlertRuleLimitError
 from countersign.findings.lifecycle import clear_finding, emit_findings_changed
 from countersign.findings.models import AlertRule, Finding
 from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, is_account_covered
 from countersign.findings.rule_validation import AlertRuleDraft, validate_rule
 from countersign.findings.tasks import evaluate_organization
-from countersign.findings.verdicts import Evidence
 from countersign.organizations.models import Membership
 
 MAX_ENABLED_RULE_COUNT = 50
@@ -31,7 +31,7 @@ MAX_ENABLED_RULE_COUNT = 50
 class RuleMatch:
     account: AdAccount
     campaign: Campaign
-    evidence: Evidence
+    measurement: Measurement
 
 
 def list_rules(membership: Membership) -> Sequence[AlertRule]:
@@ -50,15 +50,15 @@ def preview_rule(membership: Membership, draft: AlertRuleDraft) -> list[RuleMatc
     """List the campaigns for which draft would fire now, by account and campaign name. Nothing is stored."""
     rule = AlertRule(**vars(validate_rule(membership, draft)))
     return [
-        RuleMatch(account, activity.campaign, verdict)
+        RuleMatch(account, activity.campaign, check_result)
         for account in list_accounts(membership)
         if account.readable and is_account_covered(rule, account)
         for activity in load_campaign_activities(account, DAY_COUNTS_BY_WINDOW[rule.window])
-        if isinstance(verdict := check_rule(rule, activity), Evidence)
+        if isinstance(check_result := check_rule(rule, activity), Measurement)
     ]
 
 
-def create_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRule:
+def commit_rule_creation(membership: Membership, draft: AlertRuleDraft) -> AlertRule:
     require_admin(membership)
     draft = validate_rule(membership, draft)
     require_rule_capacity(membership.org_id)

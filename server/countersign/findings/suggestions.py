@@ -1,28 +1,25 @@
 """The change that prefills a proposal for a finding. It follows the campaign's current values."""
 
-from dataclasses import dataclass
 from decimal import Decimal
 
-from countersign.findings.models import AlertComparison, AlertMetric, Finding, FindingCode
+from countersign.findings.models import AlertComparison, Finding, FindingCode
+from countersign.metrics.definitions import Metric
 from countersign.organizations.models import Membership
-from countersign.proposals.change_rules import get_budget_limits, list_allowed_changes
+from countersign.proposals.changes.daily_budget import get_budget_limits
+from countersign.proposals.changes.registry import SuggestedChange, list_allowed_changes
+from countersign.proposals.changes.status import PAUSE
 from countersign.proposals.models import ProposalType
+from countersign.proposals.targets import build_campaign_target
 
 DECREASE_FACTOR = Decimal("0.8")
 INCREASE_FACTOR = Decimal("1.2")
 BUDGET_FACTORS_BY_ALERT = {
-    (AlertMetric.SPEND, AlertComparison.ABOVE): DECREASE_FACTOR,
-    (AlertMetric.ROAS, AlertComparison.BELOW): DECREASE_FACTOR,
-    (AlertMetric.COST_PER_PURCHASE, AlertComparison.ABOVE): DECREASE_FACTOR,
-    (AlertMetric.ROAS, AlertComparison.ABOVE): INCREASE_FACTOR,
-    (AlertMetric.COST_PER_PURCHASE, AlertComparison.BELOW): INCREASE_FACTOR,
+    (Metric.SPEND, AlertComparison.ABOVE): DECREASE_FACTOR,
+    (Metric.ROAS, AlertComparison.BELOW): DECREASE_FACTOR,
+    (Metric.COST_PER_PURCHASE, AlertComparison.ABOVE): DECREASE_FACTOR,
+    (Metric.ROAS, AlertComparison.ABOVE): INCREASE_FACTOR,
+    (Metric.COST_PER_PURCHASE, AlertComparison.BELOW): INCREASE_FACTOR,
 }
-
-
-@dataclass(frozen=True)
-class SuggestedChange:
-    type: ProposalType
-    daily_budget_minor: int | None = None
 
 
 def suggest_change(finding: Finding, viewer: Membership) -> SuggestedChange | None:
@@ -30,23 +27,23 @@ def suggest_change(finding: Finding, viewer: Membership) -> SuggestedChange | No
     campaign, account = finding.campaign, finding.account
     if campaign is None:
         return None
-    allowed_changes = [] if finding.open_proposal_id else list_allowed_changes(viewer, account, campaign)
+    allowed_changes = [] if finding.open_proposal_id else list_allowed_changes(viewer, build_campaign_target(campaign))
     if finding.code is FindingCode.SPEND_WITHOUT_PURCHASES:
-        return SuggestedChange(ProposalType.PAUSE) if ProposalType.PAUSE in allowed_changes else None
+        return SuggestedChange(ProposalType.PAUSE, PAUSE.after) if ProposalType.PAUSE in allowed_changes else None
 
     current_minor, offset = campaign.daily_budget_minor, account.currency_offset
     if ProposalType.SET_DAILY_BUDGET not in allowed_changes or not current_minor or not offset:
         return None
     current_budget = Decimal(current_minor) / offset
-    budget = _suggest_budget(finding, current_budget)
+    budget = suggest_budget(finding, current_budget)
     budget_minor = max(round(budget) * offset, get_budget_limits(viewer, account, current_minor).min_minor)
     # Rounding to a whole amount or to the minimum must not reverse or cancel the change.
     if (budget_minor - current_minor) * (budget - current_budget) <= 0:
         return None
-    return SuggestedChange(ProposalType.SET_DAILY_BUDGET, budget_minor)
+    return SuggestedChange(ProposalType.SET_DAILY_BUDGET, {"daily_budget_minor": budget_minor})
 
 
-def _suggest_budget(finding: Finding, current_budget: Decimal) -> Decimal:
+def suggest_budget(finding: Finding, current_budget: Decimal) -> Decimal:
     """Amounts are in major units. current_budget is returned if no other budget fits."""
     if finding.rule:
         return current_budget * BUDGET_FACTORS_BY_ALERT.get((finding.rule.metric, finding.rule.comparison), 1)

@@ -6,7 +6,7 @@ from io import BytesIO
 from PIL import Image, ImageCms, ImageOps
 from pillow_heif import register_heif_opener
 
-from countersign.images.errors import ImageTooLargeError, ImageTooManyPixelsError, ImageUnreadableError
+from countersign.core.errors import ApiError
 
 register_heif_opener()
 
@@ -20,6 +20,20 @@ RESAMPLED_MODES = ("RGB", "RGBA", "L", "LA", "CMYK")
 JPEG_QUALITY = 90
 # What Pillow, its plugins and its colour management raise for a damaged file.
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError, ImageCms.PyCMSError)
+
+
+class ImageTooLargeError(ApiError):
+    status_code, code = 413, "image_too_large"
+
+
+class ImageTooManyPixelsError(ApiError):
+    status_code, code = 422, "image_too_many_pixels"
+
+
+class ImageUnreadableError(ApiError):
+    """The file is not in an accepted format, or it is truncated or corrupt."""
+
+    status_code, code = 422, "image_unreadable"
 
 
 @dataclass(frozen=True)

@@ -3,8 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists
 
-from countersign.core.database import db
-from countersign.core.foreign_keys import list_foreign_keys_to
+from countersign.core.database import db, list_foreign_keys_to
 from countersign.core.runtime import get_now
 from countersign.images.encoding import encode_image
 from countersign.images.models import Image
@@ -13,7 +12,7 @@ from countersign.organizations.models import Membership
 UNUSED_IMAGE_RETENTION = timedelta(days=30)
 
 
-def store_image(membership: Membership, file_content: bytes) -> Image:
+def commit_new_image(membership: Membership, file_content: bytes) -> Image:
     encoded = encode_image(file_content)
     image = Image(
         org_id=membership.org_id,
@@ -28,7 +27,7 @@ def store_image(membership: Membership, file_content: bytes) -> Image:
     return image
 
 
-def delete_unused_images() -> list[UUID]:
+def commit_unused_image_deletion() -> list[UUID]:
     """Delete the unreferenced images past UNUSED_IMAGE_RETENTION."""
     deleted_ids = delete_unreferenced_images(Image.created_at < get_now() - UNUSED_IMAGE_RETENTION)
     db.session.commit()

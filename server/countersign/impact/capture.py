@@ -8,16 +8,17 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
+from countersign.ad_accounts.credentials import commit_and_create_client
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.core.runtime import get_now, get_settings
 from countersign.impact.models import IS_APPLIED_CHANGE, ApplyTotals
+from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
 from countersign.meta_api.insights import fetch_campaign_day_totals
 from countersign.metrics.days import SyncedDay, load_campaign_days
 from countersign.metrics.definitions import TOTAL_NAMES, Totals
 from countersign.metrics.periods import DayRange, get_local_day
-from countersign.proposals.live_read import prepare_graph_client
 from countersign.proposals.models import Proposal
 
 # The longest time between a read of running totals and the instant that it stands for.
@@ -45,19 +46,21 @@ def capture_apply_totals(proposal_id: UUID) -> None:
     if campaign is None or applied_at is None or db.session.get(ApplyTotals, proposal_id) is not None:
         return
     day = get_local_day(campaign.account.timezone_name, applied_at)
-    synced_day = fetch_running_totals(campaign, day) or load_campaign_days(campaign, DayRange(day, day)).get(day)
+    synced_day = commit_and_fetch_running_totals(campaign, day) or load_campaign_days(campaign, DayRange(day, day)).get(
+        day
+    )
     if synced_day and abs(synced_day.read_at - applied_at) <= MAX_READ_OFFSET:
         values = {"proposal_id": proposal_id, "day": day, "read_at": synced_day.read_at, **vars(synced_day.totals)}
         db.session.execute(insert(ApplyTotals).values(values).on_conflict_do_nothing())
 
 
-def fetch_running_totals(campaign: Campaign, day: date) -> SyncedDay | None:
+def commit_and_fetch_running_totals(campaign: Campaign, day: date) -> SyncedDay | None:
     """Send no request while the account's quota is reserved for applies."""
     account, read_at = campaign.account, get_now()
     if not account.readable or (account.sync_deferred_until and account.sync_deferred_until > read_at):
         return None
     try:
-        client = prepare_graph_client(campaign, get_settings().meta_sync_timeout_seconds)
+        client = commit_and_create_client(GraphClient, account, get_settings().meta_sync_timeout_seconds)
         totals = fetch_campaign_day_totals(client, campaign.external_id, day)
     except GraphError as error:
         logger.warning("Running totals of campaign_id=%s were not read: %s", campaign.id, error)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from countersign.meta_api.client import GraphClient, JsonObject
 from countersign.meta_api.values import parse_budget
 
-_ACCOUNT_FIELDS = (
+ACCOUNT_FIELDS = (
     "id,name,currency,timezone_name,account_status,disable_reason,min_daily_budget,user_tasks,"
     "default_dsa_beneficiary,default_dsa_payor"
 )
@@ -42,16 +42,16 @@ def list_business_accounts(client: GraphClient, business_id: str) -> list[Platfo
     accounts = {
         account.external_id: account
         for edge in ("owned_ad_accounts", "client_ad_accounts")
-        for account in client.list_objects(f"{business_id}/{edge}", {"fields": _ACCOUNT_FIELDS}, _parse_account)
+        for account in client.list_objects(f"{business_id}/{edge}", {"fields": ACCOUNT_FIELDS}, parse_account)
     }
     return list(accounts.values())
 
 
 def fetch_account(client: GraphClient, account_id: str) -> PlatformAdAccount:
-    return client.fetch_object(account_id, {"fields": _ACCOUNT_FIELDS}, _parse_account)
+    return client.fetch_object(account_id, {"fields": ACCOUNT_FIELDS}, parse_account)
 
 
-def _parse_account(row: JsonObject) -> PlatformAdAccount:
+def parse_account(row: JsonObject) -> PlatformAdAccount:
     return PlatformAdAccount(
         external_id=row["id"],
         name=row.get("name") or row["id"],

@@ -8,7 +8,7 @@ from enum import StrEnum
 from countersign.meta_api.client import GraphClient, JsonObject
 from countersign.meta_api.values import parse_time
 
-_ACTIVITY_FIELDS = "event_time,event_type,actor_name,object_id"
+ACTIVITY_FIELDS = "event_time,event_type,actor_name,object_id"
 
 
 class ActivityKind(StrEnum):
@@ -17,7 +17,7 @@ class ActivityKind(StrEnum):
     CREATION = "creation"
 
 
-_KINDS_BY_EVENT_TYPE = {
+KINDS_BY_EVENT_TYPE = {
     "update_campaign_run_status": ActivityKind.STATUS,
     "update_ad_set_run_status": ActivityKind.STATUS,
     "update_campaign_budget": ActivityKind.BUDGET,
@@ -39,16 +39,16 @@ def list_account_activities(
 ) -> list[PlatformActivity]:
     """Return status edits, budget edits and campaign creations, newest first."""
     parameters = {
-        "fields": _ACTIVITY_FIELDS,
+        "fields": ACTIVITY_FIELDS,
         "since": math.floor(since.timestamp()),
         "until": math.ceil(until.timestamp()),
     }
-    activities = filter(None, client.list_objects(f"{account_id}/activities", parameters, _parse_activity))
+    activities = filter(None, client.list_objects(f"{account_id}/activities", parameters, parse_activity))
     return sorted(activities, key=lambda activity: activity.occurred_at, reverse=True)
 
 
-def _parse_activity(row: JsonObject) -> PlatformActivity | None:
-    kind = _KINDS_BY_EVENT_TYPE.get(row["event_type"])
+def parse_activity(row: JsonObject) -> PlatformActivity | None:
+    kind = KINDS_BY_EVENT_TYPE.get(row["event_type"])
     if kind is None:
         return None
     return PlatformActivity(kind, row["object_id"], row.get("actor_name"), parse_time(row["event_time"]))

@@ -1,5 +1,6 @@
-"""The pages, Instagram profiles and pixels that an ad account can use in new ads."""
+"""What an ad account can use in ads: pages, Instagram profiles, pixels, creatives and images."""
 
+import hashlib
 from dataclasses import dataclass
 
 from countersign.meta_api.client import GraphClient
@@ -12,18 +13,32 @@ class PlatformAsset:
 
 
 def list_account_pages(client: GraphClient, account_id: str) -> list[PlatformAsset]:
-    return _list_assets(client, f"{account_id}/promote_pages", "name")
+    return list_assets(client, f"{account_id}/promote_pages", "name")
 
 
 def list_account_instagram_profiles(client: GraphClient, account_id: str) -> list[PlatformAsset]:
-    return _list_assets(client, f"{account_id}/instagram_accounts", "username")
+    return list_assets(client, f"{account_id}/instagram_accounts", "username")
 
 
 def list_account_pixels(client: GraphClient, account_id: str) -> list[PlatformAsset]:
-    return _list_assets(client, f"{account_id}/adspixels", "name")
+    return list_assets(client, f"{account_id}/adspixels", "name")
 
 
-def _list_assets(client: GraphClient, path: str, name_field: str) -> list[PlatformAsset]:
+def list_assets(client: GraphClient, path: str, name_field: str) -> list[PlatformAsset]:
     return client.list_objects(
         path, {"fields": f"id,{name_field}"}, lambda row: PlatformAsset(row["id"], row.get(name_field) or row["id"])
     )
+
+
+def list_account_creatives(client: GraphClient, account_id: str) -> list[PlatformAsset]:
+    return client.list_objects(
+        f"{account_id}/adcreatives", {"fields": "id,name"}, lambda row: PlatformAsset(row["id"], row.get("name", ""))
+    )
+
+
+def find_image_hash(client: GraphClient, account_id: str, content: bytes) -> str | None:
+    """Return the hash of content if the library has it. Meta's hash is in practice the MD5 of the uploaded bytes."""
+    image_hash = hashlib.md5(content, usedforsecurity=False).hexdigest()
+    parameters = {"fields": "hash", "hashes": [image_hash]}
+    stored_hashes = client.list_objects(f"{account_id}/adimages", parameters, lambda row: row["hash"])
+    return image_hash if image_hash in stored_hashes else None

@@ -24,9 +24,9 @@ T = TypeVar("T")
 PAGE_SIZE = 500
 MAX_PAGE_COUNT = 2000
 
-_PATH_PATTERN = re.compile(r"\w+(/\w+)?", re.ASCII)
-_TOKEN_PATTERN = re.compile(r"[!-~]+")
-_UNSENT_REQUEST_ERRORS = (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout)
+PATH_PATTERN = re.compile(r"\w+(/\w+)?", re.ASCII)
+TOKEN_PATTERN = re.compile(r"[!-~]+")
+UNSENT_REQUEST_ERRORS = (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout)
 
 
 @dataclass(frozen=True)
@@ -40,7 +40,7 @@ class GraphCredentials:
 
 
 class GraphClient:
-    """Sends requests with one set of credentials. Every failure raises GraphError.
+    """Reads with one set of credentials. Every failure raises GraphError.
 
     It never sleeps and never repeats a request, except to ask for a smaller page. `api_url` includes the version.
     `http_client` may be shared between threads; a GraphClient may not, because of `last_usage`.
@@ -58,7 +58,7 @@ class GraphClient:
     def fetch_object(
         self, path: str, parameters: Parameters, parse: Callable[[JsonObject], T], *, use_app_token: bool = False
     ) -> T:
-        return _parse_body(self._send_request("GET", path, parameters, use_app_token=use_app_token), parse)
+        return parse_body(self._send_request("GET", path, parameters, use_app_token=use_app_token), parse)
 
     def list_objects(
         self, path: str, parameters: Parameters, parse: Callable[[JsonObject], T], *, min_page_size: int = 1
@@ -80,19 +80,14 @@ class GraphClient:
                     raise
                 limit //= 2
                 continue
-            rows += _parse_body(page, lambda body: [parse(row) for row in body["data"]])
-            cursor = _parse_body(page, _get_next_cursor)
+            rows += parse_body(page, lambda body: [parse(row) for row in body["data"]])
+            cursor = parse_body(page, get_next_cursor)
             if cursor is None:
                 return rows
             if cursor in seen_cursors:
                 raise GraphError(GraphErrorKind.UNAVAILABLE, f"Paging of path={path} repeated a cursor")
             seen_cursors.add(cursor)
         raise GraphError(GraphErrorKind.UNAVAILABLE, f"Paging of path={path} exceeded page_count={MAX_PAGE_COUNT}")
-
-    def post_form(
-        self, path: str, parameters: Parameters, parse: Callable[[JsonObject], T], *, idempotency_key: str | None = None
-    ) -> T:
-        return _parse_body(self._send_request("POST", path, parameters, idempotency_key=idempotency_key), parse)
 
     def _send_request(
         self,
@@ -103,17 +98,17 @@ class GraphClient:
         use_app_token: bool = False,
         idempotency_key: str | None = None,
     ) -> JsonObject:
-        if not _PATH_PATTERN.fullmatch(path):
+        if not PATH_PATTERN.fullmatch(path):
             raise GraphError(GraphErrorKind.NOT_FOUND, "The object id contains characters that no Meta id has")
         credentials = self.credentials
         token = f"{credentials.app_id}|{credentials.app_secret}" if use_app_token else credentials.access_token
-        if not _TOKEN_PATTERN.fullmatch(token):
+        if not TOKEN_PATTERN.fullmatch(token):
             raise GraphError(GraphErrorKind.TOKEN_INVALID, "The token is empty or not printable ASCII without spaces")
 
         headers = {"Authorization": f"Bearer {token}"}
         if idempotency_key is not None:
             headers["X-Client-Idempotent-Key"] = idempotency_key
-        values = _encode_parameters(parameters)
+        values = encode_parameters(parameters)
         values["appsecret_proof"] = GraphCredentials(token, credentials.app_id, credentials.app_secret).compute_proof()
         try:
             response = self._http_client.request(
@@ -129,7 +124,7 @@ class GraphClient:
             failure = GraphError(
                 GraphErrorKind.UNAVAILABLE,
                 f"No response from Meta ({type(error).__name__})",
-                is_outcome_unknown=not isinstance(error, _UNSENT_REQUEST_ERRORS),
+                is_outcome_unknown=not isinstance(error, UNSENT_REQUEST_ERRORS),
             )
         else:
             return self._read_response(response)
@@ -152,7 +147,7 @@ class GraphClient:
             )
         if isinstance(body, dict) and response.is_success:
             return body
-        raise _build_malformed_response_error(f"http_status={response.status_code}")
+        raise build_malformed_response_error(f"http_status={response.status_code}")
 
     def _redact_secrets(self, text: str) -> str:
         credentials = self.credentials
@@ -161,7 +156,7 @@ class GraphClient:
         return text
 
 
-def _encode_parameters(parameters: Parameters) -> dict[str, str]:
+def encode_parameters(parameters: Parameters) -> dict[str, str]:
     """Omit None and JSON-encode every other non-string value, `False` and `[]` included."""
     return {
         name: value if isinstance(value, str) else json.dumps(value, separators=(",", ":"))
@@ -170,21 +165,21 @@ def _encode_parameters(parameters: Parameters) -> dict[str, str]:
     }
 
 
-def _get_next_cursor(page: JsonObject) -> str | None:
+def get_next_cursor(page: JsonObject) -> str | None:
     """Only the absence of `next` marks the last page: that page still has an `after` cursor."""
     paging = page.get("paging", {})
     return str(paging["cursors"]["after"]) if paging.get("next") else None
 
 
-def _parse_body(body: JsonObject, parse: Callable[[JsonObject], T]) -> T:
+def parse_body(body: JsonObject, parse: Callable[[JsonObject], T]) -> T:
     try:
         return parse(body)
     except (ArithmeticError, AttributeError, LookupError, TypeError, ValueError) as error:
         description = f"missing field {error}" if isinstance(error, KeyError) else type(error).__name__
-    raise _build_malformed_response_error(description)
+    raise build_malformed_response_error(description)
 
 
-def _build_malformed_response_error(description: str) -> GraphError:
+def build_malformed_response_error(description: str) -> GraphError:
     return GraphError(
         GraphErrorKind.UNAVAILABLE, f"Unexpected response from Meta ({description})", is_outcome_unknown=True
     )

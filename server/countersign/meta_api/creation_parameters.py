@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 
 # Meta's default strategy needs a bid amount on every ad set.
-_BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
-_FULL_AGE_RANGE = (18, 65)
+BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
+FULL_AGE_RANGE = (18, 65)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,7 +27,7 @@ class NewCampaign:
             parameters["special_ad_category_country"] = self.special_ad_category_countries or None
         if self.daily_budget_minor is None:
             return parameters | {"is_adset_budget_sharing_enabled": False}
-        return parameters | {"daily_budget": self.daily_budget_minor, "bid_strategy": _BID_STRATEGY}
+        return parameters | {"daily_budget": self.daily_budget_minor, "bid_strategy": BID_STRATEGY}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,8 +37,8 @@ class NewAdSet:
     name: str
     campaign_id: str
     countries: tuple[str, ...]
-    age_min: int = _FULL_AGE_RANGE[0]
-    age_max: int = _FULL_AGE_RANGE[1]
+    age_min: int = FULL_AGE_RANGE[0]
+    age_max: int = FULL_AGE_RANGE[1]
     pixel_id: str | None = None
     daily_budget_minor: int | None = None
     dsa_beneficiary: str | None = None
@@ -59,7 +59,7 @@ class NewAdSet:
                 "targeting_automation": {"advantage_audience": 0},
             },
             "daily_budget": self.daily_budget_minor,
-            "bid_strategy": _BID_STRATEGY if self.daily_budget_minor else None,
+            "bid_strategy": BID_STRATEGY if self.daily_budget_minor else None,
             "dsa_beneficiary": self.dsa_beneficiary or None,
             "dsa_payor": self.dsa_payor or None,
         }

@@ -15,7 +15,7 @@ class AdSetSettings:
 
 
 def fetch_ad_set_settings(client: GraphClient, ad_set_id: str) -> AdSetSettings:
-    return client.fetch_object(ad_set_id, {"fields": "targeting,promoted_object"}, _parse_ad_set_settings)
+    return client.fetch_object(ad_set_id, {"fields": "targeting,promoted_object"}, parse_ad_set_settings)
 
 
 def fetch_creative_ids(client: GraphClient, campaign_id: str) -> dict[str, str]:
@@ -24,7 +24,7 @@ def fetch_creative_ids(client: GraphClient, campaign_id: str) -> dict[str, str]:
     return dict(client.list_objects(f"{campaign_id}/ads", parameters, lambda row: (row["id"], row["creative"]["id"])))
 
 
-def _parse_ad_set_settings(row: JsonObject) -> AdSetSettings:
+def parse_ad_set_settings(row: JsonObject) -> AdSetSettings:
     targeting = row["targeting"]
     return AdSetSettings(
         countries=frozenset(targeting.get("geo_locations", {}).get("countries", [])),

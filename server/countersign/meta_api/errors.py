@@ -57,24 +57,24 @@ class GraphError(Exception):
         )
 
 
-_RATE_LIMIT_CODES = {4, 17, 32, 613, *range(80000, 80015)}
-_TOKEN_CODES = {102, 190}
-_TOKEN_KINDS_BY_SUBCODE: dict[int | None, GraphErrorKind] = {
+RATE_LIMIT_CODES = {4, 17, 32, 613, *range(80000, 80015)}
+TOKEN_CODES = {102, 190}
+TOKEN_KINDS_BY_SUBCODE: dict[int | None, GraphErrorKind] = {
     463: GraphErrorKind.TOKEN_EXPIRED,
     459: GraphErrorKind.USER_CHECKPOINT,
 }
-_PERMISSION_CODES = {10, *range(200, 300)}
-_KINDS_BY_CODE: dict[int | None, GraphErrorKind] = {
+PERMISSION_CODES = {10, *range(200, 300)}
+KINDS_BY_CODE: dict[int | None, GraphErrorKind] = {
     1: GraphErrorKind.UNAVAILABLE,
     2: GraphErrorKind.UNAVAILABLE,
     368: GraphErrorKind.POLICY_BLOCK,
     2635: GraphErrorKind.VERSION_EXPIRED,
 }
-_BLOCK_SECONDS_BY_SUBCODE: dict[int | None, int] = {
+BLOCK_SECONDS_BY_SUBCODE: dict[int | None, int] = {
     1487632: 3600,  # More than 4 budget changes per hour on an ad set.
     4841018: 30,  # More than one edit of an object in 30 seconds.
 }
-_DEFAULT_BLOCK_SECONDS = 300
+DEFAULT_BLOCK_SECONDS = 300
 
 
 def parse_graph_error(
@@ -83,7 +83,7 @@ def parse_graph_error(
     """Convert the `error` member of a response. `header_wait_seconds` is the wait stated in the usage headers, or 0."""
     code, subcode = error.get("code"), error.get("error_subcode")
     message = str(error.get("message", f"Graph API returned http_status={http_status}"))
-    kind = _classify_error(code, subcode, message)
+    kind = classify_error(code, subcode, message)
     is_server_failure = http_status >= 500 or kind is GraphErrorKind.UNAVAILABLE
     is_transient = bool(error.get("is_transient")) and kind is not GraphErrorKind.RATE_LIMITED
     if kind is GraphErrorKind.REJECTED and (is_server_failure or is_transient):
@@ -91,7 +91,7 @@ def parse_graph_error(
 
     retry_after_seconds = None
     if kind is GraphErrorKind.RATE_LIMITED:
-        retry_after_seconds = _BLOCK_SECONDS_BY_SUBCODE.get(subcode) or header_wait_seconds or _DEFAULT_BLOCK_SECONDS
+        retry_after_seconds = BLOCK_SECONDS_BY_SUBCODE.get(subcode) or header_wait_seconds or DEFAULT_BLOCK_SECONDS
 
     title, explanation = error.get("error_user_title"), str(error.get("error_user_msg") or message)
     return GraphError(
@@ -105,12 +105,12 @@ def parse_graph_error(
     )
 
 
-def _classify_error(code: int | None, subcode: int | None, message: str) -> GraphErrorKind:
-    if code in _RATE_LIMIT_CODES:
+def classify_error(code: int | None, subcode: int | None, message: str) -> GraphErrorKind:
+    if code in RATE_LIMIT_CODES:
         return GraphErrorKind.RATE_LIMITED
-    if code in _TOKEN_CODES:
-        return _TOKEN_KINDS_BY_SUBCODE.get(subcode, GraphErrorKind.TOKEN_INVALID)
-    if code in _PERMISSION_CODES:
+    if code in TOKEN_CODES:
+        return TOKEN_KINDS_BY_SUBCODE.get(subcode, GraphErrorKind.TOKEN_INVALID)
+    if code in PERMISSION_CODES:
         return GraphErrorKind.PERMISSION_MISSING
     if 1487534 in (code, subcode) or (code == 1 and "reduce the amount of data" in message):
         return GraphErrorKind.TOO_MUCH_DATA
@@ -118,4 +118,4 @@ def _classify_error(code: int | None, subcode: int | None, message: str) -> Grap
         return GraphErrorKind.NOT_FOUND
     if code == 100 and "appsecret_proof" in message:
         return GraphErrorKind.APP_SECRET_INVALID
-    return _KINDS_BY_CODE.get(code, GraphErrorKind.REJECTED)
+    return KINDS_BY_CODE.get(code, GraphErrorKind.REJECTED)

@@ -13,10 +13,10 @@ CAMPAIGN_STATUSES = ("ACTIVE", "PAUSED", "IN_PROCESS", "WITH_ISSUES", "ARCHIVED"
 AD_SET_STATUSES = (*CAMPAIGN_STATUSES, "CAMPAIGN_PAUSED")
 AD_STATUSES = (*AD_SET_STATUSES, "ADSET_PAUSED", "PENDING_REVIEW", "DISAPPROVED", "PREAPPROVED", "PENDING_BILLING_INFO")
 
-_COMMON_FIELDS = "id,name,status,effective_status,updated_time"
-_CAMPAIGN_FIELDS = f"{_COMMON_FIELDS},objective,daily_budget,lifetime_budget,spend_cap,stop_time"
-_AD_SET_FIELDS = f"{_COMMON_FIELDS},campaign_id,daily_budget,lifetime_budget,end_time"
-_AD_FIELDS = f"{_COMMON_FIELDS},campaign_id,adset_id,ad_review_feedback,issues_info"
+COMMON_FIELDS = "id,name,status,effective_status,updated_time"
+CAMPAIGN_FIELDS = f"{COMMON_FIELDS},objective,daily_budget,lifetime_budget,spend_cap,stop_time"
+AD_SET_FIELDS = f"{COMMON_FIELDS},campaign_id,daily_budget,lifetime_budget,end_time"
+AD_FIELDS = f"{COMMON_FIELDS},campaign_id,adset_id,ad_review_feedback,issues_info"
 
 
 @dataclass(frozen=True)
@@ -64,49 +64,49 @@ class PlatformAd:
 
 def fetch_campaign(client: GraphClient, campaign_id: str) -> PlatformCampaign:
     """Read one campaign. Unlike the lists, this also returns a deleted one."""
-    return client.fetch_object(campaign_id, {"fields": _CAMPAIGN_FIELDS}, _parse_campaign)
+    return client.fetch_object(campaign_id, {"fields": CAMPAIGN_FIELDS}, parse_campaign)
 
 
 def fetch_ad_set(client: GraphClient, ad_set_id: str) -> PlatformAdSet:
-    return client.fetch_object(ad_set_id, {"fields": _AD_SET_FIELDS}, _parse_ad_set)
+    return client.fetch_object(ad_set_id, {"fields": AD_SET_FIELDS}, parse_ad_set)
 
 
 def fetch_ad(client: GraphClient, ad_id: str) -> PlatformAd:
-    return client.fetch_object(ad_id, {"fields": _AD_FIELDS}, _parse_ad)
+    return client.fetch_object(ad_id, {"fields": AD_FIELDS}, parse_ad)
 
 
 def list_account_campaigns(client: GraphClient, account_id: str) -> list[PlatformCampaign]:
     """Like every list in this module, it includes archived objects. Meta cannot list deleted ones."""
-    parameters = {"fields": _CAMPAIGN_FIELDS, "effective_status": CAMPAIGN_STATUSES}
-    return client.list_objects(f"{account_id}/campaigns", parameters, _parse_campaign)
+    parameters = {"fields": CAMPAIGN_FIELDS, "effective_status": CAMPAIGN_STATUSES}
+    return client.list_objects(f"{account_id}/campaigns", parameters, parse_campaign)
 
 
 def list_account_ad_sets(client: GraphClient, account_id: str) -> list[PlatformAdSet]:
-    return _list_ad_sets(client, account_id)
+    return list_ad_sets(client, account_id)
 
 
 def list_campaign_ad_sets(client: GraphClient, campaign_id: str) -> list[PlatformAdSet]:
-    return _list_ad_sets(client, campaign_id)
+    return list_ad_sets(client, campaign_id)
 
 
 def list_account_ads(client: GraphClient, account_id: str) -> list[PlatformAd]:
-    return _list_ads(client, account_id)
+    return list_ads(client, account_id)
 
 
 def list_campaign_ads(client: GraphClient, campaign_id: str) -> list[PlatformAd]:
-    return _list_ads(client, campaign_id)
+    return list_ads(client, campaign_id)
 
 
-def _list_ads(client: GraphClient, parent_id: str) -> list[PlatformAd]:
-    return client.list_objects(f"{parent_id}/ads", {"fields": _AD_FIELDS, "effective_status": AD_STATUSES}, _parse_ad)
+def list_ads(client: GraphClient, parent_id: str) -> list[PlatformAd]:
+    return client.list_objects(f"{parent_id}/ads", {"fields": AD_FIELDS, "effective_status": AD_STATUSES}, parse_ad)
 
 
-def _list_ad_sets(client: GraphClient, parent_id: str) -> list[PlatformAdSet]:
-    parameters = {"fields": _AD_SET_FIELDS, "effective_status": AD_SET_STATUSES}
-    return client.list_objects(f"{parent_id}/adsets", parameters, _parse_ad_set)
+def list_ad_sets(client: GraphClient, parent_id: str) -> list[PlatformAdSet]:
+    parameters = {"fields": AD_SET_FIELDS, "effective_status": AD_SET_STATUSES}
+    return client.list_objects(f"{parent_id}/adsets", parameters, parse_ad_set)
 
 
-def _parse_campaign(row: JsonObject) -> PlatformCampaign:
+def parse_campaign(row: JsonObject) -> PlatformCampaign:
     return PlatformCampaign(
         external_id=row["id"],
         name=row["name"],
@@ -121,7 +121,7 @@ def _parse_campaign(row: JsonObject) -> PlatformCampaign:
     )
 
 
-def _parse_ad_set(row: JsonObject) -> PlatformAdSet:
+def parse_ad_set(row: JsonObject) -> PlatformAdSet:
     return PlatformAdSet(
         external_id=row["id"],
         campaign_external_id=row["campaign_id"],
@@ -135,7 +135,7 @@ def _parse_ad_set(row: JsonObject) -> PlatformAdSet:
     )
 
 
-def _parse_ad(row: JsonObject) -> PlatformAd:
+def parse_ad(row: JsonObject) -> PlatformAd:
     return PlatformAd(
         external_id=row["id"],
         campaign_external_id=row["campaign_id"],
@@ -143,12 +143,12 @@ def _parse_ad(row: JsonObject) -> PlatformAd:
         name=row["name"],
         status=row["status"],
         effective_status=row["effective_status"],
-        review_feedback=_parse_review_feedback(row),
+        review_feedback=parse_review_feedback(row),
         updated_at=parse_time(row["updated_time"]),
     )
 
 
-def _parse_review_feedback(row: JsonObject) -> str | None:
+def parse_review_feedback(row: JsonObject) -> str | None:
     feedback = row.get("ad_review_feedback", {})
     reason_maps = [feedback.get("global", {}), *feedback.get("placement_specific", {}).values()]
     reasons = [f"{policy}: {explanation}" for reason_map in reason_maps for policy, explanation in reason_map.items()]

@@ -31,10 +31,10 @@ def fetch_token_info(client: GraphClient) -> TokenInfo:
     A bad access token gives `is_valid=False`; a GraphError of kind TOKEN_INVALID means a bad app id or secret.
     """
     parameters = {"input_token": client.credentials.access_token}
-    return client.fetch_object("debug_token", parameters, _parse_token_info, use_app_token=True)
+    return client.fetch_object("debug_token", parameters, parse_token_info, use_app_token=True)
 
 
-def _parse_token_info(body: JsonObject) -> TokenInfo:
+def parse_token_info(body: JsonObject) -> TokenInfo:
     data = body["data"]
     return TokenInfo(
         is_valid=data["is_valid"],

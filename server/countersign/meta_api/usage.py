@@ -8,9 +8,9 @@ from typing import Any
 
 logger = logging.getLogger(__name__)
 
-_FLAT_HEADERS = ("X-Ad-Account-Usage", "X-FB-Ads-Insights-Throttle", "X-App-Usage")
-_BUSINESS_HEADER = "X-Business-Use-Case-Usage"
-_PERCENT_KEYS = ("call_count", "total_cputime", "total_time", "acc_id_util_pct", "app_id_util_pct")
+FLAT_HEADERS = ("X-Ad-Account-Usage", "X-FB-Ads-Insights-Throttle", "X-App-Usage")
+BUSINESS_HEADER = "X-Business-Use-Case-Usage"
+PERCENT_KEYS = ("call_count", "total_cputime", "total_time", "acc_id_util_pct", "app_id_util_pct")
 
 
 @dataclass(frozen=True)
@@ -25,12 +25,12 @@ class GraphUsage:
 def parse_usage(headers: Mapping[str, str]) -> GraphUsage | None:
     """Return None if the headers are absent or malformed: they are advisory and must not fail a request."""
     try:
-        quotas = _parse_quotas(headers)
+        quotas = parse_quotas(headers)
         if not quotas:
             return None
         return GraphUsage(
-            percent=max(float(quota.get(key, 0)) for quota in quotas for key in _PERCENT_KEYS),
-            wait_seconds=max(_get_wait_seconds(quota) for quota in quotas),
+            percent=max(float(quota.get(key, 0)) for quota in quotas for key in PERCENT_KEYS),
+            wait_seconds=max(get_wait_seconds(quota) for quota in quotas),
             access_tier=next(filter(None, (quota.get("ads_api_access_tier") for quota in quotas)), None),
         )
     except (AttributeError, TypeError, ValueError):
@@ -38,13 +38,13 @@ def parse_usage(headers: Mapping[str, str]) -> GraphUsage | None:
         return None
 
 
-def _parse_quotas(headers: Mapping[str, str]) -> list[dict[str, Any]]:
-    quotas = [json.loads(headers[name]) for name in _FLAT_HEADERS if name in headers]
-    for use_cases in json.loads(headers.get(_BUSINESS_HEADER, "{}")).values():
+def parse_quotas(headers: Mapping[str, str]) -> list[dict[str, Any]]:
+    quotas = [json.loads(headers[name]) for name in FLAT_HEADERS if name in headers]
+    for use_cases in json.loads(headers.get(BUSINESS_HEADER, "{}")).values():
         quotas.extend(use_cases)
     return quotas
 
 
-def _get_wait_seconds(quota: Mapping[str, Any]) -> int:
+def get_wait_seconds(quota: Mapping[str, Any]) -> int:
     regain_access_minutes = int(quota.get("estimated_time_to_regain_access", 0))
     return max(regain_access_minutes * 60, int(quota.get("reset_time_duration", 0)))

@@ -13,11 +13,17 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import EDITABLE_STATUSES, Campaign, ObjectStatus
 from countersign.core.database import ANY_ID, db
 from countersign.core.pagination import Page, SortOrder, select_page
-from countersign.metrics.definitions import MONEY_METRICS, RATIOS, SORT_METRICS, TOTAL_NAMES, Metric, Totals
-from countersign.metrics.definitions import CampaignSort as CampaignSort
+from countersign.metrics.definitions import (
+    MONEY_METRICS,
+    RATIOS,
+    SORT_METRICS,
+    TOTAL_NAMES,
+    CampaignSort,
+    Metric,
+    Totals,
+)
 from countersign.metrics.models import CampaignPeriodMetrics, build_ratio_sort_key
 from countersign.metrics.periods import Period
-from countersign.metrics.rollups import commit_overdue_rollups
 from countersign.metrics.summary import list_currency_groups
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
@@ -69,7 +75,6 @@ def list_campaign_metrics(
     membership: Membership, query: CampaignListQuery, cursor: str | None, limit: int
 ) -> Page[CampaignPeriodMetrics]:
     """Archived and deleted campaigns appear only if query.status selects them. A money sort lists one currency."""
-    commit_overdue_rollups(membership.org_id)
     rollup = CampaignPeriodMetrics
     # The filters name the table whose index gives the order.
     indexed = Campaign if query.sort is CampaignSort.NAME else rollup
@@ -92,7 +97,6 @@ def load_period_totals(org_id: UUID, campaign_ids: Sequence[UUID], period: Perio
     """A campaign is absent if no day of the period is synced."""
     if not campaign_ids:
         return {}
-    commit_overdue_rollups(org_id)
     rows = db.session.execute(SELECT_PERIOD_TOTALS, {"ids": list(campaign_ids), "period": period})
     return {row.campaign_id: Totals(*row[1:]) for row in rows}
 

@@ -131,7 +131,7 @@ def build_sort_indexes(metric: Metric) -> list[Index]:
 
 
 class CampaignPeriodMetrics(TotalColumns):
-    """A trigger inserts one row per period with each campaign, so that a page sorted by a metric omits none."""
+    """Each campaign has one row per period, from insert_campaign_rollups."""
 
     __tablename__ = "campaign_period_metrics"
     __table_args__ = (

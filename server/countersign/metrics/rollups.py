@@ -1,6 +1,6 @@
 """Rollups per period. They are recomputed after each stored read, and expire at the account's midnight."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from datetime import date, timedelta
 from uuid import UUID
 
@@ -32,6 +32,18 @@ SELECT_EXPIRY_TIMES = select(AccountRollupState.expires_at).where(
 def lock_account_metrics(ad_account_id: UUID) -> None:
     """Serialize the writers of one account's metrics until the transaction ends. Readers are not blocked."""
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"metrics:{ad_account_id}", 0))))
+
+
+def insert_campaign_rollups(account: AdAccount, campaign_ids: Collection[UUID]) -> None:
+    """Give each new campaign an empty row per period, so that a page sorted by a metric omits none."""
+    shared_values = {"org_id": account.org_id, "ad_account_id": account.id, "currency": account.currency}
+    rows = [
+        shared_values | {"campaign_id": campaign_id, "period": period}
+        for campaign_id in campaign_ids
+        for period in Period
+    ]
+    if rows:
+        db.session.execute(insert(CampaignPeriodMetrics).on_conflict_do_nothing(), rows)
 
 
 def refresh_rollups(account: AdAccount) -> None:

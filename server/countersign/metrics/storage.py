@@ -8,10 +8,11 @@ from typing import cast
 from uuid import UUID
 
 from psycopg import Connection, sql
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.cache import map_external_ids, upsert_rows
+from countersign.campaigns.cache import complete_rows, map_external_ids
 from countersign.campaigns.models import Ad, Campaign, ObjectStatus
 from countersign.core.database import db
 from countersign.meta_api.insights import InsightRow, InsightTotals
@@ -19,7 +20,7 @@ from countersign.metrics.days import build_sum_columns
 from countersign.metrics.definitions import Totals
 from countersign.metrics.models import AccountDayMetrics, AdDayMetrics, CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_local_day
-from countersign.metrics.rollups import lock_account_metrics, refresh_rollups
+from countersign.metrics.rollups import insert_campaign_rollups, lock_account_metrics, refresh_rollups
 
 DayModel = type[CampaignDayMetrics] | type[AdDayMetrics] | type[AccountDayMetrics]
 INSIGHT_NAMES = tuple(field.name for field in fields(InsightTotals))
@@ -67,8 +68,12 @@ def resolve_campaign_ids(account: AdAccount, rows: Sequence[InsightRow], read_st
         deleted = ObjectStatus.DELETED
         values = {"status": deleted, "effective_status": deleted, "platform_updated_at": read_started_at}
         campaigns = [{"external_id": external_id, "name": names[external_id]} | values for external_id in unknown_ids]
-        upsert_rows(Campaign, account, campaigns, read_started_at)
-        campaign_ids |= map_external_ids(Campaign, account, unknown_ids)
+        db.session.execute(
+            insert(Campaign).on_conflict_do_nothing(), complete_rows(account, campaigns, read_started_at)
+        )
+        new_ids = map_external_ids(Campaign, account, unknown_ids)
+        insert_campaign_rollups(account, new_ids.values())
+        campaign_ids |= new_ids
     return campaign_ids
 
 

@@ -26,7 +26,7 @@ def list_due_user_ids() -> Sequence[UUID]:
     return db.session.scalars(select(Notification.user_id).where(is_due).distinct()).all()
 
 
-def send_due_digest(user_id: UUID) -> None:
+def commit_digest_delivery(user_id: UUID) -> None:
     """Mail one digest once an actionable notification is MAIL_DELAY old. An SMTP outage leaves it pending.
 
     The digest includes the newer ones, so that a stream of proposals causes at most one mail per MAIL_DELAY.

@@ -59,17 +59,17 @@ def count_unread_notifications(user_id: UUID) -> Sequence[UnreadCount]:
     return [UnreadCount(org_id, count) for org_id, count in db.session.execute(statement)]
 
 
-def mark_notification_read(user_id: UUID, notification_id: UUID) -> None:
+def commit_notification_read(user_id: UUID, notification_id: UUID) -> None:
     is_requested = Notification.id == notification_id
     if db.session.scalar(select_notifications(user_id).where(is_requested)) is None:
         raise NotFoundError(f"Notification id={notification_id} was not found")
-    _mark_read(user_id, is_requested)
+    mark_read(user_id, is_requested)
     db.session.commit()
 
 
-def mark_inbox_read(user_id: UUID, created_until: datetime) -> None:
+def commit_inbox_read(user_id: UUID, created_until: datetime) -> None:
     """created_until is the time of the newest notification that the user saw. Later ones stay unread."""
-    _mark_read(user_id, Notification.created_at <= created_until)
+    mark_read(user_id, Notification.created_at <= created_until)
     db.session.commit()
 
 
@@ -80,15 +80,15 @@ def mark_subject_read(user_id: UUID, subject_id: UUID) -> None:
         .where(Notification.user_id == user_id, Notification.subject_id == subject_id, IS_UNREAD)
         .with_for_update(key_share=True, skip_locked=True)
     )
-    _mark_read(user_id, Notification.id.in_(unlocked_ids))
+    mark_read(user_id, Notification.id.in_(unlocked_ids))
 
 
-def _mark_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
+def mark_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
     statement = update(Notification).where(Notification.user_id == user_id, IS_UNREAD, condition)
     if db.session.scalars(statement.values(read_at=get_now()).returning(Notification.id)).all():
         emit_to_user(INBOX_EVENT, user_id)
 
 
-def delete_old_notifications() -> None:
+def commit_old_notification_deletion() -> None:
     db.session.execute(delete(Notification).where(Notification.created_at < get_now() - RETENTION_PERIOD))
     db.session.commit()

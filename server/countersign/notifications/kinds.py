@@ -1,4 +1,4 @@
-"""The kinds of notification. docs/notifications.md lists the steps that add one."""
+"""The kinds of notification. docs/development.md lists the steps that add one."""
 
 from enum import StrEnum
 

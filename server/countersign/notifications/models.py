@@ -36,7 +36,7 @@ class Notification(Base):
     read_at: Mapped[datetime | None]
     is_push_pending: Mapped[bool]
     is_mail_pending: Mapped[bool]
-    # Set while push_holds delays the push.
+    # Set while the push waits for the other notifications of its batch.
     hold_id: Mapped[UUID | None]
 
     # Derived from the audit log, so that a state change never waits for a lock on a notification.

@@ -34,7 +34,7 @@ def list_preferences(user_id: UUID) -> list[KindPreference]:
     ]
 
 
-def update_preference(user_id: UUID, kind: NotificationKind, **channels: bool) -> None:
+def commit_preference(user_id: UUID, kind: NotificationKind, **channels: bool) -> None:
     """channels holds is_push_enabled, is_mail_enabled or both. An omitted channel keeps its value."""
     if channels:
         statement = insert(NotificationPreference).values(user_id=user_id, kind=kind, **channels)

@@ -9,8 +9,8 @@ from sqlalchemy import ColumnElement, select
 
 from countersign.auth.devices import build_active_filter
 from countersign.auth.models import DeviceSession
-from countersign.core.adapters import SocketMessage
 from countersign.core.database import JsonObject, db
+from countersign.core.interfaces import SocketMessage
 from countersign.core.runtime import get_adapters, get_now
 from countersign.notifications.inbox import IS_ACCESSIBLE, IS_UNREAD, select_notifications
 from countersign.notifications.models import Notification, NotificationPreference
@@ -37,7 +37,7 @@ class SocketPushSender:
             get_adapters().socket_relay.publish(message)
 
 
-def send_pending_pushes() -> None:
+def commit_push_deliveries() -> None:
     """Send each pending notification once. Row locks divide the work between concurrent and redelivered tasks."""
     statement = (
         select(Notification, IS_PUSHABLE & IS_ACCESSIBLE)

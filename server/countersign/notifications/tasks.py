@@ -3,14 +3,14 @@ from uuid import UUID
 from celery import shared_task
 
 from countersign.core.tasks import enqueue_task
-from countersign.notifications.digest import list_due_user_ids, send_due_digest
-from countersign.notifications.inbox import delete_old_notifications
-from countersign.notifications.push import send_pending_pushes
+from countersign.notifications.digest import commit_digest_delivery, list_due_user_ids
+from countersign.notifications.inbox import commit_old_notification_deletion
+from countersign.notifications.push import commit_push_deliveries
 
 
 @shared_task(name="notifications.deliver-pushes")
 def deliver_pushes() -> None:
-    send_pending_pushes()
+    commit_push_deliveries()
 
 
 def enqueue_push_delivery() -> None:
@@ -25,9 +25,9 @@ def enqueue_digests() -> None:
 
 @shared_task(name="notifications.deliver-digest")
 def deliver_digest(user_id: str) -> None:
-    send_due_digest(UUID(user_id))
+    commit_digest_delivery(UUID(user_id))
 
 
 @shared_task(name="notifications.prune")
 def prune_notifications() -> None:
-    delete_old_notifications()
+    commit_old_notification_deletion()

@@ -7,7 +7,7 @@ from sentry_sdk.integrations.atexit import AtexitIntegration
 from sentry_sdk.integrations.logging import LoggingIntegration
 from sentry_sdk.types import Event, Hint
 
-from countersign.core.request_ids import current_request_id
+from countersign.core.runtime import current_request_id
 from countersign.core.settings import Settings
 
 

@@ -7,7 +7,7 @@ from datetime import UTC, datetime
 
 import orjson
 
-from countersign.core.request_ids import current_request_id
+from countersign.core.runtime import current_request_id
 
 # These parts of a PostgreSQL error quote the values of a row, such as an email or a password hash.
 ROW_VALUES = re.compile(r"(DETAIL|CONTEXT):  .*", re.DOTALL)

@@ -7,7 +7,7 @@ from uuid import uuid4
 
 from flask import Flask, Response, g, request
 
-from countersign.core.request_ids import current_request_id
+from countersign.core.runtime import current_request_id
 
 REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[\w-]{8,64}", re.ASCII)

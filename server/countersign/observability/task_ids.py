@@ -5,7 +5,7 @@ from typing import Any
 from celery import Task
 from celery.signals import before_task_publish, task_prerun
 
-from countersign.core.request_ids import current_request_id
+from countersign.core.runtime import current_request_id
 
 REQUEST_ID_HEADER = "request_id"
 

@@ -1,17 +1,17 @@
 from cryptography.fernet import InvalidToken
 from sqlalchemy import select
 
+from countersign.ad_accounts.credentials import decrypt_secret, encrypt_secret
 from countersign.ad_accounts.models import BusinessManager
 from countersign.audit.events import record_audit_event
 from countersign.core.database import db
-from countersign.core.encryption import decrypt_secret, encrypt_secret
 
 
 class MissingKeyError(Exception):
     """A stored secret was encrypted with a key that TOKEN_ENCRYPTION_KEYS lacks."""
 
 
-def reencrypt_credentials() -> int:
+def commit_reencryption() -> int:
     """Encrypt all stored Meta credentials with the first key in one transaction. Return the number of rows."""
     # The lock keeps a token that is replaced concurrently from being overwritten with its predecessor.
     statement = (

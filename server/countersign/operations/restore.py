@@ -13,12 +13,12 @@ from countersign.auth.models import DeviceSession, EmailCode
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.organizations.models import Organization
-from countersign.proposals.apply_outcomes import fail_proposal
+from countersign.proposals.apply.outcomes import commit_failure
 from countersign.proposals.batches.execution import finish_batch, resolve_interrupted_items
 from countersign.proposals.batches.models import INTERRUPTED_CODE, IS_UNFINISHED, Batch
-from countersign.proposals.models import IS_APPLYING, IS_OPEN, FailureCode, Proposal, ProposalState
+from countersign.proposals.emergency_stop import STOPPED_AUDIT_KIND
+from countersign.proposals.models import IS_APPLYING, IS_OPEN, FailureCode, Proposal, ProposalEvent
 from countersign.proposals.states import transition_proposal
-from countersign.proposals.stop_changes import STOPPED_AUDIT_KIND
 
 
 @dataclass(frozen=True)
@@ -33,15 +33,15 @@ class RestoreCounts:
 def secure_restored_database() -> RestoreCounts:
     """Each step commits and can be repeated. The stop is first, so that no write can start during the others."""
     return RestoreCounts(
-        stopped_organizations=stop_all_organizations(),
-        revoked_sessions=revoke_all_logins(),
-        expired_proposals=expire_open_proposals(),
+        stopped_organizations=commit_organization_stops(),
+        revoked_sessions=commit_login_revocations(),
+        expired_proposals=commit_open_proposal_expiries(),
         unconfirmed_proposals=fail_applying_proposals(),
         ended_batches=end_unfinished_batches(),
     )
 
 
-def stop_all_organizations() -> int:
+def commit_organization_stops() -> int:
     """An existing stop is replaced, so that a request that names its stopped_at cannot lift this one."""
     organizations = db.session.scalars(select(Organization)).all()
     for organization in organizations:
@@ -54,7 +54,7 @@ def stop_all_organizations() -> int:
     return len(organizations)
 
 
-def revoke_all_logins() -> int:
+def commit_login_revocations() -> int:
     """Delete the emailed codes, revoke the sessions and return the number of sessions."""
     db.session.execute(delete(EmailCode))
     user_ids = db.session.scalars(select(DeviceSession.user_id).filter_by(revoked_at=None).distinct()).all()
@@ -63,10 +63,10 @@ def revoke_all_logins() -> int:
     return session_count
 
 
-def expire_open_proposals() -> int:
+def commit_open_proposal_expiries() -> int:
     proposals = lock_proposals(IS_OPEN)
     for proposal in proposals:
-        transition_proposal(proposal, ProposalState.EXPIRED, details={"cause": "restore"})
+        transition_proposal(proposal, ProposalEvent.EXPIRED, details={"cause": "restore"})
     db.session.commit()
     return len(proposals)
 
@@ -75,7 +75,7 @@ def fail_applying_proposals() -> int:
     """Include plans, and attempts without write_started_at: their write can have been sent after the backup."""
     proposals = lock_proposals(IS_APPLYING)
     for proposal in proposals:
-        fail_proposal(proposal.id, FailureCode.OUTCOME_UNKNOWN)
+        commit_failure(proposal.id, FailureCode.OUTCOME_UNKNOWN)
     return len(proposals)
 
 

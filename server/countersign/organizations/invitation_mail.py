@@ -6,15 +6,14 @@ from sqlalchemy import select, update
 
 from countersign.auth.users import find_user_by_email
 from countersign.core.advisory_locks import try_advisory_lock
-from countersign.core.console_url import build_console_url
 from countersign.core.database import db
 from countersign.core.mail import EmailUndeliverableError, MailUnavailableError, send_mail
-from countersign.core.runtime import get_now
+from countersign.core.runtime import build_console_url, get_now
 from countersign.organizations.invitations import INVITATION_LIFETIME
 from countersign.organizations.models import Invitation, MailStatus
 
 
-def send_pending_invitations() -> None:
+def commit_invitation_deliveries() -> None:
     """Try each pending invitation once. A concurrent run returns at once, so an outage occupies only one worker."""
     # An advisory lock, because row locks would make an accept or revoke request wait for the SMTP server.
     with try_advisory_lock("invitation-mail") as lock:

@@ -12,16 +12,19 @@ from countersign.audit.events import record_audit_event
 from countersign.auth.models import User
 from countersign.auth.users import find_user_by_email, normalize_email
 from countersign.core.database import db
-from countersign.core.errors import NotFoundError, PermissionDeniedError
+from countersign.core.errors import ApiError, NotFoundError, PermissionDeniedError
 from countersign.core.runtime import get_now
 from countersign.organizations.access import find_membership
-from countersign.organizations.authority import INVITABLE_ROLES, lock_admin, lock_organization
-from countersign.organizations.errors import InvitationExpiredError
+from countersign.organizations.administration import INVITABLE_ROLES, lock_admin, lock_organization
 from countersign.organizations.live_events import emit_to_user
-from countersign.organizations.members import add_member, resolve_account_ids
+from countersign.organizations.members import commit_new_member, resolve_account_ids
 from countersign.organizations.models import Invitation, MailStatus, Membership, Role
 
 INVITATION_LIFETIME = timedelta(days=7)
+
+
+class InvitationExpiredError(ApiError):
+    status_code, code = 409, "invitation_expired"
 
 
 @dataclass(frozen=True)
@@ -30,7 +33,7 @@ class InvitationResult:
     member_emails: list[str]
 
 
-def invite_members(
+def commit_invitations(
     actor: Membership, emails: Sequence[str], role: Role, account_ids: list[UUID] | None
 ) -> InvitationResult:
     """Commit one invitation per address that is not a member's, replacing an earlier one. A task mails them."""
@@ -46,25 +49,25 @@ def invite_members(
         invitation = db.session.scalar(select(Invitation).filter_by(org_id=actor.org_id, email=email))
         invitation = invitation or Invitation(id=uuid4(), org_id=actor.org_id, email=email)
         invitation.role, invitation.account_ids = role, resolve_account_ids(role, account_ids)
-        _issue_invitation(invitation, actor, "created")
+        issue_invitation(invitation, actor, "created")
         result.invited_emails.append(email)
     db.session.commit()
     return result
 
 
-def resend_invitation(actor: Membership, invitation_id: UUID) -> Invitation:
+def commit_invitation_resend(actor: Membership, invitation_id: UUID) -> Invitation:
     """Restart the lifetime of the invitation and make its mail due again."""
     actor = lock_admin(actor)
-    invitation = _get_invitation(invitation_id, Invitation.org_id == actor.org_id)
-    _issue_invitation(invitation, actor, "resent")
+    invitation = get_invitation(invitation_id, Invitation.org_id == actor.org_id)
+    issue_invitation(invitation, actor, "resent")
     db.session.commit()
     return invitation
 
 
-def revoke_invitation(actor: Membership, invitation_id: UUID) -> Invitation:
+def commit_invitation_revocation(actor: Membership, invitation_id: UUID) -> Invitation:
     actor = lock_admin(actor)
-    invitation = _get_invitation(invitation_id, Invitation.org_id == actor.org_id)
-    _delete_invitation(invitation, "revoked", actor.user_id)
+    invitation = get_invitation(invitation_id, Invitation.org_id == actor.org_id)
+    delete_invitation(invitation, "revoked", actor.user_id)
     db.session.commit()
     return invitation
 
@@ -72,80 +75,80 @@ def revoke_invitation(actor: Membership, invitation_id: UUID) -> Invitation:
 def revoke_invitations(org_id: UUID, condition: ColumnElement[bool], *, actor_id: UUID | None) -> None:
     """Revoke the matching invitations of the locked organization, in the caller's transaction."""
     for invitation in db.session.scalars(select(Invitation).filter_by(org_id=org_id).where(condition)).all():
-        _delete_invitation(invitation, "revoked", actor_id)
+        delete_invitation(invitation, "revoked", actor_id)
 
 
-def accept_invitation(user: User, invitation_id: UUID) -> Membership:
-    invitation = _lock_own_invitation(user, invitation_id)
+def commit_invitation_acceptance(user: User, invitation_id: UUID) -> Membership:
+    invitation = lock_own_invitation(user, invitation_id)
     if invitation.expires_at <= get_now():
         raise InvitationExpiredError(f"Invitation id={invitation_id} has expires_at={invitation.expires_at}")
-    _delete_invitation(invitation, "accepted", user.id)
+    delete_invitation(invitation, "accepted", user.id)
     if membership := find_membership(user.id, invitation.org_id):
         db.session.commit()
         return membership
     organization, role, account_ids = invitation.organization, invitation.role, invitation.account_ids
-    return add_member(organization, user, role, account_ids=account_ids, actor_id=user.id)
+    return commit_new_member(organization, user, role, account_ids=account_ids, actor_id=user.id)
 
 
-def decline_invitation(user: User, invitation_id: UUID) -> None:
-    _delete_invitation(_lock_own_invitation(user, invitation_id), "declined", user.id)
+def commit_invitation_refusal(user: User, invitation_id: UUID) -> None:
+    delete_invitation(lock_own_invitation(user, invitation_id), "declined", user.id)
     db.session.commit()
 
 
 def get_own_invitation(user: User, invitation_id: UUID) -> Invitation:
     """Return the invitation, expired or not, if it is addressed to user."""
-    return _get_invitation(invitation_id, Invitation.email == user.email)
+    return get_invitation(invitation_id, Invitation.email == user.email)
 
 
 def list_pending_invitations(user: User) -> Sequence[Invitation]:
     """List the invitations that user can accept, oldest first."""
-    statement = _select_invitations().where(Invitation.email == user.email, Invitation.expires_at > get_now())
+    statement = select_invitations().where(Invitation.email == user.email, Invitation.expires_at > get_now())
     return db.session.scalars(statement.order_by(Invitation.created_at)).all()
 
 
 def list_organization_invitations(org_id: UUID) -> Sequence[Invitation]:
-    return db.session.scalars(_select_invitations().where(Invitation.org_id == org_id).order_by(Invitation.email)).all()
+    return db.session.scalars(select_invitations().where(Invitation.org_id == org_id).order_by(Invitation.email)).all()
 
 
-def delete_expired_invitations(retention: timedelta) -> None:
+def commit_expired_invitation_deletion(retention: timedelta) -> None:
     is_old = (Invitation.expires_at <= get_now() - retention) & (Invitation.mail_status != MailStatus.PENDING)
     db.session.execute(delete(Invitation).where(is_old))
     db.session.commit()
 
 
-def _select_invitations() -> Select[Invitation]:
+def select_invitations() -> Select[Invitation]:
     return select(Invitation).options(joinedload(Invitation.organization), joinedload(Invitation.invited_by))
 
 
-def _get_invitation(invitation_id: UUID, condition: ColumnElement[bool]) -> Invitation:
-    statement = _select_invitations().where(Invitation.id == invitation_id, condition)
+def get_invitation(invitation_id: UUID, condition: ColumnElement[bool]) -> Invitation:
+    statement = select_invitations().where(Invitation.id == invitation_id, condition)
     invitation = db.session.scalar(statement.execution_options(populate_existing=True))
     if invitation is None:
         raise NotFoundError(f"Invitation id={invitation_id} was not found")
     return invitation
 
 
-def _lock_own_invitation(user: User, invitation_id: UUID) -> Invitation:
+def lock_own_invitation(user: User, invitation_id: UUID) -> Invitation:
     """Read the invitation again under the organization's lock, because it may have been used or revoked meanwhile."""
     lock_organization(get_own_invitation(user, invitation_id).org_id)
     return get_own_invitation(user, invitation_id)
 
 
-def _issue_invitation(invitation: Invitation, actor: Membership, verb: str) -> None:
+def issue_invitation(invitation: Invitation, actor: Membership, verb: str) -> None:
     invitation.invited_by_id = actor.user_id
     invitation.created_at = get_now()
     invitation.expires_at = invitation.created_at + INVITATION_LIFETIME
     invitation.mail_status = MailStatus.PENDING
     db.session.add(invitation)
-    _record_event(invitation, verb, actor.user_id)
+    record_event(invitation, verb, actor.user_id)
 
 
-def _delete_invitation(invitation: Invitation, verb: str, actor_id: UUID | None) -> None:
-    _record_event(invitation, verb, actor_id)
+def delete_invitation(invitation: Invitation, verb: str, actor_id: UUID | None) -> None:
+    record_event(invitation, verb, actor_id)
     db.session.delete(invitation)
 
 
-def _record_event(invitation: Invitation, verb: str, actor_id: UUID | None) -> None:
+def record_event(invitation: Invitation, verb: str, actor_id: UUID | None) -> None:
     """The event omits the address, because the audit log cannot be erased."""
     record_audit_event(
         f"invitation.{verb}",

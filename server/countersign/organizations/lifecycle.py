@@ -4,12 +4,12 @@ from sqlalchemy import delete
 
 from countersign.audit.events import record_audit_event
 from countersign.core.database import db
-from countersign.organizations.authority import lock_admin, require_owner
+from countersign.organizations.administration import lock_admin, require_owner
 from countersign.organizations.live_events import emit_to_organization
 from countersign.organizations.models import Membership, Organization
 
 
-def rename_organization(actor: Membership, name: str) -> None:
+def commit_organization_name(actor: Membership, name: str) -> None:
     organization = lock_admin(actor).organization
     if name != organization.name:
         organization.name = name
@@ -19,7 +19,7 @@ def rename_organization(actor: Membership, name: str) -> None:
     db.session.commit()
 
 
-def delete_organization(actor: Membership) -> None:
+def commit_organization_deletion(actor: Membership) -> None:
     """Foreign keys cascade to all of its data, Meta credentials included. The append-only audit events stay."""
     require_owner(lock_admin(actor))
     org_id = actor.org_id

@@ -24,12 +24,12 @@ REFETCH_MILLISECONDS_PER_SESSION = {"proposal.changed": 50, "account.synced": 25
 def emit_to_account(event_name: str, org_id: UUID, ad_account_id: UUID, subject_id: UUID | None = None) -> None:
     """Address the members of org_id who may access ad_account_id."""
     user_ids = select(Membership.user_id).where(Membership.org_id == org_id, build_member_access_filter(ad_account_id))
-    _emit(DeviceSession.user_id.in_(user_ids), event_name, org_id, subject_id)
+    emit_to_user_sessions(DeviceSession.user_id.in_(user_ids), event_name, org_id, subject_id)
 
 
 def emit_to_organization(event_name: str, org_id: UUID, subject_id: UUID | None = None) -> None:
     user_ids = select(Membership.user_id).where(Membership.org_id == org_id)
-    _emit(DeviceSession.user_id.in_(user_ids), event_name, org_id, subject_id)
+    emit_to_user_sessions(DeviceSession.user_id.in_(user_ids), event_name, org_id, subject_id)
 
 
 def emit_to_user(event_name: str, user_id: UUID, org_id: UUID | None = None, subject_id: UUID | None = None) -> None:
@@ -39,10 +39,12 @@ def emit_to_user(event_name: str, user_id: UUID, org_id: UUID | None = None, sub
 def emit_to_users(
     event_name: str, user_ids: Collection[UUID], org_id: UUID | None = None, subject_id: UUID | None = None
 ) -> None:
-    _emit(build_id_filter(DeviceSession.user_id, list(user_ids)), event_name, org_id, subject_id)
+    emit_to_user_sessions(build_id_filter(DeviceSession.user_id, list(user_ids)), event_name, org_id, subject_id)
 
 
-def _emit(user_filter: ColumnElement[bool], event_name: str, org_id: UUID | None, subject_id: UUID | None) -> None:
+def emit_to_user_sessions(
+    user_filter: ColumnElement[bool], event_name: str, org_id: UUID | None, subject_id: UUID | None
+) -> None:
     session_ids = db.session.scalars(select(DeviceSession.id).where(user_filter, build_active_session_filter())).all()
     data: JsonObject = {"orgId": org_id and str(org_id), "subjectId": subject_id and str(subject_id)}
     if len(session_ids) > MAX_SIMULTANEOUS_REFETCHES and event_name in REFETCH_MILLISECONDS_PER_SESSION:

@@ -10,7 +10,7 @@ from countersign.auth.devices import revoke_sessions
 from countersign.auth.models import User
 from countersign.core.database import JsonObject, db
 from countersign.core.errors import PermissionDeniedError
-from countersign.organizations.authority import (
+from countersign.organizations.administration import (
     list_assignable_roles,
     lock_admin,
     lock_managed_member,
@@ -32,7 +32,7 @@ from countersign.organizations.models import (
 from countersign.organizations.ownership import require_other_owners
 
 
-def update_member(
+def commit_member_access(
     actor: Membership, user_id: UUID, role: Role, permissions: Collection[Permission], account_ids: list[UUID] | None
 ) -> Membership:
     """account_ids=None gives access to all accounts. Owners and admins get every permission and account."""
@@ -44,48 +44,48 @@ def update_member(
         require_other_owners(user_id, [target.org_id])
 
     previous_access = describe_access(target)
-    _set_access(target, role, permissions, account_ids)
+    set_access(target, role, permissions, account_ids)
     if describe_access(target) != previous_access:
-        _record_change(target, "updated", actor.user_id, {"before": previous_access, "after": describe_access(target)})
+        record_change(target, "updated", actor.user_id, {"before": previous_access, "after": describe_access(target)})
     if not target.is_admin:
-        _revoke_sent_invitations(target)
+        revoke_sent_invitations(target)
     db.session.commit()
     return target
 
 
-def transfer_ownership(actor: Membership, user_id: UUID) -> None:
+def commit_ownership_transfer(actor: Membership, user_id: UUID) -> None:
     """Make user_id an owner, and actor an admin."""
     actor = lock_member(actor.org_id, actor.user_id)
     require_owner(actor)
     if user_id == actor.user_id:
         raise PermissionDeniedError("The new owner must be another member")
     target = lock_member(actor.org_id, user_id)
-    _set_access(target, Role.OWNER, [], None)
-    _set_access(actor, Role.ADMIN, [], None)
-    _record_change(target, "ownership_transferred", actor.user_id)
+    set_access(target, Role.OWNER, [], None)
+    set_access(actor, Role.ADMIN, [], None)
+    record_change(target, "ownership_transferred", actor.user_id)
     db.session.commit()
 
 
-def sign_out_member(actor: Membership, user_id: UUID) -> int:
+def commit_member_sign_out(actor: Membership, user_id: UUID) -> int:
     """Revoke every device session of user_id, and return their number."""
     target = lock_managed_member(actor, user_id)
     device_count = len(revoke_sessions(user_id, actor_id=actor.user_id))
-    _record_change(target, "signed_out", actor.user_id, {"device_count": device_count})
+    record_change(target, "signed_out", actor.user_id, {"device_count": device_count})
     db.session.commit()
     return device_count
 
 
-def remove_member(actor: Membership, user_id: UUID) -> None:
+def commit_member_removal(actor: Membership, user_id: UUID) -> None:
     target = lock_managed_member(actor, user_id)
     require_other_owners(user_id, [target.org_id])
-    _delete_membership(target, actor.user_id)
+    delete_membership(target, actor.user_id)
     db.session.commit()
 
 
-def leave_organization(membership: Membership) -> None:
+def commit_member_departure(membership: Membership) -> None:
     membership = lock_member(membership.org_id, membership.user_id)
     require_other_owners(membership.user_id, [membership.org_id])
-    _delete_membership(membership, membership.user_id)
+    delete_membership(membership, membership.user_id)
     db.session.commit()
 
 
@@ -95,11 +95,11 @@ def leave_all_organizations(user: User) -> None:
     org_ids = [lock_organization(membership.org_id).id for membership in db.session.scalars(own_memberships).all()]
     require_other_owners(user.id, org_ids)
     for membership in db.session.scalars(own_memberships).all():
-        _delete_membership(membership, user.id)
+        delete_membership(membership, user.id)
     db.session.execute(delete(Invitation).filter_by(email=user.email))
 
 
-def _set_access(
+def set_access(
     membership: Membership, role: Role, permissions: Collection[Permission], account_ids: list[UUID] | None
 ) -> None:
     membership.role = role
@@ -109,18 +109,18 @@ def _set_access(
     membership.scope_account_ids = [*filter(membership.can_access_account, membership.scope_account_ids or [])] or None
 
 
-def _delete_membership(membership: Membership, actor_id: UUID) -> None:
-    _revoke_sent_invitations(membership)
-    _record_change(membership, "left" if actor_id == membership.user_id else "removed", actor_id)
+def delete_membership(membership: Membership, actor_id: UUID) -> None:
+    revoke_sent_invitations(membership)
+    record_change(membership, "left" if actor_id == membership.user_id else "removed", actor_id)
     db.session.delete(membership)
 
 
-def _revoke_sent_invitations(membership: Membership) -> None:
+def revoke_sent_invitations(membership: Membership) -> None:
     """Prevent a former admin from regaining access through an invitation that they sent to another address."""
     revoke_invitations(membership.org_id, Invitation.invited_by_id == membership.user_id, actor_id=None)
 
 
-def _record_change(membership: Membership, verb: str, actor_id: UUID, details: JsonObject | None = None) -> None:
+def record_change(membership: Membership, verb: str, actor_id: UUID, details: JsonObject | None = None) -> None:
     org_id, user_id = membership.org_id, membership.user_id
     record_audit_event(f"member.{verb}", subject_id=user_id, actor_id=actor_id, org_id=org_id, details=details)
     # Every member refetches: the change can make the member's unapplied approvals unusable.

@@ -29,11 +29,11 @@ def create_organization(name: str, owner: User, *, actor_id: UUID | None = None)
     organization = Organization(id=uuid4(), name=name, created_at=get_now())
     db.session.add(organization)
     record_audit_event("organization.created", subject_id=organization.id, actor_id=actor_id, org_id=organization.id)
-    add_member(organization, owner, Role.OWNER, actor_id=actor_id)
+    commit_new_member(organization, owner, Role.OWNER, actor_id=actor_id)
     return organization
 
 
-def add_member(
+def commit_new_member(
     organization: Organization,
     user: User,
     role: Role,

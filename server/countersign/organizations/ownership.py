@@ -7,8 +7,14 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import aliased
 
 from countersign.core.database import db
-from countersign.organizations.errors import LastOwnerError
+from countersign.core.errors import ApiError
 from countersign.organizations.models import Membership, Organization, Role
+
+
+class LastOwnerError(ApiError):
+    """The change would leave organizations without an owner. details lists their ids and names."""
+
+    status_code, code = 409, "last_owner"
 
 
 def list_solely_owned_organizations(user_id: UUID) -> Sequence[Organization]:

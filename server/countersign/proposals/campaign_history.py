@@ -10,7 +10,6 @@ from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.core.pagination import Page, select_page
 from countersign.metrics.periods import DayRange, get_day_end, get_local_day
-from countersign.proposals.expiry import expire_due_proposals
 from countersign.proposals.models import IS_DECIDED, Proposal, ProposalState
 from countersign.proposals.queries import LATEST_CHANGE_FIRST, PROPOSAL_LIST
 
@@ -22,7 +21,6 @@ class AppliedChange:
 
 
 def list_decided_proposals(campaign: Campaign, cursor: str | None, limit: int) -> Page[Proposal]:
-    expire_due_proposals(campaign.org_id)
     statement = PROPOSAL_LIST.where(Proposal.campaign_id == campaign.id, IS_DECIDED)
     return select_page(statement, LATEST_CHANGE_FIRST, cursor, limit)
 

@@ -7,25 +7,42 @@ from uuid import UUID
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
+from countersign.ad_accounts.credentials import commit_and_create_client
 from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject, db
-from countersign.core.errors import NotFoundError
-from countersign.core.runtime import get_now
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.core.runtime import get_now, get_settings
+from countersign.meta_api.client import GraphClient
+from countersign.meta_api.errors import GraphError
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Membership, Permission
-from countersign.proposals.baseline import Snapshot, Target, build_baseline, get_cached_snapshot, has_values
-from countersign.proposals.change_rules import list_allowed_changes, validate_budget
+from countersign.proposals.baseline import build_baseline, has_values
+from countersign.proposals.cache_updates import store_snapshot
+from countersign.proposals.changes.definition import AdObjectValues, ChangeDefinition
+from countersign.proposals.changes.registry import can_propose_change, get_change_definition
 from countersign.proposals.errors import (
     AccountUnreadableError,
     CampaignChangedError,
     ChangeNotAvailableError,
     ProposalIdConflictError,
+    convert_temporary_error,
 )
-from countersign.proposals.invalidation import mark_changed_proposals
-from countersign.proposals.live_read import fetch_live_snapshot
-from countersign.proposals.models import Proposal, ProposalSource, ProposalState, ProposalType
+from countersign.proposals.invalidation import commit_changed_proposals
+from countersign.proposals.models import (
+    CHANGE_TYPES,
+    Proposal,
+    ProposalEvent,
+    ProposalSource,
+    ProposalState,
+    ProposalType,
+)
+from countersign.proposals.snapshots import (
+    CachedSnapshot,
+    MetaSnapshot,
+    fetch_baseline_snapshot,
+    get_cached_snapshot,
+)
 from countersign.proposals.states import record_proposal_event
+from countersign.proposals.targets import Target, TargetIds, get_target, get_target_ids, resolve_target
 
 DEFAULT_EXPIRY_HOURS = 24
 MAX_EXPIRY_HOURS = 168
@@ -36,23 +53,22 @@ class ChangeRequest:
     # Chosen by the client, so that a repeated request does not create a second proposal.
     id: UUID
     type: ProposalType
-    campaign_id: UUID
+    target_ids: TargetIds
     before: JsonObject
     after: JsonObject
     reason: str
-    ad_set_id: UUID | None = None
     expires_in_hours: int = DEFAULT_EXPIRY_HOURS
 
 
 def create_proposal(user_id: UUID, request: ChangeRequest, source: ProposalSource = ProposalSource.USER) -> Proposal:
-    campaign, membership = get_accessible_resource(user_id, Campaign, request.campaign_id)
+    campaign, membership = get_accessible_resource(user_id, Campaign, request.target_ids.campaign_id)
     require_permission(membership, Permission.PROPOSE)
     if stored_proposal := db.session.get(Proposal, request.id):
         return require_same_request(stored_proposal, user_id, request)
 
-    target = resolve_target(campaign, request)
-    snapshot = read_baseline_snapshot(target)
-    validate_change(membership, target, snapshot, request)
+    target, definition = resolve_target(campaign, request.target_ids), get_change_definition(request.type)
+    snapshot = commit_baseline_read(target, definition)
+    validate_change(membership, target, snapshot.get_object(target.external_id), request)
 
     now = get_now()
     proposal = Proposal(
@@ -61,7 +77,7 @@ def create_proposal(user_id: UUID, request: ChangeRequest, source: ProposalSourc
         ad_account_id=campaign.ad_account_id,
         campaign_id=campaign.id,
         campaign_external_id=campaign.external_id,
-        ad_set_id=request.ad_set_id,
+        ad_set_id=request.target_ids.ad_set_id,
         type=request.type,
         before=request.before,
         after=request.after,
@@ -70,17 +86,17 @@ def create_proposal(user_id: UUID, request: ChangeRequest, source: ProposalSourc
         source=source,
         created_at=now,
         expires_at=now + timedelta(hours=request.expires_in_hours),
-        baseline=build_baseline(target, snapshot),
+        baseline=build_baseline(target, definition, snapshot),
         baseline_read_at=snapshot.read_started_at,
         state=ProposalState.WAITING,
         state_changed_at=now,
     )
-    if not insert_proposal(proposal):
+    if not commit_new_proposal(proposal):
         return require_same_request(db.session.get_one(Proposal, request.id), user_id, request)
     return proposal
 
 
-def insert_proposal(proposal: Proposal) -> bool:
+def commit_new_proposal(proposal: Proposal) -> bool:
     """Commit the new proposal with its audit event. Return False if a concurrent request stored the same id."""
     db.session.add(proposal)
     try:
@@ -91,60 +107,55 @@ def insert_proposal(proposal: Proposal) -> bool:
             raise
         return False
     details = {"type": proposal.type, "before": proposal.before, "after": proposal.after, "source": proposal.source}
-    record_proposal_event(proposal, "created", proposal.proposed_by_id, details)
+    record_proposal_event(proposal, ProposalEvent.CREATED, proposal.proposed_by_id, details)
     db.session.commit()
     return True
 
 
 def require_same_request(proposal: Proposal, user_id: UUID, request: ChangeRequest) -> Proposal:
-    stored_request = proposal.campaign_id and ChangeRequest(
-        id=proposal.id,
-        type=proposal.type,
-        campaign_id=proposal.campaign_id,
-        before=proposal.before,
-        after=proposal.after,
-        reason=proposal.reason,
-        ad_set_id=proposal.ad_set_id,
-        expires_in_hours=(proposal.expires_at - proposal.created_at) // timedelta(hours=1),
-    )
-    if proposal.proposed_by_id != user_id or stored_request != request:
+    is_own_change = proposal.type in CHANGE_TYPES and proposal.proposed_by_id == user_id
+    if not is_own_change or rebuild_request(proposal) != request:
         raise ProposalIdConflictError(f"id={request.id} belongs to a proposal with another proposer or body")
     return proposal
 
 
-def resolve_target(campaign: Campaign, request: ChangeRequest) -> Target:
-    ad_set = next((ad_set for ad_set in campaign.ad_sets if ad_set.id == request.ad_set_id), None)
-    if request.ad_set_id and ad_set is None:
-        raise NotFoundError(f"AdSet id={request.ad_set_id} was not found in campaign_id={campaign.id}")
-    return Target(request.type, campaign, ad_set)
+def rebuild_request(proposal: Proposal) -> ChangeRequest:
+    return ChangeRequest(
+        id=proposal.id,
+        type=proposal.type,
+        target_ids=get_target_ids(get_target(proposal)),
+        before=proposal.before,
+        after=proposal.after,
+        reason=proposal.reason,
+        expires_in_hours=proposal.expires_in_hours,
+    )
 
 
-def read_baseline_snapshot(target: Target) -> Snapshot:
-    """Read the target from Meta, or from the cache if Meta is unreachable. Apply always compares with a live read."""
+def commit_baseline_read(target: Target, definition: ChangeDefinition) -> MetaSnapshot | CachedSnapshot:
+    """Read the target from Meta and cache it, or use the cache if Meta is unreachable. Apply always reads from Meta."""
     campaign = target.campaign
     if not campaign.account.readable:
         raise AccountUnreadableError(f"ad_account_id={campaign.ad_account_id} is marked as unreadable")
     try:
-        snapshot = fetch_live_snapshot(target)
+        client = commit_and_create_client(GraphClient, campaign.account, get_settings().meta_read_timeout_seconds)
+        snapshot = fetch_baseline_snapshot(client, target, definition)
     except GraphError as error:
-        if error.kind in (GraphErrorKind.UNAVAILABLE, GraphErrorKind.RATE_LIMITED):
+        if convert_temporary_error(error):
             return get_cached_snapshot(campaign)
         raise AccountUnreadableError(f"Meta refused the read of campaign_id={campaign.id}: {error}") from error
-    mark_changed_proposals(campaign.ad_account_id, campaign.id)
-    db.session.commit()
+    store_snapshot(target, snapshot)
+    commit_changed_proposals(target)
     return snapshot
 
 
-def validate_change(membership: Membership, target: Target, snapshot: Snapshot, request: ChangeRequest) -> None:
-    account = target.campaign.account
-    current = snapshot.get_object(target.external_id)
+def validate_change(proposer: Membership, target: Target, current: AdObjectValues, request: ChangeRequest) -> None:
+    account, definition = target.campaign.account, get_change_definition(request.type)
     if not has_values(current, request.before):
         raise CampaignChangedError(
             f"before={request.before} differs from the value in Meta",
             status=current.status,
             daily_budget_minor=current.daily_budget_minor,
         )
-    if request.type not in list_allowed_changes(membership, account, current):
+    if not can_propose_change(proposer, account, definition, target.kind, current):
         raise ChangeNotAvailableError(f"type={request.type} is not available for external_id={target.external_id}")
-    if request.type == ProposalType.SET_DAILY_BUDGET:
-        validate_budget(membership, account, request.before["daily_budget_minor"], request.after["daily_budget_minor"])
+    definition.validate(proposer, account, request.before, request.after)

@@ -7,41 +7,45 @@ from countersign.core.errors import PermissionDeniedError
 from countersign.core.runtime import get_now
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Permission
-from countersign.proposals.authorization import can_approve
 from countersign.proposals.errors import SelfApprovalError
-from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
+from countersign.proposals.expiry import commit_due_expiry
+from countersign.proposals.models import OPEN_STATES, Proposal, ProposalEvent, ProposalState
+from countersign.proposals.permissions import can_approve
 from countersign.proposals.states import lock_proposal, require_state, transition_proposal
 
 
-def approve_proposal(user_id: UUID, proposal_id: UUID) -> Proposal:
+def approve_proposal(user_id: UUID, proposal_id: UUID, push_hold_id: UUID | None = None) -> Proposal:
     proposal, membership = get_accessible_resource(user_id, Proposal, proposal_id)
     require_permission(membership, Permission.APPROVE)
     if not can_approve(membership, proposal):
         raise SelfApprovalError(f"role={membership.role} may not approve its own proposal_id={proposal_id}")
+    commit_due_expiry(proposal)
     require_state(lock_proposal(proposal_id), ProposalState.WAITING)
-    return commit_decision(proposal, ProposalState.APPROVED, user_id)
+    proposal.decided_by_id, proposal.decided_at = user_id, get_now()
+    commit_decision(proposal, ProposalEvent.APPROVED, user_id, push_hold_id)
+    return proposal
 
 
 def reject_proposal(user_id: UUID, proposal_id: UUID, note: str) -> Proposal:
     proposal, membership = get_accessible_resource(user_id, Proposal, proposal_id)
     require_permission(membership, Permission.APPROVE)
+    commit_due_expiry(proposal)
     require_state(lock_proposal(proposal_id), *OPEN_STATES)
-    proposal.decision_note = note
-    return commit_decision(proposal, ProposalState.REJECTED, user_id)
+    proposal.decided_by_id, proposal.decided_at, proposal.decision_note = user_id, get_now(), note
+    commit_decision(proposal, ProposalEvent.REJECTED, user_id)
+    return proposal
 
 
 def withdraw_proposal(user_id: UUID, proposal_id: UUID) -> Proposal:
     proposal, _ = get_accessible_resource(user_id, Proposal, proposal_id)
     if proposal.proposed_by_id != user_id:
         raise PermissionDeniedError(f"Only the proposer may withdraw proposal_id={proposal_id}")
+    commit_due_expiry(proposal)
     require_state(lock_proposal(proposal_id), *OPEN_STATES)
-    transition_proposal(proposal, ProposalState.WITHDRAWN, user_id)
-    db.session.commit()
+    commit_decision(proposal, ProposalEvent.WITHDRAWN, user_id)
     return proposal
 
 
-def commit_decision(proposal: Proposal, new_state: ProposalState, user_id: UUID) -> Proposal:
-    proposal.decided_by_id, proposal.decided_at = user_id, get_now()
-    transition_proposal(proposal, new_state, user_id)
+def commit_decision(proposal: Proposal, event: ProposalEvent, user_id: UUID, push_hold_id: UUID | None = None) -> None:
+    transition_proposal(proposal, event, user_id, push_hold_id=push_hold_id)
     db.session.commit()
-    return proposal

@@ -1,4 +1,5 @@
 from countersign.core.errors import ApiError
+from countersign.meta_api.errors import GraphError, GraphErrorKind
 
 
 class ProposalIdConflictError(ApiError):
@@ -65,3 +66,12 @@ class MetaRateLimitedError(ApiError):
 
 class MetaUnavailableError(ApiError):
     status_code, code = 409, "meta_unavailable"
+
+
+def convert_temporary_error(error: GraphError) -> ApiError | None:
+    """Return the refusal for a failed read that can be tried again, or None if a person must fix its cause."""
+    if error.kind is GraphErrorKind.RATE_LIMITED:
+        return MetaRateLimitedError(str(error), retry_after_seconds=error.retry_after_seconds)
+    if error.kind is GraphErrorKind.UNAVAILABLE:
+        return MetaUnavailableError(str(error))
+    return None

@@ -7,12 +7,23 @@ from sqlalchemy.orm import joinedload
 
 from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject, db
-from countersign.proposals.baseline import build_baseline, find_differences, get_cached_snapshot, get_target
-from countersign.proposals.models import IS_OPEN, OPEN_STATES, Proposal, ProposalState
+from countersign.proposals.baseline import build_baseline, find_differences
+from countersign.proposals.changes.registry import get_change_definition
+from countersign.proposals.models import IS_OPEN, OPEN_STATES, Proposal, ProposalEvent
+from countersign.proposals.snapshots import get_cached_snapshot
 from countersign.proposals.states import lock_proposal, transition_proposal
+from countersign.proposals.targets import Target, get_target
 
 
-def mark_changed_proposals(ad_account_id: UUID, campaign_id: UUID | None = None) -> None:
+def commit_changed_proposals(target: Target, push_hold_id: UUID | None = None) -> None:
+    """Check the open proposals on the campaign of target."""
+    mark_changed_proposals(target.campaign.ad_account_id, target.campaign.id, push_hold_id)
+    db.session.commit()
+
+
+def mark_changed_proposals(
+    ad_account_id: UUID, campaign_id: UUID | None = None, push_hold_id: UUID | None = None
+) -> None:
     """Check the open proposals of an account, or of one of its campaigns. The caller commits."""
     statement = (
         select(Proposal)
@@ -26,21 +37,21 @@ def mark_changed_proposals(ad_account_id: UUID, campaign_id: UUID | None = None)
     changes = [(proposal.id, find_cached_differences(proposal)) for proposal in db.session.scalars(statement).all()]
     for proposal_id, differences in changes:
         if differences and (proposal := lock_proposal(proposal_id)).state in OPEN_STATES:
-            mark_out_of_date(proposal, differences)
+            mark_out_of_date(proposal, differences, push_hold_id)
 
 
 def find_cached_differences(proposal: Proposal) -> list[JsonObject]:
     """Compare the baseline with the cached objects that were read after it."""
-    campaign = get_target(proposal).campaign
+    target = get_target(proposal)
+    campaign = target.campaign
     newer_ids = {
         item.external_id for item in (campaign, *campaign.ad_sets) if item.synced_at > proposal.baseline_read_at
     }
-    differences = find_differences(
-        proposal.baseline, build_baseline(get_target(proposal), get_cached_snapshot(campaign))
-    )
+    cached_values = build_baseline(target, get_change_definition(proposal.type), get_cached_snapshot(campaign))
+    differences = find_differences(proposal.baseline, cached_values)
     return [difference for difference in differences if difference["external_id"] in newer_ids]
 
 
-def mark_out_of_date(proposal: Proposal, differences: list[JsonObject]) -> None:
+def mark_out_of_date(proposal: Proposal, differences: list[JsonObject], push_hold_id: UUID | None) -> None:
     proposal.baseline_differences = differences
-    transition_proposal(proposal, ProposalState.OUT_OF_DATE, details={"differences": differences})
+    transition_proposal(proposal, ProposalEvent.OUT_OF_DATE, None, {"differences": differences}, push_hold_id)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -9,6 +9,7 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.auth.models import User
 from countersign.campaigns.models import AdSet, Campaign
 from countersign.core.database import Base, JsonObject, UuidPrimaryKey
+from countersign.core.runtime import get_now
 
 
 class ProposalType(StrEnum):
@@ -18,7 +19,8 @@ class ProposalType(StrEnum):
     CAMPAIGN_PLAN = "campaign_plan"
 
 
-CHANGE_TYPES = (ProposalType.PAUSE, ProposalType.RESUME, ProposalType.SET_DAILY_BUDGET)
+# The types that change an existing ad object. Each has a ChangeDefinition.
+CHANGE_TYPES = tuple(member for member in ProposalType if member is not ProposalType.CAMPAIGN_PLAN)
 
 
 class ProposalSource(StrEnum):
@@ -36,6 +38,27 @@ class ProposalState(StrEnum):
     FAILED = "failed"
     EXPIRED = "expired"
     OUT_OF_DATE = "out_of_date"
+
+
+class ProposalEvent(StrEnum):
+    CREATED = "created"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
+    ASSISTANT_APPLY_ALLOWED = "assistant_apply_allowed"
+    APPLYING = "applying"
+    WRITE_STARTED = "write_started"
+    # An attempt ended without a write, and the proposal is approved again.
+    RELEASED = "released"
+    APPLIED = "applied"
+    FAILED = "failed"
+    EXPIRED = "expired"
+    OUT_OF_DATE = "out_of_date"
+    LINKED_AS_REVERT = "linked_as_revert"
+
+    @property
+    def audit_kind(self) -> str:
+        return f"proposal.{self}"
 
 
 class FailureCode(StrEnum):
@@ -91,7 +114,7 @@ class Proposal(Base):
     ad_set_id: Mapped[UUID | None] = mapped_column(ForeignKey("ad_sets.id"))
 
     type: Mapped[ProposalType]
-    # Each is {"status": ...} or {"daily_budget_minor": ...}. A plan has an empty before and its fields in after.
+    # Each has the field_names of the type's ChangeDefinition. A plan has an empty before and its fields in after.
     before: Mapped[JsonObject]
     after: Mapped[JsonObject]
     reason: Mapped[str]
@@ -137,3 +160,11 @@ class Proposal(Base):
     def campaign_name(self) -> str:
         """The name of the changed campaign, or of the campaign that a plan creates."""
         return self.campaign.name if self.campaign else str(self.after["name"])
+
+    @property
+    def is_past_expiry(self) -> bool:
+        return get_now() > self.expires_at
+
+    @property
+    def expires_in_hours(self) -> int:
+        return (self.expires_at - self.created_at) // timedelta(hours=1)

@@ -1,21 +1,21 @@
-"""Lists and counts of proposals. Each read first expires what is due."""
+"""Lists and counts of proposals. The caller runs commit_due_expiries first."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import defer, joinedload
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.auth.models import User
 from countersign.campaigns.models import AdSet, Campaign
-from countersign.core.database import db
+from countersign.core.database import ANY_ID, db
 from countersign.core.pagination import Page, SortOrder, select_page
-from countersign.organizations.access import build_access_filter, build_scope_filter, get_accessible_resource
+from countersign.core.runtime import get_now
+from countersign.organizations.access import build_access_filter, build_scope_filter
 from countersign.organizations.models import Membership
-from countersign.proposals.expiry import expire_due_proposals
 from countersign.proposals.filters import NO_FILTER, ProposalFilter, build_conditions
 from countersign.proposals.models import IS_APPLYING, IS_DECIDED, IS_OPEN, Proposal, ProposalState
 
@@ -41,6 +41,11 @@ PROPOSAL_LIST = select(Proposal).options(
     joinedload(Proposal.proposed_by).load_only(User.name),
     joinedload(Proposal.decided_by).load_only(User.name),
     joinedload(Proposal.applied_by).load_only(User.name),
+)
+SELECT_OPEN_PROPOSAL_IDS = (
+    select(Proposal.campaign_id, Proposal.id)
+    .where(IS_OPEN, Proposal.expires_at >= bindparam("now"), Proposal.campaign_id == ANY_ID)
+    .order_by(Proposal.expires_at)
 )
 MAX_OPEN_PER_CAMPAIGN = 20
 
@@ -70,7 +75,6 @@ def list_proposals(
     limit: int,
     proposal_filter: ProposalFilter = NO_FILTER,
 ) -> Page[Proposal]:
-    expire_due_proposals(membership.org_id)
     build_filter = build_access_filter if all_accounts else build_scope_filter
     statement = PROPOSAL_LIST.where(build_filter(membership, Proposal.org_id, Proposal.ad_account_id))
     statement = statement.where(*build_conditions(membership.org_id, proposal_filter))
@@ -80,15 +84,21 @@ def list_proposals(
     return select_page(statement.where(IS_OPEN, Proposal.state == state), NEAREST_EXPIRY_FIRST, cursor, limit)
 
 
-def list_open_proposals(membership: Membership, campaign_id: UUID) -> Sequence[Proposal]:
-    """List the open proposals on a campaign that the member may access, and on its ad sets."""
-    expire_due_proposals(membership.org_id)
+def list_open_proposals(campaign_id: UUID) -> Sequence[Proposal]:
+    """List the open proposals on a campaign and on its ad sets. The caller has checked access."""
     statement = PROPOSAL_LIST.where(IS_OPEN, Proposal.campaign_id == campaign_id)
     return select_page(statement, NEAREST_EXPIRY_FIRST, None, MAX_OPEN_PER_CAMPAIGN).items
 
 
+def map_open_proposal_ids(campaign_ids: Sequence[UUID]) -> dict[UUID | None, list[UUID]]:
+    rows = db.session.execute(SELECT_OPEN_PROPOSAL_IDS, {"ids": list(campaign_ids), "now": get_now()})
+    proposal_ids: dict[UUID | None, list[UUID]] = {}
+    for campaign_id, proposal_id in rows:
+        proposal_ids.setdefault(campaign_id, []).append(proposal_id)
+    return proposal_ids
+
+
 def count_proposals(membership: Membership) -> ProposalCounts:
-    expire_due_proposals(membership.org_id)
     is_in_scope = build_scope_filter(membership, Proposal.org_id, Proposal.ad_account_id)
     is_waiting = Proposal.state == ProposalState.WAITING
     statement = select(
@@ -98,12 +108,6 @@ def count_proposals(membership: Membership) -> ProposalCounts:
         func.count().filter(~is_in_scope & ~is_waiting),
     ).where(IS_OPEN, build_access_filter(membership, Proposal.org_id, Proposal.ad_account_id))
     return ProposalCounts(*db.session.execute(statement).one())
-
-
-def get_proposal(user_id: UUID, proposal_id: UUID) -> Proposal:
-    proposal, membership = get_accessible_resource(user_id, Proposal, proposal_id)
-    expire_due_proposals(membership.org_id)
-    return proposal
 
 
 def reload_with_names(proposal: Proposal) -> Proposal:
@@ -119,3 +123,9 @@ def list_writes_in_flight(membership: Membership) -> Sequence[Proposal]:
         build_access_filter(membership, Proposal.org_id, Proposal.ad_account_id),
     )
     return db.session.scalars(statement.order_by(Proposal.write_started_at)).all()
+
+
+def has_applying_proposal(campaign_external_id: str | None) -> bool:
+    """Return whether any organization is applying a proposal on this Meta campaign."""
+    applying_ids = select(Proposal.id).where(IS_APPLYING, Proposal.campaign_external_id == campaign_external_id)
+    return bool(db.session.scalar(select(applying_ids.exists())))

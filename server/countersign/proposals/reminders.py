@@ -8,12 +8,12 @@ from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.notifications.kinds import NotificationKind
 from countersign.proposals.models import IS_OPEN, Proposal
-from countersign.proposals.notifications import notify_next_actors
+from countersign.proposals.notifications import get_next_actors, notify_of_proposal
 
 REMINDER_LEAD_TIME = timedelta(hours=1)
 
 
-def create_due_reminders() -> int:
+def commit_due_reminders() -> int:
     """Remind whoever must act next, once per proposal, and return the number of proposals."""
     now = get_now()
     statement = (
@@ -25,6 +25,6 @@ def create_due_reminders() -> int:
     proposals = db.session.scalars(statement).all()
     for proposal in proposals:
         proposal.reminded_at = now
-        notify_next_actors(NotificationKind.PROPOSAL_EXPIRING, proposal)
+        notify_of_proposal(proposal, NotificationKind.PROPOSAL_EXPIRING, get_next_actors(proposal))
     db.session.commit()
     return len(proposals)

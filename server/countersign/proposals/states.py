@@ -7,13 +7,21 @@ from countersign.core.database import JsonObject, db
 from countersign.core.runtime import get_now
 from countersign.proposals.errors import ProposalExpiredError, ProposalOutOfDateError, ProposalStateError
 from countersign.proposals.models import OPEN_STATES, Proposal
+from countersign.proposals.models import ProposalEvent as Event
 from countersign.proposals.models import ProposalState as State
 from countersign.proposals.notifications import announce_proposal_event
 
-ALLOWED_TRANSITIONS: dict[State, set[State]] = {
-    State.WAITING: {State.APPROVED, State.REJECTED, State.WITHDRAWN, State.EXPIRED, State.OUT_OF_DATE},
-    State.APPROVED: {State.APPLYING, State.REJECTED, State.WITHDRAWN, State.EXPIRED, State.OUT_OF_DATE},
-    State.APPLYING: {State.APPLIED, State.FAILED, State.APPROVED, State.EXPIRED, State.OUT_OF_DATE},
+# For each event that changes the state: the states in which it can occur, and the state after it.
+TRANSITIONS: dict[Event, tuple[tuple[State, ...], State]] = {
+    Event.APPROVED: ((State.WAITING,), State.APPROVED),
+    Event.REJECTED: (OPEN_STATES, State.REJECTED),
+    Event.WITHDRAWN: (OPEN_STATES, State.WITHDRAWN),
+    Event.APPLYING: ((State.APPROVED,), State.APPLYING),
+    Event.RELEASED: ((State.APPLYING,), State.APPROVED),
+    Event.APPLIED: ((State.APPLYING,), State.APPLIED),
+    Event.FAILED: ((State.APPLYING,), State.FAILED),
+    Event.EXPIRED: ((*OPEN_STATES, State.APPLYING), State.EXPIRED),
+    Event.OUT_OF_DATE: ((*OPEN_STATES, State.APPLYING), State.OUT_OF_DATE),
 }
 
 
@@ -23,43 +31,44 @@ def lock_proposal(proposal_id: UUID) -> Proposal:
 
 
 def transition_proposal(
-    proposal: Proposal, new_state: State, actor_id: UUID | None = None, details: JsonObject | None = None
+    proposal: Proposal,
+    event: Event,
+    actor_id: UUID | None = None,
+    details: JsonObject | None = None,
+    push_hold_id: UUID | None = None,
 ) -> None:
-    """Move the locked proposal to new_state and add its audit event. The caller commits."""
-    if new_state not in ALLOWED_TRANSITIONS.get(proposal.state, ()):
-        raise ValueError(f"proposal_id={proposal.id} cannot move from state={proposal.state} to {new_state}")
-    is_release = (proposal.state, new_state) == (State.APPLYING, State.APPROVED)
+    """Move the locked proposal to the state after event, and record the event. The caller commits."""
+    source_states, new_state = TRANSITIONS[event]
+    if proposal.state not in source_states:
+        raise ValueError(f"event={event} cannot occur for proposal_id={proposal.id} with state={proposal.state}")
     proposal.state, proposal.state_changed_at = new_state, get_now()
-    record_proposal_event(proposal, "released" if is_release else new_state, actor_id, details)
+    record_proposal_event(proposal, event, actor_id, details, push_hold_id)
 
 
 def record_proposal_event(
-    proposal: Proposal, event_name: str, actor_id: UUID | None, details: JsonObject | None = None
+    proposal: Proposal,
+    event: Event,
+    actor_id: UUID | None,
+    details: JsonObject | None = None,
+    push_hold_id: UUID | None = None,
 ) -> None:
+    """Add the audit event, the live event and the notifications to the caller's transaction."""
     record_audit_event(
-        f"proposal.{event_name}",
+        event.audit_kind,
         subject_id=proposal.id,
         actor_id=actor_id,
         org_id=proposal.org_id,
         ad_account_id=proposal.ad_account_id,
         details=details,
     )
-    announce_proposal_event(proposal, event_name, actor_id)
-
-
-def is_past_expiry(proposal: Proposal) -> bool:
-    return get_now() > proposal.expires_at
+    announce_proposal_event(proposal, event, actor_id, push_hold_id)
 
 
 def require_state(proposal: Proposal, *expected_states: State) -> None:
-    """Raise unless the locked proposal is in one of expected_states. An expiry that is due is committed first."""
-    if proposal.state in OPEN_STATES and is_past_expiry(proposal):
-        transition_proposal(proposal, State.EXPIRED)
-        db.session.commit()
-    if proposal.state in expected_states:
-        return
-    if proposal.state == State.EXPIRED:
+    """Raise unless the locked proposal is in one of expected_states. An open one counts as expired once it is due."""
+    if proposal.state == State.EXPIRED or (proposal.state in OPEN_STATES and proposal.is_past_expiry):
         raise ProposalExpiredError(f"proposal_id={proposal.id} has expires_at={proposal.expires_at}")
     if proposal.state == State.OUT_OF_DATE:
         raise ProposalOutOfDateError(f"The target of proposal_id={proposal.id} differs from its baseline")
-    raise ProposalStateError(f"proposal_id={proposal.id} has state={proposal.state}", state=proposal.state)
+    if proposal.state not in expected_states:
+        raise ProposalStateError(f"proposal_id={proposal.id} has state={proposal.state}", state=proposal.state)

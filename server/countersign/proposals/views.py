@@ -3,20 +3,21 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import select
 
 from countersign.audit.models import AuditEvent
 from countersign.auth.models import User
-from countersign.campaigns.links import build_ads_manager_url
+from countersign.campaigns.models import build_ads_manager_url
 from countersign.core.database import db
 from countersign.metrics.campaign_list import load_period_totals
+from countersign.metrics.definitions import Totals
 from countersign.metrics.periods import Period
-from countersign.metrics.totals import Totals
 from countersign.organizations.models import Membership
-from countersign.proposals.actions import (
+from countersign.proposals.changes.registry import stops_delivery
+from countersign.proposals.models import OPEN_STATES, Proposal, ProposalEvent, ProposalState
+from countersign.proposals.permissions import (
     ProposalAction,
     WaitingFor,
     can_propose_again,
@@ -24,31 +25,19 @@ from countersign.proposals.actions import (
     get_waiting_for,
     list_allowed_actions,
 )
-from countersign.proposals.models import OPEN_STATES, Proposal, ProposalState
 from countersign.proposals.plans.views import PlanView, build_plan_view
-from countersign.proposals.queries import reload_with_names
+from countersign.proposals.queries import has_applying_proposal, reload_with_names
 
-
-class TimelineKind(StrEnum):
-    CREATED = "created"
-    APPROVED = "approved"
-    REJECTED = "rejected"
-    WITHDRAWN = "withdrawn"
-    ASSISTANT_APPLY_ALLOWED = "assistant_apply_allowed"
-    APPLYING = "applying"
-    RELEASED = "released"
-    APPLIED = "applied"
-    FAILED = "failed"
-    EXPIRED = "expired"
-    OUT_OF_DATE = "out_of_date"
-
-
-TIMELINE_KINDS_BY_AUDIT_KIND = {f"proposal.{kind}": kind for kind in TimelineKind}
+TIMELINE_EVENTS = tuple(
+    event for event in ProposalEvent if event not in (ProposalEvent.WRITE_STARTED, ProposalEvent.LINKED_AS_REVERT)
+)
+TIMELINE_EVENTS_BY_AUDIT_KIND = {event.audit_kind: event for event in TIMELINE_EVENTS}
+UNAPPLIED_END_STATES = (ProposalState.FAILED, ProposalState.OUT_OF_DATE, ProposalState.EXPIRED)
 
 
 @dataclass(frozen=True)
 class TimelineEvent:
-    kind: TimelineKind
+    kind: ProposalEvent
     actor: User | None
     # For a released attempt: the error code of the refusal, or "interrupted".
     cause: str | None
@@ -86,6 +75,7 @@ class ProposalDetailView(ProposalView):
     timeline: list[TimelineEvent]
     plan: PlanView | None
     can_propose_again: bool
+    may_still_spend: bool
 
     @property
     def ads_manager_url(self) -> str:
@@ -109,11 +99,30 @@ def build_views(proposals: Sequence[Proposal], viewer: Membership) -> list[Propo
 
 def build_detail_view(proposal: Proposal, viewer: Membership) -> ProposalDetailView:
     [view] = build_views([reload_with_names(proposal)], viewer)
+    timeline = load_timeline(proposal.id)
     return ProposalDetailView(
         **vars(view),
-        timeline=load_timeline(proposal.id),
+        timeline=timeline,
         plan=build_plan_view(proposal, viewer),
         can_propose_again=can_propose_again(proposal, viewer),
+        may_still_spend=may_still_spend(proposal, is_apply_refused=is_apply_blocked(view, timeline)),
+    )
+
+
+def may_still_spend(proposal: Proposal, *, is_apply_refused: bool) -> bool:
+    """Return whether a pause could not be applied, so that its target may still be spending."""
+    if not stops_delivery(proposal.type) or proposal.state is ProposalState.APPLIED:
+        return False
+    return is_apply_refused or proposal.state in UNAPPLIED_END_STATES
+
+
+def is_apply_blocked(view: ProposalView, timeline: Sequence[TimelineEvent]) -> bool:
+    """Return whether the latest apply of an approved proposal was refused, or an apply would be now."""
+    if view.row.state is not ProposalState.APPROVED:
+        return False
+    is_released = bool(timeline) and timeline[-1].kind is ProposalEvent.RELEASED
+    return (
+        is_released or view.waiting_for is not WaitingFor.APPLY or has_applying_proposal(view.row.campaign_external_id)
     )
 
 
@@ -129,10 +138,10 @@ def load_timeline(proposal_id: UUID) -> list[TimelineEvent]:
     statement = (
         select(AuditEvent, User)
         .outerjoin(User, User.id == AuditEvent.actor_id)
-        .where(AuditEvent.subject_id == proposal_id, AuditEvent.kind.in_(TIMELINE_KINDS_BY_AUDIT_KIND))
+        .where(AuditEvent.subject_id == proposal_id, AuditEvent.kind.in_(TIMELINE_EVENTS_BY_AUDIT_KIND))
         .order_by(AuditEvent.id)
     )
     return [
-        TimelineEvent(TIMELINE_KINDS_BY_AUDIT_KIND[event.kind], actor, event.details.get("cause"), event.created_at)
+        TimelineEvent(TIMELINE_EVENTS_BY_AUDIT_KIND[event.kind], actor, event.details.get("cause"), event.created_at)
         for event, actor in db.session.execute(statement)
     ]

@@ -4,25 +4,24 @@ from collections.abc import Callable
 from uuid import UUID
 
 from countersign.ad_accounts.cache import update_account_details
-from countersign.ad_accounts.graph_client import create_graph_client
+from countersign.ad_accounts.credentials import create_graph_client
 from countersign.ad_accounts.health import get_unreadable_reason, set_account_health
 from countersign.ad_accounts.models import AdAccount, BusinessManager, UnreadableReason
 from countersign.core.database import db
 from countersign.core.runtime import get_settings
+from countersign.external_changes.detection import detect_external_changes
+from countersign.external_changes.revert_findings import evaluate_impact_findings
+from countersign.findings.budget_overruns import refresh_projection
 from countersign.findings.evaluation import evaluate_findings
 from countersign.impact.checks import compute_due_checks
 from countersign.meta_api.accounts import fetch_account
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
-from countersign.oversight.budgets import refresh_projection
-from countersign.oversight.detection import detect_external_changes
-from countersign.oversight.impact_findings import evaluate_impact_findings
-from countersign.sync.failures import reschedule_failed_sync
-from countersign.sync.insights import sync_insights
+from countersign.sync.insights import commit_insights_sync
 from countersign.sync.locking import claim_due_sync
-from countersign.sync.missing_objects import sync_missing_objects
-from countersign.sync.quota import require_spare_quota
-from countersign.sync.structure import sync_structure
+from countersign.sync.missing_objects import commit_missing_object_sync
+from countersign.sync.scheduling import require_quota_headroom, reschedule_failed_sync
+from countersign.sync.structure import commit_structure_sync
 
 
 def sync_account_details(account: AdAccount, client: GraphClient) -> None:
@@ -33,10 +32,10 @@ def sync_account_details(account: AdAccount, client: GraphClient) -> None:
 # stores anything, has no transaction open during a request, and raises GraphError to end the sync.
 SYNC_STEPS: list[Callable[[AdAccount, GraphClient], None]] = [
     sync_account_details,
-    sync_structure,
-    sync_missing_objects,
+    commit_structure_sync,
+    commit_missing_object_sync,
     detect_external_changes,
-    sync_insights,
+    commit_insights_sync,
 ]
 
 
@@ -46,28 +45,28 @@ def sync_account(ad_account_id: UUID) -> None:
         if account is None:
             return
         try:
-            _run_steps(account)
+            commit_sync_steps(account)
         except GraphError as error:
             db.session.rollback()
             reschedule_failed_sync(account, error)
             if reason := get_unreadable_reason(error):
-                _record_result(account, reason)
+                commit_sync_result(account, reason)
         else:
-            _record_result(account, None)
-        _analyze_stored_data(account)
+            commit_sync_result(account, None)
+        commit_analyses(account)
 
 
-def _run_steps(account: AdAccount) -> None:
+def commit_sync_steps(account: AdAccount) -> None:
     business_manager = db.session.get_one(BusinessManager, account.bm_id, populate_existing=True)
     db.session.commit()
-    client = create_graph_client(business_manager, get_settings().meta_sync_timeout_seconds)
+    client = create_graph_client(GraphClient, business_manager, get_settings().meta_sync_timeout_seconds)
     for run_step in SYNC_STEPS:
-        require_spare_quota(client)
+        require_quota_headroom(client)
         run_step(account, client)
         db.session.commit()
 
 
-def _analyze_stored_data(account: AdAccount) -> None:
+def commit_analyses(account: AdAccount) -> None:
     """This sends no request and waits for missing days, so it also follows a sync that ended early."""
     if account.readable:
         evaluate_findings(account)
@@ -77,7 +76,7 @@ def _analyze_stored_data(account: AdAccount) -> None:
         db.session.commit()
 
 
-def _record_result(account: AdAccount, reason: UnreadableReason | None) -> None:
+def commit_sync_result(account: AdAccount, reason: UnreadableReason | None) -> None:
     db.session.refresh(account, with_for_update={"key_share": True})
     if not db.session.get_one(BusinessManager, account.bm_id, populate_existing=True).connected:
         reason, account.next_sync_at = UnreadableReason.DISCONNECTED, None

@@ -3,44 +3,45 @@
 from uuid import UUID
 
 from countersign.ad_accounts.cache import store_accounts
-from countersign.ad_accounts.graph_client import create_graph_client
+from countersign.ad_accounts.credentials import create_graph_client
 from countersign.ad_accounts.health import get_unreadable_reason, set_business_manager_health
 from countersign.ad_accounts.models import BusinessManager
 from countersign.core.database import db
 from countersign.core.runtime import get_settings
 from countersign.meta_api.accounts import fetch_business, list_business_accounts
+from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
-from countersign.sync.failures import reschedule_failed_sync
 from countersign.sync.locking import claim_due_sync
+from countersign.sync.scheduling import reschedule_failed_sync
 
 
-def sync_business_manager(business_manager_id: UUID) -> None:
+def commit_business_manager_sync(business_manager_id: UUID) -> None:
     """Do nothing unless the sync is due. An account that left the list is kept: its own sync decides its health."""
     with claim_due_sync(BusinessManager, business_manager_id) as business_manager:
         if business_manager is None:
             return
         try:
-            _import_accounts(business_manager)
+            import_accounts(business_manager)
         except GraphError as error:
             reschedule_failed_sync(business_manager, error)
             reason = get_unreadable_reason(error)
-            if reason is not None and _lock_if_connected(business_manager):
+            if reason is not None and lock_if_connected(business_manager):
                 set_business_manager_health(business_manager, reason)
         db.session.commit()
 
 
-def _import_accounts(business_manager: BusinessManager) -> None:
-    client = create_graph_client(business_manager, get_settings().meta_sync_timeout_seconds)
+def import_accounts(business_manager: BusinessManager) -> None:
+    client = create_graph_client(GraphClient, business_manager, get_settings().meta_sync_timeout_seconds)
     business = fetch_business(client, business_manager.external_id)
     platform_accounts = list_business_accounts(client, business_manager.external_id)
-    if _lock_if_connected(business_manager):
+    if lock_if_connected(business_manager):
         business_manager.name = business.name
         business_manager.last_synced_at = business_manager.last_sync_started_at
         set_business_manager_health(business_manager, None)
         store_accounts(business_manager, platform_accounts)
 
 
-def _lock_if_connected(business_manager: BusinessManager) -> bool:
+def lock_if_connected(business_manager: BusinessManager) -> bool:
     """Return False if it was disconnected during the requests, whose results are then discarded."""
     db.session.refresh(business_manager, with_for_update={"key_share": True})
     if not business_manager.connected:

@@ -11,7 +11,7 @@ from countersign.meta_api.insights import list_ad_insights, list_campaign_insigh
 from countersign.metrics.days import load_account_days
 from countersign.metrics.periods import DayRange, Period, get_history_range, get_local_day, get_period_range
 from countersign.metrics.storage import store_ad_insights, store_campaign_insights
-from countersign.sync.quota import require_spare_quota
+from countersign.sync.scheduling import require_quota_headroom
 
 RECENT_AGE = timedelta(days=3)
 # Meta can restate a day for this long.
@@ -20,7 +20,7 @@ RESTATEMENT_AGE = timedelta(days=28)
 MAX_RANGE_DAY_COUNT = 8
 
 
-def sync_insights(account: AdAccount, client: GraphClient) -> None:
+def commit_insights_sync(account: AdAccount, client: GraphClient) -> None:
     """Read the latest days first. A range is stored only after every page of it has been read."""
     today = get_local_day(account.timezone_name, get_now())
     synced_days = load_account_days(account.id, get_history_range(today))
@@ -53,12 +53,12 @@ def is_day_due(day: date, read_day: date | None, today: date) -> bool:
 
 
 def sync_range(account: AdAccount, client: GraphClient, day_range: DayRange, first_ad_day: date) -> None:
-    require_spare_quota(client)
+    require_quota_headroom(client)
     read_started_at = get_now()
     campaign_rows = list_campaign_insights(client, account.external_id, day_range.first_day, day_range.last_day)
     # No period shows the ads' spend before first_ad_day, and ad rows cost most of the requests.
     if day_range.last_day >= first_ad_day:
-        require_spare_quota(client)
+        require_quota_headroom(client)
         ad_range = DayRange(max(day_range.first_day, first_ad_day), day_range.last_day)
         ad_rows = list_ad_insights(client, account.external_id, ad_range.first_day, ad_range.last_day)
         store_ad_insights(account, ad_range, ad_rows)

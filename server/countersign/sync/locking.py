@@ -21,25 +21,26 @@ Source = TypeVar("Source", bound=SyncedSource)
 def claim_due_sync(model: type[Source], source_id: UUID) -> Iterator[Source | None]:
     """Yield the row if its sync is due and no other process runs it, otherwise None."""
     with try_advisory_lock(f"sync:{source_id}") as lock:
-        source = _mark_sync_started(model, source_id) if lock else None
+        source = commit_sync_start(model, source_id) if lock else None
         try:
             yield source
         finally:
             if source is not None:
-                db.session.rollback()
-                db.session.execute(update(model).where(model.id == source_id).values(is_sync_running=False))
-                _emit_sync_end(source)
-                db.session.commit()
+                commit_sync_end(source)
 
 
-def _emit_sync_end(source: SyncedSource) -> None:
+def commit_sync_end(source: SyncedSource) -> None:
+    model = type(source)
+    db.session.rollback()
+    db.session.execute(update(model).where(model.id == source.id).values(is_sync_running=False))
     if isinstance(source, AdAccount):
         emit_to_account("account.synced", source.org_id, source.id, source.id)
     else:
         emit_to_organization("account.changed", source.org_id)
+    db.session.commit()
 
 
-def _mark_sync_started(model: type[Source], source_id: UUID) -> Source | None:
+def commit_sync_start(model: type[Source], source_id: UUID) -> Source | None:
     """The next sync is scheduled now rather than at the end, so that a request made meanwhile is not overwritten."""
     now = get_now()
     statement = select(model).where(model.id == source_id, build_due_filter(model, now))

@@ -1,18 +1,28 @@
 """When a business manager or ad account is synced. The schedule is stored in its row."""
 
+import logging
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
 
+from countersign.ad_accounts.health import get_unreadable_reason
 from countersign.ad_accounts.models import SyncedSource
 from countersign.core.database import build_id_filter, db
 from countersign.core.runtime import get_now
+from countersign.meta_api.client import GraphClient
+from countersign.meta_api.errors import GraphError, GraphErrorKind
 
 SYNC_INTERVAL = timedelta(minutes=15)
 MIN_SYNC_INTERVAL = timedelta(minutes=1)
 RETRY_DELAY = timedelta(minutes=3)
+# The rest of the quota is left for applies.
+MAX_USAGE_PERCENT = 75
+# The hourly quota's header states a wait only once the quota is used up.
+DEFAULT_WAIT_SECONDS = 300
+
+logger = logging.getLogger(__name__)
 
 
 def is_sync_pending(source: SyncedSource, now: datetime) -> bool:
@@ -29,7 +39,7 @@ def list_due_ids(model: type[SyncedSource], *filters: ColumnElement[bool]) -> Se
     return db.session.scalars(statement.order_by(model.next_sync_at)).all()
 
 
-def expedite_syncs(model: type[SyncedSource], *filters: ColumnElement[bool], min_interval: timedelta) -> None:
+def commit_expedited_syncs(model: type[SyncedSource], *filters: ColumnElement[bool], min_interval: timedelta) -> None:
     """Move each next sync forward as far as min_interval and a deferral allow, and commit."""
     earliest_start = func.greatest(get_now(), model.last_sync_started_at + min_interval, model.sync_deferred_until)
     # A row that another transaction has locked is being synced or rescheduled already.
@@ -41,16 +51,36 @@ def expedite_syncs(model: type[SyncedSource], *filters: ColumnElement[bool], min
 
 def schedule_retry(source: SyncedSource) -> None:
     model = type(source)
-    _update_schedule(source, next_sync_at=func.least(model.next_sync_at, get_now() + RETRY_DELAY))
+    commit_schedule(source, next_sync_at=func.least(model.next_sync_at, get_now() + RETRY_DELAY))
 
 
 def defer_sync(source: SyncedSource, delay: timedelta) -> None:
     """Start the next sync after delay, and no sooner even on request."""
     resume_at = get_now() + delay
-    _update_schedule(source, sync_deferred_until=resume_at, next_sync_at=resume_at)
+    commit_schedule(source, sync_deferred_until=resume_at, next_sync_at=resume_at)
 
 
-def _update_schedule(source: SyncedSource, **values: object) -> None:
+def commit_schedule(source: SyncedSource, **values: object) -> None:
     model = type(source)
     db.session.execute(update(model).where(model.id == source.id, model.next_sync_at.is_not(None)).values(**values))
     db.session.commit()
+
+
+def reschedule_failed_sync(source: SyncedSource, error: GraphError) -> None:
+    """A failure that a person must fix keeps the regular interval; any other is retried sooner."""
+    logger.warning("Sync of %s id=%s ended early: %s", type(source).__name__, source.id, error)
+    if error.retry_after_seconds is not None:
+        defer_sync(source, timedelta(seconds=error.retry_after_seconds))
+    elif get_unreadable_reason(error) is None:
+        schedule_retry(source)
+
+
+def require_quota_headroom(client: GraphClient) -> None:
+    """Raise a rate limit error if the last response reported usage of MAX_USAGE_PERCENT or more."""
+    usage = client.last_usage
+    if usage is not None and usage.percent >= MAX_USAGE_PERCENT:
+        raise GraphError(
+            GraphErrorKind.RATE_LIMITED,
+            f"usage_percent={usage.percent} has reached the sync's limit of {MAX_USAGE_PERCENT}",
+            retry_after_seconds=usage.wait_seconds or DEFAULT_WAIT_SECONDS,
+        )

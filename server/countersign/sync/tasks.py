@@ -7,7 +7,7 @@ from celery import shared_task
 from countersign.ad_accounts.models import AdAccount, BusinessManager
 from countersign.core.tasks import enqueue_task
 from countersign.sync.accounts import sync_account
-from countersign.sync.business_managers import sync_business_manager
+from countersign.sync.business_managers import commit_business_manager_sync
 from countersign.sync.scheduling import list_due_ids
 
 
@@ -21,7 +21,7 @@ def enqueue_due_syncs() -> None:
 
 @shared_task(name="sync-business-manager")
 def run_business_manager_sync(business_manager_id: str) -> None:
-    sync_business_manager(UUID(business_manager_id))
+    commit_business_manager_sync(UUID(business_manager_id))
     is_first_sync = AdAccount.last_sync_started_at.is_(None)
     for ad_account_id in list_due_ids(AdAccount, AdAccount.bm_id == UUID(business_manager_id), is_first_sync):
         enqueue_task(run_account_sync, str(ad_account_id))

@@ -5,7 +5,7 @@ from typing import Any
 from flask import Blueprint, g, session
 
 from countersign.organizations.access import get_membership
-from countersign.organizations.authority import require_admin
+from countersign.organizations.administration import require_admin
 from countersign.organizations.models import Membership
 from countersign.web_console.login_session import get_login_user, require_login
 

@@ -1,15 +1,18 @@
 """English descriptions of changed values, for the change report and the audit log."""
 
 from datetime import datetime
-from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_datetime
-from babel.numbers import format_currency
 
+from countersign.ad_accounts.amounts import format_budget
 from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import JsonObject
-from countersign.oversight.models import ChangeKind, ExternalChange
+from countersign.external_changes.models import ExternalChange
+from countersign.proposals.changes.registry import get_change_definition
+from countersign.proposals.models import Proposal, ProposalType
+from countersign.proposals.observed_changes import ChangeKind
+from countersign.proposals.targets import Target, TargetKind, get_target
 
 VALUE_LABELS: dict[str, str] = {
     ChangeKind.STATUS: "Status",
@@ -18,18 +21,8 @@ VALUE_LABELS: dict[str, str] = {
 }
 
 
-def format_money(amount: Decimal, account: AdAccount) -> str:
-    return format_currency(amount, account.currency, locale="en")
-
-
-def format_budget(amount_minor: int, account: AdAccount) -> str:
-    if account.currency_offset is None:
-        return "Unknown amount"
-    return format_money(Decimal(amount_minor) / account.currency_offset, account)
-
-
-def format_account_time(moment: datetime, account: AdAccount) -> str:
-    return format_datetime(moment, "MMM d, HH:mm", tzinfo=ZoneInfo(account.timezone_name), locale="en")
+def format_account_time(timestamp: datetime, account: AdAccount) -> str:
+    return format_datetime(timestamp, "MMM d, HH:mm", tzinfo=ZoneInfo(account.timezone_name), locale="en")
 
 
 def format_value(values: JsonObject, account: AdAccount) -> str:
@@ -53,9 +46,22 @@ def describe_values(before: JsonObject, after: JsonObject, account: AdAccount) -
     return "New campaign" + "".join(budget_texts)
 
 
+def describe_target(target: Target) -> str:
+    match target.kind:
+        case TargetKind.CAMPAIGN:
+            return f"“{target.ad_object.name}”"
+        case TargetKind.AD_SET:
+            return f"the ad set “{target.ad_object.name}” in “{target.campaign.name}”"
+
+
+def describe_proposal(proposal: Proposal) -> str:
+    if proposal.type is ProposalType.CAMPAIGN_PLAN:
+        return f"the new campaign “{proposal.campaign_name}”"
+    definition, target_text = get_change_definition(proposal.type), describe_target(get_target(proposal))
+    return definition.describe_for_audit(proposal.account, proposal.before, proposal.after, target_text)
+
+
 def describe_external_change(change: ExternalChange) -> str:
-    target = f"“{change.campaign.name}”"
-    if change.ad_set:
-        target = f"the ad set “{change.ad_set.name}” in {target}"
     actor = f" by {change.actor_name}" if change.actor_name else ""
-    return f"an outside change{actor} to {target} ({describe_values(change.before, change.after, change.account)})"
+    values_text = describe_values(change.before, change.after, change.account)
+    return f"an outside change{actor} to {describe_target(get_target(change))} ({values_text})"

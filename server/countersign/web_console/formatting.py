@@ -50,16 +50,16 @@ def get_viewer_timezone() -> ZoneInfo:
     return ZoneInfo(name if name in get_timezone_names() else "UTC")
 
 
-def format_date(moment: datetime) -> str:
-    return format_datetime(moment, "MMM d, y", tzinfo=get_viewer_timezone(), locale="en")
+def format_date(timestamp: datetime) -> str:
+    return format_datetime(timestamp, "MMM d, y", tzinfo=get_viewer_timezone(), locale="en")
 
 
-def format_time(moment: datetime) -> str:
-    return format_datetime(moment, "HH:mm", tzinfo=get_viewer_timezone(), locale="en")
+def format_time(timestamp: datetime) -> str:
+    return format_datetime(timestamp, "HH:mm", tzinfo=get_viewer_timezone(), locale="en")
 
 
-def format_relative_time(moment: datetime) -> str:
-    offset = moment - get_now()
+def format_relative_time(timestamp: datetime) -> str:
+    offset = timestamp - get_now()
     if abs(offset.total_seconds()) < 60:
         return "just now"
     return format_timedelta(offset, threshold=1.5, granularity="minute", add_direction=True, locale="en")

@@ -7,8 +7,8 @@ from flask import g, redirect, request, session, url_for
 from werkzeug import Response
 
 from countersign.auth.models import DeviceSession, User
-from countersign.auth.sessions import create_device_session, resume_device_session
-from countersign.core.console_url import CONSOLE_PATH
+from countersign.auth.sessions import commit_new_session, commit_session_use
+from countersign.core.runtime import CONSOLE_PATH
 
 SESSION_ID_KEY = "device_session_id"
 # Excludes dot segments, backslashes and control characters, with which a browser could leave the console.
@@ -32,9 +32,9 @@ SYSTEM_NAMES = {
 }
 
 
-def load_login() -> None:
+def resume_login() -> None:
     session_id = session.get(SESSION_ID_KEY)
-    g.device_session = resume_device_session(UUID(session_id)) if session_id else None
+    g.device_session = commit_session_use(UUID(session_id)) if session_id else None
 
 
 def is_signed_in() -> bool:
@@ -59,7 +59,7 @@ def get_login_user() -> User:
 
 def start_login(user: User) -> Response:
     """Create a device session for this browser, and redirect to the page that required the login."""
-    device_session = create_device_session(user, get_device_name(), "web")
+    device_session = commit_new_session(user, get_device_name(), "web")
     # Also discards the CSRF token that was issued before the login.
     session.clear()
     session[SESSION_ID_KEY] = str(device_session.id)

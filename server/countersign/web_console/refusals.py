@@ -4,7 +4,7 @@ import math
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from flask import flash, g
+from flask import flash
 from flask_limiter import RateLimitExceeded
 from wtforms import Form
 
@@ -49,12 +49,12 @@ def report_refusal(form: Form | None = None, **field_names: str) -> Iterator[Non
     try:
         yield
     except RateLimitExceeded:
-        _show_text(form, "rate_limited", describe_rate_limit(), field_names)
+        show_text(form, "rate_limited", describe_rate_limit(), field_names)
     except ApiError as error:
         if error.code not in REFUSAL_TEXTS:
             raise
         db.session.rollback()
-        _show_text(form, error.code, describe_refusal(error), field_names)
+        show_text(form, error.code, describe_refusal(error), field_names)
 
 
 def describe_refusal(error: ApiError) -> str:
@@ -68,9 +68,7 @@ def describe_rate_limit() -> str:
     return f"Too many attempts. Try again in {format_count(math.ceil(get_retry_seconds() / 60), 'minute')}."
 
 
-def _show_text(form: Form | None, error_code: str, text: str, field_names: dict[str, str]) -> None:
-    # The conditional rate limits read the code when the request ends.
-    g.error_code = error_code
+def show_text(form: Form | None, error_code: str, text: str, field_names: dict[str, str]) -> None:
     if form is None:
         flash(text, "danger")
     elif error_code in field_names:

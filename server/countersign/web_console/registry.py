@@ -6,17 +6,15 @@ from flask import Blueprint, Flask, abort, request
 from flask_limiter import RateLimitExceeded
 from werkzeug.exceptions import HTTPException
 
-from countersign.core.console_url import CONSOLE_PATH
+from countersign.ad_accounts.amounts import format_money
 from countersign.core.errors import ApiError
-from countersign.core.runtime import get_now
+from countersign.core.runtime import CONSOLE_PATH, get_now
 from countersign.core.settings import Settings
 from countersign.organizations.models import ADMIN_ROLES, DEFAULT_PERMISSIONS
 from countersign.web_console import formatting
-from countersign.web_console.change_texts import format_money
-from countersign.web_console.login_session import get_next_url, load_login
+from countersign.web_console.login_session import get_next_url, resume_login
 from countersign.web_console.navigation import load_navigation
 from countersign.web_console.pages import (
-    account,
     alert_rules,
     audit,
     auth,
@@ -25,6 +23,7 @@ from countersign.web_console.pages import (
     home,
     members,
     overview,
+    profile,
     reports,
     settings,
 )
@@ -32,7 +31,7 @@ from countersign.web_console.rendering import render_error
 from countersign.web_console.security import add_security_headers, init_security, verify_csrf_token
 
 BLUEPRINTS = [
-    account.blueprint,
+    profile.blueprint,
     alert_rules.blueprint,
     audit.blueprint,
     auth.blueprint,
@@ -86,7 +85,7 @@ def init_console(app: Flask, app_settings: Settings) -> None:
 
 def prepare_request() -> None:
     if request.endpoint != "console.static":
-        load_login()
+        resume_login()
         verify_csrf_token()
 
 

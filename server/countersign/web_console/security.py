@@ -4,7 +4,7 @@ from flask import Flask, Response, request
 from flask_wtf import CSRFProtect
 
 from countersign.auth.sessions import IDLE_TIMEOUT
-from countersign.core.console_url import CONSOLE_PATH
+from countersign.core.runtime import CONSOLE_PATH
 from countersign.core.settings import Settings
 
 SECURITY_HEADERS = {

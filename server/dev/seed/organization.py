@@ -7,18 +7,19 @@ from pathlib import Path
 
 from sqlalchemy import select, update
 
-from countersign.ad_accounts.connections import connect_business_manager
+from countersign.ad_accounts.connections import commit_connection
 from countersign.auth.models import User
 from countersign.auth.passwords import hash_password
 from countersign.auth.users import create_user
 from countersign.core.database import db
 from countersign.core.runtime import get_now
-from countersign.findings.models import AlertComparison, AlertMetric, AlertWindow
+from countersign.findings.models import AlertComparison, AlertWindow
 from countersign.findings.rule_validation import AlertRuleDraft
-from countersign.findings.rules import create_rule
+from countersign.findings.rules import commit_rule_creation
+from countersign.metrics.definitions import Metric
 from countersign.notifications.models import Notification
 from countersign.organizations.access import get_membership
-from countersign.organizations.members import add_member, create_organization
+from countersign.organizations.members import commit_new_member, create_organization
 from countersign.organizations.models import Role
 from countersign.sync.refresh import sync_organization
 from dev.agency import BUSINESS_ID, BUSINESS_NAME, fill_agency
@@ -39,7 +40,7 @@ NAMES_BY_ROLE = {
 }
 ALERT_RULE = AlertRuleDraft(
     name="Purchases above target cost",
-    metric=AlertMetric.COST_PER_PURCHASE,
+    metric=Metric.COST_PER_PURCHASE,
     comparison=AlertComparison.ABOVE,
     threshold=Decimal(45),
     window=AlertWindow.LAST_7_DAYS,
@@ -63,15 +64,15 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     organization = create_organization(BUSINESS_NAME, owner, actor_id=owner.id)
     for role, user in users.items():
         if user is not owner:
-            add_member(organization, user, role, actor_id=owner.id)
-    connect_business_manager(organization.id, BUSINESS_ID, graph.credentials, actor_id=owner.id)
+            commit_new_member(organization, user, role, actor_id=owner.id)
+    commit_connection(organization.id, BUSINESS_ID, graph.credentials, actor_id=owner.id)
     sync_organization(organization.id)
 
     seed_proposals(graph, clock, users)
     seed_external_edit(graph, clock)
     clock.set_hours_ago(0)
     seed_plan(users[Role.MEMBER])
-    create_rule(get_membership(owner.id, organization.id), ALERT_RULE)
+    commit_rule_creation(get_membership(owner.id, organization.id), ALERT_RULE)
     sync_organization(organization.id)
     seed_monthly_budgets(organization.id, owner.id)
     mark_notifications_delivered()

@@ -4,9 +4,9 @@ from decimal import Decimal
 from uuid import UUID
 
 from countersign.ad_accounts.queries import list_accounts
+from countersign.findings.budget_overruns import commit_monthly_budget
+from countersign.monthly_budgets.forecast import get_current_month, load_forecast
 from countersign.organizations.access import get_membership
-from countersign.oversight.budgets import set_monthly_budget
-from countersign.oversight.projection import get_current_month, load_forecast
 from dev.seed.clock import SeedClock
 from tests.fakes.graph_api import FakeGraphApi
 
@@ -39,4 +39,4 @@ def seed_monthly_budgets(org_id: UUID, owner_id: UUID) -> None:
     for account in list_accounts(owner):
         if account.name in BUDGET_FACTORS and (forecast := load_forecast(account, get_current_month(account))):
             amount = round(int(forecast.project_spend({}) * BUDGET_FACTORS[account.name]), -3)
-            set_monthly_budget(owner, account.id, Decimal(amount))
+            commit_monthly_budget(owner, account.id, Decimal(amount))

@@ -9,10 +9,10 @@ from sqlalchemy import select
 from countersign.ad_accounts.models import AdAccount
 from countersign.auth.models import User
 from countersign.core.database import db
-from countersign.images.storage import store_image
+from countersign.images.storage import commit_new_image
 from countersign.organizations.access import get_membership
 from countersign.proposals.plans.creation import PlanRequest, create_plan_proposal
-from countersign.proposals.plans.options import fetch_plan_options
+from countersign.proposals.plans.options import commit_and_fetch_plan_options
 from countersign.proposals.plans.plan import CallToAction, CampaignPlan, Objective, PlannedAd
 
 PICTURE_SIZE = (1200, 900)
@@ -29,17 +29,17 @@ DAYLIGHT_COLORS = ("#38bdf8", "#ecfeff", "#94b8c9", "#3f8f7f", "#14532d")
 def seed_plan(proposer: User) -> None:
     account = db.session.scalars(select(AdAccount).filter_by(name="Alder & Pine Outdoor")).one()
     membership = get_membership(proposer.id, account.org_id)
-    options = fetch_plan_options(account)
+    options = commit_and_fetch_plan_options(account)
     ads = (
         PlannedAd(
-            image_id=store_image(membership, draw_landscape(*SUNRISE_COLORS)).id,
+            image_id=commit_new_image(membership, draw_landscape(*SUNRISE_COLORS)).id,
             text="Wake up above the clouds. The Ridgeline 2 weighs under three pounds and pitches in four minutes.",
             headline="Meet the Ridgeline 2 tent",
             link="https://example.com/tents/ridgeline-2",
             call_to_action=CallToAction.SHOP_NOW,
         ),
         PlannedAd(
-            image_id=store_image(membership, draw_landscape(*DAYLIGHT_COLORS)).id,
+            image_id=commit_new_image(membership, draw_landscape(*DAYLIGHT_COLORS)).id,
             text="Spring permits open soon. Order a tent this month and the footprint is on us.",
             headline="Free footprint with every tent",
             link="https://example.com/tents",
@@ -49,6 +49,7 @@ def seed_plan(proposer: User) -> None:
     plan = CampaignPlan(
         name="Ridgeline Tents | Spring Preview",
         objective=Objective.SALES,
+        special_ad_categories=(),
         daily_budget_minor=25_000,
         countries=("US", "CA"),
         age_min=25,

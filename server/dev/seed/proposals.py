@@ -9,13 +9,14 @@ from countersign.auth.models import User
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.organizations.models import Role
-from countersign.proposals.apply import apply_proposal
+from countersign.proposals.apply.procedure import apply_proposal
 from countersign.proposals.creation import ChangeRequest, create_proposal
 from countersign.proposals.decisions import approve_proposal, reject_proposal, withdraw_proposal
 from countersign.proposals.errors import ProposalOutOfDateError
-from countersign.proposals.expiry import expire_due_proposals
+from countersign.proposals.expiry import commit_due_expiries
 from countersign.proposals.models import Proposal, ProposalType
 from countersign.proposals.models import ProposalState as State
+from countersign.proposals.targets import TargetIds, resolve_target
 from dev.seed.clock import SeedClock
 from dev.seed.scenarios import SCENARIOS, Scenario
 from tests.fakes.graph_api import FakeGraphApi
@@ -38,7 +39,7 @@ def seed_proposals(graph: FakeGraphApi, clock: SeedClock, users: dict[Role, User
     for scenario in SCENARIOS:
         step_hours = min(MAX_STEP_HOURS, scenario.hours_ago / 3)
         clock.set_hours_ago(scenario.hours_ago)
-        expire_due_proposals()
+        commit_due_expiries()
         proposal = create_proposal(users[scenario.proposer].id, build_request(scenario))
         clock.set_hours_ago(scenario.hours_ago - step_hours)
         decide_proposal(scenario, proposal, users)
@@ -50,6 +51,7 @@ def seed_proposals(graph: FakeGraphApi, clock: SeedClock, users: dict[Role, User
 def build_request(scenario: Scenario) -> ChangeRequest:
     campaign = db.session.scalars(select(Campaign).filter_by(name=scenario.campaign_name)).one()
     ad_set = next((ad_set for ad_set in campaign.ad_sets if ad_set.name == scenario.ad_set_name), None)
+    target_ids = TargetIds(campaign.id, ad_set.id if ad_set else None)
     field, new_value = {
         ProposalType.PAUSE: ("status", "PAUSED"),
         ProposalType.RESUME: ("status", "ACTIVE"),
@@ -58,9 +60,8 @@ def build_request(scenario: Scenario) -> ChangeRequest:
     return ChangeRequest(
         id=uuid4(),
         type=scenario.type,
-        campaign_id=campaign.id,
-        ad_set_id=ad_set.id if ad_set else None,
-        before={field: getattr(ad_set or campaign, field)},
+        target_ids=target_ids,
+        before={field: getattr(resolve_target(campaign, target_ids).ad_object, field)},
         after={field: new_value},
         reason=scenario.reason,
         expires_in_hours=scenario.expires_in_hours,

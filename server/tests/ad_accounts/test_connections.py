@@ -4,14 +4,14 @@ from datetime import timedelta
 import pytest
 
 from countersign.ad_accounts.connections import (
-    connect_business_manager,
-    disconnect_business_manager,
+    commit_connection,
+    commit_disconnection,
     replace_access_token,
 )
+from countersign.ad_accounts.credentials import decrypt_secret
 from countersign.ad_accounts.errors import ConnectionRefusalError
 from countersign.ad_accounts.models import AdAccount, BusinessManager
 from countersign.campaigns.models import Campaign
-from countersign.core.encryption import decrypt_secret
 from countersign.meta_api.client import GraphCredentials
 from countersign.meta_api.tokens import PAGE_SCOPES, REQUIRED_SCOPES
 from countersign.sync.tasks import enqueue_due_syncs
@@ -31,13 +31,13 @@ def business(graph):
 
 def get_refusal(organization, business_id, **credential_changes):
     with pytest.raises(ConnectionRefusalError) as refusal:
-        connect_business_manager(organization.id, business_id, replace(CREDENTIALS, **credential_changes))
+        commit_connection(organization.id, business_id, replace(CREDENTIALS, **credential_changes))
     assert list_rows(BusinessManager) == []
     return refusal.value
 
 
 def test_connect_stores_the_business_manager_with_its_accounts(organization, business):
-    result = connect_business_manager(organization.id, business.id, CREDENTIALS)
+    result = commit_connection(organization.id, business.id, CREDENTIALS)
 
     assert result.business_manager.name == "Harbor Agency"
     assert result.account_count == 1
@@ -45,13 +45,13 @@ def test_connect_stores_the_business_manager_with_its_accounts(organization, bus
 
 
 def test_connect_is_audited(organization, business):
-    result = connect_business_manager(organization.id, business.id, CREDENTIALS)
+    result = commit_connection(organization.id, business.id, CREDENTIALS)
 
     assert list_event_kinds(result.business_manager) == ["business_manager.connected"]
 
 
 def test_credentials_are_stored_encrypted(organization, business):
-    row = connect_business_manager(organization.id, business.id, CREDENTIALS).business_manager
+    row = commit_connection(organization.id, business.id, CREDENTIALS).business_manager
 
     for ciphertext, secret in ((row.access_token_ciphertext, ACCESS_TOKEN), (row.app_secret_ciphertext, APP_SECRET)):
         assert secret.encode() not in ciphertext
@@ -61,7 +61,7 @@ def test_credentials_are_stored_encrypted(organization, business):
 def test_whitespace_around_pasted_values_is_ignored(organization, business):
     credentials = GraphCredentials(f" {ACCESS_TOKEN}\n", f"{APP_ID} ", f"\t{APP_SECRET}")
 
-    assert connect_business_manager(organization.id, f" {business.id} ", credentials).business_manager.connected
+    assert commit_connection(organization.id, f" {business.id} ", credentials).business_manager.connected
 
 
 @pytest.mark.parametrize(
@@ -111,9 +111,7 @@ def test_outage_is_not_reported_as_wrong_credentials(graph, organization, busine
 def test_missing_page_permissions_are_reported_without_a_refusal(graph, organization, business):
     graph.tokens[ACCESS_TOKEN].scopes = list(REQUIRED_SCOPES)
 
-    assert connect_business_manager(organization.id, business.id, CREDENTIALS).missing_page_scopes == sorted(
-        PAGE_SCOPES
-    )
+    assert commit_connection(organization.id, business.id, CREDENTIALS).missing_page_scopes == sorted(PAGE_SCOPES)
 
 
 def test_replaced_token_makes_the_accounts_readable_again(graph, account):
@@ -143,7 +141,7 @@ def test_refused_replacement_keeps_the_stored_token(account):
 
 
 def test_disconnect_erases_the_credentials(account):
-    disconnect_business_manager(account.business_manager)
+    commit_disconnection(account.business_manager)
 
     business_manager = reload_row(account.business_manager)
     assert business_manager.access_token_ciphertext is None
@@ -151,20 +149,20 @@ def test_disconnect_erases_the_credentials(account):
 
 
 def test_disconnect_marks_the_accounts_unreadable(account):
-    disconnect_business_manager(account.business_manager)
+    commit_disconnection(account.business_manager)
 
     assert reload_row(account).unreadable_reason == "disconnected"
 
 
 def test_disconnect_keeps_the_cached_campaigns(account, campaign):
-    disconnect_business_manager(account.business_manager)
+    commit_disconnection(account.business_manager)
 
     assert list_rows(Campaign) == [campaign]
 
 
 def test_disconnect_stops_the_syncs(graph, account, clock):
     run_due_sync(account)
-    disconnect_business_manager(account.business_manager)
+    commit_disconnection(account.business_manager)
     graph.requests.clear()
     clock.advance(hours=1)
 
@@ -174,9 +172,9 @@ def test_disconnect_stops_the_syncs(graph, account, clock):
 
 
 def test_reconnect_reuses_the_stored_rows(organization, account, campaign):
-    disconnect_business_manager(account.business_manager)
+    commit_disconnection(account.business_manager)
 
-    connect_business_manager(organization.id, account.business_manager.external_id, CREDENTIALS)
+    commit_connection(organization.id, account.business_manager.external_id, CREDENTIALS)
     enqueue_due_syncs()
 
     assert list_rows(AdAccount) == [account]

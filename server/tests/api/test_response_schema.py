@@ -4,7 +4,7 @@ from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
-from marshmallow import Schema, fields
+from marshmallow import Schema, fields, post_dump, pre_dump
 
 from countersign.api.schemas.base import ResponseSchema, UserReferenceSchema
 from countersign.metrics.periods import Period
@@ -37,3 +37,18 @@ def test_dump_equals_that_of_marshmallow(field, value):
     sources = [SimpleNamespace(some_value=value), {"some_value": value}, {"some_value": None}, {}]
 
     assert [schema.dump(source) for source in sources] == [Schema.dump(schema, source) for source in sources]
+
+
+@pytest.mark.parametrize("declare_hook", [pre_dump, post_dump])
+def test_dump_hook_is_refused_at_declaration(declare_hook):
+    with pytest.raises(TypeError, match="HookedSchema declares a dump hook"):
+
+        class HookedSchema(ResponseSchema):
+            @declare_hook
+            def change_data(self, data, **_options):
+                return data
+
+
+def test_dump_default_is_refused():
+    with pytest.raises(TypeError, match="field_name=row_count has a dump_default"):
+        ResponseSchema.from_dict({"row_count": fields.Integer(dump_default=0)})()

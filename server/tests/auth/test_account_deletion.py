@@ -2,8 +2,7 @@ import pytest
 from sqlalchemy import Text, cast, func, select
 
 from countersign.auth.errors import InvalidCredentialsError
-from countersign.core.database import Base, db
-from countersign.core.foreign_keys import list_foreign_keys_to
+from countersign.core.database import Base, db, list_foreign_keys_to
 from countersign.images.models import Image
 from tests.support.account_requests import invite_to_new_organization, post_deletion, post_reset
 from tests.support.assistant_requests import ask_question

@@ -4,8 +4,8 @@ import pytest
 from babel.messages.plurals import get_plural
 from babel.messages.pofile import read_po
 
-from countersign.core.locales import DEFAULT_LOCALE, SUPPORTED_LOCALES
 from countersign.core.mail import TRANSLATIONS_DIRECTORY
+from countersign.core.settings import DEFAULT_LOCALE, SUPPORTED_LOCALES
 
 TRANSLATED_LOCALES = [locale.replace("-", "_") for locale in SUPPORTED_LOCALES if locale != DEFAULT_LOCALE]
 COUNT_PLACEHOLDER = "%(num)d"

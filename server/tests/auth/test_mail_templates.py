@@ -3,7 +3,7 @@ from babel.messages.extract import extract_from_dir
 from babel.messages.pofile import read_po
 
 from countersign.core import mail
-from countersign.core.locales import SUPPORTED_LOCALES
+from countersign.core.settings import SUPPORTED_LOCALES
 from tests.support.sign_up import get_last_code, post_sign_up
 
 GERMAN_CATALOG = """

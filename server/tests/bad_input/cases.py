@@ -4,8 +4,8 @@ import json
 from uuid import uuid4
 
 from countersign.api.rate_limits import limiter
-from countersign.auth.password_changes import start_password_reset
-from countersign.auth.sign_up import start_sign_up
+from countersign.auth.password_changes import commit_password_reset_start
+from countersign.auth.sign_up import commit_sign_up_start
 from countersign.core.runtime import get_adapters
 from tests.access.route_case import Ownership, RouteCase
 from tests.support.factories import PASSWORD
@@ -20,11 +20,11 @@ def generate_email():
 
 
 def create_sign_up_id():
-    return start_sign_up("Dana Cole", generate_email(), PASSWORD, "en").id
+    return commit_sign_up_start("Dana Cole", generate_email(), PASSWORD, "en").id
 
 
 def create_reset_id(member):
-    return start_password_reset(member.user.email, "en").id
+    return commit_password_reset_start(member.user.email, "en").id
 
 
 def build_code_fields():

@@ -3,7 +3,7 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
-from countersign.ad_accounts.connections import disconnect_business_manager
+from countersign.ad_accounts.connections import commit_disconnection
 from countersign.core.database import db
 from countersign.notifications.push import list_pushable_notifications
 from countersign.proposals.batches.tasks import continue_batch, continue_batches
@@ -91,7 +91,7 @@ def test_disconnect_during_a_batch_sends_no_further_write(graph, account, add_ap
     batch_id = start_unqueued_batch(add_approved()[0], add_approved()[0])
 
     with suspend_at_write(graph, lambda: continue_batch(batch_id)) as worker:
-        disconnect_business_manager(account.business_manager)
+        commit_disconnection(account.business_manager)
 
     assert worker.exception() is None
     assert len(graph.writes) == 1
@@ -101,11 +101,11 @@ def test_killed_worker_does_not_repeat_its_item(graph, applier, add_approved, st
     first_id, second_id = add_approved(build_pause_body)[0], add_approved()[0]
     batch_id = start_unqueued_batch(first_id, second_id)
 
-    def kill_worker(_proposal):
+    def kill_worker(*_arguments):
         raise WorkerKilledError
 
     with monkeypatch.context() as patch:
-        patch.setattr("countersign.proposals.apply.verify_write", kill_worker)
+        patch.setattr("countersign.proposals.apply.procedure.commit_verification", kill_worker)
         with pytest.raises(WorkerKilledError):
             continue_batch(batch_id)
     continue_batches()

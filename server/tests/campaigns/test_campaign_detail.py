@@ -18,7 +18,11 @@ def test_member_gets_the_actions_of_an_active_campaign(campaign, member):
 
 
 def test_member_gets_the_budget_limits(campaign, member):
-    assert fetch_detail(member, campaign)["budgetLimits"] == {"minMinor": 100, "maxMinor": 50000}
+    assert fetch_detail(member, campaign)["budgetLimits"] == {
+        "minMinor": 100,
+        "maxMinor": 50000,
+        "confirmAtOrAboveMinor": 10000,
+    }
 
 
 def test_admin_has_no_upper_budget_limit(campaign, admin):

@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy import select
 
-from countersign.ad_accounts.connections import connect_business_manager
+from countersign.ad_accounts.connections import commit_connection
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.sync.refresh import sync_organization
@@ -15,7 +15,7 @@ from tests.support.ad_factories import cache_campaign, create_campaign
 @pytest.fixture
 def agency_campaign(graph, organization):
     fill_agency(graph)
-    connect_business_manager(organization.id, BUSINESS_ID, graph.credentials)
+    commit_connection(organization.id, BUSINESS_ID, graph.credentials)
     sync_organization(organization.id)
     return db.session.scalars(select(Campaign).filter_by(name="Decaf Sampler")).one()
 

@@ -1,6 +1,6 @@
 from collections.abc import Callable
 
-from countersign.core.adapters import SocketMessage
+from countersign.core.interfaces import SocketMessage
 
 
 class InMemorySocketRelay:

@@ -1,1 +1,1 @@
-"""The fault run, started with `npm run test:faults`. docs/fault-testing.md describes its method."""
+"""The fault run, started with `npm run test:faults`. docs/development.md describes its method."""

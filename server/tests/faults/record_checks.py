@@ -3,9 +3,10 @@
 from itertools import pairwise
 
 from countersign.api.schemas.base import convert_to_camel_case
-from countersign.proposals.states import ALLOWED_TRANSITIONS
+from countersign.proposals.states import TRANSITIONS
 from tests.faults.write_checks import LIFTED_KIND, STOPPED_KIND
 
+STATE_CHANGES = {(old_state, new_state) for old_states, new_state in TRANSITIONS.values() for old_state in old_states}
 EVENT_KINDS_BY_ACTION = {
     "propose": "proposal.created",
     "approve": "proposal.approved",
@@ -32,7 +33,7 @@ def find_lost_decisions(records):
                 yield f"action={action} was acknowledged {len(exchanges)} times, and has event_count={event_count}"
     for exchange in journal.list_acknowledged("apply", "reject", "withdraw"):
         state, proposal = exchange.response_body["state"], records.proposals_by_id[exchange.subject_id]
-        if state not in ALLOWED_TRANSITIONS and proposal.state != state:
+        if all(state != old_state for old_state, _ in STATE_CHANGES) and proposal.state != state:
             yield f"proposal_id={proposal.id} was reported with the final state={state}, and is {proposal.state}"
     for exchange in journal.list_acknowledged("propose"):
         proposal = records.proposals_by_id.get(exchange.subject_id)
@@ -69,7 +70,7 @@ def find_incorrect_batch_results(records):
 def find_broken_audit_trails(records):
     for proposal in records.proposals:
         states = list_audited_states(records.list_events(proposal.id))
-        is_connected = all(new in ALLOWED_TRANSITIONS.get(old, ()) for old, new in pairwise(states))
+        is_connected = STATE_CHANGES.issuperset(pairwise(states))
         if not (is_connected and states[:1] == ["waiting"] and states[-1] == proposal.state):
             yield f"proposal_id={proposal.id} has state={proposal.state} after the audited states={states}"
 

@@ -4,7 +4,13 @@ from countersign.core.errors import NotFoundError, PermissionDeniedError
 from countersign.findings import rules
 from countersign.findings.errors import AlertRuleLimitError, InvalidAlertRuleError
 from countersign.findings.rule_validation import validate_rule
-from countersign.findings.rules import commit_rule_state, commit_rule_update, create_rule, list_rules, preview_rule
+from countersign.findings.rules import (
+    commit_rule_creation,
+    commit_rule_state,
+    commit_rule_update,
+    list_rules,
+    preview_rule,
+)
 from tests.fakes.clock import START_TIME
 from tests.support.ad_factories import create_account
 from tests.support.audit import list_event_kinds
@@ -52,7 +58,7 @@ def test_rule_compares_metric_over_window(
     graph, account, campaign, admin, metric, comparison, threshold, window, expected_values
 ):
     set_days(graph, campaign, [0], spend=40, purchases=0, purchase_value=0)
-    create_rule(admin.membership, build_rule_draft(metric, comparison, threshold, window))
+    commit_rule_creation(admin.membership, build_rule_draft(metric, comparison, threshold, window))
 
     sync_accounts(account)
 
@@ -62,7 +68,7 @@ def test_rule_compares_metric_over_window(
 def test_new_rule_fires_without_sync(account, campaign, admin):
     sync_accounts(account)
 
-    create_rule(admin.membership, build_rule_draft(name="Low ROAS"))
+    commit_rule_creation(admin.membership, build_rule_draft(name="Low ROAS"))
 
     [alert] = fetch_findings(admin)
     assert alert["rule"] == {"name": "Low ROAS", "metric": "roas", "comparison": "below", "window": "3d"}
@@ -72,21 +78,21 @@ def test_new_rule_fires_without_sync(account, campaign, admin):
 def test_low_roas_alert_suggests_lower_budget(account, campaign, admin):
     sync_accounts(account)
 
-    create_rule(admin.membership, build_rule_draft())
+    commit_rule_creation(admin.membership, build_rule_draft())
 
     [alert] = fetch_findings(admin)
     assert alert["suggestedChange"]["dailyBudgetMinor"] == 8000
 
 
 def test_rule_does_not_fire_before_first_sync(campaign, admin):
-    create_rule(admin.membership, build_rule_draft("spend", "below", "50"))
+    commit_rule_creation(admin.membership, build_rule_draft("spend", "below", "50"))
 
     assert fetch_findings(admin) == []
 
 
 def test_ratio_rule_needs_1000_impressions(graph, account, campaign, admin):
     set_days(graph, campaign, [1], impressions=999)
-    create_rule(admin.membership, build_rule_draft(window="1d"))
+    commit_rule_creation(admin.membership, build_rule_draft(window="1d"))
 
     sync_accounts(account)
 
@@ -95,7 +101,7 @@ def test_ratio_rule_needs_1000_impressions(graph, account, campaign, admin):
 
 def test_low_sum_of_campaign_started_inside_window_is_no_alert(graph, account, admin):
     clear_days(graph, create_running_campaign(graph, account, updated_time=START_TIME), range(2, 11))
-    create_rule(admin.membership, build_rule_draft("spend", "below", "500", "7d"))
+    commit_rule_creation(admin.membership, build_rule_draft("spend", "below", "500", "7d"))
 
     sync_accounts(account)
 
@@ -103,7 +109,7 @@ def test_low_sum_of_campaign_started_inside_window_is_no_alert(graph, account, a
 
 
 def test_money_rule_covers_only_its_currency(account, yen_account, campaign, admin):
-    create_rule(admin.membership, build_rule_draft("spend", "above", "50", currency=" jpy"))
+    commit_rule_creation(admin.membership, build_rule_draft("spend", "above", "50", currency=" jpy"))
 
     sync_accounts(account, yen_account)
 
@@ -111,7 +117,7 @@ def test_money_rule_covers_only_its_currency(account, yen_account, campaign, adm
 
 
 def test_rule_covers_only_listed_accounts(account, yen_account, campaign, admin):
-    create_rule(admin.membership, build_rule_draft(account_ids=[account.id]))
+    commit_rule_creation(admin.membership, build_rule_draft(account_ids=[account.id]))
 
     sync_accounts(account, yen_account)
 
@@ -149,7 +155,7 @@ def test_invalid_rule_names_field(account, admin, fields, expected):
 
 def test_alerts_of_one_account_send_one_notification(graph, account, campaign, admin):
     create_running_campaign(graph, account, "Second campaign")
-    create_rule(admin.membership, build_rule_draft(account_ids=[account.id]))
+    commit_rule_creation(admin.membership, build_rule_draft(account_ids=[account.id]))
 
     sync_accounts(account)
     sync_accounts(account)
@@ -159,7 +165,7 @@ def test_alerts_of_one_account_send_one_notification(graph, account, campaign, a
 
 def test_alert_does_not_notify_member_without_access(organization, account, yen_account, campaign, admin):
     limited_member = create_member(organization, "member", account_ids=[yen_account.id])
-    create_rule(admin.membership, build_rule_draft(account_ids=[account.id]))
+    commit_rule_creation(admin.membership, build_rule_draft(account_ids=[account.id]))
 
     sync_accounts(account)
 
@@ -168,7 +174,7 @@ def test_alert_does_not_notify_member_without_access(organization, account, yen_
 
 
 def test_disabling_rule_clears_alerts(account, campaign, admin):
-    rule = create_rule(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_draft())
     sync_accounts(account)
 
     commit_rule_state(admin.membership, rule.id, is_enabled=False)
@@ -178,7 +184,7 @@ def test_disabling_rule_clears_alerts(account, campaign, admin):
 
 
 def test_edited_threshold_replaces_alerts(account, campaign, admin):
-    rule = create_rule(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_draft())
     sync_accounts(account)
 
     commit_rule_update(admin.membership, rule.id, build_rule_draft(threshold="3"))
@@ -187,7 +193,7 @@ def test_edited_threshold_replaces_alerts(account, campaign, admin):
 
 
 def test_renaming_rule_does_not_fire_again(account, campaign, admin):
-    rule = create_rule(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_draft())
     sync_accounts(account)
 
     commit_rule_update(admin.membership, rule.id, build_rule_draft(name="Renamed"))
@@ -203,7 +209,7 @@ def test_preview_lists_accessible_matches(organization, account, yen_account, ca
 
     matches = preview_rule(limited_member.membership, build_rule_draft())
 
-    assert [(match.campaign.id, match.evidence.value) for match in matches] == [(campaign.id, 4)]
+    assert [(match.campaign.id, match.measurement.value) for match in matches] == [(campaign.id, 4)]
 
 
 def test_preview_stores_no_alert(account, campaign, member):
@@ -217,33 +223,33 @@ def test_preview_stores_no_alert(account, campaign, member):
 def test_limited_member_lists_only_rules_within_access(organization, account, yen_account, admin):
     limited_member = create_member(organization, "member", account_ids=[account.id])
     for name, account_ids in (("All", None), ("Both", [account.id, yen_account.id]), ("Own", [account.id])):
-        create_rule(admin.membership, build_rule_draft(name=name, account_ids=account_ids))
+        commit_rule_creation(admin.membership, build_rule_draft(name=name, account_ids=account_ids))
 
     assert [rule.name for rule in list_rules(limited_member.membership)] == ["Own"]
 
 
 def test_member_cannot_change_rules(account, admin, member):
-    rule = create_rule(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_draft())
 
     with pytest.raises(PermissionDeniedError):
-        create_rule(member.membership, build_rule_draft())
+        commit_rule_creation(member.membership, build_rule_draft())
     with pytest.raises(PermissionDeniedError):
         commit_rule_state(member.membership, rule.id, is_enabled=False)
 
 
 def test_other_tenant_cannot_use_rule_or_account(account, admin):
-    rule = create_rule(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_draft())
     other_owner = create_member(create_organization("Other Agency"), "owner")
 
     with pytest.raises(NotFoundError):
         commit_rule_update(other_owner.membership, rule.id, build_rule_draft())
     with pytest.raises(NotFoundError):
-        create_rule(other_owner.membership, build_rule_draft(account_ids=[account.id]))
+        commit_rule_creation(other_owner.membership, build_rule_draft(account_ids=[account.id]))
 
 
 def test_enabled_rule_count_is_limited(monkeypatch, account, admin):
     monkeypatch.setattr(rules, "MAX_ENABLED_RULE_COUNT", 1)
-    create_rule(admin.membership, build_rule_draft())
+    commit_rule_creation(admin.membership, build_rule_draft())
 
     with pytest.raises(AlertRuleLimitError):
-        create_rule(admin.membership, build_rule_draft())
+        commit_rule_creation(admin.membership, build_rule_draft())

@@ -6,7 +6,7 @@ from sqlalchemy.exc import ProgrammingError
 
 from countersign.core.database import db
 from countersign.images.models import Image
-from countersign.images.storage import delete_unused_images
+from countersign.images.storage import commit_unused_image_deletion
 from tests.support.image_requests import upload_image
 from tests.support.plan_requests import build_plan_body
 from tests.support.proposal_requests import submit_proposal
@@ -38,4 +38,4 @@ def test_only_old_images_without_a_use_are_deleted(member, graph, account, clock
     upload_image(member)
     clock.advance(days=29)
 
-    assert delete_unused_images() == [UUID(old_id)]
+    assert commit_unused_image_deletion() == [UUID(old_id)]

@@ -3,7 +3,7 @@
 import httpx
 import pytest
 
-from countersign.meta_api.client import GraphClient
+from countersign.meta_api.writes import AdWriteClient
 from tests.fakes.clock import FakeClock
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 
@@ -30,7 +30,7 @@ def graph(fake_server):
 @pytest.fixture
 def build_client(fake_server, http_client, graph):
     def build_graph_client(credentials=graph.credentials, timeout_seconds=10):
-        return GraphClient(http_client, fake_server.api_url, credentials, timeout_seconds)
+        return AdWriteClient(http_client, fake_server.api_url, credentials, timeout_seconds)
 
     return build_graph_client
 

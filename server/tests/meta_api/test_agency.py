@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from countersign.meta_api.insights import fetch_campaign_day_totals, list_campaign_insights
-from countersign.meta_api.writes import update_status
+from countersign.meta_api.writes import update_ad_object
 from dev.agency import fill_agency
 from tests.fakes.graph_api import FakeGraphApi
 
@@ -36,7 +36,7 @@ def test_insights_cover_91_days_up_to_today(client, campaign, today):
 
 @pytest.mark.parametrize(("status", "is_spending"), [("ACTIVE", True), ("PAUSED", False)])
 def test_spend_accrues_only_while_the_campaign_is_active(client, graph, campaign, today, status, is_spending):
-    update_status(client, campaign.id, status)
+    update_ad_object(client, campaign.id, {"status": status})
     earlier_spend = fetch_campaign_day_totals(client, campaign.id, today).spend
 
     graph.clock.advance(hours=2)

@@ -5,11 +5,10 @@ from dataclasses import replace
 
 import pytest
 
-from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError, GraphErrorKind
 from countersign.meta_api.objects import fetch_campaign
 from countersign.meta_api.tokens import fetch_token_info
-from countersign.meta_api.writes import update_status
+from countersign.meta_api.writes import AdWriteClient, update_ad_object
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_SECRET
 
 
@@ -42,7 +41,7 @@ def capture_error(operation, *arguments):
 def test_http_400_is_a_definite_refusal_classified_by_code(client, graph, campaign, error, expected_kind):
     graph.add_fault(error=error)
 
-    failure = capture_error(update_status, client, campaign.id, "PAUSED")
+    failure = capture_error(update_ad_object, client, campaign.id, {"status": "PAUSED"})
 
     assert failure.kind == expected_kind
     assert failure.is_outcome_unknown is False
@@ -68,7 +67,7 @@ def test_http_400_is_a_definite_refusal_classified_by_code(client, graph, campai
 def test_write_without_a_clear_answer_ends_as_unknown_without_a_retry(client, graph, campaign, fault):
     graph.add_fault(**fault)
 
-    failure = capture_error(update_status, client, campaign.id, "PAUSED")
+    failure = capture_error(update_ad_object, client, campaign.id, {"status": "PAUSED"})
 
     assert failure.kind == GraphErrorKind.UNAVAILABLE
     assert failure.is_outcome_unknown is True
@@ -78,7 +77,7 @@ def test_write_without_a_clear_answer_ends_as_unknown_without_a_retry(client, gr
 def test_timeout_has_an_unknown_outcome(build_client, graph, campaign):
     fault = graph.add_fault(is_silent=True, takes_effect=True)
 
-    failure = capture_error(update_status, build_client(timeout_seconds=0.5), campaign.id, "PAUSED")
+    failure = capture_error(update_ad_object, build_client(timeout_seconds=0.5), campaign.id, {"status": "PAUSED"})
 
     assert fault.reached.wait(10)
     assert failure.is_outcome_unknown is True
@@ -91,7 +90,9 @@ def test_refused_connection_has_a_known_outcome(http_client, graph):
         unlistening_socket.bind(("127.0.0.1", 0))
         api_url = f"http://127.0.0.1:{unlistening_socket.getsockname()[1]}/v27.0"
 
-        failure = capture_error(update_status, GraphClient(http_client, api_url, graph.credentials, 5), "1", "PAUSED")
+        failure = capture_error(
+            update_ad_object, AdWriteClient(http_client, api_url, graph.credentials, 5), "1", {"status": "PAUSED"}
+        )
 
     assert failure.kind == GraphErrorKind.UNAVAILABLE
     assert failure.is_outcome_unknown is False

@@ -5,7 +5,7 @@ import pytest
 
 from countersign.meta_api.errors import GraphError, GraphErrorKind
 from countersign.meta_api.objects import fetch_campaign
-from countersign.meta_api.writes import update_status
+from countersign.meta_api.writes import update_ad_object
 
 
 @pytest.fixture
@@ -15,7 +15,7 @@ def control_url(fake_server):
 
 def test_writes_route_lists_writes_only(client, http_client, control_url, campaign):
     fetch_campaign(client, campaign.id)
-    update_status(client, campaign.id, "PAUSED")
+    update_ad_object(client, campaign.id, {"status": "PAUSED"})
 
     writes = http_client.get(f"{control_url}/writes").json()
 
@@ -36,8 +36,8 @@ def test_faults_route_fails_the_given_number_of_requests(client, http_client, co
     http_client.post(f"{control_url}/faults", json={"method": "POST", "error": "policy_block", "count": 1})
 
     with pytest.raises(GraphError) as raised:
-        update_status(client, campaign.id, "PAUSED")
-    update_status(client, campaign.id, "PAUSED")
+        update_ad_object(client, campaign.id, {"status": "PAUSED"})
+    update_ad_object(client, campaign.id, {"status": "PAUSED"})
 
     assert raised.value.kind == GraphErrorKind.POLICY_BLOCK
     assert campaign.status == "PAUSED"
@@ -64,7 +64,7 @@ def test_blocked_read_is_handled_before_or_after_the_wait(client, graph, campaig
 def test_write_blocked_across_a_reset_has_no_effect(client, graph, campaign):
     fault = graph.add_fault(release=threading.Event())
     with ThreadPoolExecutor() as executor:
-        executor.submit(update_status, client, campaign.id, "PAUSED")
+        executor.submit(update_ad_object, client, campaign.id, {"status": "PAUSED"})
         assert fault.reached.wait(10)
         with graph.lock:
             graph.reset()

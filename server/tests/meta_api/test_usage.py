@@ -5,14 +5,14 @@ import pytest
 from countersign.meta_api.errors import GraphError, GraphErrorKind
 from countersign.meta_api.objects import fetch_campaign
 from countersign.meta_api.usage import GraphUsage
-from countersign.meta_api.writes import update_status
+from countersign.meta_api.writes import update_ad_object
 
 
 def test_last_usage_reports_the_consumed_quota(client, graph, campaign):
     """A read costs one point and a write three."""
     graph.quotas.access_tier = "development_access"
 
-    update_status(client, campaign.id, "PAUSED")
+    update_ad_object(client, campaign.id, {"status": "PAUSED"})
     for _ in range(3):
         fetch_campaign(client, campaign.id)
 
@@ -30,7 +30,7 @@ def test_last_usage_is_the_highest_of_all_quotas(client, graph, campaign):
 def test_malformed_usage_header_does_not_fail_a_write(client, graph, campaign):
     graph.add_fault(headers={"X-Business-Use-Case-Usage": "[1"})
 
-    update_status(client, campaign.id, "PAUSED")
+    update_ad_object(client, campaign.id, {"status": "PAUSED"})
 
     assert campaign.status == "PAUSED"
     assert client.last_usage is None

@@ -1,6 +1,6 @@
 import pytest
 
-from countersign.ad_accounts.connections import disconnect_business_manager
+from countersign.ad_accounts.connections import commit_disconnection
 from countersign.proposals.tasks import expire_proposals
 from countersign.sync.refresh import sync_organization
 from tests.support.factories import create_member, create_organization, update_row
@@ -169,7 +169,7 @@ def test_unreadable_account_notifies_admins_once(organization, account, graph, l
 
 
 def test_disconnect_does_not_report_unreadable_accounts(admin, account, list_notified_roles):
-    disconnect_business_manager(account.business_manager, actor_id=admin.user.id)
+    commit_disconnection(account.business_manager, actor_id=admin.user.id)
 
     assert list_notified_roles("account_unreadable") == []
 

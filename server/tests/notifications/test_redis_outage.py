@@ -9,14 +9,14 @@ import pytest
 from celery import Celery
 from kombu.exceptions import OperationalError
 
-from countersign.core.adapters import SocketMessage
-from countersign.core.redis_relay import RedisSocketRelay
+from countersign.core.interfaces import SocketMessage
 from countersign.core.runtime import get_runtime
 from countersign.notifications.push import SocketPushSender
 from countersign.notifications.tasks import deliver_pushes
+from countersign.production.redis_relay import RedisSocketRelay
 from dev.environment import create_dev_settings
+from dev.processes import RedisServer
 from tests.support.notifications import list_inbox
-from tests.support.processes import RedisServer
 from tests.support.proposal_requests import build_pause_body, submit_proposal
 
 TIMEOUT_SECONDS = 30

@@ -1,6 +1,6 @@
 import pytest
 
-from countersign.proposals.apply_attempts import start_attempt
+from countersign.proposals.apply.attempts import commit_attempt_start
 from countersign.proposals.batches.tasks import continue_batch, continue_batches
 from countersign.proposals.plans.tasks import continue_plans, run_plan
 from tests.support.account_requests import post_reset, post_reset_confirm
@@ -89,7 +89,7 @@ def test_rejected_proposal_keeps_its_state(run_after_restore, owner, campaign):
 
 def test_applying_change_fails_as_outcome_unknown(run_after_restore, owner, campaign):
     proposal_id = submit_approved_proposal(owner, owner, build_pause_body(campaign))
-    start_attempt(proposal_id, owner.user.id)
+    commit_attempt_start(proposal_id, owner.user.id)
 
     run_after_restore()
 

@@ -6,7 +6,7 @@ import pytest
 from countersign.assistant.tools import oversight as tools
 from countersign.assistant.tools.performance import FindingArguments, get_findings
 from countersign.core.errors import NotFoundError
-from countersign.oversight.budgets import set_monthly_budget
+from countersign.findings.budget_overruns import commit_monthly_budget
 from tests.support.ad_factories import create_account
 from tests.support.factories import create_member
 from tests.support.oversight import edit_externally
@@ -16,7 +16,7 @@ from tests.support.syncs import run_due_sync
 
 @pytest.fixture(autouse=True)
 def edited_account(graph, account, campaign, owner):
-    set_monthly_budget(owner.membership, account.id, Decimal(100))
+    commit_monthly_budget(owner.membership, account.id, Decimal(100))
     edit_externally(graph, campaign, daily_budget=9000)
     run_due_sync(account)
 

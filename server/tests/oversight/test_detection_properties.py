@@ -4,7 +4,7 @@ from random import Random
 
 import pytest
 
-from countersign.proposals.recovery import recover_proposal
+from countersign.proposals.apply.recovery import recover_proposal
 from tests.support.ad_factories import create_campaign
 from tests.support.oversight import apply_change, edit_externally, fetch_external_changes
 from tests.support.proposal_requests import build_proposal_body, submit_proposal

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from countersign.proposals.recovery import recover_proposal
+from countersign.proposals.apply.recovery import recover_proposal
 from tests.support.ad_factories import create_account, create_ad_set
 from tests.support.console import get_text, sign_in
 from tests.support.factories import create_member, reload_row

@@ -8,7 +8,7 @@ from decimal import Decimal
 
 import pytest
 
-from countersign.oversight.budgets import set_monthly_budget
+from countersign.findings.budget_overruns import commit_monthly_budget
 from tests.support.ad_factories import create_account, create_ad_set, create_campaign
 from tests.support.findings import fetch_finding_codes, fetch_findings
 from tests.support.insights import fetch_json
@@ -30,7 +30,7 @@ def account(graph, clock, organization):
 
 def sync_with_budget(owner, account, amount=2000):
     run_due_sync(account)
-    set_monthly_budget(owner.membership, account.id, Decimal(amount))
+    commit_monthly_budget(owner.membership, account.id, Decimal(amount))
 
 
 def fetch_figures(member):
@@ -135,7 +135,7 @@ def test_new_month_starts_without_a_sync(graph, clock, account, campaign, owner)
 
 
 def test_account_without_an_import_has_no_projection(account, campaign, owner):
-    set_monthly_budget(owner.membership, account.id, Decimal(1))
+    commit_monthly_budget(owner.membership, account.id, Decimal(1))
 
     assert fetch_figures(owner) == (None, None)
 
@@ -208,6 +208,6 @@ def test_overrun_finding_stays_after_a_sync(account, campaign, owner):
 def test_overrun_finding_clears_with_a_sufficient_or_removed_budget(account, campaign, owner, amount):
     sync_with_budget(owner, account, 900)
 
-    set_monthly_budget(owner.membership, account.id, amount)
+    commit_monthly_budget(owner.membership, account.id, amount)
 
     assert fetch_finding_codes(owner) == []

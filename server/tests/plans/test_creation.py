@@ -5,7 +5,7 @@ from sqlalchemy import update
 from sqlalchemy.exc import ProgrammingError
 
 from countersign.core.database import db
-from countersign.core.locales import SUPPORTED_LOCALES
+from countersign.core.settings import SUPPORTED_LOCALES
 from countersign.proposals.invalidation import mark_changed_proposals
 from countersign.proposals.plans.models import PlanStep
 from tests.support.ad_factories import create_account

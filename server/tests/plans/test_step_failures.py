@@ -2,7 +2,7 @@
 
 import pytest
 
-from countersign.meta_api.client import GraphClient
+from countersign.meta_api.writes import AdWriteClient
 from countersign.proposals.plans.tasks import continue_plans
 from tests.support.plan_requests import list_step_statuses, list_written_edges
 from tests.support.proposal_requests import fetch_proposal, get_refusal, post_action
@@ -23,7 +23,7 @@ def ignore_idempotency_keys(graph):
 @pytest.fixture
 def kill_worker(monkeypatch):
     """Run the attempt until its request to edge, and end it just before or just after Meta handles that request."""
-    post_form = GraphClient.post_form
+    post_form = AdWriteClient.post_form
 
     def run_until_killed(edge, *, is_after_request):
         def post_or_raise(client, path, *arguments, **options):
@@ -34,7 +34,7 @@ def kill_worker(monkeypatch):
             raise WorkerKilledError
 
         with monkeypatch.context() as patch:
-            patch.setattr(GraphClient, "post_form", post_or_raise)
+            patch.setattr(AdWriteClient, "post_form", post_or_raise)
             with pytest.raises(WorkerKilledError):
                 continue_plans()
 

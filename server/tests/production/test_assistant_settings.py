@@ -2,7 +2,7 @@ import pytest
 from pydantic import ValidationError
 
 from countersign.assistant.hosted_model import create_hosted_model
-from countersign.production import ProductionSettings
+from countersign.production.settings import ProductionSettings
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ from pathlib import Path
 import pytest
 
 from countersign.core.settings import Settings
-from countersign.production import load_settings
+from countersign.production.settings import load_settings
 
 CONFIGURATION_PAGE = Path(__file__).parents[3] / "docs" / "configuration.md"
 

@@ -6,7 +6,7 @@ import pytest
 from aiosmtpd.smtp import AuthResult
 from flask_mail import Message
 
-from countersign.core.smtp_mailer import SmtpMailer
+from countersign.production.smtp_mailer import SmtpMailer
 from dev.environment import create_dev_settings
 from tests.support.smtp_server import LOOPBACK_ADDRESS, CollectingHandler, create_tls_context, run_smtp_server
 
@@ -51,7 +51,7 @@ def test_incorrect_password_is_an_error(authenticating_server):
 
 def test_uses_implicit_tls_on_its_port(trusted_certificate_path, monkeypatch):
     with run_smtp_server(ssl_context=create_tls_context(trusted_certificate_path)) as server:
-        monkeypatch.setattr("countersign.core.smtp_mailer.IMPLICIT_TLS_PORT", server.port)
+        monkeypatch.setattr("countersign.production.smtp_mailer.IMPLICIT_TLS_PORT", server.port)
         send_message(server.port)
 
     assert len(server.handler.messages) == 1

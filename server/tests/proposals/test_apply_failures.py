@@ -1,6 +1,6 @@
 import pytest
 
-from countersign.ad_accounts.connections import disconnect_business_manager
+from countersign.ad_accounts.connections import commit_disconnection
 from countersign.core.runtime import get_settings
 from countersign.proposals.tasks import recover_applies
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_SECRET
@@ -68,7 +68,7 @@ def test_disconnected_business_manager_fails_without_a_write(applier, approved_i
 
 def test_disconnect_during_the_live_read_sends_no_write(approved_id, account, suspend_apply, graph):
     with suspend_apply(approved_id, "GET") as future:
-        disconnect_business_manager(account.business_manager)
+        commit_disconnection(account.business_manager)
 
     assert future.result().json["state"] == "failed"
     assert graph.writes == []

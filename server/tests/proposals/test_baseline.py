@@ -2,10 +2,11 @@ from datetime import timedelta
 
 import pytest
 
-from countersign.ad_accounts.graph_client import create_graph_client
-from countersign.campaigns.cache import store_campaigns
+from countersign.ad_accounts.credentials import create_graph_client
 from countersign.core.database import db
+from countersign.meta_api.client import GraphClient
 from countersign.meta_api.objects import fetch_campaign
+from countersign.proposals.cache_updates import store_campaigns
 from countersign.proposals.invalidation import mark_changed_proposals
 from tests.support.ad_factories import cache_campaign, create_ad_set, create_campaign
 from tests.support.factories import reload_row
@@ -119,7 +120,9 @@ def test_later_cached_read_marks_an_open_proposal(member, waiting_id, account, c
 
 
 def test_read_older_than_the_cache_is_ignored(member, account, campaign, graph, clock):
-    earlier_values = fetch_campaign(create_graph_client(account.business_manager, 30), campaign.external_id)
+    earlier_values = fetch_campaign(
+        create_graph_client(GraphClient, account.business_manager, 30), campaign.external_id
+    )
     earlier_time = clock() + timedelta(seconds=1)
     clock.advance(seconds=2)
     graph.edit_object(campaign.external_id, daily_budget=9000)

@@ -10,7 +10,7 @@ from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, ru
 from sqlalchemy import select
 
 from countersign.core.database import db
-from countersign.proposals.apply_attempts import start_attempt
+from countersign.proposals.apply.attempts import commit_attempt_start
 from countersign.proposals.models import Proposal
 from countersign.proposals.tasks import expire_proposals, recover_applies
 from tests.support.ad_factories import create_account, create_campaign
@@ -64,7 +64,7 @@ class ProposalMachine(RuleBasedStateMachine):
 
     @rule(is_budget_change=st.booleans(), is_approved=st.sampled_from([True, True, False]))
     def propose_change(self, is_budget_change, is_approved):
-        status, budget, _ = baseline = self.get_live_values()
+        status, budget, _ = baseline = self.get_meta_values()
         if is_budget_change:
             values = ("set_daily_budget", {"dailyBudgetMinor": budget}, {"dailyBudgetMinor": budget + 100})
             parameters = {"daily_budget": str(budget + 100)}
@@ -99,7 +99,7 @@ class ProposalMachine(RuleBasedStateMachine):
         refusal = self.find_apply_refusal(proposal)
         if refusal is None and fault == "read_fails":
             refusal = "meta_unavailable"
-        elif refusal is None and proposal.baseline != self.get_live_values():
+        elif refusal is None and proposal.baseline != self.get_meta_values():
             refusal = "proposal_out_of_date"
             self.mark_changed_proposals()
         if FAULTS[fault]:
@@ -120,12 +120,12 @@ class ProposalMachine(RuleBasedStateMachine):
     def crash_before_write(self, offset):
         proposal = self.get_proposal(offset)
         if self.find_apply_refusal(proposal) is None:
-            start_attempt(UUID(proposal.id), self.applier.user.id)
+            commit_attempt_start(UUID(proposal.id), self.applier.user.id)
             proposal.state, proposal.attempt_started_at = "applying", self.clock()
 
     @rule(field=st.sampled_from(["status", "daily_budget"]), budget_step=st.sampled_from([-100, 100]))
     def edit_in_ads_manager(self, field, budget_step):
-        status, budget, _ = self.get_live_values()
+        status, budget, _ = self.get_meta_values()
         new_value = OPPOSITE_STATUSES[status] if field == "status" else budget + budget_step
         self.graph.edit_object(self.campaign.external_id, **{field: new_value})
 
@@ -167,7 +167,7 @@ class ProposalMachine(RuleBasedStateMachine):
     def get_proposal(self, offset):
         return self.proposals[-1 - offset % len(self.proposals)]
 
-    def get_live_values(self):
+    def get_meta_values(self):
         return self.live_campaign.status, self.live_campaign.daily_budget, self.live_campaign.updated_time
 
     def find_apply_refusal(self, proposal):
@@ -181,7 +181,7 @@ class ProposalMachine(RuleBasedStateMachine):
 
     def mark_changed_proposals(self):
         for proposal in self.proposals:
-            if proposal.state in OPEN_STATES and proposal.baseline != self.get_live_values():
+            if proposal.state in OPEN_STATES and proposal.baseline != self.get_meta_values():
                 proposal.state = "out_of_date"
 
     def verify_write(self, proposal):

@@ -1,6 +1,6 @@
 """Requests of the password and account deletion routes, with valid defaults."""
 
-from countersign.organizations.invitations import invite_members, list_pending_invitations
+from countersign.organizations.invitations import commit_invitations, list_pending_invitations
 from countersign.organizations.models import Role
 from tests.support.factories import PASSWORD, create_member, create_organization
 from tests.support.sign_up import DEVICE, EMAIL
@@ -28,5 +28,5 @@ def post_deletion(client, password=PASSWORD):
 def invite_to_new_organization(user):
     """Invite user as an approver of "Northwind", and return the invitation's id."""
     inviter = create_member(create_organization("Northwind"), "owner")
-    invite_members(inviter.membership, [user.email], Role.APPROVER, None)
+    commit_invitations(inviter.membership, [user.email], Role.APPROVER, None)
     return list_pending_invitations(user)[-1].id

@@ -2,15 +2,15 @@
 
 from sqlalchemy import select
 
-from countersign.ad_accounts.graph_client import create_graph_client
+from countersign.ad_accounts.credentials import create_graph_client, encrypt_secret
 from countersign.ad_accounts.models import AdAccount, BusinessManager
-from countersign.campaigns.cache import store_ad_sets, store_campaigns
 from countersign.campaigns.models import AdSet, Campaign
 from countersign.core.database import db
-from countersign.core.encryption import encrypt_secret
 from countersign.core.runtime import get_now
+from countersign.meta_api.client import GraphClient
 from countersign.meta_api.currencies import get_currency_offset
 from countersign.meta_api.objects import fetch_ad_set, fetch_campaign
+from countersign.proposals.cache_updates import store_ad_sets, store_campaigns
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_ID, APP_SECRET
 from tests.support.factories import save_row
 
@@ -53,7 +53,7 @@ def create_campaign(graph, account, name="Test campaign", **graph_fields):
 
 
 def cache_campaign(account, external_id):
-    client = create_graph_client(account.business_manager, timeout_seconds=30)
+    client = create_graph_client(GraphClient, account.business_manager, timeout_seconds=30)
     store_campaigns(account, [fetch_campaign(client, external_id)], get_now())
     return load_cached_row(Campaign, account, external_id)
 
@@ -61,7 +61,7 @@ def cache_campaign(account, external_id):
 def create_ad_set(graph, campaign, name="Test ad set", **graph_fields):
     account = campaign.account
     external_id = graph.add_ad_set(campaign.external_id, name, **graph_fields).id
-    client = create_graph_client(account.business_manager, timeout_seconds=30)
+    client = create_graph_client(GraphClient, account.business_manager, timeout_seconds=30)
     store_ad_sets(account, [fetch_ad_set(client, external_id)], get_now())
     return load_cached_row(AdSet, account, external_id)
 

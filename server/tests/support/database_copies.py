@@ -13,7 +13,7 @@ def get_libpq_url(database_url):
 
 @contextmanager
 def restore_database_copy():
-    """Dump the test's database and restore it as docs/deployment.md describes. Yield the URL of the copy."""
+    """Dump the test's database and restore it as docs/operations.md describes. Yield the URL of the copy."""
     source_url = get_libpq_url(get_settings().database_url.get_secret_value())
     dump = subprocess.run(["pg_dump", "--format=custom", source_url], stdout=subprocess.PIPE, check=True).stdout
     with create_temporary_database() as copy_url:

@@ -7,7 +7,7 @@ from flask.globals import app_ctx
 from werkzeug.security import generate_password_hash
 
 from countersign.auth.models import User
-from countersign.auth.sessions import create_device_session, create_session_token
+from countersign.auth.sessions import commit_new_session, create_session_token
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.organizations.models import DEFAULT_PERMISSIONS, Membership, Organization, Role
@@ -59,7 +59,7 @@ def create_organization(name="Test Agency"):
 
 
 def create_signed_in_client(user, device_name="Test Phone"):
-    access_token = create_session_token(create_device_session(user, device_name, "ios"))
+    access_token = create_session_token(commit_new_session(user, device_name, "ios"))
     return ApiClient(app_ctx.app, access_token)
 
 

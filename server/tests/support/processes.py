@@ -9,7 +9,6 @@ import httpx
 
 from dev.process_commands import build_web_command, build_worker_command
 from dev.processes import LOOPBACK_ADDRESS, SERVER_DIRECTORY, ManagedProcess
-from dev.processes import RedisServer as RedisServer
 
 TIMEOUT_SECONDS = 120
 

@@ -1,6 +1,6 @@
 import pytest
 
-from countersign.ad_accounts.connections import disconnect_business_manager
+from countersign.ad_accounts.connections import commit_disconnection
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import Campaign
 from countersign.sync.tasks import enqueue_due_syncs
@@ -63,7 +63,7 @@ def test_account_that_two_business_managers_list_is_stored_once(graph, organizat
 
 def test_disconnected_account_moves_to_another_business_manager_that_lists_it(graph, organization, account):
     other_business_manager = share_account(graph, graph.accounts[account.external_id], organization)
-    disconnect_business_manager(account.business_manager)
+    commit_disconnection(account.business_manager)
 
     run_syncs(other_business_manager)
 

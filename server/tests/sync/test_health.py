@@ -1,6 +1,6 @@
 import pytest
 
-from countersign.ad_accounts.connections import disconnect_business_manager
+from countersign.ad_accounts.connections import commit_disconnection
 from tests.support.factories import reload_row
 from tests.support.syncs import block_sync, list_event_kinds, run_due_sync
 
@@ -93,7 +93,7 @@ def test_only_changes_of_health_are_audited(graph, account):
 
 def test_sync_that_overlaps_a_disconnect_leaves_the_account_disconnected(graph, account):
     with block_sync(graph, account):
-        disconnect_business_manager(account.business_manager)
+        commit_disconnection(account.business_manager)
 
     assert reload_row(account).unreadable_reason == "disconnected"
     assert account.next_sync_at is None

@@ -5,10 +5,11 @@ from decimal import Decimal
 
 import pytest
 
-from countersign.findings.models import AlertComparison, AlertMetric, AlertWindow
+from countersign.findings.models import AlertComparison, AlertWindow
 from countersign.findings.rule_validation import AlertRuleDraft
-from countersign.findings.rules import create_rule
-from countersign.organizations.invitations import invite_members, list_organization_invitations
+from countersign.findings.rules import commit_rule_creation
+from countersign.metrics.definitions import Metric
+from countersign.organizations.invitations import commit_invitations, list_organization_invitations
 from countersign.organizations.models import Role
 from tests.access.route_case import ADMIN_ROLES, ALL_ROLES
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_ID, APP_SECRET
@@ -100,9 +101,9 @@ def parametrize_cases(cases):
 @pytest.fixture
 def ids(owner, member, account, campaign):
     submit_proposal(owner, build_pause_body(campaign))
-    invite_members(owner.membership, ["invited@example.com"], Role.MEMBER, None)
+    commit_invitations(owner.membership, ["invited@example.com"], Role.MEMBER, None)
     draft = AlertRuleDraft(
-        "Private rule", AlertMetric.SPEND, AlertComparison.ABOVE, Decimal(10), AlertWindow.YESTERDAY, [account.id]
+        "Private rule", Metric.SPEND, AlertComparison.ABOVE, Decimal(10), AlertWindow.YESTERDAY, [account.id]
     )
     return {
         "user_id": member.user.id,
@@ -110,7 +111,7 @@ def ids(owner, member, account, campaign):
         "bm_id": account.bm_id,
         "business_id": account.business_manager.external_id,
         "invitation_id": list_organization_invitations(account.org_id)[0].id,
-        "rule_id": create_rule(owner.membership, draft).id,
+        "rule_id": commit_rule_creation(owner.membership, draft).id,
     }
 
 

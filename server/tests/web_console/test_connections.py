@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from countersign.ad_accounts.credentials import decrypt_secret
 from countersign.ad_accounts.queries import list_business_managers
-from countersign.core.encryption import decrypt_secret
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_ID, APP_SECRET
 from tests.support.ad_factories import create_account
 from tests.support.console import get_text, sign_in

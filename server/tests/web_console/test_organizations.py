@@ -1,7 +1,7 @@
 from sqlalchemy import func, select
 
 from countersign.core.database import Base, db
-from countersign.proposals.apply_attempts import start_attempt
+from countersign.proposals.apply.attempts import commit_attempt_start
 from countersign.sync.refresh import sync_organization
 from tests.support.ad_factories import create_account, create_ad_set
 from tests.support.console import get_text, sign_in, sign_in_user
@@ -82,6 +82,6 @@ def test_organization_with_an_applied_plan_can_be_deleted(graph, owner, organiza
 
 
 def test_deletion_is_refused_while_a_proposal_is_applying(owner, campaign):
-    start_attempt(submit_approved_proposal(owner, owner, build_pause_body(campaign)), owner.user.id)
+    commit_attempt_start(submit_approved_proposal(owner, owner, build_pause_body(campaign)), owner.user.id)
 
     assert "A change is being applied" in get_text(sign_in(owner).post("/settings/delete", name="Test Agency"))

@@ -16,7 +16,7 @@ from countersign.api.schemas.proposals import ProposedChangeSchema
 from countersign.assistant.chat import MAX_MESSAGE_LENGTH
 from countersign.assistant.models import MessageRole, MessageState, ReplyActivity, ReplyFailure, ReplyNotice
 from countersign.core.database import JsonObject
-from countersign.core.locales import SUPPORTED_LOCALES
+from countersign.core.settings import SUPPORTED_LOCALES
 
 
 class AssistantStatusSchema(ResponseSchema):
@@ -53,6 +53,7 @@ class DraftSchema(ProposedChangeSchema):
     plan = fields.Nested(CampaignPlanSchema, allow_none=True)
     proposal_id = fields.UUID(allow_none=True, metadata={"description": "Set once the draft is sent."})
     can_send = fields.Boolean()
+    needs_confirmation = fields.Boolean(metadata={"description": "The user confirms the change before it is sent."})
 
 
 class ChatMessageSchema(ViewSchema):

@@ -9,7 +9,7 @@ from countersign.api.schemas.users import Locale, UserName, UserSchema
 from countersign.auth.email_codes import CODE_LENGTH, get_resend_wait_seconds
 from countersign.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from countersign.auth.users import normalize_email
-from countersign.core.locales import DEFAULT_LOCALE
+from countersign.core.settings import DEFAULT_LOCALE
 
 MAX_EMAIL_LENGTH = 254
 # Spaces, dashes, line breaks, and the invisible direction marks that come with text copied from a mail.

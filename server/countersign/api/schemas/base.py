@@ -5,6 +5,7 @@ from functools import cached_property
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, missing, validate
+from marshmallow.decorators import POST_DUMP, PRE_DUMP
 
 from countersign.api.schemas.conversion import Converter, find_converter
 
@@ -28,7 +29,13 @@ class RequestSchema(Schema):
 class ResponseSchema(RequestSchema):
     """Every field is required. A value that can be absent is declared with allow_none and sent as null."""
 
+    def __init_subclass__(cls) -> None:
+        if cls.resolve_hooks().keys() & {PRE_DUMP, POST_DUMP}:
+            raise TypeError(f"{cls.__name__} declares a dump hook, which ResponseSchema.dump would not call")
+
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        if field_obj.dump_default is not missing:
+            raise TypeError(f"field_name={field_name} has a dump_default, which ResponseSchema.dump would not use")
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
 
@@ -38,7 +45,7 @@ class ResponseSchema(RequestSchema):
         return getattr(obj, attr, default)
 
     def dump(self, obj: Any, *, many: bool | None = None) -> Any:
-        """Give the result of Schema.dump in about half its time. Dump hooks and dump_default are not supported."""
+        """Give the result of Schema.dump in about half its time."""
         if many or self.many:
             return super().dump(obj, many=many)
         result = {}

@@ -49,6 +49,7 @@ class BatchItemSchema(ViewSchema):
     wait_reason = fields.Enum(WaitReason, by_value=True, allow_none=True)
     wait_until = fields.DateTime(allow_none=True)
     ads_manager_url = fields.String()
+    may_still_spend = fields.Boolean(metadata={"description": "True for a pause that could not be applied."})
 
 
 class BatchProgressSchema(ViewSchema):

@@ -1,11 +1,13 @@
 from marshmallow import fields, validate
 
 from countersign.ad_accounts.models import UnreadableReason
-from countersign.api.campaign_views import BudgetOwner, BudgetReadOnlyReason
 from countersign.api.schemas.base import PageQuerySchema, PageSchema, ResponseSchema, ViewSchema
 from countersign.api.schemas.metrics import SummaryQuerySchema, TotalsSchema
 from countersign.campaigns.models import ObjectStatus
-from countersign.metrics.campaign_list import CampaignSort, SortDirection
+from countersign.metrics.campaign_list import MONEY_SORTS, SortDirection
+from countersign.metrics.definitions import CampaignSort
+from countersign.proposals.campaign_views import BudgetOwner
+from countersign.proposals.changes.options import BudgetReadOnlyReason
 from countersign.proposals.models import CHANGE_TYPES
 
 
@@ -14,7 +16,7 @@ class CampaignQuerySchema(SummaryQuerySchema, PageQuerySchema):
         CampaignSort,
         by_value=True,
         load_default=CampaignSort.NAME,
-        metadata={"description": "spend and cost_per_purchase list one currency. Undefined ratios come last."},
+        metadata={"description": f"{' and '.join(MONEY_SORTS)} list one currency. Undefined ratios come last."},
     )
     direction = fields.Enum(
         SortDirection, by_value=True, load_default=None, metadata={"description": "asc for name, otherwise desc."}
@@ -81,6 +83,9 @@ class CampaignIndexSchema(ResponseSchema):
 class BudgetLimitsSchema(ResponseSchema):
     min_minor = fields.Integer()
     max_minor = fields.Integer(allow_none=True)
+    confirm_at_or_above_minor = fields.Integer(
+        metadata={"description": "The proposer confirms a budget of at least this amount before it is sent."}
+    )
 
 
 class ChangeOptionsSchema(ResponseSchema):

@@ -34,3 +34,15 @@ class ScopeRequestSchema(RequestSchema):
         validate=validate.Length(min=1),
         metadata={"description": "null selects every accessible ad account."},
     )
+
+
+class InvitationSchema(ResponseSchema):
+    id = fields.UUID()
+    organization = fields.Nested(OrganizationReferenceSchema)
+    invited_by = fields.Nested(UserReferenceSchema)
+    role = fields.Enum(Role, by_value=True)
+    expires_at = fields.DateTime()
+
+
+class InvitationListSchema(ResponseSchema):
+    items = fields.List(fields.Nested(InvitationSchema))

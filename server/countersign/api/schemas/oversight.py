@@ -1,6 +1,7 @@
 from marshmallow import fields, validate
 from webargs.fields import DelimitedList
 
+from countersign.ad_accounts.amounts import MAX_BUDGET_MINOR
 from countersign.api.schemas.base import (
     OrgQuerySchema,
     PageQuerySchema,
@@ -10,12 +11,12 @@ from countersign.api.schemas.base import (
     UserReferenceSchema,
     ViewSchema,
 )
-from countersign.api.schemas.proposal_requests import MAX_BUDGET_MINOR, ChangeValueSchema
+from countersign.api.schemas.proposal_requests import ChangeValueSchema
 from countersign.api.schemas.proposals import ProposalAccountSchema, ProposalObjectSchema, ProposalSchema
-from countersign.oversight.external_changes import ChangeFilter
-from countersign.oversight.models import ChangeKind
+from countersign.external_changes.queries import ChangeFilter
 from countersign.proposals.batches.selection import MAX_BATCH_SIZE
 from countersign.proposals.models import CHANGE_TYPES, ProposalState
+from countersign.proposals.observed_changes import ChangeKind
 
 
 class ExternalChangeQuerySchema(OrgQuerySchema, PageQuerySchema):

@@ -10,7 +10,7 @@ from countersign.api.schemas.auth import (
 )
 from countersign.api.schemas.base import RequestSchema
 from countersign.api.schemas.users import Locale
-from countersign.core.locales import DEFAULT_LOCALE
+from countersign.core.settings import DEFAULT_LOCALE
 
 
 class PasswordResetRequestSchema(RequestSchema):
@@ -35,3 +35,7 @@ class PendingPasswordResetSchema(PendingCodeSchema):
 class PasswordChangeRequestSchema(RequestSchema):
     current_password = CurrentPassword(required=True)
     new_password = NewPassword(required=True)
+
+
+class AccountDeletionRequestSchema(RequestSchema):
+    password = CurrentPassword(required=True)

@@ -1,72 +1,31 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_load, validate
+from marshmallow import fields, post_load, validate
 
-from countersign.api.schemas.base import PageSchema, RequestSchema, ResponseSchema, Text, ViewSchema
-from countersign.api.schemas.proposal_requests import MAX_BUDGET_MINOR, ProposalRequestSchema
+from countersign.api.schemas.base import PageSchema, RequestSchema, ResponseSchema, ViewSchema
+from countersign.api.schemas.derived_fields import derive_fields
+from countersign.api.schemas.proposal_requests import ProposalRequestSchema
 from countersign.core.database import JsonObject
-from countersign.core.locales import DEFAULT_LOCALE, SUPPORTED_LOCALES
+from countersign.core.settings import DEFAULT_LOCALE, SUPPORTED_LOCALES
 from countersign.proposals.models import ProposalType
-from countersign.proposals.plans.countries import COUNTRY_CODES
 from countersign.proposals.plans.creation import PlanRequest
 from countersign.proposals.plans.models import StepKind
 from countersign.proposals.plans.plan import (
-    MAX_AD_COUNT,
-    MAX_AD_TEXT_LENGTH,
-    MAX_AGE,
-    MAX_LINK_LENGTH,
-    MAX_NAME_LENGTH,
-    MIN_AGE,
-    CallToAction,
     CampaignPlan,
-    Objective,
-    SpecialAdCategory,
+    PlannedAd,
     parse_plan,
 )
 from countersign.proposals.plans.views import StepStatus
 
-MAX_META_ID_LENGTH = 40
-AGE_RANGE = validate.Range(min=MIN_AGE, max=MAX_AGE)
-
-
-def validate_unique(values: list[str]) -> None:
-    if len(set(values)) != len(values):
-        raise ValidationError("Must not contain a value twice.")
-
 
 class PlannedAdSchema(RequestSchema):
-    image_id = fields.UUID(required=True)
-    text = Text(max_length=MAX_AD_TEXT_LENGTH, required=True)
-    headline = Text(max_length=MAX_NAME_LENGTH, required=True)
-    link = Text(max_length=MAX_LINK_LENGTH, required=True)
-    call_to_action = fields.Enum(CallToAction, by_value=True, required=True)
+    class Meta:
+        include = derive_fields(PlannedAd, nested_schemas={})
 
 
 class CampaignPlanSchema(RequestSchema):
-    name = Text(max_length=MAX_NAME_LENGTH, required=True)
-    objective = fields.Enum(Objective, by_value=True, required=True)
-    special_ad_categories = fields.List(
-        fields.Enum(SpecialAdCategory, by_value=True), required=True, validate=validate_unique
-    )
-    daily_budget_minor = fields.Integer(
-        strict=True, required=True, validate=validate.Range(min=1, max=MAX_BUDGET_MINOR)
-    )
-    countries = fields.List(
-        Text(min_length=2, max_length=2),
-        required=True,
-        validate=[validate.Length(min=1, max=len(COUNTRY_CODES)), validate_unique],
-        metadata={"description": "Upper-case ISO 3166-1 alpha-2 codes."},
-    )
-    age_min = fields.Integer(strict=True, required=True, validate=AGE_RANGE)
-    age_max = fields.Integer(
-        strict=True, required=True, validate=AGE_RANGE, metadata={"description": "65 means 65 and over."}
-    )
-    page_id = Text(max_length=MAX_META_ID_LENGTH, required=True)
-    instagram_user_id = Text(max_length=MAX_META_ID_LENGTH, load_default=None)
-    pixel_id = Text(max_length=MAX_META_ID_LENGTH, load_default=None)
-    dsa_beneficiary = Text(max_length=MAX_NAME_LENGTH, load_default=None)
-    dsa_payor = Text(max_length=MAX_NAME_LENGTH, load_default=None)
-    ads = fields.List(fields.Nested(PlannedAdSchema), required=True, validate=validate.Length(min=1, max=MAX_AD_COUNT))
+    class Meta:
+        include = derive_fields(CampaignPlan, nested_schemas={PlannedAd: PlannedAdSchema})
 
     @post_load
     def create_plan(self, data: JsonObject, **_options: Any) -> CampaignPlan:

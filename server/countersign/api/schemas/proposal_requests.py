@@ -2,21 +2,17 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
+from countersign.ad_accounts.amounts import MAX_BUDGET_MINOR
 from countersign.api.schemas.base import MAX_NOTE_LENGTH, OrgQuerySchema, PageQuerySchema, RequestSchema, Text
-from countersign.campaigns.models import EDITABLE_STATUSES, ObjectStatus
+from countersign.campaigns.models import EDITABLE_STATUSES
 from countersign.core.database import JsonObject
+from countersign.proposals.changes.registry import get_change_definition
 from countersign.proposals.creation import DEFAULT_EXPIRY_HOURS, MAX_EXPIRY_HOURS, ChangeRequest
 from countersign.proposals.models import CHANGE_TYPES, ProposalType
 from countersign.proposals.queries import StateGroup
+from countersign.proposals.targets import TargetIds
 
-# Ten times this value is still an exact integer in JavaScript.
-MAX_BUDGET_MINOR = 10**14
 MAX_SEARCH_LENGTH = 100
-
-STATUS_CHANGES = {
-    ProposalType.PAUSE: ({"status": ObjectStatus.ACTIVE}, {"status": ObjectStatus.PAUSED}),
-    ProposalType.RESUME: ({"status": ObjectStatus.PAUSED}, {"status": ObjectStatus.ACTIVE}),
-}
 
 
 class ChangeValueSchema(RequestSchema):
@@ -43,15 +39,14 @@ class ChangeRequestSchema(ProposalRequestSchema):
 
     @validates_schema
     def validate_values_match_type(self, data: JsonObject, **_options: Any) -> None:
-        if data["type"] == ProposalType.SET_DAILY_BUDGET:
-            if not set(data["before"]) == set(data["after"]) == {"daily_budget_minor"}:
-                raise ValidationError("before and after must each have only dailyBudgetMinor.", "after")
-        elif (data["before"], data["after"]) != STATUS_CHANGES[data["type"]]:
-            raise ValidationError(f"before and after must be the statuses of type={data['type']}.", "after")
+        definition = get_change_definition(ProposalType(data["type"]))
+        if message := definition.find_shape_error(data["before"], data["after"]):
+            raise ValidationError(message, "after")
 
     @post_load
     def create_request(self, data: JsonObject, **_options: Any) -> ChangeRequest:
-        return ChangeRequest(type=ProposalType(data.pop("type")), **data)
+        target_ids = TargetIds(data.pop("campaign_id"), data.pop("ad_set_id"))
+        return ChangeRequest(type=ProposalType(data.pop("type")), target_ids=target_ids, **data)
 
 
 class RejectionSchema(RequestSchema):

@@ -4,11 +4,12 @@ from countersign.api.schemas.base import PageSchema, ResponseSchema, UserReferen
 from countersign.api.schemas.metrics import TotalsSchema
 from countersign.api.schemas.plans import PlanDetailSchema
 from countersign.api.schemas.proposal_requests import ChangeValueSchema
-from countersign.proposals.actions import ProposalAction, WaitingFor
 from countersign.proposals.baseline import TARGET_CAMPAIGN_FIELDS
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.models import FailureCode, ProposalSource, ProposalState, ProposalType
-from countersign.proposals.views import TimelineKind
+from countersign.proposals.permissions import ProposalAction, WaitingFor
+from countersign.proposals.targets import TargetKind
+from countersign.proposals.views import TIMELINE_EVENTS
 
 
 class ProposalAccountSchema(ResponseSchema):
@@ -80,7 +81,7 @@ class ProposalSchema(ProposedChangeSchema):
 class BaselineDifferenceSchema(ResponseSchema):
     """A value that changed in Meta. It is a status, a budget integer or an ISO time; null means absent."""
 
-    object_type = fields.String(validate=validate.OneOf(["campaign", "ad_set"]))
+    object_type = fields.String(validate=validate.OneOf([*map(str, TargetKind)]))
     object_name = fields.String()
     field = fields.String(validate=validate.OneOf(TARGET_CAMPAIGN_FIELDS))
     before = fields.Raw(metadata={"type": ["string", "integer", "null"]})
@@ -88,7 +89,7 @@ class BaselineDifferenceSchema(ResponseSchema):
 
 
 class TimelineEventSchema(ResponseSchema):
-    kind = fields.Enum(TimelineKind, by_value=True)
+    kind = fields.Raw(validate=validate.OneOf([*map(str, TIMELINE_EVENTS)]))
     actor = fields.Nested(UserReferenceSchema, allow_none=True)
     cause = fields.String(
         allow_none=True, metadata={"description": "For kind released: the refusal's error code, or interrupted."}
@@ -99,6 +100,7 @@ class TimelineEventSchema(ResponseSchema):
 class ProposalDetailSchema(ProposalSchema):
     ads_manager_url = fields.String()
     can_propose_again = fields.Boolean()
+    may_still_spend = fields.Boolean(metadata={"description": "True for a pause that could not be applied."})
     plan = fields.Nested(PlanDetailSchema, allow_none=True)
     baseline_differences = fields.List(fields.Nested(BaselineDifferenceSchema))
     timeline = fields.List(fields.Nested(TimelineEventSchema))

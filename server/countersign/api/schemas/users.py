@@ -4,8 +4,9 @@ from marshmallow import fields, validate
 
 from countersign.api.authentication import get_request_session
 from countersign.api.schemas.base import PageSchema, RequestSchema, ResponseSchema, Text
+from countersign.api.schemas.organizations import OrganizationReferenceSchema
 from countersign.auth.models import DeviceSession
-from countersign.core.locales import SUPPORTED_LOCALES
+from countersign.core.settings import SUPPORTED_LOCALES
 
 UserName = partial(Text, max_length=100)
 Locale = partial(fields.String, validate=validate.OneOf(SUPPORTED_LOCALES))
@@ -44,3 +45,7 @@ class DevicePageSchema(PageSchema):
 
 class SignOutResultSchema(ResponseSchema):
     signed_out_count = fields.Integer()
+
+
+class AccountDeletionCheckSchema(ResponseSchema):
+    solely_owned_organizations = fields.List(fields.Nested(OrganizationReferenceSchema))

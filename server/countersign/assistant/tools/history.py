@@ -4,7 +4,7 @@ from dataclasses import asdict
 from uuid import UUID
 
 from countersign.assistant.tools.base import RowLimit, ToolArguments, get_chat_resource
-from countersign.assistant.tools.values import describe_change_value
+from countersign.assistant.tools.values import describe_values
 from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject
 from countersign.core.pagination import Page
@@ -12,7 +12,8 @@ from countersign.impact.queries import list_change_impacts
 from countersign.organizations.access import build_scope_filter
 from countersign.organizations.models import Membership
 from countersign.proposals.campaign_history import list_decided_proposals
-from countersign.proposals.models import Proposal
+from countersign.proposals.expiry import commit_due_expiries
+from countersign.proposals.models import Proposal, ProposalType
 from countersign.proposals.queries import StateGroup, list_proposals
 
 
@@ -33,14 +34,16 @@ class ImpactArguments(ToolArguments):
 
 def get_proposals(membership: Membership, arguments: ProposalListArguments) -> JsonObject:
     """List the proposals that wait for approval, that are approved and wait to be applied, or that are decided."""
+    commit_due_expiries(membership.org_id)
     page = list_proposals(membership, arguments.state_group, all_accounts=False, cursor=None, limit=arguments.limit)
-    return _describe_page(page)
+    return describe_page(page)
 
 
 def get_campaign_history(membership: Membership, arguments: HistoryArguments) -> JsonObject:
     """List the decided proposals of one campaign, latest first."""
     campaign = get_chat_resource(membership, Campaign, arguments.campaign_id)
-    return _describe_page(list_decided_proposals(campaign, cursor=None, limit=arguments.limit))
+    commit_due_expiries(membership.org_id)
+    return describe_page(list_decided_proposals(campaign, cursor=None, limit=arguments.limit))
 
 
 def get_impact_checks(membership: Membership, arguments: ImpactArguments) -> JsonObject:
@@ -53,11 +56,13 @@ def get_impact_checks(membership: Membership, arguments: ImpactArguments) -> Jso
     return {"changes": rows, "has_more": page.next_cursor is not None}
 
 
-def _describe_page(page: Page[Proposal]) -> JsonObject:
+def describe_page(page: Page[Proposal]) -> JsonObject:
     return {"proposals": [*map(describe_proposal, page.items)], "has_more": page.next_cursor is not None}
 
 
 def describe_proposal(proposal: Proposal) -> JsonObject:
+    is_plan = proposal.type is ProposalType.CAMPAIGN_PLAN
+    after = {"daily_budget_minor": proposal.after["daily_budget_minor"]} if is_plan else proposal.after
     return {
         "proposal_id": proposal.id,
         "type": proposal.type,
@@ -69,8 +74,8 @@ def describe_proposal(proposal: Proposal) -> JsonObject:
         "campaign_id": proposal.campaign_id,
         "campaign_name": proposal.campaign_name,
         "ad_set_name": proposal.ad_set and proposal.ad_set.name,
-        "before": describe_change_value(proposal.account, proposal.before),
-        "after": describe_change_value(proposal.account, proposal.after),
+        "before": describe_values(proposal.account, proposal.before),
+        "after": describe_values(proposal.account, after),
         "reason": proposal.reason,
         "proposed_by": proposal.proposed_by.name,
         "decided_by": proposal.decided_by and proposal.decided_by.name,

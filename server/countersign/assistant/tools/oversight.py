@@ -7,19 +7,21 @@ from uuid import UUID
 
 from pydantic import Field
 
+from countersign.ad_accounts.queries import get_accessible_account
 from countersign.assistant.tools.base import MAX_ROW_COUNT, RowLimit, ToolArguments, get_chat_resource
 from countersign.assistant.tools.history import describe_proposal
-from countersign.assistant.tools.values import convert_to_major
+from countersign.assistant.tools.values import describe_values
 from countersign.campaigns.models import Campaign
+from countersign.change_reports.report import load_change_report
 from countersign.core.database import JsonObject
+from countersign.external_changes.models import ExternalChange
+from countersign.external_changes.queries import ChangeFilter, list_external_changes
+from countersign.findings.budget_overruns import commit_stale_projections
+from countersign.monthly_budgets.budgets import list_scope_budgets
+from countersign.monthly_budgets.forecast import get_month
 from countersign.organizations.models import Membership
-from countersign.oversight.budgets import get_accessible_account, list_scope_budgets
-from countersign.oversight.change_projections import project_proposals
-from countersign.oversight.external_changes import ChangeFilter, list_external_changes
-from countersign.oversight.models import ExternalChange
-from countersign.oversight.projection import get_month
-from countersign.oversight.report import load_change_report
 from countersign.proposals.models import Proposal
+from countersign.proposals.projections import project_proposals
 
 
 class ExternalChangeArguments(ToolArguments):
@@ -47,12 +49,13 @@ def get_external_changes(membership: Membership, arguments: ExternalChangeArgume
     if arguments.campaign_id:
         get_chat_resource(membership, Campaign, arguments.campaign_id)
     page = list_external_changes(membership, cursor=None, **arguments.model_dump())
-    rows = [_describe_change(view.row, view.revert.proposal) for view in page.items]
+    rows = [describe_change(view.row, view.revert.proposal) for view in page.items]
     return {"changes": rows, "open_count": page.open_count, "has_more": page.next_cursor is not None}
 
 
 def get_monthly_budgets(membership: Membership, arguments: MonthlyBudgetArguments) -> JsonObject:
     """List monthly budgets with the spend so far and the projected month-end spend, most at risk first."""
+    commit_stale_projections(membership.org_id)
     page = list_scope_budgets(membership, None, arguments.limit)
     rows = [
         {
@@ -90,18 +93,12 @@ def get_change_report(membership: Membership, arguments: ReportArguments) -> Jso
             for entry in report.approved_entries[-MAX_ROW_COUNT:]
         ],
         "external_changes": [
-            _describe_change(entry.change, entry.revert) for entry in report.external_entries[-MAX_ROW_COUNT:]
+            describe_change(entry.change, entry.revert) for entry in report.external_entries[-MAX_ROW_COUNT:]
         ],
     }
 
 
-def _describe_change(change: ExternalChange, revert: Proposal | None) -> JsonObject:
-    def describe_values(values: JsonObject) -> JsonObject:
-        return {
-            name.removesuffix("_minor"): value if name == "status" else convert_to_major(change.account, value)
-            for name, value in values.items()
-        }
-
+def describe_change(change: ExternalChange, revert: Proposal | None) -> JsonObject:
     return {
         "kind": change.kind.removesuffix("_minor"),
         "account": change.account.name,
@@ -109,8 +106,8 @@ def _describe_change(change: ExternalChange, revert: Proposal | None) -> JsonObj
         "campaign_id": change.campaign_id,
         "campaign_name": change.campaign.name,
         "ad_set_name": change.ad_set and change.ad_set.name,
-        "before": describe_values(change.before),
-        "after": describe_values(change.after),
+        "before": describe_values(change.account, change.before),
+        "after": describe_values(change.account, change.after),
         "changed_by": change.actor_name,
         "changed_at" if change.is_time_exact else "noticed_at": change.changed_at,
         "acknowledged_by": change.acknowledged_by and change.acknowledged_by.name,

@@ -7,6 +7,7 @@ from pydantic import Field
 from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
+from countersign.ad_accounts.amounts import convert_to_major
 from countersign.ad_accounts.queries import list_accounts
 from countersign.assistant.tools.base import (
     MAX_ROW_COUNT,
@@ -16,7 +17,7 @@ from countersign.assistant.tools.base import (
     ToolArguments,
     get_chat_resource,
 )
-from countersign.assistant.tools.values import convert_to_major, describe_campaign, describe_report, describe_totals
+from countersign.assistant.tools.values import describe_campaign, describe_report, describe_totals
 from countersign.campaigns.models import Campaign, ObjectStatus
 from countersign.core.database import JsonObject, db
 from countersign.findings.queries import MAX_COUNT, FindingFilter, list_findings
@@ -107,6 +108,7 @@ def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObje
 def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonObject:
     """Rank the campaigns of the accounts that the user works on. Spend and every cost rank one currency."""
     query = CampaignListQuery(**arguments.model_dump(exclude={"limit"}))
+    commit_overdue_rollups(membership.org_id)
     page = list_campaign_metrics(membership, query, cursor=None, limit=arguments.limit)
     rows = [describe_campaign(row.campaign) | {"totals": describe_totals(row.synced_totals)} for row in page.items]
     return {"campaigns": rows, "has_more": page.next_cursor is not None}

@@ -5,24 +5,19 @@ from typing import Annotated
 
 from pydantic import Field, WithJsonSchema
 
+from countersign.ad_accounts.amounts import convert_to_major
 from countersign.ad_accounts.models import AdAccount
 from countersign.assistant.errors import ToolRefusedError
 from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject
+from countersign.metrics.definitions import METRIC_DEFINITIONS, Metric, Totals, Unit
 from countersign.metrics.reports import PeriodReport
-from countersign.metrics.totals import TOTAL_NAMES, Totals
 
 Amount = Annotated[
     Decimal,
     Field(gt=0, le=10**12, decimal_places=2),
     WithJsonSchema({"type": "number", "description": "In major units of the account's currency, such as 49.5"}),
 ]
-
-
-def convert_to_major(account: AdAccount, amount_minor: int | None) -> Decimal | None:
-    if amount_minor is None or account.currency_offset is None:
-        return None
-    return Decimal(amount_minor) / account.currency_offset
 
 
 def convert_to_minor(account: AdAccount, amount: Decimal) -> int:
@@ -32,11 +27,12 @@ def convert_to_minor(account: AdAccount, amount: Decimal) -> int:
     return int(amount_minor)
 
 
-def describe_change_value(account: AdAccount, value: JsonObject) -> JsonObject:
-    """value is the before or after of a proposal."""
-    if "daily_budget_minor" in value:
-        return {"daily_budget": convert_to_major(account, value["daily_budget_minor"])}
-    return value
+def describe_values(account: AdAccount, values: JsonObject) -> JsonObject:
+    """values is the before or after of a change. The suffix _minor marks an amount."""
+    return {
+        name.removesuffix("_minor"): convert_to_major(account, value) if name.endswith("_minor") else value
+        for name, value in values.items()
+    }
 
 
 def describe_campaign(campaign: Campaign) -> JsonObject:
@@ -53,8 +49,11 @@ def describe_campaign(campaign: Campaign) -> JsonObject:
 def describe_totals(totals: Totals | None) -> JsonObject | None:
     if totals is None:
         return None
-    sums = {name: getattr(totals, name) for name in TOTAL_NAMES}
-    return sums | {"roas": totals.roas, "cost_per_purchase": totals.cost_per_purchase, "ctr_percent": totals.ctr}
+    return {get_figure_name(metric): getattr(totals, metric) for metric in Metric}
+
+
+def get_figure_name(metric: Metric) -> str:
+    return f"{metric}_percent" if METRIC_DEFINITIONS[metric].unit is Unit.PERCENT else metric.value
 
 
 def describe_report(report: PeriodReport) -> JsonObject:

@@ -2,14 +2,17 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
 from countersign.campaigns.models import Campaign
 from countersign.core.database import build_id_filter, db
-from countersign.proposals.active_budgets import get_active_budgets
-from countersign.proposals.models import Proposal
+from countersign.monthly_budgets.active_budgets import get_active_budgets
+from countersign.proposals.models import CHANGE_TYPES, Proposal
+from countersign.proposals.projections import get_proposed_change, map_spend_changes
+from countersign.proposals.targets import get_target
 
 
 @dataclass
@@ -30,15 +33,25 @@ class BudgetChange:
 
 def compute_budget_changes(proposals: Sequence[Proposal]) -> list[BudgetChange]:
     """proposals has at most one change per object. A plan adds nothing, because its campaign is created paused."""
-    changes = {proposal.ad_set_id or proposal.campaign_id: proposal.after for proposal in proposals}
-    campaign_ids = [proposal.campaign_id for proposal in proposals if proposal.campaign_id]
+    change_proposals = [proposal for proposal in proposals if proposal.type in CHANGE_TYPES]
+    spend_changes = map_spend_changes(map(get_proposed_change, change_proposals))
+    campaign_ids = [get_target(proposal).campaign.id for proposal in change_proposals]
     statement = select(Campaign).where(build_id_filter(Campaign.id, campaign_ids))
     totals: dict[str, BudgetChange] = {}
     for campaign in db.session.scalars(statement.options(selectinload(Campaign.ad_sets))):
         account = campaign.account
         total = totals.setdefault(account.currency, BudgetChange(account.currency, account.currency_offset))
-        before, after = get_active_budgets(campaign, {}), get_active_budgets(campaign, changes)
-        total.before_minor += sum(filter(None, before.values()))
-        total.after_minor += sum(filter(None, after.values()))
-        total.lifetime_budget_count += sum((before | after)[owner_id] is None for owner_id in before.keys() ^ after)
+        before, after = get_active_budgets(campaign, {}), get_active_budgets(campaign, spend_changes)
+        total.before_minor += sum_daily_budgets(before)
+        total.after_minor += sum_daily_budgets(after)
+        started_or_stopped_ids = find_lifetime_owner_ids(before).symmetric_difference(find_lifetime_owner_ids(after))
+        total.lifetime_budget_count += len(started_or_stopped_ids)
     return [totals[currency] for currency in sorted(totals)]
+
+
+def sum_daily_budgets(budgets: dict[UUID, int | None]) -> int:
+    return sum(daily_minor for daily_minor in budgets.values() if daily_minor is not None)
+
+
+def find_lifetime_owner_ids(budgets: dict[UUID, int | None]) -> set[UUID]:
+    return {owner_id for owner_id, daily_minor in budgets.items() if daily_minor is None}

@@ -5,18 +5,24 @@ from sqlalchemy.dialects.postgresql import insert
 
 from countersign.audit.events import record_audit_event
 from countersign.core.database import db
+from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
 from countersign.core.tasks import enqueue_task
-from countersign.organizations.emergency_stop import require_writes_allowed
 from countersign.organizations.models import Membership
-from countersign.proposals.batches.errors import BatchIdConflictError
+from countersign.proposals.apply.write_check import require_writes_allowed
 from countersign.proposals.batches.execution import run_batch
 from countersign.proposals.batches.models import Batch, BatchAction, BatchItem
 from countersign.proposals.batches.selection import load_selection
 from countersign.proposals.batches.tasks import continue_batch
 
 
-def start_batch(membership: Membership, batch_id: UUID, action: BatchAction, proposal_ids: Sequence[UUID]) -> None:
+class BatchIdConflictError(ApiError):
+    status_code, code = 409, "batch_id_conflict"
+
+
+def commit_batch_start(
+    membership: Membership, batch_id: UUID, action: BatchAction, proposal_ids: Sequence[UUID]
+) -> None:
     """Store the batch, then approve in this process or queue the applies. A repeated request changes nothing."""
     proposals = load_selection(membership, action, proposal_ids)
     if not insert_batch(membership, batch_id, action):

@@ -6,8 +6,8 @@ from uuid import UUID
 from countersign.audit.events import record_audit_event
 from countersign.core.advisory_locks import try_advisory_lock
 from countersign.core.runtime import get_now
-from countersign.notifications.push_holds import hold_pushes
-from countersign.organizations.emergency_stop import WritesStoppedError
+from countersign.notifications.creation import commit_push_release
+from countersign.proposals.apply.write_check import WritesStoppedError
 from countersign.proposals.batches.items import (
     attempt_item,
     commit_progress,
@@ -17,9 +17,10 @@ from countersign.proposals.batches.items import (
 )
 from countersign.proposals.batches.models import TIMED_OUT_CODE, Batch, BatchAction, BatchItem, ItemStatus, WaitReason
 from countersign.proposals.batches.queries import find_batch
-from countersign.proposals.batches.quota import fetch_quota_wait
-from countersign.proposals.models import ProposalState, ProposalType
-from countersign.proposals.stop_changes import has_stop_since
+from countersign.proposals.batches.quota import commit_and_fetch_quota_wait
+from countersign.proposals.changes.registry import stops_delivery
+from countersign.proposals.emergency_stop import has_stop_since
+from countersign.proposals.models import ProposalState
 
 MAX_DURATION = timedelta(minutes=30)
 
@@ -31,15 +32,15 @@ def run_batch(batch_id: UUID) -> None:
         if lock is None or batch is None or batch.finished_at is not None:
             return
         resolve_interrupted_items(batch)
-        with hold_pushes(batch.id):
-            while not (end_code := find_end_code(batch)) and (item := select_next_item(batch)):
-                quota_wait = fetch_item_quota_wait(batch, item)
-                # Once the lock is lost, another worker may have run the items that this one still sees as pending.
-                lock.require_held()
-                if quota_wait:
-                    defer_account_items(batch, item.proposal.ad_account_id, quota_wait)
-                else:
-                    attempt_item(batch, item)
+        while not (end_code := find_end_code(batch)) and (item := select_next_item(batch)):
+            quota_wait = commit_and_fetch_item_quota_wait(batch, item)
+            # Once the lock is lost, another worker may have run the items that this one still sees as pending.
+            lock.require_held()
+            if quota_wait:
+                defer_account_items(batch, item.proposal.ad_account_id, quota_wait)
+            else:
+                attempt_item(batch, item)
+        commit_push_release(batch.id)
         if end_code or not list_pending_items(batch):
             lock.require_held()
             finish_batch(batch, end_code)
@@ -68,7 +69,7 @@ def select_next_item(batch: Batch) -> BatchItem | None:
     """Return the first due item. In one ad account, only a pause may run before a deferred pause."""
     blocked_account_ids: set[UUID] = set()
     for item in list_pending_items(batch):
-        is_pause = item.proposal.type == ProposalType.PAUSE
+        is_pause = stops_delivery(item.proposal.type)
         is_due = item.wait_until is None or item.wait_until <= get_now()
         if is_due and (is_pause or item.proposal.ad_account_id not in blocked_account_ids):
             return item
@@ -77,11 +78,11 @@ def select_next_item(batch: Batch) -> BatchItem | None:
     return None
 
 
-def fetch_item_quota_wait(batch: Batch, item: BatchItem) -> timedelta | None:
+def commit_and_fetch_item_quota_wait(batch: Batch, item: BatchItem) -> timedelta | None:
     """Return how long item must wait for its ad account's quota, or None if it may run now."""
     if batch.action != BatchAction.APPLY or item.proposal.state != ProposalState.APPROVED:
         return None
-    return fetch_quota_wait(item.proposal.account)
+    return commit_and_fetch_quota_wait(item.proposal.account)
 
 
 def defer_account_items(batch: Batch, ad_account_id: UUID, duration: timedelta) -> None:

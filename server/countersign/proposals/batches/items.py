@@ -6,8 +6,7 @@ from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
 from countersign.organizations.live_events import emit_to_user
-from countersign.proposals.apply import apply_proposal
-from countersign.proposals.batches.errors import PlanNeedsReviewError
+from countersign.proposals.apply.procedure import apply_proposal
 from countersign.proposals.batches.models import (
     INTERRUPTED_CODE,
     Batch,
@@ -26,6 +25,12 @@ STATUSES_BY_APPLY_STATE = {
     ProposalState.APPLIED: ItemStatus.SUCCEEDED,
     ProposalState.FAILED: ItemStatus.FAILED,
 }
+
+
+class PlanNeedsReviewError(ApiError):
+    """A summary does not show a plan's ads, so a plan is approved only on its own."""
+
+    status_code, code = 409, "plan_needs_review"
 
 
 def attempt_item(batch: Batch, item: BatchItem) -> None:
@@ -48,11 +53,11 @@ def attempt_item(batch: Batch, item: BatchItem) -> None:
 
 def run_action(batch: Batch, item: BatchItem) -> None:
     if batch.action == BatchAction.APPLY:
-        apply_proposal(batch.requested_by_id, item.proposal_id)
+        apply_proposal(batch.requested_by_id, item.proposal_id, push_hold_id=batch.id)
     elif item.proposal.type == ProposalType.CAMPAIGN_PLAN:
         raise PlanNeedsReviewError(f"proposal_id={item.proposal_id} is a plan")
     else:
-        approve_proposal(batch.requested_by_id, item.proposal_id)
+        approve_proposal(batch.requested_by_id, item.proposal_id, push_hold_id=batch.id)
 
 
 def get_attempt_result(batch: Batch, item: BatchItem) -> tuple[ItemStatus, str | None]:

@@ -2,11 +2,11 @@
 
 from datetime import timedelta
 
-from countersign.ad_accounts.graph_client import create_graph_client
+from countersign.ad_accounts.credentials import commit_and_create_client
 from countersign.ad_accounts.models import AdAccount
-from countersign.core.database import db
 from countersign.core.runtime import get_settings
 from countersign.meta_api.accounts import fetch_account
+from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
 
 # Above the sync's limit. On Meta's smallest quota, the remainder covers one more item and one single apply.
@@ -15,11 +15,10 @@ MAX_USAGE_PERCENT = 80
 DEFAULT_WAIT_SECONDS = 60
 
 
-def fetch_quota_wait(account: AdAccount) -> timedelta | None:
+def commit_and_fetch_quota_wait(account: AdAccount) -> timedelta | None:
     """Read the account for its usage headers. Return how long its items must wait, or None if one may run now."""
     try:
-        client = create_graph_client(account.business_manager, get_settings().meta_read_timeout_seconds)
-        db.session.commit()
+        client = commit_and_create_client(GraphClient, account, get_settings().meta_read_timeout_seconds)
         fetch_account(client, account.external_id)
     except GraphError as error:
         # Any error other than a rate limit is left to the apply, which stores it with the proposal.

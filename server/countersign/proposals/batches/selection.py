@@ -8,7 +8,8 @@ from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter, require_permission
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.batches.models import BatchAction
-from countersign.proposals.models import Proposal, ProposalType
+from countersign.proposals.changes.registry import stops_delivery
+from countersign.proposals.models import Proposal
 from countersign.proposals.queries import PROPOSALS_WITH_NAMES
 
 MAX_BATCH_SIZE = 50
@@ -20,8 +21,10 @@ def load_selection(membership: Membership, action: BatchAction, proposal_ids: Se
         build_access_filter(membership, Proposal.org_id, Proposal.ad_account_id),
         build_id_filter(Proposal.id, proposal_ids),
     )
-    ordering = (Proposal.type != ProposalType.PAUSE, Proposal.expires_at, Proposal.id)
-    proposals = list(db.session.scalars(statement.order_by(*ordering)))
+    proposals = sorted(
+        db.session.scalars(statement),
+        key=lambda proposal: (not stops_delivery(proposal.type), proposal.expires_at, proposal.id),
+    )
     if unknown_ids := set(proposal_ids).difference(proposal.id for proposal in proposals):
         raise NotFoundError(f"Proposal id={min(unknown_ids)} was not found")
     require_permission(membership, Permission(action))

@@ -6,12 +6,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from countersign.organizations.models import Membership
-from countersign.proposals.baseline import get_target
 from countersign.proposals.batches.budgets import BudgetChange, compute_budget_changes
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.batches.selection import load_selection
-from countersign.proposals.expiry import expire_due_proposals
 from countersign.proposals.models import Proposal, ProposalType
+from countersign.proposals.targets import find_target
 from countersign.proposals.views import ProposalView, build_views
 
 
@@ -38,7 +37,6 @@ class BatchSummary:
 
 
 def build_summary(membership: Membership, action: BatchAction, proposal_ids: Sequence[UUID]) -> BatchSummary:
-    expire_due_proposals(membership.org_id)
     items: list[SummaryItem] = []
     effective_proposals: list[Proposal] = []
     for view in build_views(load_selection(membership, action, proposal_ids), membership):
@@ -54,4 +52,5 @@ def build_summary(membership: Membership, action: BatchAction, proposal_ids: Seq
 
 
 def changes_baseline(earlier: Proposal, later: Proposal) -> bool:
-    return earlier.type != ProposalType.CAMPAIGN_PLAN and get_target(earlier).external_id in later.baseline
+    target = find_target(earlier)
+    return target is not None and target.external_id in later.baseline

@@ -3,22 +3,28 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from countersign.campaigns.links import build_ads_manager_url
+from countersign.campaigns.models import build_ads_manager_url
 from countersign.core.errors import NotFoundError
 from countersign.organizations.access import get_membership
 from countersign.organizations.models import Membership
 from countersign.proposals.batches.items import get_attempt_result
-from countersign.proposals.batches.models import UNFINISHED_STATUSES, Batch, BatchItem, ItemStatus
+from countersign.proposals.batches.models import UNFINISHED_STATUSES, Batch, BatchAction, BatchItem, ItemStatus
 from countersign.proposals.batches.queries import find_batch
-from countersign.proposals.views import ProposalView, build_views
+from countersign.proposals.views import ProposalView, build_views, may_still_spend
 
 
 @dataclass(frozen=True)
 class BatchItemView:
     row: BatchItem
+    action: BatchAction
     proposal: ProposalView
     status: ItemStatus
     refusal_code: str | None
+
+    @property
+    def may_still_spend(self) -> bool:
+        is_apply_refused = self.action is BatchAction.APPLY and self.status is ItemStatus.REFUSED
+        return may_still_spend(self.row.proposal, is_apply_refused=is_apply_refused)
 
     @property
     def ads_manager_url(self) -> str:
@@ -54,7 +60,10 @@ def build_batch_view(batch: Batch, viewer: Membership) -> BatchView:
     """Omit the items of ad accounts that viewer can no longer access."""
     items = [item for item in batch.items if viewer.can_access_account(item.proposal.ad_account_id)]
     proposals = build_views([item.proposal for item in items], viewer)
-    views = [BatchItemView(item, view, *get_result(batch, item)) for item, view in zip(items, proposals, strict=True)]
+    views = [
+        BatchItemView(item, batch.action, view, *get_result(batch, item))
+        for item, view in zip(items, proposals, strict=True)
+    ]
     return BatchView(batch, views)
 
 

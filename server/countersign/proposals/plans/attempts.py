@@ -1,36 +1,49 @@
 """The transactions that decide whether a plan's attempt may send its next request, and that store the result."""
 
 from datetime import timedelta
-from uuid import UUID
 
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
-from countersign.organizations.emergency_stop import WritesStoppedError
-from countersign.proposals.apply_attempts import lock_attempt, release_attempt, require_write_authorization
-from countersign.proposals.apply_outcomes import fail_proposal
-from countersign.proposals.models import FailureCode, Proposal, ProposalState
+from countersign.proposals.apply.attempts import Attempt, commit_release, lock_attempt
+from countersign.proposals.apply.outcomes import commit_failure
+from countersign.proposals.apply.write_check import WritesStoppedError, require_write_authorization
+from countersign.proposals.emergency_stop import has_stop_since
+from countersign.proposals.errors import ProposalExpiredError
+from countersign.proposals.models import FailureCode, Proposal, ProposalEvent
 from countersign.proposals.plans.models import PlanStep
-from countersign.proposals.states import is_past_expiry, lock_proposal, record_proposal_event, transition_proposal
-from countersign.proposals.stop_changes import has_stop_since
+from countersign.proposals.plans.steps import PlanProgress, load_progress
+from countersign.proposals.states import lock_proposal, record_proposal_event
 
 ATTEMPT_DURATION = timedelta(minutes=30)
 
 
-def commit_step_start(step: PlanStep, attempt_id: UUID) -> bool:
+def commit_progress_read(attempt: Attempt) -> PlanProgress:
+    """Load the steps under the attempt's lock, and release it."""
+    db.session.expire_all()
+    progress = load_progress(lock_attempt(attempt))
+    db.session.commit()
+    return progress
+
+
+def commit_step_start(step: PlanStep, attempt: Attempt) -> bool:
     """Repeat every check under locks, then commit write_started_at. Only after True may the request be sent."""
-    proposal = lock_attempt(step.proposal_id, attempt_id)
+    proposal = lock_attempt(attempt)
     db.session.refresh(step)
     if step.write_started_at is not None:
         db.session.rollback()
         return False
     if cause := find_end_cause(proposal):
-        end_attempt(proposal, cause)
+        # The approval stays usable only if nothing was sent.
+        if proposal.write_started_at is None:
+            commit_release(proposal, cause)
+        else:
+            commit_failure(proposal.id, cause)
         return False
     step.write_started_at = get_now()
     proposal.write_started_at = proposal.write_started_at or step.write_started_at
     details = {"step": step.kind, "position": step.position}
-    record_proposal_event(proposal, "write_started", proposal.applied_by_id, details)
+    record_proposal_event(proposal, ProposalEvent.WRITE_STARTED, proposal.applied_by_id, details)
     db.session.commit()
     return True
 
@@ -46,7 +59,7 @@ def commit_created_id(step: PlanStep, external_id: str) -> None:
 def commit_refusal(step: PlanStep, message: str) -> None:
     lock_proposal(step.proposal_id)
     step.is_refused = True
-    fail_proposal(step.proposal_id, FailureCode.PLATFORM_ERROR, message)
+    commit_failure(step.proposal_id, FailureCode.PLATFORM_ERROR, message)
 
 
 def find_end_cause(proposal: Proposal) -> FailureCode | None:
@@ -54,22 +67,13 @@ def find_end_cause(proposal: Proposal) -> FailureCode | None:
         require_write_authorization(proposal, proposal.applied_by_id)
     except WritesStoppedError:
         return FailureCode.WRITES_STOPPED
+    except ProposalExpiredError:
+        return FailureCode.TIMED_OUT
     except ApiError:
         return FailureCode.ACCESS_LOST
     # A stop ends the attempt even if it was lifted before the worker reached the next step.
     if has_stop_since(proposal.org_id, proposal.state_changed_at):
         return FailureCode.WRITES_STOPPED
-    if is_past_expiry(proposal) or get_now() > proposal.state_changed_at + ATTEMPT_DURATION:
+    if get_now() > proposal.state_changed_at + ATTEMPT_DURATION:
         return FailureCode.TIMED_OUT
     return None
-
-
-def end_attempt(proposal: Proposal, cause: FailureCode) -> None:
-    """The approval stays usable only if nothing was sent."""
-    if proposal.write_started_at is not None:
-        fail_proposal(proposal.id, cause)
-    elif is_past_expiry(proposal):
-        transition_proposal(proposal, ProposalState.EXPIRED)
-        db.session.commit()
-    else:
-        release_attempt(proposal, cause)

@@ -6,10 +6,10 @@ from uuid import UUID
 
 from countersign.core.database import db
 from countersign.core.runtime import get_now
-from countersign.proposals.creation import DEFAULT_EXPIRY_HOURS, insert_proposal
+from countersign.proposals.creation import DEFAULT_EXPIRY_HOURS, commit_new_proposal
 from countersign.proposals.errors import ProposalIdConflictError
 from countersign.proposals.models import Proposal, ProposalSource, ProposalState, ProposalType
-from countersign.proposals.plans.options import fetch_plan_options, get_account_for_plan
+from countersign.proposals.plans.options import commit_and_fetch_plan_options, get_account_for_plan
 from countersign.proposals.plans.plan import CampaignPlan, parse_plan, serialize_plan
 from countersign.proposals.plans.steps import build_steps
 from countersign.proposals.plans.validation import validate_plan
@@ -31,7 +31,7 @@ def create_plan_proposal(user_id: UUID, request: PlanRequest, source: ProposalSo
         return require_same_request(stored_proposal, user_id, request)
 
     plan = request.after
-    options = fetch_plan_options(account)
+    options = commit_and_fetch_plan_options(account)
     validate_plan(plan, options, membership)
 
     asset_names = options.map_asset_names()
@@ -56,7 +56,7 @@ def create_plan_proposal(user_id: UUID, request: PlanRequest, source: ProposalSo
         state_changed_at=now,
     )
     db.session.add_all(build_steps(proposal, plan))
-    if not insert_proposal(proposal):
+    if not commit_new_proposal(proposal):
         return require_same_request(db.session.get_one(Proposal, request.id), user_id, request)
     return proposal
 
@@ -69,6 +69,5 @@ def require_same_request(proposal: Proposal, user_id: UUID, request: PlanRequest
 
 
 def rebuild_request(proposal: Proposal) -> PlanRequest:
-    expires_in_hours = (proposal.expires_at - proposal.created_at) // timedelta(hours=1)
     plan = parse_plan(proposal.after)
-    return PlanRequest(proposal.id, proposal.ad_account_id, plan, proposal.reason, expires_in_hours)
+    return PlanRequest(proposal.id, proposal.ad_account_id, plan, proposal.reason, proposal.expires_in_hours)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from countersign.ad_accounts.graph_client import create_graph_client
+from countersign.ad_accounts.credentials import commit_and_create_client
 from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import db
 from countersign.core.errors import ApiError, NotFoundError
@@ -15,10 +15,14 @@ from countersign.meta_api.assets import (
     list_account_pages,
     list_account_pixels,
 )
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.client import GraphClient
+from countersign.meta_api.errors import GraphError
 from countersign.organizations.access import find_membership, require_permission
 from countersign.organizations.models import Membership, Permission
-from countersign.proposals.errors import AccountUnreadableError, MetaRateLimitedError, MetaUnavailableError
+from countersign.proposals.errors import (
+    AccountUnreadableError,
+    convert_temporary_error,
+)
 
 
 class CurrencyUnsupportedError(ApiError):
@@ -48,31 +52,22 @@ def get_account_for_plan(user_id: UUID, ad_account_id: UUID) -> tuple[AdAccount,
     return account, membership
 
 
-def fetch_plan_options(account: AdAccount) -> PlanOptions:
+def commit_and_fetch_plan_options(account: AdAccount) -> PlanOptions:
     if not account.readable:
         raise AccountUnreadableError(f"ad_account_id={account.id} is marked as unreadable")
     if account.currency_offset is None:
         raise CurrencyUnsupportedError(f"currency={account.currency} has no known unit", currency=account.currency)
     try:
-        client = create_graph_client(account.business_manager, get_settings().meta_read_timeout_seconds)
-        # No connection is held while Meta answers.
-        db.session.commit()
-        live_account = fetch_account(client, account.external_id)
+        client = commit_and_create_client(GraphClient, account, get_settings().meta_read_timeout_seconds)
+        platform_account = fetch_account(client, account.external_id)
         return PlanOptions(
             pages=list_account_pages(client, account.external_id),
             instagram_profiles=list_account_instagram_profiles(client, account.external_id),
             pixels=list_account_pixels(client, account.external_id),
-            min_daily_budget_minor=live_account.min_daily_budget_minor or 1,
-            default_dsa_beneficiary=live_account.default_dsa_beneficiary,
-            default_dsa_payor=live_account.default_dsa_payor,
+            min_daily_budget_minor=platform_account.min_daily_budget_minor or 1,
+            default_dsa_beneficiary=platform_account.default_dsa_beneficiary,
+            default_dsa_payor=platform_account.default_dsa_payor,
         )
     except GraphError as error:
-        raise convert_read_error(error) from error
-
-
-def convert_read_error(error: GraphError) -> ApiError:
-    if error.kind == GraphErrorKind.RATE_LIMITED:
-        return MetaRateLimitedError(str(error), retry_after_seconds=error.retry_after_seconds)
-    if error.kind == GraphErrorKind.UNAVAILABLE:
-        return MetaUnavailableError(str(error))
-    return AccountUnreadableError(f"Meta refused the read of the plan options: {error}")
+        refusal = AccountUnreadableError(f"Meta refused the read of the plan options: {error}")
+        raise convert_temporary_error(error) or refusal from error

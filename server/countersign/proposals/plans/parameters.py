@@ -1,8 +1,8 @@
 """The values that a plan's create requests send."""
 
 from countersign.meta_api.creation_parameters import NewAd, NewAdSet, NewCampaign, NewCreative
-from countersign.proposals.plans.links import find_link_domain
 from countersign.proposals.plans.models import PlanStep, StepKind
+from countersign.proposals.plans.plan import find_link_domain
 from countersign.proposals.plans.steps import PlanProgress
 
 

@@ -45,7 +45,7 @@ class PlanProgress:
                 return f"Countersign {self.proposal.id} #{step.ad_index + 1}"
             case StepKind.AD:
                 return f"{self.plan.name} #{step.ad_index + 1}"
-            case _:
+            case StepKind.IMAGE | StepKind.CAMPAIGN | StepKind.AD_SET:
                 return self.plan.name
 
 

@@ -5,13 +5,14 @@ from sqlalchemy import select
 
 from countersign.core.database import db
 from countersign.core.tasks import enqueue_task
+from countersign.proposals.apply.attempts import Attempt
 from countersign.proposals.models import IS_APPLYING, Proposal, ProposalType
 from countersign.proposals.plans.execution import run_plan_attempt
 
 
 @shared_task(name="plans.run-attempt")
 def run_plan(proposal_id: str, attempt_id: str) -> None:
-    run_plan_attempt(UUID(proposal_id), UUID(attempt_id))
+    run_plan_attempt(Attempt(id=UUID(attempt_id), proposal_id=UUID(proposal_id)))
 
 
 @shared_task(name="plans.continue-attempts")

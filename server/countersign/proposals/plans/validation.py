@@ -9,9 +9,15 @@ from countersign.meta_api.assets import PlatformAsset
 from countersign.organizations.models import Membership
 from countersign.proposals.plans.countries import COUNTRY_CODES, DISCLOSURE_COUNTRIES
 from countersign.proposals.plans.image_access import can_view_image
-from countersign.proposals.plans.links import find_link_domain
 from countersign.proposals.plans.options import PlanOptions
-from countersign.proposals.plans.plan import MAX_AGE, MIN_AGE, CampaignPlan, Objective, SpecialAdCategory
+from countersign.proposals.plans.plan import (
+    MAX_AGE,
+    MIN_AGE,
+    CampaignPlan,
+    Objective,
+    SpecialAdCategory,
+    find_link_domain,
+)
 
 # Meta forbids age targeting in these categories.
 ALL_AGES_CATEGORIES = frozenset(

@@ -4,12 +4,12 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
-from countersign.campaigns.cache import store_ad_sets, store_ads, store_campaigns
+from countersign.campaigns.cache import store_ads
 from countersign.campaigns.models import ObjectStatus
 from countersign.core.database import db
 from countersign.core.runtime import get_now
+from countersign.meta_api.assets import find_image_hash, list_account_creatives
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.creatives import find_image_hash, list_account_creatives
 from countersign.meta_api.delivery_settings import AdSetSettings, fetch_ad_set_settings, fetch_creative_ids
 from countersign.meta_api.objects import (
     PlatformCampaign,
@@ -18,11 +18,11 @@ from countersign.meta_api.objects import (
     list_campaign_ad_sets,
     list_campaign_ads,
 )
-from countersign.proposals.models import ProposalState
+from countersign.proposals.apply.outcomes import commit_applied
+from countersign.proposals.cache_updates import store_ad_sets, store_campaigns
 from countersign.proposals.plans.models import PlanStep, StepKind
 from countersign.proposals.plans.plan import CampaignPlan
 from countersign.proposals.plans.steps import PlanProgress
-from countersign.proposals.states import lock_proposal, transition_proposal
 
 MAX_CLOCK_SKEW = timedelta(minutes=1)
 
@@ -66,8 +66,8 @@ def is_created_by_a_plan(campaign: PlatformCampaign) -> bool:
 
 
 def has_planned_values(campaign: PlatformCampaign, plan: CampaignPlan) -> bool:
-    live_values = (campaign.name, campaign.status, campaign.objective, campaign.daily_budget_minor)
-    return live_values == (plan.name, ObjectStatus.PAUSED, plan.objective, plan.daily_budget_minor)
+    meta_values = (campaign.name, campaign.status, campaign.objective, campaign.daily_budget_minor)
+    return meta_values == (plan.name, ObjectStatus.PAUSED, plan.objective, plan.daily_budget_minor)
 
 
 def has_planned_audience(client: GraphClient, progress: PlanProgress) -> bool:
@@ -82,11 +82,11 @@ def has_planned_ads(client: GraphClient, progress: PlanProgress) -> bool:
         progress.get_created_id(StepKind.AD, ad_index): progress.get_created_id(StepKind.CREATIVE, ad_index)
         for ad_index in range(len(progress.plan.ads))
     }
-    live_creative_ids = fetch_creative_ids(client, progress.get_created_id(StepKind.CAMPAIGN))
-    return planned_creative_ids.items() <= live_creative_ids.items()
+    meta_creative_ids = fetch_creative_ids(client, progress.get_created_id(StepKind.CAMPAIGN))
+    return planned_creative_ids.items() <= meta_creative_ids.items()
 
 
-def verify_plan(client: GraphClient, progress: PlanProgress) -> None:
+def commit_plan_verification(client: GraphClient, progress: PlanProgress) -> None:
     """Cache the new objects, and set applied if Meta shows the planned campaign with its audience and every ad."""
     proposal = progress.proposal
     campaign_id = progress.get_created_id(StepKind.CAMPAIGN)
@@ -103,8 +103,7 @@ def verify_plan(client: GraphClient, progress: PlanProgress) -> None:
     store_campaigns(proposal.account, [campaign], read_started_at)
     store_ad_sets(proposal.account, ad_sets, read_started_at)
     store_ads(proposal.account, ads, read_started_at)
-    if is_confirmed and lock_proposal(proposal.id).state == ProposalState.APPLYING:
-        proposal.applied_at = get_now()
-        details = {"confirmed": {"campaign_external_id": campaign_id, "status": campaign.status}}
-        transition_proposal(proposal, ProposalState.APPLIED, proposal.applied_by_id, details)
-    db.session.commit()
+    if is_confirmed:
+        commit_applied(proposal.id, {"campaign_external_id": campaign_id, "status": campaign.status})
+    else:
+        db.session.commit()

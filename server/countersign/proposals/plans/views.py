@@ -9,11 +9,12 @@ from sqlalchemy import select
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.organizations.models import Membership
-from countersign.proposals.change_rules import list_allowed_changes
+from countersign.proposals.changes.registry import list_allowed_changes
 from countersign.proposals.models import Proposal, ProposalState, ProposalType
 from countersign.proposals.plans.models import PlanStep, StepKind
 from countersign.proposals.plans.plan import CampaignPlan
 from countersign.proposals.plans.steps import load_progress
+from countersign.proposals.targets import build_campaign_target
 
 
 class StepStatus(StrEnum):
@@ -51,7 +52,7 @@ def build_plan_view(proposal: Proposal, viewer: Membership) -> PlanView | None:
     external_id = progress.get_step(StepKind.CAMPAIGN).external_id
     campaign_query = select(Campaign).filter_by(org_id=proposal.org_id, external_id=external_id)
     campaign = db.session.scalar(campaign_query) if external_id else None
-    allowed_changes = list_allowed_changes(viewer, proposal.account, campaign) if campaign else []
+    allowed_changes = list_allowed_changes(viewer, build_campaign_target(campaign)) if campaign else []
     return PlanView(
         values=plan,
         page_name=asset_names[plan.page_id],

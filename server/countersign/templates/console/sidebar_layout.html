@@ -33,7 +33,7 @@
       {% endfor %}
     </nav>
     <div class="profile">
-      <a href="{{ url_for('console.account.show_account') }}" aria-label="Your account: {{ user.name }}">{{ ui.avatar(user.name) }}{{ ui.row_text(user.name, user.email) }}</a>
+      <a href="{{ url_for('console.profile.show_profile') }}" aria-label="Your account: {{ user.name }}">{{ ui.avatar(user.name) }}{{ ui.row_text(user.name, user.email) }}</a>
       {{ forms.post_button(ui.icon("log-out"), url_for("console.auth.sign_out"), "icon-button", "Sign out") }}
     </div>
   </header>

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 
+from countersign.ad_accounts.amounts import format_money
 from countersign.ad_accounts.models import AdAccount
 from countersign.ad_accounts.queries import list_accounts
 from countersign.audit.models import AuditEvent
@@ -17,14 +18,8 @@ from countersign.core.pagination import Page
 from countersign.organizations.models import Membership
 from countersign.proposals.models import FailureCode, Proposal
 from countersign.web_console.audit_log.kinds import STOP_KINDS, Wording, get_wording
-from countersign.web_console.audit_log.subjects import (
-    USER_NAME,
-    describe_proposal,
-    load_names,
-    load_proposals,
-    load_subject_names,
-)
-from countersign.web_console.change_texts import format_money
+from countersign.web_console.audit_log.subjects import USER_NAME, load_names, load_proposals, load_subject_names
+from countersign.web_console.change_texts import describe_proposal
 from countersign.web_console.formatting import UNREADABLE_REASON_TEXTS, format_count
 
 SYSTEM_ACTOR_NAME = "Countersign"

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from countersign.proposals.stop_changes import LIFTED_AUDIT_KIND, STOPPED_AUDIT_KIND
+from countersign.proposals.emergency_stop import LIFTED_AUDIT_KIND, STOPPED_AUDIT_KIND
 
 
 @dataclass(frozen=True)

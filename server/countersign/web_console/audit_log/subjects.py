@@ -10,13 +10,13 @@ from countersign.ad_accounts.models import AdAccount, BusinessManager
 from countersign.audit.models import AuditEvent
 from countersign.auth.models import User
 from countersign.core.database import build_id_filter, db
+from countersign.external_changes.models import ExternalChange
+from countersign.external_changes.queries import CHANGES_WITH_NAMES
 from countersign.findings.models import AlertRule, Finding, FindingCode
 from countersign.organizations.models import Invitation
-from countersign.oversight.external_changes import CHANGES_WITH_NAMES
-from countersign.oversight.models import ExternalChange
-from countersign.proposals.models import Proposal, ProposalType
+from countersign.proposals.models import Proposal
 from countersign.proposals.queries import PROPOSAL_LIST
-from countersign.web_console.change_texts import describe_external_change, format_budget
+from countersign.web_console.change_texts import describe_external_change
 from countersign.web_console.formatting import DELETED_USER_NAME
 
 Names = dict[UUID, str]
@@ -99,22 +99,3 @@ def load_subject_names(events: Sequence[AuditEvent]) -> Names:
 def load_proposals(events: Sequence[AuditEvent]) -> dict[UUID, Proposal]:
     statement = PROPOSAL_LIST.where(build_id_filter(Proposal.id, list_subject_ids(events, "proposal")))
     return {proposal.id: proposal for proposal in db.session.scalars(statement)}
-
-
-def describe_proposal(proposal: Proposal) -> str:
-    target = f"“{proposal.campaign_name}”"
-    if proposal.ad_set:
-        target = f"the ad set “{proposal.ad_set.name}” in {target}"
-    match proposal.type:
-        case ProposalType.PAUSE:
-            return f"the pause of {target}"
-        case ProposalType.RESUME:
-            return f"the resumption of {target}"
-        case ProposalType.CAMPAIGN_PLAN:
-            return f"the new campaign {target}"
-        case ProposalType.SET_DAILY_BUDGET:
-            before, after = (
-                format_budget(value["daily_budget_minor"], proposal.account)
-                for value in (proposal.before, proposal.after)
-            )
-            return f"the daily budget change from {before} to {after} for {target}"

@@ -53,5 +53,5 @@ class ChangePasswordForm(ConsoleForm):
     new_password = NewPasswordField("New password")
 
 
-class DeleteAccountForm(ConsoleForm):
+class DeleteUserForm(ConsoleForm):
     password = PasswordField("Password")

@@ -5,7 +5,7 @@ from flask import request
 from wtforms import SelectField
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.oversight.projection import get_current_month
+from countersign.monthly_budgets.forecast import get_current_month
 from countersign.web_console.forms.base import ConsoleForm, build_choices
 
 MONTH_COUNT = 24
@@ -18,7 +18,7 @@ class ReportMonthForm(ConsoleForm):
     month = SelectField("Month")
 
     def __init__(self, account: AdAccount) -> None:
-        first_days = _list_first_days(get_current_month(account).first_day)
+        first_days = list_first_days(get_current_month(account).first_day)
         super().__init__(request.args or None, month=first_days[0].strftime(MONTH_FORMAT))
         self.month.choices = build_choices({day.strftime(MONTH_FORMAT): f"{day:%B %Y}" for day in first_days})
 
@@ -26,7 +26,7 @@ class ReportMonthForm(ConsoleForm):
         return date.fromisoformat(f"{self.month.data}-01")
 
 
-def _list_first_days(latest_first_day: date) -> Sequence[date]:
+def list_first_days(latest_first_day: date) -> Sequence[date]:
     first_days = [latest_first_day]
     while len(first_days) < MONTH_COUNT:
         first_days.append((first_days[-1] - timedelta(days=1)).replace(day=1))

@@ -11,9 +11,9 @@ from countersign.findings.errors import InvalidAlertRuleError
 from countersign.findings.models import AlertRule
 from countersign.findings.rule_validation import AlertRuleDraft
 from countersign.findings.rules import (
+    commit_rule_creation,
     commit_rule_state,
     commit_rule_update,
-    create_rule,
     get_rule,
     list_rules,
     preview_rule,
@@ -78,6 +78,6 @@ def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
 
 def commit_rule_form(rule: AlertRule | None, draft: AlertRuleDraft) -> ResponseReturnValue:
     membership = get_page_membership()
-    rule = commit_rule_update(membership, rule.id, draft) if rule else create_rule(membership, draft)
+    rule = commit_rule_update(membership, rule.id, draft) if rule else commit_rule_creation(membership, draft)
     flash(f"“{rule.name}” was saved.", "success")
     return redirect(url_for(".show_rules"))

@@ -3,17 +3,22 @@
 from collections.abc import Callable
 from uuid import UUID
 
-from flask import Blueprint, flash, g, redirect, session, url_for
+from flask import Blueprint, flash, redirect, session, url_for
 from flask.typing import ResponseReturnValue
 
-from countersign.auth.devices import sign_out_device
+from countersign.api.sign_in_limits import limit_code_checks, limit_code_mails, limit_code_resends, limit_logins
+from countersign.auth.devices import commit_device_sign_out
 from countersign.auth.errors import EmailNotVerifiedError
+from countersign.auth.login import authenticate_user
 from countersign.auth.models import EmailCode
-from countersign.auth.password_changes import complete_password_reset, send_password_reset_code, start_password_reset
-from countersign.auth.sign_up import complete_sign_up, send_sign_up_code, start_sign_up
-from countersign.core.locales import DEFAULT_LOCALE
+from countersign.auth.password_changes import (
+    commit_password_reset_start,
+    complete_password_reset,
+    send_password_reset_code,
+)
+from countersign.auth.sign_up import commit_sign_up_completion, commit_sign_up_start, send_sign_up_code
+from countersign.core.settings import DEFAULT_LOCALE
 from countersign.web_console.forms.auth import ForgotPasswordForm, ResetPasswordForm, SignInForm, SignUpForm, VerifyForm
-from countersign.web_console.limits import attempt_code, attempt_code_mail, attempt_login
 from countersign.web_console.login_session import (
     get_login_session,
     get_next_url,
@@ -38,12 +43,14 @@ def sign_in() -> ResponseReturnValue:
         return redirect_to_next_url()
     form = SignInForm()
     if form.validate_on_submit():
-        g.attempt_email = form.data["email"]
         with report_refusal(form):
             try:
-                return start_login(attempt_login(**form.data))
+                with limit_logins(form.data["email"]):
+                    return start_login(authenticate_user(**form.data))
             except EmailNotVerifiedError as error:
-                return await_code(SIGN_UP_KEY, error.details["sign_up_id"], ".verify_email")
+                return redirect_to_code_form(
+                    SIGN_UP_KEY, error.details["sign_up_id"], error.details["email"], ".verify_email"
+                )
     return render_page("auth/sign_in", form=form)
 
 
@@ -53,22 +60,21 @@ def sign_up() -> ResponseReturnValue:
         return redirect_to_next_url()
     form = SignUpForm()
     if form.validate_on_submit():
-        g.attempt_email = form.data["email"]
-        with report_refusal(form, **EMAIL_ERROR_FIELDS):
-            email_code = attempt_code_mail(lambda: start_sign_up(**form.data, locale=DEFAULT_LOCALE))
-            return await_code(SIGN_UP_KEY, email_code.id, ".verify_email")
+        with report_refusal(form, **EMAIL_ERROR_FIELDS), limit_code_mails(form.data["email"]):
+            email_code = commit_sign_up_start(**form.data, locale=DEFAULT_LOCALE)
+            return redirect_to_code_form(SIGN_UP_KEY, email_code.id, email_code.email, ".verify_email")
     return render_page("auth/sign_up", form=form)
 
 
 @blueprint.route("/verify", methods=["GET", "POST"])
 def verify_email() -> ResponseReturnValue:
-    if (sign_up_id := resume_code_request(SIGN_UP_KEY)) is None:
+    if (sign_up_id := find_pending_code_id(SIGN_UP_KEY)) is None:
         return redirect(url_for(".sign_up", next=get_next_url()))
     form = VerifyForm()
     if form.validate_on_submit():
-        with report_refusal(form, **CODE_ERROR_FIELDS):
-            return start_login(attempt_code(lambda: complete_sign_up(sign_up_id, form.data["code"])))
-    return render_page("auth/verify", form=form, email=g.attempt_email)
+        with report_refusal(form, **CODE_ERROR_FIELDS), limit_code_checks(sign_up_id):
+            return start_login(commit_sign_up_completion(sign_up_id, form.data["code"]))
+    return render_page("auth/verify", form=form, email=session[SIGN_UP_KEY]["email"])
 
 
 @blueprint.post("/verify/resend")
@@ -80,23 +86,22 @@ def resend_sign_up_code() -> ResponseReturnValue:
 def forgot_password() -> ResponseReturnValue:
     form = ForgotPasswordForm()
     if form.validate_on_submit():
-        g.attempt_email = form.data["email"]
-        with report_refusal(form, **EMAIL_ERROR_FIELDS):
-            email_code = attempt_code_mail(lambda: start_password_reset(form.data["email"], DEFAULT_LOCALE))
-            return await_code(RESET_KEY, email_code.id, ".reset_password")
+        with report_refusal(form, **EMAIL_ERROR_FIELDS), limit_code_mails(form.data["email"]):
+            email_code = commit_password_reset_start(form.data["email"], DEFAULT_LOCALE)
+            return redirect_to_code_form(RESET_KEY, email_code.id, email_code.email, ".reset_password")
     return render_page("auth/forgot_password", form=form)
 
 
 @blueprint.route("/reset-password", methods=["GET", "POST"])
 def reset_password() -> ResponseReturnValue:
-    if (reset_id := resume_code_request(RESET_KEY)) is None:
+    if (reset_id := find_pending_code_id(RESET_KEY)) is None:
         return redirect(url_for(".forgot_password", next=get_next_url()))
     form = ResetPasswordForm()
     if form.validate_on_submit():
         code, password = form.data["code"], form.data["password"]
-        with report_refusal(form, **CODE_ERROR_FIELDS):
-            return start_login(attempt_code(lambda: complete_password_reset(reset_id, code, password)))
-    return render_page("auth/reset_password", form=form, email=g.attempt_email)
+        with report_refusal(form, **CODE_ERROR_FIELDS), limit_code_checks(reset_id):
+            return start_login(complete_password_reset(reset_id, code, password))
+    return render_page("auth/reset_password", form=form, email=session[RESET_KEY]["email"])
 
 
 @blueprint.post("/reset-password/resend")
@@ -107,27 +112,24 @@ def resend_reset_code() -> ResponseReturnValue:
 @blueprint.post("/sign-out")
 def sign_out() -> ResponseReturnValue:
     if is_signed_in():
-        sign_out_device(get_login_session().user_id, get_login_session().id)
+        commit_device_sign_out(get_login_session().user_id, get_login_session().id)
     session.clear()
     return redirect(url_for(".sign_in", next=get_next_url()))
 
 
-def await_code(session_key: str, code_id: UUID, endpoint: str) -> ResponseReturnValue:
+def redirect_to_code_form(session_key: str, code_id: UUID, email: str, endpoint: str) -> ResponseReturnValue:
     """Keep the request in the cookie, so that its id appears in no URL, and redirect to the code's form."""
-    session[session_key] = {"id": str(code_id), "email": g.attempt_email}
+    session[session_key] = {"id": str(code_id), "email": email}
     return redirect(url_for(endpoint, next=get_next_url()))
 
 
 def resend_code(session_key: str, send_code: Callable[[UUID], EmailCode], endpoint: str) -> ResponseReturnValue:
-    if code_id := resume_code_request(session_key):
-        with report_refusal():
-            attempt_code_mail(lambda: send_code(code_id))
+    if code_id := find_pending_code_id(session_key):
+        with report_refusal(), limit_code_resends(code_id):
+            send_code(code_id)
             flash("We sent a new code.", "success")
     return redirect(url_for(endpoint, next=get_next_url()))
 
 
-def resume_code_request(session_key: str) -> UUID | None:
-    if session_key not in session:
-        return None
-    g.attempt_email = session[session_key]["email"]
-    return UUID(session[session_key]["id"])
+def find_pending_code_id(session_key: str) -> UUID | None:
+    return UUID(session[session_key]["id"]) if session_key in session else None

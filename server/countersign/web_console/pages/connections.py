@@ -5,8 +5,8 @@ from flask.typing import ResponseReturnValue
 
 from countersign.ad_accounts.connections import (
     ConnectionResult,
-    connect_business_manager,
-    disconnect_business_manager,
+    commit_connection,
+    commit_disconnection,
     replace_access_token,
 )
 from countersign.core.errors import NotFoundError
@@ -50,7 +50,7 @@ def add_connection() -> ResponseReturnValue:
         membership, values = get_page_membership(), form.data
         credentials = GraphCredentials(values["access_token"], values["app_id"], values["app_secret"])
         with report_refusal(form, **CONNECTION_ERROR_FIELDS), limit_credential_checks():
-            result = connect_business_manager(
+            result = commit_connection(
                 membership.org_id, values["business_id"], credentials, actor_id=membership.user_id
             )
             return start_import(result, f"{result.business_manager.name} is connected.")
@@ -76,7 +76,7 @@ def replace_token(business_manager_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:business_manager_id>/disconnect")
 def post_disconnect(business_manager_id: UUID) -> ResponseReturnValue:
     business_manager = get_connection(business_manager_id).business_manager
-    disconnect_business_manager(business_manager, actor_id=get_page_membership().user_id)
+    commit_disconnection(business_manager, actor_id=get_page_membership().user_id)
     flash(f"{business_manager.name} is disconnected. Its history is kept.", "success")
     return redirect(url_for(".show_connections"))
 

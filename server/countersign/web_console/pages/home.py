@@ -7,8 +7,8 @@ from flask.typing import ResponseReturnValue
 
 from countersign.core.errors import NotFoundError
 from countersign.organizations.invitations import (
-    accept_invitation,
-    decline_invitation,
+    commit_invitation_acceptance,
+    commit_invitation_refusal,
     get_own_invitation,
     list_pending_invitations,
 )
@@ -54,7 +54,7 @@ def show_invitation(invitation_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/invitations/<uuid:invitation_id>/accept")
 def post_accept_invitation(invitation_id: UUID) -> ResponseReturnValue:
     with report_refusal():
-        membership = accept_invitation(get_login_user(), invitation_id)
+        membership = commit_invitation_acceptance(get_login_user(), invitation_id)
         flash(f"You joined {membership.organization.name}.", "success")
         return redirect(url_for("console.overview.show_overview", org_id=membership.org_id))
     return redirect(url_for(".add_organization"))
@@ -62,6 +62,6 @@ def post_accept_invitation(invitation_id: UUID) -> ResponseReturnValue:
 
 @blueprint.post("/invitations/<uuid:invitation_id>/decline")
 def post_decline_invitation(invitation_id: UUID) -> ResponseReturnValue:
-    decline_invitation(get_login_user(), invitation_id)
+    commit_invitation_refusal(get_login_user(), invitation_id)
     flash("Invitation declined.", "success")
     return redirect(url_for(".add_organization"))

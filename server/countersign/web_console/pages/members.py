@@ -6,20 +6,20 @@ from flask.typing import ResponseReturnValue
 from countersign.ad_accounts.queries import list_accounts
 from countersign.core.tasks import enqueue_task
 from countersign.organizations.access import get_membership
-from countersign.organizations.authority import (
+from countersign.organizations.administration import (
     INVITABLE_ROLES,
     can_manage_member,
     list_assignable_roles,
-    require_member_authority,
+    require_member_management,
 )
 from countersign.organizations.invitations import (
     INVITATION_LIFETIME,
-    invite_members,
+    commit_invitation_resend,
+    commit_invitation_revocation,
+    commit_invitations,
     list_organization_invitations,
-    resend_invitation,
-    revoke_invitation,
 )
-from countersign.organizations.member_changes import remove_member, sign_out_member, update_member
+from countersign.organizations.member_changes import commit_member_access, commit_member_removal, commit_member_sign_out
 from countersign.organizations.members import list_members
 from countersign.organizations.tasks import deliver_invitations
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
@@ -48,7 +48,7 @@ def show_members() -> ResponseReturnValue:
 def edit_member(user_id: UUID) -> ResponseReturnValue:
     actor = get_page_membership()
     member = get_membership(user_id, actor.org_id)
-    require_member_authority(actor, member)
+    require_member_management(actor, member)
     form = MemberForm(
         list_assignable_roles(actor),
         list_accounts(actor),
@@ -58,7 +58,7 @@ def edit_member(user_id: UUID) -> ResponseReturnValue:
     )
     if form.validate_on_submit():
         with report_refusal(form):
-            update_member(actor, user_id, form.role.data, form.permissions.data or [], form.get_account_ids())
+            commit_member_access(actor, user_id, form.role.data, form.permissions.data or [], form.get_account_ids())
             flash(f"Saved the access of {member.user.name}.", "success")
             return redirect(url_for(".show_members" if actor.is_admin else "console.overview.show_overview"))
     return render_page("members/edit", form=form, member=member)
@@ -66,7 +66,7 @@ def edit_member(user_id: UUID) -> ResponseReturnValue:
 
 @blueprint.post("/<uuid:user_id>/sign-out")
 def post_sign_out_member(user_id: UUID) -> ResponseReturnValue:
-    device_count = sign_out_member(get_page_membership(), user_id)
+    device_count = commit_member_sign_out(get_page_membership(), user_id)
     flash(f"Signed out {format_count(device_count, 'device')}.", "success")
     return redirect(url_for(".edit_member", user_id=user_id))
 
@@ -74,7 +74,7 @@ def post_sign_out_member(user_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:user_id>/remove")
 def post_remove_member(user_id: UUID) -> ResponseReturnValue:
     with report_refusal():
-        remove_member(get_page_membership(), user_id)
+        commit_member_removal(get_page_membership(), user_id)
         flash("The member was removed.", "success")
     return redirect(url_for(".show_members"))
 
@@ -85,7 +85,7 @@ def add_invitations() -> ResponseReturnValue:
     form = InvitationForm(INVITABLE_ROLES, list_accounts(actor))
     if form.validate_on_submit():
         with report_refusal(form), limit_invitations(len(form.addresses)):
-            result = invite_members(actor, form.addresses, form.role.data, form.get_account_ids())
+            result = commit_invitations(actor, form.addresses, form.role.data, form.get_account_ids())
             enqueue_task(deliver_invitations)
             if result.invited_emails:
                 flash(f"Created {format_count(len(result.invited_emails), 'invitation')}.", "success")
@@ -98,7 +98,7 @@ def add_invitations() -> ResponseReturnValue:
 @blueprint.post("/invitations/<uuid:invitation_id>/resend")
 def post_resend_invitation(invitation_id: UUID) -> ResponseReturnValue:
     with report_refusal(), limit_invitations(1):
-        invitation = resend_invitation(get_page_membership(), invitation_id)
+        invitation = commit_invitation_resend(get_page_membership(), invitation_id)
         enqueue_task(deliver_invitations)
         flash(f"Sending the invitation to {invitation.email} again.", "success")
     return redirect(url_for(".show_members"))
@@ -106,6 +106,6 @@ def post_resend_invitation(invitation_id: UUID) -> ResponseReturnValue:
 
 @blueprint.post("/invitations/<uuid:invitation_id>/revoke")
 def post_revoke_invitation(invitation_id: UUID) -> ResponseReturnValue:
-    invitation = revoke_invitation(get_page_membership(), invitation_id)
+    invitation = commit_invitation_revocation(get_page_membership(), invitation_id)
     flash(f"Revoked the invitation of {invitation.email}.", "success")
     return redirect(url_for(".show_members"))

@@ -4,11 +4,10 @@ from uuid import UUID
 
 from flask.typing import ResponseReturnValue
 
-from countersign.ad_accounts.queries import list_accounts
+from countersign.ad_accounts.queries import get_accessible_account, list_accounts
+from countersign.change_reports.report import load_change_report
 from countersign.core.errors import NotFoundError
-from countersign.oversight.budgets import get_accessible_account
-from countersign.oversight.projection import get_month
-from countersign.oversight.report import load_change_report
+from countersign.monthly_budgets.forecast import get_month
 from countersign.web_console import change_texts
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.forms.reports import MONTH_COUNT, ReportMonthForm

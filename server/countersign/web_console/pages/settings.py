@@ -1,9 +1,9 @@
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
-from countersign.organizations.authority import require_admin, require_owner
-from countersign.organizations.lifecycle import delete_organization, rename_organization
-from countersign.organizations.member_changes import leave_organization, transfer_ownership
+from countersign.organizations.administration import require_admin, require_owner
+from countersign.organizations.lifecycle import commit_organization_deletion, commit_organization_name
+from countersign.organizations.member_changes import commit_member_departure, commit_ownership_transfer
 from countersign.organizations.members import list_members
 from countersign.organizations.ownership import is_last_owner
 from countersign.proposals.deletion import delete_proposals
@@ -23,7 +23,7 @@ def show_settings() -> ResponseReturnValue:
     if form.is_submitted():
         require_admin(membership)
         if form.validate():
-            rename_organization(membership, form.data["name"])
+            commit_organization_name(membership, form.data["name"])
             flash("The name was saved.", "success")
             return redirect(url_for(".show_settings"))
     return render_page("settings/index", form=form, is_last_owner=is_last_owner(membership))
@@ -34,7 +34,7 @@ def post_leave() -> ResponseReturnValue:
     membership = get_page_membership()
     organization_name = membership.organization.name
     with report_refusal():
-        leave_organization(membership)
+        commit_member_departure(membership)
         flash(f"You left {organization_name}.", "success")
         return redirect(url_for("console.home.show_home"))
     return redirect(url_for(".show_settings"))
@@ -47,7 +47,7 @@ def confirm_transfer() -> ResponseReturnValue:
     others = [member.user for member in list_members(membership.org_id) if member.user_id != membership.user_id]
     form.user_id.choices = build_choices({user.id: user.name for user in others})
     if form.validate_on_submit():
-        transfer_ownership(membership, form.user_id.data)
+        commit_ownership_transfer(membership, form.user_id.data)
         flash("Ownership was transferred. You are now an admin.", "success")
         return redirect(url_for("console.members.show_members"))
     return render_page("settings/transfer", form=form, users=others)
@@ -61,7 +61,7 @@ def confirm_deletion() -> ResponseReturnValue:
     if form.validate_on_submit():
         with report_refusal(form):
             delete_proposals(membership.org_id)
-            delete_organization(membership)
+            commit_organization_deletion(membership)
             flash(f"{form.organization_name} was deleted.", "success")
             return redirect(url_for("console.home.show_home"))
     return render_page("settings/delete", form=form)

@@ -46,7 +46,7 @@ select { padding-right: 30px; background: url("select-arrow.svg") right 10px cen
 .choices.scrolling { grid-auto-rows: max-content; gap: 0; max-height: 336px; overflow-y: auto; border: 1px solid var(--border); border-radius: 14px; }
 .choices.scrolling .choice { border-width: 0 0 1px; border-color: var(--divider); border-radius: 0; }
 
-form:not(:has([name="metric"] > :is([value="spend"], [value="cost_per_purchase"]):checked)) .currency-field,
+form:not(:has([data-money]:checked)) .currency-field,
 form:not(:has([data-admin]:checked)) .admin-access,
 form:has([data-admin]:checked) .limited-access,
 form:has([name="account_access"][value="all"]:checked) .account-selection { display: none; }

@@ -1,4 +1,4 @@
-from countersign.auth.sessions import create_device_session
+from countersign.auth.sessions import commit_new_session
 from tests.access.route_case import Ownership, RouteCase
 
 CASES = [
@@ -17,6 +17,6 @@ CASES = [
     RouteCase(
         "DELETE /me/devices/{device_id}",
         Ownership.ORGANIZATION,
-        lambda _tenant, member: {"device_id": create_device_session(member.user, "Tablet", "ios").id},
+        lambda _tenant, member: {"device_id": commit_new_session(member.user, "Tablet", "ios").id},
     ),
 ]

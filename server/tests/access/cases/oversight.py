@@ -1,5 +1,6 @@
 from countersign.core.runtime import get_now
-from countersign.oversight.models import ChangeKind, ExternalChange
+from countersign.external_changes.models import ExternalChange
+from countersign.proposals.observed_changes import ChangeKind
 from tests.access.route_case import APPROVER_ROLES, Ownership, RouteCase, build_org_query
 from tests.support.factories import save_row
 from tests.support.oversight import apply_change

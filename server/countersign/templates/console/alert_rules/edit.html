@@ -24,7 +24,7 @@
     {% if matches %}
     <ul class="rows">
       {% for match in matches[:max_row_count] %}
-      <li class="row">{{ ui.row_text(match.campaign.name, match.account.name) }}<strong class="amount">{{ format_metric(match.evidence.value, form.metric.data, match.account.currency) }}</strong></li>
+      <li class="row">{{ ui.row_text(match.campaign.name, match.account.name) }}<strong class="amount">{{ format_metric(match.measurement.value, form.metric.data, match.account.currency) }}</strong></li>
       {% endfor %}
       {% if matches|length > max_row_count %}<li class="row secondary">And {{ matches|length - max_row_count }} more.</li>{% endif %}
     </ul>

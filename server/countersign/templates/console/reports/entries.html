@@ -1,7 +1,7 @@
 {% import "console/macros/ui.html" as ui %}
 
-{% macro person(label, user, moment, account, texts) -%}
-<div><dt>{{ label }}</dt><dd>{{ user.name or DELETED_USER_NAME }}<span class="secondary">{{ texts.format_account_time(moment, account) }}</span></dd></div>
+{% macro person(label, user, timestamp, account, texts) -%}
+<div><dt>{{ label }}</dt><dd>{{ user.name or DELETED_USER_NAME }}<span class="secondary">{{ texts.format_account_time(timestamp, account) }}</span></dd></div>
 {%- endmacro %}
 
 {% macro heading(campaign_name, ad_set, description) -%}

@@ -1,0 +1,1 @@
+"""The monthly report of an ad account for its client."""

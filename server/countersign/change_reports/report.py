@@ -1,0 +1,93 @@
+"""The changes to one ad account in one month of its time zone."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+
+from sqlalchemy import select
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.core.database import build_id_filter, db
+from countersign.external_changes.models import ExternalChange, RevertLink
+from countersign.external_changes.queries import CHANGES_WITH_NAMES
+from countersign.external_changes.reverts import load_revert_proposals
+from countersign.impact.queries import CheckView, list_change_impacts
+from countersign.metrics.days import load_account_days
+from countersign.metrics.periods import DayRange
+from countersign.monthly_budgets.forecast import get_month_bounds
+from countersign.proposals.models import FailureCode, Proposal
+from countersign.proposals.queries import PROPOSALS_WITH_NAMES
+
+
+@dataclass(frozen=True)
+class ApprovedEntry:
+    """proposal is applied, or was sent with an unknown outcome."""
+
+    proposal: Proposal
+    checks: Sequence[CheckView]
+    is_revert: bool
+
+
+@dataclass(frozen=True)
+class ExternalEntry:
+    change: ExternalChange
+    revert: Proposal | None
+
+
+@dataclass(frozen=True)
+class ChangeReport:
+    account: AdAccount
+    month: DayRange
+    # In major units, over the synced_day_count days of the month that are stored.
+    spend: Decimal
+    synced_day_count: int
+    approved_entries: list[ApprovedEntry]
+    external_entries: list[ExternalEntry]
+
+    @property
+    def applied_count(self) -> int:
+        return sum(entry.proposal.applied_at is not None for entry in self.approved_entries)
+
+    @property
+    def change_count(self) -> int:
+        return self.applied_count + len(self.external_entries)
+
+    @property
+    def approved_percent(self) -> int | None:
+        """Rounded down, so that 100 means every change."""
+        return 100 * self.applied_count // self.change_count if self.change_count else None
+
+
+def load_change_report(account: AdAccount, month: DayRange) -> ChangeReport:
+    """The caller has checked access. Entries are sorted earliest first."""
+    start, end = get_month_bounds(account, month)
+    proposal_statement = PROPOSALS_WITH_NAMES.where(
+        Proposal.ad_account_id == account.id,
+        Proposal.state_changed_at >= start,
+        Proposal.state_changed_at < end,
+        Proposal.applied_at.is_not(None) | (Proposal.failure_code == FailureCode.OUTCOME_UNKNOWN),
+    )
+    proposals = db.session.scalars(proposal_statement.order_by(Proposal.state_changed_at)).all()
+    change_statement = CHANGES_WITH_NAMES.where(
+        ExternalChange.ad_account_id == account.id, ExternalChange.changed_at >= start, ExternalChange.changed_at < end
+    )
+    changes = db.session.scalars(change_statement.order_by(ExternalChange.changed_at, ExternalChange.read_at)).all()
+    reverts = load_revert_proposals(RevertLink.external_change_id, [change.id for change in changes])
+    days = load_account_days(account.id, month)
+    return ChangeReport(
+        account=account,
+        month=month,
+        spend=sum((day.totals.spend for day in days.values()), Decimal(0)),
+        synced_day_count=len(days),
+        approved_entries=build_approved_entries(proposals),
+        external_entries=[ExternalEntry(change, reverts.get(change.id)) for change in changes],
+    )
+
+
+def build_approved_entries(proposals: Sequence[Proposal]) -> list[ApprovedEntry]:
+    ids = [proposal.id for proposal in proposals]
+    impacts = list_change_impacts(build_id_filter(Proposal.id, ids), None, max(len(ids), 1)).items
+    checks = {impact.row.id: impact.checks for impact in impacts}
+    links = select(RevertLink.proposal_id).where(build_id_filter(RevertLink.proposal_id, ids))
+    revert_ids = set(db.session.scalars(links))
+    return [ApprovedEntry(row, checks.get(row.id, ()), row.id in revert_ids) for row in proposals]

@@ -1,1 +1,0 @@
-"""Changes made outside the approval pipeline, monthly budgets, reverts and the change report."""

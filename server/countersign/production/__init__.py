@@ -1,0 +1,1 @@
+"""The production application: its settings, and its adapters for Redis and SMTP."""

@@ -1,0 +1,74 @@
+"""The transactions that decide whether one apply attempt may send its write."""
+
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy.exc import IntegrityError
+
+from countersign.core.database import db
+from countersign.core.errors import ApiError
+from countersign.core.runtime import get_now
+from countersign.proposals.apply.write_check import require_write_authorization
+from countersign.proposals.errors import CampaignBusyError, ProposalStateError
+from countersign.proposals.models import Proposal, ProposalEvent, ProposalState
+from countersign.proposals.states import lock_proposal, record_proposal_event, require_state, transition_proposal
+
+
+@dataclass(frozen=True)
+class Attempt:
+    id: UUID
+    proposal_id: UUID
+    # Set in a batch, whose pushes are sent together when it ends.
+    push_hold_id: UUID | None = None
+
+
+def commit_attempt_start(proposal_id: UUID, applier_id: UUID, push_hold_id: UUID | None = None) -> Attempt:
+    """Move the proposal to applying."""
+    proposal = lock_proposal(proposal_id)
+    require_state(proposal, ProposalState.APPROVED)
+    require_write_authorization(proposal, applier_id)
+    attempt = Attempt(uuid4(), proposal_id, push_hold_id)
+    try:
+        proposal.applied_by_id, proposal.apply_attempt_id = applier_id, attempt.id
+        transition_proposal(proposal, ProposalEvent.APPLYING, applier_id)
+        db.session.commit()
+    except IntegrityError as error:
+        db.session.rollback()
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        raise CampaignBusyError(f"Another proposal on the campaign of proposal_id={proposal_id} is applying") from None
+    return attempt
+
+
+def lock_attempt(attempt: Attempt) -> Proposal:
+    """Lock the proposal, and raise if attempt is no longer its running attempt."""
+    proposal = lock_proposal(attempt.proposal_id)
+    if proposal.state != ProposalState.APPLYING or proposal.apply_attempt_id != attempt.id:
+        raise ProposalStateError(f"attempt_id={attempt.id} has ended", state=proposal.state)
+    return proposal
+
+
+def commit_write_start(attempt: Attempt) -> None:
+    """Repeat every check under locks, then commit write_started_at. Only after this returns may the write be sent."""
+    proposal = lock_attempt(attempt)
+    if proposal.write_started_at is not None:
+        raise ProposalStateError(f"The write of proposal_id={proposal.id} has already started", state=proposal.state)
+    try:
+        require_write_authorization(proposal, proposal.applied_by_id)
+    except ApiError as refusal:
+        commit_release(proposal, refusal.code)
+        raise
+    proposal.write_started_at = get_now()
+    record_proposal_event(proposal, ProposalEvent.WRITE_STARTED, proposal.applied_by_id)
+    db.session.commit()
+
+
+def commit_release(proposal: Proposal, cause: str) -> None:
+    """End the locked proposal's attempt, which has sent nothing. It is approved again, unless it has expired."""
+    if proposal.is_past_expiry:
+        transition_proposal(proposal, ProposalEvent.EXPIRED)
+    else:
+        proposal.applied_by_id, proposal.apply_attempt_id = None, None
+        transition_proposal(proposal, ProposalEvent.RELEASED, details={"cause": cause})
+    db.session.commit()

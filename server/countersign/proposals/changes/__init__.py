@@ -1,0 +1,1 @@
+"""One ChangeDefinition per type of change to an existing ad object."""

@@ -1,0 +1,56 @@
+"""What a member may propose on a target, and why its daily budget cannot be changed."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+from countersign.campaigns.models import EDITABLE_STATUSES, ObjectStatus
+from countersign.organizations.models import Membership
+from countersign.proposals.changes.daily_budget import BudgetLimits, get_budget_limits
+from countersign.proposals.changes.registry import list_allowed_changes
+from countersign.proposals.models import ProposalType
+from countersign.proposals.targets import Target, TargetKind
+
+
+class BudgetReadOnlyReason(StrEnum):
+    LIFETIME_BUDGET = "lifetime_budget"
+    OWNED_BY_AD_SETS = "owned_by_ad_sets"
+    OWNED_BY_CAMPAIGN = "owned_by_campaign"
+    ARCHIVED_OR_DELETED = "archived_or_deleted"
+    UNLISTED_CURRENCY = "unlisted_currency"
+    ACCOUNT_UNREADABLE = "account_unreadable"
+    PERMISSION_DENIED = "permission_denied"
+
+
+# The reason for a target of each kind that has no budget of its own.
+REASONS_WITHOUT_BUDGET = {
+    TargetKind.CAMPAIGN: BudgetReadOnlyReason.OWNED_BY_AD_SETS,
+    TargetKind.AD_SET: BudgetReadOnlyReason.OWNED_BY_CAMPAIGN,
+}
+
+
+@dataclass(frozen=True)
+class ChangeOptions:
+    allowed_actions: list[ProposalType]
+    budget_limits: BudgetLimits | None
+    budget_read_only_reason: BudgetReadOnlyReason | None
+
+
+def get_change_options(viewer: Membership, target: Target) -> ChangeOptions:
+    actions, budget_minor = list_allowed_changes(viewer, target), target.ad_object.daily_budget_minor
+    if budget_minor and ProposalType.SET_DAILY_BUDGET in actions:
+        return ChangeOptions(actions, get_budget_limits(viewer, target.campaign.account, budget_minor), None)
+    return ChangeOptions(actions, None, get_read_only_reason(target))
+
+
+def get_read_only_reason(target: Target) -> BudgetReadOnlyReason:
+    account, ad_object = target.campaign.account, target.ad_object
+    is_removed = ad_object.effective_status in (ObjectStatus.ARCHIVED, ObjectStatus.DELETED)
+    if is_removed or ad_object.status not in EDITABLE_STATUSES:
+        return BudgetReadOnlyReason.ARCHIVED_OR_DELETED
+    if ad_object.lifetime_budget_minor:
+        return BudgetReadOnlyReason.LIFETIME_BUDGET
+    if not ad_object.daily_budget_minor:
+        return REASONS_WITHOUT_BUDGET[target.kind]
+    if account.currency_offset is None:
+        return BudgetReadOnlyReason.UNLISTED_CURRENCY
+    return BudgetReadOnlyReason.PERMISSION_DENIED if account.readable else BudgetReadOnlyReason.ACCOUNT_UNREADABLE

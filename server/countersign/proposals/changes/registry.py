@@ -1,0 +1,71 @@
+"""The definition of each change type, and the questions that are put to all of them."""
+
+from dataclasses import dataclass
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.models import EDITABLE_STATUSES
+from countersign.core.database import JsonObject
+from countersign.organizations.models import Membership, Permission
+from countersign.proposals.changes.daily_budget import SET_DAILY_BUDGET
+from countersign.proposals.changes.definition import AdObjectValues, ChangeDefinition
+from countersign.proposals.changes.status import PAUSE, RESUME
+from countersign.proposals.models import CHANGE_TYPES, ProposalType
+from countersign.proposals.targets import Target, TargetKind
+
+
+@dataclass(frozen=True)
+class SuggestedChange:
+    """A change that prefills a proposal."""
+
+    type: ProposalType
+    after: JsonObject
+
+    @property
+    def daily_budget_minor(self) -> int | None:
+        return self.after.get("daily_budget_minor")
+
+
+def get_change_definition(change_type: ProposalType) -> ChangeDefinition:
+    match change_type:
+        case ProposalType.PAUSE:
+            return PAUSE
+        case ProposalType.RESUME:
+            return RESUME
+        case ProposalType.SET_DAILY_BUDGET:
+            return SET_DAILY_BUDGET
+        case ProposalType.CAMPAIGN_PLAN:
+            raise ValueError(f"change_type={change_type} creates ad objects, so it has no ChangeDefinition")
+
+
+def stops_delivery(proposal_type: ProposalType) -> bool:
+    return proposal_type in CHANGE_TYPES and get_change_definition(proposal_type).stops_delivery
+
+
+def find_restoring_change(values: JsonObject) -> SuggestedChange | None:
+    """Return the change that writes values, or None if no type can."""
+    for change_type in CHANGE_TYPES:
+        if get_change_definition(change_type).can_write(values):
+            return SuggestedChange(change_type, values)
+    return None
+
+
+def list_allowed_changes(proposer: Membership, target: Target) -> list[ProposalType]:
+    """List what proposer may propose on the cached values of target."""
+    account = target.campaign.account
+    return [
+        change_type
+        for change_type in CHANGE_TYPES
+        if can_propose_change(proposer, account, get_change_definition(change_type), target.kind, target.ad_object)
+    ]
+
+
+def can_propose_change(
+    proposer: Membership, account: AdAccount, definition: ChangeDefinition, kind: TargetKind, ad_object: AdObjectValues
+) -> bool:
+    return (
+        proposer.has_permission(Permission.PROPOSE)
+        and account.readable
+        and kind in definition.target_kinds
+        and ad_object.status in EDITABLE_STATUSES
+        and definition.is_available(account, ad_object)
+    )

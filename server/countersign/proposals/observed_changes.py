@@ -1,0 +1,104 @@
+"""Every change of a campaign or ad set that a read from Meta showed. Detection later looks for its write."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Identity, Index, func, select
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.cache import CacheUpdate
+from countersign.campaigns.models import AdSet, Campaign, ObjectStatus
+from countersign.core.database import Base, JsonObject, db
+from countersign.proposals.models import Proposal
+
+
+class ChangeKind(StrEnum):
+    """Each value but CREATION names the changed column."""
+
+    STATUS = "status"
+    DAILY_BUDGET = "daily_budget_minor"
+    LIFETIME_BUDGET = "lifetime_budget_minor"
+    CREATION = "creation"
+
+
+class ValueChange(Base):
+    """A change of one value of a campaign or an ad set, or a new campaign."""
+
+    __abstract__ = True
+
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"))
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"))
+    ad_set_id: Mapped[UUID | None] = mapped_column(ForeignKey("ad_sets.id", ondelete="CASCADE"))
+    kind: Mapped[ChangeKind]
+    # Each is {kind: value}. A creation has an empty before, and its status and budgets in after.
+    before: Mapped[JsonObject]
+    after: Mapped[JsonObject]
+    # When the first read that showed after started.
+    read_at: Mapped[datetime]
+
+
+class ObservedChange(ValueChange):
+    """Detection sets proposal_id if a write explains the change, and otherwise deletes the row."""
+
+    __tablename__ = "observed_changes"
+    __table_args__ = (Index(None, "ad_account_id", "proposal_id"),)
+
+    id: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    # When the last read that showed before started.
+    previous_read_at: Mapped[datetime]
+    # The latest write_started_at of the campaign's proposals when the row was inserted.
+    last_write_started_at: Mapped[datetime | None]
+    proposal_id: Mapped[UUID | None] = mapped_column(ForeignKey("proposals.id", ondelete="CASCADE"), unique=True)
+
+    campaign: Mapped[Campaign] = relationship()
+    ad_set: Mapped[AdSet | None] = relationship()
+
+
+def record_observed_changes(account: AdAccount, updates: Sequence[CacheUpdate], read_at: datetime) -> None:
+    """Add the changes in updates to the caller's transaction."""
+    for update in updates:
+        # A campaign that only an insights row names is cached as DELETED, so leaving that status is its creation.
+        if update.before is not None and update.before["status"] != ObjectStatus.DELETED:
+            record_value_changes(account, update, update.before, read_at)
+        elif update.ad_set_id is None and update.after["status"] != ObjectStatus.DELETED:
+            record_creation(account, update, read_at)
+
+
+def record_value_changes(account: AdAccount, update: CacheUpdate, before: JsonObject, read_at: datetime) -> None:
+    last_write_started_at = db.session.scalar(
+        select(func.max(Proposal.write_started_at)).filter_by(campaign_id=update.campaign_id)
+    )
+    db.session.add_all(
+        ObservedChange(
+            ad_account_id=account.id,
+            campaign_id=update.campaign_id,
+            ad_set_id=update.ad_set_id,
+            kind=ChangeKind(name),
+            before={name: before[name]},
+            after={name: value},
+            previous_read_at=update.previous_read_at,
+            read_at=read_at,
+            last_write_started_at=last_write_started_at,
+        )
+        for name, value in update.after.items()
+        if value != before[name]
+    )
+
+
+def record_creation(account: AdAccount, update: CacheUpdate, read_at: datetime) -> None:
+    """The campaigns of an account's first import are not new."""
+    if account.last_synced_at is not None:
+        db.session.add(
+            ObservedChange(
+                ad_account_id=account.id,
+                campaign_id=update.campaign_id,
+                kind=ChangeKind.CREATION,
+                before={},
+                after=update.after,
+                previous_read_at=account.last_synced_at,
+                read_at=read_at,
+            )
+        )
