@@ -112,6 +112,15 @@ test.each([
   expect(getSentBodies()).toEqual([]);
 });
 
+test("the server's threshold decides which budget needs a confirmation", async () => {
+  campaignsState.campaigns[0].budgetLimits = { minMinor: 100, maxMinor: null, confirmAtOrAboveMinor: 150_000 };
+  await openBudgetSheet("1500");
+
+  await submitSheet();
+
+  expect(await screen.findByText("That’s 1.5× the current budget")).toBeOnTheScreen();
+});
+
 test("a doubled budget is sent only after a confirmation", async () => {
   await openBudgetSheet("2000");
 

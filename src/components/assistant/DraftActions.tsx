@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { buildChangePrefill, CHANGE_DEFINITIONS, describeProposeError } from "@/components/changes/changeDefinitions";
-import { isLargeIncrease } from "@/components/changes/LargeIncreaseDialog";
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
@@ -61,7 +60,7 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
           label={t("proposalForm.submit")}
           isLoading={mutation.isPending}
           isDisabled={isOffline}
-          onPress={() => (confirmation && isLargeIncrease(draft) ? setOpenOverlay("confirmation") : sendDraft())}
+          onPress={() => (confirmation && draft.needsConfirmation ? setOpenOverlay("confirmation") : sendDraft())}
           style={styles.button}
         />
       </Row>

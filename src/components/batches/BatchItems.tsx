@@ -33,20 +33,16 @@ export function BatchItems({ title, items, action }: { title: string; items: Bat
   return (
     <Section title={title}>
       <ListCard>
-        {items.map((item) => {
-          const { id, type, state } = item.proposal;
-          const mayStillSpend = action === "apply" && type === "pause" && state !== "applied" && hasProblem(item);
-          return (
-            <View key={id}>
-              <ProposalRow
-                proposal={item.proposal}
-                note={describeItem(item, action)}
-                onPress={() => router.push(`/proposals/${id}`)}
-              />
-              {mayStillSpend && <SpendWarning item={item} />}
-            </View>
-          );
-        })}
+        {items.map((item) => (
+          <View key={item.proposal.id}>
+            <ProposalRow
+              proposal={item.proposal}
+              note={describeItem(item, action)}
+              onPress={() => router.push(`/proposals/${item.proposal.id}`)}
+            />
+            {item.mayStillSpend && <SpendWarning item={item} />}
+          </View>
+        ))}
       </ListCard>
     </Section>
   );

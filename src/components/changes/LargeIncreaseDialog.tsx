@@ -7,13 +7,9 @@ import { formatNumber } from "@/utils/numbers";
 
 import type { BeforeAndAfter, ChangeConfirmationProps } from "./definitionTypes";
 
-const CONFIRMATION_FACTOR = 2;
-
 function computeBudgetFactor({ before, after }: BeforeAndAfter): number {
   return before.dailyBudgetMinor && after.dailyBudgetMinor ? after.dailyBudgetMinor / before.dailyBudgetMinor : 1;
 }
-
-export const isLargeIncrease = (change: BeforeAndAfter): boolean => computeBudgetFactor(change) >= CONFIRMATION_FACTOR;
 
 export function LargeIncreaseDialog({ change, unit, onConfirm, onCancel }: ChangeConfirmationProps) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { parseAmount } from "@/utils/parseAmount";
 
 import { BudgetField, describeAmountError } from "./BudgetField";
 import type { BeforeAndAfter, ChangeDefinition, ChangeDescription, SuggestedValues } from "./definitionTypes";
-import { isLargeIncrease, LargeIncreaseDialog } from "./LargeIncreaseDialog";
+import { LargeIncreaseDialog } from "./LargeIncreaseDialog";
 import type { ChangeTarget, TargetKind } from "./targets";
 
 const TITLE_KEYS: Record<TargetKind, TranslationKey> = {
@@ -54,6 +54,11 @@ function findBudgetError(amountText: string, { unit, budgetLimits, dailyBudgetMi
   return null;
 }
 
+function isLargeIncrease({ after: { dailyBudgetMinor = 0 } }: BeforeAndAfter, { budgetLimits }: ChangeTarget): boolean {
+  const thresholdMinor = budgetLimits?.confirmAtOrAboveMinor ?? null;
+  return thresholdMinor !== null && dailyBudgetMinor >= thresholdMinor;
+}
+
 export const DAILY_BUDGET_CHANGE: ChangeDefinition = {
   icon: Banknote,
   actionLabelKey: "changes.dailyBudget.action",
@@ -76,10 +81,7 @@ export const DAILY_BUDGET_CHANGE: ChangeDefinition = {
     before: { dailyBudgetMinor: target.dailyBudgetMinor ?? undefined },
     after: { dailyBudgetMinor: parseAmount(amount, target.unit).amountMinor },
   }),
-  confirmation: {
-    isRequired: (change) => isLargeIncrease(change),
-    Dialog: LargeIncreaseDialog,
-  },
+  confirmation: { isRequired: isLargeIncrease, Dialog: LargeIncreaseDialog },
   describeConflict: ({ dailyBudgetMinor }, unit) =>
     typeof dailyBudgetMinor === "number"
       ? i18n.t("changes.dailyBudget.conflict", { amount: formatBudget(dailyBudgetMinor, unit) })

@@ -56,7 +56,6 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
   const [openOverlay, setOpenOverlay] = useState<"reject" | "withdraw" | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
   const isOutcomeUnknown = isTransportError(failure?.error) && query.isError;
-  const isApplyRefused = failure?.action === "apply" || failure?.action === "allow_assistant_apply";
   const isDisabled = useIsOffline() || isOutcomeUnknown;
 
   function handleAction(action: ProposalAction) {
@@ -92,7 +91,7 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
       >
         {!isOutcomeUnknown && <RefreshErrorNotice query={query} />}
         <ProposalHero proposal={proposal} />
-        <ProposalNotices proposal={proposal} isApplyRefused={isApplyRefused} />
+        <ProposalNotices proposal={proposal} />
         {proposal.plan && <PlanOutcome proposal={proposal} plan={proposal.plan} />}
         <BaselineDifferences proposal={proposal} />
         <ProposalImpactSection proposal={proposal} />

@@ -51,28 +51,21 @@ function describeState(proposal: ProposalDetail, userId: string): NoticeProps | 
   }
 }
 
-type ProposalNoticesProps = { proposal: ProposalDetail; isApplyRefused: boolean };
-
-export function ProposalNotices({ proposal, isApplyRefused }: ProposalNoticesProps) {
+export function ProposalNotices({ proposal }: { proposal: ProposalDetail }) {
   const { t } = useTranslation();
   const stateNotice = describeState(proposal, useCurrentUser().id);
-  const isBlocked =
-    isApplyRefused ||
-    proposal.waitingFor === "stop_lift" ||
-    ["failed", "out_of_date", "expired"].includes(proposal.state);
   const adsManagerAction = {
     label: t("common.openAdsManager"),
     onPress: () => void openURL(proposal.adsManagerUrl),
   };
-  const mayStillSpend = proposal.type === "pause" && isBlocked;
   const isUnconfirmed = proposal.failureCode === "outcome_unknown";
 
   return (
     <>
       {stateNotice && (
-        <Notice {...stateNotice} action={isUnconfirmed && !mayStillSpend ? adsManagerAction : undefined} />
+        <Notice {...stateNotice} action={isUnconfirmed && !proposal.mayStillSpend ? adsManagerAction : undefined} />
       )}
-      {mayStillSpend && (
+      {proposal.mayStillSpend && (
         <Notice tone="warning" title={t(getTargetDefinition(proposal).maySpendKey)} action={adsManagerAction} />
       )}
     </>

@@ -37,7 +37,9 @@ export function addMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
 export function buildDraft(overrides: Partial<Draft> = {}): Draft {
   const { adAccountId, campaignId, adSetId, account, campaign, adSet, type, before, after, reason } = buildProposal();
   const change = { adAccountId, campaignId, adSetId, account, campaign, adSet, type, before, after, reason };
-  return { id: "draft-1", ...change, plan: null, proposalId: null, canSend: true, ...overrides };
+  const draft = { id: "draft-1", ...change, plan: null, proposalId: null, canSend: true, ...overrides };
+  const needsConfirmation = (draft.after.dailyBudgetMinor ?? 0) >= 2 * (draft.before.dailyBudgetMinor ?? Infinity);
+  return { needsConfirmation, ...draft };
 }
 
 function findDraft(draftId: string): Draft {

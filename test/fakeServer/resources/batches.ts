@@ -14,10 +14,11 @@ export const batchesState = defineState(() => ({
 
 export function buildBatchItem(proposalId: string, overrides: Partial<BatchItem> = {}): BatchItem {
   const proposal = findById(proposalsState.proposals, proposalId);
-  const { adsManagerUrl } = proposal;
+  const { adsManagerUrl, mayStillSpend } = proposal;
   return {
     proposal,
     adsManagerUrl,
+    mayStillSpend,
     status: "succeeded",
     refusalCode: null,
     waitReason: null,

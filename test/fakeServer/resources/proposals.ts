@@ -11,6 +11,10 @@ import { buildCampaign } from "./campaigns";
 import { organizationsState } from "./organizations";
 import { buildPlanFields } from "./plans";
 
+function mayStillSpend({ type, state }: Partial<ProposalDetail>): boolean {
+  return type === "pause" && (state === "failed" || state === "out_of_date" || state === "expired");
+}
+
 export function buildProposal(overrides: Partial<ProposalDetail> = {}): ProposalDetail {
   const campaign = buildCampaign();
   const proposedBy = overrides.proposedBy ?? { id: "user-2", name: "Milo Reyes" };
@@ -46,6 +50,7 @@ export function buildProposal(overrides: Partial<ProposalDetail> = {}): Proposal
     allowedActions: ["approve", "reject"],
     batchAction: null,
     canProposeAgain: false,
+    mayStillSpend: mayStillSpend(overrides),
     waitingFor: "approval",
     campaignWeek: null,
     adsManagerUrl: campaign.adsManagerUrl,
@@ -83,11 +88,13 @@ function storePlanRequest({ id, reason, after }: Schemas["PlanRequest"]): Propos
 
 /** Moves a stored proposal to state. It then allows no action, unless changes lists some. */
 export function setProposalState(id: string, state: ProposalState, changes: Partial<ProposalDetail> = {}) {
-  return Object.assign(findById(proposalsState.proposals, id), {
+  const proposal = findById(proposalsState.proposals, id);
+  return Object.assign(proposal, {
     state,
     allowedActions: [],
     batchAction: null,
     waitingFor: null,
+    mayStillSpend: mayStillSpend({ type: proposal.type, state }),
     ...changes,
   });
 }
