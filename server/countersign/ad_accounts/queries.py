@@ -1,4 +1,4 @@
-"""Reads of the business managers and ad accounts that a member may access."""
+"""Reads of business managers and ad accounts."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -41,3 +41,19 @@ def get_accessible_account(membership: Membership, ad_account_id: UUID) -> AdAcc
     if account is None or account.org_id != membership.org_id or not membership.can_access_account(account.id):
         raise NotFoundError(f"AdAccount id={ad_account_id} was not found")
     return account
+
+
+def find_business_manager(org_id: UUID, external_id: str) -> BusinessManager | None:
+    return db.session.scalar(select(BusinessManager).filter_by(org_id=org_id, external_id=external_id))
+
+
+def find_account_id(org_id: UUID, external_id: str) -> UUID | None:
+    return db.session.scalar(select(AdAccount.id).filter_by(org_id=org_id, external_id=external_id))
+
+
+def list_synced_sources(org_id: UUID) -> list[BusinessManager | AdAccount]:
+    """List the organization's business managers, then its ad accounts, for an operator."""
+    return [
+        *db.session.scalars(select(BusinessManager).filter_by(org_id=org_id).order_by(BusinessManager.name)),
+        *db.session.scalars(select(AdAccount).filter_by(org_id=org_id).order_by(AdAccount.name)),
+    ]

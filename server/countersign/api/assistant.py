@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
-from countersign.api.proposals import build_response
+from countersign.api.proposals import respond_with_proposal
 from countersign.api.rate_limits import limiter
 from countersign.api.schemas.assistant import (
     AssistantStatusSchema,
@@ -119,7 +119,7 @@ def get_draft(draft_id: UUID) -> DraftView:
 @blueprint.response(201, ProposalDetailSchema)
 def post_draft(draft_id: UUID) -> ProposalDetailView:
     """Create a waiting proposal with the draft's id and values. A repeated request returns the same proposal."""
-    return build_response(send_draft(get_request_user().id, draft_id))
+    return respond_with_proposal(send_draft(get_request_user().id, draft_id))
 
 
 @blueprint.post("/assistant/drafts/<uuid:draft_id>/send-edited")
@@ -128,7 +128,7 @@ def post_draft(draft_id: UUID) -> ProposalDetailView:
 @blueprint.response(201, ProposalDetailSchema)
 def post_edited_draft(request: ChangeRequest | PlanRequest, draft_id: UUID) -> ProposalDetailView:
     """Create a waiting proposal with the draft's id and the body's values. The body's id is ignored."""
-    return build_response(send_edited_draft(get_request_user().id, draft_id, request))
+    return respond_with_proposal(send_edited_draft(get_request_user().id, draft_id, request))
 
 
 @blueprint.post("/proposals/<uuid:proposal_id>/allow-assistant-apply")
@@ -137,7 +137,7 @@ def post_assistant_apply(proposal_id: UUID) -> ProposalDetailView:
     """Set assistantApplyAllowed on this approved assistant proposal, then apply it with every check of Apply."""
     user_id = get_request_user().id
     commit_assistant_permission(user_id, proposal_id)
-    return build_response(apply_proposal(user_id, proposal_id))
+    return respond_with_proposal(apply_proposal(user_id, proposal_id))
 
 
 def list_latest_messages(org_id: UUID) -> Page[MessageView]:

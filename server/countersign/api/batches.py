@@ -15,7 +15,7 @@ from countersign.proposals.batches.creation import commit_batch_start
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.batches.queries import list_recent_batches
 from countersign.proposals.batches.summary import BatchSummary, build_summary
-from countersign.proposals.batches.views import BatchView, build_batch_view, load_batch_view
+from countersign.proposals.batches.views import BatchView, build_batch_view, get_own_batch
 from countersign.proposals.expiry import commit_due_expiries
 
 blueprint = create_blueprint("batches")
@@ -38,7 +38,7 @@ def post_batch_summary(org_id: UUID, action: BatchAction, proposal_ids: list[UUI
 def post_batch(batch_id: UUID, org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchView:
     """Approve the proposals now, or apply them in the worker. A repeated request returns the stored batch."""
     commit_batch_start(get_request_membership(org_id), batch_id, action, proposal_ids)
-    return load_batch_view(get_request_user().id, batch_id)
+    return respond_with_batch(batch_id)
 
 
 @blueprint.get("/batches")
@@ -54,4 +54,10 @@ def get_batches(org_id: UUID) -> Page[BatchView]:
 @blueprint.response(200, BatchSchema)
 def get_batch(batch_id: UUID) -> BatchView:
     """Read the progress and the result of each item. Only the requester can read a batch."""
-    return load_batch_view(get_request_user().id, batch_id)
+    return respond_with_batch(batch_id)
+
+
+def respond_with_batch(batch_id: UUID) -> BatchView:
+    batch, membership = get_own_batch(get_request_user().id, batch_id)
+    commit_overdue_rollups(batch.org_id)
+    return build_batch_view(batch, membership)

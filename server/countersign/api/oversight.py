@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
-from countersign.api.proposals import build_response
+from countersign.api.proposals import respond_with_proposal
 from countersign.api.schemas.oversight import (
     CampaignProjectionQuerySchema,
     ChangeProjectionPageSchema,
@@ -57,7 +57,7 @@ def post_acknowledgement(change_id: UUID) -> None:
 @blueprint.response(201, ProposalDetailSchema)
 def post_external_change_revert(request: ChangeRequest, change_id: UUID) -> ProposalDetailView:
     """Propose a change, linked to the external change that it reverts"""
-    return build_response(commit_revert_proposal(get_request_user().id, ExternalChange, change_id, request))
+    return respond_with_proposal(commit_revert_proposal(get_request_user().id, ExternalChange, change_id, request))
 
 
 @blueprint.post("/proposals/<uuid:proposal_id>/revert")
@@ -65,7 +65,7 @@ def post_external_change_revert(request: ChangeRequest, change_id: UUID) -> Prop
 @blueprint.response(201, ProposalDetailSchema)
 def post_proposal_revert(request: ChangeRequest, proposal_id: UUID) -> ProposalDetailView:
     """Propose a change, linked to the applied proposal that it reverts"""
-    return build_response(commit_revert_proposal(get_request_user().id, Proposal, proposal_id, request))
+    return respond_with_proposal(commit_revert_proposal(get_request_user().id, Proposal, proposal_id, request))
 
 
 @blueprint.get("/proposals/<uuid:proposal_id>/related-changes")

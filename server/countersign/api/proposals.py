@@ -93,8 +93,8 @@ def get_open_proposals(campaign_id: UUID) -> Page[ProposalView]:
 def post_proposal(request: ChangeRequest | PlanRequest) -> ProposalDetailView:
     """Propose a change or a plan. Repeating the request with the same id and body returns the stored proposal."""
     if isinstance(request, PlanRequest):
-        return build_response(create_plan_proposal(get_request_user().id, request))
-    return build_response(create_proposal(get_request_user().id, request))
+        return respond_with_proposal(create_plan_proposal(get_request_user().id, request))
+    return respond_with_proposal(create_proposal(get_request_user().id, request))
 
 
 @blueprint.get("/proposals/<uuid:proposal_id>")
@@ -102,14 +102,13 @@ def post_proposal(request: ChangeRequest | PlanRequest) -> ProposalDetailView:
 def get_proposal_detail(proposal_id: UUID) -> ProposalDetailView:
     proposal, membership = get_accessible_resource(get_request_user().id, Proposal, proposal_id)
     commit_due_expiries(membership.org_id)
-    commit_overdue_rollups(membership.org_id)
-    return build_detail_view(proposal, membership)
+    return respond_with_proposal(proposal)
 
 
 @blueprint.post("/proposals/<uuid:proposal_id>/approve")
 @blueprint.response(200, ProposalDetailSchema)
 def post_approval(proposal_id: UUID) -> ProposalDetailView:
-    return build_response(approve_proposal(get_request_user().id, proposal_id))
+    return respond_with_proposal(approve_proposal(get_request_user().id, proposal_id))
 
 
 @blueprint.post("/proposals/<uuid:proposal_id>/reject")
@@ -117,21 +116,22 @@ def post_approval(proposal_id: UUID) -> ProposalDetailView:
 @blueprint.response(200, ProposalDetailSchema)
 def post_rejection(proposal_id: UUID, note: str) -> ProposalDetailView:
     """Reject a waiting proposal, or revoke an approval that is not applied yet."""
-    return build_response(reject_proposal(get_request_user().id, proposal_id, note))
+    return respond_with_proposal(reject_proposal(get_request_user().id, proposal_id, note))
 
 
 @blueprint.post("/proposals/<uuid:proposal_id>/withdraw")
 @blueprint.response(200, ProposalDetailSchema)
 def post_withdrawal(proposal_id: UUID) -> ProposalDetailView:
-    return build_response(withdraw_proposal(get_request_user().id, proposal_id))
+    return respond_with_proposal(withdraw_proposal(get_request_user().id, proposal_id))
 
 
 @blueprint.post("/proposals/<uuid:proposal_id>/apply")
 @blueprint.response(200, ProposalDetailSchema)
 def post_apply(proposal_id: UUID) -> ProposalDetailView:
     """Write an approved change to Meta. The state is then applied, failed, or applying until Meta confirms."""
-    return build_response(apply_proposal(get_request_user().id, proposal_id))
+    return respond_with_proposal(apply_proposal(get_request_user().id, proposal_id))
 
 
-def build_response(proposal: Proposal) -> ProposalDetailView:
+def respond_with_proposal(proposal: Proposal) -> ProposalDetailView:
+    commit_overdue_rollups(proposal.org_id)
     return build_detail_view(proposal, get_request_membership(proposal.org_id))

@@ -6,7 +6,6 @@ Campaigns and ad sets are stored through proposals.cache_updates, which acts on 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from operator import itemgetter
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, null, select, update
@@ -156,7 +155,9 @@ def build_update(stored: JsonObject, after: JsonObject) -> CacheUpdate:
 def complete_rows(account: AdAccount, rows: Sequence[JsonObject], read_started_at: datetime) -> list[JsonObject]:
     """Add the columns that every row has. All writers lock rows in the returned order, so they cannot deadlock."""
     shared_values = {"org_id": account.org_id, "ad_account_id": account.id, "synced_at": read_started_at}
-    return [row | shared_values | {"id": uuid4()} for row in sorted(rows, key=itemgetter("external_id"))]
+    # Meta can repeat an object on two pages. The later one is newer.
+    rows_by_external_id = {row["external_id"]: row for row in rows}
+    return [row | shared_values | {"id": uuid4()} for _, row in sorted(rows_by_external_id.items())]
 
 
 def upsert_rows(model: type[CachedObject], rows: Sequence[JsonObject]) -> None:

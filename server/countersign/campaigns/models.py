@@ -46,7 +46,7 @@ class BudgetedObject(CachedObject):
 
     @property
     def updated_at(self) -> datetime:
-        """The name that meta_api uses, so that a cached row and a live read can be compared by attribute."""
+        """The name that meta_api uses, so that a cached row and a read from Meta can be compared by attribute."""
         return self.platform_updated_at
 
 

@@ -3,11 +3,11 @@ from uuid import UUID
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import select
 
 from countersign.ad_accounts.connections import commit_connection, commit_disconnection
 from countersign.ad_accounts.errors import ConnectionRefusalError
 from countersign.ad_accounts.models import AdAccount, BusinessManager
+from countersign.ad_accounts.queries import find_business_manager, list_synced_sources
 from countersign.cli.lookups import get_organization
 from countersign.core.database import db
 from countersign.core.runtime import get_now
@@ -48,8 +48,7 @@ def run_connect_business_manager(org_id: UUID, business_id: str, app_id: str) ->
 @with_appcontext
 def run_disconnect_business_manager(org_id: UUID, business_id: str) -> None:
     """Erase a business manager's credentials. Its history stays."""
-    statement = select(BusinessManager).filter_by(org_id=get_organization(org_id).id, external_id=business_id.strip())
-    business_manager = db.session.scalar(statement)
+    business_manager = find_business_manager(get_organization(org_id).id, business_id.strip())
     if business_manager is None:
         raise click.ClickException(f"The organization has no business manager {business_id}.")
     commit_disconnection(business_manager)
@@ -64,10 +63,7 @@ def run_sync(org_id: UUID) -> None:
     started_at = get_now()
     sync_organization(get_organization(org_id).id)
     db.session.expire_all()
-    sources: list[BusinessManager | AdAccount] = [
-        *db.session.scalars(select(BusinessManager).filter_by(org_id=org_id).order_by(BusinessManager.name)),
-        *db.session.scalars(select(AdAccount).filter_by(org_id=org_id).order_by(AdAccount.name)),
-    ]
+    sources = list_synced_sources(org_id)
     if not sources:
         raise click.ClickException("The organization has no business manager. Run connect-business-manager first.")
     for source in sources:

@@ -2,18 +2,17 @@ from uuid import UUID
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import select
 
-from countersign.ad_accounts.models import AdAccount
+from countersign.ad_accounts.queries import find_account_id
 from countersign.cli.lookups import get_organization, get_user
-from countersign.core.database import db
 from countersign.organizations.members import (
     MAX_NAME_LENGTH,
     AlreadyMemberError,
     commit_new_member,
     create_organization,
+    list_organizations,
 )
-from countersign.organizations.models import Organization, Role
+from countersign.organizations.models import Role
 
 
 @click.command("create-organization")
@@ -32,7 +31,7 @@ def run_create_organization(name: str, owner_email: str) -> None:
 @with_appcontext
 def run_list_organizations() -> None:
     """Print the id and name of each organization."""
-    for organization in db.session.scalars(select(Organization).order_by(Organization.name)):
+    for organization in list_organizations():
         click.echo(f"{organization.id}  {organization.name}")
 
 
@@ -61,7 +60,7 @@ def run_add_member(org_id: UUID, email: str, role: Role, account_external_ids: t
 def get_account_id(org_id: UUID, external_id: str) -> UUID:
     """Accept external_id with or without the "act_" prefix, which Ads Manager does not show."""
     prefixed_id = f"act_{external_id.strip().lower().removeprefix('act_')}"
-    account_id = db.session.scalar(select(AdAccount.id).filter_by(org_id=org_id, external_id=prefixed_id))
+    account_id = find_account_id(org_id, prefixed_id)
     if account_id is None:
         raise click.ClickException(f"The organization has no ad account {prefixed_id}.")
     return account_id

@@ -40,7 +40,7 @@ class Settings(BaseSettings):
     meta_plan_timeout_seconds: float = Field(default=60, gt=0)
     meta_sync_timeout_seconds: float = 60
 
-    # Recovery runs at this interval, and takes over an apply of this age. Longer than a live apply request.
+    # Recovery runs at this interval, and takes over an apply of this age. Longer than an apply request.
     apply_recovery_seconds: float = Field(default=30, gt=0)
     apply_verification_seconds: float = Field(default=900, gt=0)
 

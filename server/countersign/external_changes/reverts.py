@@ -101,5 +101,5 @@ def is_revert_of(request: ChangeRequest, original: Original) -> bool:
         and change.type == request.type
         and request.id != original.id
         and has_target_ids(original, request.target_ids)
-        and get_change_definition(change.type).moves_towards(request.before, request.after, change.after)
+        and get_change_definition(change.type).is_revert_to(request.before, request.after, change.after)
     )

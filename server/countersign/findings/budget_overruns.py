@@ -12,9 +12,9 @@ from countersign.core.runtime import get_now
 from countersign.findings.check_results import CheckResult, ConditionStatus, Measurement
 from countersign.findings.evaluation import FindingKey, store_check_results
 from countersign.findings.models import FindingCode
-from countersign.findings.rules import require_admin
 from countersign.monthly_budgets.budgets import lock_budget, store_monthly_budget, store_projection
 from countersign.monthly_budgets.models import MonthlyBudget
+from countersign.organizations.administration import require_admin
 from countersign.organizations.models import Membership
 from countersign.proposals.models import IS_DECIDED, Proposal
 

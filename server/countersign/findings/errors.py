@@ -15,7 +15,7 @@ class RuleViolation(StrEnum):
 
 
 class InvalidAlertRuleError(ApiError):
-    """violations maps each invalid field of AlertRuleDraft to its violation."""
+    """violations maps each invalid field of AlertRuleValues to its violation."""
 
     status_code, code = 422, "invalid_alert_rule"
 

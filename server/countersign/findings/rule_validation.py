@@ -19,7 +19,7 @@ MAX_THRESHOLD_DECIMALS = 2
 
 
 @dataclass(frozen=True)
-class AlertRuleDraft:
+class AlertRuleValues:
     """The editable fields of AlertRule. currency may be omitted if all of the rule's accounts share one."""
 
     name: str
@@ -31,38 +31,40 @@ class AlertRuleDraft:
     currency: str | None = None
 
 
-def validate_rule(membership: Membership, draft: AlertRuleDraft) -> AlertRuleDraft:
-    """Return draft in its stored form, or raise InvalidAlertRuleError with every invalid field.
+def validate_rule(membership: Membership, rule_values: AlertRuleValues) -> AlertRuleValues:
+    """Return rule_values in its stored form, or raise InvalidAlertRuleError with every invalid field.
 
     For a member who is limited to some accounts, account_ids=None becomes those accounts.
     """
     accounts = list_accounts(membership)
-    account_ids = draft.account_ids
+    account_ids = rule_values.account_ids
     if account_ids is not None:
         account_ids = sorted(set(account_ids))
         require_accessible_accounts(membership, account_ids)
         accounts = [account for account in accounts if account.id in account_ids]
     currencies = sorted({account.currency for account in accounts})
-    draft = replace(draft, name=" ".join(draft.name.split()), currency=resolve_currency(draft, currencies))
+    rule_values = replace(
+        rule_values, name=" ".join(rule_values.name.split()), currency=resolve_currency(rule_values, currencies)
+    )
 
     violations = {
-        "name": check_name(draft.name),
-        "threshold": check_threshold(draft),
-        "window": check_window(draft),
+        "name": check_name(rule_values.name),
+        "threshold": check_threshold(rule_values),
+        "window": check_window(rule_values),
         "account_ids": RuleViolation.ACCOUNTS_REQUIRED if account_ids == [] else None,
-        "currency": check_currency(draft, currencies),
+        "currency": check_currency(rule_values, currencies),
     }
     if found_violations := {field: violation for field, violation in violations.items() if violation}:
         raise InvalidAlertRuleError(found_violations)
     if account_ids is None and membership.account_ids is not None:
-        account_ids = sorted(account.id for account in accounts if draft.currency in (None, account.currency))
-    return replace(draft, account_ids=account_ids)
+        account_ids = sorted(account.id for account in accounts if rule_values.currency in (None, account.currency))
+    return replace(rule_values, account_ids=account_ids)
 
 
-def resolve_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> str | None:
-    if draft.metric not in MONEY_METRICS:
+def resolve_currency(rule_values: AlertRuleValues, currencies: Sequence[str]) -> str | None:
+    if rule_values.metric not in MONEY_METRICS:
         return None
-    return (draft.currency or "").strip().upper() or (currencies[0] if len(currencies) == 1 else None)
+    return (rule_values.currency or "").strip().upper() or (currencies[0] if len(currencies) == 1 else None)
 
 
 def check_name(name: str) -> RuleViolation | None:
@@ -71,13 +73,13 @@ def check_name(name: str) -> RuleViolation | None:
     return RuleViolation.NAME_TOO_LONG if len(name) > MAX_NAME_LENGTH else None
 
 
-def check_threshold(draft: AlertRuleDraft) -> RuleViolation | None:
-    threshold = draft.threshold
-    maximum, decimal_count = get_threshold_limits(METRIC_DEFINITIONS[draft.metric].unit)
+def check_threshold(rule_values: AlertRuleValues) -> RuleViolation | None:
+    threshold = rule_values.threshold
+    maximum, decimal_count = get_threshold_limits(METRIC_DEFINITIONS[rule_values.metric].unit)
     if not threshold.is_finite() or not 0 <= threshold <= maximum:
         return RuleViolation.THRESHOLD_OUT_OF_RANGE
     # No metric is negative, so such a rule could never fire.
-    if threshold == 0 and draft.comparison is AlertComparison.BELOW:
+    if threshold == 0 and rule_values.comparison is AlertComparison.BELOW:
         return RuleViolation.THRESHOLD_OUT_OF_RANGE
     return RuleViolation.THRESHOLD_TOO_PRECISE if threshold != round(threshold, decimal_count) else None
 
@@ -93,18 +95,22 @@ def get_threshold_limits(unit: Unit) -> tuple[Decimal, int]:
             return MAX_PERCENT_THRESHOLD, MAX_THRESHOLD_DECIMALS
 
 
-def check_window(draft: AlertRuleDraft) -> RuleViolation | None:
+def check_window(rule_values: AlertRuleValues) -> RuleViolation | None:
     """A sum only grows during a day, so a partial day is valid only for an additive metric above a threshold."""
-    allows_partial_day = draft.metric in ADDITIVE_METRICS and draft.comparison is AlertComparison.ABOVE
-    return RuleViolation.WHOLE_DAYS_REQUIRED if draft.window is AlertWindow.TODAY and not allows_partial_day else None
+    allows_partial_day = rule_values.metric in ADDITIVE_METRICS and rule_values.comparison is AlertComparison.ABOVE
+    return (
+        RuleViolation.WHOLE_DAYS_REQUIRED
+        if rule_values.window is AlertWindow.TODAY and not allows_partial_day
+        else None
+    )
 
 
-def check_currency(draft: AlertRuleDraft, currencies: Sequence[str]) -> RuleViolation | None:
+def check_currency(rule_values: AlertRuleValues, currencies: Sequence[str]) -> RuleViolation | None:
     """Listed accounts must all use the currency. A rule for every account needs at least one that does."""
-    if draft.metric not in MONEY_METRICS:
+    if rule_values.metric not in MONEY_METRICS:
         return None
-    if draft.account_ids is not None and len(currencies) > 1:
+    if rule_values.account_ids is not None and len(currencies) > 1:
         return RuleViolation.CURRENCY_MISMATCH
-    if draft.currency is None:
+    if rule_values.currency is None:
         return RuleViolation.CURRENCY_REQUIRED
-    return None if draft.currency in currencies else RuleViolation.CURRENCY_MISMATCH
+    return None if rule_values.currency in currencies else RuleViolation.CURRENCY_MISMATCH

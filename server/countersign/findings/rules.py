@@ -11,7 +11,7 @@ from countersign.ad_accounts.queries import list_accounts
 from countersign.audit.events import record_audit_event
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
-from countersign.core.errors import NotFoundError, PermissionDeniedError
+from countersign.core.errors import NotFoundError
 from countersign.core.runtime import get_now
 from countersign.core.tasks import enqueue_task
 from countersign.findings.activity import load_campaign_activities
@@ -20,8 +20,9 @@ from countersign.findings.errors import AlertRuleLimitError
 from countersign.findings.lifecycle import clear_finding, emit_findings_changed
 from countersign.findings.models import AlertRule, Finding
 from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, is_account_covered
-from countersign.findings.rule_validation import AlertRuleDraft, validate_rule
+from countersign.findings.rule_validation import AlertRuleValues, validate_rule
 from countersign.findings.tasks import evaluate_organization
+from countersign.organizations.administration import require_admin
 from countersign.organizations.models import Membership
 
 MAX_ENABLED_RULE_COUNT = 50
@@ -46,9 +47,9 @@ def get_rule(membership: Membership, rule_id: UUID) -> AlertRule:
     return rule
 
 
-def preview_rule(membership: Membership, draft: AlertRuleDraft) -> list[RuleMatch]:
-    """List the campaigns for which draft would fire now, by account and campaign name. Nothing is stored."""
-    rule = AlertRule(**vars(validate_rule(membership, draft)))
+def preview_rule(membership: Membership, rule_values: AlertRuleValues) -> list[RuleMatch]:
+    """List the campaigns for which rule_values would fire now, by account and campaign name. Nothing is stored."""
+    rule = AlertRule(**vars(validate_rule(membership, rule_values)))
     return [
         RuleMatch(account, activity.campaign, check_result)
         for account in list_accounts(membership)
@@ -58,19 +59,19 @@ def preview_rule(membership: Membership, draft: AlertRuleDraft) -> list[RuleMatc
     ]
 
 
-def commit_rule_creation(membership: Membership, draft: AlertRuleDraft) -> AlertRule:
+def commit_rule_creation(membership: Membership, rule_values: AlertRuleValues) -> AlertRule:
     require_admin(membership)
-    draft = validate_rule(membership, draft)
+    rule_values = validate_rule(membership, rule_values)
     require_rule_capacity(membership.org_id)
-    rule = AlertRule(id=uuid4(), org_id=membership.org_id, created_at=get_now(), **vars(draft))
+    rule = AlertRule(id=uuid4(), org_id=membership.org_id, created_at=get_now(), **vars(rule_values))
     db.session.add(rule)
     return commit_rule_change(membership, rule, "created")
 
 
-def commit_rule_update(membership: Membership, rule_id: UUID, draft: AlertRuleDraft) -> AlertRule:
+def commit_rule_update(membership: Membership, rule_id: UUID, rule_values: AlertRuleValues) -> AlertRule:
     """A change to anything but the name clears the rule's alerts, which fire again if they meet the new condition."""
     rule = lock_rule(membership, rule_id)
-    values = vars(validate_rule(membership, draft))
+    values = vars(validate_rule(membership, rule_values))
     changed_names = {name for name, value in values.items() if getattr(rule, name) != value}
     if not changed_names:
         return rule
@@ -98,11 +99,6 @@ def build_rule_access_filter(membership: Membership) -> ColumnElement[bool]:
     if membership.account_ids is None:
         return org_filter
     return and_(org_filter, AlertRule.account_ids.contained_by(membership.account_ids))
-
-
-def require_admin(membership: Membership) -> None:
-    if not membership.is_admin:
-        raise PermissionDeniedError(f"role={membership.role} may not change alert rules")
 
 
 def require_rule_capacity(org_id: UUID) -> None:

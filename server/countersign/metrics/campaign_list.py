@@ -93,7 +93,7 @@ def list_campaign_metrics(
     return select_page(statement, build_sort_order(query), cursor, limit)
 
 
-def load_period_totals(org_id: UUID, campaign_ids: Sequence[UUID], period: Period) -> dict[UUID, Totals]:
+def load_period_totals(campaign_ids: Sequence[UUID], period: Period) -> dict[UUID, Totals]:
     """A campaign is absent if no day of the period is synced."""
     if not campaign_ids:
         return {}

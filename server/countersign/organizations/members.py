@@ -71,6 +71,10 @@ def describe_access(membership: Membership) -> JsonObject:
     return {"role": membership.role, "permissions": membership.permissions, "account_ids": account_ids}
 
 
+def list_organizations() -> Sequence[Organization]:
+    return db.session.scalars(select(Organization).order_by(Organization.name)).all()
+
+
 def list_members(org_id: UUID) -> Sequence[Membership]:
     statement = select(Membership).filter_by(org_id=org_id).join(Membership.user)
     statement = statement.options(contains_eager(Membership.user)).order_by(func.lower(User.name), User.id)

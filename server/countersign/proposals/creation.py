@@ -12,7 +12,7 @@ from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject, db
 from countersign.core.runtime import get_now, get_settings
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.errors import GraphError
+from countersign.meta_api.errors import GraphError, GraphErrorKind
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.baseline import build_baseline, has_values
@@ -24,7 +24,6 @@ from countersign.proposals.errors import (
     CampaignChangedError,
     ChangeNotAvailableError,
     ProposalIdConflictError,
-    convert_temporary_error,
 )
 from countersign.proposals.invalidation import commit_changed_proposals
 from countersign.proposals.models import (
@@ -140,7 +139,7 @@ def commit_baseline_read(target: Target, definition: ChangeDefinition) -> MetaSn
         client = commit_and_create_client(GraphClient, campaign.account, get_settings().meta_read_timeout_seconds)
         snapshot = fetch_baseline_snapshot(client, target, definition)
     except GraphError as error:
-        if convert_temporary_error(error):
+        if error.kind in (GraphErrorKind.UNAVAILABLE, GraphErrorKind.RATE_LIMITED):
             return get_cached_snapshot(campaign)
         raise AccountUnreadableError(f"Meta refused the read of campaign_id={campaign.id}: {error}") from error
     store_snapshot(target, snapshot)
@@ -158,4 +157,4 @@ def validate_change(proposer: Membership, target: Target, current: AdObjectValue
         )
     if not can_propose_change(proposer, account, definition, target.kind, current):
         raise ChangeNotAvailableError(f"type={request.type} is not available for external_id={target.external_id}")
-    definition.validate(proposer, account, request.before, request.after)
+    definition.validate_limits(proposer, account, request.before, request.after)

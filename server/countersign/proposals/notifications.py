@@ -41,13 +41,13 @@ def announce_proposal_event(proposal: Proposal, event: Event, actor_id: UUID | N
         case Event.APPROVED:
             applier_ids = notify_recipients(Kind.PROPOSAL_APPROVED, get_next_actors(proposal))
             if proposal.proposed_by_id not in applier_ids:
-                notify_recipients(Kind.PROPOSAL_OUTCOME, select_users(proposal.proposed_by_id))
+                notify_recipients(Kind.PROPOSAL_OUTCOME, get_user_recipients(proposal.proposed_by_id))
         case Event.FAILED:
             # The applier is included: a batch or an unconfirmed write fails after the applier's request has ended.
             user_ids = (proposal.proposed_by_id, proposal.decided_by_id, proposal.applied_by_id)
-            notify_recipients(Kind.PROPOSAL_FAILED, select_users(*user_ids))
+            notify_recipients(Kind.PROPOSAL_FAILED, get_user_recipients(*user_ids))
         case Event.REJECTED | Event.APPLIED | Event.EXPIRED | Event.OUT_OF_DATE:
-            notify_recipients(Kind.PROPOSAL_OUTCOME, select_users(proposal.proposed_by_id))
+            notify_recipients(Kind.PROPOSAL_OUTCOME, get_user_recipients(proposal.proposed_by_id))
         case Event.WITHDRAWN | Event.APPLYING | Event.RELEASED | Event.ASSISTANT_APPLY_ALLOWED | Event.LINKED_AS_REVERT:
             pass
         case _:
@@ -61,7 +61,7 @@ def get_next_actors(proposal: Proposal) -> Recipients:
     return Recipients(partial(can_apply, proposal=proposal), Permission.APPLY, FINAL_EVENTS)
 
 
-def select_users(*user_ids: UUID | None) -> Recipients:
+def get_user_recipients(*user_ids: UUID | None) -> Recipients:
     return Recipients(lambda membership: membership.user_id in user_ids)
 
 

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.cache import CacheUpdate
 from countersign.campaigns.models import AdSet, Campaign, ObjectStatus
-from countersign.core.database import Base, JsonObject, db
+from countersign.core.database import Base, JsonObject, build_id_filter, db
 from countersign.proposals.models import Proposal
 
 
@@ -59,18 +59,29 @@ class ObservedChange(ValueChange):
 
 def record_observed_changes(account: AdAccount, updates: Sequence[CacheUpdate], read_at: datetime) -> None:
     """Add the changes in updates to the caller's transaction."""
+    last_write_times = map_last_write_times([update.campaign_id for update in updates if update.before])
     for update in updates:
         # A campaign that only an insights row names is cached as DELETED, so leaving that status is its creation.
         if update.before is not None and update.before["status"] != ObjectStatus.DELETED:
-            record_value_changes(account, update, update.before, read_at)
+            record_value_changes(account, update, update.before, read_at, last_write_times.get(update.campaign_id))
         elif update.ad_set_id is None and update.after["status"] != ObjectStatus.DELETED:
             record_creation(account, update, read_at)
 
 
-def record_value_changes(account: AdAccount, update: CacheUpdate, before: JsonObject, read_at: datetime) -> None:
-    last_write_started_at = db.session.scalar(
-        select(func.max(Proposal.write_started_at)).filter_by(campaign_id=update.campaign_id)
-    )
+def map_last_write_times(campaign_ids: Sequence[UUID]) -> dict[UUID | None, datetime | None]:
+    if not campaign_ids:
+        return {}
+    statement = select(Proposal.campaign_id, func.max(Proposal.write_started_at)).group_by(Proposal.campaign_id)
+    return dict(db.session.execute(statement.where(build_id_filter(Proposal.campaign_id, campaign_ids))).all())
+
+
+def record_value_changes(
+    account: AdAccount,
+    update: CacheUpdate,
+    before: JsonObject,
+    read_at: datetime,
+    last_write_started_at: datetime | None,
+) -> None:
     db.session.add_all(
         ObservedChange(
             ad_account_id=account.id,

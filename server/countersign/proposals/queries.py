@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import Select, bindparam, exists, func, select
 from sqlalchemy.orm import defer, joinedload
 
 from countersign.ad_accounts.models import AdAccount
@@ -129,3 +129,7 @@ def has_applying_proposal(campaign_external_id: str | None) -> bool:
     """Return whether any organization is applying a proposal on this Meta campaign."""
     applying_ids = select(Proposal.id).where(IS_APPLYING, Proposal.campaign_external_id == campaign_external_id)
     return bool(db.session.scalar(select(applying_ids.exists())))
+
+
+def has_any_proposal(org_id: UUID) -> bool:
+    return bool(db.session.scalar(select(exists().where(Proposal.org_id == org_id))))

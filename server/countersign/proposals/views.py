@@ -86,7 +86,7 @@ class ProposalDetailView(ProposalView):
 def build_views(proposals: Sequence[Proposal], viewer: Membership) -> list[ProposalView]:
     approvers = load_approvers(proposals, viewer.org_id)
     campaign_ids = [row.campaign_id for row in proposals if row.campaign_id and row.state in OPEN_STATES]
-    weeks = load_period_totals(viewer.org_id, campaign_ids, Period.LAST_7_DAYS)
+    weeks = load_period_totals(campaign_ids, Period.LAST_7_DAYS)
     views = []
     for proposal in proposals:
         approver = approvers.get(proposal.decided_by_id)

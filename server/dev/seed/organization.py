@@ -14,7 +14,7 @@ from countersign.auth.users import create_user
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.findings.models import AlertComparison, AlertWindow
-from countersign.findings.rule_validation import AlertRuleDraft
+from countersign.findings.rule_validation import AlertRuleValues
 from countersign.findings.rules import commit_rule_creation
 from countersign.metrics.definitions import Metric
 from countersign.notifications.models import Notification
@@ -38,7 +38,7 @@ NAMES_BY_ROLE = {
     Role.APPLIER: "Jonas Lindqvist",
     Role.MEMBER: "Mei Tanaka",
 }
-ALERT_RULE = AlertRuleDraft(
+ALERT_RULE = AlertRuleValues(
     name="Purchases above target cost",
     metric=Metric.COST_PER_PURCHASE,
     comparison=AlertComparison.ABOVE,

@@ -1,10 +1,10 @@
 import pytest
 
-from tests.support.account_requests import NEW_PASSWORD, post_deletion, post_password
 from tests.support.audit import list_event_kinds
 from tests.support.factories import PASSWORD, create_signed_in_client
 from tests.support.sign_up import get_error, post_login
 from tests.support.sockets import connect_socket
+from tests.support.user_requests import NEW_PASSWORD, post_deletion, post_password
 
 
 @pytest.fixture

@@ -7,8 +7,8 @@ from countersign.auth import login, password_changes
 from countersign.auth.models import DeviceSession
 from countersign.auth.passwords import verify_password
 from countersign.core.database import db
-from tests.support.account_requests import NEW_PASSWORD, post_password, post_reset, post_reset_confirm
 from tests.support.sign_up import get_error, get_last_code, post_login
+from tests.support.user_requests import NEW_PASSWORD, post_password, post_reset, post_reset_confirm
 
 
 @pytest.fixture

@@ -2,10 +2,10 @@ import re
 
 import pytest
 
-from tests.support.account_requests import NEW_PASSWORD, post_password, post_reset, post_reset_confirm
 from tests.support.factories import PASSWORD, create_signed_in_client
 from tests.support.sign_up import EMAIL, get_error, get_incorrect_code, get_last_code, post_login
 from tests.support.sockets import connect_socket
+from tests.support.user_requests import NEW_PASSWORD, post_password, post_reset, post_reset_confirm
 
 UNKNOWN_EMAIL = "nobody@example.com"
 

@@ -6,9 +6,9 @@ import pytest
 
 from countersign.api.rate_limits import limiter
 from tests.bad_input.values import BAD_TEXTS
-from tests.support.account_requests import NEW_PASSWORD
 from tests.support.console import Browser, sign_in
 from tests.support.factories import PASSWORD
+from tests.support.user_requests import NEW_PASSWORD
 from tests.web_console.test_access import CASES, ids, parametrize_cases  # noqa: F401  # ids is a fixture.
 
 FIELD_NAME = re.compile(r'<(?:input|select|textarea)\b[^>]*\bname="([^"]+)"')

@@ -15,7 +15,7 @@ from tests.fakes.clock import START_TIME
 from tests.support.ad_factories import create_account
 from tests.support.audit import list_event_kinds
 from tests.support.factories import create_member, create_organization
-from tests.support.findings import build_rule_draft, clear_days, create_running_campaign, fetch_findings, set_days
+from tests.support.findings import build_rule_values, clear_days, create_running_campaign, fetch_findings, set_days
 from tests.support.insights import fetch_json, sync_accounts
 
 
@@ -26,9 +26,9 @@ def yen_account(graph, organization):
     return account
 
 
-def get_violations(member, draft):
+def get_violations(member, rule_values):
     with pytest.raises(InvalidAlertRuleError) as error:
-        validate_rule(member.membership, draft)
+        validate_rule(member.membership, rule_values)
     return error.value.violations
 
 
@@ -58,7 +58,7 @@ def test_rule_compares_metric_over_window(
     graph, account, campaign, admin, metric, comparison, threshold, window, expected_values
 ):
     set_days(graph, campaign, [0], spend=40, purchases=0, purchase_value=0)
-    commit_rule_creation(admin.membership, build_rule_draft(metric, comparison, threshold, window))
+    commit_rule_creation(admin.membership, build_rule_values(metric, comparison, threshold, window))
 
     sync_accounts(account)
 
@@ -68,7 +68,7 @@ def test_rule_compares_metric_over_window(
 def test_new_rule_fires_without_sync(account, campaign, admin):
     sync_accounts(account)
 
-    commit_rule_creation(admin.membership, build_rule_draft(name="Low ROAS"))
+    commit_rule_creation(admin.membership, build_rule_values(name="Low ROAS"))
 
     [alert] = fetch_findings(admin)
     assert alert["rule"] == {"name": "Low ROAS", "metric": "roas", "comparison": "below", "window": "3d"}
@@ -78,21 +78,21 @@ def test_new_rule_fires_without_sync(account, campaign, admin):
 def test_low_roas_alert_suggests_lower_budget(account, campaign, admin):
     sync_accounts(account)
 
-    commit_rule_creation(admin.membership, build_rule_draft())
+    commit_rule_creation(admin.membership, build_rule_values())
 
     [alert] = fetch_findings(admin)
     assert alert["suggestedChange"]["dailyBudgetMinor"] == 8000
 
 
 def test_rule_does_not_fire_before_first_sync(campaign, admin):
-    commit_rule_creation(admin.membership, build_rule_draft("spend", "below", "50"))
+    commit_rule_creation(admin.membership, build_rule_values("spend", "below", "50"))
 
     assert fetch_findings(admin) == []
 
 
 def test_ratio_rule_needs_1000_impressions(graph, account, campaign, admin):
     set_days(graph, campaign, [1], impressions=999)
-    commit_rule_creation(admin.membership, build_rule_draft(window="1d"))
+    commit_rule_creation(admin.membership, build_rule_values(window="1d"))
 
     sync_accounts(account)
 
@@ -101,7 +101,7 @@ def test_ratio_rule_needs_1000_impressions(graph, account, campaign, admin):
 
 def test_low_sum_of_campaign_started_inside_window_is_no_alert(graph, account, admin):
     clear_days(graph, create_running_campaign(graph, account, updated_time=START_TIME), range(2, 11))
-    commit_rule_creation(admin.membership, build_rule_draft("spend", "below", "500", "7d"))
+    commit_rule_creation(admin.membership, build_rule_values("spend", "below", "500", "7d"))
 
     sync_accounts(account)
 
@@ -109,7 +109,7 @@ def test_low_sum_of_campaign_started_inside_window_is_no_alert(graph, account, a
 
 
 def test_money_rule_covers_only_its_currency(account, yen_account, campaign, admin):
-    commit_rule_creation(admin.membership, build_rule_draft("spend", "above", "50", currency=" jpy"))
+    commit_rule_creation(admin.membership, build_rule_values("spend", "above", "50", currency=" jpy"))
 
     sync_accounts(account, yen_account)
 
@@ -117,7 +117,7 @@ def test_money_rule_covers_only_its_currency(account, yen_account, campaign, adm
 
 
 def test_rule_covers_only_listed_accounts(account, yen_account, campaign, admin):
-    commit_rule_creation(admin.membership, build_rule_draft(account_ids=[account.id]))
+    commit_rule_creation(admin.membership, build_rule_values(account_ids=[account.id]))
 
     sync_accounts(account, yen_account)
 
@@ -125,13 +125,13 @@ def test_rule_covers_only_listed_accounts(account, yen_account, campaign, admin)
 
 
 def test_money_rule_over_two_currencies_is_invalid(account, yen_account, admin):
-    listed_draft = build_rule_draft("spend", account_ids=[account.id, yen_account.id], currency="USD")
+    listed_values = build_rule_values("spend", account_ids=[account.id, yen_account.id], currency="USD")
 
-    assert get_violations(admin, listed_draft) == {"currency": "currency_mismatch"}
+    assert get_violations(admin, listed_values) == {"currency": "currency_mismatch"}
 
 
 def test_money_rule_for_every_account_needs_currency(account, yen_account, admin):
-    assert get_violations(admin, build_rule_draft("spend")) == {"currency": "currency_required"}
+    assert get_violations(admin, build_rule_values("spend")) == {"currency": "currency_required"}
 
 
 @pytest.mark.parametrize(
@@ -150,12 +150,12 @@ def test_money_rule_for_every_account_needs_currency(account, yen_account, admin
     ],
 )
 def test_invalid_rule_names_field(account, admin, fields, expected):
-    assert get_violations(admin, build_rule_draft(**fields)) == expected
+    assert get_violations(admin, build_rule_values(**fields)) == expected
 
 
 def test_alerts_of_one_account_send_one_notification(graph, account, campaign, admin):
     create_running_campaign(graph, account, "Second campaign")
-    commit_rule_creation(admin.membership, build_rule_draft(account_ids=[account.id]))
+    commit_rule_creation(admin.membership, build_rule_values(account_ids=[account.id]))
 
     sync_accounts(account)
     sync_accounts(account)
@@ -165,7 +165,7 @@ def test_alerts_of_one_account_send_one_notification(graph, account, campaign, a
 
 def test_alert_does_not_notify_member_without_access(organization, account, yen_account, campaign, admin):
     limited_member = create_member(organization, "member", account_ids=[yen_account.id])
-    commit_rule_creation(admin.membership, build_rule_draft(account_ids=[account.id]))
+    commit_rule_creation(admin.membership, build_rule_values(account_ids=[account.id]))
 
     sync_accounts(account)
 
@@ -174,7 +174,7 @@ def test_alert_does_not_notify_member_without_access(organization, account, yen_
 
 
 def test_disabling_rule_clears_alerts(account, campaign, admin):
-    rule = commit_rule_creation(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_values())
     sync_accounts(account)
 
     commit_rule_state(admin.membership, rule.id, is_enabled=False)
@@ -184,19 +184,19 @@ def test_disabling_rule_clears_alerts(account, campaign, admin):
 
 
 def test_edited_threshold_replaces_alerts(account, campaign, admin):
-    rule = commit_rule_creation(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_values())
     sync_accounts(account)
 
-    commit_rule_update(admin.membership, rule.id, build_rule_draft(threshold="3"))
+    commit_rule_update(admin.membership, rule.id, build_rule_values(threshold="3"))
 
     assert fetch_findings(admin) == []
 
 
 def test_renaming_rule_does_not_fire_again(account, campaign, admin):
-    rule = commit_rule_creation(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_values())
     sync_accounts(account)
 
-    commit_rule_update(admin.membership, rule.id, build_rule_draft(name="Renamed"))
+    commit_rule_update(admin.membership, rule.id, build_rule_values(name="Renamed"))
 
     [alert] = fetch_findings(admin)
     assert alert["rule"]["name"] == "Renamed"
@@ -207,7 +207,7 @@ def test_preview_lists_accessible_matches(organization, account, yen_account, ca
     limited_member = create_member(organization, "member", account_ids=[account.id])
     sync_accounts(account, yen_account)
 
-    matches = preview_rule(limited_member.membership, build_rule_draft())
+    matches = preview_rule(limited_member.membership, build_rule_values())
 
     assert [(match.campaign.id, match.measurement.value) for match in matches] == [(campaign.id, 4)]
 
@@ -215,7 +215,7 @@ def test_preview_lists_accessible_matches(organization, account, yen_account, ca
 def test_preview_stores_no_alert(account, campaign, member):
     sync_accounts(account)
 
-    assert preview_rule(member.membership, build_rule_draft())
+    assert preview_rule(member.membership, build_rule_values())
 
     assert fetch_findings(member) == []
 
@@ -223,33 +223,33 @@ def test_preview_stores_no_alert(account, campaign, member):
 def test_limited_member_lists_only_rules_within_access(organization, account, yen_account, admin):
     limited_member = create_member(organization, "member", account_ids=[account.id])
     for name, account_ids in (("All", None), ("Both", [account.id, yen_account.id]), ("Own", [account.id])):
-        commit_rule_creation(admin.membership, build_rule_draft(name=name, account_ids=account_ids))
+        commit_rule_creation(admin.membership, build_rule_values(name=name, account_ids=account_ids))
 
     assert [rule.name for rule in list_rules(limited_member.membership)] == ["Own"]
 
 
 def test_member_cannot_change_rules(account, admin, member):
-    rule = commit_rule_creation(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_values())
 
     with pytest.raises(PermissionDeniedError):
-        commit_rule_creation(member.membership, build_rule_draft())
+        commit_rule_creation(member.membership, build_rule_values())
     with pytest.raises(PermissionDeniedError):
         commit_rule_state(member.membership, rule.id, is_enabled=False)
 
 
 def test_other_tenant_cannot_use_rule_or_account(account, admin):
-    rule = commit_rule_creation(admin.membership, build_rule_draft())
+    rule = commit_rule_creation(admin.membership, build_rule_values())
     other_owner = create_member(create_organization("Other Agency"), "owner")
 
     with pytest.raises(NotFoundError):
-        commit_rule_update(other_owner.membership, rule.id, build_rule_draft())
+        commit_rule_update(other_owner.membership, rule.id, build_rule_values())
     with pytest.raises(NotFoundError):
-        commit_rule_creation(other_owner.membership, build_rule_draft(account_ids=[account.id]))
+        commit_rule_creation(other_owner.membership, build_rule_values(account_ids=[account.id]))
 
 
 def test_enabled_rule_count_is_limited(monkeypatch, account, admin):
     monkeypatch.setattr(rules, "MAX_ENABLED_RULE_COUNT", 1)
-    commit_rule_creation(admin.membership, build_rule_draft())
+    commit_rule_creation(admin.membership, build_rule_values())
 
     with pytest.raises(AlertRuleLimitError):
-        commit_rule_creation(admin.membership, build_rule_draft())
+        commit_rule_creation(admin.membership, build_rule_values())

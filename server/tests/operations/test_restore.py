@@ -3,7 +3,6 @@ import pytest
 from countersign.proposals.apply.attempts import commit_attempt_start
 from countersign.proposals.batches.tasks import continue_batch, continue_batches
 from countersign.proposals.plans.tasks import continue_plans, run_plan
-from tests.support.account_requests import post_reset, post_reset_confirm
 from tests.support.batch_requests import fetch_results, post_batch
 from tests.support.console import get_text, sign_in
 from tests.support.database_copies import restore_database_copy
@@ -18,6 +17,7 @@ from tests.support.proposal_requests import (
     submit_proposal,
 )
 from tests.support.sign_up import DEVICE, get_error, get_last_code
+from tests.support.user_requests import post_reset, post_reset_confirm
 
 
 @pytest.fixture

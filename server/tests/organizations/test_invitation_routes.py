@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.account_requests import invite_to_new_organization
 from tests.support.sign_up import get_error
+from tests.support.user_requests import invite_to_new_organization
 
 
 @pytest.fixture

@@ -84,7 +84,7 @@ def test_expired_proposal_is_not_applied(applier, approved_id, graph, clock):
     assert graph.writes == []
 
 
-def test_expiry_during_the_live_read_sends_no_write(applier, approved_id, suspend_apply, graph, clock):
+def test_expiry_during_the_meta_read_sends_no_write(applier, approved_id, suspend_apply, graph, clock):
     with suspend_apply(approved_id, "GET") as pending_apply:
         clock.advance(hours=24)
 
@@ -127,7 +127,7 @@ def test_approval_of_a_demoted_approver_is_not_applied(approver, applier, approv
 
 
 @pytest.mark.parametrize(("role", "code"), [("approver", "approval_revoked"), ("applier", "permission_denied")])
-def test_access_lost_during_the_live_read_sends_no_write(
+def test_access_lost_during_the_meta_read_sends_no_write(
     request, member, approved_id, suspend_apply, graph, role, code
 ):
     with suspend_apply(approved_id, "GET") as pending_apply:

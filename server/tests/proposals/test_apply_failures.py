@@ -44,7 +44,7 @@ def test_secrets_in_a_platform_error_do_not_leak(applier, approved_id, graph, ca
 @pytest.mark.parametrize(
     ("error", "code"), [("rate_limited", "meta_rate_limited"), ("server_error", "meta_unavailable")]
 )
-def test_temporary_error_in_the_live_read_keeps_the_approval(applier, approved_id, graph, error, code):
+def test_temporary_error_in_the_meta_read_keeps_the_approval(applier, approved_id, graph, error, code):
     graph.add_fault(method="GET", error=error)
 
     assert get_refusal(post_action(applier, approved_id, "apply")) == (409, code)
@@ -52,7 +52,7 @@ def test_temporary_error_in_the_live_read_keeps_the_approval(applier, approved_i
     assert post_action(applier, approved_id, "apply").json["state"] == "applied"
 
 
-def test_refused_live_read_fails_without_a_write(applier, approved_id, graph):
+def test_refused_meta_read_fails_without_a_write(applier, approved_id, graph):
     graph.add_fault(method="GET", error="token_expired")
 
     assert post_action(applier, approved_id, "apply").json["state"] == "failed"
@@ -66,7 +66,7 @@ def test_disconnected_business_manager_fails_without_a_write(applier, approved_i
     assert graph.writes == []
 
 
-def test_disconnect_during_the_live_read_sends_no_write(approved_id, account, suspend_apply, graph):
+def test_disconnect_during_the_meta_read_sends_no_write(approved_id, account, suspend_apply, graph):
     with suspend_apply(approved_id, "GET") as future:
         commit_disconnection(account.business_manager)
 

@@ -114,7 +114,7 @@ def test_stale_before_value_is_refused_with_the_current_value(member, campaign, 
     assert response.json["details"] == {"status": "ACTIVE", "dailyBudgetMinor": 9000}
 
 
-def test_live_read_of_a_refused_proposal_updates_the_cache(member, campaign, graph):
+def test_meta_read_of_a_refused_proposal_updates_the_cache(member, campaign, graph):
     graph.edit_object(campaign.external_id, daily_budget=9000)
 
     post_proposal(member, build_budget_body(campaign))

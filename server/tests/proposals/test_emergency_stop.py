@@ -46,7 +46,7 @@ def test_new_proposal_can_reach_approval_during_a_stop(admin, member, campaign):
     assert fetch_proposal(member, proposal_id)["waitingFor"] == "stop_lift"
 
 
-def test_stop_during_a_slow_live_read_sends_no_write(admin, approved_id, suspend_apply, graph):
+def test_stop_during_a_slow_meta_read_sends_no_write(admin, approved_id, suspend_apply, graph):
     with suspend_apply(approved_id, "GET") as pending_apply:
         set_write_stop(admin)
 
@@ -55,7 +55,7 @@ def test_stop_during_a_slow_live_read_sends_no_write(admin, approved_id, suspend
     assert fetch_proposal(admin, approved_id)["state"] == "approved"
 
 
-def test_apply_in_its_live_read_is_not_a_write_in_flight(admin, approved_id, suspend_apply):
+def test_apply_in_its_meta_read_is_not_a_write_in_flight(admin, approved_id, suspend_apply):
     with suspend_apply(approved_id, "GET"):
         assert set_write_stop(admin).json["writesInFlight"] == []
 

@@ -52,7 +52,7 @@ class ProposalMachine(RuleBasedStateMachine):
         roles = ("member", "approver", "applier", "admin")
         self.member, self.approver, self.applier, self.admin = (create_member(organization, role) for role in roles)
         self.campaign = create_campaign(graph, create_account(graph, organization), daily_budget=5000)
-        self.live_campaign = graph.campaigns[self.campaign.external_id]
+        self.meta_campaign = graph.campaigns[self.campaign.external_id]
         self.proposals = []
         self.expected_writes = []
         self.stopped_at = None
@@ -168,7 +168,7 @@ class ProposalMachine(RuleBasedStateMachine):
         return self.proposals[-1 - offset % len(self.proposals)]
 
     def get_meta_values(self):
-        return self.live_campaign.status, self.live_campaign.daily_budget, self.live_campaign.updated_time
+        return self.meta_campaign.status, self.meta_campaign.daily_budget, self.meta_campaign.updated_time
 
     def find_apply_refusal(self, proposal):
         if refusal := find_state_refusal(proposal, ["approved"]):
@@ -185,7 +185,7 @@ class ProposalMachine(RuleBasedStateMachine):
                 proposal.state = "out_of_date"
 
     def verify_write(self, proposal):
-        if all(str(getattr(self.live_campaign, name)) == value for name, value in proposal.parameters.items()):
+        if all(str(getattr(self.meta_campaign, name)) == value for name, value in proposal.parameters.items()):
             proposal.state = "applied"
         self.mark_changed_proposals()
 

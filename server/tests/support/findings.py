@@ -4,7 +4,7 @@ from datetime import timedelta
 from decimal import Decimal
 
 from countersign.findings.models import AlertComparison, AlertWindow
-from countersign.findings.rule_validation import AlertRuleDraft
+from countersign.findings.rule_validation import AlertRuleValues
 from countersign.metrics.definitions import Metric
 from tests.fakes.clock import START_TIME
 from tests.support.ad_factories import create_ad_set, create_campaign
@@ -34,9 +34,9 @@ def clear_days(graph, campaign, ages):
     set_daily_insights(graph, campaign.external_id, ages)
 
 
-def build_rule_draft(metric="roas", comparison="below", threshold="5", window="3d", **fields):
+def build_rule_values(metric="roas", comparison="below", threshold="5", window="3d", **fields):
     values = (Metric(metric), AlertComparison(comparison), Decimal(threshold), AlertWindow(window))
-    return AlertRuleDraft(fields.pop("name", "Test rule"), *values, **fields)
+    return AlertRuleValues(fields.pop("name", "Test rule"), *values, **fields)
 
 
 def fetch_finding_page(member, **query):

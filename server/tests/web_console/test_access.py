@@ -6,7 +6,7 @@ from decimal import Decimal
 import pytest
 
 from countersign.findings.models import AlertComparison, AlertWindow
-from countersign.findings.rule_validation import AlertRuleDraft
+from countersign.findings.rule_validation import AlertRuleValues
 from countersign.findings.rules import commit_rule_creation
 from countersign.metrics.definitions import Metric
 from countersign.organizations.invitations import commit_invitations, list_organization_invitations
@@ -102,7 +102,7 @@ def parametrize_cases(cases):
 def ids(owner, member, account, campaign):
     submit_proposal(owner, build_pause_body(campaign))
     commit_invitations(owner.membership, ["invited@example.com"], Role.MEMBER, None)
-    draft = AlertRuleDraft(
+    rule_values = AlertRuleValues(
         "Private rule", Metric.SPEND, AlertComparison.ABOVE, Decimal(10), AlertWindow.YESTERDAY, [account.id]
     )
     return {
@@ -111,7 +111,7 @@ def ids(owner, member, account, campaign):
         "bm_id": account.bm_id,
         "business_id": account.business_manager.external_id,
         "invitation_id": list_organization_invitations(account.org_id)[0].id,
-        "rule_id": commit_rule_creation(owner.membership, draft).id,
+        "rule_id": commit_rule_creation(owner.membership, rule_values).id,
     }
 
 

@@ -79,7 +79,7 @@ def test_guesses_of_the_current_password_are_limited(member):
     assert "Too many attempts" in get_text(responses[10])
 
 
-def test_deleted_account_is_anonymous_in_the_audit_log(admin, member, campaign):
+def test_deleted_user_is_anonymous_in_the_audit_log(admin, member, campaign):
     submit_proposal(member, build_pause_body(campaign))
 
     sign_in(member).post("/console/account/delete", password=PASSWORD)

@@ -84,7 +84,7 @@ def build_draft(
 ) -> Draft:
     account, definition = target.campaign.account, get_change_definition(change_type)
     before = definition.read_values(target.ad_object)
-    definition.validate(membership, account, before, after)
+    definition.validate_limits(membership, account, before, after)
     target_columns = asdict(get_target_ids(target))
     return Draft(
         ad_account_id=account.id, type=change_type, before=before, after=after, reason=reason, **target_columns

@@ -5,7 +5,14 @@ from inspect import getdoc
 from typing import Any
 
 from countersign.assistant.models import ReplyActivity as Activity
-from countersign.assistant.tools import change_drafts, history, oversight, performance, plan_drafts
+from countersign.assistant.tools import (
+    change_drafts,
+    external_changes,
+    history,
+    monthly_budgets,
+    performance,
+    plan_drafts,
+)
 from countersign.assistant.tools.base import Tool
 from countersign.core.assistant_model import ToolDefinition
 
@@ -19,10 +26,10 @@ TOOLS: list[Tool[Any]] = [
     Tool(history.get_proposals, history.ProposalListArguments, Activity.PROPOSALS),
     Tool(history.get_campaign_history, history.HistoryArguments, Activity.PROPOSALS),
     Tool(history.get_impact_checks, history.ImpactArguments, Activity.IMPACT),
-    Tool(oversight.get_external_changes, oversight.ExternalChangeArguments, Activity.CAMPAIGNS),
-    Tool(oversight.get_monthly_budgets, oversight.MonthlyBudgetArguments, Activity.PERFORMANCE),
-    Tool(oversight.get_budget_projection, oversight.ProjectionArguments, Activity.PROPOSALS),
-    Tool(oversight.get_change_report, oversight.ReportArguments, Activity.PROPOSALS),
+    Tool(external_changes.get_external_changes, external_changes.ExternalChangeArguments, Activity.CAMPAIGNS),
+    Tool(monthly_budgets.get_monthly_budgets, monthly_budgets.MonthlyBudgetArguments, Activity.PERFORMANCE),
+    Tool(monthly_budgets.get_budget_projection, monthly_budgets.ProjectionArguments, Activity.PROPOSALS),
+    Tool(external_changes.get_change_report, external_changes.ReportArguments, Activity.PROPOSALS),
     Tool(change_drafts.draft_status_change, change_drafts.StatusArguments, Activity.DRAFT),
     Tool(change_drafts.draft_budget_change, change_drafts.BudgetArguments, Activity.DRAFT),
     Tool(plan_drafts.get_plan_options, plan_drafts.AccountArguments, Activity.ACCOUNTS),

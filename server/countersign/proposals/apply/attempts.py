@@ -10,7 +10,7 @@ from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
 from countersign.proposals.apply.write_check import require_write_authorization
-from countersign.proposals.errors import CampaignBusyError, ProposalStateError
+from countersign.proposals.errors import CampaignBusyError, ProposalExpiredError, ProposalStateError
 from countersign.proposals.models import Proposal, ProposalEvent, ProposalState
 from countersign.proposals.states import lock_proposal, record_proposal_event, require_state, transition_proposal
 
@@ -56,6 +56,9 @@ def commit_write_start(attempt: Attempt) -> None:
         raise ProposalStateError(f"The write of proposal_id={proposal.id} has already started", state=proposal.state)
     try:
         require_write_authorization(proposal, proposal.applied_by_id)
+    except ProposalExpiredError:
+        commit_attempt_expiry(proposal)
+        raise
     except ApiError as refusal:
         commit_release(proposal, refusal.code)
         raise
@@ -65,10 +68,13 @@ def commit_write_start(attempt: Attempt) -> None:
 
 
 def commit_release(proposal: Proposal, cause: str) -> None:
-    """End the locked proposal's attempt, which has sent nothing. It is approved again, unless it has expired."""
-    if proposal.is_past_expiry:
-        transition_proposal(proposal, ProposalEvent.EXPIRED)
-    else:
-        proposal.applied_by_id, proposal.apply_attempt_id = None, None
-        transition_proposal(proposal, ProposalEvent.RELEASED, details={"cause": cause})
+    """Return the locked proposal to approved. Its attempt has sent nothing."""
+    proposal.applied_by_id, proposal.apply_attempt_id = None, None
+    transition_proposal(proposal, ProposalEvent.RELEASED, details={"cause": cause})
+    db.session.commit()
+
+
+def commit_attempt_expiry(proposal: Proposal) -> None:
+    """End the attempt of the locked proposal, which expired before anything was sent."""
+    transition_proposal(proposal, ProposalEvent.EXPIRED)
     db.session.commit()

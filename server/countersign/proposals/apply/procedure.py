@@ -60,10 +60,10 @@ def apply_change(proposal: Proposal, attempt: Attempt) -> None:
         write_client = commit_and_create_client(AdWriteClient, proposal.account, settings.meta_write_timeout_seconds)
     except GraphError as error:
         # Nothing was sent, so the approval stays usable if the error is temporary.
+        proposal = lock_attempt(attempt)
         if refusal := convert_temporary_error(error):
-            commit_release(lock_attempt(attempt), refusal.code)
+            commit_release(proposal, refusal.code)
             raise refusal from error
-        lock_attempt(attempt)
         commit_failure(proposal.id, FailureCode.PLATFORM_ERROR, error.user_message, attempt.push_hold_id)
         return
 

@@ -49,11 +49,11 @@ class BatchView:
         return sum(item.status == ItemStatus.SUCCEEDED for item in self.items)
 
 
-def load_batch_view(user_id: UUID, batch_id: UUID) -> BatchView:
+def get_own_batch(user_id: UUID, batch_id: UUID) -> tuple[Batch, Membership]:
     batch = find_batch(batch_id)
     if batch is None or batch.requested_by_id != user_id:
         raise NotFoundError(f"Batch id={batch_id} was not found")
-    return build_batch_view(batch, get_membership(user_id, batch.org_id))
+    return batch, get_membership(user_id, batch.org_id)
 
 
 def build_batch_view(batch: Batch, viewer: Membership) -> BatchView:

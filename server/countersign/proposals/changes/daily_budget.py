@@ -44,7 +44,7 @@ class DailyBudgetChange(ChangeDefinition):
             return None
         return "before and after must each have only dailyBudgetMinor."
 
-    def validate(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
+    def validate_limits(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
         current_minor, new_minor = before[FIELD_NAME], after[FIELD_NAME]
         limits = get_budget_limits(proposer, account, current_minor)
         if new_minor == current_minor:
@@ -67,7 +67,7 @@ class DailyBudgetChange(ChangeDefinition):
     def get_spend_change(self, after: JsonObject) -> SpendChange:
         return SpendChange(daily_budget_minor=after[FIELD_NAME])
 
-    def moves_towards(self, before: JsonObject, after: JsonObject, restored_values: JsonObject) -> bool:
+    def is_revert_to(self, before: JsonObject, after: JsonObject, restored_values: JsonObject) -> bool:
         """The new budget may differ from the restored one, but must lie in its direction."""
         current_minor: int = before[FIELD_NAME]
         return bool((after[FIELD_NAME] - current_minor) * (restored_values[FIELD_NAME] - current_minor) > 0)

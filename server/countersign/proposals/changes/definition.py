@@ -41,7 +41,7 @@ class ChangeDefinition(ABC):
         """Return the API's validation message if before and after are not values of this type."""
 
     @abstractmethod
-    def validate(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
+    def validate_limits(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
         """Raise an ApiError if after is outside the limits of proposer or account."""
 
     @abstractmethod
@@ -57,7 +57,7 @@ class ChangeDefinition(ABC):
         """Return what the change does to daily spend, for projections and batch summaries."""
 
     @abstractmethod
-    def moves_towards(self, before: JsonObject, after: JsonObject, restored_values: JsonObject) -> bool:
+    def is_revert_to(self, before: JsonObject, after: JsonObject, restored_values: JsonObject) -> bool:
         """Return whether the change counts as a revert to restored_values."""
 
     @abstractmethod

@@ -32,7 +32,7 @@ class StatusChange(ChangeDefinition):
             return None
         return f"before and after must have only the statuses {self.old_status} and {self.new_status}."
 
-    def validate(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
+    def validate_limits(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
         """A status has no limits."""
 
     def needs_confirmation(self, before: JsonObject, after: JsonObject) -> bool:
@@ -44,7 +44,7 @@ class StatusChange(ChangeDefinition):
     def get_spend_change(self, after: JsonObject) -> SpendChange:
         return SpendChange(status=after["status"])
 
-    def moves_towards(self, before: JsonObject, after: JsonObject, restored_values: JsonObject) -> bool:
+    def is_revert_to(self, before: JsonObject, after: JsonObject, restored_values: JsonObject) -> bool:
         return after == restored_values
 
     def describe_for_audit(self, account: AdAccount, before: JsonObject, after: JsonObject, target_text: str) -> str:

@@ -5,7 +5,7 @@ from datetime import timedelta
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
-from countersign.proposals.apply.attempts import Attempt, commit_release, lock_attempt
+from countersign.proposals.apply.attempts import Attempt, commit_attempt_expiry, commit_release, lock_attempt
 from countersign.proposals.apply.outcomes import commit_failure
 from countersign.proposals.apply.write_check import WritesStoppedError, require_write_authorization
 from countersign.proposals.emergency_stop import has_stop_since
@@ -35,10 +35,12 @@ def commit_step_start(step: PlanStep, attempt: Attempt) -> bool:
         return False
     if cause := find_end_cause(proposal):
         # The approval stays usable only if nothing was sent.
-        if proposal.write_started_at is None:
-            commit_release(proposal, cause)
-        else:
+        if proposal.write_started_at is not None:
             commit_failure(proposal.id, cause)
+        elif proposal.is_past_expiry:
+            commit_attempt_expiry(proposal)
+        else:
+            commit_release(proposal, cause)
         return False
     step.write_started_at = get_now()
     proposal.write_started_at = proposal.write_started_at or step.write_started_at

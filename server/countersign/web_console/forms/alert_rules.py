@@ -7,7 +7,7 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.api.schemas.base import Text
 from countersign.findings.errors import RuleViolation
 from countersign.findings.models import AlertComparison, AlertRule, AlertWindow
-from countersign.findings.rule_validation import MAX_NAME_LENGTH, AlertRuleDraft
+from countersign.findings.rule_validation import MAX_NAME_LENGTH, AlertRuleValues
 from countersign.metrics.definitions import (
     ADDITIVE_METRICS,
     ALERT_METRICS,
@@ -61,7 +61,7 @@ class AlertRuleForm(AccountSelectionForm):
 
     def __init__(self, accounts: Sequence[AdAccount], rule: AlertRule | None) -> None:
         if rule:
-            values = {field.name: getattr(rule, field.name) for field in fields(AlertRuleDraft)}
+            values = {field.name: getattr(rule, field.name) for field in fields(AlertRuleValues)}
             values["threshold"] = f"{rule.threshold.normalize():f}"
         else:
             values = {"window": AlertWindow.LAST_3_DAYS}
@@ -75,8 +75,8 @@ class AlertRuleForm(AccountSelectionForm):
         except ValueError as error:
             raise ValidationError(str(error)) from None
 
-    def build_draft(self) -> AlertRuleDraft:
-        return AlertRuleDraft(
+    def build_values(self) -> AlertRuleValues:
+        return AlertRuleValues(
             name=self.data["name"],
             metric=self.metric.data,
             comparison=self.comparison.data,

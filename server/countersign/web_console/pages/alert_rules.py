@@ -9,7 +9,7 @@ from flask.typing import ResponseReturnValue
 from countersign.ad_accounts.queries import list_accounts
 from countersign.findings.errors import InvalidAlertRuleError
 from countersign.findings.models import AlertRule
-from countersign.findings.rule_validation import AlertRuleDraft
+from countersign.findings.rule_validation import AlertRuleValues
 from countersign.findings.rules import (
     commit_rule_creation,
     commit_rule_state,
@@ -62,8 +62,8 @@ def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
         with report_refusal(form):
             try:
                 if "save" in request.form:
-                    return commit_rule_form(rule, form.build_draft())
-                matches = preview_rule(membership, replace(form.build_draft(), name="Preview"))
+                    return commit_rule_form(rule, form.build_values())
+                matches = preview_rule(membership, replace(form.build_values(), name="Preview"))
             except InvalidAlertRuleError as error:
                 form.show_violations(error.violations)
     return render_page(
@@ -76,8 +76,10 @@ def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
     )
 
 
-def commit_rule_form(rule: AlertRule | None, draft: AlertRuleDraft) -> ResponseReturnValue:
+def commit_rule_form(rule: AlertRule | None, rule_values: AlertRuleValues) -> ResponseReturnValue:
     membership = get_page_membership()
-    rule = commit_rule_update(membership, rule.id, draft) if rule else commit_rule_creation(membership, draft)
+    rule = (
+        commit_rule_update(membership, rule.id, rule_values) if rule else commit_rule_creation(membership, rule_values)
+    )
     flash(f"“{rule.name}” was saved.", "success")
     return redirect(url_for(".show_rules"))

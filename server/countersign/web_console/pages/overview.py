@@ -1,15 +1,13 @@
 from dataclasses import dataclass
 
 from flask import url_for
-from sqlalchemy import exists, select
 
 from countersign.ad_accounts.queries import list_accounts
 from countersign.audit.queries import AuditFilter
-from countersign.core.database import db
 from countersign.organizations.invitations import list_organization_invitations
 from countersign.organizations.members import list_members
 from countersign.organizations.models import Membership
-from countersign.proposals.models import Proposal
+from countersign.proposals.queries import has_any_proposal
 from countersign.web_console.audit_log.entries import list_entries
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.connection_status import ConnectionStatus, list_connection_statuses
@@ -65,6 +63,6 @@ def list_setup_steps(membership: Membership, connections: list[ConnectionStatus]
         SetupStep(
             "Propose a change in the app",
             "Sign in to the Countersign app with this email, open a campaign and send a change for approval.",
-            bool(db.session.scalar(select(exists().where(Proposal.org_id == org_id)))),
+            has_any_proposal(org_id),
         ),
     ]

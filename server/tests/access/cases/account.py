@@ -1,6 +1,6 @@
 from tests.access.route_case import Ownership, RouteCase
-from tests.support.account_requests import NEW_PASSWORD, invite_to_new_organization
 from tests.support.factories import PASSWORD
+from tests.support.user_requests import NEW_PASSWORD, invite_to_new_organization
 
 
 def build_invitation_path(_tenant, member):

@@ -1,4 +1,4 @@
-"""Tools that read external changes, monthly budgets and the change report."""
+"""Tools that read external changes and the change report."""
 
 from dataclasses import asdict
 from datetime import date
@@ -16,26 +16,15 @@ from countersign.change_reports.report import load_change_report
 from countersign.core.database import JsonObject
 from countersign.external_changes.models import ExternalChange
 from countersign.external_changes.queries import ChangeFilter, list_external_changes
-from countersign.findings.budget_overruns import commit_stale_projections
-from countersign.monthly_budgets.budgets import list_scope_budgets
 from countersign.monthly_budgets.forecast import get_month
 from countersign.organizations.models import Membership
 from countersign.proposals.models import Proposal
-from countersign.proposals.projections import project_proposals
 
 
 class ExternalChangeArguments(ToolArguments):
     campaign_id: UUID | None = None
     state: ChangeFilter = ChangeFilter.ALL
     limit: RowLimit = 10
-
-
-class MonthlyBudgetArguments(ToolArguments):
-    limit: RowLimit = 10
-
-
-class ProjectionArguments(ToolArguments):
-    proposal_id: UUID
 
 
 class ReportArguments(ToolArguments):
@@ -51,33 +40,6 @@ def get_external_changes(membership: Membership, arguments: ExternalChangeArgume
     page = list_external_changes(membership, cursor=None, **arguments.model_dump())
     rows = [describe_change(view.row, view.revert.proposal) for view in page.items]
     return {"changes": rows, "open_count": page.open_count, "has_more": page.next_cursor is not None}
-
-
-def get_monthly_budgets(membership: Membership, arguments: MonthlyBudgetArguments) -> JsonObject:
-    """List monthly budgets with the spend so far and the projected month-end spend, most at risk first."""
-    commit_stale_projections(membership.org_id)
-    page = list_scope_budgets(membership, None, arguments.limit)
-    rows = [
-        {
-            "account": budget.account.name,
-            "currency": budget.account.currency,
-            "last_day": budget.last_day,
-            "monthly_budget": budget.amount,
-            "spend": budget.spend,
-            "projected_spend": budget.projected_spend,
-        }
-        for budget in page.items
-    ]
-    return {"budgets": rows, "has_more": page.next_cursor is not None}
-
-
-def get_budget_projection(membership: Membership, arguments: ProjectionArguments) -> JsonObject:
-    """Project month-end spend before and after an open proposal. Empty if its account has no monthly budget."""
-    rows = [
-        {"currency": row.account.currency, "monthly_budget": row.amount, "before": row.before, "after": row.after}
-        for row in project_proposals(membership, [arguments.proposal_id])
-    ]
-    return {"projections": rows}
 
 
 def get_change_report(membership: Membership, arguments: ReportArguments) -> JsonObject:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from countersign.assistant.tools import oversight as tools
+from countersign.assistant.tools import external_changes, monthly_budgets
 from countersign.assistant.tools.performance import FindingArguments, get_findings
 from countersign.core.errors import NotFoundError
 from countersign.findings.budget_overruns import commit_monthly_budget
@@ -22,17 +22,23 @@ def edited_account(graph, account, campaign, owner):
 
 
 def test_external_changes_are_in_major_units(owner):
-    [change] = tools.get_external_changes(owner.membership, tools.ExternalChangeArguments())["changes"]
+    [change] = external_changes.get_external_changes(owner.membership, external_changes.ExternalChangeArguments())[
+        "changes"
+    ]
 
     assert change["before"] == {"daily_budget": 50}
     assert change["after"] == {"daily_budget": 90}
 
 
 def test_projection_of_a_pause_starts_from_the_listed_projection(campaign, owner):
-    arguments = tools.ProjectionArguments(proposal_id=UUID(submit_proposal(owner, build_pause_body(campaign))))
+    arguments = monthly_budgets.ProjectionArguments(
+        proposal_id=UUID(submit_proposal(owner, build_pause_body(campaign)))
+    )
 
-    [budget] = tools.get_monthly_budgets(owner.membership, tools.MonthlyBudgetArguments())["budgets"]
-    [projection] = tools.get_budget_projection(owner.membership, arguments)["projections"]
+    [budget] = monthly_budgets.get_monthly_budgets(owner.membership, monthly_budgets.MonthlyBudgetArguments())[
+        "budgets"
+    ]
+    [projection] = monthly_budgets.get_budget_projection(owner.membership, arguments)["projections"]
 
     assert projection["before"] == budget["projected_spend"]
     assert projection["after"] == 0
@@ -46,7 +52,9 @@ def test_overrun_finding_names_its_account(account, owner):
 
 
 def test_report_gives_the_share_approved_first(account, owner):
-    report = tools.get_change_report(owner.membership, tools.ReportArguments(account_id=account.id, year=2027, month=1))
+    report = external_changes.get_change_report(
+        owner.membership, external_changes.ReportArguments(account_id=account.id, year=2027, month=1)
+    )
 
     assert report["external_count"] == 1
     assert report["approved_first_percent"] == 0
@@ -56,4 +64,6 @@ def test_report_of_an_inaccessible_account_is_not_found(graph, organization, acc
     viewer = create_member(organization, "member", account_ids=[create_account(graph, organization, "Other").id])
 
     with pytest.raises(NotFoundError):
-        tools.get_change_report(viewer.membership, tools.ReportArguments(account_id=account.id, year=2027, month=1))
+        external_changes.get_change_report(
+            viewer.membership, external_changes.ReportArguments(account_id=account.id, year=2027, month=1)
+        )

@@ -1,4 +1,4 @@
-"""Seeded interleavings of applies, external edits, live reads and syncs, compared with a model of what was read."""
+"""Seeded interleavings of applies, external edits, reads and syncs, compared with a model of what was read."""
 
 from random import Random
 
@@ -23,25 +23,25 @@ class Simulation:
         self.known_values = {(campaign, name): VALUES[name][0] for campaign in self.campaigns for name in VALUES}
         self.expected_changes = []
 
-    def get_live_value(self, campaign, name):
+    def get_meta_value(self, campaign, name):
         return getattr(self.graph.campaigns[campaign.external_id], name)
 
     def choose_change(self):
         campaign, name = self.random.choice(self.campaigns), self.random.choice(list(VALUES))
-        current = self.get_live_value(campaign, name)
+        current = self.get_meta_value(campaign, name)
         return campaign, name, self.random.choice([value for value in VALUES[name] if value != current])
 
     def record_read(self, campaign):
-        """Only an external edit can make a live value differ from the known one."""
+        """Only an external edit can make Meta's value differ from the known one."""
         for name in VALUES:
-            known, live = self.known_values[campaign, name], self.get_live_value(campaign, name)
-            if known != live:
-                self.expected_changes.append((campaign.name, {JSON_NAMES[name]: known}, {JSON_NAMES[name]: live}))
-            self.known_values[campaign, name] = live
+            known, current = self.known_values[campaign, name], self.get_meta_value(campaign, name)
+            if known != current:
+                self.expected_changes.append((campaign.name, {JSON_NAMES[name]: known}, {JSON_NAMES[name]: current}))
+            self.known_values[campaign, name] = current
 
     def build_body(self, campaign, name, value):
         proposal_type = {"ACTIVE": "resume", "PAUSED": "pause"}.get(value, "set_daily_budget")
-        before, after = ({JSON_NAMES[name]: item} for item in (self.get_live_value(campaign, name), value))
+        before, after = ({JSON_NAMES[name]: item} for item in (self.get_meta_value(campaign, name), value))
         return build_proposal_body(campaign, proposal_type, before, after)
 
     def edit_campaign(self):

@@ -1,9 +1,19 @@
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 import pytest
+from sqlalchemy import select
 
+from countersign.ad_accounts.credentials import create_graph_client
+from countersign.campaigns.models import Campaign
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.meta_api.client import GraphClient
+from countersign.meta_api.objects import fetch_campaign
 from countersign.proposals.apply.recovery import recover_proposal
-from tests.support.ad_factories import create_account, create_ad_set
+from countersign.proposals.cache_updates import store_campaigns
+from countersign.proposals.observed_changes import ObservedChange
+from tests.support.ad_factories import create_account, create_ad_set, load_cached_row
 from tests.support.console import get_text, sign_in
 from tests.support.factories import create_member, reload_row
 from tests.support.insights import fetch_json
@@ -107,7 +117,7 @@ def test_detection_does_not_need_activities(graph, clock, account, synced_campai
     assert clock.now - datetime.fromisoformat(change["changedAt"]) < timedelta(seconds=1)
 
 
-def test_edit_that_a_live_read_saw_first_is_reported_after_our_write(graph, account, synced_campaign, owner):
+def test_edit_that_a_meta_read_saw_first_is_reported_after_our_write(graph, account, synced_campaign, owner):
     edit_externally(graph, synced_campaign, daily_budget=9000)
     submit_proposal(owner, build_pause_body(synced_campaign))
     apply_change(owner, build_budget_body(reload_row(synced_campaign), 5000))
@@ -237,3 +247,13 @@ def test_out_of_date_proposal_names_the_applied_proposal(synced_campaign, owner)
 
     [cause] = fetch_related_changes(owner, proposal_id)["invalidatedBy"]["proposals"]
     assert cause["id"] == applied_id
+
+
+def test_object_repeated_on_two_pages_is_stored_as_it_was_observed(graph, account, synced_campaign):
+    client = create_graph_client(GraphClient, account.business_manager, timeout_seconds=30)
+    first_row = fetch_campaign(client, synced_campaign.external_id)
+
+    store_campaigns(account, [first_row, replace(first_row, status="PAUSED")], get_now())
+
+    assert load_cached_row(Campaign, account, first_row.external_id).status == "PAUSED"
+    assert db.session.scalars(select(ObservedChange.after)).all() == [{"status": "PAUSED"}]

@@ -4,7 +4,6 @@ from sqlalchemy import Text, cast, func, select
 from countersign.auth.errors import InvalidCredentialsError
 from countersign.core.database import Base, db, list_foreign_keys_to
 from countersign.images.models import Image
-from tests.support.account_requests import invite_to_new_organization, post_deletion, post_reset
 from tests.support.assistant_requests import ask_question
 from tests.support.audit import list_event_kinds
 from tests.support.factories import PASSWORD_HASH, create_member, create_signed_in_client, create_user, reload_row
@@ -13,6 +12,7 @@ from tests.support.plan_requests import build_plan_body
 from tests.support.proposal_requests import build_pause_body, fetch_proposal, post_action, submit_proposal
 from tests.support.sign_up import EMAIL, get_error, get_last_code, post_login, post_sign_up, post_verify
 from tests.support.sockets import connect_socket
+from tests.support.user_requests import invite_to_new_organization, post_deletion, post_reset
 
 NAME = "Dana Whitfield"
 
