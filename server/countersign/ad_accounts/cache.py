@@ -54,6 +54,8 @@ def update_account_details(account: AdAccount, platform_account: PlatformAdAccou
     account.currency_offset = find_currency_offset(platform_account.currency)
     account.timezone_name = platform_account.timezone_name
     account.min_daily_budget_minor = platform_account.min_daily_budget_minor
+    account.spend_cap_minor = platform_account.spend_cap_minor
+    account.amount_spent_minor = platform_account.amount_spent_minor
 
 
 def add_account(business_manager: BusinessManager, platform_account: PlatformAdAccount) -> None:

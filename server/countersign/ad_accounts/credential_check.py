@@ -15,7 +15,7 @@ from countersign.ad_accounts.errors import (
 from countersign.core.runtime import get_now, get_runtime
 from countersign.meta_api.accounts import PlatformAdAccount, PlatformBusiness, fetch_business, list_business_accounts
 from countersign.meta_api.client import GraphClient, GraphCredentials
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 from countersign.meta_api.tokens import TokenInfo, fetch_token_info
 
 TIMEOUT_SECONDS = 15
@@ -70,6 +70,6 @@ def check_token(client: GraphClient) -> TokenInfo:
 
 
 def convert_error(error: GraphError) -> ConnectionRefusalError:
-    if error.kind in (GraphErrorKind.UNAVAILABLE, GraphErrorKind.RATE_LIMITED):
+    if error.kind in (*UNANSWERED_KINDS, GraphErrorKind.RATE_LIMITED):
         return ConnectionCheckUnavailableError(f"The credentials could not be checked now: {error.user_message}")
     return ConnectionRefusalError(f"Meta refused the check: {error.user_message}", meta_message=error.user_message)

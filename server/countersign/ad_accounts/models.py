@@ -86,6 +86,9 @@ class AdAccount(SyncedSource):
     currency_offset: Mapped[int | None]
     timezone_name: Mapped[str]
     min_daily_budget_minor: Mapped[int | None]
+    # Delivery stops when amount_spent_minor reaches the cap.
+    spend_cap_minor: Mapped[int | None]
+    amount_spent_minor: Mapped[int | None]
     readable: Mapped[bool] = mapped_column(default=True)
     unreadable_reason: Mapped[UnreadableReason | None]
     fixer_hint: Mapped[FixerRole | None]

@@ -37,7 +37,13 @@ def upsert_campaigns(
 ) -> list[CacheUpdate]:
     rows = [
         build_budgeted_row(campaign)
-        | {"objective": campaign.objective, "spend_cap_minor": campaign.spend_cap_minor, "stop_at": campaign.stop_at}
+        | {
+            "objective": campaign.objective,
+            "smart_promotion_type": campaign.smart_promotion_type,
+            "budget_remaining_minor": campaign.budget_remaining_minor,
+            "spend_cap_minor": campaign.spend_cap_minor,
+            "stop_at": campaign.stop_at,
+        }
         for campaign in campaigns
     ]
     return upsert_observed_rows(Campaign, account, rows, read_started_at)
@@ -97,6 +103,7 @@ def build_budgeted_row(platform_object: PlatformCampaign | PlatformAdSet) -> Jso
     return build_row(platform_object) | {
         "daily_budget_minor": platform_object.daily_budget_minor,
         "lifetime_budget_minor": platform_object.lifetime_budget_minor,
+        "start_at": platform_object.start_at,
         "platform_updated_at": platform_object.updated_at,
     }
 

@@ -42,6 +42,7 @@ class BudgetedObject(CachedObject):
 
     daily_budget_minor: Mapped[int | None]
     lifetime_budget_minor: Mapped[int | None]
+    start_at: Mapped[datetime | None]
     platform_updated_at: Mapped[datetime]
 
     @property
@@ -61,6 +62,10 @@ class Campaign(BudgetedObject):
     )
 
     objective: Mapped[str | None]
+    # Identifies the legacy Advantage+ campaigns, which Meta no longer lets anyone edit.
+    smart_promotion_type: Mapped[str | None]
+    # 0 also if the ad sets own the budget.
+    budget_remaining_minor: Mapped[int | None]
     spend_cap_minor: Mapped[int | None]
     stop_at: Mapped[datetime | None]
 

@@ -3,11 +3,11 @@
 from dataclasses import dataclass
 
 from countersign.meta_api.client import GraphClient, JsonObject
-from countersign.meta_api.values import parse_budget
+from countersign.meta_api.values import parse_budget, parse_integer, parse_or_none, parse_spend_cap
 
 ACCOUNT_FIELDS = (
     "id,name,currency,timezone_name,account_status,disable_reason,min_daily_budget,user_tasks,"
-    "default_dsa_beneficiary,default_dsa_payor"
+    "spend_cap,amount_spent,default_dsa_beneficiary,default_dsa_payor"
 )
 
 
@@ -28,6 +28,9 @@ class PlatformAdAccount:
     account_status: int
     disable_reason: int
     min_daily_budget_minor: int | None
+    spend_cap_minor: int | None
+    # The spend that counts against the cap.
+    amount_spent_minor: int | None
     user_tasks: tuple[str, ...]
     default_dsa_beneficiary: str | None
     default_dsa_payor: str | None
@@ -60,6 +63,8 @@ def parse_account(row: JsonObject) -> PlatformAdAccount:
         account_status=row["account_status"],
         disable_reason=row.get("disable_reason", 0),
         min_daily_budget_minor=parse_budget(row.get("min_daily_budget")),
+        spend_cap_minor=parse_or_none(row, "spend_cap", parse_spend_cap),
+        amount_spent_minor=parse_or_none(row, "amount_spent", parse_integer),
         user_tasks=tuple(row.get("user_tasks", ())),
         default_dsa_beneficiary=row.get("default_dsa_beneficiary"),
         default_dsa_payor=row.get("default_dsa_payor"),

@@ -5,14 +5,22 @@ import hmac
 import json
 import logging
 import re
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Mapping
 from dataclasses import dataclass, field
-from typing import Any, TypeVar
+from typing import Any, Protocol, TypeVar
 
 import httpx
 
-from countersign.meta_api.errors import GraphError, GraphErrorKind, parse_graph_error
-from countersign.meta_api.usage import GraphUsage, parse_usage
+from countersign.meta_api.errors import (
+    SIZE_ERROR_KINDS,
+    GraphError,
+    GraphErrorKind,
+    build_malformed_response_error,
+    parse_graph_error,
+)
+from countersign.meta_api.pages import Page, parse_body, parse_page
+from countersign.meta_api.usage import POINTS_BY_METHOD, GraphUsage, parse_usage
+from countersign.meta_api.values import parse_id
 
 # httpx logs each URL at INFO, and `appsecret_proof` and `input_token` are query parameters.
 logging.getLogger("httpx").setLevel(logging.WARNING)
@@ -23,6 +31,8 @@ T = TypeVar("T")
 
 PAGE_SIZE = 500
 MAX_PAGE_COUNT = 2000
+# Each one holds a worker for the whole timeout.
+MAX_SOCKET_TIMEOUT_COUNT = 3
 
 PATH_PATTERN = re.compile(r"\w+(/\w+)?", re.ASCII)
 TOKEN_PATTERN = re.compile(r"[!-~]+")
@@ -39,6 +49,14 @@ class GraphCredentials:
         return hmac.new(self.app_secret.encode(), self.access_token.encode(), hashlib.sha256).hexdigest()
 
 
+class QuotaGuard(Protocol):
+    def reserve_points(self, point_count: int) -> None:
+        """Called before each request. Raise a GraphError of kind RATE_LIMITED if it must not be sent."""
+
+    def record_usage(self, usage: GraphUsage) -> None:
+        """Called after each response that reports usage."""
+
+
 class GraphClient:
     """Reads with one set of credentials. Every failure raises GraphError.
 
@@ -47,8 +65,14 @@ class GraphClient:
     """
 
     def __init__(
-        self, http_client: httpx.Client, api_url: str, credentials: GraphCredentials, timeout_seconds: float
+        self,
+        http_client: httpx.Client,
+        api_url: str,
+        credentials: GraphCredentials,
+        timeout_seconds: float,
+        quota_guard: QuotaGuard | None = None,
     ) -> None:
+        self.quota_guard = quota_guard
         self.credentials = credentials
         self.last_usage: GraphUsage | None = None
         self._http_client = http_client
@@ -63,31 +87,62 @@ class GraphClient:
     def list_objects(
         self, path: str, parameters: Parameters, parse: Callable[[JsonObject], T], *, min_page_size: int = 1
     ) -> list[T]:
-        """Return every row of an edge, or raise: a partial list is never returned.
-
-        Each page request is built here, because Meta's `next` URL can contain the token and omit the proof.
-        When Meta asks for less data, the same cursor is requested with half the limit, down to `min_page_size`.
-        """
+        """Return every row of an edge, or raise: neither a partial list nor one without an unreadable row."""
         rows: list[T] = []
+        for page in self.iterate_pages(path, parameters, parse, min_page_size=min_page_size, retries_timeouts=False):
+            if page.unreadable_rows:
+                raise build_malformed_response_error(f"unreadable_row_count={len(page.unreadable_rows)}")
+            rows += page.rows
+        return rows
+
+    def list_readable_objects(self, path: str, parameters: Parameters, parse: Callable[[JsonObject], T]) -> list[T]:
+        """Like list_objects, but an unreadable row is logged and left out."""
+        return [
+            row for page in self.iterate_pages(path, parameters, parse, retries_timeouts=False) for row in page.rows
+        ]
+
+    def iterate_pages(
+        self,
+        path: str,
+        parameters: Parameters,
+        parse: Callable[[JsonObject], T],
+        *,
+        cursor: str | None = None,
+        page_size: int = PAGE_SIZE,
+        min_page_size: int = 1,
+        retries_timeouts: bool = True,
+    ) -> Iterator[Page[T]]:
+        """Yield the pages after `cursor`. A page is requested only when the caller asks for it.
+
+        Each request is built here, because Meta's `next` URL can contain the token and omit the proof. After a size
+        error or a timeout, the same cursor is requested with half the limit, down to `min_page_size`.
+        """
+        retried_kinds = SIZE_ERROR_KINDS if retries_timeouts else {GraphErrorKind.TOO_MUCH_DATA}
         seen_cursors: set[str] = set()
-        cursor: str | None = None
-        limit = PAGE_SIZE
+        socket_timeout_count = 0
         while len(seen_cursors) < MAX_PAGE_COUNT:
             try:
-                page = self._send_request("GET", path, {**parameters, "limit": limit, "after": cursor})
+                body = self._send_request("GET", path, {**parameters, "limit": page_size, "after": cursor})
             except GraphError as error:
-                if error.kind is not GraphErrorKind.TOO_MUCH_DATA or limit // 2 < min_page_size:
-                    raise
-                limit //= 2
-                continue
-            rows += parse_body(page, lambda body: [parse(row) for row in body["data"]])
-            cursor = parse_body(page, get_next_cursor)
-            if cursor is None:
-                return rows
-            if cursor in seen_cursors:
+                socket_timeout_count += error.code is None
+                page_size //= 2
+                can_retry = page_size >= min_page_size and socket_timeout_count < MAX_SOCKET_TIMEOUT_COUNT
+                if error.kind in retried_kinds and can_retry:
+                    continue
+                raise
+            page = parse_page(body, path, parse, page_size)
+            if page.next_cursor in seen_cursors:
                 raise GraphError(GraphErrorKind.UNAVAILABLE, f"Paging of path={path} repeated a cursor")
+            yield page
+            if (cursor := page.next_cursor) is None:
+                return
             seen_cursors.add(cursor)
         raise GraphError(GraphErrorKind.UNAVAILABLE, f"Paging of path={path} exceeded page_count={MAX_PAGE_COUNT}")
+
+    def create_insights_report(self, account_id: str, parameters: Parameters) -> str:
+        """Start an asynchronous report and return its id. The edge is fixed, so this POST changes no ad object."""
+        body = self._send_request("POST", f"{account_id}/insights", parameters)
+        return parse_body(body, lambda body: parse_id(body["report_run_id"]))
 
     def _send_request(
         self,
@@ -104,6 +159,9 @@ class GraphClient:
         token = f"{credentials.app_id}|{credentials.app_secret}" if use_app_token else credentials.access_token
         if not TOKEN_PATTERN.fullmatch(token):
             raise GraphError(GraphErrorKind.TOKEN_INVALID, "The token is empty or not printable ASCII without spaces")
+
+        if self.quota_guard:
+            self.quota_guard.reserve_points(POINTS_BY_METHOD[method])
 
         headers = {"Authorization": f"Bearer {token}"}
         if idempotency_key is not None:
@@ -122,7 +180,7 @@ class GraphClient:
             )
         except httpx.RequestError as error:
             failure = GraphError(
-                GraphErrorKind.UNAVAILABLE,
+                GraphErrorKind.TIMED_OUT if isinstance(error, httpx.ReadTimeout) else GraphErrorKind.UNAVAILABLE,
                 f"No response from Meta ({type(error).__name__})",
                 is_outcome_unknown=not isinstance(error, UNSENT_REQUEST_ERRORS),
             )
@@ -134,6 +192,8 @@ class GraphClient:
     def _read_response(self, response: httpx.Response) -> JsonObject:
         usage = parse_usage(response.headers)
         self.last_usage = usage or self.last_usage
+        if usage and self.quota_guard:
+            self.quota_guard.record_usage(usage)
         try:
             body = response.json()
         except ValueError:
@@ -147,6 +207,8 @@ class GraphClient:
             )
         if isinstance(body, dict) and response.is_success:
             return body
+        if response.status_code == httpx.codes.GATEWAY_TIMEOUT:
+            raise GraphError(GraphErrorKind.TIMED_OUT, "Meta timed out (http_status=504)", is_outcome_unknown=True)
         raise build_malformed_response_error(f"http_status={response.status_code}")
 
     def _redact_secrets(self, text: str) -> str:
@@ -163,23 +225,3 @@ def encode_parameters(parameters: Parameters) -> dict[str, str]:
         for name, value in parameters.items()
         if value is not None
     }
-
-
-def get_next_cursor(page: JsonObject) -> str | None:
-    """Only the absence of `next` marks the last page: that page still has an `after` cursor."""
-    paging = page.get("paging", {})
-    return str(paging["cursors"]["after"]) if paging.get("next") else None
-
-
-def parse_body(body: JsonObject, parse: Callable[[JsonObject], T]) -> T:
-    try:
-        return parse(body)
-    except (ArithmeticError, AttributeError, LookupError, TypeError, ValueError) as error:
-        description = f"missing field {error}" if isinstance(error, KeyError) else type(error).__name__
-    raise build_malformed_response_error(description)
-
-
-def build_malformed_response_error(description: str) -> GraphError:
-    return GraphError(
-        GraphErrorKind.UNAVAILABLE, f"Unexpected response from Meta ({description})", is_outcome_unknown=True
-    )

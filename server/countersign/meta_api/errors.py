@@ -8,6 +8,8 @@ from collections.abc import Callable, Mapping
 from enum import StrEnum
 from typing import Any
 
+from countersign.meta_api.values import parse_integer, parse_or_none, parse_text
+
 
 class GraphErrorKind(StrEnum):
     RATE_LIMITED = "rate_limited"
@@ -20,8 +22,16 @@ class GraphErrorKind(StrEnum):
     POLICY_BLOCK = "policy_block"
     VERSION_EXPIRED = "version_expired"
     TOO_MUCH_DATA = "too_much_data"
+    TIMED_OUT = "timed_out"
+    CURSOR_INVALID = "cursor_invalid"
     REJECTED = "rejected"
     UNAVAILABLE = "unavailable"
+
+
+# A request for less data can succeed.
+SIZE_ERROR_KINDS = frozenset({GraphErrorKind.TOO_MUCH_DATA, GraphErrorKind.TIMED_OUT})
+# Meta neither answered the request nor refused it.
+UNANSWERED_KINDS = frozenset({GraphErrorKind.UNAVAILABLE, GraphErrorKind.TIMED_OUT})
 
 
 class GraphError(Exception):
@@ -69,7 +79,9 @@ KINDS_BY_CODE: dict[int | None, GraphErrorKind] = {
     2: GraphErrorKind.UNAVAILABLE,
     368: GraphErrorKind.POLICY_BLOCK,
     2635: GraphErrorKind.VERSION_EXPIRED,
+    2642: GraphErrorKind.CURSOR_INVALID,
 }
+TIMEOUT_CODES = {(1, 99), (100, 1504018), (2, 1504038)}
 BLOCK_SECONDS_BY_SUBCODE: dict[int | None, int] = {
     1487632: 3600,  # More than 4 budget changes per hour on an ad set.
     4841018: 30,  # More than one edit of an object in 30 seconds.
@@ -81,10 +93,10 @@ def parse_graph_error(
     error: Mapping[str, Any], *, http_status: int, header_wait_seconds: int, redact: Callable[[str], str]
 ) -> GraphError:
     """Convert the `error` member of a response. `header_wait_seconds` is the wait stated in the usage headers, or 0."""
-    code, subcode = error.get("code"), error.get("error_subcode")
-    message = str(error.get("message", f"Graph API returned http_status={http_status}"))
+    code, subcode = parse_or_none(error, "code", parse_integer), parse_or_none(error, "error_subcode", parse_integer)
+    message = parse_or_none(error, "message", parse_text) or f"Graph API returned http_status={http_status}"
     kind = classify_error(code, subcode, message)
-    is_server_failure = http_status >= 500 or kind is GraphErrorKind.UNAVAILABLE
+    is_server_failure = http_status >= 500 or kind in UNANSWERED_KINDS
     is_transient = bool(error.get("is_transient")) and kind is not GraphErrorKind.RATE_LIMITED
     if kind is GraphErrorKind.REJECTED and (is_server_failure or is_transient):
         kind = GraphErrorKind.UNAVAILABLE
@@ -93,13 +105,14 @@ def parse_graph_error(
     if kind is GraphErrorKind.RATE_LIMITED:
         retry_after_seconds = BLOCK_SECONDS_BY_SUBCODE.get(subcode) or header_wait_seconds or DEFAULT_BLOCK_SECONDS
 
-    title, explanation = error.get("error_user_title"), str(error.get("error_user_msg") or message)
+    title = parse_or_none(error, "error_user_title", parse_text)
+    explanation = parse_or_none(error, "error_user_msg", parse_text) or message
     return GraphError(
         kind,
         redact(f"{title}: {explanation}" if title else explanation),
         code=code,
         subcode=subcode,
-        trace_id=error.get("fbtrace_id"),
+        trace_id=parse_or_none(error, "fbtrace_id", parse_text),
         retry_after_seconds=retry_after_seconds,
         is_outcome_unknown=is_server_failure or is_transient,
     )
@@ -114,8 +127,16 @@ def classify_error(code: int | None, subcode: int | None, message: str) -> Graph
         return GraphErrorKind.PERMISSION_MISSING
     if 1487534 in (code, subcode) or (code == 1 and "reduce the amount of data" in message):
         return GraphErrorKind.TOO_MUCH_DATA
+    if (code, subcode) in TIMEOUT_CODES:
+        return GraphErrorKind.TIMED_OUT
     if (code, subcode) == (100, 33):
         return GraphErrorKind.NOT_FOUND
     if code == 100 and "appsecret_proof" in message:
         return GraphErrorKind.APP_SECRET_INVALID
     return KINDS_BY_CODE.get(code, GraphErrorKind.REJECTED)
+
+
+def build_malformed_response_error(description: str) -> GraphError:
+    return GraphError(
+        GraphErrorKind.UNAVAILABLE, f"Unexpected response from Meta ({description})", is_outcome_unknown=True
+    )

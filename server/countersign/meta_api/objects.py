@@ -1,21 +1,38 @@
 """Reads of campaigns, ad sets and ads.
 
 Statuses stay strings because Meta adds values without a version change. Account ids have the `act_` prefix.
+
+Baselines and verifications rest on an object's ids, status, budgets, spend cap and update time, so a row is unreadable
+if one of those is. Any other unreadable field counts as absent.
 """
 
 from dataclasses import dataclass
 from datetime import datetime
 
 from countersign.meta_api.client import GraphClient, JsonObject
-from countersign.meta_api.values import parse_budget, parse_optional_time, parse_time
+from countersign.meta_api.values import (
+    parse_budget,
+    parse_enum_value,
+    parse_id,
+    parse_integer,
+    parse_name,
+    parse_optional_time,
+    parse_or_none,
+    parse_spend_cap,
+    parse_text,
+    parse_time,
+)
 
 CAMPAIGN_STATUSES = ("ACTIVE", "PAUSED", "IN_PROCESS", "WITH_ISSUES", "ARCHIVED")
 AD_SET_STATUSES = (*CAMPAIGN_STATUSES, "CAMPAIGN_PAUSED")
 AD_STATUSES = (*AD_SET_STATUSES, "ADSET_PAUSED", "PENDING_REVIEW", "DISAPPROVED", "PREAPPROVED", "PENDING_BILLING_INFO")
 
 COMMON_FIELDS = "id,name,status,effective_status,updated_time"
-CAMPAIGN_FIELDS = f"{COMMON_FIELDS},objective,daily_budget,lifetime_budget,spend_cap,stop_time"
-AD_SET_FIELDS = f"{COMMON_FIELDS},campaign_id,daily_budget,lifetime_budget,end_time"
+CAMPAIGN_FIELDS = (
+    f"{COMMON_FIELDS},objective,smart_promotion_type,daily_budget,lifetime_budget,budget_remaining,spend_cap,"
+    "start_time,stop_time"
+)
+AD_SET_FIELDS = f"{COMMON_FIELDS},campaign_id,daily_budget,lifetime_budget,start_time,end_time"
 AD_FIELDS = f"{COMMON_FIELDS},campaign_id,adset_id,ad_review_feedback,issues_info"
 
 
@@ -30,7 +47,10 @@ class PlatformCampaign:
     daily_budget_minor: int | None
     lifetime_budget_minor: int | None
     spend_cap_minor: int | None
+    budget_remaining_minor: int | None
     objective: str | None
+    smart_promotion_type: str | None
+    start_at: datetime | None
     stop_at: datetime | None
     updated_at: datetime
 
@@ -44,6 +64,7 @@ class PlatformAdSet:
     effective_status: str
     daily_budget_minor: int | None
     lifetime_budget_minor: int | None
+    start_at: datetime | None
     end_at: datetime | None
     updated_at: datetime
 
@@ -108,49 +129,68 @@ def list_ad_sets(client: GraphClient, parent_id: str) -> list[PlatformAdSet]:
 
 def parse_campaign(row: JsonObject) -> PlatformCampaign:
     return PlatformCampaign(
-        external_id=row["id"],
-        name=row["name"],
-        status=row["status"],
-        effective_status=row["effective_status"],
+        external_id=parse_id(row["id"]),
+        name=parse_object_name(row),
+        status=parse_enum_value(row["status"]),
+        effective_status=parse_effective_status(row),
         daily_budget_minor=parse_budget(row.get("daily_budget")),
         lifetime_budget_minor=parse_budget(row.get("lifetime_budget")),
-        spend_cap_minor=parse_budget(row.get("spend_cap")),
-        objective=row.get("objective"),
-        stop_at=parse_optional_time(row.get("stop_time")),
+        spend_cap_minor=parse_spend_cap(row.get("spend_cap")),
+        budget_remaining_minor=parse_or_none(row, "budget_remaining", parse_integer),
+        objective=parse_or_none(row, "objective", parse_enum_value),
+        smart_promotion_type=parse_or_none(row, "smart_promotion_type", parse_enum_value),
+        start_at=parse_or_none(row, "start_time", parse_optional_time),
+        stop_at=parse_or_none(row, "stop_time", parse_optional_time),
         updated_at=parse_time(row["updated_time"]),
     )
 
 
 def parse_ad_set(row: JsonObject) -> PlatformAdSet:
     return PlatformAdSet(
-        external_id=row["id"],
-        campaign_external_id=row["campaign_id"],
-        name=row["name"],
-        status=row["status"],
-        effective_status=row["effective_status"],
+        external_id=parse_id(row["id"]),
+        campaign_external_id=parse_id(row["campaign_id"]),
+        name=parse_object_name(row),
+        status=parse_enum_value(row["status"]),
+        effective_status=parse_effective_status(row),
         daily_budget_minor=parse_budget(row.get("daily_budget")),
         lifetime_budget_minor=parse_budget(row.get("lifetime_budget")),
-        end_at=parse_optional_time(row.get("end_time")),
+        start_at=parse_or_none(row, "start_time", parse_optional_time),
+        end_at=parse_or_none(row, "end_time", parse_optional_time),
         updated_at=parse_time(row["updated_time"]),
     )
 
 
 def parse_ad(row: JsonObject) -> PlatformAd:
     return PlatformAd(
-        external_id=row["id"],
-        campaign_external_id=row["campaign_id"],
-        ad_set_external_id=row["adset_id"],
-        name=row["name"],
-        status=row["status"],
-        effective_status=row["effective_status"],
+        external_id=parse_id(row["id"]),
+        campaign_external_id=parse_id(row["campaign_id"]),
+        ad_set_external_id=parse_id(row["adset_id"]),
+        name=parse_object_name(row),
+        status=parse_enum_value(row["status"]),
+        effective_status=parse_effective_status(row),
         review_feedback=parse_review_feedback(row),
         updated_at=parse_time(row["updated_time"]),
     )
 
 
+def parse_object_name(row: JsonObject) -> str:
+    return parse_or_none(row, "name", parse_name) or parse_id(row["id"])
+
+
+def parse_effective_status(row: JsonObject) -> str:
+    return parse_or_none(row, "effective_status", parse_enum_value) or parse_enum_value(row["status"])
+
+
 def parse_review_feedback(row: JsonObject) -> str | None:
-    feedback = row.get("ad_review_feedback", {})
-    reason_maps = [feedback.get("global", {}), *feedback.get("placement_specific", {}).values()]
-    reasons = [f"{policy}: {explanation}" for reason_map in reason_maps for policy, explanation in reason_map.items()]
-    issues = [issue.get("error_message") or issue.get("error_summary") for issue in row.get("issues_info", [])]
-    return "\n".join(dict.fromkeys(reasons or filter(None, issues))) or None
+    reasons = parse_or_none(row, "ad_review_feedback", parse_rejection_reasons)
+    return "\n".join(dict.fromkeys(reasons or parse_or_none(row, "issues_info", parse_issues) or [])) or None
+
+
+def parse_rejection_reasons(feedback: JsonObject) -> list[str]:
+    reason_maps = [feedback.get("global") or {}, *(feedback.get("placement_specific") or {}).values()]
+    return [parse_text(f"{policy}: {text}") for reasons in reason_maps for policy, text in reasons.items()]
+
+
+def parse_issues(issues: list[JsonObject]) -> list[str]:
+    messages = [issue.get("error_message") or issue.get("error_summary") for issue in issues]
+    return [parse_text(message) for message in messages if message]

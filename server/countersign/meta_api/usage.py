@@ -8,6 +8,7 @@ from typing import Any
 
 logger = logging.getLogger(__name__)
 
+POINTS_BY_METHOD = {"GET": 1, "POST": 3}
 FLAT_HEADERS = ("X-Ad-Account-Usage", "X-FB-Ads-Insights-Throttle", "X-App-Usage")
 BUSINESS_HEADER = "X-Business-Use-Case-Usage"
 PERCENT_KEYS = ("call_count", "total_cputime", "total_time", "acc_id_util_pct", "app_id_util_pct")

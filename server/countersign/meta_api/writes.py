@@ -10,8 +10,9 @@ never makes a second attempt safe.
 import base64
 from collections.abc import Callable, Mapping
 
-from countersign.meta_api.client import GraphClient, JsonObject, Parameters, T, parse_body
+from countersign.meta_api.client import GraphClient, JsonObject, Parameters, T
 from countersign.meta_api.creation_parameters import NewAd, NewAdSet, NewCampaign, NewCreative
+from countersign.meta_api.pages import parse_body
 
 WRITABLE_STATUSES = ("ACTIVE", "PAUSED")
 

@@ -12,7 +12,7 @@ from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject, db
 from countersign.core.runtime import get_now, get_settings
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.baseline import build_baseline, has_values
@@ -139,7 +139,7 @@ def commit_baseline_read(target: Target, definition: ChangeDefinition) -> MetaSn
         client = commit_and_create_client(GraphClient, campaign.account, get_settings().meta_read_timeout_seconds)
         snapshot = fetch_baseline_snapshot(client, target, definition)
     except GraphError as error:
-        if error.kind in (GraphErrorKind.UNAVAILABLE, GraphErrorKind.RATE_LIMITED):
+        if error.kind in (*UNANSWERED_KINDS, GraphErrorKind.RATE_LIMITED):
             return get_cached_snapshot(campaign)
         raise AccountUnreadableError(f"Meta refused the read of campaign_id={campaign.id}: {error}") from error
     store_snapshot(target, snapshot)

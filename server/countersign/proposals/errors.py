@@ -1,5 +1,5 @@
 from countersign.core.errors import ApiError
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 
 
 class ProposalIdConflictError(ApiError):
@@ -72,6 +72,6 @@ def convert_temporary_error(error: GraphError) -> ApiError | None:
     """Return the refusal for a failed read that can be tried again, or None if a person must fix its cause."""
     if error.kind is GraphErrorKind.RATE_LIMITED:
         return MetaRateLimitedError(str(error), retry_after_seconds=error.retry_after_seconds)
-    if error.kind is GraphErrorKind.UNAVAILABLE:
+    if error.kind in UNANSWERED_KINDS:
         return MetaUnavailableError(str(error))
     return None

@@ -30,6 +30,9 @@ def test_campaign_is_parsed_into_typed_values(client, graph):
         daily_budget_minor=5000,
         lifetime_budget_minor=None,
         spend_cap_minor=2**40,
+        budget_remaining_minor=5000,
+        smart_promotion_type="GUIDED_CREATION",
+        start_at=None,
         objective="OUTCOME_SALES",
         stop_at=stop_at,
         updated_at=updated_at,
@@ -48,7 +51,7 @@ def test_budget_edit_is_visible_although_updated_time_is_unchanged(client, graph
 
     graph.edit_object(campaign.id, daily_budget=9000)
 
-    assert fetch_campaign(client, campaign.id) == replace(before, daily_budget_minor=9000)
+    assert fetch_campaign(client, campaign.id) == replace(before, daily_budget_minor=9000, budget_remaining_minor=9000)
 
 
 def test_status_edit_advances_updated_time(client, graph, campaign):

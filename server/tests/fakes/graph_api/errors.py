@@ -42,6 +42,9 @@ NAMED_ERRORS: dict[str, tuple[int, dict[str, Any]]] = {
         {"code": 1, "message": "Please reduce the amount of data you're asking for, then retry your request"},
     ),
     "too_many_rows": (400, {"code": 100, "error_subcode": 1487534, "message": "Invalid parameter"}),
+    "unknown_error": (500, {"code": 1, "error_subcode": 99, "message": "An unknown error occurred"}),
+    "request_timeout": (400, {"code": 100, "error_subcode": 1504018, "message": "Your request timed out"}),
+    "service_timeout": (400, {"code": 2, "error_subcode": 1504038, "message": "Your request timed out"}),
     "budget_too_low": (
         400,
         {

@@ -32,8 +32,8 @@ class GraphProtocol(GraphState):
 
     @property
     def writes(self) -> list[RecordedRequest]:
-        """Every request other than a GET, refused ones included."""
-        return [request for request in self.requests if request.method != "GET"]
+        """Every request other than a GET or the start of a report, refused ones included."""
+        return [item for item in self.requests if item.method != "GET" and not item.path.endswith("/insights")]
 
     def add_fault(self, **options: Any) -> Fault:
         """Take the attributes of Fault. A request is subject to the first fault that matches it."""

@@ -49,6 +49,8 @@ class AdAccount:
     account_status: int = 1
     disable_reason: int = 0
     min_daily_budget: int = 100
+    spend_cap: int | None = None
+    amount_spent: int = 0
     user_tasks: list[str] = field(default_factory=lambda: ["DRAFT", "ANALYZE", "ADVERTISE", "MANAGE"])
     default_dsa_beneficiary: str | None = None
     default_dsa_payor: str | None = None
@@ -75,6 +77,10 @@ class Campaign:
     daily_budget: int | None = None
     lifetime_budget: int | None = None
     spend_cap: int | None = None
+    # None reports the whole budget.
+    budget_remaining: int | None = None
+    smart_promotion_type: str = "GUIDED_CREATION"
+    start_time: datetime | None = None
     stop_time: datetime | None = None
     bid_strategy: str | None = None
     ad_sets: list["AdSet"] = field(default_factory=list, repr=False)
@@ -93,6 +99,7 @@ class AdSet:
     status: str = "ACTIVE"
     daily_budget: int | None = None
     lifetime_budget: int | None = None
+    start_time: datetime | None = None
     end_time: datetime | None = None
     pixel_id: str | None = None
     targeting: dict[str, Any] = field(default_factory=dict)

@@ -2,7 +2,7 @@
 
 import base64
 from collections.abc import Callable, Mapping, Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any, TypeVar
 from zoneinfo import ZoneInfo
 
@@ -14,6 +14,8 @@ T = TypeVar("T")
 
 DEFAULT_PAGE_SIZE = 25
 MAX_PAGE_SIZE = 500
+# What Meta reports as the start of an object that has none.
+UNSET_START_TIME = datetime(1969, 12, 31, 23, 59, 59, tzinfo=UTC)
 ACCOUNT_FIELDS = (
     "id name currency timezone_name account_status disable_reason min_daily_budget user_tasks "
     "default_dsa_beneficiary default_dsa_payor"
@@ -28,7 +30,11 @@ def serialize_node(node: Node) -> dict[str, Any]:
     if isinstance(node, Business):
         return {"id": node.id, "name": node.name}
     if isinstance(node, AdAccount):
-        return {name: getattr(node, name) for name in ACCOUNT_FIELDS.split()} | {"account_id": node.id[4:]}
+        return {name: getattr(node, name) for name in ACCOUNT_FIELDS.split()} | {
+            "account_id": node.id.removeprefix("act_"),
+            "spend_cap": str(node.spend_cap or 0),
+            "amount_spent": str(node.amount_spent),
+        }
     common_fields = {
         "id": node.id,
         "account_id": node.account.id.removeprefix("act_"),
@@ -78,8 +84,12 @@ def encode_cursor(index: int) -> str:
 
 def serialize_campaign(campaign: Campaign) -> dict[str, Any]:
     amounts = {name: getattr(campaign, name) for name in ("daily_budget", "lifetime_budget", "spend_cap")}
+    budget = campaign.daily_budget or campaign.lifetime_budget or 0
     return {
         "objective": campaign.objective,
+        "smart_promotion_type": campaign.smart_promotion_type,
+        "budget_remaining": str(budget if campaign.budget_remaining is None else campaign.budget_remaining),
+        "start_time": format_time(campaign.start_time or UNSET_START_TIME, campaign.account),
         "stop_time": format_time(campaign.stop_time, campaign.account),
         **{name: str(amount) if amount else None for name, amount in amounts.items()},
     }
@@ -90,6 +100,7 @@ def serialize_ad_set(ad_set: AdSet) -> dict[str, Any]:
         "campaign_id": ad_set.campaign.id,
         "daily_budget": str(ad_set.daily_budget or 0),
         "lifetime_budget": str(ad_set.lifetime_budget or 0),
+        "start_time": format_time(ad_set.start_time or UNSET_START_TIME, ad_set.account),
         "end_time": format_time(ad_set.end_time, ad_set.account),
         "targeting": ad_set.targeting,
         "promoted_object": {"pixel_id": ad_set.pixel_id} if ad_set.pixel_id else None,
