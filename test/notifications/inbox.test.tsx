@@ -40,6 +40,20 @@ describe("the inbox", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test.each([
+    ["pause", "campaign", "Pause “Spring Sale” in Northwind"],
+    ["pause", "ad_set", "Pause ad set “Broad US” of “Spring Sale” in Northwind"],
+    ["resume", "ad_set", "Resume ad set “Broad US” of “Spring Sale” in Northwind"],
+    ["set_daily_budget", "ad_set", "New daily budget for ad set “Broad US” of “Spring Sale” in Northwind"],
+    ["pause", "added_later", "Change to “Spring Sale” in Northwind"],
+  ])("a %s with targetKind=%s reads %s", async (proposalType, targetKind, expectedText) => {
+    Object.assign(addNotification().parameters, { proposalType, targetKind, targetName: "Broad US" });
+
+    await renderApp("/notifications");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test("pressing a row opens its proposal", async () => {
     addNotification({ subjectId: addProposal().id });
     await renderApp("/notifications");

@@ -91,6 +91,32 @@ describe("display", () => {
     expect(displayNotification.mock.calls).toEqual([[expect.objectContaining({ title: "30 new notifications" })]]);
   });
 
+  test("the summary of a mixed batch counts each outcome, problems first", async () => {
+    const { displayNotification } = await renderConnectedApp();
+    for (const proposalState of ["out_of_date", "applied", "applied", "applied"]) {
+      addNotification({ kind: "proposal_outcome", parameters: { proposalState } });
+    }
+
+    await receiveEvent("notification.pushed");
+
+    expect(displayNotification.mock.calls[0][0].body).toBe(
+      "Your proposal is out of date (1) · Your proposal was applied (3)",
+    );
+  });
+
+  test("a pause of an ad set is displayed with the ad set's name", async () => {
+    const { displayNotification } = await renderConnectedApp();
+    Object.assign(addNotification().parameters, {
+      proposalType: "pause",
+      targetKind: "ad_set",
+      targetName: "Broad US",
+    });
+
+    await receiveEvent("notification.pushed");
+
+    expect(displayNotification.mock.calls[0][0].body).toBe("Pause ad set “Broad US” of “Spring Sale” in Northwind");
+  });
+
   test("nothing is displayed without the permission", async () => {
     const { displayNotification } = await renderConnectedApp(createServices("denied"));
     addNotification();

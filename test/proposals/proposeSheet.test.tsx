@@ -113,7 +113,12 @@ test.each([
 });
 
 test("the server's threshold decides which budget needs a confirmation", async () => {
-  campaignsState.campaigns[0].budgetLimits = { minMinor: 100, maxMinor: null, confirmAtOrAboveMinor: 150_000 };
+  campaignsState.campaigns[0].budgetLimits = {
+    minMinor: 100,
+    maxMinor: null,
+    confirmAtOrAboveMinor: 150_000,
+    confirmAtOrBelowMinor: 50_000,
+  };
   await openBudgetSheet("1500");
 
   await submitSheet();
@@ -127,6 +132,25 @@ test("a doubled budget is sent only after a confirmation", async () => {
   await submitSheet();
   expect(getSentBodies()).toEqual([]);
   await pressButton("Propose $2,000");
+
+  expect(getSentBodies()).toHaveLength(1);
+});
+
+test("a halved budget is sent only after a confirmation", async () => {
+  await openBudgetSheet("500");
+
+  await submitSheet();
+  expect(await screen.findByText("That cuts the budget by 50%")).toBeOnTheScreen();
+  expect(getSentBodies()).toEqual([]);
+  await pressButton("Propose $500");
+
+  expect(getSentBodies()).toHaveLength(1);
+});
+
+test("a cut of less than half needs no confirmation", async () => {
+  await openBudgetSheet("500.01");
+
+  await submitSheet();
 
   expect(getSentBodies()).toHaveLength(1);
 });

@@ -14,6 +14,7 @@ from countersign.organizations.models import Membership, Permission
 from countersign.proposals.models import Proposal, ProposalState
 from countersign.proposals.models import ProposalEvent as Event
 from countersign.proposals.permissions import can_apply, can_approve
+from countersign.proposals.targets import find_target
 
 FINAL_EVENTS = (Event.REJECTED, Event.WITHDRAWN, Event.APPLIED, Event.FAILED, Event.EXPIRED, Event.OUT_OF_DATE)
 
@@ -81,12 +82,20 @@ def notify_of_proposal(
         actor_id=actor_id,
         is_recipient=recipients.includes,
         required_permission=recipients.required_permission,
-        parameters={
-            "accountName": proposal.account.name,
-            "campaignName": proposal.campaign_name,
-            "proposalType": proposal.type,
-            "proposalState": proposal.state,
-        },
+        parameters=build_notification_parameters(proposal),
         resolving_audit_kinds=[event.audit_kind for event in recipients.resolving_events],
         push_hold_id=push_hold_id,
     )
+
+
+def build_notification_parameters(proposal: Proposal) -> dict[str, str]:
+    """targetKind and targetName are absent for a plan, and in notifications stored by release 0.1.0."""
+    parameters = {
+        "accountName": proposal.account.name,
+        "campaignName": proposal.campaign_name,
+        "proposalType": proposal.type,
+        "proposalState": proposal.state,
+    }
+    if target := find_target(proposal):
+        parameters |= {"targetKind": target.kind, "targetName": target.ad_object.name}
+    return parameters

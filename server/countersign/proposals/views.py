@@ -14,6 +14,7 @@ from countersign.core.database import db
 from countersign.metrics.campaign_list import load_period_totals
 from countersign.metrics.definitions import Totals
 from countersign.metrics.periods import Period
+from countersign.monthly_budgets.active_budgets import is_active
 from countersign.organizations.models import Membership
 from countersign.proposals.changes.registry import stops_delivery
 from countersign.proposals.models import OPEN_STATES, Proposal, ProposalEvent, ProposalState
@@ -27,6 +28,7 @@ from countersign.proposals.permissions import (
 )
 from countersign.proposals.plans.views import PlanView, build_plan_view
 from countersign.proposals.queries import has_applying_proposal, reload_with_names
+from countersign.proposals.targets import get_target
 
 TIMELINE_EVENTS = tuple(
     event for event in ProposalEvent if event not in (ProposalEvent.WRITE_STARTED, ProposalEvent.LINKED_AS_REVERT)
@@ -76,6 +78,7 @@ class ProposalDetailView(ProposalView):
     plan: PlanView | None
     can_propose_again: bool
     may_still_spend: bool
+    may_spend_until_applied: bool
 
     @property
     def ads_manager_url(self) -> str:
@@ -106,14 +109,21 @@ def build_detail_view(proposal: Proposal, viewer: Membership) -> ProposalDetailV
         plan=build_plan_view(proposal, viewer),
         can_propose_again=can_propose_again(proposal, viewer),
         may_still_spend=may_still_spend(proposal, is_apply_refused=is_apply_blocked(view, timeline)),
+        may_spend_until_applied=may_spend_until_applied(proposal),
     )
+
+
+def may_spend_until_applied(proposal: Proposal) -> bool:
+    """Return whether proposal is an unapplied pause of a target that was active when it was last read."""
+    if not stops_delivery(proposal.type) or proposal.state is ProposalState.APPLIED:
+        return False
+    target = get_target(proposal)
+    return is_active(target.campaign, {}) and is_active(target.ad_object, {})
 
 
 def may_still_spend(proposal: Proposal, *, is_apply_refused: bool) -> bool:
     """Return whether a pause could not be applied, so that its target may still be spending."""
-    if not stops_delivery(proposal.type) or proposal.state is ProposalState.APPLIED:
-        return False
-    return is_apply_refused or proposal.state in UNAPPLIED_END_STATES
+    return may_spend_until_applied(proposal) and (is_apply_refused or proposal.state in UNAPPLIED_END_STATES)
 
 
 def is_apply_blocked(view: ProposalView, timeline: Sequence[TimelineEvent]) -> bool:

@@ -22,6 +22,7 @@ def test_member_gets_the_budget_limits(campaign, member):
         "minMinor": 100,
         "maxMinor": 50000,
         "confirmAtOrAboveMinor": 10000,
+        "confirmAtOrBelowMinor": 2500,
     }
 
 

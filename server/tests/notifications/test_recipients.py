@@ -182,4 +182,6 @@ def test_notification_omits_the_details_of_the_change(member, approver, campaign
         "campaignName": "Test campaign",
         "proposalType": "set_daily_budget",
         "proposalState": "waiting",
+        "targetKind": "campaign",
+        "targetName": "Test campaign",
     }

@@ -1,11 +1,15 @@
-"""The rules that the app shows and does not repeat: mayStillSpend and the confirmation of a large increase."""
+"""The rules that the app shows and does not repeat: mayStillSpend and the confirmation of a large budget change."""
 
+from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
 
+from countersign.core.runtime import get_now
 from countersign.proposals.apply.attempts import commit_attempt_start
+from tests.support.ad_factories import create_ad_set
 from tests.support.assistant_requests import ask_with_calls, build_budget_call
+from tests.support.factories import update_row
 from tests.support.proposal_requests import (
     build_pause_body,
     fetch_proposal,
@@ -32,6 +36,42 @@ def test_expired_pause_may_still_spend(clock, applier, pause_id):
     clock.advance(hours=25)
 
     assert fetch_proposal(applier, pause_id)["mayStillSpend"] is True
+
+
+@pytest.mark.parametrize("status", ["PAUSED", "ARCHIVED", "DELETED"])
+def test_expired_pause_of_an_inactive_campaign_has_no_warning(clock, applier, campaign, pause_id, status):
+    clock.advance(hours=25)
+    update_row(campaign, status=status)
+
+    assert fetch_proposal(applier, pause_id)["mayStillSpend"] is False
+
+
+def test_expired_pause_of_an_ended_campaign_has_no_warning(clock, applier, campaign, pause_id):
+    update_row(campaign, stop_at=get_now() + timedelta(hours=1))
+    clock.advance(hours=25)
+
+    assert fetch_proposal(applier, pause_id)["mayStillSpend"] is False
+
+
+def test_expired_pause_of_an_ad_set_in_a_paused_campaign_has_no_warning(graph, clock, member, approver, campaign):
+    body = build_pause_body(campaign, ad_set=create_ad_set(graph, campaign))
+    proposal_id = submit_approved_proposal(member, approver, body)
+    clock.advance(hours=25)
+    update_row(campaign, status="PAUSED")
+
+    assert fetch_proposal(member, proposal_id)["mayStillSpend"] is False
+
+
+def test_pause_that_was_made_in_meta_meanwhile_has_no_warning(graph, applier, campaign, pause_id):
+    graph.edit_object(campaign.external_id, status="PAUSED")
+
+    post_action(applier, pause_id, "apply")
+
+    assert fetch_proposal(applier, pause_id)["mayStillSpend"] is False
+
+
+def test_approved_pause_may_spend_until_applied(applier, pause_id):
+    assert fetch_proposal(applier, pause_id)["maySpendUntilApplied"] is True
 
 
 def test_expired_budget_change_has_no_warning(clock, applier, approved_id):
@@ -74,8 +114,14 @@ def test_budget_needs_confirmation_from_twice_the_current_amount(member, campaig
     assert limits["confirmAtOrAboveMinor"] == 10_000
 
 
-@pytest.mark.parametrize(("daily_budget", "expected"), [(99.99, False), (100, True)])
-def test_draft_needs_confirmation_from_twice_the_current_amount(member, campaign, daily_budget, expected):
+def test_budget_needs_confirmation_from_half_the_current_amount(member, campaign):
+    limits = member.client.get(f"/campaigns/{campaign.id}").json["budgetLimits"]
+
+    assert limits["confirmAtOrBelowMinor"] == 2500
+
+
+@pytest.mark.parametrize(("daily_budget", "expected"), [(25, True), (25.01, False), (99.99, False), (100, True)])
+def test_draft_needs_confirmation_from_a_factor_of_two(member, campaign, daily_budget, expected):
     [draft] = ask_with_calls(member, build_budget_call(campaign, daily_budget))["drafts"]
 
     assert draft["needsConfirmation"] is expected

@@ -19,7 +19,7 @@ import { buildTargetIds, getTargetKind, type NestedIds } from "./targets";
 /** A plan is edited in its own form, and has no earlier week to compare with. */
 const CAMPAIGN_PLAN: ProposalDefinition = {
   filterLabelKey: "changes.plan.filter",
-  notificationKey: "changes.plan.notification",
+  notificationKeys: { campaign: "changes.plan.notification" },
   hasImpactChecks: false,
   describeChange({ after: { dailyBudgetMinor = 0 } }, _targetKind, unit) {
     const title = i18n.t("plans.title");

@@ -9,7 +9,7 @@ import { parseAmount } from "@/utils/parseAmount";
 
 import { BudgetField, describeAmountError } from "./BudgetField";
 import type { BeforeAndAfter, ChangeDefinition, ChangeDescription, SuggestedValues } from "./definitionTypes";
-import { LargeIncreaseDialog } from "./LargeIncreaseDialog";
+import { LargeBudgetChangeDialog } from "./LargeBudgetChangeDialog";
 import type { ChangeTarget, TargetKind } from "./targets";
 
 const TITLE_KEYS: Record<TargetKind, TranslationKey> = {
@@ -54,9 +54,11 @@ function findBudgetError(amountText: string, { unit, budgetLimits, dailyBudgetMi
   return null;
 }
 
-function isLargeIncrease({ after: { dailyBudgetMinor = 0 } }: BeforeAndAfter, { budgetLimits }: ChangeTarget): boolean {
-  const thresholdMinor = budgetLimits?.confirmAtOrAboveMinor ?? null;
-  return thresholdMinor !== null && dailyBudgetMinor >= thresholdMinor;
+function isLargeChange({ after: { dailyBudgetMinor = 0 } }: BeforeAndAfter, { budgetLimits }: ChangeTarget): boolean {
+  if (!budgetLimits) return false;
+  return (
+    dailyBudgetMinor >= budgetLimits.confirmAtOrAboveMinor || dailyBudgetMinor <= budgetLimits.confirmAtOrBelowMinor
+  );
 }
 
 export const DAILY_BUDGET_CHANGE: ChangeDefinition = {
@@ -64,7 +66,7 @@ export const DAILY_BUDGET_CHANGE: ChangeDefinition = {
   actionLabelKey: "changes.dailyBudget.action",
   formTitleKey: "changes.dailyBudget.formTitle",
   filterLabelKey: "changes.dailyBudget.filter",
-  notificationKey: "changes.dailyBudget.notification",
+  notificationKeys: { campaign: "changes.dailyBudget.notification", ad_set: "changes.dailyBudget.adSetNotification" },
   hasImpactChecks: true,
   describeChange: describeBudgetChange,
   describeSuggestion: (values, unit) =>
@@ -81,7 +83,7 @@ export const DAILY_BUDGET_CHANGE: ChangeDefinition = {
     before: { dailyBudgetMinor: target.dailyBudgetMinor ?? undefined },
     after: { dailyBudgetMinor: parseAmount(amount, target.unit).amountMinor },
   }),
-  confirmation: { isRequired: isLargeIncrease, Dialog: LargeIncreaseDialog },
+  confirmation: { isRequired: isLargeChange, Dialog: LargeBudgetChangeDialog },
   describeConflict: ({ dailyBudgetMinor }, unit) =>
     typeof dailyBudgetMinor === "number"
       ? i18n.t("changes.dailyBudget.conflict", { amount: formatBudget(dailyBudgetMinor, unit) })

@@ -46,8 +46,8 @@ export type ChangeConfirmationProps = {
 /** How the proposals of one type are shown. */
 export interface ProposalDefinition {
   filterLabelKey: TranslationKey;
-  /** Interpolates the notification's parameters. */
-  notificationKey: TranslationKey;
+  /** For each kind of target that the type takes. The texts interpolate the notification's parameters. */
+  notificationKeys: Partial<Record<TargetKind, TranslationKey>>;
   hasImpactChecks: boolean;
   describeChange: (change: BeforeAndAfter, targetKind: TargetKind, unit: CurrencyUnit) => ChangeDescription;
 }

@@ -14,7 +14,7 @@ type Status = NonNullable<ChangeValues["status"]>;
 
 interface StatusChangeOptions extends Pick<
   ChangeDefinition,
-  "icon" | "actionLabelKey" | "formTitleKey" | "filterLabelKey" | "notificationKey"
+  "icon" | "actionLabelKey" | "formTitleKey" | "filterLabelKey" | "notificationKeys"
 > {
   beforeStatus: Status;
   afterStatus: Status;
@@ -57,7 +57,7 @@ export const PAUSE_CHANGE = defineStatusChange({
   actionLabelKey: "changes.pause.action",
   formTitleKey: "changes.pause.formTitle",
   filterLabelKey: "changes.pause.filter",
-  notificationKey: "changes.pause.notification",
+  notificationKeys: { campaign: "changes.pause.notification", ad_set: "changes.pause.adSetNotification" },
   suggestionKey: "changes.pause.suggestion",
 });
 
@@ -70,6 +70,6 @@ export const RESUME_CHANGE = defineStatusChange({
   actionLabelKey: "changes.resume.action",
   formTitleKey: "changes.resume.formTitle",
   filterLabelKey: "changes.resume.filter",
-  notificationKey: "changes.resume.notification",
+  notificationKeys: { campaign: "changes.resume.notification", ad_set: "changes.resume.adSetNotification" },
   suggestionKey: "changes.resume.action",
 });

@@ -48,6 +48,9 @@ const TARGET_DEFINITIONS: Record<TargetKind, TargetDefinition> = {
   },
 };
 
+/** False for a kind that a newer server has added. */
+export const isTargetKind = (kind: string): kind is TargetKind => Object.hasOwn(TARGET_DEFINITIONS, kind);
+
 export function getTargetKind(ids: NestedIds): TargetKind {
   const innermostField = (Object.keys(NESTED_KINDS) as NestedIdField[]).find((field) => ids[field]);
   return innermostField ? NESTED_KINDS[innermostField] : "campaign";

@@ -6,6 +6,7 @@ import ThumbsUp from "lucide-react-native/icons/thumbs-up";
 import TimerOff from "lucide-react-native/icons/timer-off";
 
 import { isProposalType, PROPOSAL_DEFINITIONS } from "@/components/changes/changeDefinitions";
+import { isTargetKind } from "@/components/changes/targets";
 import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { i18n, type TranslationKey } from "@/locales/i18n";
@@ -24,10 +25,10 @@ const OUTCOME_HEADINGS: Partial<Record<string, Heading<TranslationKey>>> = {
   out_of_date: { icon: RefreshCwOff, tone: "warning", title: "notifications.outcomes.outOfDate" },
 };
 
-function getChangeKey(proposalType: string): TranslationKey {
-  return isProposalType(proposalType)
-    ? PROPOSAL_DEFINITIONS[proposalType].notificationKey
-    : "notifications.unknownChange";
+/** targetKind is absent for a plan, and in notifications stored by release 0.1.0. */
+function getChangeKey({ proposalType, targetKind = "campaign" }: Notification["parameters"]): TranslationKey {
+  const isKnown = isProposalType(proposalType) && isTargetKind(targetKind);
+  return (isKnown && PROPOSAL_DEFINITIONS[proposalType].notificationKeys[targetKind]) || "notifications.unknownChange";
 }
 
 /** Returns the texts for the inbox and for the system notification. It works without the React tree. */
@@ -40,7 +41,7 @@ export function describeNotification(notification: Notification): Heading<string
   const definition = NOTIFICATION_KINDS[kind];
   const { icon, tone, title } =
     (kind === "proposal_outcome" && OUTCOME_HEADINGS[parameters.proposalState]) || definition;
-  const change = i18n.t(getChangeKey(parameters.proposalType), { replace: parameters });
+  const change = i18n.t(getChangeKey(parameters), { replace: parameters });
   const replace = {
     ...parameters,
     orgName,

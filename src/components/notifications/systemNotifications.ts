@@ -9,6 +9,8 @@ import { deletePersistedQueries } from "@/services/queryPersistence";
 import { restoreSession, SESSION_STORAGE_KEY } from "@/services/sessionPersistence";
 import { restoreLanguage } from "@/stores/languageStore";
 import { useSessionStore } from "@/stores/sessionStore";
+import { formatNumber } from "@/utils/numbers";
+import { joinDetails } from "@/utils/text";
 
 import { describeNotification } from "./describeNotification";
 
@@ -17,11 +19,20 @@ const MAX_HANDLED_ID_COUNT = 500;
 const MAX_SEPARATE_COUNT = 3;
 const SUMMARY_ID = "summary";
 
+/** Counts the notifications of each title. Problems come first, because a lock screen truncates the text. */
+function summarizeTitles(notifications: Notification[]): string {
+  const descriptions = notifications.map(describeNotification);
+  const problems = descriptions.filter(({ tone }) => tone === "danger" || tone === "warning");
+  const titles = new Set([...problems, ...descriptions].map(({ title }) => title));
+  const countTitle = (title: string) => descriptions.filter((description) => description.title === title).length;
+  return joinDetails(...Array.from(titles, (title) => `${title} (${formatNumber(countTitle(title))})`));
+}
+
 function buildSystemNotifications(notifications: Notification[]): DeviceNotification[] {
   const channelName = i18n.t("notifications.channelName");
   if (notifications.length > MAX_SEPARATE_COUNT) {
     const title = i18n.t("notifications.summary.title", { count: notifications.length });
-    return [{ id: SUMMARY_ID, title, body: describeNotification(notifications[0]).title, channelName, data: {} }];
+    return [{ id: SUMMARY_ID, title, body: summarizeTitles(notifications), channelName, data: {} }];
   }
   return [...notifications].reverse().map((notification) => {
     const { id, kind, orgId, subjectId } = notification;

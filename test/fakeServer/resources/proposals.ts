@@ -11,6 +11,8 @@ import { buildCampaign } from "./campaigns";
 import { organizationsState } from "./organizations";
 import { buildPlanFields } from "./plans";
 
+const maySpendUntilApplied = ({ type, state }: Partial<ProposalDetail>) => type === "pause" && state !== "applied";
+
 function mayStillSpend({ type, state }: Partial<ProposalDetail>): boolean {
   return type === "pause" && (state === "failed" || state === "out_of_date" || state === "expired");
 }
@@ -51,6 +53,7 @@ export function buildProposal(overrides: Partial<ProposalDetail> = {}): Proposal
     batchAction: null,
     canProposeAgain: false,
     mayStillSpend: mayStillSpend(overrides),
+    maySpendUntilApplied: maySpendUntilApplied(overrides),
     waitingFor: "approval",
     campaignWeek: null,
     adsManagerUrl: campaign.adsManagerUrl,
@@ -95,6 +98,7 @@ export function setProposalState(id: string, state: ProposalState, changes: Part
     batchAction: null,
     waitingFor: null,
     mayStillSpend: mayStillSpend({ type: proposal.type, state }),
+    maySpendUntilApplied: maySpendUntilApplied({ type: proposal.type, state }),
     ...changes,
   });
 }

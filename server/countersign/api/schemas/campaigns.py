@@ -86,6 +86,9 @@ class BudgetLimitsSchema(ResponseSchema):
     confirm_at_or_above_minor = fields.Integer(
         metadata={"description": "The proposer confirms a budget of at least this amount before it is sent."}
     )
+    confirm_at_or_below_minor = fields.Integer(
+        metadata={"description": "The proposer confirms a budget of at most this amount before it is sent."}
+    )
 
 
 class ChangeOptionsSchema(ResponseSchema):

@@ -100,7 +100,10 @@ class TimelineEventSchema(ResponseSchema):
 class ProposalDetailSchema(ProposalSchema):
     ads_manager_url = fields.String()
     can_propose_again = fields.Boolean()
-    may_still_spend = fields.Boolean(metadata={"description": "True for a pause that could not be applied."})
+    may_still_spend = fields.Boolean(metadata={"description": "maySpendUntilApplied, once it could not be applied."})
+    may_spend_until_applied = fields.Boolean(
+        metadata={"description": "True for an unapplied pause, unless its target is known to be inactive."}
+    )
     plan = fields.Nested(PlanDetailSchema, allow_none=True)
     baseline_differences = fields.List(fields.Nested(BaselineDifferenceSchema))
     timeline = fields.List(fields.Nested(TimelineEventSchema))

@@ -13,6 +13,7 @@ from countersign.proposals.targets import TargetKind
 
 FIELD_NAME = "daily_budget_minor"
 MAX_BUDGET_FACTOR = 10
+# A budget that is multiplied or divided by at least this factor may be a typing error.
 CONFIRMATION_FACTOR = 2
 
 
@@ -22,6 +23,7 @@ class BudgetLimits:
     # None for admins and owners, who have no upper limit.
     max_minor: int | None
     confirm_at_or_above_minor: int
+    confirm_at_or_below_minor: int
 
 
 def get_budget_limits(proposer: Membership, account: AdAccount, current_minor: int) -> BudgetLimits:
@@ -29,6 +31,7 @@ def get_budget_limits(proposer: Membership, account: AdAccount, current_minor: i
         min_minor=account.min_daily_budget_minor or 1,
         max_minor=None if proposer.is_admin else current_minor * MAX_BUDGET_FACTOR,
         confirm_at_or_above_minor=current_minor * CONFIRMATION_FACTOR,
+        confirm_at_or_below_minor=current_minor // CONFIRMATION_FACTOR,
     )
 
 
@@ -59,7 +62,8 @@ class DailyBudgetChange(ChangeDefinition):
             )
 
     def needs_confirmation(self, before: JsonObject, after: JsonObject) -> bool:
-        return bool(after[FIELD_NAME] >= before[FIELD_NAME] * CONFIRMATION_FACTOR)
+        lower_minor, higher_minor = sorted((before[FIELD_NAME], after[FIELD_NAME]))
+        return bool(higher_minor >= lower_minor * CONFIRMATION_FACTOR)
 
     def build_write_fields(self, after: JsonObject) -> dict[str, str | int]:
         return {"daily_budget": after[FIELD_NAME]}
