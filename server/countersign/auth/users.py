@@ -20,6 +20,11 @@ def find_user_by_email(email: str) -> User | None:
     return db.session.scalar(select(User).filter_by(email=normalize_email(email)))
 
 
+def lock_user(user: User) -> User:
+    db.session.refresh(user, with_for_update={"key_share": True})
+    return user
+
+
 def create_user(name: str, email: str, password_hash: str, locale: str = DEFAULT_LOCALE) -> User:
     """Add a user with a confirmed email to the caller's transaction."""
     statement = insert(User).values(

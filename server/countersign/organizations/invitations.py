@@ -110,6 +110,12 @@ def list_organization_invitations(org_id: UUID) -> Sequence[Invitation]:
     return db.session.scalars(select_invitations().where(Invitation.org_id == org_id).order_by(Invitation.email)).all()
 
 
+def list_invited_emails(inviter: Membership) -> Sequence[str]:
+    """List the addresses whose invitations are revoked when inviter stops being an admin."""
+    statement = select(Invitation.email).filter_by(org_id=inviter.org_id, invited_by_id=inviter.user_id)
+    return db.session.scalars(statement.order_by(Invitation.email)).all()
+
+
 def commit_expired_invitation_deletion(retention: timedelta) -> None:
     is_old = (Invitation.expires_at <= get_now() - retention) & (Invitation.mail_status != MailStatus.PENDING)
     db.session.execute(delete(Invitation).where(is_old))

@@ -6,7 +6,7 @@ import pytest
 
 from countersign.api.rate_limits import limiter
 from tests.bad_input.values import BAD_TEXTS
-from tests.support.console import Browser, sign_in
+from tests.support.console import Browser, read_hidden_fields, sign_in
 from tests.support.factories import PASSWORD
 from tests.support.user_requests import NEW_PASSWORD
 from tests.web_console.test_access import CASES, ids, parametrize_cases  # noqa: F401  # ids is a fixture.
@@ -30,7 +30,8 @@ def send_bad_forms(browser, path, valid_fields):
     for name in sorted({*list_field_names(browser, path), *valid_fields} - {"csrf_token"}):
         for text in BAD_TEXTS:
             limiter.reset()
-            response = browser.send_request("POST", path, data=valid_fields | {name: text})
+            hidden_fields = read_hidden_fields(browser.send_request("GET", path))
+            response = browser.send_request("POST", path, data=hidden_fields | valid_fields | {name: text})
             assert response.status_code < 500, (name, text[:40])
 
 

@@ -10,6 +10,8 @@ from flask.globals import app_ctx
 
 from tests.support.factories import PASSWORD
 
+HIDDEN_FIELD = re.compile(r'<input id="\w+" name="(\w+)" type="hidden" value="(.*?)">')
+
 
 class Browser:
     def __init__(self, org_id=None):
@@ -26,7 +28,8 @@ class Browser:
         return self.send_request("GET", path, query_string=query or None)
 
     def post(self, path, *, follow_redirects=False, **fields):
-        data = fields | {"csrf_token": self.fetch_csrf_token()}
+        """Open the page at path and submit its form. fields can hold the hidden fields of an earlier page."""
+        data = read_hidden_fields(self.send_request("GET", path)) | fields | {"csrf_token": self.fetch_csrf_token()}
         return self.send_request("POST", path, data=data, follow_redirects=follow_redirects)
 
     def fetch_csrf_token(self):
@@ -53,3 +56,7 @@ def sign_in(member):
 
 def get_text(response):
     return " ".join(html.unescape(re.sub(r"<[^>]+>", " ", response.text)).split())
+
+
+def read_hidden_fields(response):
+    return {name: html.unescape(value) for name, value in HIDDEN_FIELD.findall(response.text)}

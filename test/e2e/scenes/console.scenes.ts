@@ -102,6 +102,24 @@ defineConsoleScene("member", "owner", "Members", "member@example.com", (page) =>
   page.getByRole("radio", { name: "Selected accounts" }).check(),
 );
 defineConsoleScene("member-removal", "owner", "Members", "member@example.com", pressButton("Remove member"));
+defineConsoleScene(
+  "member-stale",
+  "owner",
+  "Members",
+  "member@example.com",
+  updateDatabase(
+    "UPDATE memberships SET account_ids = ARRAY(SELECT id FROM ad_accounts ORDER BY name LIMIT 2) WHERE role = 'member'",
+  ),
+  (page) => page.getByRole("radio", { name: /^Approver/ }).check(),
+  pressButton("Save changes"),
+);
+defineConsoleScene(
+  "member-demotion",
+  "admin",
+  (page) => invitePeople(page, "noor.haddad@example.com, sam.lee@example.com", "Approver"),
+  "admin@example.com",
+  (page) => page.getByRole("radio", { name: /^Approver/ }).check(),
+);
 defineConsoleScene("alert-rules", "owner", "Alert rules");
 defineConsoleScene(
   "alert-rule-preview",

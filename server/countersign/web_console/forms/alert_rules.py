@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from dataclasses import fields
+from typing import Any
 
 from wtforms import SelectChoice, SelectField, StringField, ValidationError
 
@@ -17,9 +17,14 @@ from countersign.metrics.definitions import (
     Unit,
 )
 from countersign.web_console.alert_rule_texts import WINDOW_LABELS
-from countersign.web_console.forms.account_selection import ACCOUNTS_REQUIRED_TEXT, AccountSelectionForm
+from countersign.web_console.forms.account_selection import (
+    ACCOUNTS_REQUIRED_TEXT,
+    AccountSelectionForm,
+    build_selection_values,
+)
 from countersign.web_console.forms.base import SchemaField, build_choices
 from countersign.web_console.forms.decimal_input import parse_decimal
+from countersign.web_console.forms.editing import EditForm
 
 # The stylesheet shows the currency field while an option with data-money is selected.
 METRIC_CHOICES = [
@@ -56,16 +61,13 @@ class AlertRuleForm(AccountSelectionForm):
         "Condition", coerce=AlertComparison, choices=build_choices({value: f"Is {value}" for value in AlertComparison})
     )
     threshold = StringField("Value")
-    window = SelectField("Period", coerce=AlertWindow, choices=build_choices(WINDOW_LABELS))
+    window = SelectField(
+        "Period", coerce=AlertWindow, choices=build_choices(WINDOW_LABELS), default=AlertWindow.LAST_3_DAYS
+    )
     currency = SelectField("Currency", description="The rule covers only accounts in this currency.", default="")
 
-    def __init__(self, accounts: Sequence[AdAccount], rule: AlertRule | None) -> None:
-        if rule:
-            values = {field.name: getattr(rule, field.name) for field in fields(AlertRuleValues)}
-            values["threshold"] = f"{rule.threshold.normalize():f}"
-        else:
-            values = {"window": AlertWindow.LAST_3_DAYS}
-        super().__init__(accounts, **values)
+    def __init__(self, accounts: Sequence[AdAccount], **options: Any) -> None:
+        super().__init__(accounts, **options)
         currencies = sorted({account.currency for account in accounts})
         self.currency.choices = build_choices({"": "Same as the accounts", **{code: code for code in currencies}})
 
@@ -89,3 +91,16 @@ class AlertRuleForm(AccountSelectionForm):
     def show_violations(self, violations: dict[str, RuleViolation]) -> None:
         for field_name, violation in violations.items():
             self[field_name].errors = [VIOLATION_TEXTS[violation]]
+
+
+class AlertRuleEditForm(AlertRuleForm, EditForm[AlertRule]):
+    def read_values(self, row: AlertRule) -> dict[str, Any]:
+        return {
+            "name": row.name,
+            "metric": row.metric,
+            "window": row.window,
+            "comparison": row.comparison,
+            "threshold": f"{row.threshold.normalize():f}",
+            "currency": row.currency or "",
+            **build_selection_values(row.account_ids),
+        }

@@ -44,10 +44,6 @@ class ResetPasswordForm(ConsoleForm):
     password = NewPasswordField("New password")
 
 
-class ProfileForm(ConsoleForm):
-    name = NameField(description="Shown on your proposals and decisions.")
-
-
 class ChangePasswordForm(ConsoleForm):
     current_password = PasswordField("Current password")
     new_password = NewPasswordField("New password")

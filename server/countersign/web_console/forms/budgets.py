@@ -1,21 +1,26 @@
 from decimal import Decimal
+from typing import Any
 
 from wtforms import StringField, ValidationError
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.web_console.forms.base import ConsoleForm
+from countersign.monthly_budgets.models import MonthlyBudget
 from countersign.web_console.forms.decimal_input import parse_decimal
+from countersign.web_console.forms.editing import EditForm
 
 MAX_AMOUNT = 10**12
 
 
-class MonthlyBudgetForm(ConsoleForm):
+class MonthlyBudgetForm(EditForm[MonthlyBudget | None]):
     amount = StringField("Monthly budget")
 
-    def __init__(self, account: AdAccount, current_amount: Decimal | None) -> None:
-        super().__init__(amount=f"{current_amount:f}" if current_amount else "")
+    def __init__(self, account: AdAccount, budget: MonthlyBudget | None) -> None:
+        super().__init__(row=budget)
         self.account = account
         self.amount.description = f"In {account.currency}, for each calendar month."
+
+    def read_values(self, row: MonthlyBudget | None) -> dict[str, Any]:
+        return {"amount": f"{row.amount:f}" if row else ""}
 
     def validate_amount(self, _field: StringField) -> None:
         if self.account.currency_offset is None:

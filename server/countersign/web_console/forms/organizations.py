@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from wtforms import RadioField, StringField, ValidationError
@@ -5,13 +6,20 @@ from wtforms.validators import InputRequired
 
 from countersign.api.schemas.base import Text
 from countersign.organizations.members import MAX_NAME_LENGTH
+from countersign.organizations.models import Organization
 from countersign.web_console.forms.base import ConsoleForm, SchemaField
+from countersign.web_console.forms.editing import EditForm
 
 
 class OrganizationForm(ConsoleForm):
     name = SchemaField(
         "Organization name", Text(max_length=MAX_NAME_LENGTH), f"Enter a name of up to {MAX_NAME_LENGTH} characters."
     )
+
+
+class OrganizationSettingsForm(OrganizationForm, EditForm[Organization]):
+    def read_values(self, row: Organization) -> dict[str, Any]:
+        return {"name": row.name}
 
 
 class TransferForm(ConsoleForm):

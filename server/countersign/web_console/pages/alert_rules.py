@@ -1,5 +1,6 @@
 """Every member can read and preview the rules of their accounts. The services let only admins change them."""
 
+from collections.abc import Callable
 from dataclasses import replace
 from uuid import UUID
 
@@ -9,18 +10,18 @@ from flask.typing import ResponseReturnValue
 from countersign.ad_accounts.queries import list_accounts
 from countersign.findings.errors import InvalidAlertRuleError
 from countersign.findings.models import AlertRule
-from countersign.findings.rule_validation import AlertRuleValues
 from countersign.findings.rules import (
     commit_rule_creation,
     commit_rule_state,
     commit_rule_update,
     get_rule,
     list_rules,
+    lock_rule,
     preview_rule,
 )
 from countersign.web_console.alert_rule_texts import describe_condition, format_metric
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
-from countersign.web_console.forms.alert_rules import AlertRuleForm
+from countersign.web_console.forms.alert_rules import AlertRuleEditForm, AlertRuleForm
 from countersign.web_console.refusals import report_refusal
 from countersign.web_console.rendering import render_page
 
@@ -38,12 +39,23 @@ def show_rules() -> ResponseReturnValue:
 
 @blueprint.route("/new", methods=["GET", "POST"])
 def add_rule() -> ResponseReturnValue:
-    return handle_rule_form(None)
+    membership = get_page_membership()
+    form = AlertRuleForm(list_accounts(membership))
+    return handle_rule_form(form, None, lambda: commit_rule_creation(membership, form.build_values()))
 
 
 @blueprint.route("/<uuid:rule_id>", methods=["GET", "POST"])
 def edit_rule(rule_id: UUID) -> ResponseReturnValue:
-    return handle_rule_form(get_rule(get_page_membership(), rule_id))
+    membership = get_page_membership()
+    rule = get_rule(membership, rule_id)
+    form = AlertRuleEditForm(list_accounts(membership), row=rule)
+
+    def commit_edit() -> AlertRule | None:
+        if not form.check_unchanged(lock_rule(membership, rule_id)):
+            return None
+        return commit_rule_update(membership, rule_id, form.build_values())
+
+    return handle_rule_form(form, rule, commit_edit)
 
 
 @blueprint.post("/<uuid:rule_id>/<any(enable, disable):action>")
@@ -54,16 +66,22 @@ def post_rule_state(rule_id: UUID, action: str) -> ResponseReturnValue:
     return redirect(url_for(".show_rules"))
 
 
-def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
-    """Save if the form's Save button was pressed, and otherwise preview, which needs no name."""
-    membership = get_page_membership()
-    form, matches = AlertRuleForm(list_accounts(membership), rule), None
+def handle_rule_form(
+    form: AlertRuleForm, rule: AlertRule | None, commit_form: Callable[[], AlertRule | None]
+) -> ResponseReturnValue:
+    """Save if the form's Save button was pressed, and otherwise preview, which needs no name.
+
+    commit_form returns None if it refused the form.
+    """
+    matches = None
     if form.validate_on_submit():
         with report_refusal(form):
             try:
-                if "save" in request.form:
-                    return commit_rule_form(rule, form.build_values())
-                matches = preview_rule(membership, replace(form.build_values(), name="Preview"))
+                if "save" not in request.form:
+                    matches = preview_rule(get_page_membership(), replace(form.build_values(), name="Preview"))
+                elif saved_rule := commit_form():
+                    flash(f"“{saved_rule.name}” was saved.", "success")
+                    return redirect(url_for(".show_rules"))
             except InvalidAlertRuleError as error:
                 form.show_violations(error.violations)
     return render_page(
@@ -74,12 +92,3 @@ def handle_rule_form(rule: AlertRule | None) -> ResponseReturnValue:
         max_row_count=MAX_PREVIEW_ROW_COUNT,
         format_metric=format_metric,
     )
-
-
-def commit_rule_form(rule: AlertRule | None, rule_values: AlertRuleValues) -> ResponseReturnValue:
-    membership = get_page_membership()
-    rule = (
-        commit_rule_update(membership, rule.id, rule_values) if rule else commit_rule_creation(membership, rule_values)
-    )
-    flash(f"“{rule.name}” was saved.", "success")
-    return redirect(url_for(".show_rules"))

@@ -7,7 +7,7 @@ from flask.typing import ResponseReturnValue
 
 from countersign.ad_accounts.queries import get_accessible_account, list_accounts
 from countersign.findings.budget_overruns import commit_monthly_budget, commit_stale_projections
-from countersign.monthly_budgets.budgets import load_accessible_budgets
+from countersign.monthly_budgets.budgets import load_accessible_budgets, lock_budget
 from countersign.organizations.administration import require_admin
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.forms.budgets import MonthlyBudgetForm
@@ -32,8 +32,8 @@ def edit_budget(account_id: UUID) -> ResponseReturnValue:
     account = get_accessible_account(membership, account_id)
     commit_stale_projections(membership.org_id)
     budget = load_accessible_budgets(membership).get(account_id)
-    form = MonthlyBudgetForm(account, budget.amount if budget else None)
-    if form.validate_on_submit():
+    form = MonthlyBudgetForm(account, budget)
+    if form.validate_on_submit() and form.check_unchanged(lock_budget(account)):
         commit_monthly_budget(membership, account_id, form.parse_amount())
         flash(f"The monthly budget of {account.name} was saved.", "success")
         return redirect(url_for(".show_budgets"))

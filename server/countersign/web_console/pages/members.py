@@ -1,3 +1,4 @@
+import textwrap
 from uuid import UUID
 
 from flask import flash, redirect, url_for
@@ -10,6 +11,7 @@ from countersign.organizations.administration import (
     INVITABLE_ROLES,
     can_manage_member,
     list_assignable_roles,
+    lock_managed_member,
     require_member_management,
 )
 from countersign.organizations.invitations import (
@@ -28,6 +30,9 @@ from countersign.web_console.forms.members import InvitationForm, MemberForm
 from countersign.web_console.limits import limit_invitations
 from countersign.web_console.refusals import report_refusal
 from countersign.web_console.rendering import render_page
+
+# Flashed messages are stored in the session cookie, which browsers discard above 4 KB.
+MAX_ADDRESS_LIST_LENGTH = 1600
 
 blueprint = create_organization_blueprint("members", "/members", is_admin_only=True)
 
@@ -49,14 +54,8 @@ def edit_member(user_id: UUID) -> ResponseReturnValue:
     actor = get_page_membership()
     member = get_membership(user_id, actor.org_id)
     require_member_management(actor, member)
-    form = MemberForm(
-        list_assignable_roles(actor),
-        list_accounts(actor),
-        role=member.role,
-        permissions=member.permissions,
-        account_ids=member.account_ids,
-    )
-    if form.validate_on_submit():
+    form = MemberForm(list_assignable_roles(actor), list_accounts(actor), row=member)
+    if form.validate_on_submit() and form.check_unchanged(lock_managed_member(actor, user_id)):
         with report_refusal(form):
             commit_member_access(actor, user_id, form.role.data, form.permissions.data or [], form.get_account_ids())
             flash(f"Saved the access of {member.user.name}.", "success")
@@ -88,9 +87,9 @@ def add_invitations() -> ResponseReturnValue:
             result = commit_invitations(actor, form.addresses, form.role.data, form.get_account_ids())
             enqueue_task(deliver_invitations)
             if result.invited_emails:
-                flash(f"Created {format_count(len(result.invited_emails), 'invitation')}.", "success")
+                flash(f"Created {describe_addresses(result.invited_emails, 'invitation')}.", "success")
             if result.member_emails:
-                flash(f"Skipped {format_count(len(result.member_emails), 'existing member')}.", "info")
+                flash(f"Skipped {describe_addresses(result.member_emails, 'existing member')}.", "info")
             return redirect(url_for(".show_members"))
     return render_page("members/invite", form=form, lifetime_days=INVITATION_LIFETIME.days)
 
@@ -109,3 +108,10 @@ def post_revoke_invitation(invitation_id: UUID) -> ResponseReturnValue:
     invitation = commit_invitation_revocation(get_page_membership(), invitation_id)
     flash(f"Revoked the invitation of {invitation.email}.", "success")
     return redirect(url_for(".show_members"))
+
+
+def describe_addresses(emails: list[str], noun: str) -> str:
+    address_list = textwrap.shorten(
+        ", ".join(emails), MAX_ADDRESS_LIST_LENGTH, placeholder=" and others", break_on_hyphens=False
+    )
+    return f"{format_count(len(emails), noun)}: {address_list}"

@@ -10,11 +10,12 @@ from countersign.api.schemas.base import MAX_PAGE_SIZE
 from countersign.api.sign_in_limits import limit_password_checks
 from countersign.auth.devices import commit_device_sign_out, commit_other_sign_outs, list_device_sessions
 from countersign.auth.password_changes import change_password
-from countersign.auth.users import commit_profile_update
+from countersign.auth.users import commit_profile_update, lock_user
 from countersign.organizations.ownership import list_solely_owned_organizations
 from countersign.web_console.blueprints import create_user_blueprint
 from countersign.web_console.formatting import format_count
-from countersign.web_console.forms.auth import ChangePasswordForm, DeleteUserForm, ProfileForm
+from countersign.web_console.forms.auth import ChangePasswordForm, DeleteUserForm
+from countersign.web_console.forms.profile import ProfileForm
 from countersign.web_console.login_session import get_login_session, get_login_user
 from countersign.web_console.refusals import report_refusal
 from countersign.web_console.rendering import render_page
@@ -24,8 +25,8 @@ blueprint = create_user_blueprint("profile", "/account")
 
 @blueprint.route("", methods=["GET", "POST"])
 def show_profile() -> ResponseReturnValue:
-    form = ProfileForm(obj=get_login_user())
-    if form.validate_on_submit():
+    form = ProfileForm(row=get_login_user())
+    if form.validate_on_submit() and form.check_unchanged(lock_user(get_login_user())):
         commit_profile_update(get_login_user(), form.data["name"])
         flash("Your name was saved.", "success")
         return redirect(url_for(".show_profile"))

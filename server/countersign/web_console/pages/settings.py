@@ -1,7 +1,8 @@
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
-from countersign.organizations.administration import require_admin, require_owner
+from countersign.organizations.administration import lock_organization, require_admin, require_owner
+from countersign.organizations.invitations import list_invited_emails
 from countersign.organizations.lifecycle import commit_organization_deletion, commit_organization_name
 from countersign.organizations.member_changes import commit_member_departure, commit_ownership_transfer
 from countersign.organizations.members import list_members
@@ -9,7 +10,7 @@ from countersign.organizations.ownership import is_last_owner
 from countersign.proposals.deletion import delete_proposals
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.forms.base import build_choices
-from countersign.web_console.forms.organizations import DeleteOrganizationForm, OrganizationForm, TransferForm
+from countersign.web_console.forms.organizations import DeleteOrganizationForm, OrganizationSettingsForm, TransferForm
 from countersign.web_console.refusals import report_refusal
 from countersign.web_console.rendering import render_page
 
@@ -19,14 +20,19 @@ blueprint = create_organization_blueprint("settings", "/settings", is_admin_only
 @blueprint.route("", methods=["GET", "POST"])
 def show_settings() -> ResponseReturnValue:
     membership = get_page_membership()
-    form = OrganizationForm(obj=membership.organization)
+    form = OrganizationSettingsForm(row=membership.organization)
     if form.is_submitted():
         require_admin(membership)
-        if form.validate():
+        if form.validate() and form.check_unchanged(lock_organization(membership.org_id)):
             commit_organization_name(membership, form.data["name"])
             flash("The name was saved.", "success")
             return redirect(url_for(".show_settings"))
-    return render_page("settings/index", form=form, is_last_owner=is_last_owner(membership))
+    return render_page(
+        "settings/index",
+        form=form,
+        is_last_owner=is_last_owner(membership),
+        invited_emails=list_invited_emails(membership),
+    )
 
 
 @blueprint.post("/leave")

@@ -3,6 +3,7 @@
 {% macro post_form(form=none, action="", class="form") -%}
 <form method="post" {% if action %}action="{{ action }}" {% endif %}class="{{ class }}" novalidate>
   <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+  {% if form %}{{ form.hidden_tag() }}{% endif %}
   {% for error in (form.form_errors if form else []) %}{% call ui.notice("danger") %}{{ error }}{% endcall %}{% endfor %}
   {{ caller() }}
 </form>

@@ -14,7 +14,7 @@
 {% call forms.post_form(form, class="card form") %}
 <ul class="prose">
   <li>Your name, email and password are erased, and every device is signed out.</li>
-  <li>You leave every organization. Your unapplied approvals can no longer be applied.</li>
+  <li>You leave every organization. Your unapplied approvals can no longer be applied, and pending invitations that you sent are revoked.</li>
   <li>Proposals and audit events stay, without your name.</li>
 </ul>
 {{ forms.secret_field(form.password, "current-password") }}

@@ -23,6 +23,7 @@
     {% else %}
     {% call forms.confirm_button("leave", "Leave", "Leave " ~ organization.name ~ "?", url_for(".post_leave")) %}
     You lose access at once, and your unapplied approvals can no longer be applied. History keeps your name.
+    {% if invited_emails %}The pending invitations that you sent will be revoked: {{ invited_emails|join(", ") }}.{% endif %}
     {% endcall %}
     {% endif %}
   </li>
