@@ -30,6 +30,7 @@ def create_dev_settings(**overrides: Any) -> Settings:
         "secret_key": "development-only-secret-key-0123456789",
         "token_encryption_keys": "ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE=",
         "public_url": "http://localhost:8000",
+        "trusted_proxy_count": 0,
         "smtp_host": "127.0.0.1",
         "smtp_use_tls": False,
         "mail_sender": "Countersign <countersign@example.com>",

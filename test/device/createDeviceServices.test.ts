@@ -121,6 +121,16 @@ describe("crash reports", () => {
     expect(await sendEvent()).toMatchObject({ sdk: { settings: { infer_ip: "never" } } });
   });
 
+  test("have the unspecified IP address, from which Sentry derives no location", async () => {
+    expect(await sendEvent()).toHaveProperty("user", { ip_address: "0.0.0.0" });
+  });
+
+  test("of native crashes take the unspecified IP address from the scope", () => {
+    createServices();
+
+    expect(Sentry.getIsolationScope().getUser()).toEqual({ ip_address: "0.0.0.0" });
+  });
+
   // A native crash report includes the recorded breadcrumbs without passing beforeSend.
   test("record no breadcrumbs", () => {
     createServices();

@@ -19,7 +19,8 @@ class Settings(BaseSettings):
     token_encryption_keys: SecretStr
     public_url: str
     # The number of reverse proxies that append to X-Forwarded-For. With 0, the header is ignored.
-    trusted_proxy_count: int = Field(default=0, ge=0)
+    # No default is safe: too low, all users share one rate limit; too high, a client can choose its address.
+    trusted_proxy_count: int = Field(ge=0)
     # Without it, no error report is sent.
     sentry_dsn: SecretStr | None = None
 

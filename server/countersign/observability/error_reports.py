@@ -10,6 +10,9 @@ from sentry_sdk.types import Event, Hint
 from countersign.core.runtime import current_request_id
 from countersign.core.settings import Settings
 
+# Sentry takes the address of a report that has none, and its location, from the connection.
+UNSPECIFIED_IP_ADDRESS = "0.0.0.0"
+
 
 def init_error_reports(settings: Settings) -> None:
     if settings.sentry_dsn is None:
@@ -37,6 +40,7 @@ def remove_runtime_values(event: Event, _hint: Hint) -> Event:
     if "logentry" in event:
         event["logentry"] = {"message": event["logentry"]["message"]}
     event.pop("extra", None)
+    event["user"] = {"ip_address": UNSPECIFIED_IP_ADDRESS}
     if request_id := current_request_id.get():
         event["tags"] = {"request_id": request_id}
     return event

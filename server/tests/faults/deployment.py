@@ -77,6 +77,7 @@ def build_isolated_environment(settings, redis_url, smtp_port):
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "TOKEN_ENCRYPTION_KEYS": settings.token_encryption_keys.get_secret_value(),
         "PUBLIC_URL": settings.public_url,
+        "TRUSTED_PROXY_COUNT": "0",
         "SMTP_HOST": LOOPBACK_ADDRESS,
         "SMTP_PORT": str(smtp_port),
         "SMTP_USE_TLS": "false",

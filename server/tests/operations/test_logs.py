@@ -105,6 +105,12 @@ def test_unhandled_error_is_reported_with_its_request_id(failed_sign_up):
     assert event["tags"] == {"request_id": failed_sign_up.response.headers["X-Request-ID"]}
 
 
+def test_error_report_leaves_sentry_no_ip_address_to_infer(failed_sign_up):
+    event = json.loads(failed_sign_up.envelopes[0].splitlines()[-1])
+
+    assert event["user"] == {"ip_address": "0.0.0.0"}
+
+
 def test_no_secret_reaches_the_log_or_an_error_report(failed_sign_up, graph):
     meta_secrets = [ACCESS_TOKEN, APP_SECRET, graph.credentials.compute_proof()]
     user_secrets = [PASSWORD, failed_sign_up.access_token, "scrypt:", EMAIL, "Dana"]

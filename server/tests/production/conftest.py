@@ -10,6 +10,7 @@ def required_variables():
         "SECRET_KEY": "s" * 32,
         "TOKEN_ENCRYPTION_KEYS": Fernet.generate_key().decode(),
         "PUBLIC_URL": "https://countersign.example.com",
+        "TRUSTED_PROXY_COUNT": "1",
         "SMTP_HOST": "127.0.0.1",
         "MAIL_SENDER": "Countersign <countersign@example.com>",
     }

@@ -30,7 +30,6 @@ def environment(required_variables, smtp_server):
             "REDIS_URL": f"redis://{LOOPBACK_ADDRESS}:{refusing_socket.getsockname()[1]}/0",
             "SMTP_PORT": str(smtp_server.port),
             "SMTP_USE_TLS": "false",
-            "TRUSTED_PROXY_COUNT": "1",
         }
 
 

@@ -26,6 +26,10 @@ def test_one_line_names_every_missing_setting(get_start_error):
     assert get_start_error(SECRET_KEY="", SMTP_HOST="") == expected
 
 
+def test_proxy_count_is_required(get_start_error):
+    assert get_start_error(TRUSTED_PROXY_COUNT="") == "Countersign cannot start: TRUSTED_PROXY_COUNT is missing\n"
+
+
 @pytest.mark.parametrize(
     ("name", "value"),
     [
