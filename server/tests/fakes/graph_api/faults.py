@@ -26,6 +26,8 @@ class Fault:
     method: str | None = None
     # A glob on the path without the version, such as "*/insights".
     path: str = "*"
+    # Values that the request must have, such as {"level": "ad"}.
+    parameters: dict[str, str] = field(default_factory=dict)
     count: int | None = 1
     skip_count: int = 0
     # A key of NAMED_ERRORS, or the `error` member of the response.
@@ -54,6 +56,8 @@ class Fault:
     def claim_request(self, request: RecordedRequest) -> bool:
         """Return whether the fault applies to the request, and count it."""
         if self.count == 0 or self.method not in (None, request.method) or not fnmatchcase(request.path, self.path):
+            return False
+        if not self.parameters.items() <= request.parameters.items():
             return False
         if self.skip_count:
             self.skip_count -= 1

@@ -1,91 +1,105 @@
-"""The insights edge, at campaign and ad level."""
+"""The insights edge: its parameters, its limits and the rows that a query selects."""
 
 import json
 from collections import defaultdict
 from collections.abc import Mapping
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 
 from tests.fakes.graph_api.errors import build_named_error, build_parameter_error
-from tests.fakes.graph_api.records import Ad, AdAccount, Campaign, Metrics
+from tests.fakes.graph_api.insight_rows import serialize_row
+from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet, Campaign, Metrics
 from tests.fakes.graph_api.serialization import build_page
 from tests.fakes.graph_api.state import GraphState
 
-# Meta reports one purchase under several action types.
-PURCHASE_TYPES = ("onsite_web_purchase", "offsite_conversion.fb_pixel_purchase", "purchase", "omni_purchase")
+LEVELS = ("campaign", "adset", "ad")
+QUERY_PARAMETERS = {"level", "fields", "time_range", "time_increment", "filtering", "use_unified_attribution_setting"}
+PAGE_PARAMETERS = {"limit", "after"}
+# 37 months.
+MAX_HISTORY_AGE = timedelta(days=1126)
 
 
 def read_insights(state: GraphState, parent: AdAccount | Campaign, parameters: Mapping[str, str]) -> dict[str, Any]:
-    # The first page computes the report, and later pages reuse it.
-    query = {name: value for name, value in parameters.items() if name not in ("after", "limit")}
-    report_key = json.dumps([parent.id, query], sort_keys=True)
-    if "after" not in parameters or report_key not in state.insight_reports:
-        state.advance_delivery()
-        state.insight_reports[report_key] = build_report(state, parent, parameters)
-    page = build_page(state, state.insight_reports[report_key], parameters, dict)
+    query = {name: value for name, value in parameters.items() if name not in PAGE_PARAMETERS}
+    day_count = validate_query(state, query)
+    if state.max_insight_days is not None and day_count > state.max_insight_days:
+        raise build_named_error("too_many_rows")
+    if state.max_synchronous_insight_days is not None and day_count > state.max_synchronous_insight_days:
+        raise build_named_error(state.insight_timeout_error)
+    # The first page computes the rows, and later pages reuse them.
+    cache_key = json.dumps([parent.id, query], sort_keys=True)
+    if "after" not in parameters or cache_key not in state.insight_rows:
+        state.insight_rows[cache_key] = build_rows(state, parent, query)
+    page = build_page(state, state.insight_rows[cache_key], parameters, dict)
     if "next" not in page.get("paging", {}):
-        del state.insight_reports[report_key]
+        del state.insight_rows[cache_key]
     return page
 
 
-def build_report(
-    state: GraphState, parent: AdAccount | Campaign, parameters: Mapping[str, str]
-) -> list[dict[str, Any]]:
-    level = parameters.get("level")
-    if level not in ("campaign", "ad") or "time_range" not in parameters:
-        raise build_parameter_error("FakeGraphApi needs time_range, and level=campaign or level=ad")
-    time_range = json.loads(parameters["time_range"])
-    since, until = date.fromisoformat(time_range["since"]), date.fromisoformat(time_range["until"])
+def validate_query(state: GraphState, query: Mapping[str, str]) -> int:
+    """Return the number of days in time_range."""
+    if unknown_names := query.keys() - QUERY_PARAMETERS:
+        raise build_parameter_error(f"FakeGraphApi does not implement parameters={sorted(unknown_names)}")
+    if query.get("level") not in LEVELS or "time_range" not in query:
+        raise build_parameter_error(f"FakeGraphApi needs time_range, and a level in {LEVELS}")
+    if query.get("time_increment", "all_days") not in ("1", "all_days"):
+        raise build_parameter_error("FakeGraphApi implements only time_increment=1 and time_increment=all_days")
+    parse_status_filter(query)
+    since, until = parse_time_range(query)
     if since > until:
         raise build_parameter_error("since must be less than or equal to until in time_range")
-    if state.max_insight_days is not None and (until - since).days + 1 > state.max_insight_days:
-        raise build_named_error("too_many_rows")
+    if since < state.clock().date() - MAX_HISTORY_AGE:
+        raise build_parameter_error("The start date of the time range cannot be beyond 37 months", code=3018)
+    return (until - since).days + 1
 
-    filters = {item["field"]: item["value"] for item in json.loads(parameters.get("filtering", "[]"))}
-    statuses = filters.get(f"{level}.effective_status")
+
+def parse_time_range(query: Mapping[str, str]) -> tuple[date, date]:
+    time_range = json.loads(query["time_range"])
+    return date.fromisoformat(time_range["since"]), date.fromisoformat(time_range["until"])
+
+
+def parse_status_filter(query: Mapping[str, str]) -> list[str] | None:
+    statuses = None
+    for condition in json.loads(query.get("filtering", "[]")):
+        if (condition["field"], condition["operator"]) != (f"{query['level']}.effective_status", "IN"):
+            raise build_parameter_error(f"FakeGraphApi does not implement filtering={condition}")
+        statuses = condition["value"]
+    return statuses
+
+
+def build_rows(state: GraphState, parent: AdAccount | Campaign, query: Mapping[str, str]) -> list[dict[str, Any]]:
+    state.advance_delivery()
+    (since, until), statuses = parse_time_range(query), parse_status_filter(query)
     account = parent if isinstance(parent, AdAccount) else parent.account
+    subjects: dict[str, AdObject] = {}
     totals: dict[tuple[date, date, str], Metrics] = defaultdict(Metrics)
     for (object_id, day), metrics in list(account.insights.items()):
         if not since <= day <= until:
             continue
-        campaign = state.campaigns.get(object_id) or state.ads[object_id].campaign
-        subject = campaign if level == "campaign" else state.ads.get(object_id)
+        owner = state.campaigns.get(object_id) or state.ad_sets.get(object_id) or state.ads[object_id]
+        campaign = owner if isinstance(owner, Campaign) else owner.campaign
+        subject = campaign if query["level"] == "campaign" else find_child_subject(owner, query["level"])
         if subject and parent in (account, campaign) and (subject is parent or matches_statuses(subject, statuses)):
-            first_day, last_day = (day, day) if parameters.get("time_increment") == "1" else (since, until)
+            first_day, last_day = (day, day) if query.get("time_increment") == "1" else (since, until)
+            subjects[subject.id] = subject
             totals[first_day, last_day, subject.id] += metrics
     return [
-        serialize_row(state.campaigns.get(subject_id) or state.ads[subject_id], first_day, last_day, metrics)
+        serialize_row(subjects[subject_id], first_day, last_day, metrics, has_results=state.reports_results)
         for (first_day, last_day, subject_id), metrics in sorted(totals.items())
         if metrics != Metrics()
     ]
 
 
-def matches_statuses(subject: Campaign | Ad, statuses: list[str] | None) -> bool:
+def find_child_subject(owner: AdObject, level: str) -> AdSet | Ad | None:
+    """Delivery that was set on a campaign itself belongs to a deleted ad set, which no list contains."""
+    if level == "ad":
+        return owner if isinstance(owner, Ad) else None
+    if isinstance(owner, Campaign):
+        return AdSet(f"9{owner.id}", owner, "Deleted ad set", owner.updated_time, status="DELETED")
+    return owner.ad_set if isinstance(owner, Ad) else owner
+
+
+def matches_statuses(subject: AdObject, statuses: list[str] | None) -> bool:
     if statuses is None:
         return subject.effective_status not in ("ARCHIVED", "DELETED")
     return subject.effective_status in statuses
-
-
-def serialize_row(subject: Campaign | Ad, first_day: date, last_day: date, metrics: Metrics) -> dict[str, Any]:
-    campaign = subject if isinstance(subject, Campaign) else subject.campaign
-    actions = {"link_click": metrics.link_clicks} | dict.fromkeys(PURCHASE_TYPES, metrics.purchases)
-    row = {
-        "date_start": first_day.isoformat(),
-        "date_stop": last_day.isoformat(),
-        "account_currency": campaign.account.currency,
-        "campaign_id": campaign.id,
-        "campaign_name": campaign.name,
-        "spend": str(metrics.spend),
-        "impressions": str(metrics.impressions),
-        "clicks": str(metrics.clicks) if metrics.clicks else None,
-        "inline_link_clicks": str(metrics.link_clicks) if metrics.link_clicks else None,
-        "actions": serialize_actions(actions),
-        "action_values": serialize_actions(dict.fromkeys(PURCHASE_TYPES, metrics.purchase_value)),
-    }
-    if isinstance(subject, Ad):
-        row |= {"adset_id": subject.ad_set.id, "ad_id": subject.id, "ad_name": subject.name}
-    return row
-
-
-def serialize_actions(values: Mapping[str, object]) -> list[dict[str, str]] | None:
-    return [{"action_type": name, "value": str(value)} for name, value in values.items() if value] or None

@@ -13,6 +13,7 @@ from tests.fakes.graph_api.faults import Fault, build_json_response
 from tests.fakes.graph_api.quotas import Quotas
 from tests.fakes.graph_api.reads import read_node
 from tests.fakes.graph_api.records import AdAccount, Business, Node, RecordedRequest
+from tests.fakes.graph_api.report_runs import read_report_run, start_report_run
 from tests.fakes.graph_api.state import GraphState
 from tests.fakes.graph_api.updates import check_account_is_writable, update_object
 
@@ -97,6 +98,10 @@ class GraphProtocol(GraphState):
             if account.error:
                 raise build_named_error(account.error)
             self.quotas.charge_request(account.id, record.method, self.clock())
+            if run := self.report_runs.get(record.object_id):
+                return read_report_run(self, run, edge, record.parameters)
+            if record.method == "POST" and node is account and edge == "insights":
+                return start_report_run(self, account, record.parameters)
             if record.method == "POST":
                 check_account_is_writable(account)
                 if isinstance(node, AdAccount):

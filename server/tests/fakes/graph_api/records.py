@@ -19,12 +19,15 @@ class Token:
 
 @dataclass
 class Metrics:
+    """`results` counts the event that the ad set optimizes for, if no other attribute does."""
+
     spend: Decimal = Decimal(0)
     impressions: int = 0
     clicks: int = 0
     link_clicks: int = 0
     purchases: int = 0
     purchase_value: Decimal = Decimal(0)
+    results: int = 0
 
     def __add__(self, other: "Metrics") -> "Metrics":
         return Metrics(**{name: value + getattr(other, name) for name, value in vars(self).items()})
@@ -56,7 +59,7 @@ class AdAccount:
     default_dsa_payor: str | None = None
     error: str | None = None
     campaigns: list["Campaign"] = field(default_factory=list, repr=False)
-    # Keyed by the id of the campaign or ad, and the day in the account's time zone.
+    # Keyed by the id of the campaign, ad set or ad, and the day in the account's time zone.
     insights: dict[tuple[str, date], Metrics] = field(default_factory=dict, repr=False)
     activities: list[dict[str, Any]] = field(default_factory=list, repr=False)
     promote_pages: list[dict[str, str]] = field(default_factory=list, repr=False)
@@ -102,6 +105,9 @@ class AdSet:
     start_time: datetime | None = None
     end_time: datetime | None = None
     pixel_id: str | None = None
+    optimization_goal: str = "OFFSITE_CONVERSIONS"
+    custom_event_type: str = "PURCHASE"
+    attribution_setting: str = "7d_click_1d_view"
     targeting: dict[str, Any] = field(default_factory=dict)
     ads: list["Ad"] = field(default_factory=list, repr=False)
 
@@ -146,6 +152,15 @@ class Ad:
         if self.review_feedback:
             return "DISAPPROVED"
         return "ADSET_PAUSED" if parent_status == "PAUSED" else parent_status
+
+
+@dataclass(eq=False)
+class ReportRun:
+    id: str
+    account: AdAccount = field(repr=False)
+    rows: list[dict[str, Any]] = field(repr=False)
+    ends_at: datetime
+    final_status: str
 
 
 AdObject = Campaign | AdSet | Ad

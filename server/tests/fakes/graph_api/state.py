@@ -9,7 +9,18 @@ from decimal import Decimal
 from typing import Any
 
 from countersign.meta_api.client import GraphCredentials
-from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet, Business, Campaign, Metrics, Node, Token
+from tests.fakes.graph_api.records import (
+    Ad,
+    AdAccount,
+    AdObject,
+    AdSet,
+    Business,
+    Campaign,
+    Metrics,
+    Node,
+    ReportRun,
+    Token,
+)
 
 ACCESS_TOKEN = "EAAFakeSystemUserToken0001"
 APP_ID = "900000000000001"
@@ -49,10 +60,18 @@ class GraphState:
         self.tokens: dict[str, Token] = {}
         self.honors_idempotency_keys = True
         self.idempotent_results: dict[tuple[str, str], tuple[object, dict[str, Any]]] = {}
-        self.insight_reports: dict[str, list[dict[str, Any]]] = {}
+        self.insight_rows: dict[str, list[dict[str, Any]]] = {}
+        self.reports_results = True
+        self.report_runs: dict[str, ReportRun] = {}
+        self.report_duration = timedelta(seconds=30)
+        # The final statuses of the next runs, such as "Job Skipped". Later runs complete.
+        self.report_statuses: list[str] = []
         # Requests above these limits fail with Meta's two "too much data" errors.
         self.max_page_size: int | None = None
         self.max_insight_days: int | None = None
+        # A longer range fails with insight_timeout_error, a key of NAMED_ERRORS, unless it is read as a report.
+        self.max_synchronous_insight_days: int | None = None
+        self.insight_timeout_error = "request_timeout"
         # Called under the lock before insights are read or an object is edited, to record delivery up to now.
         self.advance_delivery: Callable[[], None] = lambda: None
         self._id_sequence = itertools.count(120210000000001)
@@ -62,6 +81,9 @@ class GraphState:
         return str(next(self._id_sequence))
 
     def find_node(self, node_id: str) -> Node | None:
+        """A report run has the access rules and the quota of its account."""
+        if run := self.report_runs.get(node_id):
+            return run.account
         return self.businesses.get(node_id) or self.accounts.get(node_id) or self.find_ad_object(node_id)
 
     def find_ad_object(self, object_id: str) -> AdObject | None:
@@ -136,8 +158,8 @@ class GraphState:
         purchase_value: Decimal | str | int = 0,
         **counts: int,
     ) -> None:
-        """Replace one day of a campaign or an ad, in major units. A campaign reports its own row plus its ads' rows."""
-        account = (self.campaigns.get(object_id) or self.ads[object_id]).account
+        """Replace one day of a campaign, ad set or ad, in major units. A parent reports it plus its children's."""
+        account = (self.campaigns.get(object_id) or self.ad_sets.get(object_id) or self.ads[object_id]).account
         with self.lock:
             account.insights[object_id, day] = Metrics(
                 spend=Decimal(spend), purchase_value=Decimal(purchase_value), **counts
