@@ -2,11 +2,13 @@ import { getSymbolCurrencies } from "./currencySymbols";
 import { type CurrencyUnit, formatMoney, getFractionDigits } from "./money";
 import { formatNumber, normalizeDigits } from "./numbers";
 
-export type AmountError = "empty" | "invalid" | "other_currency" | "ambiguous" | "too_precise" | "too_large";
+export type AmountError =
+  "empty" | "invalid" | "other_currency" | "ambiguous" | "misplaced_separator" | "too_precise" | "too_large";
 type ParsedAmount = { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: AmountError };
 
 const MAX_TEXT_LENGTH = 64;
 const MAX_DIGIT_COUNT = 15;
+const MAX_FRACTION_LENGTH = 2;
 const ARABIC_DECIMAL_SEPARATOR = "٫";
 
 /** Splits a text into prefix, number and suffix. A leading "." or "," belongs to the number, as in ".5". */
@@ -16,13 +18,14 @@ const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., ])(?:\d{3}\1)*\d{3}$|^[1-9]\d
 /** "1.234" and "1,234" are a thousand in some languages and a fraction in others. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** Converts digits to ASCII, drops direction marks, and reduces separators to ".", ",", "٫" and one space. */
+/** Converts digits to ASCII, drops direction marks and the dash of "50,-", and reduces separators to ".", ",", "٫" and one space. */
 function normalizeAmountText(text: string): string {
   return normalizeDigits(text)
     .replace(/[\u200e\u200f\u061c\u2066-\u2069]/g, "")
-    .replace(/[，،]/g, ",")
+    .replace(/[，、،]/g, ",")
     .replace(/[．。]/g, ".")
     .replace(/＄/g, "$")
+    .replace(/(\d)[.,][-–]+(?=\D*$)/, "$1")
     .replace(/[\s'’٬]+/g, " ")
     .trim();
 }
@@ -42,21 +45,25 @@ function checkSymbol(affix: string, unit: CurrencyUnit): AmountError | null {
 }
 
 /** Returns the integer and fraction digits of a normalized number. */
-function splitNumber(text: string): [string, string] | AmountError {
-  if (AMBIGUOUS_PATTERN.test(text)) {
-    const groupSeparator = normalizeAmountText(formatNumber(10_000)).charAt(2);
-    if (!text.includes(groupSeparator)) return "ambiguous";
-  }
+function splitNumber(text: string, hasDecimals: boolean): [string, string] | AmountError {
+  const groupSeparator = normalizeAmountText(formatNumber(10_000)).charAt(2);
+  if (hasDecimals && AMBIGUOUS_PATTERN.test(text) && !text.includes(groupSeparator)) return "ambiguous";
   if (GROUPED_INTEGER_PATTERN.test(text)) return [text.replace(/\D/g, ""), ""];
 
   const [, integer = text, separator = ARABIC_DECIMAL_SEPARATOR, fraction = ""] = /^(.*)([.,٫])(\d*)$/.exec(text) ?? [];
-  const isIntegerValid = /^\d*$/.test(integer) || GROUPED_INTEGER_PATTERN.test(integer);
-  return isIntegerValid && !integer.includes(separator) ? [integer.replace(/\D/g, ""), fraction] : "invalid";
+  const isGrouped = GROUPED_INTEGER_PATTERN.test(integer) && !integer.includes(separator);
+  if (!isGrouped && !/^\d*$/.test(integer)) return "misplaced_separator";
+
+  // "1,2000" and "500,00 ¥" in English are mistyped thousands rather than decimals.
+  const canBeGroup = !isGrouped && separator === groupSeparator;
+  if (canBeGroup && fraction.length > (hasDecimals ? MAX_FRACTION_LENGTH : 0)) return "misplaced_separator";
+  return fraction.length > MAX_FRACTION_LENGTH ? "too_precise" : [integer.replace(/\D/g, ""), fraction];
 }
 
 /**
- * Reads a typed amount as an integer in Meta's unit, by joining digits rather than with floating point.
- * A single separator before three digits groups thousands only if the active language groups with it.
+ * Reads a typed amount as an integer in Meta's unit, by joining digits rather than with floating point. A single
+ * separator before three digits groups thousands if the currency has no decimals or the active language groups with it.
+ * The console's decimal_input.py has the same rule, and both are tested from amount_cases.json.
  */
 export function parseAmount(text: string, unit: CurrencyUnit): ParsedAmount {
   if (text.length > MAX_TEXT_LENGTH) return { error: "too_large" };
@@ -72,10 +79,10 @@ export function parseAmount(text: string, unit: CurrencyUnit): ParsedAmount {
   // The period in "kr.50" is a decimal point or the end of an abbreviation.
   if (/\p{L}$/u.test(prefix) && numberText.startsWith(".")) return { error: "ambiguous" };
 
-  const digits = splitNumber(numberText.trim());
+  const fractionDigits = getFractionDigits(unit);
+  const digits = splitNumber(numberText.trim(), fractionDigits > 0);
   if (typeof digits === "string") return { error: digits };
 
-  const fractionDigits = getFractionDigits(unit);
   const fraction = digits[1].replace(/0+$/, "");
   if (fraction.length > fractionDigits) return { error: "too_precise" };
 

@@ -98,6 +98,7 @@ test("an ad set's budget targets the ad set", async () => {
 
 test.each([
   ["1.234", /could mean thousands or decimals/],
+  ["1,2000", /thousands separator needs exactly three digits/],
   ["12.3456", /at most two decimals/],
   ["€50", /budgets are in USD/],
   ["1000", /the current budget/],

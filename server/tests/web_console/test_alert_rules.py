@@ -3,7 +3,6 @@ from decimal import Decimal
 import pytest
 
 from countersign.findings.rules import list_rules
-from countersign.web_console.forms.decimal_input import parse_decimal
 from tests.support.ad_factories import create_account, create_campaign
 from tests.support.console import get_text, sign_in
 from tests.support.factories import reload_row, update_row
@@ -94,20 +93,14 @@ def test_violation_is_explained(admin, account):
     assert "Today works only for" in get_text(post_rule(admin, metric="roas", window="today", save=""))
 
 
-@pytest.mark.parametrize(
-    "text", ["1234.5", " 1234,5 ", "1,234.50", "1.234,5", "1 234,5", "1'234.5", "١٢٣٤\u066b\u0665"]
-)
-def test_number_is_read_as_typed(text):
-    assert parse_decimal(text) == Decimal("1234.5")
+@pytest.mark.parametrize(("currency", "text"), [("USD", "$30,000"), ("HUF", "30.000 Ft")])
+def test_threshold_is_read_in_the_currency_of_the_accounts(graph, organization, admin, currency, text):
+    create_account(graph, organization, currency=currency)
+
+    post_rule(admin, threshold=text, save="")
+
+    assert [rule.threshold for rule in list_rules(admin.membership)] == [Decimal(30_000)]
 
 
-@pytest.mark.parametrize("text", ["1,234", "1.234"])
-def test_ambiguous_number_is_refused(text):
-    with pytest.raises(ValueError, match="two ways"):
-        parse_decimal(text)
-
-
-@pytest.mark.parametrize("text", ["", "-1", "NaN", "1e5", "1,2,3", "1,234,5", "1 2", "9" * 41])
-def test_other_text_is_refused(text):
-    with pytest.raises(ValueError, match="Enter a number"):
-        parse_decimal(text)
+def test_ambiguous_threshold_is_refused_with_its_cause(admin, account):
+    assert "could mean thousands or decimals" in get_text(post_rule(admin, metric="roas", threshold="1.500", save=""))

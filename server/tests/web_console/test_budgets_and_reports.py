@@ -24,7 +24,16 @@ def test_budget_is_saved_as_typed(account, admin, text):
     assert fetch_amounts(admin) == [12500.5]
 
 
-@pytest.mark.parametrize("text", ["", "0", "-5", "12,500", "1.2345", "9" * 20])
+@pytest.mark.parametrize(("currency", "text"), [("USD", "20,000"), ("JPY", "20,000"), ("HUF", "20.000 Ft")])
+def test_budget_is_saved_with_grouped_thousands(graph, organization, admin, currency, text):
+    account = create_account(graph, organization, currency=currency)
+
+    sign_in(admin).post(f"/budgets/{account.id}", amount=text)
+
+    assert fetch_amounts(admin) == [20_000]
+
+
+@pytest.mark.parametrize("text", ["", "0", "-5", "12.500", "1,2000", "1.2345", "9" * 20])
 def test_invalid_budget_is_refused(account, admin, text):
     response = sign_in(admin).post(f"/budgets/{account.id}", amount=text)
 

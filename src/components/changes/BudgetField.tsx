@@ -21,6 +21,7 @@ const AMOUNT_ERROR_KEYS = {
   invalid: "changes.amount.invalid",
   other_currency: "changes.amount.otherCurrency",
   ambiguous: "changes.amount.ambiguous",
+  misplaced_separator: "changes.amount.misplacedSeparator",
   too_precise: "changes.amount.tooPrecise",
   too_large: "changes.amount.tooLarge",
 } as const;

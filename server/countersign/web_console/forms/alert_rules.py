@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from decimal import Decimal
 from typing import Any
 
 from wtforms import SelectChoice, SelectField, StringField, ValidationError
@@ -23,7 +24,7 @@ from countersign.web_console.forms.account_selection import (
     build_selection_values,
 )
 from countersign.web_console.forms.base import SchemaField, build_choices
-from countersign.web_console.forms.decimal_input import parse_decimal
+from countersign.web_console.forms.decimal_input import NumberInputError, parse_decimal
 from countersign.web_console.forms.editing import EditForm
 
 # The stylesheet shows the currency field while an option with data-money is selected.
@@ -71,18 +72,29 @@ class AlertRuleForm(AccountSelectionForm):
         currencies = sorted({account.currency for account in accounts})
         self.currency.choices = build_choices({"": "Same as the accounts", **{code: code for code in currencies}})
 
-    def validate_threshold(self, field: StringField) -> None:
+    def validate_threshold(self, _field: StringField) -> None:
         try:
-            parse_decimal(field.data or "")
-        except ValueError as error:
+            self.parse_threshold()
+        except NumberInputError as error:
             raise ValidationError(str(error)) from None
+
+    def parse_threshold(self) -> Decimal:
+        """An amount is read in the currency of the rule's accounts, if they share one."""
+        account_ids = self.get_account_ids()
+        accounts_by_currency = {
+            account.currency: account
+            for account in self.accounts
+            if (account_ids is None or account.id in account_ids) and self.currency.data in ("", account.currency)
+        }
+        has_currency = self.metric.data in MONEY_METRICS and len(accounts_by_currency) == 1
+        return parse_decimal(self.threshold.data or "", accounts_by_currency.popitem()[1] if has_currency else None)
 
     def build_values(self) -> AlertRuleValues:
         return AlertRuleValues(
             name=self.data["name"],
             metric=self.metric.data,
             comparison=self.comparison.data,
-            threshold=parse_decimal(self.data["threshold"]),
+            threshold=self.parse_threshold(),
             window=self.window.data,
             account_ids=self.get_account_ids(),
             currency=self.currency.data or None,

@@ -5,7 +5,7 @@ from wtforms import StringField, ValidationError
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.monthly_budgets.models import MonthlyBudget
-from countersign.web_console.forms.decimal_input import parse_decimal
+from countersign.web_console.forms.decimal_input import NumberInputError, parse_amount
 from countersign.web_console.forms.editing import EditForm
 
 MAX_AMOUNT = 10**12
@@ -27,14 +27,10 @@ class MonthlyBudgetForm(EditForm[MonthlyBudget | None]):
             raise ValidationError(f"Spend in {self.account.currency} cannot be projected: its budget unit is unknown.")
         try:
             amount = self.parse_amount()
-        except ValueError as error:
+        except NumberInputError as error:
             raise ValidationError(str(error)) from None
         if not 0 < amount <= MAX_AMOUNT:
             raise ValidationError(f"Enter an amount above 0 and up to {MAX_AMOUNT:,}.")
-        if amount * self.account.currency_offset % 1:
-            raise ValidationError(f"This amount has too many decimals for {self.account.currency}.")
 
     def parse_amount(self) -> Decimal:
-        amount = parse_decimal(self.amount.data or "")
-        # Trailing zeros are dropped, because a stored 1.500 would be ambiguous when the form shows it again.
-        return Decimal(f"{amount.normalize():f}")
+        return parse_amount(self.amount.data or "", self.account)
