@@ -73,7 +73,7 @@ export function useStartBatchMutation(batchId: string, action: BatchAction, prop
       return { batch: await createBatch({ id: batchId, orgId, action, proposalIds }) };
     } catch (error) {
       if (isTransportError(error) || hasErrorCode(error, "batch_id_conflict")) return findStoredBatch(batchId, error);
-      if (hasErrorCode(error, "writes_stopped")) void queryClient.invalidateQueries({ queryKey: ORGANIZATIONS_KEY });
+      if (hasErrorCode(error, "writes_stopped")) await queryClient.invalidateQueries({ queryKey: ORGANIZATIONS_KEY });
       return { batch: null, error, isOutcomeUnknown: false };
     }
   }

@@ -106,7 +106,7 @@ export function useProposalCommandMutation(proposalId: string) {
       queryClient.setQueryData(queryKey, proposal);
       return { proposal, error: null };
     } catch (error) {
-      if (hasErrorCode(error, "writes_stopped")) void queryClient.invalidateQueries({ queryKey: ORGANIZATIONS_KEY });
+      if (hasErrorCode(error, "writes_stopped")) await queryClient.invalidateQueries({ queryKey: ORGANIZATIONS_KEY });
       await queryClient.refetchQueries({ queryKey });
       const state = queryClient.getQueryState<ProposalDetail>(queryKey);
       return { proposal: state?.status === "success" ? (state.data ?? null) : null, error };

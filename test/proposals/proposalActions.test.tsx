@@ -4,12 +4,15 @@ import { screen } from "expo-router/testing-library";
 import type { ProposalState } from "@/services/proposals";
 
 import { fakeServer } from "../fakeServer/fakeServer";
+import { updateOrganization } from "../fakeServer/resources/organizations";
 import { addProposal, setProposalState } from "../fakeServer/resources/proposals";
 import { defineRoute, FakeApiError } from "../fakeServer/route";
+import { getSocket } from "../support/fakeSocket";
 import { fillField, pressButton } from "../support/interactions";
 import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
 
 const APPLY_PATH = "/proposals/{proposal_id}/apply";
+const STOP_REFUSAL = "Writes stopped by admin. Nothing was sent to Meta.";
 
 const getPostedPaths = () => fakeServer.requests.filter(({ method }) => method === "post").map(({ path }) => path);
 
@@ -117,16 +120,28 @@ test("Apply on an expired proposal shows Expired", async () => {
 describe("Apply during a stop", () => {
   beforeEach(async () => {
     await openProposal("approved");
+    updateOrganization({ writeStopped: true });
     fakeServer.failRoute("post", APPLY_PATH, new FakeApiError(409, "writes_stopped"));
     await pressButton("Apply");
   });
 
+  test("shows no refusal once the stop is lifted", async () => {
+    await screen.findByText(STOP_REFUSAL);
+    updateOrganization({ writeStopped: false });
+
+    getSocket().receiveEvent("organization.changed");
+    await advanceTime(2000);
+    await advanceTime(10);
+
+    expect(screen.queryByText(/Writes stopped by admin/)).toBeNull();
+  });
+
   test("shows the refusal", async () => {
-    expect(await screen.findByText(/Writes stopped by admin/)).toBeOnTheScreen();
+    expect(await screen.findByText(STOP_REFUSAL)).toBeOnTheScreen();
   });
 
   test("stays enabled", async () => {
-    await screen.findByText(/Writes stopped by admin/);
+    await screen.findByText(STOP_REFUSAL);
 
     expect(screen.getByRole("button", { name: "Apply" })).toBeEnabled();
   });

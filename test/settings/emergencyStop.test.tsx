@@ -83,6 +83,16 @@ describe("stopping", () => {
       expect(await screen.findByText("The stop isn’t confirmed")).toBeOnTheScreen();
     });
 
+    test("is no longer reported once a read shows the stop", async () => {
+      await screen.findByText("The stop isn’t confirmed");
+      updateOrganization(STOP);
+
+      await act(() => queryClient.invalidateQueries());
+      await advanceTime(10);
+
+      expect(screen.queryByText("The stop isn’t confirmed")).toBeNull();
+    });
+
     test("is not sent again", async () => {
       await screen.findByText("The stop isn’t confirmed");
 
@@ -143,6 +153,14 @@ describe("a member during a stop", () => {
 
     expect(await screen.findByText("Writes stopped by admin")).toBeOnTheScreen();
     expect(screen.getByText(/^Omar Reyes, since Jan \d/)).toBeOnTheScreen();
+  });
+
+  test("sees no banner in the scope picker, which shows other organizations", async () => {
+    await renderApp("/scope");
+
+    await screen.findByRole("radio", { name: /Harborlight Media/ });
+
+    expect(screen.queryByText("Writes stopped by admin")).toBeNull();
   });
 
   test("reaches the explanation from the banner", async () => {

@@ -41,6 +41,7 @@ class FindingAction(StrEnum):
 class FindingView:
     row: Finding
     suppressed_until: datetime | None
+    daily_budget_minor: int | None
     suggested_change: SuggestedChange | None
     allowed_actions: list[FindingAction]
 
@@ -112,6 +113,7 @@ def build_finding_view(finding: Finding, viewer: Membership, now: datetime) -> F
     return FindingView(
         row=finding,
         suppressed_until=finding.suppressed_until if is_suppressed else None,
+        daily_budget_minor=finding.campaign.daily_budget_minor if finding.campaign else None,
         suggested_change=suggest_change(finding, viewer),
         allowed_actions=[action] if viewer.has_permission(SUPPRESSION_PERMISSION) else [],
     )

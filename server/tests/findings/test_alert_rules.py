@@ -81,6 +81,7 @@ def test_low_roas_alert_suggests_lower_budget(account, campaign, admin):
     commit_rule_creation(admin.membership, build_rule_values())
 
     [alert] = fetch_findings(admin)
+    assert alert["dailyBudgetMinor"] == 10_000
     assert alert["suggestedChange"]["dailyBudgetMinor"] == 8000
 
 

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { CommandFailureNotice } from "@/components/proposals/CommandFailureNotice";
 import { ProposalStateBadge } from "@/components/proposals/proposalBadges";
+import { SpendWarning } from "@/components/proposals/SpendWarning";
 import { useProposalCommands } from "@/components/proposals/useProposalCommands";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/layout";
@@ -33,14 +34,20 @@ export function SentDraftCard({ proposalId }: { proposalId: string }) {
 function LoadedProposalCard({ proposal, query }: { proposal: ProposalDetail; query: UseQueryResult<ProposalDetail> }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { pendingAction, failure, sendCommand } = useProposalCommands(proposal);
+  const { pendingAction, failure, mayStillSpend, sendCommand } = useProposalCommands(proposal);
   const isOutcomeUnknown = isTransportError(failure?.error) && query.isError;
 
   return (
     <DraftFrame change={proposal} plan={proposal.plan?.values} badge={<ProposalStateBadge state={proposal.state} />}>
       {failure && (
-        <CommandFailureNotice error={failure.error} isOutcomeUnknown={isOutcomeUnknown} onCheckAgain={query.refetch} />
+        <CommandFailureNotice
+          error={failure.error}
+          newState={failure.newState}
+          isOutcomeUnknown={isOutcomeUnknown}
+          onCheckAgain={query.refetch}
+        />
       )}
+      {mayStillSpend && <SpendWarning proposal={proposal} adsManagerUrl={proposal.adsManagerUrl} />}
       <Column>
         <Button
           variant="secondary"

@@ -33,6 +33,8 @@ function describeFailure({ proposal: { failureCode, failureMessage } }: BatchIte
 function describeRefusal({ refusalCode }: BatchItem): string {
   if (refusalCode === "interrupted") return i18n.t("batches.item.interrupted");
   if (refusalCode === "batch_timed_out") return i18n.t("batches.item.timedOut");
+  // The result outlives the stop, so it does not say that writes are stopped.
+  if (refusalCode === "writes_stopped") return i18n.t("batches.item.stopped");
   return translateErrorCode(refusalCode ?? "unknown");
 }
 

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -39,6 +40,8 @@ function describeLimits({ budgetLimits, unit }: ChangeTarget): string | undefine
   return i18n.t("changes.amount.range", { min, max: formatBudget(budgetLimits.maxMinor, unit) });
 }
 
+const scaleBudget = (budgetMinor: number, ratio: number): number => Math.round(budgetMinor * (1 + ratio));
+
 export function BudgetField({ control, target }: ChangeFieldsProps) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: "input.amount" });
@@ -48,6 +51,22 @@ export function BudgetField({ control, target }: ChangeFieldsProps) {
     amountMinor === undefined
       ? describeLimits(target)
       : t("changes.amount.readAs", { amount: formatBudget(amountMinor, unit) });
+  const lastQuickChange = useRef<{ ratio: number; amountText: string }>(null);
+
+  function selectQuickChange(ratio: number, budgetMinor: number) {
+    const amountText = formatBudgetInput(scaleBudget(budgetMinor, ratio), unit);
+    lastQuickChange.current = { ratio, amountText };
+    field.onChange(amountText);
+  }
+
+  // A chosen percentage follows a budget that changes in Meta. A typed or prefilled amount stays as it is.
+  const repeatQuickChange = useEffectEvent((budgetMinor: number) => {
+    const quickChange = lastQuickChange.current;
+    if (quickChange?.amountText === field.value) selectQuickChange(quickChange.ratio, budgetMinor);
+  });
+  useEffect(() => {
+    if (dailyBudgetMinor !== null) repeatQuickChange(dailyBudgetMinor);
+  }, [dailyBudgetMinor]);
 
   return (
     <Column gap="xs">
@@ -66,17 +85,14 @@ export function BudgetField({ control, target }: ChangeFieldsProps) {
       />
       {dailyBudgetMinor !== null && (
         <ChipRow label={t("changes.amount.quickChanges")}>
-          {QUICK_CHANGE_RATIOS.map((ratio) => {
-            const quickMinor = Math.round(dailyBudgetMinor * (1 + ratio));
-            return (
-              <Chip
-                key={ratio}
-                label={formatSignedPercent(ratio)}
-                isSelected={amountMinor === quickMinor}
-                onPress={() => field.onChange(formatBudgetInput(quickMinor, unit))}
-              />
-            );
-          })}
+          {QUICK_CHANGE_RATIOS.map((ratio) => (
+            <Chip
+              key={ratio}
+              label={formatSignedPercent(ratio)}
+              isSelected={amountMinor === scaleBudget(dailyBudgetMinor, ratio)}
+              onPress={() => selectQuickChange(ratio, dailyBudgetMinor)}
+            />
+          ))}
         </ChipRow>
       )}
     </Column>

@@ -58,6 +58,8 @@ export function describeChange(
 export interface ChangePrefill {
   type: ChangeType;
   targetIds: TargetIds;
+  /** The target's values as the source of the prefill showed them. The sheet says if they have changed since. */
+  before?: SuggestedValues;
   after?: SuggestedValues;
   reason?: string;
   expiresInHours?: number;
@@ -65,11 +67,11 @@ export interface ChangePrefill {
 
 /** Returns the prefill that repeats a proposal or a draft, or null for a plan. */
 export function buildChangePrefill(
-  source: Pick<Proposal, "type" | "after" | "reason" | TargetIdField>,
+  source: Pick<Proposal, "type" | "before" | "after" | "reason" | TargetIdField>,
 ): ChangePrefill | null {
-  const { type, campaignId, after, reason } = source;
+  const { type, campaignId, before, after, reason } = source;
   if (!isChangeType(type) || campaignId === null) return null;
-  return { type, targetIds: buildTargetIds(campaignId, source), after, reason };
+  return { type, targetIds: buildTargetIds(campaignId, source), before, after, reason };
 }
 
 /** Translates a refused proposal's error, with the amounts in its details formatted in unit. */

@@ -18,11 +18,14 @@ export function describeStop(t: TFunction, { stoppedBy, stoppedAt }: Organizatio
     : t("emergencyStop.since", { time });
 }
 
+/** The stop's own screen shows it in full, and the scope picker shows other organizations than the current one. */
+const ROUTES_WITHOUT_BANNER = ["emergency-stop", "scope"];
+
 export function StopBanner() {
   const { t } = useTranslation();
   const organization = useCurrentOrganization();
-  const isOnStopScreen = useRoute().name === "emergency-stop";
-  if (!organization?.writeStopped || isOnStopScreen) return null;
+  const isHidden = ROUTES_WITHOUT_BANNER.includes(useRoute().name);
+  if (!organization?.writeStopped || isHidden) return null;
   return (
     <Banner
       tone="danger"

@@ -44,6 +44,8 @@ export function StopControl({ organization }: { organization: Organization }) {
   // Built when the dialog opens, so that confirming cannot lift a newer stop that arrives meanwhile.
   const [request, setRequest] = useState<StopRequest | null>(null);
   useAnnouncement(writeStop.isSuccess ? t(getTextKeys(writeStop.variables).done) : undefined);
+  // A later read can show that a request without an answer did take effect.
+  const isFailureCurrent = writeStop.isError && writeStop.variables.writeStopped !== organization.writeStopped;
 
   function openConfirmation(writeStopped: boolean) {
     setRequest(writeStopped ? { writeStopped } : { writeStopped, stoppedAt: organization.stoppedAt });
@@ -60,7 +62,7 @@ export function StopControl({ organization }: { organization: Organization }) {
 
   return (
     <>
-      {writeStop.isError && (
+      {isFailureCurrent && (
         <Notice
           tone="danger"
           title={t(getTextKeys(writeStop.variables).failed)}

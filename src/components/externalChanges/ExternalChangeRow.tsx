@@ -90,6 +90,7 @@ export function ExternalChangeRow({ change, handlers, isOnCampaignScreen = false
           status={change.revert}
           original={{ collection: "external-changes", id }}
           targetIds={buildTargetIds(campaignId, change)}
+          revertedValues={change.after}
           reason={t("externalChanges.revertReason", { change: sentence })}
           context={context}
           onPropose={handlers.onProposeRevert}

@@ -35,6 +35,7 @@ function FindingRevertButton({ proposalId, reason, context, onPropose }: Finding
       status={status}
       original={{ collection: "proposals", id: proposalId }}
       targetIds={buildTargetIds(proposal.campaignId, proposal)}
+      revertedValues={proposal.after}
       reason={reason}
       context={context}
       onPropose={onPropose}

@@ -14,10 +14,16 @@ import type { FindingHandlers } from "./FindingButtons";
 import { SnoozeSheet } from "./SnoozeSheet";
 
 function buildPrefill(finding: Finding): ChangePrefill | null {
-  const { suggestedChange, campaignId } = finding;
+  const { suggestedChange, campaignId, dailyBudgetMinor } = finding;
   if (!suggestedChange || !campaignId) return null;
   const reason = describeFinding(finding).sentence;
-  return { type: suggestedChange.type, targetIds: { campaignId }, after: suggestedChange, reason };
+  return {
+    type: suggestedChange.type,
+    targetIds: { campaignId },
+    before: { dailyBudgetMinor },
+    after: suggestedChange,
+    reason,
+  };
 }
 
 /** Render `sheets` outside the list, so that an open sheet keeps its input when a sync removes its finding. */

@@ -11,7 +11,7 @@ import { PlanDetails } from "@/components/plans/PlanDetails";
 import { PlanOutcome } from "@/components/plans/PlanOutcome";
 import { CommandFailureNotice } from "@/components/proposals/CommandFailureNotice";
 import { OtherOpenProposals } from "@/components/proposals/OtherOpenProposals";
-import { isOpenState } from "@/components/proposals/proposalStates";
+import { isOpenState, isRejectedBy } from "@/components/proposals/proposalStates";
 import { useProposalCommands } from "@/components/proposals/useProposalCommands";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -23,6 +23,7 @@ import { useProposalQuery } from "@/hooks/useProposals";
 import { hasErrorCode, isTransportError } from "@/services/apiError";
 import type { ProposalAction, ProposalDetail } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
+import { useCurrentUser } from "@/stores/sessionStore";
 
 import { BaselineDifferences } from "./BaselineDifferences";
 import { ProposalActionButtons } from "./ProposalActionButtons";
@@ -52,9 +53,12 @@ type ProposalDetailViewProps = { proposal: ProposalDetail; query: UseQueryResult
 
 function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
   const { t } = useTranslation();
-  const { pendingAction, failure, sendCommand } = useProposalCommands(proposal);
+  const userId = useCurrentUser().id;
+  const { pendingAction, failure, mayStillSpend, sendCommand } = useProposalCommands(proposal);
   const [openOverlay, setOpenOverlay] = useState<"reject" | "withdraw" | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
+  // Only the user's own rejection closes its sheet, so that someone else's decision cannot discard the note.
+  const isRejecting = openOverlay === "reject" && !isRejectedBy(proposal, userId);
   const isOutcomeUnknown = isTransportError(failure?.error) && query.isError;
   const isDisabled = useIsOffline() || isOutcomeUnknown;
 
@@ -63,16 +67,17 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
     else void sendCommand({ action });
   }
 
-  async function rejectProposal(note: string) {
-    if (await sendCommand({ action: "reject", note })) closeOverlay();
-  }
-
   const failureNotice = failure && (
-    <CommandFailureNotice error={failure.error} isOutcomeUnknown={isOutcomeUnknown} onCheckAgain={query.refetch} />
+    <CommandFailureNotice
+      error={failure.error}
+      newState={failure.newState}
+      isOutcomeUnknown={isOutcomeUnknown}
+      onCheckAgain={query.refetch}
+    />
   );
   const footer = proposal.allowedActions.length > 0 && (
     <>
-      {openOverlay !== "reject" && failureNotice}
+      {!isRejecting && failureNotice}
       <ProposalActionButtons
         actions={proposal.allowedActions}
         pendingAction={pendingAction}
@@ -91,7 +96,7 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
       >
         {!isOutcomeUnknown && <RefreshErrorNotice query={query} />}
         <ProposalHero proposal={proposal} />
-        <ProposalNotices proposal={proposal} />
+        <ProposalNotices proposal={proposal} mayStillSpend={mayStillSpend} />
         {proposal.plan && <PlanOutcome proposal={proposal} plan={proposal.plan} />}
         <BaselineDifferences proposal={proposal} />
         <ProposalImpactSection proposal={proposal} />
@@ -115,12 +120,12 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
         {proposal.plan && <PlanDetails proposal={proposal} plan={proposal.plan} />}
         <ProposalTimeline proposal={proposal} />
       </Screen>
-      {openOverlay === "reject" && (
+      {isRejecting && (
         <RejectSheet
           proposal={proposal}
           notice={failure?.action === "reject" && failureNotice}
           isDisabled={isDisabled}
-          onReject={rejectProposal}
+          onReject={(note) => sendCommand({ action: "reject", note })}
           onClose={closeOverlay}
         />
       )}

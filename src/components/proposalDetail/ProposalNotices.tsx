@@ -1,7 +1,7 @@
 import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 
-import { getTargetDefinition } from "@/components/changes/targets";
+import { SpendWarning } from "@/components/proposals/SpendWarning";
 import { Notice, type NoticeProps } from "@/components/ui/Notice";
 import { i18n } from "@/locales/i18n";
 import type { ProposalDetail } from "@/services/proposals";
@@ -51,7 +51,7 @@ function describeState(proposal: ProposalDetail, userId: string): NoticeProps | 
   }
 }
 
-export function ProposalNotices({ proposal }: { proposal: ProposalDetail }) {
+export function ProposalNotices({ proposal, mayStillSpend }: { proposal: ProposalDetail; mayStillSpend: boolean }) {
   const { t } = useTranslation();
   const stateNotice = describeState(proposal, useCurrentUser().id);
   const adsManagerAction = {
@@ -63,11 +63,9 @@ export function ProposalNotices({ proposal }: { proposal: ProposalDetail }) {
   return (
     <>
       {stateNotice && (
-        <Notice {...stateNotice} action={isUnconfirmed && !proposal.mayStillSpend ? adsManagerAction : undefined} />
+        <Notice {...stateNotice} action={isUnconfirmed && !mayStillSpend ? adsManagerAction : undefined} />
       )}
-      {proposal.mayStillSpend && (
-        <Notice tone="warning" title={t(getTargetDefinition(proposal).maySpendKey)} action={adsManagerAction} />
-      )}
+      {mayStillSpend && <SpendWarning proposal={proposal} adsManagerUrl={proposal.adsManagerUrl} />}
     </>
   );
 }

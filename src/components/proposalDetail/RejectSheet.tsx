@@ -7,9 +7,11 @@ import { z } from "zod/v3";
 import { describeChange } from "@/components/changes/changeDefinitions";
 import { ChangeSummary } from "@/components/changes/ChangeSummary";
 import { createNoteSchema } from "@/components/proposalForm/proposeSchema";
+import { STATE_APPEARANCES } from "@/components/proposals/proposalStates";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
 import type { Proposal } from "@/services/proposals";
 import { getUserName } from "@/utils/text";
 
@@ -18,7 +20,7 @@ type RejectSheetProps = {
   /** Why the last attempt failed, or why none can be made. */
   notice: ReactNode;
   isDisabled: boolean;
-  onReject: (note: string) => Promise<void>;
+  onReject: (note: string) => Promise<unknown>;
   onClose: () => void;
 };
 
@@ -28,6 +30,7 @@ export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }:
     resolver: zodResolver(z.object({ note: createNoteSchema(t("proposalDetail.reject.noteRequired")) })),
     defaultValues: { note: "" },
   });
+  const canReject = proposal.allowedActions.includes("reject");
 
   return (
     <FormSheet
@@ -38,13 +41,21 @@ export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }:
       onClose={onClose}
       footer={
         <>
-          {notice}
+          {notice ||
+            (!canReject && (
+              <Notice
+                tone="warning"
+                message={t("proposalDetail.reject.unavailable", {
+                  state: t(STATE_APPEARANCES[proposal.state].labelKey),
+                })}
+              />
+            ))}
           <Button
             variant="danger"
             size="large"
             label={t("proposalDetail.reject.submit")}
             isLoading={formState.isSubmitting}
-            isDisabled={isDisabled}
+            isDisabled={isDisabled || !canReject}
             onPress={() => void handleSubmit(({ note }) => onReject(note))()}
           />
         </>

@@ -52,6 +52,7 @@ export function RelatedChangesSection({ proposal, campaignId }: { proposal: Prop
         status={revert}
         original={{ collection: "proposals", id: proposal.id }}
         targetIds={buildTargetIds(campaignId, proposal)}
+        revertedValues={proposal.after}
         reason={reason}
         size="medium"
         onPropose={openRevertSheet}

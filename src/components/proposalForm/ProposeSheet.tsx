@@ -23,10 +23,13 @@ import { ListSkeleton } from "@/components/ui/skeletons";
 import { showToast } from "@/components/ui/toast";
 import { useDeviceServices } from "@/device/DeviceServices";
 import { useCreateProposalMutation } from "@/hooks/useProposals";
+import { hasErrorCode } from "@/services/apiError";
 import type { ChangeRequest, createProposal, ProposalDetail } from "@/services/proposals";
 import { useIsOffline } from "@/stores/connectivityStore";
 
 import { ExpiryField } from "./ExpiryField";
+import { describeBaselineChange, type PendingConfirmation, ProposeConfirmation } from "./ProposeConfirmation";
+import { useBaselineChange } from "./useBaselineChange";
 import { useProposeForm } from "./useProposeForm";
 
 type ProposeSheetProps = {
@@ -47,11 +50,12 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
   const mutation = useCreateProposalMutation(postRequest);
   // One id for every attempt, so that a retry after a lost response cannot create a second proposal.
   const [proposalId] = useState(randomUUID);
-  const [unconfirmedRequest, setUnconfirmedRequest] = useState<ChangeRequest | null>(null);
+  const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
+  const baselineChange = useBaselineChange(change?.before, prefill.before, mutation.error);
   const isAvailable = target?.allowedActions.includes(prefill.type) ?? false;
 
   function sendRequest(request: ChangeRequest) {
-    setUnconfirmedRequest(null);
+    setPendingConfirmation(null);
     mutation.mutate(request, {
       onSuccess: (proposal) => {
         playHaptic("success");
@@ -65,13 +69,16 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
   function submitChange({ reason, expiresInHours }: ChangeFormOutput) {
     if (!target || !change) return;
     const request = { ...change, id: proposalId, reason, expiresInHours };
-    if (confirmation?.isRequired(change, target)) setUnconfirmedRequest(request);
+    // The type's own dialog also shows the current values, so one question covers both causes.
+    if (confirmation?.isRequired(change, target)) setPendingConfirmation({ request, baselineChange: null });
+    else if (baselineChange?.needsConfirmation) setPendingConfirmation({ request, baselineChange });
     else sendRequest(request);
   }
 
   function getNotice(): NoticeProps | null {
     if (isOffline) return { tone: "warning", icon: WifiOff, message: t("proposalForm.offline") };
-    if (mutation.error && target)
+    // A refusal for other values than the current ones is replaced by the notice of baselineChange.
+    if (mutation.error && target && !(baselineChange && hasErrorCode(mutation.error, "campaign_changed")))
       return { tone: "danger", message: describeProposeError(mutation.error, prefill.type, target.unit) };
     return isAvailable ? null : { tone: "warning", message: t("errors.change_not_available") };
   }
@@ -79,6 +86,9 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
   const notice = getNotice();
   const footer = campaignQuery.data && (
     <>
+      {baselineChange && change && target && (
+        <Notice tone="warning" isAnnounced {...describeBaselineChange(change, baselineChange, target.unit)} />
+      )}
       {notice && <Notice {...notice} />}
       <Button
         size="large"
@@ -119,12 +129,12 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
           </>
         )}
       </FormSheet>
-      {unconfirmedRequest && target && confirmation && (
-        <confirmation.Dialog
-          change={unconfirmedRequest}
+      {pendingConfirmation && target && (
+        <ProposeConfirmation
+          {...pendingConfirmation}
           unit={target.unit}
-          onConfirm={() => sendRequest(unconfirmedRequest)}
-          onCancel={() => setUnconfirmedRequest(null)}
+          onConfirm={() => sendRequest(pendingConfirmation.request)}
+          onCancel={() => setPendingConfirmation(null)}
         />
       )}
     </>

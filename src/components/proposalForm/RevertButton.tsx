@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ChangePrefill } from "@/components/changes/changeDefinitions";
+import type { SuggestedValues } from "@/components/changes/definitionTypes";
 import { Button } from "@/components/ui/Button";
 import { createRevert, type RevertOriginal, type RevertStatus } from "@/services/oversight";
 import type { TargetIds } from "@/services/proposals";
@@ -34,6 +35,8 @@ type RevertButtonProps = {
   status: RevertStatus;
   original: RevertOriginal;
   targetIds: TargetIds;
+  /** The values that original set. */
+  revertedValues: Pick<SuggestedValues, "dailyBudgetMinor">;
   reason: string;
   /** Added to the accessible name, where a screen has several of these buttons. */
   context?: string;
@@ -46,6 +49,7 @@ export function RevertButton({
   status,
   original,
   targetIds,
+  revertedValues: { dailyBudgetMinor },
   reason,
   context,
   size = "small",
@@ -63,7 +67,13 @@ export function RevertButton({
   }
   if (!suggestedChange) return null;
 
-  const prefill = { type: suggestedChange.type, targetIds, after: suggestedChange, reason };
+  const prefill = {
+    type: suggestedChange.type,
+    targetIds,
+    before: { dailyBudgetMinor },
+    after: suggestedChange,
+    reason,
+  };
   return (
     <Button
       {...buildProps(t("proposalForm.revert.propose"))}

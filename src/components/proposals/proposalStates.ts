@@ -48,3 +48,6 @@ export function describeNextStep({ waitingFor, allowedActions }: Proposal): { la
       return null;
   }
 }
+
+export const isRejectedBy = ({ state, decidedBy }: Proposal, userId: string): boolean =>
+  state === "rejected" && decidedBy?.id === userId;

@@ -9,6 +9,10 @@ import { useDeviceServices } from "@/device/DeviceServices";
 import { useProposalCommandMutation } from "@/hooks/useProposals";
 import { getErrorMessage, isTransportError } from "@/services/apiError";
 import type { ProposalAction, ProposalCommand, ProposalDetail, ProposalState } from "@/services/proposals";
+import { useCurrentUser } from "@/stores/sessionStore";
+
+import { describeSupersededCommand } from "./CommandFailureNotice";
+import { isRejectedBy } from "./proposalStates";
 
 const PROMPT_KEYS = {
   approve: "proposals.prompt.approve",
@@ -16,6 +20,8 @@ const PROMPT_KEYS = {
   apply: "proposals.prompt.apply",
   allow_assistant_apply: "assistant.apply.prompt",
 } as const;
+
+const APPLY_ACTIONS: ProposalAction[] = ["apply", "allow_assistant_apply"];
 
 const RESULT_TOASTS = {
   waiting: null,
@@ -35,48 +41,87 @@ const PLAN_RESULT_TOASTS = {
   applied: { tone: "success", titleKey: "plans.created.title" },
 } as const;
 
-/** A command that left the proposal in state, as far as the app knows. */
-interface CommandFailure {
-  action: ProposalAction;
+/** Whether proposal shows the effect of the user's command. Someone else's decision also changes the state. */
+function hasTakenEffect({ action }: ProposalCommand, proposal: ProposalDetail, userId: string): boolean {
+  const { state, decidedBy } = proposal;
+  switch (action) {
+    case "approve":
+      return decidedBy?.id === userId && state !== "waiting" && state !== "rejected";
+    case "reject":
+      return isRejectedBy(proposal, userId);
+    case "withdraw":
+      return state === "withdrawn";
+    case "apply":
+    case "allow_assistant_apply":
+      return state === "applying" || state === "applied" || state === "failed";
+  }
+}
+
+/** A command that was refused or got no answer. */
+interface Attempt {
+  command: ProposalCommand;
+  /** The proposal's state when the command was sent. */
   state: ProposalState;
   error: unknown;
+}
+
+/** Whether attempt needs a notice: the command can be sent again, or its sheet is open with the user's note. */
+function isUnresolved({ command, state }: Attempt, proposal: ProposalDetail, userId: string): boolean {
+  if (hasTakenEffect(command, proposal, userId)) return false;
+  return state === proposal.state || command.action === "reject" || proposal.allowedActions.includes(command.action);
+}
+
+interface CommandFailure {
+  action: ProposalAction;
+  error: unknown;
+  /** Set if something else has changed the proposal's state since the command was sent. */
+  newState: ProposalState | null;
 }
 
 interface ProposalCommands {
   pendingAction: ProposalAction | null;
   failure: CommandFailure | null;
-  /** Runs the device check, then the command. Resolves to whether the proposal's state changed. */
-  sendCommand: (command: ProposalCommand) => Promise<boolean>;
+  /** An apply of a pause got no answer, or the server reports that the pause could not be applied. */
+  mayStillSpend: boolean;
+  /** Runs the device check, then the command. */
+  sendCommand: (command: ProposalCommand) => Promise<unknown>;
 }
 
 export function useProposalCommands(proposal: ProposalDetail): ProposalCommands {
   const { t } = useTranslation();
   const { playHaptic } = useDeviceServices();
+  const userId = useCurrentUser().id;
   const runWithDeviceCheck = useDeviceCheck();
   const mutation = useProposalCommandMutation(proposal.id);
-  const [failure, setFailure] = useState<CommandFailure | null>(null);
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
 
-  function announceResult(state: ProposalState, error: unknown): void {
-    const isRefused = error !== null && !isTransportError(error);
+  function announceResult(state: ProposalState): void {
     const result = (proposal.plan ? PLAN_RESULT_TOASTS : RESULT_TOASTS)[state];
-    if (isRefused) showToast({ tone: "warning", title: getErrorMessage(error) });
-    else if (result) showToast({ tone: result.tone, title: t(result.titleKey) });
-    playHaptic(!isRefused && result?.tone === "success" ? "success" : "warning");
+    if (result) showToast({ tone: result.tone, title: t(result.titleKey) });
+    playHaptic(result?.tone === "success" ? "success" : "warning");
   }
 
-  async function executeCommand(command: ProposalCommand): Promise<boolean> {
-    setFailure(null);
+  async function executeCommand(command: ProposalCommand): Promise<void> {
+    setAttempt(null);
     const { proposal: current, error } = await mutation.mutateAsync(command);
-    if (current && current.state !== proposal.state) {
-      announceResult(current.state, error);
-      return true;
+    const isRefused = error !== null && !isTransportError(error);
+    const isDone =
+      current && (error === null ? current.state !== proposal.state : hasTakenEffect(command, current, userId));
+    if (isDone && !isRefused) return announceResult(current.state);
+
+    const failedAttempt = { command, state: proposal.state, error };
+    if (!current || isUnresolved(failedAttempt, current, userId)) {
+      setAttempt(failedAttempt);
+      return playHaptic("error");
     }
-    setFailure({ action: command.action, state: proposal.state, error });
-    playHaptic("error");
-    return false;
+    showToast({
+      tone: "warning",
+      title: isRefused ? getErrorMessage(error) : describeSupersededCommand(current.state),
+    });
+    playHaptic("warning");
   }
 
-  async function sendCommand(command: ProposalCommand): Promise<boolean> {
+  async function sendCommand(command: ProposalCommand): Promise<unknown> {
     if (command.action === "withdraw") return executeCommand(command);
 
     const change = describeChange(proposal, proposal.account).sentence;
@@ -84,14 +129,22 @@ export function useProposalCommands(proposal: ProposalDetail): ProposalCommands 
       change,
       name: (describeNestedTarget(proposal) ?? proposal.campaign).name,
     });
-    let hasStateChanged = false;
-    await runWithDeviceCheck(prompt, async () => (hasStateChanged = await executeCommand(command)));
-    return hasStateChanged;
+    return runWithDeviceCheck(prompt, () => executeCommand(command));
   }
 
+  const failure =
+    attempt && isUnresolved(attempt, proposal, userId)
+      ? {
+          action: attempt.command.action,
+          error: attempt.error,
+          newState: proposal.state === attempt.state ? null : proposal.state,
+        }
+      : null;
+  const isApplyUnanswered = !!failure && APPLY_ACTIONS.includes(failure.action) && isTransportError(failure.error);
   return {
     pendingAction: mutation.isPending ? mutation.variables.action : null,
-    failure: failure?.state === proposal.state ? failure : null,
+    failure,
+    mayStillSpend: proposal.mayStillSpend || (isApplyUnanswered && proposal.maySpendUntilApplied),
     sendCommand,
   };
 }

@@ -31,6 +31,7 @@ export function addFinding(overrides: Partial<Finding> = {}): Finding {
     proposalId: null,
     hasOtherChanges: false,
     openProposalId: null,
+    dailyBudgetMinor: 100_000,
     suggestedChange: { type: "set_daily_budget", dailyBudgetMinor: 80_000 },
     allowedActions: ["suppress"],
     ...overrides,

@@ -156,7 +156,11 @@ export const routes = [
     findById(proposalsState.proposals, pathParams.proposal_id),
   ),
   defineRoute("post", "/proposals/{proposal_id}/approve", ({ pathParams }) =>
-    setProposalState(pathParams.proposal_id, "approved", { allowedActions: ["reject", "apply"], waitingFor: "apply" }),
+    setProposalState(pathParams.proposal_id, "approved", {
+      decidedBy: CURRENT_USER,
+      allowedActions: ["reject", "apply"],
+      waitingFor: "apply",
+    }),
   ),
   defineRoute("post", "/proposals/{proposal_id}/reject", ({ pathParams, body }) =>
     setProposalState(pathParams.proposal_id, "rejected", { decidedBy: CURRENT_USER, decisionNote: body.note }),

@@ -62,6 +62,9 @@ class FindingSchema(ViewSchema):
     proposal_id = fields.UUID(allow_none=True, metadata={"description": "The applied change that was measured."})
     has_other_changes = fields.Boolean()
     open_proposal_id = fields.UUID(allow_none=True)
+    daily_budget_minor = fields.Integer(
+        allow_none=True, metadata={"description": "The campaign's budget, from which suggestedChange was computed."}
+    )
     suggested_change = fields.Nested(SuggestedChangeSchema, allow_none=True)
     allowed_actions = fields.List(fields.Enum(FindingAction, by_value=True))
 
