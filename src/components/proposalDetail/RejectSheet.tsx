@@ -6,6 +6,7 @@ import { z } from "zod/v3";
 
 import { describeChange } from "@/components/changes/changeDefinitions";
 import { ChangeSummary } from "@/components/changes/ChangeSummary";
+import { describeNestedTarget } from "@/components/changes/targets";
 import { createNoteSchema } from "@/components/proposalForm/proposeSchema";
 import { STATE_APPEARANCES } from "@/components/proposals/proposalStates";
 import { Button } from "@/components/ui/Button";
@@ -31,25 +32,21 @@ export function RejectSheet({ proposal, notice, isDisabled, onReject, onClose }:
     defaultValues: { note: "" },
   });
   const canReject = proposal.allowedActions.includes("reject");
+  const state = t(STATE_APPEARANCES[proposal.state].labelKey);
+  const unavailableNotice = !canReject && (
+    <Notice tone="warning" message={t("proposalDetail.reject.unavailable", { state })} />
+  );
 
   return (
     <FormSheet
       title={t("proposalDetail.reject.title")}
-      subtitle={proposal.campaign.name}
+      subtitle={(describeNestedTarget(proposal) ?? proposal.campaign).name}
       hasUnsavedInput={formState.isDirty}
       isSubmitting={formState.isSubmitting}
       onClose={onClose}
       footer={
         <>
-          {notice ||
-            (!canReject && (
-              <Notice
-                tone="warning"
-                message={t("proposalDetail.reject.unavailable", {
-                  state: t(STATE_APPEARANCES[proposal.state].labelKey),
-                })}
-              />
-            ))}
+          {notice || unavailableNotice}
           <Button
             variant="danger"
             size="large"

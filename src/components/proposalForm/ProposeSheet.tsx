@@ -86,9 +86,6 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
   const notice = getNotice();
   const footer = campaignQuery.data && (
     <>
-      {baselineChange && change && target && (
-        <Notice tone="warning" isAnnounced {...describeBaselineChange(change, baselineChange, target.unit)} />
-      )}
       {notice && <Notice {...notice} />}
       <Button
         size="large"
@@ -114,6 +111,9 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
         {!campaignQuery.data && <QueryFallback query={campaignQuery} skeleton={<ListSkeleton rowCount={4} />} />}
         {target && change && (
           <>
+            {baselineChange && (
+              <Notice tone="warning" isAnnounced {...describeBaselineChange(change, baselineChange, target.unit)} />
+            )}
             <ChangeSummary change={describeChange(change, target.unit)} />
             <OtherOpenProposals campaignId={change.campaignId} excludedId={proposalId} />
             {Fields && <Fields control={form.control} target={target} />}

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { signIn } from "../support/apiSession";
 import { runSql } from "../support/database";
 import { getEnvironment } from "../support/environment";
+import { graphApi } from "../support/fakes";
 import { CAMPAIGN_NAME, findCampaign } from "../support/proposals";
 import { defineScene } from "../support/scene";
 import { defineScreen, EMPTY_PAGE, waitForText } from "../support/screenScenes";
@@ -79,6 +80,35 @@ defineScene("propose-ambiguous-amount", async (openApp) => {
 
 defineScene("propose-large-increase", async (openApp) => {
   const page = await openBudgetSheet(openApp, "2000");
+  await page.getByRole("button", { name: "Send for approval" }).click();
+  await page.getByRole("alertdialog").hover();
+  return page;
+});
+
+defineScene("propose-large-cut", async (openApp) => {
+  const page = await openBudgetSheet(openApp, "102");
+  await page.getByRole("button", { name: "Send for approval" }).click();
+  await page.getByRole("alertdialog").hover();
+  return page;
+});
+
+/** Lowers the budget in Meta while the sheet holds a cut of 20%. */
+async function openSheetWithChangedBudget(openApp: OpenApp) {
+  const page = await openBudgetSheet(openApp, "");
+  await page.getByRole("radio", { name: "−20%" }).click();
+  const session = await signIn("admin");
+  const { id, externalId } = await findCampaign(session, CAMPAIGN_NAME);
+  await graphApi.editObject("campaigns", externalId, { daily_budget: 40_000 });
+  // Proposing reads the campaign from Meta, and its live event updates the sheet.
+  const pause = { type: "pause", before: { status: "ACTIVE" }, after: { status: "PAUSED" } };
+  await session.api.post("/proposals", { ...pause, id: randomUUID(), campaignId: id, reason: "Stock is low." });
+  return waitForText(page, "This was changed in Meta in the meantime");
+}
+
+defineScene("propose-budget-changed", openSheetWithChangedBudget, { isMain: true });
+
+defineScene("propose-budget-changed-confirmation", async (openApp) => {
+  const page = await openSheetWithChangedBudget(openApp);
   await page.getByRole("button", { name: "Send for approval" }).click();
   await page.getByRole("alertdialog").hover();
   return page;

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { type Role, signIn } from "../support/apiSession";
 import { confirmDeviceCheck } from "../support/fakes";
-import { stubRequests } from "../support/network";
+import { dropRequests, stubRequests } from "../support/network";
 import { findProposal, stopWrites } from "../support/proposals";
 import { defineScene } from "../support/scene";
 import { defineScreen, waitForText } from "../support/screenScenes";
@@ -85,4 +85,24 @@ defineScene("proposal-apply-refused", async (openApp) => {
   await confirmDeviceCheck(page);
   await page.getByText("Nothing was sent to Meta.").waitFor();
   return page;
+});
+
+defineScene("proposal-apply-unanswered", async (openApp) => {
+  const page = await openProposal(openApp, "applier", "approved", "pause");
+  await dropRequests(page, /\/apply$/);
+  await page.getByRole("button", { name: "Apply" }).click();
+  await confirmDeviceCheck(page);
+  return waitForText(page, "may still be spending");
+});
+
+defineScene("proposal-rejection-superseded", async (openApp) => {
+  const page = await openProposal(openApp, "approver", "waiting", "set_daily_budget");
+  const proposalPath = new URL(page.url()).pathname;
+  await page.getByRole("button", { name: "Reject" }).click();
+  await page.getByLabel("Note", { exact: true }).fill("The client asked us to wait until Monday.");
+  await dropRequests(page, /\/reject$/);
+  await page.getByRole("button", { name: "Reject proposal" }).click();
+  await (await signIn("owner")).api.post(`${proposalPath}/approve`);
+  await confirmDeviceCheck(page);
+  return waitForText(page, "Your request didn’t go through");
 });

@@ -37,10 +37,13 @@ export async function rewriteResponses(page: Page, reviver: (key: string, value:
   });
 }
 
-/** Makes the API unreachable while the browser stays online, so that the page can still be reloaded. */
-export async function disconnectServer(page: Page): Promise<void> {
-  await page.route(matchApiPath(/./), (route) => route.abort("connectionrefused"));
+/** Leaves matching requests without an answer. They do not reach the server. */
+export async function dropRequests(page: Page, pattern: PathPattern): Promise<void> {
+  await page.route(matchApiPath(pattern), (route) => route.abort("connectionrefused"));
 }
+
+/** Makes the API unreachable while the browser stays online, so that the page can still be reloaded. */
+export const disconnectServer = (page: Page): Promise<void> => dropRequests(page, /./);
 
 export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
   await page.context().setOffline(isEnabled);
