@@ -1,5 +1,6 @@
 """SQLAlchemy base class, column types and the request-scoped session."""
 
+import logging
 from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
@@ -7,10 +8,13 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
+from flask_sqlalchemy.session import Session
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
+    Connection,
     DateTime,
+    Engine,
     Enum,
     ForeignKey,
     MetaData,
@@ -21,10 +25,13 @@ from sqlalchemy import (
     literal,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
 JsonObject = dict[str, Any]
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+logger = logging.getLogger(__name__)
 
 
 class Base(DeclarativeBase):
@@ -49,9 +56,22 @@ class Base(DeclarativeBase):
     }
 
 
+class AppSession(Session):
+    def get_bind(self, *args: Any, **kwargs: Any) -> Engine | Connection:
+        """Prefer the connection that share_session_connection assigns to bind, which the base class ignores."""
+        return self.bind if isinstance(self.bind, Connection) else super().get_bind(*args, **kwargs)
+
+    def close(self) -> None:
+        """A lost connection has rolled back already. No error handler runs after a request's response is built."""
+        try:
+            super().close()
+        except OperationalError as error:
+            logger.warning("The connection was lost before its session was closed: %s", error)
+
+
 # With expire_on_commit, reading an attribute after a commit would hold a connection during a request to Meta.
 # A query that locks a row must therefore pass populate_existing to replace the values that the session holds.
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+db = SQLAlchemy(metadata=Base.metadata, session_options={"class_": AppSession, "expire_on_commit": False})
 
 # build_id_filter for a statement that is built once, at import. Execute it with {"ids": [...]}.
 ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))

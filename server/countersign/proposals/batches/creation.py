@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from threading import BoundedSemaphore
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -15,6 +16,11 @@ from countersign.proposals.batches.models import Batch, BatchAction, BatchItem
 from countersign.proposals.batches.selection import load_selection
 from countersign.proposals.batches.tasks import continue_batch
 
+# A running batch keeps a connection. The rest of the process's pool stays free for other requests, such as the stop.
+APPROVAL_SLOTS = BoundedSemaphore(3)
+# Shorter than the app's request timeout.
+APPROVAL_SLOT_TIMEOUT_SECONDS = 10
+
 
 class BatchIdConflictError(ApiError):
     status_code, code = 409, "batch_id_conflict"
@@ -23,7 +29,10 @@ class BatchIdConflictError(ApiError):
 def commit_batch_start(
     membership: Membership, batch_id: UUID, action: BatchAction, proposal_ids: Sequence[UUID]
 ) -> None:
-    """Store the batch, then approve in this process or queue the applies. A repeated request changes nothing."""
+    """Store the batch, then approve in this process or queue the applies. A repeated request changes nothing.
+
+    Approvals are queued too if this process stays busy with other batches.
+    """
     proposals = load_selection(membership, action, proposal_ids)
     if not insert_batch(membership, batch_id, action):
         require_same_request(db.session.get_one(Batch, batch_id), membership, action, proposal_ids)
@@ -43,8 +52,11 @@ def commit_batch_start(
     )
     db.session.commit()
 
-    if action == BatchAction.APPROVE:
-        run_batch(batch_id)
+    if action == BatchAction.APPROVE and APPROVAL_SLOTS.acquire(timeout=APPROVAL_SLOT_TIMEOUT_SECONDS):
+        try:
+            run_batch(batch_id)
+        finally:
+            APPROVAL_SLOTS.release()
     else:
         enqueue_task(continue_batch, str(batch_id))
 
