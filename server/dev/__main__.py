@@ -13,6 +13,7 @@ from threading import Event
 import flask_migrate
 from flask import Flask
 
+from countersign.core.tasks import DEFAULT_QUEUE
 from dev.application import API_PORT, FAKE_GRAPH_API_PORT, create_dev_app
 from dev.graph_state import load_cached_objects
 from dev.mail_inbox import MailInbox
@@ -23,8 +24,9 @@ from dev.seed import SeedClock, is_database_empty, seed_database
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 
 POLL_INTERVAL_SECONDS = 0.2
-PROPOSAL_QUEUES = ("proposals", "batches")
-WORKER_CONCURRENCY = 4
+# The other worker runs everything that calls Meta.
+LOCAL_QUEUES = (DEFAULT_QUEUE, "proposals")
+WORKER_CONCURRENCY = 6
 
 logger = logging.getLogger("dev")
 
@@ -72,10 +74,8 @@ def prepare_database(app: Flask, graph: FakeGraphApi, clock: SeedClock) -> None:
 def build_commands(schedule_path: Path) -> dict[str, list[str]]:
     """The API has two processes, as in production, and listens on every interface so that a phone can connect."""
     return {
-        "The Celery worker for proposals": build_dev_worker_command(
-            PROPOSAL_QUEUES, "--beat", f"--schedule={schedule_path}"
-        ),
-        "The default Celery worker": build_dev_worker_command(list_queues_except(PROPOSAL_QUEUES)),
+        "The default Celery worker": build_dev_worker_command(LOCAL_QUEUES, "--beat", f"--schedule={schedule_path}"),
+        "The Celery worker for Meta": build_dev_worker_command(list_queues_except(LOCAL_QUEUES)),
         "gunicorn": build_web_command(
             f"0.0.0.0:{API_PORT}", "--workers=2", "--graceful-timeout=1", "--log-level=warning", "dev.wsgi:app"
         ),

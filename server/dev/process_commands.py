@@ -8,9 +8,8 @@ from pathlib import Path
 from pydantic import SecretStr
 
 from countersign.core.settings import Settings
-from countersign.core.tasks import DEFAULT_QUEUE, TASK_PATTERNS_BY_QUEUE
+from countersign.core.tasks import QUEUES
 
-QUEUES = (DEFAULT_QUEUE, *TASK_PATTERNS_BY_QUEUE)
 PRODUCTION_CELERY_APP = "countersign.worker:celery"
 # The worker starts sooner, and exchanges no events with other workers.
 STANDALONE_WORKER_OPTIONS = ("--without-gossip", "--without-mingle", "--without-heartbeat")

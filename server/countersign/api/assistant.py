@@ -5,7 +5,7 @@ from uuid import UUID
 
 from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.proposals import respond_with_proposal
-from countersign.api.rate_limits import limiter
+from countersign.api.rate_limits import get_request_user_key, limiter
 from countersign.api.schemas.assistant import (
     AssistantStatusSchema,
     ChatMessagePageSchema,
@@ -32,7 +32,7 @@ from countersign.proposals.views import ProposalDetailView
 blueprint = create_blueprint("assistant")
 
 limit_replies_per_user = limiter.shared_limit(
-    "10 per minute; 300 per day", "assistant-replies", key_func=lambda: str(get_request_user().id)
+    "10 per minute; 300 per day", "assistant-replies", key_func=get_request_user_key
 )
 limit_replies_per_address = limiter.shared_limit("1000 per hour", "assistant-replies")
 

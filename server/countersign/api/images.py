@@ -1,13 +1,12 @@
 from uuid import UUID
 
 from flask import Response, request
-from flask_jwt_extended import get_jwt_identity
 from flask_smorest.fields import Upload
 from marshmallow import fields
 from werkzeug.datastructures import FileStorage
 
 from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
-from countersign.api.rate_limits import limiter
+from countersign.api.rate_limits import get_request_user_key, limiter
 from countersign.api.schemas.base import OrgQuerySchema, RequestSchema, ResponseSchema
 from countersign.images.encoding import MAX_FILE_BYTES, build_file_size_error
 from countersign.images.models import IMAGE_MEDIA_TYPE, Image
@@ -38,7 +37,7 @@ def set_body_limit() -> None:
 
 
 @blueprint.post("/images")
-@limiter.limit("100 per hour", key_func=get_jwt_identity)
+@limiter.limit("100 per hour", key_func=get_request_user_key)
 @blueprint.arguments(OrgQuerySchema, location="query", as_kwargs=True)
 @blueprint.arguments(ImageUploadSchema, location="files", as_kwargs=True)
 @blueprint.response(201, ImageSchema)

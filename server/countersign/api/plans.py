@@ -2,10 +2,8 @@
 
 from uuid import UUID
 
-from flask_jwt_extended import get_jwt_identity
-
 from countersign.api.authentication import create_blueprint, get_request_user
-from countersign.api.rate_limits import limiter
+from countersign.api.rate_limits import get_request_user_key, limiter
 from countersign.api.schemas.plans import CountryPageSchema, CountryQuerySchema, PlanOptionsSchema
 from countersign.core.pagination import Page
 from countersign.proposals.plans.countries import Country, list_countries
@@ -15,7 +13,7 @@ blueprint = create_blueprint("plans")
 
 
 @blueprint.get("/accounts/<uuid:account_id>/plan-options")
-@limiter.limit("30 per 5 minutes", key_func=get_jwt_identity)
+@limiter.limit("30 per 5 minutes", key_func=get_request_user_key)
 @blueprint.response(200, PlanOptionsSchema)
 def get_plan_options(account_id: UUID) -> PlanOptions:
     """Read from Meta the pages, Instagram profiles, pixels and minimum budget that a plan in this account can use."""

@@ -1,8 +1,13 @@
-"""Side effects that may happen only if the current database transaction commits."""
+"""Side effects that wait for the end of the database transaction, and then run in the background.
+
+A slow service therefore holds no connection, no lock and no request. A callback has no application context. It runs
+once, even if it is registered again in the same transaction.
+"""
 
 import logging
 import time
 from collections.abc import Callable
+from concurrent.futures import Future
 
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
@@ -10,46 +15,65 @@ from sqlalchemy.orm import Session, SessionTransaction
 from countersign.core.database import db
 from countersign.core.runtime import current_request_id, get_adapters
 
-CALLBACKS_KEY = "after_commit_callbacks"
+Callback = Callable[[], None]
+
+UNCOMMITTED_CALLBACKS_KEY = "uncommitted_callbacks"
+DUE_CALLBACKS_KEY = "due_callbacks"
 # Bounds the backlog while Redis does not answer. Clients refetch and periodic tasks find what was skipped.
 MAX_QUEUE_SECONDS = 30
 
 logger = logging.getLogger(__name__)
 
 
-def run_after_commit(callback: Callable[[], None]) -> None:
-    """Run callback in the background once the outermost transaction commits. A rollback discards it.
-
-    The callback has no application context. It runs once, even if it is registered again in the same transaction.
-    """
+def run_after_commit(callback: Callback) -> None:
+    """Run callback once the outermost transaction commits. A rollback discards it."""
     session = db.session()
     if not session.in_transaction():
         session.begin()
-    session.info.setdefault(CALLBACKS_KEY, {})[callback] = None
+    session.info.setdefault(UNCOMMITTED_CALLBACKS_KEY, {})[callback] = None
+
+
+def run_outside_transaction(callback: Callback) -> None:
+    """Run callback once the open transaction has ended in any way, or now if there is none."""
+    session = db.session()
+    if session.in_transaction():
+        session.info.setdefault(DUE_CALLBACKS_KEY, {})[callback] = None
+    else:
+        submit_callbacks([callback])
 
 
 @event.listens_for(db.session, "after_commit")
-def submit_callbacks(session: Session) -> None:
-    if not session.in_nested_transaction() and (callbacks := session.info.pop(CALLBACKS_KEY, None)):
-        deadline = time.monotonic() + MAX_QUEUE_SECONDS
-        get_adapters().executor.submit(run_callbacks, list(callbacks), deadline, current_request_id.get())
+def mark_callbacks_due(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info.setdefault(DUE_CALLBACKS_KEY, {}).update(session.info.pop(UNCOMMITTED_CALLBACKS_KEY, {}))
 
 
 @event.listens_for(db.session, "after_transaction_end")
-def discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+def submit_due_callbacks(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
-        session.info.pop(CALLBACKS_KEY, None)
+        session.info.pop(UNCOMMITTED_CALLBACKS_KEY, None)
+        if callbacks := session.info.pop(DUE_CALLBACKS_KEY, None):
+            submit_callbacks(list(callbacks))
 
 
-def run_callbacks(callbacks: list[Callable[[], None]], deadline: float, request_id: str | None = None) -> None:
+def submit_callbacks(callbacks: list[Callback]) -> None:
+    deadline = time.monotonic() + MAX_QUEUE_SECONDS
+    for callback in callbacks:
+        future = get_adapters().executor.submit(run_callback, callback, deadline, current_request_id.get())
+        future.add_done_callback(log_failure)
+
+
+def run_callback(callback: Callback, deadline: float, request_id: str | None = None) -> None:
     current_request_id.set(request_id)
-    for index, callback in enumerate(callbacks):
-        if time.monotonic() > deadline:
-            logger.warning("Skipped after-commit callbacks past their deadline: count=%d", len(callbacks) - index)
-            return
-        try:
-            callback()
-        except ConnectionError as error:
-            logger.warning("An after-commit callback could not reach its service: %s", error)
-        except Exception:
-            logger.exception("An after-commit callback failed")
+    if time.monotonic() > deadline:
+        logger.warning("Skipped a background callback that had waited for %d s", MAX_QUEUE_SECONDS)
+        return
+    try:
+        callback()
+    except ConnectionError as error:
+        logger.warning("A background callback could not reach its service: %s", error)
+
+
+def log_failure(future: Future[None]) -> None:
+    if error := future.exception():
+        logger.error("A background callback failed", exc_info=error)

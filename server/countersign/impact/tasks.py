@@ -5,6 +5,8 @@ from celery import shared_task
 from countersign.core.database import db
 from countersign.core.tasks import enqueue_task
 from countersign.impact.capture import capture_apply_totals, list_uncaptured_proposal_ids
+from countersign.organizations.worker_slots import limit_per_organization
+from countersign.proposals.models import Proposal
 
 
 @shared_task(name="impact.enqueue-captures")
@@ -14,6 +16,7 @@ def enqueue_captures() -> None:
 
 
 @shared_task(name="impact.capture")
+@limit_per_organization(Proposal.org_id)
 def run_capture(proposal_id: str) -> None:
     capture_apply_totals(UUID(proposal_id))
     db.session.commit()

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from celery import shared_task
 
-from countersign.core.tasks import enqueue_task
+from countersign.core.tasks import enqueue_task, publish_task
 from countersign.notifications.digest import commit_digest_delivery, list_due_user_ids
 from countersign.notifications.inbox import commit_old_notification_deletion
 from countersign.notifications.push import commit_push_deliveries
@@ -14,7 +14,8 @@ def deliver_pushes() -> None:
 
 
 def enqueue_push_delivery() -> None:
-    enqueue_task(deliver_pushes)
+    """A callback for run_after_commit."""
+    publish_task(deliver_pushes)
 
 
 @shared_task(name="notifications.enqueue-digests")

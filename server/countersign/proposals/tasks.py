@@ -4,8 +4,10 @@ from uuid import UUID
 from celery import shared_task
 
 from countersign.core.tasks import enqueue_task
+from countersign.organizations.worker_slots import limit_per_organization
 from countersign.proposals.apply.recovery import list_stalled_proposal_ids, recover_proposal
 from countersign.proposals.expiry import commit_due_expiries
+from countersign.proposals.models import Proposal
 from countersign.proposals.reminders import commit_due_reminders
 
 logger = logging.getLogger(__name__)
@@ -28,5 +30,6 @@ def recover_applies() -> None:
 
 
 @shared_task(name="proposals.recover-apply")
+@limit_per_organization(Proposal.org_id)
 def recover_apply(proposal_id: str) -> None:
     recover_proposal(UUID(proposal_id))

@@ -6,6 +6,7 @@ from celery import shared_task
 
 from countersign.ad_accounts.models import AdAccount, BusinessManager
 from countersign.core.tasks import enqueue_task
+from countersign.organizations.worker_slots import limit_per_organization
 from countersign.sync.accounts import sync_account
 from countersign.sync.business_managers import commit_business_manager_sync
 from countersign.sync.scheduling import list_due_ids
@@ -20,6 +21,7 @@ def enqueue_due_syncs() -> None:
 
 
 @shared_task(name="sync-business-manager")
+@limit_per_organization(BusinessManager.org_id)
 def run_business_manager_sync(business_manager_id: str) -> None:
     commit_business_manager_sync(UUID(business_manager_id))
     is_first_sync = AdAccount.last_sync_started_at.is_(None)
@@ -28,5 +30,6 @@ def run_business_manager_sync(business_manager_id: str) -> None:
 
 
 @shared_task(name="sync-account")
+@limit_per_organization(AdAccount.org_id)
 def run_account_sync(ad_account_id: str) -> None:
     sync_account(UUID(ad_account_id))

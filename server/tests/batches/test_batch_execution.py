@@ -200,18 +200,3 @@ def test_pushes_are_released_together(graph, member, applier, add_approved):
 
     assert count_during_batch == 0
     assert count_applied_pushes() == 3
-
-
-@pytest.mark.parametrize(
-    ("task_name", "expected_queue"),
-    [
-        ("proposals.recover-apply", "proposals"),
-        ("plans.run-attempt", "proposals"),
-        ("batches.continue", "batches"),
-        ("sync-account", "default"),
-    ],
-)
-def test_task_is_routed_to_its_queue(app, task_name, expected_queue):
-    celery = app.extensions["celery"]
-
-    assert celery.amqp.router.route({}, celery.tasks[task_name].name)["queue"].name == expected_queue

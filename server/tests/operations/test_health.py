@@ -5,6 +5,8 @@ from psycopg import sql
 from sqlalchemy import text
 
 from countersign.core.database import db
+from countersign.core.tasks import QUEUES
+from countersign.operations.tasks import record_queue_heartbeat
 from dev.environment import connect_to_maintenance_database
 from dev.processes import wait_until
 from tests.support.console import get_text, sign_in
@@ -44,8 +46,29 @@ def set_revision(app):
     update_revision(head_revision)
 
 
-def test_migrated_database_is_ready(anonymous_client):
-    assert anonymous_client.get("/health/ready").json == {"status": "ok"}
+def test_server_whose_queues_are_consumed_is_ready(anonymous_client):
+    for queue in QUEUES:
+        record_queue_heartbeat(queue)
+
+    assert anonymous_client.get("/health/ready").json == {"status": "ok", "unconsumedQueues": []}
+
+
+def test_queue_that_never_had_a_worker_is_reported(anonymous_client):
+    for queue in set(QUEUES) - {"sync"}:
+        record_queue_heartbeat(queue)
+
+    assert anonymous_client.get("/health/ready").json == {"status": "degraded", "unconsumedQueues": ["sync"]}
+
+
+def test_queue_whose_worker_stopped_is_reported(anonymous_client, clock):
+    record_queue_heartbeat("sync")
+    clock.advance(minutes=3)
+
+    assert "sync" in anonymous_client.get("/health/ready").json["unconsumedQueues"]
+
+
+def test_web_process_without_workers_stays_in_the_load_balancer(anonymous_client):
+    assert anonymous_client.get("/health/ready").status_code == 200
 
 
 def test_pending_migration_is_not_ready(anonymous_client, set_revision):

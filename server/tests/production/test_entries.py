@@ -71,7 +71,8 @@ def test_gunicorn_stops_if_a_setting_is_missing(environment):
 
 
 def test_worker_entry_registers_every_scheduled_task(environment):
-    script = "from countersign.worker import celery; print(sorted(set(celery.conf.beat_schedule) - set(celery.tasks)))"
+    scheduled_names = "{entry['task'] for entry in celery.conf.beat_schedule.values()}"
+    script = f"from countersign.worker import celery; print(sorted({scheduled_names} - set(celery.tasks)))"
 
     assert run_python(environment, "-c", script).stdout == "[]\n"
 

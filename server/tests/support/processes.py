@@ -7,7 +7,7 @@ from contextlib import contextmanager
 
 import httpx
 
-from dev.process_commands import build_web_command, build_worker_command
+from dev.process_commands import STANDALONE_WORKER_OPTIONS, build_web_command, build_worker_command
 from dev.processes import LOOPBACK_ADDRESS, SERVER_DIRECTORY, ManagedProcess
 
 TIMEOUT_SECONDS = 120
@@ -32,9 +32,9 @@ def run_gunicorn(environment, *arguments, **options):
 
 
 @contextmanager
-def run_worker(environment, queue, log_path):
-    """Yield the Popen of a Celery worker with one process."""
-    command = build_worker_command([queue], concurrency=1)
+def run_worker(environment, queue, log_path, concurrency=1):
+    """Yield the Popen of a Celery worker."""
+    command = build_worker_command([queue], concurrency, *STANDALONE_WORKER_OPTIONS)
     options = {"env": environment, "log_path": log_path, "stop_timeout_seconds": TIMEOUT_SECONDS}
     with ManagedProcess("The Celery worker", command, **options) as process:
         yield process.popen

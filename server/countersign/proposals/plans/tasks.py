@@ -5,12 +5,14 @@ from sqlalchemy import select
 
 from countersign.core.database import db
 from countersign.core.tasks import enqueue_task
+from countersign.organizations.worker_slots import limit_per_organization
 from countersign.proposals.apply.attempts import Attempt
 from countersign.proposals.models import IS_APPLYING, Proposal, ProposalType
 from countersign.proposals.plans.execution import run_plan_attempt
 
 
 @shared_task(name="plans.run-attempt")
+@limit_per_organization(Proposal.org_id)
 def run_plan(proposal_id: str, attempt_id: str) -> None:
     run_plan_attempt(Attempt(id=UUID(attempt_id), proposal_id=UUID(proposal_id)))
 
