@@ -1,6 +1,7 @@
 """Conversion of exceptions to the JSON error body."""
 
 import logging
+from itertools import islice
 from typing import Any
 
 from flask import Flask, Response, current_app, jsonify
@@ -22,6 +23,8 @@ HTTP_ERROR_CODES = {
     503: "service_unavailable",
 }
 DATABASE_RETRY_SECONDS = 5
+MAX_REPORTED_FIELD_COUNT = 20
+MAX_REPORTED_NAME_LENGTH = 100
 
 logger = logging.getLogger(__name__)
 
@@ -48,7 +51,16 @@ def handle_api_error(error: ApiError) -> Response:
 def handle_validation_error(error: UnprocessableEntity) -> Response:
     """Report the messages per field. webargs attaches them as data, grouped by request location."""
     [field_messages] = error.data["messages"].values()  # type: ignore[attr-defined]
-    return create_error_response(422, "validation_failed", f"Invalid fields: {field_messages}", fields=field_messages)
+    fields = truncate_messages(field_messages)
+    return create_error_response(422, "validation_failed", f"Invalid fields: {fields}", fields=fields)
+
+
+def truncate_messages(messages: Any) -> Any:
+    """Keep the first entries of each level, so that the response cannot be many times as large as its request."""
+    if not isinstance(messages, dict):
+        return messages
+    entries = islice(messages.items(), MAX_REPORTED_FIELD_COUNT)
+    return {str(name)[:MAX_REPORTED_NAME_LENGTH]: truncate_messages(value) for name, value in entries}
 
 
 def handle_database_outage(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:
