@@ -167,6 +167,16 @@ test("a rule that the server names is shown at its field", async () => {
   expect(screen.getByLabelText("Website link")).toHaveProp("accessibilityHint", message);
 });
 
+test("a photo that is too small for an ad is refused with the minimum size", async () => {
+  const issues = [{ field: "ads.0.imageId", code: "image_too_small", limit: null }];
+  fakeServer.failRoute("post", "/proposals", new FakeApiError(422, "plan_invalid", { issues }));
+  await openFilledForm();
+
+  await submitForm();
+
+  expect(screen.getAllByText(/at least 600 pixels wide and 315 high/)[0]).toBeOnTheScreen();
+});
+
 test("a retry after a timeout repeats the same id", async () => {
   const restoreRoute = fakeServer.failRoute("post", "/proposals", "timeout");
   await openFilledForm();

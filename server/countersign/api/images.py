@@ -8,6 +8,7 @@ from werkzeug.datastructures import FileStorage
 from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
 from countersign.api.rate_limits import get_request_user_key, limiter
 from countersign.api.schemas.base import OrgQuerySchema, RequestSchema, ResponseSchema
+from countersign.core.database import commit_before_request
 from countersign.images.encoding import MAX_FILE_BYTES, build_file_size_error
 from countersign.images.models import IMAGE_MEDIA_TYPE, Image
 from countersign.images.storage import commit_new_image
@@ -29,8 +30,14 @@ class ImageSchema(ResponseSchema):
 
 
 @blueprint.before_request
-def set_body_limit() -> None:
-    """Replace the limit for JSON bodies, and refuse an oversized upload before it is read."""
+def prepare_upload() -> None:
+    """Replace the limit for JSON bodies, and refuse an oversized upload before it is read.
+
+    A slow client then sends its file while the request holds no connection.
+    """
+    if request.method != "POST":
+        return
+    commit_before_request()
     request.max_content_length = max_bytes = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
     if request.content_length and request.content_length > max_bytes:
         raise build_file_size_error(request.content_length)

@@ -1,22 +1,21 @@
 """The instructions and the part of the chat that the model receives."""
 
-from io import BytesIO
 from uuid import UUID
 
 from babel import Locale
-from PIL import Image as Pillow
 from sqlalchemy import select
 
 from countersign.assistant.models import ChatMessage, MessageRole, MessageState, build_readable_filter
 from countersign.core.assistant_model import ModelTurn, Turn, UserTurn
 from countersign.core.database import db
 from countersign.core.runtime import get_now
+from countersign.images.encoding import encode_image
 from countersign.images.models import Image
 
 MAX_HISTORY_MESSAGE_COUNT = 20
 MAX_HISTORY_LENGTH = 32_000
 MAX_IMAGE_COUNT = 5
-MAX_IMAGE_SIZE = (1024, 1024)
+MAX_IMAGE_SIDE_PIXELS = 1024
 
 # No stored text is inserted here. Names and reasons reach the model only as JSON values in tool results.
 INSTRUCTIONS = """\
@@ -70,8 +69,5 @@ def load_history(reply: ChatMessage) -> list[Turn]:
 
 
 def load_thumbnail(image_id: UUID) -> bytes:
-    output = BytesIO()
-    with Pillow.open(BytesIO(db.session.scalars(select(Image.content).filter_by(id=image_id)).one())) as image:
-        image.thumbnail(MAX_IMAGE_SIZE)
-        image.save(output, "JPEG")
-    return output.getvalue()
+    content = db.session.scalars(select(Image.content).filter_by(id=image_id)).one()
+    return encode_image(content, MAX_IMAGE_SIDE_PIXELS).content

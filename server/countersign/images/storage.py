@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists
 
-from countersign.core.database import db, list_foreign_keys_to
+from countersign.core.database import commit_before_request, db, list_foreign_keys_to
 from countersign.core.runtime import get_now
 from countersign.images.encoding import encode_image
 from countersign.images.models import Image
@@ -13,6 +13,7 @@ UNUSED_IMAGE_RETENTION = timedelta(days=30)
 
 
 def commit_new_image(membership: Membership, file_content: bytes) -> Image:
+    commit_before_request()
     encoded = encode_image(file_content)
     image = Image(
         org_id=membership.org_id,

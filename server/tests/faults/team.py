@@ -103,7 +103,7 @@ class Team:
 
     def _upload_image(self, number):
         org_id = self.agency.organization.id
-        file = ("photo", encode_file(Image.new("RGB", (60 + number % 100, 40 + number // 100), "teal")))
+        file = ("photo", encode_file(Image.new("RGB", (600 + number % 100, 400 + number // 100), "teal")))
         request = (self.agency.proposer, "upload", org_id, f"/images?orgId={org_id}")
         return self._client.post_until_answered(*request, files={"file": file}).response_body.get("id")
 

@@ -3,11 +3,14 @@ from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image, ImageCms
+from pillow_heif import register_heif_opener
 
 from tests.support.image_requests import encode_file, post_image
 from tests.support.proposal_requests import get_refusal
 
 ROTATE_90_CLOCKWISE = 6
+
+register_heif_opener()
 
 
 def round_trip_image(member, content):
@@ -75,6 +78,21 @@ def test_large_photo_is_reduced(member):
 
     assert response.json["width"] == 2048
     assert response.json["height"] == 1536
+
+
+@pytest.mark.parametrize("mode", ["RGB", "P"])
+@pytest.mark.parametrize(("size", "expected_size"), [((4000, 1), (2048, 1)), ((1, 60_000), (1, 2048))])
+def test_one_line_image_keeps_its_line(member, mode, size, expected_size):
+    assert round_trip_image(member, encode_file(Image.new(mode, size))).size == expected_size
+
+
+def test_large_rotated_photo_is_stored_upright(member):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
+
+    stored = round_trip_image(member, encode_file(Image.new("RGB", (4032, 3024)), "JPEG", exif=exif))
+
+    assert stored.size == (1536, 2048)
 
 
 def test_file_above_the_json_body_limit_is_accepted(member):

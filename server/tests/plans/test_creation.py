@@ -131,6 +131,13 @@ def test_private_image_of_a_colleague_is_refused(member, admin, body):
     assert list_issues(response) == [("ads.0.imageId", "image_unavailable")]
 
 
+@pytest.mark.parametrize("size", [(1, 1), (599, 600), (2000, 314)])
+def test_image_below_the_minimum_size_is_refused(member, body, size):
+    response = post_plan(member, body, ads=[build_ad(upload_image(member, size=size))])
+
+    assert list_issues(response) == [("ads.0.imageId", "image_too_small")]
+
+
 @pytest.mark.parametrize("ad_count", [0, 6])
 def test_ad_count_is_limited(member, body, ad_count):
     assert get_refusal(post_plan(member, body, ads=body["after"]["ads"] * ad_count)) == (422, "validation_failed")

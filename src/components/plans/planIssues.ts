@@ -18,6 +18,7 @@ const ISSUE_KEYS = {
   disclosure_required: "plans.issues.disclosureRequired",
   link_invalid: "plans.issues.linkInvalid",
   image_unavailable: "plans.issues.imageUnavailable",
+  image_too_small: "plans.issues.imageTooSmall",
 } as const;
 
 interface PlanIssue {

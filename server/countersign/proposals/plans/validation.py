@@ -4,7 +4,9 @@ from collections.abc import Iterator
 from dataclasses import asdict, dataclass
 from enum import StrEnum
 
+from countersign.core.database import db
 from countersign.core.errors import ApiError
+from countersign.images.models import Image
 from countersign.meta_api.assets import PlatformAsset
 from countersign.organizations.models import Membership
 from countersign.proposals.plans.countries import COUNTRY_CODES, DISCLOSURE_COUNTRIES
@@ -23,6 +25,8 @@ from countersign.proposals.plans.plan import (
 ALL_AGES_CATEGORIES = frozenset(
     {SpecialAdCategory.HOUSING, SpecialAdCategory.EMPLOYMENT, SpecialAdCategory.FINANCIAL_PRODUCTS_SERVICES}
 )
+# Meta requires 600 pixels of width after it has cropped a wider image to 1.91:1.
+MIN_IMAGE_WIDTH, MIN_IMAGE_HEIGHT = 600, 315
 
 
 class PlanInvalidError(ApiError):
@@ -42,6 +46,7 @@ class IssueCode(StrEnum):
     DISCLOSURE_REQUIRED = "disclosure_required"
     LINK_INVALID = "link_invalid"
     IMAGE_UNAVAILABLE = "image_unavailable"
+    IMAGE_TOO_SMALL = "image_too_small"
 
 
 @dataclass(frozen=True)
@@ -97,5 +102,11 @@ def find_ad_issues(plan: CampaignPlan, membership: Membership) -> Iterator[PlanI
     for index, ad in enumerate(plan.ads):
         if not can_view_image(membership, ad.image_id):
             yield PlanIssue(f"ads.{index}.imageId", IssueCode.IMAGE_UNAVAILABLE)
+        elif is_image_too_small(db.session.get_one(Image, ad.image_id)):
+            yield PlanIssue(f"ads.{index}.imageId", IssueCode.IMAGE_TOO_SMALL)
         if find_link_domain(ad.link) is None:
             yield PlanIssue(f"ads.{index}.link", IssueCode.LINK_INVALID)
+
+
+def is_image_too_small(image: Image) -> bool:
+    return image.width < MIN_IMAGE_WIDTH or image.height < MIN_IMAGE_HEIGHT
