@@ -17,12 +17,14 @@ from countersign.core.settings import DEFAULT_LOCALE
 from countersign.images.models import Image
 from countersign.images.storage import delete_unreferenced_images
 from countersign.organizations.member_changes import leave_all_organizations
+from countersign.proposals.approvals import revoke_lost_approvals
 
 
 def commit_user_deletion(user: User, password: str) -> None:
     """Raise PasswordIncorrectError, or LastOwnerError with the organizations that user owns alone."""
     require_password(user, password)
     leave_all_organizations(user)
+    revoke_lost_approvals(user.id)
     revoke_sessions(user.id, actor_id=user.id)
     delete_owned_rows(user.id)
     delete_unreferenced_images(Image.uploaded_by_id == user.id)

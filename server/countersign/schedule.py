@@ -20,11 +20,12 @@ from countersign.operations.tasks import record_queue_heartbeat
 from countersign.organizations.tasks import deliver_invitations, prune_invitations
 from countersign.proposals.batches.tasks import continue_batches
 from countersign.proposals.plans.tasks import continue_plans
-from countersign.proposals.tasks import expire_proposals, recover_applies, remind_of_expiry
+from countersign.proposals.tasks import expire_proposals, recover_applies, remind_of_expiry, reopen_unapproved
 from countersign.sync.tasks import enqueue_due_syncs
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (expire_proposals, timedelta(minutes=1)),
+    (reopen_unapproved, timedelta(minutes=1)),
     (continue_batches, timedelta(seconds=10)),
     (recover_replies, timedelta(seconds=30)),
     (enqueue_captures, timedelta(seconds=30)),

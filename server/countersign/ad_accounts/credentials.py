@@ -12,9 +12,15 @@ from countersign.meta_api.errors import GraphError, GraphErrorKind
 Client = TypeVar("Client", bound=GraphClient)
 
 
+class DisconnectedError(GraphError):
+    """The business manager has no credentials, so no request was sent."""
+
+
 def create_graph_client(client_type: type[Client], business_manager: BusinessManager, timeout_seconds: float) -> Client:
     if business_manager.access_token_ciphertext is None or business_manager.app_secret_ciphertext is None:
-        raise GraphError(GraphErrorKind.TOKEN_INVALID, f"Business manager id={business_manager.id} is disconnected")
+        raise DisconnectedError(
+            GraphErrorKind.TOKEN_INVALID, f"Business manager id={business_manager.id} is disconnected"
+        )
     credentials = GraphCredentials(
         access_token=decrypt_secret(business_manager.access_token_ciphertext),
         app_id=business_manager.app_id,

@@ -35,9 +35,13 @@ def post_batch_summary(org_id: UUID, action: BatchAction, proposal_ids: list[UUI
 @blueprint.post("/batches")
 @blueprint.arguments(BatchRequestSchema, as_kwargs=True)
 @blueprint.response(201, BatchSchema)
-def post_batch(batch_id: UUID, org_id: UUID, action: BatchAction, proposal_ids: list[UUID]) -> BatchView:
+def post_batch(
+    batch_id: UUID, org_id: UUID, action: BatchAction, proposal_ids: list[UUID], skipped_proposal_ids: list[UUID]
+) -> BatchView:
     """Approve the proposals now, or apply them in the worker. A repeated request returns the stored batch."""
-    commit_batch_start(get_request_membership(org_id), batch_id, action, proposal_ids)
+    membership = get_request_membership(org_id)
+    commit_due_expiries(org_id)
+    commit_batch_start(membership, batch_id, action, proposal_ids, skipped_proposal_ids)
     return respond_with_batch(batch_id)
 
 

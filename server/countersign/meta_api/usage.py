@@ -4,11 +4,18 @@ import json
 import logging
 from collections.abc import Mapping
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Any
 
 logger = logging.getLogger(__name__)
 
 POINTS_BY_METHOD = {"GET": 1, "POST": 3}
+# Meta accepts one edit of an object in this time.
+EDIT_INTERVAL = timedelta(seconds=30)
+# The hourly quota's header states a wait only once the quota is used up.
+DEFAULT_WAIT_SECONDS = 60
+LIMITED_TIER = "development_access"
+LIMITED_TIER_POINTS, FULL_TIER_POINTS = 60, 9000
 FLAT_HEADERS = ("X-Ad-Account-Usage", "X-FB-Ads-Insights-Throttle", "X-App-Usage")
 BUSINESS_HEADER = "X-Business-Use-Case-Usage"
 PERCENT_KEYS = ("call_count", "total_cputime", "total_time", "acc_id_util_pct", "app_id_util_pct")
@@ -49,3 +56,8 @@ def parse_quotas(headers: Mapping[str, str]) -> list[dict[str, Any]]:
 def get_wait_seconds(quota: Mapping[str, Any]) -> int:
     regain_access_minutes = int(quota.get("estimated_time_to_regain_access", 0))
     return max(regain_access_minutes * 60, int(quota.get("reset_time_duration", 0)))
+
+
+def get_point_limit(usage: GraphUsage) -> int:
+    """Return the points that an ad account may use in 300 s."""
+    return LIMITED_TIER_POINTS if usage.access_tier == LIMITED_TIER else FULL_TIER_POINTS

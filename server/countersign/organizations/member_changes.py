@@ -1,4 +1,7 @@
-"""Changes to existing memberships. Requests read the membership anew, so each change applies to the next call."""
+"""Changes to existing memberships. Requests read the membership anew, so each change applies to the next call.
+
+operations.member_access commits those that can end an approval.
+"""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -32,7 +35,7 @@ from countersign.organizations.models import (
 from countersign.organizations.ownership import require_other_owners
 
 
-def commit_member_access(
+def update_member(
     actor: Membership, user_id: UUID, role: Role, permissions: Collection[Permission], account_ids: list[UUID] | None
 ) -> Membership:
     """account_ids=None gives access to all accounts. Owners and admins get every permission and account."""
@@ -49,11 +52,10 @@ def commit_member_access(
         record_change(target, "updated", actor.user_id, {"before": previous_access, "after": describe_access(target)})
     if not target.is_admin:
         revoke_sent_invitations(target)
-    db.session.commit()
     return target
 
 
-def commit_ownership_transfer(actor: Membership, user_id: UUID) -> None:
+def transfer_ownership(actor: Membership, user_id: UUID) -> None:
     """Make user_id an owner, and actor an admin."""
     actor = lock_member(actor.org_id, actor.user_id)
     require_owner(actor)
@@ -63,7 +65,6 @@ def commit_ownership_transfer(actor: Membership, user_id: UUID) -> None:
     set_access(target, Role.OWNER, [], None)
     set_access(actor, Role.ADMIN, [], None)
     record_change(target, "ownership_transferred", actor.user_id)
-    db.session.commit()
 
 
 def commit_member_sign_out(actor: Membership, user_id: UUID) -> int:
@@ -75,18 +76,16 @@ def commit_member_sign_out(actor: Membership, user_id: UUID) -> int:
     return device_count
 
 
-def commit_member_removal(actor: Membership, user_id: UUID) -> None:
+def remove_member(actor: Membership, user_id: UUID) -> None:
     target = lock_managed_member(actor, user_id)
     require_other_owners(user_id, [target.org_id])
     delete_membership(target, actor.user_id)
-    db.session.commit()
 
 
-def commit_member_departure(membership: Membership) -> None:
+def leave_organization(membership: Membership) -> None:
     membership = lock_member(membership.org_id, membership.user_id)
     require_other_owners(membership.user_id, [membership.org_id])
     delete_membership(membership, membership.user_id)
-    db.session.commit()
 
 
 def leave_all_organizations(user: User) -> None:

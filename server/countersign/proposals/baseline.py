@@ -13,12 +13,30 @@ from countersign.proposals.changes.definition import AdObjectValues, ChangeDefin
 from countersign.proposals.snapshots import CachedSnapshot, MetaSnapshot
 from countersign.proposals.targets import Target, TargetKind
 
+ACCOUNT_TYPE = "ad_account"
 RELATED_OBJECT_FIELDS = ("status", "daily_budget_minor", "lifetime_budget_minor")
 TARGET_AD_SET_FIELDS = (*RELATED_OBJECT_FIELDS, "updated_at")
 TARGET_CAMPAIGN_FIELDS = (*RELATED_OBJECT_FIELDS, "spend_cap_minor", "updated_at")
 
 
-def build_baseline(target: Target, definition: ChangeDefinition, snapshot: MetaSnapshot | CachedSnapshot) -> JsonObject:
+def build_baseline(
+    target: Target, definition: ChangeDefinition, snapshot: MetaSnapshot | CachedSnapshot, currency: str
+) -> JsonObject:
+    """The currency gives amounts their meaning. A pause is right in any currency, so its baseline omits it."""
+    baseline = describe_ad_objects(target, definition, snapshot)
+    if not definition.stops_delivery:
+        account = target.campaign.account
+        baseline[account.external_id] = {
+            "object_type": ACCOUNT_TYPE,
+            "name": account.name,
+            "values": {"currency": currency},
+        }
+    return baseline
+
+
+def describe_ad_objects(
+    target: Target, definition: ChangeDefinition, snapshot: MetaSnapshot | CachedSnapshot
+) -> JsonObject:
     campaign = snapshot.get_object(target.campaign.external_id)
     match target.kind:
         case TargetKind.CAMPAIGN:

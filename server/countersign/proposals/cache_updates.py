@@ -11,7 +11,6 @@ from sqlalchemy import ColumnElement
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.cache import mark_deleted, upsert_ad_sets, upsert_campaigns
 from countersign.campaigns.models import CachedObject
-from countersign.core.database import db
 from countersign.meta_api.objects import PlatformAdSet, PlatformCampaign
 from countersign.metrics.rollups import insert_campaign_rollups
 from countersign.proposals.observed_changes import record_observed_changes
@@ -38,8 +37,3 @@ def store_deletions(
 def store_snapshot(target: Target, snapshot: MetaSnapshot) -> None:
     store_campaigns(target.campaign.account, snapshot.campaigns, snapshot.read_started_at)
     store_ad_sets(target.campaign.account, snapshot.ad_sets, snapshot.read_started_at)
-
-
-def commit_snapshot(target: Target, snapshot: MetaSnapshot) -> None:
-    store_snapshot(target, snapshot)
-    db.session.commit()

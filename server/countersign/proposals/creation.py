@@ -85,7 +85,7 @@ def create_proposal(user_id: UUID, request: ChangeRequest, source: ProposalSourc
         source=source,
         created_at=now,
         expires_at=now + timedelta(hours=request.expires_in_hours),
-        baseline=build_baseline(target, definition, snapshot),
+        baseline=build_baseline(target, definition, snapshot, campaign.account.currency),
         baseline_read_at=snapshot.read_started_at,
         state=ProposalState.WAITING,
         state_changed_at=now,

@@ -7,6 +7,7 @@ from countersign.core.errors import PermissionDeniedError
 from countersign.core.runtime import get_now
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Permission
+from countersign.proposals.approvals import add_approval, lock_membership
 from countersign.proposals.errors import SelfApprovalError
 from countersign.proposals.expiry import commit_due_expiry
 from countersign.proposals.models import OPEN_STATES, Proposal, ProposalEvent, ProposalState
@@ -21,7 +22,9 @@ def approve_proposal(user_id: UUID, proposal_id: UUID, push_hold_id: UUID | None
         raise SelfApprovalError(f"role={membership.role} may not approve its own proposal_id={proposal_id}")
     commit_due_expiry(proposal)
     require_state(lock_proposal(proposal_id), ProposalState.WAITING)
-    proposal.decided_by_id, proposal.decided_at = user_id, get_now()
+    if not can_approve(lock_membership(proposal.org_id, user_id), proposal):
+        raise PermissionDeniedError(f"user_id={user_id} may no longer approve proposal_id={proposal_id}")
+    add_approval(proposal, user_id)
     commit_decision(proposal, ProposalEvent.APPROVED, user_id, push_hold_id)
     return proposal
 

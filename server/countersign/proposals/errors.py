@@ -1,3 +1,4 @@
+from countersign.ad_accounts.credentials import DisconnectedError
 from countersign.core.errors import ApiError
 from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 
@@ -49,15 +50,25 @@ class ProposalOutOfDateError(ApiError):
 
 
 class ApprovalRevokedError(ApiError):
-    """The approver has since lost the approve permission or the access to the ad account."""
+    """The approver has since lost the approve permission or the ad account. The proposal is waiting again."""
 
     status_code, code = 409, "approval_revoked"
 
 
 class CampaignBusyError(ApiError):
-    """Another proposal on the same Meta campaign is in the state applying."""
+    """Another proposal on the same Meta campaign is in the state applying. details has retry_after_seconds."""
 
     status_code, code = 409, "campaign_busy"
+
+
+class EditTooSoonError(ApiError):
+    """Meta limits how often an object is edited. details has retry_after_seconds."""
+
+    status_code, code = 409, "edit_too_soon"
+
+
+class AccountDisconnectedError(ApiError):
+    status_code, code = 409, "account_disconnected"
 
 
 class MetaRateLimitedError(ApiError):
@@ -69,7 +80,9 @@ class MetaUnavailableError(ApiError):
 
 
 def convert_temporary_error(error: GraphError) -> ApiError | None:
-    """Return the refusal for a failed read that can be tried again, or None if a person must fix its cause."""
+    """Return the refusal for a failed read that can be tried again, or None if Meta refused it for good."""
+    if isinstance(error, DisconnectedError):
+        return AccountDisconnectedError(str(error))
     if error.kind is GraphErrorKind.RATE_LIMITED:
         return MetaRateLimitedError(str(error), retry_after_seconds=error.retry_after_seconds)
     if error.kind in UNANSWERED_KINDS:

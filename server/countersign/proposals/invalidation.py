@@ -47,7 +47,10 @@ def find_cached_differences(proposal: Proposal) -> list[JsonObject]:
     newer_ids = {
         item.external_id for item in (campaign, *campaign.ad_sets) if item.synced_at > proposal.baseline_read_at
     }
-    cached_values = build_baseline(target, get_change_definition(proposal.type), get_cached_snapshot(campaign))
+    # The baseline's currency came from the cache, so the cache is never older.
+    newer_ids.add(campaign.account.external_id)
+    definition, snapshot = get_change_definition(proposal.type), get_cached_snapshot(campaign)
+    cached_values = build_baseline(target, definition, snapshot, campaign.account.currency)
     differences = find_differences(proposal.baseline, cached_values)
     return [difference for difference in differences if difference["external_id"] in newer_ids]
 

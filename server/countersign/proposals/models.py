@@ -45,6 +45,8 @@ class ProposalEvent(StrEnum):
     APPROVED = "approved"
     REJECTED = "rejected"
     WITHDRAWN = "withdrawn"
+    # The proposal is waiting again.
+    APPROVAL_REVOKED = "approval_revoked"
     ASSISTANT_APPLY_ALLOWED = "assistant_apply_allowed"
     APPLYING = "applying"
     WRITE_STARTED = "write_started"
@@ -75,7 +77,6 @@ OPEN_STATES = (ProposalState.WAITING, ProposalState.APPROVED)
 IS_OPEN = text("state IN ('waiting', 'approved')")
 IS_DECIDED = text("state NOT IN ('waiting', 'approved')")
 IS_APPLYING = text("state = 'applying'")
-APPLYING_CAMPAIGN_INDEX = "uq_proposals_applying_campaign"
 
 
 class Proposal(Base):
@@ -100,8 +101,13 @@ class Proposal(Base):
         Index(
             "ix_proposals_search", "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}
         ),
-        # Serializes applies per Meta campaign, across processes and organizations.
-        Index(APPLYING_CAMPAIGN_INDEX, "campaign_external_id", unique=True, postgresql_where=IS_APPLYING),
+        Index("ix_proposals_applying_campaign", "campaign_external_id", postgresql_where=IS_APPLYING),
+        Index(
+            "ix_proposals_campaign_writes",
+            "campaign_external_id",
+            "write_started_at",
+            postgresql_where=text("write_started_at IS NOT NULL"),
+        ),
         CheckConstraint("(type = 'campaign_plan') = (campaign_id IS NULL)", name="campaign_unless_plan"),
     )
 
@@ -168,3 +174,14 @@ class Proposal(Base):
     @property
     def expires_in_hours(self) -> int:
         return (self.expires_at - self.created_at) // timedelta(hours=1)
+
+
+class ProposalApproval(Base):
+    __tablename__ = "proposal_approvals"
+
+    id: Mapped[UuidPrimaryKey]
+    proposal_id: Mapped[UUID] = mapped_column(ForeignKey("proposals.id", ondelete="CASCADE"), index=True)
+    approver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    approved_at: Mapped[datetime]
+    # Never cleared: an approver who regains access must approve again.
+    revoked_at: Mapped[datetime | None]

@@ -37,7 +37,7 @@ def announce_proposal_event(proposal: Proposal, event: Event, actor_id: UUID | N
 
     notify_recipients = partial(notify_of_proposal, proposal, actor_id=actor_id, push_hold_id=push_hold_id)
     match event:
-        case Event.CREATED:
+        case Event.CREATED | Event.APPROVAL_REVOKED:
             notify_recipients(Kind.PROPOSAL_WAITING, get_next_actors(proposal))
         case Event.APPROVED:
             applier_ids = notify_recipients(Kind.PROPOSAL_APPROVED, get_next_actors(proposal))
@@ -59,7 +59,7 @@ def get_next_actors(proposal: Proposal) -> Recipients:
     """Return those who may approve a waiting proposal, or apply an approved one."""
     if proposal.state == ProposalState.WAITING:
         return Recipients(partial(can_approve, proposal=proposal), Permission.APPROVE, (Event.APPROVED, *FINAL_EVENTS))
-    return Recipients(partial(can_apply, proposal=proposal), Permission.APPLY, FINAL_EVENTS)
+    return Recipients(partial(can_apply, proposal=proposal), Permission.APPLY, (Event.APPROVAL_REVOKED, *FINAL_EVENTS))
 
 
 def get_user_recipients(*user_ids: UUID | None) -> Recipients:

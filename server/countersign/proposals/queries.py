@@ -125,11 +125,5 @@ def list_writes_in_flight(membership: Membership) -> Sequence[Proposal]:
     return db.session.scalars(statement.order_by(Proposal.write_started_at)).all()
 
 
-def has_applying_proposal(campaign_external_id: str | None) -> bool:
-    """Return whether any organization is applying a proposal on this Meta campaign."""
-    applying_ids = select(Proposal.id).where(IS_APPLYING, Proposal.campaign_external_id == campaign_external_id)
-    return bool(db.session.scalar(select(applying_ids.exists())))
-
-
 def has_any_proposal(org_id: UUID) -> bool:
     return bool(db.session.scalar(select(exists().where(Proposal.org_id == org_id))))

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from countersign.audit.events import record_audit_event
 from countersign.core.database import JsonObject, db
+from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
 from countersign.proposals.errors import ProposalExpiredError, ProposalOutOfDateError, ProposalStateError
 from countersign.proposals.models import OPEN_STATES, Proposal
@@ -14,6 +15,7 @@ from countersign.proposals.notifications import announce_proposal_event
 # For each event that changes the state: the states in which it can occur, and the state after it.
 TRANSITIONS: dict[Event, tuple[tuple[State, ...], State]] = {
     Event.APPROVED: ((State.WAITING,), State.APPROVED),
+    Event.APPROVAL_REVOKED: ((State.APPROVED, State.APPLYING), State.WAITING),
     Event.REJECTED: (OPEN_STATES, State.REJECTED),
     Event.WITHDRAWN: (OPEN_STATES, State.WITHDRAWN),
     Event.APPLYING: ((State.APPROVED,), State.APPLYING),
@@ -65,10 +67,17 @@ def record_proposal_event(
 
 
 def require_state(proposal: Proposal, *expected_states: State) -> None:
-    """Raise unless the locked proposal is in one of expected_states. An open one counts as expired once it is due."""
+    """Raise unless the locked proposal is in one of expected_states."""
+    if refusal := find_state_refusal(proposal, *expected_states):
+        raise refusal
+
+
+def find_state_refusal(proposal: Proposal, *expected_states: State) -> ApiError | None:
+    """An open proposal counts as expired once it is due."""
     if proposal.state == State.EXPIRED or (proposal.state in OPEN_STATES and proposal.is_past_expiry):
-        raise ProposalExpiredError(f"proposal_id={proposal.id} has expires_at={proposal.expires_at}")
+        return ProposalExpiredError(f"proposal_id={proposal.id} has expires_at={proposal.expires_at}")
     if proposal.state == State.OUT_OF_DATE:
-        raise ProposalOutOfDateError(f"The target of proposal_id={proposal.id} differs from its baseline")
+        return ProposalOutOfDateError(f"The target of proposal_id={proposal.id} differs from its baseline")
     if proposal.state not in expected_states:
-        raise ProposalStateError(f"proposal_id={proposal.id} has state={proposal.state}", state=proposal.state)
+        return ProposalStateError(f"proposal_id={proposal.id} has state={proposal.state}", state=proposal.state)
+    return None

@@ -3,9 +3,11 @@ from uuid import UUID
 
 from celery import shared_task
 
+from countersign.core.database import db
 from countersign.core.tasks import enqueue_task
 from countersign.organizations.worker_slots import limit_per_organization
 from countersign.proposals.apply.recovery import list_stalled_proposal_ids, recover_proposal
+from countersign.proposals.approvals import reopen_unapproved_proposals
 from countersign.proposals.expiry import commit_due_expiries
 from countersign.proposals.models import Proposal
 from countersign.proposals.reminders import commit_due_reminders
@@ -33,3 +35,9 @@ def recover_applies() -> None:
 @limit_per_organization(Proposal.org_id)
 def recover_apply(proposal_id: str) -> None:
     recover_proposal(UUID(proposal_id))
+
+
+@shared_task(name="proposals.reopen-unapproved")
+def reopen_unapproved() -> None:
+    reopen_unapproved_proposals()
+    db.session.commit()

@@ -16,6 +16,7 @@ from countersign.metrics.definitions import Totals
 from countersign.metrics.periods import Period
 from countersign.monthly_budgets.active_budgets import is_active
 from countersign.organizations.models import Membership
+from countersign.proposals.campaign_lock import find_campaign_wait
 from countersign.proposals.changes.registry import stops_delivery
 from countersign.proposals.models import OPEN_STATES, Proposal, ProposalEvent, ProposalState
 from countersign.proposals.permissions import (
@@ -27,13 +28,15 @@ from countersign.proposals.permissions import (
     list_allowed_actions,
 )
 from countersign.proposals.plans.views import PlanView, build_plan_view
-from countersign.proposals.queries import has_applying_proposal, reload_with_names
+from countersign.proposals.queries import reload_with_names
 from countersign.proposals.targets import get_target
 
-TIMELINE_EVENTS = tuple(
-    event for event in ProposalEvent if event not in (ProposalEvent.WRITE_STARTED, ProposalEvent.LINKED_AS_REVERT)
-)
-TIMELINE_EVENTS_BY_AUDIT_KIND = {event.audit_kind: event for event in TIMELINE_EVENTS}
+UNLISTED_EVENTS = (ProposalEvent.WRITE_STARTED, ProposalEvent.LINKED_AS_REVERT, ProposalEvent.APPROVAL_REVOKED)
+TIMELINE_EVENTS = tuple(event for event in ProposalEvent if event not in UNLISTED_EVENTS)
+# A revocation is listed as a release whose cause is approval_revoked.
+TIMELINE_EVENTS_BY_AUDIT_KIND = {event.audit_kind: event for event in TIMELINE_EVENTS} | {
+    ProposalEvent.APPROVAL_REVOKED.audit_kind: ProposalEvent.RELEASED
+}
 UNAPPLIED_END_STATES = (ProposalState.FAILED, ProposalState.OUT_OF_DATE, ProposalState.EXPIRED)
 
 
@@ -131,9 +134,7 @@ def is_apply_blocked(view: ProposalView, timeline: Sequence[TimelineEvent]) -> b
     if view.row.state is not ProposalState.APPROVED:
         return False
     is_released = bool(timeline) and timeline[-1].kind is ProposalEvent.RELEASED
-    return (
-        is_released or view.waiting_for is not WaitingFor.APPLY or has_applying_proposal(view.row.campaign_external_id)
-    )
+    return is_released or view.waiting_for is not WaitingFor.APPLY or bool(find_campaign_wait(view.row))
 
 
 def load_approvers(proposals: Sequence[Proposal], org_id: UUID) -> dict[UUID | None, Membership]:

@@ -181,7 +181,7 @@ def test_pause_of_a_busy_campaign_defers_the_later_items(graph, member, approver
     with suspend_at_write(graph, lambda: post_action(applier, single_id, "apply")):
         batch_id = post_batch(applier, "apply", [pause_id, later_id]).json["id"]
         results_while_busy = fetch_results(applier, batch_id)
-    clock.advance(seconds=10)
+    clock.advance(seconds=30)
     continue_batches()
 
     assert results_while_busy == {pause_id: "campaign_busy", later_id: "pending"}

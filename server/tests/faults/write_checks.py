@@ -50,6 +50,8 @@ def find_stale_writes(records):
 
 
 def has_baseline_values(row, values):
+    if "currency" in values:
+        return row.get("currency") == values["currency"]
     row_values = {
         f"{name}_minor": int(row.get(name, 0)) or None for name in ("daily_budget", "lifetime_budget", "spend_cap")
     }

@@ -123,19 +123,22 @@ def test_approval_of_a_demoted_approver_is_not_applied(approver, applier, approv
 
     assert get_refusal(post_action(applier, approved_id, "apply")) == (409, "approval_revoked")
     assert graph.writes == []
-    assert fetch_proposal(applier, approved_id)["waitingFor"] == "approver_access"
+    assert fetch_proposal(applier, approved_id)["state"] == "waiting"
 
 
-@pytest.mark.parametrize(("role", "code"), [("approver", "approval_revoked"), ("applier", "permission_denied")])
+@pytest.mark.parametrize(
+    ("role", "code", "expected_state"),
+    [("approver", "approval_revoked", "waiting"), ("applier", "permission_denied", "approved")],
+)
 def test_access_lost_during_the_meta_read_sends_no_write(
-    request, member, approved_id, suspend_apply, graph, role, code
+    request, member, approved_id, suspend_apply, graph, role, code, expected_state
 ):
     with suspend_apply(approved_id, "GET") as pending_apply:
         update_row(request.getfixturevalue(role).membership, account_ids=[])
 
     assert pending_apply.result().json["code"] == code
     assert graph.writes == []
-    assert fetch_proposal(member, approved_id)["state"] == "approved"
+    assert fetch_proposal(member, approved_id)["state"] == expected_state
 
 
 def test_database_refuses_to_change_the_approved_value(approved_id):

@@ -59,10 +59,11 @@ def test_refused_meta_read_fails_without_a_write(applier, approved_id, graph):
     assert graph.writes == []
 
 
-def test_disconnected_business_manager_fails_without_a_write(applier, approved_id, account, graph):
+def test_disconnected_business_manager_keeps_the_approval(applier, approved_id, account, graph):
     update_row(account.business_manager, connected=False, access_token_ciphertext=None, app_secret_ciphertext=None)
 
-    assert post_action(applier, approved_id, "apply").json["state"] == "failed"
+    assert get_refusal(post_action(applier, approved_id, "apply")) == (409, "account_disconnected")
+    assert fetch_proposal(applier, approved_id)["state"] == "approved"
     assert graph.writes == []
 
 
@@ -70,7 +71,7 @@ def test_disconnect_during_the_meta_read_sends_no_write(approved_id, account, su
     with suspend_apply(approved_id, "GET") as future:
         commit_disconnection(account.business_manager)
 
-    assert future.result().json["state"] == "failed"
+    assert get_refusal(future.result()) == (409, "account_disconnected")
     assert graph.writes == []
 
 
@@ -82,8 +83,8 @@ def test_timed_out_write_that_took_effect_is_applied_without_a_retry(applier, ap
     assert len(graph.writes) == 1
 
 
-def test_recovery_confirms_a_write_whose_verification_failed(applier, approved_id, graph, clock):
-    graph.add_fault(method="GET", error="server_error", skip_count=1)
+def test_recovery_confirms_a_write_whose_verification_failed(applier, approved_id, campaign, graph, clock):
+    graph.add_fault(method="GET", path=campaign.external_id, error="server_error", skip_count=1)
     assert post_action(applier, approved_id, "apply").json["state"] == "applying"
 
     clock.advance(minutes=1)

@@ -12,6 +12,7 @@ from tests.support.ad_factories import cache_campaign, create_ad_set, create_cam
 from tests.support.factories import reload_row
 from tests.support.proposal_requests import (
     build_budget_body,
+    build_pause_body,
     build_resume_body,
     fetch_proposal,
     get_refusal,
@@ -19,6 +20,7 @@ from tests.support.proposal_requests import (
     submit_approved_proposal,
     submit_proposal,
 )
+from tests.support.syncs import run_due_sync
 
 
 def assert_apply_is_out_of_date(applier, proposal_id, graph):
@@ -134,3 +136,26 @@ def test_read_older_than_the_cache_is_ignored(member, account, campaign, graph, 
 
     assert reload_row(campaign).daily_budget_minor == 9000
     assert fetch_proposal(member, proposal_id)["state"] == "waiting"
+
+
+def test_changed_currency_makes_a_budget_out_of_date(applier, approved_id, account, graph):
+    graph.accounts[account.external_id].currency = "JPY"
+
+    assert get_refusal(post_action(applier, approved_id, "apply")) == (409, "proposal_out_of_date")
+    [difference] = fetch_proposal(applier, approved_id)["baselineDifferences"]
+    assert (difference["field"], difference["before"], difference["after"]) == ("currency", "USD", "JPY")
+
+
+def test_sync_of_a_changed_currency_marks_a_budget_out_of_date(member, approved_id, account, graph):
+    graph.accounts[account.external_id].currency = "JPY"
+
+    run_due_sync(account)
+
+    assert fetch_proposal(member, approved_id)["state"] == "out_of_date"
+
+
+def test_changed_currency_does_not_block_a_pause(member, approver, applier, account, campaign, graph):
+    pause_id = submit_approved_proposal(member, approver, build_pause_body(campaign))
+    graph.accounts[account.external_id].currency = "JPY"
+
+    assert post_action(applier, pause_id, "apply").json["state"] == "applied"

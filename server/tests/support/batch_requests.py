@@ -5,9 +5,9 @@ def build_selection_body(org_id, action, proposal_ids):
     return {"orgId": str(org_id), "action": action, "proposalIds": proposal_ids}
 
 
-def post_batch(actor, action, proposal_ids, batch_id=None):
+def post_batch(actor, action, proposal_ids, batch_id=None, **fields):
     body = build_selection_body(actor.membership.org_id, action, proposal_ids)
-    return actor.client.post("/batches", json=body | {"id": batch_id or str(uuid4())})
+    return actor.client.post("/batches", json=body | {"id": batch_id or str(uuid4())} | fields)
 
 
 def fetch_results(actor, batch_id):

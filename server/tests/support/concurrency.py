@@ -1,8 +1,16 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Barrier, Event
 
+from sqlalchemy import text
+
+from countersign.core.database import db
+
 TIMEOUT_SECONDS = 30
+LOCK_WAITER_COUNT = text(
+    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 def run_concurrently(*functions):
@@ -34,3 +42,11 @@ def suspend_at_request(graph, function, **fault_fields):
         finally:
             release.set()
     future.result()
+
+
+def wait_for_lock_waiters(expected_count):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        while (waiter_count := connection.scalar(LOCK_WAITER_COUNT)) < expected_count:
+            assert time.monotonic() < deadline, f"Timed out with {waiter_count=}, below {expected_count=}"
+            time.sleep(0.01)

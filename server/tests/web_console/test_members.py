@@ -156,12 +156,14 @@ def revoked_approval_id(admin, approver, member, campaign):
 
 
 def test_approval_of_a_removed_member_keeps_their_name(admin, approver, revoked_approval_id):
-    assert fetch_proposal(admin, revoked_approval_id)["decidedBy"]["name"] == approver.user.name
+    timeline = fetch_proposal(admin, revoked_approval_id)["timeline"]
+
+    assert [event["actor"]["name"] for event in timeline if event["kind"] == "approved"] == [approver.user.name]
 
 
 def test_approval_of_a_removed_member_cannot_be_applied(graph, admin, revoked_approval_id):
-    assert fetch_proposal(admin, revoked_approval_id)["waitingFor"] == "approver_access"
-    assert post_action(admin, revoked_approval_id, "apply").json["code"] == "approval_revoked"
+    assert fetch_proposal(admin, revoked_approval_id)["state"] == "waiting"
+    assert post_action(admin, revoked_approval_id, "apply").json["code"] == "proposal_state_changed"
     assert graph.writes == []
 
 

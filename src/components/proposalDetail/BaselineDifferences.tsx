@@ -17,6 +17,7 @@ const FIELD_LABEL_KEYS = {
   daily_budget_minor: "campaignDetail.fields.dailyBudget",
   lifetime_budget_minor: "campaignDetail.fields.lifetimeBudget",
   spend_cap_minor: "campaignDetail.fields.spendCap",
+  currency: "proposalDetail.differences.currency",
   updated_at: "proposalDetail.differences.edited",
 } as const;
 
@@ -27,6 +28,7 @@ function formatValue(value: BaselineDifference["before"], unit: CurrencyUnit): s
 
 function formatDifference({ field, before, after }: BaselineDifference, unit: CurrencyUnit): string {
   if (field === "updated_at" && typeof after === "string") return formatDateTime(after);
+  if (field === "currency") return i18n.t("proposalDetail.differences.values", { before, after });
   return i18n.t("proposalDetail.differences.values", {
     before: formatValue(before, unit),
     after: formatValue(after, unit),

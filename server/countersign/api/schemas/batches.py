@@ -14,6 +14,12 @@ class BatchSelectionSchema(OrgQuerySchema):
 
 class BatchRequestSchema(BatchSelectionSchema):
     id = fields.UUID(required=True, attribute="batch_id")
+    skipped_proposal_ids = fields.List(
+        fields.UUID(),
+        load_default=list,
+        validate=validate.Length(max=MAX_BATCH_SIZE),
+        metadata={"description": "Those of proposalIds that the review did not count. They are listed, never run."},
+    )
 
 
 class BatchSummaryItemSchema(ResponseSchema):
@@ -44,7 +50,11 @@ class BatchItemSchema(ViewSchema):
     proposal = fields.Nested(ProposalSchema)
     status = fields.Enum(ItemStatus, by_value=True)
     refusal_code = fields.String(
-        allow_none=True, metadata={"description": "For status refused: an error code, interrupted or batch_timed_out."}
+        allow_none=True,
+        metadata={
+            "description": "For status refused: an error code, interrupted, batch_timed_out, batch_item_skipped or "
+            "pause_not_applied."
+        },
     )
     wait_reason = fields.Enum(WaitReason, by_value=True, allow_none=True)
     wait_until = fields.DateTime(allow_none=True)

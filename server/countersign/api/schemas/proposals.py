@@ -4,7 +4,7 @@ from countersign.api.schemas.base import PageSchema, ResponseSchema, UserReferen
 from countersign.api.schemas.metrics import TotalsSchema
 from countersign.api.schemas.plans import PlanDetailSchema
 from countersign.api.schemas.proposal_requests import ChangeValueSchema
-from countersign.proposals.baseline import TARGET_CAMPAIGN_FIELDS
+from countersign.proposals.baseline import ACCOUNT_TYPE, TARGET_CAMPAIGN_FIELDS
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.models import FailureCode, ProposalSource, ProposalState, ProposalType
 from countersign.proposals.permissions import ProposalAction, WaitingFor
@@ -79,11 +79,11 @@ class ProposalSchema(ProposedChangeSchema):
 
 
 class BaselineDifferenceSchema(ResponseSchema):
-    """A value that changed in Meta. It is a status, a budget integer or an ISO time; null means absent."""
+    """A value that changed in Meta. It is a status, a currency, a budget integer or an ISO time; null means absent."""
 
-    object_type = fields.String(validate=validate.OneOf([*map(str, TargetKind)]))
+    object_type = fields.String(validate=validate.OneOf([*map(str, TargetKind), ACCOUNT_TYPE]))
     object_name = fields.String()
-    field = fields.String(validate=validate.OneOf(TARGET_CAMPAIGN_FIELDS))
+    field = fields.String(validate=validate.OneOf([*TARGET_CAMPAIGN_FIELDS, "currency"]))
     before = fields.Raw(metadata={"type": ["string", "integer", "null"]})
     after = fields.Raw(metadata={"type": ["string", "integer", "null"]})
 

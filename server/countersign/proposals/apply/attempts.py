@@ -1,18 +1,26 @@
 """The transactions that decide whether one apply attempt may send its write."""
 
 from dataclasses import dataclass
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
-
-from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
 
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
 from countersign.proposals.apply.write_check import require_write_authorization
-from countersign.proposals.errors import CampaignBusyError, ProposalExpiredError, ProposalStateError
+from countersign.proposals.approvals import reopen_proposal
+from countersign.proposals.campaign_lock import require_idle_campaign
+from countersign.proposals.errors import (
+    ApprovalRevokedError,
+    CampaignBusyError,
+    ProposalExpiredError,
+    ProposalStateError,
+)
 from countersign.proposals.models import Proposal, ProposalEvent, ProposalState
 from countersign.proposals.states import lock_proposal, record_proposal_event, require_state, transition_proposal
+
+# Meta has no conditional write, so an edit between the last read and the write is overwritten. This bounds that gap.
+MAX_READ_AGE = timedelta(seconds=2)
 
 
 @dataclass(frozen=True)
@@ -27,17 +35,17 @@ def commit_attempt_start(proposal_id: UUID, applier_id: UUID, push_hold_id: UUID
     """Move the proposal to applying."""
     proposal = lock_proposal(proposal_id)
     require_state(proposal, ProposalState.APPROVED)
-    require_write_authorization(proposal, applier_id)
-    attempt = Attempt(uuid4(), proposal_id, push_hold_id)
     try:
-        proposal.applied_by_id, proposal.apply_attempt_id = applier_id, attempt.id
-        transition_proposal(proposal, ProposalEvent.APPLYING, applier_id)
+        require_write_authorization(proposal, applier_id)
+    except ApprovalRevokedError:
+        reopen_proposal(proposal)
         db.session.commit()
-    except IntegrityError as error:
-        db.session.rollback()
-        if not isinstance(error.orig, UniqueViolation):
-            raise
-        raise CampaignBusyError(f"Another proposal on the campaign of proposal_id={proposal_id} is applying") from None
+        raise
+    require_idle_campaign(proposal)
+    attempt = Attempt(uuid4(), proposal_id, push_hold_id)
+    proposal.applied_by_id, proposal.apply_attempt_id = applier_id, attempt.id
+    transition_proposal(proposal, ProposalEvent.APPLYING, applier_id)
+    db.session.commit()
     return attempt
 
 
@@ -49,32 +57,35 @@ def lock_attempt(attempt: Attempt) -> Proposal:
     return proposal
 
 
-def commit_write_start(attempt: Attempt) -> None:
+def commit_write_start(attempt: Attempt, read_ended_at: datetime) -> None:
     """Repeat every check under locks, then commit write_started_at. Only after this returns may the write be sent."""
     proposal = lock_attempt(attempt)
     if proposal.write_started_at is not None:
         raise ProposalStateError(f"The write of proposal_id={proposal.id} has already started", state=proposal.state)
     try:
         require_write_authorization(proposal, proposal.applied_by_id)
-    except ProposalExpiredError:
-        commit_attempt_expiry(proposal)
-        raise
+        if get_now() - read_ended_at > MAX_READ_AGE:
+            raise CampaignBusyError(f"The read that ended at {read_ended_at} is too old", retry_after_seconds=1)
     except ApiError as refusal:
-        commit_release(proposal, refusal.code)
+        commit_refused_attempt(proposal, refusal)
         raise
     proposal.write_started_at = get_now()
     record_proposal_event(proposal, ProposalEvent.WRITE_STARTED, proposal.applied_by_id)
     db.session.commit()
 
 
-def commit_release(proposal: Proposal, cause: str) -> None:
+def commit_refused_attempt(proposal: Proposal, refusal: ApiError) -> None:
+    """End the attempt of the locked proposal, which has sent nothing."""
+    if isinstance(refusal, ProposalExpiredError):
+        transition_proposal(proposal, ProposalEvent.EXPIRED)
+    elif isinstance(refusal, ApprovalRevokedError):
+        reopen_proposal(proposal)
+    else:
+        release_attempt(proposal, refusal.code)
+    db.session.commit()
+
+
+def release_attempt(proposal: Proposal, cause: str) -> None:
     """Return the locked proposal to approved. Its attempt has sent nothing."""
     proposal.applied_by_id, proposal.apply_attempt_id = None, None
     transition_proposal(proposal, ProposalEvent.RELEASED, details={"cause": cause})
-    db.session.commit()
-
-
-def commit_attempt_expiry(proposal: Proposal) -> None:
-    """End the attempt of the locked proposal, which expired before anything was sent."""
-    transition_proposal(proposal, ProposalEvent.EXPIRED)
-    db.session.commit()

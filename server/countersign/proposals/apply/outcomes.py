@@ -29,8 +29,7 @@ def commit_verification(proposal: Proposal, push_hold_id: UUID | None = None) ->
     except GraphError as error:
         logger.warning("Verification read failed: proposal_id=%s %s", proposal.id, error)
         return
-    # Committed separately, to avoid a deadlock: an apply that starts on the same campaign holds its own row lock while
-    # the unique index makes it wait for the transaction that moves this proposal out of applying.
+    # Committed separately, so that this transaction never holds one proposal's lock while it waits for another's.
     store_snapshot(target, snapshot)
     commit_changed_proposals(target, push_hold_id)
     if has_values(snapshot.get_object(target.external_id), proposal.after):

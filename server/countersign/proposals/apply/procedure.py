@@ -6,7 +6,8 @@ baseline, sends the write at most once, and confirms it with another read.
 
 from uuid import UUID
 
-from countersign.ad_accounts.credentials import commit_and_create_client
+from countersign.ad_accounts.credentials import commit_and_create_client, create_graph_client
+from countersign.core.errors import ApiError
 from countersign.core.runtime import get_settings
 from countersign.core.tasks import enqueue_task
 from countersign.meta_api.client import GraphClient
@@ -17,20 +18,24 @@ from countersign.organizations.models import Permission
 from countersign.proposals.apply.attempts import (
     Attempt,
     commit_attempt_start,
-    commit_release,
+    commit_refused_attempt,
     commit_write_start,
     lock_attempt,
 )
+from countersign.proposals.apply.meta_limits import require_acceptable_write
 from countersign.proposals.apply.outcomes import commit_failure, commit_out_of_date, commit_verification
-from countersign.proposals.baseline import build_baseline, find_differences
-from countersign.proposals.cache_updates import commit_snapshot
+from countersign.proposals.apply.pre_write_read import (
+    fetch_pre_write_read,
+    find_baseline_differences,
+    store_pre_write_read,
+)
+from countersign.proposals.apply.recovery import commit_stalled_release
 from countersign.proposals.changes.registry import get_change_definition
 from countersign.proposals.errors import ProposalOutOfDateError, convert_temporary_error
 from countersign.proposals.expiry import commit_due_expiry
 from countersign.proposals.invalidation import commit_changed_proposals
 from countersign.proposals.models import FailureCode, Proposal, ProposalType
 from countersign.proposals.plans.tasks import run_plan
-from countersign.proposals.snapshots import fetch_baseline_snapshot
 from countersign.proposals.targets import get_target
 
 
@@ -39,6 +44,8 @@ def apply_proposal(user_id: UUID, proposal_id: UUID, push_hold_id: UUID | None =
     proposal, membership = get_accessible_resource(user_id, Proposal, proposal_id)
     require_permission(membership, Permission.APPLY)
     commit_due_expiry(proposal)
+    if proposal.campaign_external_id:
+        commit_stalled_release(proposal.campaign_external_id)
     attempt = commit_attempt_start(proposal_id, user_id, push_hold_id)
     if proposal.type is ProposalType.CAMPAIGN_PLAN:
         enqueue_task(run_plan, str(proposal_id), str(attempt.id))
@@ -48,26 +55,30 @@ def apply_proposal(user_id: UUID, proposal_id: UUID, push_hold_id: UUID | None =
 
 
 def apply_change(proposal: Proposal, attempt: Attempt) -> None:
+    """Nothing is stored between the read and the write, because storing can wait for a sync."""
     target, definition, settings = get_target(proposal), get_change_definition(proposal.type), get_settings()
     try:
         read_client = commit_and_create_client(GraphClient, proposal.account, settings.meta_read_timeout_seconds)
-        snapshot = fetch_baseline_snapshot(read_client, target, definition)
-        commit_snapshot(target, snapshot)
-        if differences := find_differences(proposal.baseline, build_baseline(target, definition, snapshot)):
-            commit_changed_proposals(target, attempt.push_hold_id)
-            commit_out_of_date(attempt, differences)
-            raise ProposalOutOfDateError(f"external_id={target.external_id} differs from the proposal's baseline")
-        write_client = commit_and_create_client(AdWriteClient, proposal.account, settings.meta_write_timeout_seconds)
+        write_client = create_graph_client(
+            AdWriteClient, proposal.account.business_manager, settings.meta_write_timeout_seconds
+        )
+        read = fetch_pre_write_read(read_client, target, definition)
     except GraphError as error:
-        # Nothing was sent, so the approval stays usable if the error is temporary.
-        proposal = lock_attempt(attempt)
-        if refusal := convert_temporary_error(error):
-            commit_release(proposal, refusal.code)
-            raise refusal from error
-        commit_failure(proposal.id, FailureCode.PLATFORM_ERROR, error.user_message, attempt.push_hold_id)
+        end_attempt_after_failed_read(attempt, error)
         return
 
-    commit_write_start(attempt)
+    if differences := find_baseline_differences(proposal, read):
+        store_pre_write_read(target, read)
+        commit_changed_proposals(target, attempt.push_hold_id)
+        commit_out_of_date(attempt, differences)
+        raise ProposalOutOfDateError(f"external_id={target.external_id} differs from the proposal's baseline")
+    try:
+        require_acceptable_write(proposal, read)
+    except ApiError as refusal:
+        commit_refused_attempt(lock_attempt(attempt), refusal)
+        raise
+
+    commit_write_start(attempt, read.ended_at)
     try:
         update_ad_object(write_client, target.external_id, definition.build_write_fields(proposal.after))
     except GraphError as error:
@@ -76,3 +87,12 @@ def apply_change(proposal: Proposal, attempt: Attempt) -> None:
             return
 
     commit_verification(proposal, attempt.push_hold_id)
+
+
+def end_attempt_after_failed_read(attempt: Attempt, error: GraphError) -> None:
+    """Nothing was sent, so the approval stays usable unless Meta refused the read for good."""
+    proposal = lock_attempt(attempt)
+    if refusal := convert_temporary_error(error):
+        commit_refused_attempt(proposal, refusal)
+        raise refusal from error
+    commit_failure(proposal.id, FailureCode.PLATFORM_ERROR, error.user_message, attempt.push_hold_id)

@@ -2,12 +2,16 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
+from countersign.ad_accounts.models import BusinessManager
 from countersign.core.database import db
 from countersign.core.errors import ApiError, PermissionDeniedError
-from countersign.organizations.models import Membership, Organization
-from countersign.proposals.errors import ApprovalRevokedError, ProposalExpiredError
+from countersign.organizations.models import Organization
+from countersign.proposals.approvals import has_valid_approval, lock_membership
+from countersign.proposals.errors import AccountDisconnectedError, ApprovalRevokedError, ProposalExpiredError
 from countersign.proposals.models import Proposal
-from countersign.proposals.permissions import can_apply, can_approve
+from countersign.proposals.permissions import can_apply
 
 
 class WritesStoppedError(ApiError):
@@ -22,18 +26,18 @@ def require_writes_allowed(org_id: UUID) -> None:
 
 
 def require_write_authorization(proposal: Proposal, applier_id: UUID | None) -> None:
-    """Check the stop, the applier, the approver and the expiry of the locked proposal.
+    """Check the stop, the applier, the approval, the expiry and the connection of the locked proposal.
 
     Share locks keep the results true until the transaction ends.
     """
     require_writes_allowed(proposal.org_id)
     if not can_apply(lock_membership(proposal.org_id, applier_id), proposal):
         raise PermissionDeniedError(f"user_id={applier_id} may not apply proposal_id={proposal.id}")
-    if not can_approve(lock_membership(proposal.org_id, proposal.decided_by_id), proposal):
+    if not has_valid_approval(proposal):
         raise ApprovalRevokedError(f"user_id={proposal.decided_by_id} may no longer approve proposal_id={proposal.id}")
     if proposal.is_past_expiry:
         raise ProposalExpiredError(f"proposal_id={proposal.id} has expires_at={proposal.expires_at}")
-
-
-def lock_membership(org_id: UUID, user_id: UUID | None) -> Membership | None:
-    return db.session.get(Membership, (org_id, user_id), with_for_update={"read": True}, populate_existing=True)
+    if not db.session.scalar(select(BusinessManager.connected).filter_by(id=proposal.account.bm_id)):
+        raise AccountDisconnectedError(
+            f"The business manager of ad_account_id={proposal.ad_account_id} is disconnected"
+        )

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from threading import BoundedSemaphore
 from uuid import UUID
 
@@ -12,9 +12,14 @@ from countersign.core.tasks import enqueue_task
 from countersign.organizations.models import Membership
 from countersign.proposals.apply.write_check import require_writes_allowed
 from countersign.proposals.batches.execution import run_batch
-from countersign.proposals.batches.models import Batch, BatchAction, BatchItem
+from countersign.proposals.batches.items import set_item_status
+from countersign.proposals.batches.models import SKIPPED_CODE, Batch, BatchAction, BatchItem, ItemStatus
 from countersign.proposals.batches.selection import load_selection
+from countersign.proposals.batches.summary import ItemIssue, review_proposals
 from countersign.proposals.batches.tasks import continue_batch
+from countersign.proposals.errors import ApprovalRevokedError
+from countersign.proposals.models import Proposal, ProposalState
+from countersign.proposals.states import find_state_refusal
 
 # A running batch keeps a connection. The rest of the process's pool stays free for other requests, such as the stop.
 APPROVAL_SLOTS = BoundedSemaphore(3)
@@ -27,7 +32,11 @@ class BatchIdConflictError(ApiError):
 
 
 def commit_batch_start(
-    membership: Membership, batch_id: UUID, action: BatchAction, proposal_ids: Sequence[UUID]
+    membership: Membership,
+    batch_id: UUID,
+    action: BatchAction,
+    proposal_ids: Sequence[UUID],
+    skipped_ids: Collection[UUID] = (),
 ) -> None:
     """Store the batch, then approve in this process or queue the applies. A repeated request changes nothing.
 
@@ -39,10 +48,14 @@ def commit_batch_start(
         return
     if action == BatchAction.APPLY:
         require_writes_allowed(membership.org_id)
-    db.session.add_all(
-        BatchItem(batch_id=batch_id, proposal_id=proposal.id, position=position)
-        for position, proposal in enumerate(proposals)
-    )
+    refusal_codes = dict.fromkeys(skipped_ids, SKIPPED_CODE)
+    if action == BatchAction.APPLY:
+        refusal_codes |= find_uncounted_items(membership, [row for row in proposals if row.id not in skipped_ids])
+    for position, proposal in enumerate(proposals):
+        item = BatchItem(batch_id=batch_id, proposal_id=proposal.id, position=position)
+        if refusal_code := refusal_codes.get(proposal.id):
+            set_item_status(item, ItemStatus.REFUSED, refusal_code)
+        db.session.add(item)
     record_audit_event(
         "batch.started",
         subject_id=batch_id,
@@ -59,6 +72,19 @@ def commit_batch_start(
             APPROVAL_SLOTS.release()
     else:
         enqueue_task(continue_batch, str(batch_id))
+
+
+def find_uncounted_items(membership: Membership, proposals: Sequence[Proposal]) -> dict[UUID, str]:
+    """Return a refusal code for each proposal that a review would not count now, whatever the client saw."""
+    refusal_codes = {}
+    for item in review_proposals(membership, BatchAction.APPLY, proposals):
+        proposal = item.proposal.row
+        if item.issue is ItemIssue.CONFLICT:
+            refusal_codes[proposal.id] = SKIPPED_CODE
+        elif item.issue is ItemIssue.UNAVAILABLE:
+            state_refusal = find_state_refusal(proposal, ProposalState.APPROVED)
+            refusal_codes[proposal.id] = state_refusal.code if state_refusal else ApprovalRevokedError.code
+    return refusal_codes
 
 
 def insert_batch(membership: Membership, batch_id: UUID, action: BatchAction) -> bool:

@@ -15,14 +15,24 @@ from countersign.proposals.batches.items import (
     get_attempt_result,
     set_item_status,
 )
-from countersign.proposals.batches.models import TIMED_OUT_CODE, Batch, BatchAction, BatchItem, ItemStatus, WaitReason
+from countersign.proposals.batches.models import (
+    PAUSE_NOT_APPLIED_CODE,
+    SKIPPED_CODE,
+    TIMED_OUT_CODE,
+    Batch,
+    BatchAction,
+    BatchItem,
+    ItemStatus,
+    WaitReason,
+)
 from countersign.proposals.batches.queries import find_batch
 from countersign.proposals.batches.quota import commit_and_fetch_quota_wait
-from countersign.proposals.changes.registry import stops_delivery
+from countersign.proposals.changes.registry import adds_spend, stops_delivery
 from countersign.proposals.emergency_stop import has_stop_since
-from countersign.proposals.models import ProposalState
+from countersign.proposals.models import Proposal, ProposalState
 
 MAX_DURATION = timedelta(minutes=30)
+PENDING_PAUSE_WAIT = timedelta(seconds=10)
 
 
 def run_batch(batch_id: UUID) -> None:
@@ -38,6 +48,8 @@ def run_batch(batch_id: UUID) -> None:
             lock.require_held()
             if quota_wait:
                 defer_account_items(batch, item.proposal.ad_account_id, quota_wait)
+            elif pause := find_unapplied_pause(batch, item):
+                hold_increase(batch, item, pause)
             else:
                 attempt_item(batch, item)
         commit_push_release(batch.id)
@@ -83,6 +95,27 @@ def commit_and_fetch_item_quota_wait(batch: Batch, item: BatchItem) -> timedelta
     if batch.action != BatchAction.APPLY or item.proposal.state != ProposalState.APPROVED:
         return None
     return commit_and_fetch_quota_wait(item.proposal.account)
+
+
+def find_unapplied_pause(batch: Batch, item: BatchItem) -> Proposal | None:
+    """Return a pause that the review counted, if item would add spend to its campaign without it."""
+    if batch.action != BatchAction.APPLY or not adds_spend(item.proposal):
+        return None
+    for other in batch.items:
+        is_counted_pause = stops_delivery(other.proposal.type) and other.refusal_code != SKIPPED_CODE
+        is_same_campaign = other.proposal.campaign_id == item.proposal.campaign_id
+        if is_counted_pause and is_same_campaign and other.proposal.state != ProposalState.APPLIED:
+            return other.proposal
+    return None
+
+
+def hold_increase(batch: Batch, item: BatchItem, pause: Proposal) -> None:
+    """The item waits while pause can still be applied, by this batch or by a person."""
+    if pause.state in (ProposalState.APPROVED, ProposalState.APPLYING):
+        defer_item(item, WaitReason.PENDING_PAUSE, PENDING_PAUSE_WAIT)
+    else:
+        set_item_status(item, ItemStatus.REFUSED, PAUSE_NOT_APPLIED_CODE)
+    commit_progress(batch)
 
 
 def defer_account_items(batch: Batch, ad_account_id: UUID, duration: timedelta) -> None:

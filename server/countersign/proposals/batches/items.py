@@ -1,4 +1,4 @@
-"""The one attempt of each item, and its stored result."""
+"""The attempt of each item, and its stored result. It is repeated only after a refusal that sent nothing."""
 
 from datetime import timedelta
 
@@ -16,10 +16,15 @@ from countersign.proposals.batches.models import (
     WaitReason,
 )
 from countersign.proposals.decisions import approve_proposal
-from countersign.proposals.errors import CampaignBusyError
+from countersign.proposals.errors import CampaignBusyError, EditTooSoonError, MetaRateLimitedError
 from countersign.proposals.models import ProposalState, ProposalType
 
-BUSY_CAMPAIGN_WAIT = timedelta(seconds=5)
+# Nothing was sent after these refusals, and each names the time after which the item can be tried again.
+WAIT_REASONS_BY_REFUSAL: dict[type[ApiError], WaitReason] = {
+    CampaignBusyError: WaitReason.CAMPAIGN_BUSY,
+    EditTooSoonError: WaitReason.EDIT_INTERVAL,
+    MetaRateLimitedError: WaitReason.QUOTA,
+}
 STATUSES_BY_APPLY_STATE = {
     ProposalState.APPLYING: ItemStatus.UNCONFIRMED,
     ProposalState.APPLIED: ItemStatus.SUCCEEDED,
@@ -39,13 +44,12 @@ def attempt_item(batch: Batch, item: BatchItem) -> None:
     commit_progress(batch)
     try:
         run_action(batch, item)
-    except CampaignBusyError:
-        # The attempt did not start.
-        db.session.rollback()
-        defer_item(item, WaitReason.CAMPAIGN_BUSY, BUSY_CAMPAIGN_WAIT)
     except ApiError as refusal:
         db.session.rollback()
-        set_item_status(item, ItemStatus.REFUSED, refusal.code)
+        if wait_reason := WAIT_REASONS_BY_REFUSAL.get(type(refusal)):
+            defer_item(item, wait_reason, timedelta(seconds=refusal.details["retry_after_seconds"]))
+        else:
+            set_item_status(item, ItemStatus.REFUSED, refusal.code)
     else:
         set_item_status(item, *get_attempt_result(batch, item))
     commit_progress(batch)

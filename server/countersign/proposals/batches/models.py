@@ -29,12 +29,17 @@ class ItemStatus(StrEnum):
 class WaitReason(StrEnum):
     QUOTA = "quota"
     CAMPAIGN_BUSY = "campaign_busy"
+    EDIT_INTERVAL = "edit_interval"
+    # The item adds spend to a campaign whose pause in this batch is not applied yet.
+    PENDING_PAUSE = "pending_pause"
 
 
 UNFINISHED_STATUSES = (ItemStatus.PENDING, ItemStatus.RUNNING)
 # The refusal codes that no ApiError has.
 INTERRUPTED_CODE = "interrupted"
 TIMED_OUT_CODE = "batch_timed_out"
+SKIPPED_CODE = "batch_item_skipped"
+PAUSE_NOT_APPLIED_CODE = "pause_not_applied"
 IS_UNFINISHED = text("finished_at IS NULL")
 
 

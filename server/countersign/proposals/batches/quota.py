@@ -8,11 +8,10 @@ from countersign.core.runtime import get_settings
 from countersign.meta_api.accounts import fetch_account
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
+from countersign.meta_api.usage import DEFAULT_WAIT_SECONDS
 
 # Above the sync's limit. On Meta's smallest quota, the remainder covers one more item and one single apply.
 MAX_USAGE_PERCENT = 80
-# The hourly quota's header states a wait only once the quota is used up.
-DEFAULT_WAIT_SECONDS = 60
 
 
 def commit_and_fetch_quota_wait(account: AdAccount) -> timedelta | None:

@@ -37,18 +37,25 @@ class BatchSummary:
 
 
 def build_summary(membership: Membership, action: BatchAction, proposal_ids: Sequence[UUID]) -> BatchSummary:
+    items = review_proposals(membership, action, load_selection(membership, action, proposal_ids))
+    counted_proposals = [item.proposal.row for item in items if item.issue is None]
+    plan_count = sum(proposal.type == ProposalType.CAMPAIGN_PLAN for proposal in counted_proposals)
+    return BatchSummary(items, compute_budget_changes(counted_proposals), plan_count)
+
+
+def review_proposals(membership: Membership, action: BatchAction, proposals: Sequence[Proposal]) -> list[SummaryItem]:
+    """proposals is in execution order."""
     items: list[SummaryItem] = []
-    effective_proposals: list[Proposal] = []
-    for view in build_views(load_selection(membership, action, proposal_ids), membership):
+    counted_proposals: list[Proposal] = []
+    for view in build_views(proposals, membership):
         if view.batch_action != action.value:
             items.append(SummaryItem(view, ItemIssue.UNAVAILABLE))
-        elif any(changes_baseline(earlier, view.row) for earlier in effective_proposals):
+        elif any(changes_baseline(earlier, view.row) for earlier in counted_proposals):
             items.append(SummaryItem(view, ItemIssue.CONFLICT))
         else:
             items.append(SummaryItem(view, None))
-            effective_proposals.append(view.row)
-    plan_count = sum(proposal.type == ProposalType.CAMPAIGN_PLAN for proposal in effective_proposals)
-    return BatchSummary(items, compute_budget_changes(effective_proposals), plan_count)
+            counted_proposals.append(view.row)
+    return items
 
 
 def changes_baseline(earlier: Proposal, later: Proposal) -> bool:

@@ -61,6 +61,9 @@ class DailyBudgetChange(ChangeDefinition):
                 f"daily_budget_minor={new_minor} is above max_minor={limits.max_minor}", max_minor=limits.max_minor
             )
 
+    def adds_spend(self, before: JsonObject, after: JsonObject) -> bool:
+        return bool(after[FIELD_NAME] > before[FIELD_NAME])
+
     def needs_confirmation(self, before: JsonObject, after: JsonObject) -> bool:
         lower_minor, higher_minor = sorted((before[FIELD_NAME], after[FIELD_NAME]))
         return bool(higher_minor >= lower_minor * CONFIRMATION_FACTOR)
@@ -86,4 +89,5 @@ SET_DAILY_BUDGET = DailyBudgetChange(
     field_names=(FIELD_NAME,),
     stops_delivery=False,
     starts_delivery=False,
+    hourly_write_limits={TargetKind.AD_SET: 4},
 )

@@ -4,7 +4,8 @@
 """
 
 from abc import ABC, abstractmethod
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import AdSet, Campaign
@@ -27,6 +28,8 @@ class ChangeDefinition(ABC):
     stops_delivery: bool
     # Such a change starts the spending of a campaign's ad sets, so its baseline includes them.
     starts_delivery: bool
+    # How many writes of this type Meta accepts for one object in an hour. Other kinds of target have no such limit.
+    hourly_write_limits: Mapping[TargetKind, int] = field(default_factory=dict)
 
     @abstractmethod
     def is_available(self, account: AdAccount, ad_object: AdObjectValues) -> bool:
@@ -43,6 +46,10 @@ class ChangeDefinition(ABC):
     @abstractmethod
     def validate_limits(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
         """Raise an ApiError if after is outside the limits of proposer or account."""
+
+    @abstractmethod
+    def adds_spend(self, before: JsonObject, after: JsonObject) -> bool:
+        """Return whether the target can spend more after the change."""
 
     @abstractmethod
     def needs_confirmation(self, before: JsonObject, after: JsonObject) -> bool:

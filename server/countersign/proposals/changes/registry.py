@@ -9,7 +9,7 @@ from countersign.organizations.models import Membership, Permission
 from countersign.proposals.changes.daily_budget import SET_DAILY_BUDGET
 from countersign.proposals.changes.definition import AdObjectValues, ChangeDefinition
 from countersign.proposals.changes.status import PAUSE, RESUME
-from countersign.proposals.models import CHANGE_TYPES, ProposalType
+from countersign.proposals.models import CHANGE_TYPES, Proposal, ProposalType
 from countersign.proposals.targets import Target, TargetKind
 
 
@@ -39,6 +39,13 @@ def get_change_definition(change_type: ProposalType) -> ChangeDefinition:
 
 def stops_delivery(proposal_type: ProposalType) -> bool:
     return proposal_type in CHANGE_TYPES and get_change_definition(proposal_type).stops_delivery
+
+
+def adds_spend(proposal: Proposal) -> bool:
+    """A plan adds none, because its campaign is created paused."""
+    return proposal.type in CHANGE_TYPES and get_change_definition(proposal.type).adds_spend(
+        proposal.before, proposal.after
+    )
 
 
 def find_restoring_change(values: JsonObject) -> SuggestedChange | None:

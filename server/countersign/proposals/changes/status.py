@@ -35,6 +35,9 @@ class StatusChange(ChangeDefinition):
     def validate_limits(self, proposer: Membership, account: AdAccount, before: JsonObject, after: JsonObject) -> None:
         """A status has no limits."""
 
+    def adds_spend(self, before: JsonObject, after: JsonObject) -> bool:
+        return self.starts_delivery
+
     def needs_confirmation(self, before: JsonObject, after: JsonObject) -> bool:
         return False
 

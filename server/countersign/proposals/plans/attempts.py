@@ -5,7 +5,7 @@ from datetime import timedelta
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
-from countersign.proposals.apply.attempts import Attempt, commit_attempt_expiry, commit_release, lock_attempt
+from countersign.proposals.apply.attempts import Attempt, commit_refused_attempt, lock_attempt
 from countersign.proposals.apply.outcomes import commit_failure
 from countersign.proposals.apply.write_check import WritesStoppedError, require_write_authorization
 from countersign.proposals.emergency_stop import has_stop_since
@@ -16,6 +16,18 @@ from countersign.proposals.plans.steps import PlanProgress, load_progress
 from countersign.proposals.states import lock_proposal, record_proposal_event
 
 ATTEMPT_DURATION = timedelta(minutes=30)
+
+
+class AttemptTimedOutError(ApiError):
+    code = FailureCode.TIMED_OUT
+
+
+# Every other refusal means that a person or the connection lost its access.
+FAILURE_CODES = {
+    WritesStoppedError: FailureCode.WRITES_STOPPED,
+    ProposalExpiredError: FailureCode.TIMED_OUT,
+    AttemptTimedOutError: FailureCode.TIMED_OUT,
+}
 
 
 def commit_progress_read(attempt: Attempt) -> PlanProgress:
@@ -33,14 +45,10 @@ def commit_step_start(step: PlanStep, attempt: Attempt) -> bool:
     if step.write_started_at is not None:
         db.session.rollback()
         return False
-    if cause := find_end_cause(proposal):
-        # The approval stays usable only if nothing was sent.
-        if proposal.write_started_at is not None:
-            commit_failure(proposal.id, cause)
-        elif proposal.is_past_expiry:
-            commit_attempt_expiry(proposal)
-        else:
-            commit_release(proposal, cause)
+    try:
+        require_step_allowed(proposal)
+    except ApiError as refusal:
+        commit_attempt_end(proposal, refusal)
         return False
     step.write_started_at = get_now()
     proposal.write_started_at = proposal.write_started_at or step.write_started_at
@@ -64,18 +72,18 @@ def commit_refusal(step: PlanStep, message: str) -> None:
     commit_failure(step.proposal_id, FailureCode.PLATFORM_ERROR, message)
 
 
-def find_end_cause(proposal: Proposal) -> FailureCode | None:
-    try:
-        require_write_authorization(proposal, proposal.applied_by_id)
-    except WritesStoppedError:
-        return FailureCode.WRITES_STOPPED
-    except ProposalExpiredError:
-        return FailureCode.TIMED_OUT
-    except ApiError:
-        return FailureCode.ACCESS_LOST
+def require_step_allowed(proposal: Proposal) -> None:
+    require_write_authorization(proposal, proposal.applied_by_id)
     # A stop ends the attempt even if it was lifted before the worker reached the next step.
     if has_stop_since(proposal.org_id, proposal.state_changed_at):
-        return FailureCode.WRITES_STOPPED
+        raise WritesStoppedError(f"Writes were stopped after {proposal.state_changed_at}")
     if get_now() > proposal.state_changed_at + ATTEMPT_DURATION:
-        return FailureCode.TIMED_OUT
-    return None
+        raise AttemptTimedOutError(f"The attempt started at {proposal.state_changed_at}")
+
+
+def commit_attempt_end(proposal: Proposal, refusal: ApiError) -> None:
+    """The approval of the locked proposal stays usable only if nothing was sent."""
+    if proposal.write_started_at is None:
+        commit_refused_attempt(proposal, refusal)
+    else:
+        commit_failure(proposal.id, FAILURE_CODES.get(type(refusal), FailureCode.ACCESS_LOST))

@@ -9,18 +9,19 @@ from collections.abc import Callable
 from datetime import datetime
 from functools import partial
 
-from countersign.ad_accounts.credentials import commit_and_create_client
+from countersign.ad_accounts.credentials import DisconnectedError, commit_and_create_client
 from countersign.core.database import db
 from countersign.core.runtime import get_now, get_settings
 from countersign.meta_api import writes
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
-from countersign.proposals.apply.attempts import Attempt
+from countersign.proposals.apply.attempts import Attempt, lock_attempt
 from countersign.proposals.apply.outcomes import commit_failure
 from countersign.proposals.apply.recovery import get_verification_deadline
-from countersign.proposals.errors import ProposalStateError
+from countersign.proposals.errors import AccountDisconnectedError, ProposalStateError
 from countersign.proposals.models import FailureCode
 from countersign.proposals.plans.attempts import (
+    commit_attempt_end,
     commit_created_id,
     commit_progress_read,
     commit_refusal,
@@ -60,8 +61,8 @@ def advance_plan(attempt: Attempt) -> bool:
 def send_step(progress: PlanProgress, step: PlanStep, attempt: Attempt) -> bool:
     try:
         client = commit_and_create_client(writes.AdWriteClient, progress.proposal.account, get_timeout_seconds())
-    except GraphError as error:
-        commit_failure(step.proposal_id, FailureCode.PLATFORM_ERROR, error.user_message)
+    except DisconnectedError as error:
+        commit_attempt_end(lock_attempt(attempt), AccountDisconnectedError(str(error)))
         return False
     send_request = prepare_request(client, progress, step)
     if not commit_step_start(step, attempt):

@@ -43,6 +43,9 @@ WORDINGS = {
     "proposal.applying": Wording("{actor} started applying {subject}", "play"),
     "proposal.write_started": Wording("Countersign began sending {subject} to Meta", "play"),
     "proposal.released": Wording("Nothing was sent to Meta for {subject}, which stays approved", "undo-2", "warning"),
+    "proposal.approval_revoked": Wording(
+        "The approver of {subject} lost the right to approve it, so it needs a new approval", "undo-2", "warning"
+    ),
     "proposal.applied": Wording("{actor} applied {subject}", "check-check", "success"),
     "proposal.failed": Wording("Applying {subject} failed", "triangle-alert", "danger"),
     "proposal.expired": Wording("Time ran out for {subject}", "clock", "warning"),

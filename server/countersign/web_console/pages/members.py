@@ -6,6 +6,7 @@ from flask.typing import ResponseReturnValue
 
 from countersign.ad_accounts.queries import list_accounts
 from countersign.core.tasks import enqueue_task
+from countersign.operations.member_access import commit_member_access, commit_member_removal
 from countersign.organizations.access import get_membership
 from countersign.organizations.administration import (
     INVITABLE_ROLES,
@@ -21,7 +22,7 @@ from countersign.organizations.invitations import (
     commit_invitations,
     list_organization_invitations,
 )
-from countersign.organizations.member_changes import commit_member_access, commit_member_removal, commit_member_sign_out
+from countersign.organizations.member_changes import commit_member_sign_out
 from countersign.organizations.members import list_members
 from countersign.organizations.tasks import deliver_invitations
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership

@@ -1,10 +1,10 @@
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
+from countersign.operations.member_access import commit_member_departure, commit_ownership_transfer
 from countersign.organizations.administration import lock_organization, require_admin, require_owner
 from countersign.organizations.invitations import list_invited_emails
 from countersign.organizations.lifecycle import commit_organization_deletion, commit_organization_name
-from countersign.organizations.member_changes import commit_member_departure, commit_ownership_transfer
 from countersign.organizations.members import list_members
 from countersign.organizations.ownership import is_last_owner
 from countersign.proposals.deletion import delete_proposals

@@ -15,6 +15,10 @@ NAMED_ERRORS: dict[str, tuple[int, dict[str, Any]]] = {
         400,
         {"code": 613, "error_subcode": 1487632, "message": "You can only change your ad set budget 4 times per hour."},
     ),
+    "concurrent_edit_limit": (
+        400,
+        {"code": 613, "error_subcode": 4841018, "message": "Calls to this api have exceeded the rate limit."},
+    ),
     "token_expired": (
         400,
         {"code": 190, "error_subcode": 463, "message": "Error validating access token: Session has expired."},

@@ -3,6 +3,7 @@
 import itertools
 import json
 import threading
+from collections import defaultdict
 from collections.abc import Callable
 from datetime import date, datetime, timedelta
 from decimal import Decimal
@@ -58,6 +59,8 @@ class GraphState:
         self.ad_sets: dict[str, AdSet] = {}
         self.ads: dict[str, Ad] = {}
         self.tokens: dict[str, Token] = {}
+        # Keyed by object id: the time and the field names of each edit.
+        self.edits: defaultdict[str, list[tuple[datetime, set[str]]]] = defaultdict(list)
         self.honors_idempotency_keys = True
         self.idempotent_results: dict[tuple[str, str], tuple[object, dict[str, Any]]] = {}
         self.insight_rows: dict[str, list[dict[str, Any]]] = {}
@@ -171,6 +174,7 @@ class GraphState:
             target = self.campaigns.get(object_id) or self.ad_sets.get(object_id) or self.ads[object_id]
             previous_values = {name: getattr(target, name) for name in changes}
             self.advance_delivery()
+            self.edits[object_id].append((self.clock(), set(changes)))
             for name, value in changes.items():
                 if value == previous_values[name]:
                     continue

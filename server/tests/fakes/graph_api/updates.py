@@ -1,17 +1,21 @@
 """POST requests to an existing ad object."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
+from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 
 from countersign.meta_api.currencies import UnlistedCurrencyError, get_currency_offset
 from tests.fakes.graph_api.errors import build_named_error, build_parameter_error, build_validation_error
-from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet
+from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet, Campaign
 from tests.fakes.graph_api.state import GraphState
 
 SYSTEM_USER_NAME = "Countersign system user"
 
 DELIVERING_ACCOUNT_STATUSES = (1, 8, 9)
+LEGACY_PROMOTION_TYPES = ("AUTOMATED_SHOPPING_ADS", "SMART_APP_PROMOTION")
+MIN_EDIT_INTERVAL = timedelta(seconds=30)
+MAX_HOURLY_BUDGET_EDITS = 4
 
 
 def update_object(state: GraphState, target: AdObject, parameters: Mapping[str, str]) -> dict[str, Any]:
@@ -23,11 +27,23 @@ def update_object(state: GraphState, target: AdObject, parameters: Mapping[str, 
         raise build_validation_error(1487566, "Campaign is deleted", "Archived or deleted campaigns can't be edited.")
     if changes.get("status", "ACTIVE") not in ("ACTIVE", "PAUSED", "ARCHIVED", "DELETED"):
         raise build_parameter_error("status must be one of ACTIVE, PAUSED, ARCHIVED, DELETED")
+    if (target if isinstance(target, Campaign) else target.campaign).smart_promotion_type in LEGACY_PROMOTION_TYPES:
+        raise build_parameter_error("Advantage+ shopping and app campaigns can no longer be updated")
+    check_edit_frequency(state, target, changes.keys())
     if "daily_budget" in changes:
         check_budget_owner(target)
         changes["daily_budget"] = parse_daily_budget(target.account, changes["daily_budget"])
     state.edit_object(target.id, actor_name=SYSTEM_USER_NAME, **changes)
     return {"success": True}
+
+
+def check_edit_frequency(state: GraphState, target: AdObject, field_names: Collection[str]) -> None:
+    edits = [(state.clock() - edited_at, names) for edited_at, names in state.edits[target.id]]
+    if any(age < MIN_EDIT_INTERVAL for age, _ in edits):
+        raise build_named_error("concurrent_edit_limit")
+    budget_edit_count = sum(age < timedelta(hours=1) and "daily_budget" in names for age, names in edits)
+    if isinstance(target, AdSet) and "daily_budget" in field_names and budget_edit_count >= MAX_HOURLY_BUDGET_EDITS:
+        raise build_named_error("budget_change_limit")
 
 
 def check_account_is_writable(account: AdAccount) -> None:

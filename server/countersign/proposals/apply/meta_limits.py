@@ -1,0 +1,93 @@
+"""Refusals by Meta that can be foreseen. A refused write loses its approval, so these are checked before it."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import asdict, dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from countersign.core.database import db
+from countersign.core.runtime import get_now
+from countersign.meta_api.usage import (
+    DEFAULT_WAIT_SECONDS,
+    EDIT_INTERVAL,
+    POINTS_BY_METHOD,
+    GraphUsage,
+    get_point_limit,
+)
+from countersign.proposals.apply.pre_write_read import PreWriteRead
+from countersign.proposals.changes.registry import get_change_definition
+from countersign.proposals.errors import EditTooSoonError, MetaRateLimitedError
+from countersign.proposals.models import FailureCode, Proposal, ProposalType
+from countersign.proposals.observed_changes import ChangeKind, ObservedChange
+from countersign.proposals.snapshots import MetaSnapshot
+from countersign.proposals.targets import Target, get_target, get_target_ids
+
+# An updated_time further ahead than this says nothing about the last edit.
+MAX_CLOCK_SKEW = timedelta(minutes=1)
+HOUR = timedelta(hours=1)
+
+
+@dataclass(frozen=True)
+class Write:
+    type: ProposalType
+    started_at: datetime
+
+
+def require_acceptable_write(proposal: Proposal, read: PreWriteRead) -> None:
+    target = get_target(proposal)
+    require_write_quota(read.usage)
+    require_edit_allowed(proposal, target, read.snapshot)
+
+
+def require_write_quota(usage: GraphUsage | None) -> None:
+    """A write that exceeds the quota is refused. Its verification can wait, so only the write must fit."""
+    if usage and usage.percent + 100 * POINTS_BY_METHOD["POST"] / get_point_limit(usage) > 100:
+        raise MetaRateLimitedError(
+            f"usage_percent={usage.percent} leaves no quota for a write",
+            retry_after_seconds=usage.wait_seconds or DEFAULT_WAIT_SECONDS,
+        )
+
+
+def require_edit_allowed(proposal: Proposal, target: Target, snapshot: MetaSnapshot) -> None:
+    """Raise EditTooSoonError while one of Meta's limits on the frequency of edits applies to target."""
+    now, definition = get_now(), get_change_definition(proposal.type)
+    writes = list_recent_writes(target, since=now - HOUR)
+    edit_times = [snapshot.get_object(target.external_id).updated_at, *list_noticed_edit_times(target)]
+    edit_times += [write.started_at for write in writes]
+    allowed_times = [edited_at + EDIT_INTERVAL for edited_at in edit_times if edited_at < now + MAX_CLOCK_SKEW]
+    if max_count := definition.hourly_write_limits.get(target.kind):
+        same_type_times = sorted(write.started_at for write in writes if write.type == proposal.type)
+        if len(same_type_times) >= max_count:
+            allowed_times.append(same_type_times[-max_count] + HOUR)
+    if (allowed_at := max(allowed_times, default=now)) > now:
+        raise EditTooSoonError(
+            f"Meta accepts no edit of external_id={target.external_id} before {allowed_at}",
+            retry_after_seconds=math.ceil((allowed_at - now).total_seconds()),
+        )
+
+
+def list_recent_writes(target: Target, since: datetime) -> list[Write]:
+    """List the writes to target that Meta did not refuse, by any organization."""
+    statement = select(Proposal).where(
+        Proposal.campaign_external_id == target.campaign.external_id,
+        Proposal.write_started_at > since,
+        Proposal.failure_code.is_distinct_from(FailureCode.PLATFORM_ERROR),
+    )
+    proposals = db.session.scalars(statement.options(joinedload(Proposal.campaign), joinedload(Proposal.ad_set)))
+    return [
+        Write(proposal.type, proposal.write_started_at)
+        for proposal in proposals
+        if proposal.write_started_at and get_target(proposal).external_id == target.external_id
+    ]
+
+
+def list_noticed_edit_times(target: Target) -> Sequence[datetime]:
+    """A budget edit does not advance updated_time. The read that first showed one is the latest time it can have."""
+    statement = select(ObservedChange.read_at).filter_by(
+        ad_account_id=target.campaign.ad_account_id, proposal_id=None, **asdict(get_target_ids(target))
+    )
+    is_budget_edit = ObservedChange.kind.in_([ChangeKind.DAILY_BUDGET, ChangeKind.LIFETIME_BUDGET])
+    return db.session.scalars(statement.where(is_budget_edit)).all()
