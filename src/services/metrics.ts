@@ -7,7 +7,10 @@ export type CampaignReport = Schemas["CampaignReport"];
 export type Totals = Schemas["Totals"];
 export type TrendPoint = Schemas["TrendPoint"];
 export type Period = MetricsSummary["period"];
-export type PeriodReport = Pick<MetricsSummary, "period" | "firstDay" | "lastDay" | "totals" | "comparison" | "trend">;
+export type PeriodReport = Pick<
+  MetricsSummary,
+  "period" | "firstDay" | "lastDay" | "totals" | "comparison" | "trend" | "hasUnreadableRows"
+>;
 export type ChangeImpact = Schemas["ChangeImpact"];
 export type ImpactCheck = Schemas["ImpactCheck"];
 const IMPACT_PAGE_SIZE = 2;

@@ -38,9 +38,11 @@ class CampaignActivity:
         return DayRange.ending_on(self.today - timedelta(days=last_day_age), day_count)
 
     def has_data(self, *day_ranges: DayRange) -> bool:
-        """Whether every day is synced and, unless it is today, was read after it ended."""
+        """Whether every day is synced without unreadable rows and, unless it is today, was read after it ended."""
         return all(
-            day in self.synced_days and (day == self.today or self.synced_days[day].is_complete)
+            (synced_day := self.synced_days.get(day))
+            and not synced_day.has_unreadable_rows
+            and (day == self.today or synced_day.is_complete)
             for day_range in day_ranges
             for day in day_range.list_days()
         )

@@ -15,10 +15,11 @@ from countersign.core.runtime import get_now, get_settings
 from countersign.impact.models import IS_APPLIED_CHANGE, ApplyTotals
 from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
-from countersign.meta_api.insights import fetch_campaign_day_totals
+from countersign.meta_api.insights import list_campaign_day_rows
 from countersign.metrics.days import SyncedDay, load_campaign_days
-from countersign.metrics.definitions import TOTAL_NAMES, Totals
+from countersign.metrics.definitions import Totals
 from countersign.metrics.periods import DayRange, get_local_day
+from countersign.metrics.storage import convert_insight_totals
 from countersign.proposals.models import Proposal
 
 # The longest time between a read of running totals and the instant that it stands for.
@@ -39,7 +40,7 @@ def list_uncaptured_proposal_ids() -> Sequence[UUID]:
 def capture_apply_totals(proposal_id: UUID) -> None:
     """Read the totals from Meta, or else take those of the last sync. The caller commits.
 
-    Nothing is stored if they were read more than MAX_READ_OFFSET before or after the apply.
+    Nothing is stored if they were read more than MAX_READ_OFFSET before or after the apply, or are partial.
     """
     proposal = db.session.get_one(Proposal, proposal_id)
     campaign, applied_at = proposal.campaign, proposal.applied_at
@@ -49,7 +50,7 @@ def capture_apply_totals(proposal_id: UUID) -> None:
     synced_day = commit_and_fetch_running_totals(campaign, day) or load_campaign_days(campaign, DayRange(day, day)).get(
         day
     )
-    if synced_day and abs(synced_day.read_at - applied_at) <= MAX_READ_OFFSET:
+    if synced_day and not synced_day.has_unreadable_rows and abs(synced_day.read_at - applied_at) <= MAX_READ_OFFSET:
         values = {"proposal_id": proposal_id, "day": day, "read_at": synced_day.read_at, **vars(synced_day.totals)}
         db.session.execute(insert(ApplyTotals).values(values).on_conflict_do_nothing())
 
@@ -61,8 +62,8 @@ def commit_and_fetch_running_totals(campaign: Campaign, day: date) -> SyncedDay 
         return None
     try:
         client = commit_and_create_client(GraphClient, account, get_settings().meta_sync_timeout_seconds)
-        totals = fetch_campaign_day_totals(client, campaign.external_id, day)
+        rows = list_campaign_day_rows(client, campaign.external_id, day)
     except GraphError as error:
         logger.warning("Running totals of campaign_id=%s were not read: %s", campaign.id, error)
         return None
-    return SyncedDay(Totals(*(getattr(totals, name) for name in TOTAL_NAMES)), read_at, is_complete=False)
+    return SyncedDay(sum((convert_insight_totals(row.totals) for row in rows), Totals()), read_at, is_complete=False)

@@ -82,7 +82,7 @@ def subtract_apply_totals(days: Days, start: ApplyTotals, timezone_name: str, du
     """Return None unless the running totals of due_at's day were read within MAX_READ_OFFSET of it."""
     due_day = get_local_day(timezone_name, due_at)
     earlier_totals = sum_complete_days(days, DayRange(start.day, due_day - timedelta(days=1)))
-    if earlier_totals is None or due_day not in days:
+    if earlier_totals is None or due_day not in days or days[due_day].has_unreadable_rows:
         return None
     # A read after midnight shows the totals at midnight.
     if abs(min(days[due_day].read_at, get_day_end(timezone_name, due_day)) - due_at) > MAX_READ_OFFSET:

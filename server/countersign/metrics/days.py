@@ -8,12 +8,19 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, cast, func, select
+from sqlalchemy import ColumnElement, Select, cast, func, select
 
 from countersign.campaigns.models import Ad, Campaign
 from countersign.core.database import db
 from countersign.metrics.definitions import TOTAL_NAMES, Totals
-from countersign.metrics.models import AccountDayMetrics, AdDayMetrics, CampaignDayMetrics, Series, TotalColumns
+from countersign.metrics.models import (
+    AccountDayMetrics,
+    AdDayMetrics,
+    CampaignDayMetrics,
+    DayRead,
+    Series,
+    TotalColumns,
+)
 from countersign.metrics.periods import DayRange
 
 
@@ -21,7 +28,9 @@ from countersign.metrics.periods import DayRange
 class SyncedDay:
     totals: Totals
     read_at: datetime
+    # Whether the day had ended when it was read, and every row was readable.
     is_complete: bool
+    has_unreadable_rows: bool = False
 
 
 @cache
@@ -33,31 +42,40 @@ def build_sum_columns(model: type[TotalColumns]) -> Sequence[ColumnElement[Any]]
 
 def load_account_days(ad_account_id: UUID, day_range: DayRange) -> dict[date, SyncedDay]:
     """An unsynced day is absent."""
-    day = AccountDayMetrics
-    statement = select(day.day, day.read_at, day.is_complete, *(getattr(day, name) for name in TOTAL_NAMES)).where(
-        day.ad_account_id == ad_account_id, day.day.between(day_range.first_day, day_range.last_day)
-    )
-    return {row.day: SyncedDay(Totals(*row[3:]), row.read_at, row.is_complete) for row in db.session.execute(statement)}
+    statement = select_day_reads(ad_account_id, day_range)
+    return load_synced_days(statement.add_columns(*(getattr(AccountDayMetrics, name) for name in TOTAL_NAMES)))
 
 
 def load_campaign_days(campaign: Campaign, day_range: DayRange) -> dict[date, SyncedDay]:
     """An unsynced day is absent. A synced day without delivery has zero totals."""
-    day, metrics = AccountDayMetrics, CampaignDayMetrics
-    statement = (
-        select(day.day, day.read_at, day.is_complete, *(func.coalesce(getattr(metrics, n), 0) for n in TOTAL_NAMES))
-        .outerjoin(metrics, (metrics.campaign_id == campaign.id) & (metrics.day == day.day))
-        .where(day.ad_account_id == campaign.ad_account_id, day.day.between(day_range.first_day, day_range.last_day))
+    metrics = CampaignDayMetrics
+    return load_synced_days(
+        select_day_reads(campaign.ad_account_id, day_range)
+        .add_columns(*(func.coalesce(getattr(metrics, name), 0) for name in TOTAL_NAMES))
+        .outerjoin(metrics, (metrics.campaign_id == campaign.id) & (metrics.day == AccountDayMetrics.day))
     )
-    return {row.day: SyncedDay(Totals(*row[3:]), row.read_at, row.is_complete) for row in db.session.execute(statement)}
+
+
+def select_day_reads(
+    ad_account_id: UUID, day_range: DayRange, model: type[DayRead] = AccountDayMetrics
+) -> Select[*tuple[Any, ...]]:
+    return select(model.day, model.read_at, model.is_complete, model.has_unreadable_rows).where(
+        model.ad_account_id == ad_account_id, model.day.between(day_range.first_day, day_range.last_day)
+    )
+
+
+def load_synced_days(statement: Select[*tuple[Any, ...]]) -> dict[date, SyncedDay]:
+    """statement has the columns of select_day_reads, and then those of Totals."""
+    return {row.day: SyncedDay(Totals(*row[4:]), *row[1:4]) for row in db.session.execute(statement)}
 
 
 def sum_ad_spend(campaign_id: UUID, day_range: DayRange) -> dict[UUID, Decimal]:
     """Map ad ids to spend. An ad without a row in day_range is absent."""
     statement = (
-        select(AdDayMetrics.ad_id, func.sum(AdDayMetrics.spend))
-        .join(Ad, Ad.id == AdDayMetrics.ad_id)
+        select(Ad.id, func.sum(AdDayMetrics.spend))
+        .join(AdDayMetrics, (AdDayMetrics.campaign_id == Ad.campaign_id) & (AdDayMetrics.external_id == Ad.external_id))
         .where(Ad.campaign_id == campaign_id, AdDayMetrics.day.between(day_range.first_day, day_range.last_day))
-        .group_by(AdDayMetrics.ad_id)
+        .group_by(Ad.id)
     )
     return dict(db.session.execute(statement).all())
 

@@ -27,9 +27,13 @@ class TotalColumns(Base):
     def totals(self) -> Totals:
         return Totals(*[getattr(self, name) for name in TOTAL_NAMES])
 
+    def assign_totals(self, totals: Totals) -> None:
+        for name in TOTAL_NAMES:
+            setattr(self, name, getattr(totals, name))
+
 
 class CampaignDayMetrics(TotalColumns):
-    """Meta's row for a campaign and day. No row means no delivery if the day has an AccountDayMetrics row."""
+    """The sum of a campaign's ad sets. No row means no delivery if the day has an AccountDayMetrics row."""
 
     __tablename__ = "campaign_day_metrics"
     __table_args__ = (Index(None, "ad_account_id", "day"),)
@@ -40,27 +44,70 @@ class CampaignDayMetrics(TotalColumns):
     link_clicks: Mapped[int] = mapped_column(server_default="0")
 
 
-class AdDayMetrics(Base):
-    __tablename__ = "ad_day_metrics"
-    __table_args__ = (Index(None, "ad_account_id", "day"),)
+class ObjectDayMetrics(TotalColumns):
+    """Meta's row for an ad set or ad and a day. It has Meta's id, because a deleted object may never be cached."""
 
-    ad_id: Mapped[UUID] = mapped_column(ForeignKey("ads.id", ondelete="CASCADE"), primary_key=True)
+    __abstract__ = True
+
+    ad_account_id: Mapped[UUID] = mapped_column(primary_key=True)
     day: Mapped[date] = mapped_column(primary_key=True)
-    ad_account_id: Mapped[UUID]
-    spend: Mapped[Decimal]
+    external_id: Mapped[str] = mapped_column(primary_key=True)
+    campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"))
+    link_clicks: Mapped[int] = mapped_column(server_default="0")
+    # A value of ResultType or Meta's own indicator; None if it is unknown. Counts of different types are never added.
+    result_type: Mapped[str | None]
+    result_count: Mapped[int] = mapped_column(server_default="0")
 
 
-class AccountDayMetrics(TotalColumns):
-    """The sum of an account's campaigns. Every synced day has a row, so a day without one is missing, not zero."""
+class AdSetDayMetrics(ObjectDayMetrics):
+    __tablename__ = "ad_set_day_metrics"
+    __table_args__ = (Index(None, "campaign_id", "day"),)
 
-    __tablename__ = "account_day_metrics"
+
+class AdDayMetrics(ObjectDayMetrics):
+    __tablename__ = "ad_day_metrics"
+    __table_args__ = (Index(None, "campaign_id", "day"),)
+
+
+class RowFormat(StrEnum):
+    """On a day in a legacy format, campaign rows are Meta's own, and ad set and ad rows have only spend."""
+
+    CURRENT = "current"
+    # Stored by release 0.1.0, and due to be read again.
+    LEGACY = "legacy"
+    # Meta did not return the day whole when it was read again.
+    LEGACY_KEPT = "legacy_kept"
+
+
+class DayRead(Base):
+    """The last read of an account's day. Every read day has a row, so a day without one is missing, not zero."""
+
+    __abstract__ = True
 
     ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), primary_key=True)
     day: Mapped[date] = mapped_column(primary_key=True)
-    # When the read of this day started.
+    # When the read started.
     read_at: Mapped[datetime]
-    # Whether that was after the day had ended.
+    # Whether that was after the day had ended, and every row was readable.
     is_complete: Mapped[bool]
+    has_unreadable_rows: Mapped[bool] = mapped_column(server_default=false())
+    row_format: Mapped[RowFormat] = mapped_column(server_default=RowFormat.CURRENT.value)
+
+    @property
+    def is_complete_legacy_day(self) -> bool:
+        return self.row_format is not RowFormat.CURRENT and self.is_complete
+
+
+class AccountDayMetrics(DayRead, TotalColumns):
+    """The read of a day's ad set rows, with their sum."""
+
+    __tablename__ = "account_day_metrics"
+
+
+class AccountAdDay(DayRead):
+    """The read of a day's ad rows."""
+
+    __tablename__ = "account_ad_days"
 
 
 class AccountRollupState(Base):
@@ -147,6 +194,8 @@ class CampaignPeriodMetrics(TotalColumns):
     currency: Mapped[str]
     # False while no day of the period is synced.
     is_synced: Mapped[bool] = mapped_column(server_default=false())
+    # Whether a day of the period has them, in any of the account's campaigns.
+    has_unreadable_rows: Mapped[bool] = mapped_column(server_default=false())
 
     campaign: Mapped[Campaign] = relationship()
 

@@ -4,7 +4,7 @@ from collections.abc import Collection, Mapping
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, literal, select, tuple_, union_all, update
+from sqlalchemy import bindparam, func, literal, select, tuple_, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 
 from countersign.ad_accounts.models import AdAccount
@@ -82,14 +82,18 @@ def commit_expired_rollups(org_id: UUID | None = None) -> None:
 
 
 def refresh_account_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
-    db.session.execute(delete(AccountPeriodMetrics).filter_by(ad_account_id=account.id))
-    rows = [
-        {"ad_account_id": account.id, "period": period, "series": series, **vars(totals)}
-        for period in Period
-        for series, totals in sum_series(days, get_period_range(period, today)).items()
-    ]
-    if rows:
-        db.session.execute(insert(AccountPeriodMetrics), rows)
+    """The session writes only the rows whose values changed."""
+    statement = select(AccountPeriodMetrics).filter_by(ad_account_id=account.id)
+    rows = db.session.scalars(statement.execution_options(populate_existing=True))
+    stored_rows = {(row.period, row.series): row for row in rows}
+    for period in Period:
+        for series, totals in sum_series(days, get_period_range(period, today)).items():
+            row = stored_rows.pop((period, series), None)
+            row = row or AccountPeriodMetrics(ad_account_id=account.id, period=period, series=series)
+            row.assign_totals(totals)
+            db.session.add(row)
+    for row in stored_rows.values():
+        db.session.delete(row)
 
 
 def refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[date, SyncedDay]) -> None:
@@ -99,12 +103,14 @@ def refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[date
     for period in Period:
         day_range = get_period_range(period, today)
         is_in_range = metrics.day.between(day_range.first_day, day_range.last_day)
+        period_days = [synced_day for day, synced_day in days.items() if day in day_range]
         statements.append(
             select(
                 Campaign.id.label("campaign_id"),
                 literal(period.value).label("period"),
                 literal(account.currency).label("currency"),
-                literal(any(day in day_range for day in days)).label("is_synced"),
+                literal(bool(period_days)).label("is_synced"),
+                literal(any(day.has_unreadable_rows for day in period_days)).label("has_unreadable_rows"),
                 *build_sum_columns(metrics),
             )
             .outerjoin(
@@ -115,7 +121,8 @@ def refresh_campaign_periods(account: AdAccount, today: date, days: Mapping[date
         )
     # A new account has no statistics, and the planner would then compute the sums again for each rollup row.
     sums = union_all(*statements).cte("sums").prefix_with("MATERIALIZED")
-    values = {getattr(rollup, name): sums.c[name] for name in ("currency", "is_synced", *TOTAL_NAMES)}
+    value_names = ("currency", "is_synced", "has_unreadable_rows", *TOTAL_NAMES)
+    values = {getattr(rollup, name): sums.c[name] for name in value_names}
     statement = update(rollup).where(
         rollup.ad_account_id == account.id,
         rollup.campaign_id == sums.c.campaign_id,

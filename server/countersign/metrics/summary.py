@@ -121,6 +121,7 @@ def sum_days(account_filter: ColumnElement[bool], day_range: DayRange, account_c
             cast(func.sum(metrics.purchases), BigInteger),
             func.sum(metrics.purchase_value),
             func.count().filter(metrics.is_complete) < account_count,
+            func.bool_or(metrics.has_unreadable_rows),
         )
         .join(AdAccount, AdAccount.id == metrics.ad_account_id)
         .where(account_filter, metrics.day.between(day_range.first_day, day_range.last_day))

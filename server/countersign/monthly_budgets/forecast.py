@@ -13,11 +13,11 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload, load_only
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import Ad, AdSet, Campaign, ObjectStatus
+from countersign.campaigns.models import AdSet, Campaign, ObjectStatus
 from countersign.core.database import build_id_filter, db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import load_account_days
-from countersign.metrics.models import AdDayMetrics, CampaignDayMetrics
+from countersign.metrics.models import AdSetDayMetrics, CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_day_end, get_local_day
 from countersign.monthly_budgets.active_budgets import SpendChanges, get_active_budgets, is_active
 
@@ -135,9 +135,9 @@ def load_lifetime_spend(campaigns: Sequence[Campaign]) -> dict[UUID, Decimal]:
         .group_by(CampaignDayMetrics.campaign_id)
     )
     ad_set_sums = (
-        select(Ad.ad_set_id, func.sum(AdDayMetrics.spend))
-        .join(AdDayMetrics, AdDayMetrics.ad_id == Ad.id)
-        .where(build_id_filter(Ad.ad_set_id, ad_set_ids))
-        .group_by(Ad.ad_set_id)
+        select(AdSet.id, func.sum(AdSetDayMetrics.spend))
+        .join(AdSetDayMetrics, AdSetDayMetrics.campaign_id == AdSet.campaign_id)
+        .where(build_id_filter(AdSet.id, ad_set_ids), AdSetDayMetrics.external_id == AdSet.external_id)
+        .group_by(AdSet.id)
     )
     return {row[0]: row[1] for row in db.session.execute(campaign_sums.union_all(ad_set_sums))}

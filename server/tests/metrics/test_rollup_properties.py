@@ -8,9 +8,9 @@ from hypothesis import HealthCheck, given, seed, settings
 from hypothesis import strategies as st
 
 from countersign.core.database import db
-from countersign.meta_api.insights import InsightRow, InsightTotals
+from countersign.meta_api.insight_rows import InsightRow, InsightTotals
 from countersign.metrics.periods import DayRange
-from countersign.metrics.storage import store_campaign_insights
+from countersign.metrics.storage import RangeRows, store_ad_set_insights
 from tests.support.ad_factories import create_account, create_campaign
 from tests.support.factories import create_member, create_organization
 from tests.support.insights import fetch_campaigns, fetch_json, fetch_summary
@@ -42,7 +42,7 @@ totals = st.builds(
 ages = st.sampled_from([0, 1, 2, 6, 7, 8, 29, 30, 31])
 steps = st.tuples(
     st.sampled_from([4, 8, 32]),
-    st.dictionaries(st.tuples(st.integers(0, 1), ages), totals, min_size=3, max_size=12),
+    st.dictionaries(st.tuples(st.integers(0, 3), ages), totals, min_size=3, max_size=12),
     st.sampled_from([29, 30, 60, 23 * 60 + 29, 23 * 60 + 30, 24 * 60 + 30, 25 * 60 + 29, 25 * 60 + 30, 3 * 24 * 60]),
 )
 
@@ -84,10 +84,10 @@ def test_rollups_equal_sums_of_rows_after_any_sequence_of_reads(graph, clock, st
         today = clock.now.astimezone(zone).date()
         day_range = DayRange.ending_on(today, day_count)
         rows = [
-            InsightRow(today - timedelta(days=age), campaigns[index].external_id, "", None, None, None, row_totals)
+            InsightRow(today - timedelta(days=age), str(index), campaigns[index % 2].external_id, "", row_totals)
             for (index, age), row_totals in totals_by_key.items()
         ]
-        store_campaign_insights(account, day_range, rows, clock())
+        store_ad_set_insights(account, RangeRows(day_range, clock(), rows))
         db.session.commit()
         rows_by_day |= {day: [row for row in rows if row.day == day] for day in day_range.list_days()}
 

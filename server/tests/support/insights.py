@@ -1,8 +1,13 @@
 """Delivery in the fake Graph API, and the figures that the API reports for it."""
 
-from datetime import timedelta
+import json
+from datetime import date, timedelta
 
+from countersign.meta_api.insight_rows import InsightLevel
+from countersign.meta_api.insights import InsightQuery, iterate_insight_pages
+from countersign.metrics.periods import DayRange
 from countersign.sync.refresh import sync_organization
+from countersign.sync.tasks import run_account_sync
 from tests.fakes.clock import START_TIME
 from tests.support.factories import reload_row, update_row
 
@@ -24,6 +29,34 @@ def sync_accounts(*accounts):
     for account in accounts:
         update_row(reload_row(account), next_sync_at=START_TIME)
     sync_organization(accounts[0].org_id)
+
+
+def record_next_sync(graph, clock, account, **duration):
+    clock.advance(**duration)
+    graph.requests.clear()
+    sync_accounts(account)
+
+
+def run_scheduled_syncs(clock, account, minute_count):
+    """Run the account's task every minute, as the scheduler does. It does nothing while no sync is due."""
+    for _ in range(minute_count):
+        clock.advance(minutes=1)
+        run_account_sync(str(account.id))
+
+
+def list_insight_requests(graph, level="adset"):
+    return [request for request in graph.requests if request.parameters.get("level") == level]
+
+
+def list_requested_days(graph, level="adset"):
+    time_ranges = [json.loads(request.parameters["time_range"]) for request in list_insight_requests(graph, level)]
+    day_ranges = [DayRange(*map(date.fromisoformat, (item["since"], item["until"]))) for item in time_ranges]
+    return sorted(day for day_range in day_ranges for day in day_range.list_days())
+
+
+def list_insight_rows(client, node_id, since, until, level=InsightLevel.AD_SET):
+    pages = iterate_insight_pages(client, InsightQuery(node_id, level, since, until))
+    return [row for page in pages for row in page.rows]
 
 
 def fetch_json(member, path, **query):

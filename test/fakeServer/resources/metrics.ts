@@ -36,6 +36,7 @@ function buildReport(): PeriodReport {
     totals: buildTotals(),
     comparison: { current: buildTotals(), previous: buildTotals({ spend: 672.4, roas: 3 }) },
     trend: buildTrend([100, 110, 90, 160.5, 120, 130, 130]),
+    hasUnreadableRows: false,
   };
 }
 
@@ -55,7 +56,13 @@ export const metricsState = defineState<{ summary: MetricsSummary; report: Campa
       backfillProgress: null,
     },
   },
-  report: { ...buildReport(), readAt: new Date().toISOString(), spendByAdId: { "ad-1": 512.25 }, appliedChanges: [] },
+  report: {
+    ...buildReport(),
+    readAt: new Date().toISOString(),
+    spendByAdId: { "ad-1": 512.25 },
+    adFigures: { state: "current", readAt: new Date().toISOString() },
+    appliedChanges: [],
+  },
 }));
 
 export const routes = [

@@ -3,6 +3,7 @@ from typing import Any
 from marshmallow import fields, validate
 
 from countersign.api.schemas.base import OrgQuerySchema, RequestSchema, ResponseSchema
+from countersign.metrics.ad_figures import AdFiguresState
 from countersign.metrics.definitions import METRIC_DEFINITIONS, RATIOS, Metric, Unit
 from countersign.metrics.periods import Period
 
@@ -47,7 +48,9 @@ class TrendPointSchema(ResponseSchema):
     spend = fields.Float(allow_none=True, metadata={"description": "Null for an unsynced day."})
     purchases = fields.Integer(allow_none=True)
     purchase_value = fields.Float(allow_none=True)
-    is_partial = fields.Boolean(metadata={"description": "An account has not been read since the day ended."})
+    is_partial = fields.Boolean(
+        metadata={"description": "An account has not been read since the day ended, or a row was unreadable."}
+    )
 
 
 class PeriodReportSchema(ResponseSchema):
@@ -57,6 +60,9 @@ class PeriodReportSchema(ResponseSchema):
     totals = fields.Nested(TotalsSchema, allow_none=True, metadata={"description": "Null if no day is synced."})
     comparison = fields.Nested(ComparisonSchema, allow_none=True)
     trend = fields.List(fields.Nested(TrendPointSchema))
+    has_unreadable_rows = fields.Boolean(
+        metadata={"description": "Meta sent an unreadable row for a day of the period, so the totals may be too low."}
+    )
 
 
 class SummaryCurrencySchema(ResponseSchema):
@@ -84,9 +90,17 @@ class AppliedChangeSchema(ResponseSchema):
     day = fields.Date()
 
 
+class AdFiguresSchema(ResponseSchema):
+    """The state of spendByAdId. It can lag behind the totals, or lack some or all of their days."""
+
+    state = fields.Enum(AdFiguresState, by_value=True)
+    read_at = fields.DateTime(allow_none=True, metadata={"description": "Null if the state is missing."})
+
+
 class CampaignReportSchema(PeriodReportSchema):
     read_at = fields.DateTime(allow_none=True)
     spend_by_ad_id = fields.Dict(
         keys=fields.UUID(), values=fields.Float(), metadata={"description": "An ad without delivery is absent."}
     )
+    ad_figures = fields.Nested(AdFiguresSchema)
     applied_changes = fields.List(fields.Nested(AppliedChangeSchema))

@@ -62,6 +62,7 @@ def describe_report(report: PeriodReport) -> JsonObject:
         "first_day": report.first_day,
         "last_day": report.last_day,
         "totals": describe_totals(report.totals),
+        "totals_may_be_too_low": report.has_unreadable_rows,
         "comparison_with_previous_period": comparison
         and {"current": describe_totals(comparison.current), "previous": describe_totals(comparison.previous)},
     }
