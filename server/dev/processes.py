@@ -88,6 +88,16 @@ class ManagedProcess:
             self._send_signal(popen, signal.SIGKILL)
             popen.wait()
 
+    @contextmanager
+    def suspend(self) -> Iterator[None]:
+        """The process keeps its sockets open during the block, and answers nothing."""
+        popen = self.popen
+        self._send_signal(popen, signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self._send_signal(popen, signal.SIGCONT)
+
     def require_running(self) -> None:
         """Raise if the process has exited without a call of stop, which another thread may be making."""
         popen = self._popen

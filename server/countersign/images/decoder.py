@@ -4,7 +4,6 @@ It converts the file on standard input to an upright sRGB JPEG without metadata.
 height, followed by the JPEG, or exits with a DecoderStatus.
 """
 
-import os
 import resource
 import sys
 from io import BytesIO
@@ -42,7 +41,6 @@ def main() -> None:
 
 def limit_resources() -> None:
     """The kernel sends SIGXCPU at the CPU limit. An allocation above the memory limit fails."""
-    os.nice(10)
     lower_limit(resource.RLIMIT_CORE, 0)
     lower_limit(resource.RLIMIT_CPU, MAX_CPU_SECONDS)
     # macOS does not support this limit.

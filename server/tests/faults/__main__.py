@@ -16,7 +16,9 @@ from dev.environment import create_tool_app
 from dev.processes import SERVER_DIRECTORY, wait_until
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
 from tests.faults.agency import create_agency
-from tests.faults.deployment import run_deployment, run_postgresql, run_redis
+from tests.faults.availability import AvailabilityRun
+from tests.faults.deployment import SHORT_PERIODS, run_deployment, run_postgresql, run_redis
+from tests.faults.journal import Journal
 from tests.faults.report import print_report
 from tests.faults.run_records import RunRecords
 from tests.faults.workload import Workload
@@ -24,7 +26,8 @@ from tests.faults.workload import Workload
 LOG_DIRECTORY = SERVER_DIRECTORY.parent / ".cache" / "faults"
 WORKLOAD_TIMEOUT_SECONDS = 1200
 RECOVERY_TIMEOUT_SECONDS = 180
-MIN_CAMPAIGNS_PER_ACCOUNT = 20
+# Meta accepts one edit of an object in 30 s, so with few campaigns most applies would be refused.
+MIN_CAMPAIGNS_PER_ACCOUNT = 60
 
 
 def parse_arguments():
@@ -47,18 +50,25 @@ def run_fault_test(proposal_count, seed):
         stack.enter_context(app.app_context())
         flask_migrate.upgrade()
 
-        with run_deployment(get_settings(), redis.url, LOG_DIRECTORY) as deployment:
-            agency = create_agency(graph, max(MIN_CAMPAIGNS_PER_ACCOUNT, proposal_count // 20))
-            # Detaches the agency's rows, which other threads read, and returns the connection before the restarts.
+        journal = Journal()
+        availability_run = AvailabilityRun(graph, redis, journal)
+        # Detaches the rows, which other threads read.
+        db.session.close()
+        with run_deployment(get_settings(), redis.url, LOG_DIRECTORY, {}) as deployment:
+            availability_run.run_faults(deployment)
+
+        with run_deployment(get_settings(), redis.url, LOG_DIRECTORY, SHORT_PERIODS) as deployment:
+            agency = create_agency(graph, max(MIN_CAMPAIGNS_PER_ACCOUNT, proposal_count // 8))
+            # Also returns the connection before the restarts.
             db.session.close()
-            workload = Workload(graph, agency, deployment, postgresql, redis, proposal_count, seed)
+            workload = Workload(graph, agency, deployment, postgresql, redis, journal, proposal_count, seed)
             workload.run_until_complete(WORKLOAD_TIMEOUT_SECONDS)
             # After a timeout, the checks name what is still unfinished.
             with suppress(TimeoutError):
                 wait_until(is_work_finished, "every apply and batch to finish", RECOVERY_TIMEOUT_SECONDS)
 
-        records = RunRecords(graph, workload.journal, postgresql.log_path.read_text())
-        return print_report(records, workload.expected_fault_names)
+        records = RunRecords(graph, journal, postgresql.log_path.read_text())
+        return print_report(records, [*availability_run.fault_names, *workload.expected_fault_names])
 
 
 def is_work_finished():

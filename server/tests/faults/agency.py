@@ -5,8 +5,14 @@ from dataclasses import dataclass
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import AdSet, Campaign
 from countersign.organizations.models import Organization
-from tests.support.ad_factories import create_account, create_ad_set, create_campaign
-from tests.support.factories import Member, create_member, create_organization
+from tests.support.ad_factories import (
+    cache_campaign,
+    create_account,
+    create_ad_set,
+    create_business_manager,
+    create_campaign,
+)
+from tests.support.factories import Member, create_member, create_organization, save_row
 from tests.support.syncs import make_sync_due
 
 # The first digit of an object's Meta id selects the process that applies its proposals. A fault can therefore hold a
@@ -14,6 +20,7 @@ from tests.support.syncs import make_sync_due
 WEB_ID_PREFIXES = ("7", "8")
 BATCH_ID_PREFIX = "9"
 INITIAL_BUDGET_MINOR = 50_000
+COPIED_ACCOUNT_COLUMNS = ("external_id", "name", "currency", "currency_offset", "timezone_name")
 
 
 @dataclass(frozen=True)
@@ -38,6 +45,10 @@ class Agency:
     targets_by_prefix: dict[str, list[Target]]
     plan_account: AdAccount
     page_id: str
+
+    @property
+    def targets(self):
+        return [target for targets in self.targets_by_prefix.values() for target in targets]
 
 
 def create_agency(graph, campaigns_per_account):
@@ -68,3 +79,25 @@ def create_ad_sets(graph, account, campaign_external_id):
         for index in range(2)
     ]
     return [Target(campaign), *(Target(campaign, ad_set) for ad_set in ad_sets)]
+
+
+def create_small_agency(graph, campaign_count):
+    """Return an organization of one owner and one account."""
+    organization = create_organization("Small Agency")
+    account = make_sync_due(create_account(graph, organization))
+    targets = [create_budgeted_campaign(graph, account, None) for _ in range(campaign_count)]
+    return build_one_owner_agency(organization, account, targets)
+
+
+def create_agency_with_same_account(graph, agency):
+    """Return another organization that has connected the account of a small agency."""
+    organization, account = create_organization("Other Agency"), agency.plan_account
+    business_manager = create_business_manager(graph, organization)
+    values = {name: getattr(account, name) for name in COPIED_ACCOUNT_COLUMNS}
+    account = save_row(AdAccount(org_id=organization.id, bm_id=business_manager.id, **values))
+    targets = [Target(cache_campaign(account, target.external_id)) for target in agency.targets]
+    return build_one_owner_agency(organization, account, targets)
+
+
+def build_one_owner_agency(organization, account, targets):
+    return Agency(organization, *[create_member(organization, "owner")] * 5, {"": targets}, account, page_id="")

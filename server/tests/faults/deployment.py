@@ -40,10 +40,11 @@ class Deployment:
 
 
 @contextmanager
-def run_deployment(settings, redis_url, log_directory):
-    """Start every process with the database, secrets and Meta address of settings."""
+def run_deployment(settings, redis_url, log_directory, variables):
+    """Start every process with the database, secrets and Meta address of settings, and with variables."""
     with ExitStack() as stack:
         environment = build_isolated_environment(settings, redis_url, stack.enter_context(run_smtp_server()).port)
+        environment |= variables
         # A worker that loses Redis writes its unacknowledged messages to a temporary file.
         environment["TMPDIR"] = str(log_directory)
 
@@ -71,7 +72,7 @@ def run_deployment(settings, redis_url, log_directory):
 
 def build_isolated_environment(settings, redis_url, smtp_port):
     """Nothing is inherited, so no variable of the caller can direct a process to a real service."""
-    return SHORT_PERIODS | {
+    return {
         "DATABASE_URL": settings.database_url.get_secret_value(),
         "REDIS_URL": redis_url,
         "SECRET_KEY": settings.secret_key.get_secret_value(),

@@ -110,9 +110,9 @@ class FaultInjector:
 
     def _toggle_stop(self, method, request_count, _random):
         with self._hold_requests(method, CHANGE_PATH, request_count):
-            stopped_at = self._team.set_stop()
+            stop = self._team.set_stop()
         time.sleep(STOP_SECONDS)
-        self._team.lift_stop(stopped_at)
+        self._team.lift_stop(stop)
 
     def _restart_during_requests(self, process, method, path, request_count):
         with self._hold_requests(method, path, request_count):

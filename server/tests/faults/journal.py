@@ -43,8 +43,8 @@ class Journal:
     """Threads only append, which needs no lock."""
 
     exchanges: list[Exchange] = field(default_factory=list)
-    created_ids: list[str] = field(default_factory=list)
     fault_names: list[str] = field(default_factory=list)
+    availability_violations: list[str] = field(default_factory=list)
     database_outages: list[Period] = field(default_factory=list)
 
     def list_acknowledged(self, *actions):
@@ -71,7 +71,6 @@ class JournalingClient:
         sent_at = get_current_time()
         try:
             response = self._http_client.post(url, headers=actor.client.headers, **options)
-            # gunicorn answers 500 in HTML if PostgreSQL ends while a request closes its session.
             is_json = response.headers.get("Content-Type") == "application/json"
             result = (response.status_code, response.json() if is_json else {})
         except httpx.TransportError:

@@ -15,7 +15,8 @@ CHECKS = {
     "proposal or batch left unfinished": record_checks.find_unfinished_work,
     "incorrect batch result": record_checks.find_incorrect_batch_results,
     "broken audit trail": record_checks.find_broken_audit_trails,
-    "5xx while PostgreSQL was up": record_checks.find_server_errors,
+    "5xx without JSON, or while PostgreSQL was up": record_checks.find_server_errors,
+    "unavailable stop, pause or batch": lambda records: records.journal.availability_violations,
     "deadlock": record_checks.find_deadlocks,
 }
 MAX_EXAMPLE_COUNT = 5

@@ -1,6 +1,7 @@
 """The requests of an agency's members."""
 
 import time
+from collections import Counter
 from itertools import count
 from uuid import uuid4
 
@@ -13,29 +14,41 @@ from tests.support.plan_requests import build_ad
 from tests.support.proposal_requests import build_pause_body, build_proposal_body, build_resume_body
 
 MAX_APPLY_COUNT = 4
+# Per object. Meta allows an ad set four budget edits an hour, and a batch would wait that long for a fifth.
+MAX_BUDGET_COUNT = 3
 APPLY_RETRY_DELAY_SECONDS = 0.7
 TEMPORARY_REFUSALS = ("writes_stopped", "campaign_busy", "meta_rate_limited", "meta_unavailable")
 
 
 class Team:
-    def __init__(self, agency, graph, client, journal):
+    def __init__(self, agency, graph, client):
         self.agency = agency
         self._graph = graph
         self._client = client
-        self._journal = journal
+        self.created_ids = []
+        self._budget_counts = Counter()
         # No budget, plan name or image is used twice, so a write identifies its proposal.
         self._unique_numbers = count(1)
 
     def propose_change(self, target, random):
         """Return the id of the new proposal, or None if it was refused."""
         graph_object = self._graph.find_ad_object(target.external_id)
-        if graph_object.daily_budget and random.random() < 0.7:
-            values = ({"dailyBudgetMinor": graph_object.daily_budget}, {"dailyBudgetMinor": self._generate_budget()})
-            body = build_proposal_body(target.campaign, "set_daily_budget", *values, target.ad_set)
-        else:
-            build_body = build_pause_body if graph_object.status == "ACTIVE" else build_resume_body
-            body = build_body(target.campaign, ad_set=target.ad_set)
-        return self._post_proposal(body, random)
+        is_budget_change = graph_object.daily_budget and random.random() < 0.7
+        is_budget_change = is_budget_change and self._budget_counts[target.external_id] < MAX_BUDGET_COUNT
+        return (self.propose_budget if is_budget_change else self.propose_status)(target, random)
+
+    def propose_budget(self, target, random):
+        self._budget_counts[target.external_id] += 1
+        budgets = (self._graph.find_ad_object(target.external_id).daily_budget, self._generate_budget())
+        values = [{"dailyBudgetMinor": budget} for budget in budgets]
+        return self._post_proposal(
+            build_proposal_body(target.campaign, "set_daily_budget", *values, target.ad_set), random
+        )
+
+    def propose_status(self, target, random):
+        is_active = self._graph.find_ad_object(target.external_id).status == "ACTIVE"
+        build_body = build_pause_body if is_active else build_resume_body
+        return self._post_proposal(build_body(target.campaign, ad_set=target.ad_set), random)
 
     def propose_plan(self, random):
         number = next(self._unique_numbers)
@@ -66,23 +79,29 @@ class Team:
         for _ in range(MAX_APPLY_COUNT):
             exchange = self._post_action(self.agency.applier, proposal_id, "apply", web_index)
             if exchange.response_body.get("code") not in TEMPORARY_REFUSALS:
-                return
+                break
             time.sleep(APPLY_RETRY_DELAY_SECONDS)
+        return exchange
 
     def start_batch(self, action, proposal_ids, web_index):
         actor = self.agency.approver if action == "approve" else self.agency.batch_applier
         body = build_selection_body(self.agency.organization.id, action, proposal_ids) | {"id": str(uuid4())}
-        self._client.post_until_answered(actor, "batch", body["id"], "/batches", web_index, json=body)
+        return self._client.post_until_answered(actor, "batch", body["id"], "/batches", web_index, json=body)
 
     def set_stop(self):
-        """Return the stoppedAt of the stop."""
-        return self._post_to_organization("stop", "stop", {"writeStopped": True}).response_body["stoppedAt"]
+        return self._post_to_organization("stop", "stop", {"writeStopped": True})
 
-    def lift_stop(self, stopped_at):
+    def lift_stop(self, stop_exchange):
+        stopped_at = stop_exchange.response_body["stoppedAt"]
         self._post_to_organization("lift", "stop", {"writeStopped": False, "stoppedAt": stopped_at})
 
     def request_sync(self):
-        self._post_to_organization("sync", "sync", None)
+        return self._post_to_organization("sync", "sync", None)
+
+    def post_image(self, content, web_index=0):
+        org_id = self.agency.organization.id
+        request = (self.agency.proposer, "upload", org_id, f"/images?orgId={org_id}", web_index)
+        return self._client.post_until_answered(*request, files={"file": ("photo", content)})
 
     def edit_in_ads_manager(self, target):
         graph_object = self._graph.find_ad_object(target.external_id)
@@ -98,14 +117,12 @@ class Team:
         request = (self.agency.proposer, "propose", body["id"], "/proposals", random.randrange(2))
         if not self._client.post_until_answered(*request, json=body).is_acknowledged:
             return None
-        self._journal.created_ids.append(body["id"])
+        self.created_ids.append(body["id"])
         return body["id"]
 
     def _upload_image(self, number):
-        org_id = self.agency.organization.id
-        file = ("photo", encode_file(Image.new("RGB", (600 + number % 100, 400 + number // 100), "teal")))
-        request = (self.agency.proposer, "upload", org_id, f"/images?orgId={org_id}")
-        return self._client.post_until_answered(*request, files={"file": file}).response_body.get("id")
+        image = Image.new("RGB", (600 + number % 100, 400 + number // 100), "teal")
+        return self.post_image(encode_file(image)).response_body.get("id")
 
     def _post_action(self, actor, proposal_id, action, web_index, **options):
         path = f"/proposals/{proposal_id}/{action}"

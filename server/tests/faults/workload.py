@@ -7,7 +7,7 @@ from threading import Event
 
 from dev.processes import wait_until
 from tests.faults.injection import FaultInjector
-from tests.faults.journal import Journal, JournalingClient
+from tests.faults.journal import JournalingClient
 from tests.faults.scenarios import OUTSIDE_EDIT, SCENARIO_COUNTS
 from tests.faults.team import Team
 
@@ -17,16 +17,16 @@ PROPOSALS_PER_ROUND = 125
 
 
 class Workload:
-    def __init__(self, graph, agency, deployment, postgresql, redis, proposal_count, seed):
-        self.journal = Journal()
+    def __init__(self, graph, agency, deployment, postgresql, redis, journal, proposal_count, seed):
+        self._journal = journal
         self._processes = [*deployment.processes, postgresql, redis]
         self._proposal_count = proposal_count
         self._seed = seed
         self._is_complete = Event()
         self._is_cancelled = Event()
-        client = JournalingClient(deployment.web_urls, self.journal, self._is_cancelled.is_set)
-        self._team = Team(agency, graph, client, self.journal)
-        injector = FaultInjector(graph, self._team, self.journal, self._is_cancelled.is_set)
+        client = JournalingClient(deployment.web_urls, self._journal, self._is_cancelled.is_set)
+        self._team = Team(agency, graph, client)
+        injector = FaultInjector(graph, self._team, self._journal, self._is_cancelled.is_set)
         self._fault_groups = injector.build_fault_groups(deployment, postgresql, redis)
         self._scenario_indexes = count()
         self._scenarios = [scenario for scenario, repeat_count in SCENARIO_COUNTS.items() for _ in range(repeat_count)]
@@ -44,7 +44,7 @@ class Workload:
             try:
                 wait_until(lambda: self._check_completion(clients, injectors), "the workload", timeout_seconds)
             except TimeoutError as error:
-                error.add_note(f"The workload had created {len(self.journal.created_ids)} proposals")
+                error.add_note(f"The workload had created {len(self._team.created_ids)} proposals")
                 raise
             finally:
                 self._is_cancelled.set()
@@ -56,7 +56,7 @@ class Workload:
         for future in (*clients, *injectors):
             if future.done():
                 future.result()
-        if len(self.journal.created_ids) >= self._proposal_count and all(future.done() for future in injectors):
+        if len(self._team.created_ids) >= self._proposal_count and all(future.done() for future in injectors):
             self._is_complete.set()
         return all(future.done() for future in clients)
 
@@ -64,7 +64,7 @@ class Workload:
         while not (self._is_complete.is_set() or self._is_cancelled.is_set()):
             index = next(self._scenario_indexes)
             run_scenario = self._scenarios[index % len(self._scenarios)]
-            run_scenario(self._team, self.journal, Random(f"{self._seed}:{index}"))
+            run_scenario(self._team, self._journal, Random(f"{self._seed}:{index}"))
 
     def _inject_faults(self, faults_by_name):
         """Spread the faults evenly over the proposals, in a seeded order."""
@@ -72,8 +72,8 @@ class Workload:
         round_count = max(1, self._proposal_count // PROPOSALS_PER_ROUND)
         names = [name for _ in range(round_count) for name in random.sample(list(faults_by_name), len(faults_by_name))]
         for index, name in enumerate(names):
-            while len(self.journal.created_ids) < self._proposal_count * (index + 0.5) / (len(names) + 1):
+            while len(self._team.created_ids) < self._proposal_count * (index + 0.5) / (len(names) + 1):
                 if self._is_cancelled.wait(0.05):
                     return
             faults_by_name[name](random)
-            self.journal.fault_names.append(name)
+            self._journal.fault_names.append(name)

@@ -70,11 +70,15 @@ def find_writes_started_during_stop(records):
 
 def find_unlisted_writes_during_stop(records):
     """Between a stop's response and the first request to lift it, Meta may receive only the writes that it listed."""
-    lift_times = [exchange.sent_at for exchange in records.journal.exchanges if exchange.action == "lift"]
+    lifts = [exchange for exchange in records.journal.exchanges if exchange.action == "lift"]
     for stop in records.journal.list_acknowledged("stop"):
-        lifted_at = min(time for time in lift_times if time >= stop.ended_at)
+        lifted_at = min(
+            lift.sent_at for lift in lifts if lift.subject_id == stop.subject_id and lift.sent_at >= stop.ended_at
+        )
         listed_ids = {proposal["id"] for proposal in stop.response_body["writesInFlight"]}
         for write in records.writes:
+            if write.proposal and str(write.proposal.org_id) != stop.subject_id:
+                continue
             is_listed = write.proposal and str(write.proposal.id) in listed_ids
             if stop.ended_at < write.request.received_at < lifted_at and not is_listed:
                 yield f"{write} is not among the writes in flight of the stop at {stop.ended_at}"

@@ -53,7 +53,7 @@ def test_decoder_is_ended_at_its_memory_limit(member, patch_decoder):
 
 
 def test_file_that_crashes_the_decoder_is_refused(member, patch_decoder):
-    patch_decoder("decoder.decode_image = lambda *_, **__: decoder.os.abort()")
+    patch_decoder("import os; decoder.decode_image = lambda *_, **__: os.abort()")
 
     assert get_refusal(post_image(member, SMALL_FILE)) == (422, "image_unreadable")
 
