@@ -1,5 +1,6 @@
 """Loads the agency into a FakeGraphApi."""
 
+import itertools
 import re
 import unicodedata
 from datetime import UTC, datetime, timedelta
@@ -19,6 +20,7 @@ UPDATED_TIME = datetime(2026, 9, 1, 9, 30, tzinfo=UTC)
 LIFETIME_DAY_COUNT = 60
 AD_NAMES = (("Product video 15s", "Bestsellers carousel"), ("Customer review", "Lifestyle photo"))
 AD_SET_BUDGET_PERCENTS = (60, 40)
+GOALS_BY_OBJECTIVE = {"OUTCOME_SALES": "OFFSITE_CONVERSIONS", "OUTCOME_TRAFFIC": "LINK_CLICKS"}
 REVIEW_FEEDBACK = {"Health and wellness": "Ads can't show before-and-after images to promote a cosmetic product."}
 
 
@@ -67,7 +69,12 @@ def add_account(graph: FakeGraphApi, profile: AdAccountProfile) -> AdAccount:
 
 def add_campaign(graph: FakeGraphApi, account: AdAccount, profile: CampaignProfile, now: datetime) -> Campaign:
     campaign = graph.add_campaign(
-        account.id, profile.name, status=profile.status, objective=profile.objective, updated_time=UPDATED_TIME
+        account.id,
+        profile.name,
+        external_id=profile.external_id,
+        status=profile.status,
+        objective=profile.objective,
+        updated_time=UPDATED_TIME,
     )
     daily_amount_minor = profile.daily_amount * get_currency_offset(account.currency)
     if profile.budget_type is BudgetType.CAMPAIGN_DAILY:
@@ -76,17 +83,29 @@ def add_campaign(graph: FakeGraphApi, account: AdAccount, profile: CampaignProfi
         campaign.lifetime_budget = daily_amount_minor * LIFETIME_DAY_COUNT
         remaining_time = timedelta(days=LIFETIME_DAY_COUNT - profile.started_days_ago)
         campaign.stop_time = now.replace(hour=12, minute=0, second=0, microsecond=0) + remaining_time
+    if profile.has_ended:
+        campaign.stop_time = now.replace(second=0, microsecond=0) - timedelta(days=profile.stopped_days_ago)
     return campaign
 
 
 def add_ad_sets(graph: FakeGraphApi, campaign: Campaign, profile: CampaignProfile, audiences: tuple[str, str]) -> None:
     daily_amount_minor = profile.daily_amount * get_currency_offset(campaign.account.currency)
+    child_ids = map(str, itertools.count(int(campaign.id) + 1)) if profile.external_id else itertools.repeat(None)
     for audience, ad_names, percent in zip(audiences, AD_NAMES, AD_SET_BUDGET_PERCENTS, strict=True):
-        ad_set = graph.add_ad_set(campaign.id, audience, end_time=campaign.stop_time, updated_time=UPDATED_TIME)
+        ad_set = graph.add_ad_set(
+            campaign.id,
+            audience,
+            external_id=next(child_ids),
+            optimization_goal=GOALS_BY_OBJECTIVE[profile.objective],
+            end_time=campaign.stop_time,
+            updated_time=UPDATED_TIME,
+        )
         if profile.budget_type is BudgetType.AD_SET_DAILY:
             ad_set.daily_budget = daily_amount_minor * percent // 100
         for ad_name in ad_names:
-            graph.add_ad(ad_set.id, ad_name, updated_time=UPDATED_TIME)
+            graph.add_ad(ad_set.id, ad_name, external_id=next(child_ids), updated_time=UPDATED_TIME)
+    if profile.has_mixed_attribution:
+        campaign.ad_sets[0].attribution_setting = "1d_click"
     if profile.anomaly is Anomaly.REJECTED_AD:
         ad_set_id = campaign.ad_sets[0].id
         graph.add_ad(ad_set_id, "Four-week results", review_feedback=REVIEW_FEEDBACK, updated_time=UPDATED_TIME)

@@ -34,14 +34,14 @@ class CampaignDelivery:
 
     def record_history(self) -> None:
         first_day = self._load_date - timedelta(days=min(self.profile.started_days_ago, HISTORY_DAY_COUNT))
-        stopped_days_ago = 0 if self.profile.status == "ACTIVE" else self.profile.stopped_days_ago
+        stopped_days_ago = 0 if self.profile.is_delivering else self.profile.stopped_days_ago
         ads = [ad for ad_set in self.campaign.ad_sets for ad in ad_set.ads if not ad.review_feedback]
         start = datetime.combine(first_day, time(), self._time_zone)
         self._record_interval(ads, start, self.recorded_until - timedelta(days=stopped_days_ago))
 
     def record_until(self, now: datetime) -> None:
         ads = [ad for ad_set in self.campaign.ad_sets for ad in ad_set.ads if ad.effective_status == "ACTIVE"]
-        if now > self.recorded_until:
+        if now > self.recorded_until and not self.profile.has_ended:
             self._record_interval(ads, self.recorded_until, now)
             self.recorded_until = now
 

@@ -30,8 +30,17 @@ class CampaignProfile:
     objective: str = "OUTCOME_SALES"
     status: str = "ACTIVE"
     started_days_ago: int = 120
-    # Applies when `status` is not ACTIVE.
+    # Applies when `status` is not ACTIVE, or the campaign has ended.
     stopped_days_ago: int = 12
+    # Meta leaves the status ACTIVE after the end of a schedule.
+    has_ended: bool = False
+    has_mixed_attribution: bool = False
+    # A campaign with a fixed id takes none from the fake's sequence, so existing databases keep matching the rest.
+    external_id: str | None = None
+
+    @property
+    def is_delivering(self) -> bool:
+        return self.status == "ACTIVE" and not self.has_ended
 
 
 @dataclass(frozen=True)

@@ -10,10 +10,14 @@ from tests.fakes.graph_api import FakeGraphApi
 from tests.support.insights import list_insight_rows
 
 
+def find_campaign(graph, name):
+    return next(campaign for campaign in graph.campaigns.values() if campaign.name == name)
+
+
 @pytest.fixture
 def campaign(graph):
     fill_agency(graph)
-    return next(campaign for campaign in graph.campaigns.values() if campaign.name == "Down Jackets | Prospecting")
+    return find_campaign(graph, "Down Jackets | Prospecting")
 
 
 @pytest.fixture
@@ -55,3 +59,27 @@ def test_reset_route_restores_the_agency(http_client, fake_server, graph, campai
     http_client.post(f"{fake_server.base_url}/control/reset")
 
     assert graph.campaigns[campaign.id].status == "ACTIVE"
+
+
+@pytest.mark.usefixtures("campaign")
+def test_ended_campaign_is_active_without_delivery(client, graph, today):
+    ended_campaign = find_campaign(graph, "Literary Festival | Passes")
+
+    graph.clock.advance(hours=2)
+
+    assert ended_campaign.effective_status == "ACTIVE"
+    assert ended_campaign.stop_time < graph.clock()
+    assert list_insight_rows(client, ended_campaign.id, today - timedelta(days=30), today + timedelta(days=1)) == []
+
+
+@pytest.mark.parametrize("name", ["Reading Challenge", "Poetry Pamphlets | Test"])
+@pytest.mark.usefixtures("campaign")
+def test_removed_campaign_has_history(client, graph, today, name):
+    assert list_insight_rows(client, find_campaign(graph, name).id, today - timedelta(days=89), today) != []
+
+
+@pytest.mark.usefixtures("campaign")
+def test_one_campaign_mixes_attribution_settings(graph):
+    ad_sets = find_campaign(graph, "Merino Base Layers").ad_sets
+
+    assert len({ad_set.attribution_setting for ad_set in ad_sets}) == 2
