@@ -47,9 +47,8 @@ def capture_apply_totals(proposal_id: UUID) -> None:
     if campaign is None or applied_at is None or db.session.get(ApplyTotals, proposal_id) is not None:
         return
     day = get_local_day(campaign.account.timezone_name, applied_at)
-    synced_day = commit_and_fetch_running_totals(campaign, day) or load_campaign_days(campaign, DayRange(day, day)).get(
-        day
-    )
+    synced_day = commit_and_fetch_running_totals(campaign, day)
+    synced_day = synced_day or load_campaign_days(campaign, DayRange(day, day)).get(day)
     if synced_day and not synced_day.has_unreadable_rows and abs(synced_day.read_at - applied_at) <= MAX_READ_OFFSET:
         values = {"proposal_id": proposal_id, "day": day, "read_at": synced_day.read_at, **vars(synced_day.totals)}
         db.session.execute(insert(ApplyTotals).values(values).on_conflict_do_nothing())

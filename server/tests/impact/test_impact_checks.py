@@ -146,6 +146,16 @@ def test_end_read_over_2_hours_late_uses_whole_days(clock, scenario):
     )
 
 
+def test_capture_under_mixed_attribution_has_the_ad_sets_purchases(graph, clock, scenario):
+    for setting in ("1d_click", "7d_click"):
+        graph.add_ad_set(scenario.campaign.external_id, attribution_setting=setting)
+    scenario.apply_captured_change()
+    clock.advance(hours=24, minutes=5)
+
+    # Value 480 - 80 = 400 for spend 130 - 40 = 90.
+    assert scenario.fetch_synced_figures().roas == pytest.approx(400 / 90)
+
+
 def test_failed_capture_uses_totals_of_last_sync(graph, clock, scenario):
     scenario.set_day(0, 30, 80)
     sync_accounts(scenario.account)

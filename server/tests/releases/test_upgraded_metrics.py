@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import func, select
 
+from countersign.core.database import db
+from countersign.metrics.models import AccountAdDay, AccountDayMetrics, AdDayMetrics, AdSetDayMetrics, RowFormat
 from tests.releases import release_0_1_0 as release
 
 
@@ -40,6 +43,23 @@ def test_campaign_keeps_its_daily_figures(deployment):
 
 def test_ad_keeps_its_spend(deployment):
     assert fetch_campaign_report(deployment)["spendByAdId"] == {"e9d481e6-56b0-49d9-97b8-82936c55836e": 700}
+
+
+def test_ad_figures_are_current(deployment):
+    assert fetch_campaign_report(deployment)["adFigures"]["state"] == "current"
+
+
+@pytest.mark.usefixtures("deployment")
+def test_ad_sets_have_the_spend_of_their_ads():
+    ad_spend, ad_set_spend = (db.session.scalar(func.sum(model.spend)) for model in (AdDayMetrics, AdSetDayMetrics))
+
+    assert ad_set_spend == ad_spend > 0
+
+
+@pytest.mark.parametrize("model", [AccountDayMetrics, AccountAdDay])
+@pytest.mark.usefixtures("deployment")
+def test_every_day_is_due_to_be_read_again(model):
+    assert set(db.session.scalars(select(model.row_format))) == {RowFormat.LEGACY}
 
 
 def test_impact_checks_keep_their_results(deployment):
