@@ -23,6 +23,7 @@ function setBudget(dailyBudgetMinor: number): void {
       maxMinor: null,
       confirmAtOrAboveMinor: dailyBudgetMinor * 2,
       confirmAtOrBelowMinor: dailyBudgetMinor / 2,
+      spendFloorMinor: null,
     },
   });
 }

@@ -119,6 +119,7 @@ test("the server's threshold decides which budget needs a confirmation", async (
     maxMinor: null,
     confirmAtOrAboveMinor: 150_000,
     confirmAtOrBelowMinor: 50_000,
+    spendFloorMinor: null,
   };
   await openBudgetSheet("1500");
 

@@ -11,6 +11,7 @@ from countersign.metrics.definitions import Totals
 from countersign.metrics.models import CampaignPeriodMetrics
 from countersign.organizations.models import Membership
 from countersign.proposals.changes.options import ChangeOptions, get_change_options
+from countersign.proposals.changes.spend_floor import load_spend_floors
 from countersign.proposals.queries import map_open_proposal_ids
 from countersign.proposals.targets import build_ad_set_target, build_campaign_target
 
@@ -67,11 +68,19 @@ def build_campaign_list_views(rollups: Sequence[CampaignPeriodMetrics]) -> list[
 
 def build_campaign_detail_view(campaign: Campaign, viewer: Membership) -> CampaignDetailView:
     [view] = build_campaign_views([campaign])
+    spend_floors = load_spend_floors(campaign)
     return CampaignDetailView(
         **vars(view),
         **vars(get_change_options(viewer, build_campaign_target(campaign))),
         ad_sets=[
-            AdSetView(row=ad_set, **vars(get_change_options(viewer, build_ad_set_target(campaign, ad_set))))
+            AdSetView(
+                row=ad_set,
+                **vars(
+                    get_change_options(
+                        viewer, build_ad_set_target(campaign, ad_set), spend_floors.get(ad_set.external_id)
+                    )
+                ),
+            )
             for ad_set in campaign.ad_sets
             if is_listed(ad_set, campaign)
         ],

@@ -155,6 +155,6 @@ def validate_change(proposer: Membership, target: Target, current: AdObjectValue
             status=current.status,
             daily_budget_minor=current.daily_budget_minor,
         )
-    if not can_propose_change(proposer, account, definition, target.kind, current):
+    if not can_propose_change(proposer, definition, target, current):
         raise ChangeNotAvailableError(f"type={request.type} is not available for external_id={target.external_id}")
     definition.validate_limits(proposer, account, request.before, request.after)

@@ -29,6 +29,12 @@ class BudgetTooLowError(ApiError):
     status_code, code = 422, "budget_too_low"
 
 
+class BudgetBelowSpendError(ApiError):
+    """Meta would refuse the reduction of an ad set's budget today. details has min_minor."""
+
+    status_code, code = 409, "budget_below_spend"
+
+
 class BudgetTooHighError(ApiError):
     status_code, code = 422, "budget_too_high"
 

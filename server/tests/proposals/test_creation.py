@@ -169,3 +169,20 @@ def test_repeated_id_from_another_proposer_is_refused(member, approver, campaign
     submit_proposal(member, body)
 
     assert get_refusal(post_proposal(approver, body)) == (409, "proposal_id_conflict")
+
+
+@pytest.mark.parametrize("promotion_type", ["AUTOMATED_SHOPPING_ADS", "SMART_APP_PROMOTION"])
+def test_legacy_advantage_plus_campaign_offers_only_a_pause(member, account, graph, promotion_type):
+    campaign = create_campaign(graph, account, daily_budget=5000, smart_promotion_type=promotion_type)
+
+    detail = member.client.get(f"/campaigns/{campaign.id}").json
+
+    assert (detail["allowedActions"], detail["budgetReadOnlyReason"]) == (["pause"], "legacy_advantage_plus")
+
+
+def test_budget_of_a_legacy_advantage_plus_campaign_is_refused(member, account, graph):
+    campaign = create_campaign(graph, account, daily_budget=5000, smart_promotion_type="AUTOMATED_SHOPPING_ADS")
+
+    response = member.client.post("/proposals", json=build_budget_body(campaign))
+
+    assert get_refusal(response) == (409, "change_not_available")

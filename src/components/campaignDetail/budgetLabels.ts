@@ -45,6 +45,7 @@ export const READ_ONLY_REASON_KEYS = {
   owned_by_ad_sets: "campaignDetail.readOnly.ownedByAdSets",
   owned_by_campaign: "campaignDetail.readOnly.ownedByCampaign",
   archived_or_deleted: "campaignDetail.readOnly.archivedOrDeleted",
+  legacy_advantage_plus: "campaignDetail.readOnly.legacyAdvantagePlus",
   unlisted_currency: "campaignDetail.readOnly.unlistedCurrency",
   account_unreadable: "campaignDetail.readOnly.adAccountUnreadable",
   permission_denied: "campaignDetail.readOnly.permissionDenied",

@@ -7,6 +7,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipRow } from "@/components/ui/ChipRow";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Column } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
 import { i18n } from "@/locales/i18n";
 import { type CurrencyUnit, formatBudget, formatBudgetInput } from "@/utils/money";
 import { formatSignedPercent } from "@/utils/numbers";
@@ -40,6 +41,13 @@ function describeLimits({ budgetLimits, unit }: ChangeTarget): string | undefine
   return i18n.t("changes.amount.range", { min, max: formatBudget(budgetLimits.maxMinor, unit) });
 }
 
+/** A warning, not an error: Meta accepts the same budget on a day with less spend. */
+function findSpendWarning(amountMinor: number | undefined, target: ChangeTarget): string | null {
+  const floorMinor = target.budgetLimits?.spendFloorMinor;
+  if (!floorMinor || !amountMinor || amountMinor >= Math.min(floorMinor, target.dailyBudgetMinor ?? 0)) return null;
+  return i18n.t("changes.amount.belowSpend", { limit: formatBudget(floorMinor, target.unit) });
+}
+
 const scaleBudget = (budgetMinor: number, ratio: number): number => Math.round(budgetMinor * (1 + ratio));
 
 export function BudgetField({ control, target }: ChangeFieldsProps) {
@@ -51,6 +59,7 @@ export function BudgetField({ control, target }: ChangeFieldsProps) {
     amountMinor === undefined
       ? describeLimits(target)
       : t("changes.amount.readAs", { amount: formatBudget(amountMinor, unit) });
+  const spendWarning = findSpendWarning(amountMinor, target);
   const lastQuickChange = useRef<{ ratio: number; amountText: string }>(null);
 
   function selectQuickChange(ratio: number, budgetMinor: number) {
@@ -95,6 +104,7 @@ export function BudgetField({ control, target }: ChangeFieldsProps) {
           ))}
         </ChipRow>
       )}
+      {spendWarning && <Notice tone="warning" message={spendWarning} />}
     </Column>
   );
 }

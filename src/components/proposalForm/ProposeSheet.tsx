@@ -80,6 +80,8 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
     // A refusal for other values than the current ones is replaced by the notice of baselineChange.
     if (mutation.error && target && !(baselineChange && hasErrorCode(mutation.error, "campaign_changed")))
       return { tone: "danger", message: describeProposeError(mutation.error, prefill.type, target.unit) };
+    if (target?.budgetReadOnlyReason === "legacy_advantage_plus")
+      return { tone: "warning", message: t("campaignDetail.readOnly.legacyAdvantagePlus") };
     return isAvailable ? null : { tone: "warning", message: t("errors.change_not_available") };
   }
 

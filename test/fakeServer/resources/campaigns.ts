@@ -46,7 +46,13 @@ export function buildCampaign(overrides: Partial<CampaignDetail> = {}): Campaign
     syncedAt: new Date().toISOString(),
     openProposalIds: [],
     allowedActions: ["pause", "set_daily_budget"],
-    budgetLimits: { minMinor: 100, maxMinor: 1_000_000, confirmAtOrAboveMinor: 200_000, confirmAtOrBelowMinor: 50_000 },
+    budgetLimits: {
+      minMinor: 100,
+      maxMinor: 1_000_000,
+      confirmAtOrAboveMinor: 200_000,
+      confirmAtOrBelowMinor: 50_000,
+      spendFloorMinor: null,
+    },
     budgetReadOnlyReason: null,
     adSets: [buildAdSet()],
     ads: [

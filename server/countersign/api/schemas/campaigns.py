@@ -89,6 +89,10 @@ class BudgetLimitsSchema(ResponseSchema):
     confirm_at_or_below_minor = fields.Integer(
         metadata={"description": "The proposer confirms a budget of at most this amount before it is sent."}
     )
+    spend_floor_minor = fields.Integer(
+        allow_none=True,
+        metadata={"description": "Today, Meta refuses a reduction to less than this: 110% of an ad set's spend."},
+    )
 
 
 class ChangeOptionsSchema(ResponseSchema):

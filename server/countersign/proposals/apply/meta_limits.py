@@ -17,9 +17,14 @@ from countersign.meta_api.usage import (
     GraphUsage,
     get_point_limit,
 )
-from countersign.proposals.apply.pre_write_read import PreWriteRead
+from countersign.proposals.apply.pre_write_read import PreWriteRead, find_reduced_ad_set_budget
 from countersign.proposals.changes.registry import get_change_definition
-from countersign.proposals.errors import EditTooSoonError, MetaRateLimitedError
+from countersign.proposals.changes.spend_floor import load_spend_floors
+from countersign.proposals.errors import (
+    BudgetBelowSpendError,
+    EditTooSoonError,
+    MetaRateLimitedError,
+)
 from countersign.proposals.models import FailureCode, Proposal, ProposalType
 from countersign.proposals.observed_changes import ChangeKind, ObservedChange
 from countersign.proposals.snapshots import MetaSnapshot
@@ -38,8 +43,17 @@ class Write:
 
 def require_acceptable_write(proposal: Proposal, read: PreWriteRead) -> None:
     target = get_target(proposal)
+    require_budget_above_spend(proposal, target, read)
     require_write_quota(read.usage)
     require_edit_allowed(proposal, target, read.snapshot)
+
+
+def require_budget_above_spend(proposal: Proposal, target: Target, read: PreWriteRead) -> None:
+    if (budget_minor := find_reduced_ad_set_budget(proposal)) is None:
+        return
+    floors = load_spend_floors(target.campaign) if read.spend_floors is None else read.spend_floors
+    if budget_minor < (min_minor := floors.get(target.external_id, 0)):
+        raise BudgetBelowSpendError(f"budget_minor={budget_minor} is below min_minor={min_minor}", min_minor=min_minor)
 
 
 def require_write_quota(usage: GraphUsage | None) -> None:

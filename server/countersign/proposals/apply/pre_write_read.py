@@ -11,11 +11,11 @@ from countersign.meta_api.client import GraphClient
 from countersign.meta_api.usage import GraphUsage
 from countersign.proposals.baseline import build_baseline, find_differences
 from countersign.proposals.cache_updates import store_snapshot
-from countersign.proposals.changes.definition import ChangeDefinition
-from countersign.proposals.changes.registry import get_change_definition
+from countersign.proposals.changes.registry import adds_spend, get_change_definition
+from countersign.proposals.changes.spend_floor import fetch_spend_floors
 from countersign.proposals.models import Proposal
 from countersign.proposals.snapshots import MetaSnapshot, fetch_baseline_snapshot
-from countersign.proposals.targets import Target, get_target
+from countersign.proposals.targets import Target, TargetKind, get_target
 
 
 @dataclass(frozen=True)
@@ -23,15 +23,25 @@ class PreWriteRead:
     snapshot: MetaSnapshot
     # None for a pause, which depends on nothing in the account and needs the fewest requests.
     account: PlatformAdAccount | None
+    # By ad set, if the change reduces an ad set's budget and Meta reported today's spend.
+    spend_floors: dict[str, int] | None
     usage: GraphUsage | None
     ended_at: datetime
 
 
-def fetch_pre_write_read(client: GraphClient, target: Target, definition: ChangeDefinition) -> PreWriteRead:
+def fetch_pre_write_read(client: GraphClient, proposal: Proposal) -> PreWriteRead:
     """The target is read last, so that the write follows that read most closely."""
-    account = None if definition.stops_delivery else fetch_account(client, target.campaign.account.external_id)
+    target, definition = get_target(proposal), get_change_definition(proposal.type)
+    account = None if definition.stops_delivery else fetch_account(client, proposal.account.external_id)
+    spend_floors = fetch_spend_floors(client, target.campaign) if find_reduced_ad_set_budget(proposal) else None
     snapshot = fetch_baseline_snapshot(client, target, definition)
-    return PreWriteRead(snapshot, account, client.last_usage, get_now())
+    return PreWriteRead(snapshot, account, spend_floors, client.last_usage, get_now())
+
+
+def find_reduced_ad_set_budget(proposal: Proposal) -> int | None:
+    if get_target(proposal).kind is not TargetKind.AD_SET or adds_spend(proposal):
+        return None
+    return get_change_definition(proposal.type).get_spend_change(proposal.after).daily_budget_minor
 
 
 def find_baseline_differences(proposal: Proposal, read: PreWriteRead) -> list[JsonObject]:

@@ -62,7 +62,7 @@ def apply_change(proposal: Proposal, attempt: Attempt) -> None:
         write_client = create_graph_client(
             AdWriteClient, proposal.account.business_manager, settings.meta_write_timeout_seconds
         )
-        read = fetch_pre_write_read(read_client, target, definition)
+        read = fetch_pre_write_read(read_client, proposal)
     except GraphError as error:
         end_attempt_after_failed_read(attempt, error)
         return

@@ -24,14 +24,18 @@ class BudgetLimits:
     max_minor: int | None
     confirm_at_or_above_minor: int
     confirm_at_or_below_minor: int
+    spend_floor_minor: int | None
 
 
-def get_budget_limits(proposer: Membership, account: AdAccount, current_minor: int) -> BudgetLimits:
+def get_budget_limits(
+    proposer: Membership, account: AdAccount, current_minor: int, spend_floor_minor: int | None = None
+) -> BudgetLimits:
     return BudgetLimits(
         min_minor=account.min_daily_budget_minor or 1,
         max_minor=None if proposer.is_admin else current_minor * MAX_BUDGET_FACTOR,
         confirm_at_or_above_minor=current_minor * CONFIRMATION_FACTOR,
         confirm_at_or_below_minor=current_minor // CONFIRMATION_FACTOR,
+        spend_floor_minor=spend_floor_minor,
     )
 
 

@@ -6,7 +6,7 @@ from enum import StrEnum
 from countersign.campaigns.models import EDITABLE_STATUSES, ObjectStatus
 from countersign.organizations.models import Membership
 from countersign.proposals.changes.daily_budget import BudgetLimits, get_budget_limits
-from countersign.proposals.changes.registry import list_allowed_changes
+from countersign.proposals.changes.registry import is_legacy_advantage_plus, list_allowed_changes
 from countersign.proposals.models import ProposalType
 from countersign.proposals.targets import Target, TargetKind
 
@@ -16,6 +16,7 @@ class BudgetReadOnlyReason(StrEnum):
     OWNED_BY_AD_SETS = "owned_by_ad_sets"
     OWNED_BY_CAMPAIGN = "owned_by_campaign"
     ARCHIVED_OR_DELETED = "archived_or_deleted"
+    LEGACY_ADVANTAGE_PLUS = "legacy_advantage_plus"
     UNLISTED_CURRENCY = "unlisted_currency"
     ACCOUNT_UNREADABLE = "account_unreadable"
     PERMISSION_DENIED = "permission_denied"
@@ -35,10 +36,11 @@ class ChangeOptions:
     budget_read_only_reason: BudgetReadOnlyReason | None
 
 
-def get_change_options(viewer: Membership, target: Target) -> ChangeOptions:
+def get_change_options(viewer: Membership, target: Target, spend_floor_minor: int | None = None) -> ChangeOptions:
     actions, budget_minor = list_allowed_changes(viewer, target), target.ad_object.daily_budget_minor
     if budget_minor and ProposalType.SET_DAILY_BUDGET in actions:
-        return ChangeOptions(actions, get_budget_limits(viewer, target.campaign.account, budget_minor), None)
+        limits = get_budget_limits(viewer, target.campaign.account, budget_minor, spend_floor_minor)
+        return ChangeOptions(actions, limits, None)
     return ChangeOptions(actions, None, get_read_only_reason(target))
 
 
@@ -47,6 +49,8 @@ def get_read_only_reason(target: Target) -> BudgetReadOnlyReason:
     is_removed = ad_object.effective_status in (ObjectStatus.ARCHIVED, ObjectStatus.DELETED)
     if is_removed or ad_object.status not in EDITABLE_STATUSES:
         return BudgetReadOnlyReason.ARCHIVED_OR_DELETED
+    if is_legacy_advantage_plus(target.campaign):
+        return BudgetReadOnlyReason.LEGACY_ADVANTAGE_PLUS
     if ad_object.lifetime_budget_minor:
         return BudgetReadOnlyReason.LIFETIME_BUDGET
     if not ad_object.daily_budget_minor:

@@ -2,15 +2,16 @@
 
 from dataclasses import dataclass
 
-from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import EDITABLE_STATUSES
+from countersign.campaigns.models import EDITABLE_STATUSES, Campaign
 from countersign.core.database import JsonObject
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.changes.daily_budget import SET_DAILY_BUDGET
 from countersign.proposals.changes.definition import AdObjectValues, ChangeDefinition
 from countersign.proposals.changes.status import PAUSE, RESUME
 from countersign.proposals.models import CHANGE_TYPES, Proposal, ProposalType
-from countersign.proposals.targets import Target, TargetKind
+from countersign.proposals.targets import Target
+
+LEGACY_PROMOTION_TYPES = ("AUTOMATED_SHOPPING_ADS", "SMART_APP_PROMOTION")
 
 
 @dataclass(frozen=True)
@@ -58,21 +59,28 @@ def find_restoring_change(values: JsonObject) -> SuggestedChange | None:
 
 def list_allowed_changes(proposer: Membership, target: Target) -> list[ProposalType]:
     """List what proposer may propose on the cached values of target."""
-    account = target.campaign.account
     return [
         change_type
         for change_type in CHANGE_TYPES
-        if can_propose_change(proposer, account, get_change_definition(change_type), target.kind, target.ad_object)
+        if can_propose_change(proposer, get_change_definition(change_type), target, target.ad_object)
     ]
 
 
 def can_propose_change(
-    proposer: Membership, account: AdAccount, definition: ChangeDefinition, kind: TargetKind, ad_object: AdObjectValues
+    proposer: Membership, definition: ChangeDefinition, target: Target, ad_object: AdObjectValues
 ) -> bool:
+    """ad_object has the current values of target. A pause is offered even where Meta is expected to refuse it."""
+    account = target.campaign.account
     return (
         proposer.has_permission(Permission.PROPOSE)
         and account.readable
-        and kind in definition.target_kinds
+        and target.kind in definition.target_kinds
         and ad_object.status in EDITABLE_STATUSES
         and definition.is_available(account, ad_object)
+        and (definition.stops_delivery or not is_legacy_advantage_plus(target.campaign))
     )
+
+
+def is_legacy_advantage_plus(campaign: Campaign) -> bool:
+    """Since version 25.0, the Marketing API refuses edits of these campaigns."""
+    return campaign.smart_promotion_type in LEGACY_PROMOTION_TYPES

@@ -4,10 +4,11 @@ from collections.abc import Collection, Mapping
 from datetime import timedelta
 from decimal import Decimal
 from typing import Any
+from zoneinfo import ZoneInfo
 
 from countersign.meta_api.currencies import UnlistedCurrencyError, get_currency_offset
 from tests.fakes.graph_api.errors import build_named_error, build_parameter_error, build_validation_error
-from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet, Campaign
+from tests.fakes.graph_api.records import Ad, AdAccount, AdObject, AdSet, Campaign, Metrics
 from tests.fakes.graph_api.state import GraphState
 
 SYSTEM_USER_NAME = "Countersign system user"
@@ -33,6 +34,7 @@ def update_object(state: GraphState, target: AdObject, parameters: Mapping[str, 
     if "daily_budget" in changes:
         check_budget_owner(target)
         changes["daily_budget"] = parse_daily_budget(target.account, changes["daily_budget"])
+        check_budget_covers_spend(state, target, changes["daily_budget"])
     state.edit_object(target.id, actor_name=SYSTEM_USER_NAME, **changes)
     return {"success": True}
 
@@ -44,6 +46,18 @@ def check_edit_frequency(state: GraphState, target: AdObject, field_names: Colle
     budget_edit_count = sum(age < timedelta(hours=1) and "daily_budget" in names for age, names in edits)
     if isinstance(target, AdSet) and "daily_budget" in field_names and budget_edit_count >= MAX_HOURLY_BUDGET_EDITS:
         raise build_named_error("budget_change_limit")
+
+
+def check_budget_covers_spend(state: GraphState, target: AdObject, budget: int) -> None:
+    if not isinstance(target, AdSet) or budget >= (target.daily_budget or 0):
+        return
+    state.advance_delivery()
+    account = target.account
+    today = state.clock().astimezone(ZoneInfo(account.timezone_name)).date()
+    spend = sum(account.insights.get((item.id, today), Metrics()).spend for item in (target, *target.ads))
+    if budget < spend * get_currency_offset(account.currency) * Decimal("1.1"):
+        message = "The new budget must be at least 10% greater than the amount already spent."
+        raise build_validation_error(1885650, "Budget is too low", message)
 
 
 def check_account_is_writable(account: AdAccount) -> None:
