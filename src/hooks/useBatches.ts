@@ -52,7 +52,7 @@ export function useRecentBatchesQuery() {
 type BatchStartResult = { batch: Batch } | { batch: null; error: unknown; isOutcomeUnknown: boolean };
 
 /** "send" sends the request once. "check" only reads whether an earlier request with batchId was stored. */
-export type BatchCommand = { type: "send" } | { type: "check"; error: unknown };
+export type BatchCommand = { type: "send"; skippedProposalIds: string[] } | { type: "check"; error: unknown };
 
 async function findStoredBatch(batchId: string, error: unknown): Promise<BatchStartResult> {
   try {
@@ -69,8 +69,9 @@ export function useStartBatchMutation(batchId: string, action: BatchAction, prop
 
   async function runCommand(command: BatchCommand): Promise<BatchStartResult> {
     if (command.type === "check") return findStoredBatch(batchId, command.error);
+    const { skippedProposalIds } = command;
     try {
-      return { batch: await createBatch({ id: batchId, orgId, action, proposalIds }) };
+      return { batch: await createBatch({ id: batchId, orgId, action, proposalIds, skippedProposalIds }) };
     } catch (error) {
       if (isTransportError(error) || hasErrorCode(error, "batch_id_conflict")) return findStoredBatch(batchId, error);
       if (hasErrorCode(error, "writes_stopped")) await queryClient.invalidateQueries({ queryKey: ORGANIZATIONS_KEY });

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
+import type { BatchItem } from "@/services/batches";
+
 import { fakeServer } from "../fakeServer/fakeServer";
 import { batchesState, buildBatchItem, putBatch, runBatch } from "../fakeServer/resources/batches";
 import { addProposal } from "../fakeServer/resources/proposals";
@@ -97,7 +99,7 @@ describe("the summary", () => {
   test("marks a conflict", async () => {
     await screen.findByText("+$250");
 
-    expect(screen.getByText(/^Conflicts with another/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Will be skipped. It conflicts with another/)).toBeOnTheScreen();
   });
 });
 
@@ -186,7 +188,7 @@ describe("a running batch", () => {
     getSocket().receiveEvent("batch.changed", { orgId: ORG_ID, subjectId: "batch-1" });
     await advanceTime(200);
 
-    expect(await screen.findByText(/^Writes stopped by admin/)).toBeOnTheScreen();
+    expect(await screen.findByText("Not sent, because the emergency stop was on.")).toBeOnTheScreen();
   });
 });
 
@@ -195,6 +197,56 @@ test("a refused pause says that the campaign may still be spending", async () =>
   putBatch("batch-1", "apply", [buildBatchItem("proposal-1", { status: "refused", refusalCode: "proposal_expired" })]);
 
   await renderApp("/batches/batch-1");
+
+  expect(await screen.findByText("This campaign may still be spending")).toBeOnTheScreen();
+});
+
+describe.each(["conflict", "unavailable"] as const)("an item with issue=%s", (issue) => {
+  beforeEach(async () => {
+    addWaitingProposals(2);
+    batchesState.issues = { "proposal-2": issue };
+    await renderApp(REVIEW_PATH);
+    await pressButton("Approve 1 proposal");
+  });
+
+  test("is sent as skipped", () => {
+    expect(getBatchRequests()).toMatchObject([{ body: { skippedProposalIds: ["proposal-2"] } }]);
+  });
+
+  test("is reported as skipped", async () => {
+    expect(await screen.findByText("Skipped. Status: Waiting")).toBeOnTheScreen();
+    expect(screen.queryByText("Needs attention")).toBeNull();
+  });
+
+  test("is left out of the total", async () => {
+    expect(await screen.findByText("1 of 1 approved")).toBeOnTheScreen();
+    expect(screen.getByText("1 proposal was skipped.")).toBeOnTheScreen();
+  });
+});
+
+test.each<[Partial<BatchItem>, RegExp]>([
+  [
+    { status: "pending", waitReason: "edit_interval", waitUntil: "2027-01-08T12:15:00" },
+    /another edit, at about 12:15/,
+  ],
+  [{ status: "pending", waitReason: "pending_pause", waitUntil: "2027-01-08T12:15:00" }, /^Waiting for the pause/],
+  [{ status: "refused", refusalCode: "pause_not_applied" }, /pause in this campaign wasn’t applied/],
+  [{ status: "refused", refusalCode: "account_disconnected" }, /disconnected from Meta/],
+])("an item with %j names its cause", async (overrides, expectedText) => {
+  addWaitingProposals(1);
+  putBatch("batch-1", "apply", [buildBatchItem("proposal-1", overrides)]);
+
+  await renderApp("/batches/batch-1");
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a lost request to apply a pause says that the campaign may still be spending", async () => {
+  addProposal({ type: "pause", before: { status: "ACTIVE" }, after: { status: "PAUSED" }, state: "approved" });
+  fakeServer.failRoute("post", "/batches", "timeout");
+  await renderApp("/batches/new?action=apply&ids=proposal-1");
+
+  await pressButton("Apply 1 proposal");
 
   expect(await screen.findByText("This campaign may still be spending")).toBeOnTheScreen();
 });

@@ -117,6 +117,52 @@ test("Apply on an expired proposal shows Expired", async () => {
   expect(screen.queryByRole("button", { name: "Apply" })).toBeNull();
 });
 
+describe("a refusal that keeps the approval", () => {
+  async function refuseApply(code: string, details = {}): Promise<void> {
+    await openProposal("approved");
+    fakeServer.failRoute("post", APPLY_PATH, new FakeApiError(409, code, details));
+    await pressButton("Apply");
+    await screen.findByText("The approval still stands");
+  }
+
+  test.each([
+    ["edit_too_soon", { retryAfterSeconds: 25 }, /how often this can be edited.* Try again in 25s\.$/],
+    ["campaign_busy", { retryAfterSeconds: 5 }, /^Another change .* Try again in 5s\.$/],
+    ["meta_rate_limited", { retryAfterSeconds: 600 }, /^Meta is limiting .* Try again at \d+:\d\d/],
+    ["account_disconnected", {}, /once an admin has reconnected it/],
+  ])("%s says when to try again", async (code, details, expectedText) => {
+    await refuseApply(code, details);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("says so when the wait is over", async () => {
+    await refuseApply("edit_too_soon", { retryAfterSeconds: 25 });
+
+    await advanceTime(25_000);
+
+    expect(screen.getByText("Nothing was sent. You can try again now.")).toBeOnTheScreen();
+  });
+});
+
+test("Apply after the approver lost access asks for a new approval", async () => {
+  await openProposal("approved");
+  failApplyAfterTransition("waiting", new FakeApiError(409, "approval_revoked"));
+
+  await pressButton("Apply");
+
+  expect(await screen.findByText(/so this needs a new approval/)).toBeOnTheScreen();
+});
+
+test("the history names a revoked approval", async () => {
+  const createdAt = new Date().toISOString();
+  addProposal({ timeline: [{ kind: "released", actor: null, cause: "approval_revoked", createdAt }] });
+
+  await renderApp("/proposals/proposal-1");
+
+  expect(await screen.findByText("Approval revoked: the approver lost access")).toBeOnTheScreen();
+});
+
 describe("Apply during a stop", () => {
   beforeEach(async () => {
     await openProposal("approved");

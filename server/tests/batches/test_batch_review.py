@@ -4,7 +4,7 @@ import pytest
 
 from countersign.proposals.batches.tasks import continue_batches
 from tests.support.ad_factories import create_ad_set, create_campaign
-from tests.support.batch_requests import fetch_results, post_batch
+from tests.support.batch_requests import build_selection_body, fetch_results, post_batch
 from tests.support.proposal_requests import build_budget_body, build_pause_body, post_action, submit_approved_proposal
 
 
@@ -53,6 +53,22 @@ def test_item_that_the_review_skipped_is_not_sent(graph, applier, add_approved):
 
     assert fetch_results(applier, batch_id) == {proposal_id: "batch_item_skipped"}
     assert graph.writes == []
+
+
+def test_skipped_item_is_counted_as_skipped(applier, add_approved):
+    proposal_ids = [add_approved()[0], add_approved()[0]]
+
+    response = post_batch(applier, "apply", proposal_ids, skippedProposalIds=proposal_ids[:1])
+
+    assert response.json["skippedCount"] == 1
+
+
+def test_review_marks_a_pause_whose_target_may_spend(applier, pause_id):
+    body = build_selection_body(applier.membership.org_id, "apply", [pause_id])
+
+    [item] = applier.client.post("/batches/summary", json=body).json["items"]
+
+    assert item["maySpendUntilApplied"] is True
 
 
 def test_increase_waits_for_an_unapplied_pause(graph, applier, first_ad_set, pause_id, propose_sibling_budget, clock):

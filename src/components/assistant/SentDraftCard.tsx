@@ -40,12 +40,7 @@ function LoadedProposalCard({ proposal, query }: { proposal: ProposalDetail; que
   return (
     <DraftFrame change={proposal} plan={proposal.plan?.values} badge={<ProposalStateBadge state={proposal.state} />}>
       {failure && (
-        <CommandFailureNotice
-          error={failure.error}
-          newState={failure.newState}
-          isOutcomeUnknown={isOutcomeUnknown}
-          onCheckAgain={query.refetch}
-        />
+        <CommandFailureNotice {...failure} isOutcomeUnknown={isOutcomeUnknown} onCheckAgain={query.refetch} />
       )}
       {mayStillSpend && <SpendWarning proposal={proposal} adsManagerUrl={proposal.adsManagerUrl} />}
       <Column>

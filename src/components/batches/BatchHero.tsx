@@ -12,17 +12,26 @@ import { useAnnouncement } from "@/hooks/useAccessibility";
 import { i18n } from "@/locales/i18n";
 import type { Batch } from "@/services/batches";
 
-import { describeProgress } from "./describeBatch";
+import { countProgress, describeProgress } from "./describeBatch";
 
-function describeStatus({ action, finishedAt, itemCount, succeededCount }: Batch, problemCount: number) {
+function describeStatus(batch: Batch, problemCount: number) {
   const { t } = i18n;
+  const { action, finishedAt, skippedCount } = batch;
+  const { doneCount, totalCount } = countProgress(batch);
   if (!finishedAt) return { icon: Hourglass, tone: "primary", message: t("batches.progress.continues") } as const;
   if (problemCount > 0) {
     const message = t("batches.progress.problems", { count: problemCount });
     return { icon: TriangleAlert, tone: "warning", message } as const;
   }
-  if (succeededCount < itemCount) {
+  if (doneCount < totalCount) {
     return { icon: Hourglass, tone: "info", message: t("proposalDetail.notice.applying.message") } as const;
+  }
+  if (skippedCount > 0) {
+    return {
+      icon: CircleCheck,
+      tone: "success",
+      message: t("batches.progress.skipped", { count: skippedCount }),
+    } as const;
   }
   const message = action === "apply" ? t("batches.progress.allApplied") : t("batches.progress.allApproved");
   return { icon: CircleCheck, tone: "success", message } as const;
@@ -32,7 +41,6 @@ export function BatchHero({ batch, problemCount }: { batch: Batch; problemCount:
   const { t } = useTranslation();
   const { icon, tone, message } = describeStatus(batch, problemCount);
   const title = describeProgress(batch);
-  const doneCount = batch.finishedAt ? batch.succeededCount : batch.finishedCount;
   useAnnouncement(batch.finishedAt ? title : undefined);
 
   return (
@@ -49,7 +57,7 @@ export function BatchHero({ batch, problemCount }: { batch: Batch; problemCount:
         </Column>
       </Row>
       <ProgressBar
-        fraction={doneCount / Math.max(batch.itemCount, 1)}
+        fraction={countProgress(batch).fraction}
         tone={batch.finishedAt ? "success" : "primary"}
         label={t("batches.progress.label")}
       />

@@ -1,29 +1,20 @@
-import { openURL } from "expo-linking";
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getTargetDefinition } from "@/components/changes/targets";
 import { ProposalRow } from "@/components/proposals/ProposalRow";
+import { SpendWarning } from "@/components/proposals/SpendWarning";
 import { ListCard } from "@/components/ui/ListCard";
-import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { spacing } from "@/constants/theme";
 import type { BatchAction, BatchItem } from "@/services/batches";
 
 import { describeItem } from "./describeBatch";
 
-export const hasProblem = ({ status }: BatchItem): boolean => status === "failed" || status === "refused";
-
-function SpendWarning({ item }: { item: BatchItem }) {
-  const { t } = useTranslation();
+/** A SpendWarning below a row of a ListCard. */
+export function RowSpendWarning({ item }: { item: Pick<BatchItem, "proposal" | "adsManagerUrl"> }) {
   return (
     <View style={styles.warning}>
-      <Notice
-        tone="warning"
-        title={t(getTargetDefinition(item.proposal).maySpendKey)}
-        action={{ label: t("common.openAdsManager"), onPress: () => void openURL(item.adsManagerUrl) }}
-      />
+      <SpendWarning proposal={item.proposal} adsManagerUrl={item.adsManagerUrl} />
     </View>
   );
 }
@@ -40,7 +31,7 @@ export function BatchItems({ title, items, action }: { title: string; items: Bat
               note={describeItem(item, action)}
               onPress={() => router.push(`/proposals/${item.proposal.id}`)}
             />
-            {item.mayStillSpend && <SpendWarning item={item} />}
+            {item.mayStillSpend && <RowSpendWarning item={item} />}
           </View>
         ))}
       </ListCard>

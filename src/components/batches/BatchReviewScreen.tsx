@@ -63,7 +63,9 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
   const { icon, titleKey, submitKey, promptKey } = ACTION_APPEARANCES[action];
   const items = query.data?.items.filter(({ proposal }) => proposalIds.includes(proposal.id)) ?? [];
   const validItems = items.filter(({ issue }) => issue === null);
-  const count = items.filter(({ issue }) => issue !== "unavailable").length;
+  const skippedItems = items.filter(({ issue }) => issue !== null);
+  const skippedProposalIds = skippedItems.map(({ proposal }) => proposal.id);
+  const count = validItems.length;
   const header = <PageHeader hasBackButton eyebrow={t("batches.review.eyebrow")} title={t(titleKey)} />;
 
   function sendCommand(command: BatchCommand): void {
@@ -118,7 +120,9 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
         label={t(submitKey, { count })}
         isLoading={isStarting}
         isDisabled={isOffline || failure?.isOutcomeUnknown || query.isPlaceholderData || count === 0}
-        onPress={() => void runWithDeviceCheck(t(promptKey, { count }), () => sendCommand({ type: "send" }))}
+        onPress={() =>
+          void runWithDeviceCheck(t(promptKey, { count }), () => sendCommand({ type: "send", skippedProposalIds }))
+        }
       />
     </>
   );
@@ -129,13 +133,14 @@ export function BatchReviewScreen({ action, initialIds }: { action: BatchAction;
       <BudgetChangeHero summary={query.data} />
       <SummaryItems
         title={t("batches.review.issues")}
-        items={items.filter(({ issue }) => issue !== null)}
+        items={skippedItems}
         isDisabled={isLocked}
         onRemove={removeProposal}
       />
       <SummaryItems
-        title={t("batches.review.changes", { count: validItems.length })}
+        title={t("batches.review.changes", { count })}
         items={validItems}
+        isApplyUnanswered={action === "apply" && isTransportError(failure?.error)}
         isDisabled={isLocked}
         onRemove={removeProposal}
       />

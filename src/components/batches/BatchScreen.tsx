@@ -14,8 +14,9 @@ import { markBatchSeen } from "@/stores/batchStore";
 import { formatDateTime } from "@/utils/dates";
 
 import { BatchHero } from "./BatchHero";
-import { BatchItems, hasProblem } from "./BatchItems";
+import { BatchItems } from "./BatchItems";
 import { buildReviewLink } from "./BatchReviewScreen";
+import { getItemGroup, type ItemGroup } from "./describeBatch";
 
 export function BatchScreen({ batchId }: { batchId: string }) {
   const { t } = useTranslation();
@@ -36,9 +37,7 @@ export function BatchScreen({ batchId }: { batchId: string }) {
   }
 
   const { action, items } = batch;
-  const problemItems = items.filter(hasProblem);
-  const succeededItems = items.filter(({ status }) => status === "succeeded");
-  const openItems = items.filter((item) => !hasProblem(item) && item.status !== "succeeded");
+  const listItems = (group: ItemGroup) => items.filter((item) => getItemGroup(item) === group);
   const applicableIds = items
     .filter(({ proposal }) => proposal.batchAction === "apply")
     .map(({ proposal }) => proposal.id);
@@ -71,10 +70,11 @@ export function BatchScreen({ batchId }: { batchId: string }) {
       onRefresh={query.refetch}
     >
       <RefreshErrorNotice query={query} />
-      <BatchHero batch={batch} problemCount={problemItems.length} />
-      <BatchItems title={t("batches.results.problems")} items={problemItems} action={action} />
-      <BatchItems title={t("batches.results.open")} items={openItems} action={action} />
-      <BatchItems title={t("batches.results.succeeded")} items={succeededItems} action={action} />
+      <BatchHero batch={batch} problemCount={listItems("problems").length} />
+      <BatchItems title={t("batches.results.problems")} items={listItems("problems")} action={action} />
+      <BatchItems title={t("batches.results.open")} items={listItems("open")} action={action} />
+      <BatchItems title={t("batches.results.succeeded")} items={listItems("succeeded")} action={action} />
+      <BatchItems title={t("batches.results.skipped")} items={listItems("skipped")} action={action} />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { useRecentBatchesQuery } from "@/hooks/useBatches";
 import type { BatchProgress } from "@/services/batches";
 import { useBatchStore } from "@/stores/batchStore";
 
-import { describeProgress } from "./describeBatch";
+import { countProgress, describeProgress } from "./describeBatch";
 
 /** Returns the user's batches that are running, or whose results the user has not opened. */
 export function useUnseenBatches(): BatchProgress[] {
@@ -17,9 +17,9 @@ export function useUnseenBatches(): BatchProgress[] {
   return useRecentBatchesQuery().data?.filter(({ id }) => !seenBatchIds.includes(id)) ?? [];
 }
 
-function getTone({ finishedAt, succeededCount, itemCount }: BatchProgress) {
-  if (!finishedAt) return "primary";
-  return succeededCount === itemCount ? "success" : "warning";
+function getTone(batch: BatchProgress) {
+  if (!batch.finishedAt) return "primary";
+  return countProgress(batch).fraction === 1 ? "success" : "warning";
 }
 
 export function RecentBatches({ batches }: { batches: BatchProgress[] }) {
@@ -35,7 +35,7 @@ export function RecentBatches({ batches }: { batches: BatchProgress[] }) {
           subtitle={batch.finishedAt ? t("batches.results.view") : undefined}
           onPress={() => router.push(`/batches/${batch.id}`)}
         >
-          {!batch.finishedAt && <ProgressBar fraction={batch.finishedCount / Math.max(batch.itemCount, 1)} />}
+          {!batch.finishedAt && <ProgressBar fraction={countProgress(batch).fraction} />}
         </ListRow>
       ))}
     </ListCard>

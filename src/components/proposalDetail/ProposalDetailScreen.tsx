@@ -68,12 +68,7 @@ function ProposalDetailView({ proposal, query }: ProposalDetailViewProps) {
   }
 
   const failureNotice = failure && (
-    <CommandFailureNotice
-      error={failure.error}
-      newState={failure.newState}
-      isOutcomeUnknown={isOutcomeUnknown}
-      onCheckAgain={query.refetch}
-    />
+    <CommandFailureNotice {...failure} isOutcomeUnknown={isOutcomeUnknown} onCheckAgain={query.refetch} />
   );
   const footer = proposal.allowedActions.length > 0 && (
     <>

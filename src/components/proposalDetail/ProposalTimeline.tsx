@@ -46,8 +46,10 @@ export function ProposalTimeline({ proposal }: { proposal: ProposalDetail }) {
     <Section title={t("proposalDetail.timeline.title")}>
       <Card>
         <View role="list">
-          {proposal.timeline.map(({ kind, actor, createdAt }, index) => {
+          {proposal.timeline.map(({ kind, actor, cause, createdAt }, index) => {
             const { icon, tone } = EVENT_APPEARANCES[kind];
+            const titleKey =
+              cause === "approval_revoked" ? "proposalDetail.timeline.approvalRevoked" : EVENT_TITLE_KEYS[kind];
             const isLast = index === proposal.timeline.length - 1;
             return (
               <Row key={index} accessible role="listitem" gap="md" align="stretch">
@@ -56,9 +58,7 @@ export function ProposalTimeline({ proposal }: { proposal: ProposalDetail }) {
                   {!isLast && <View style={styles.connector} />}
                 </View>
                 <Column gap="xxs" isFlexible style={!isLast && styles.spaced}>
-                  <AppText variant="calloutStrong">
-                    {t(EVENT_TITLE_KEYS[kind], { name: actor && getUserName(actor) })}
-                  </AppText>
+                  <AppText variant="calloutStrong">{t(titleKey, { name: actor && getUserName(actor) })}</AppText>
                   <Row isWrapping>
                     <AppText variant="footnote" color="secondary">
                       {formatDateTime(createdAt)}

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
 import { useCurrentOrganization, useOrganizationsQuery } from "@/hooks/useOrganizations";
 import { i18n } from "@/locales/i18n";
-import { getErrorMessage, hasErrorCode, isTransportError } from "@/services/apiError";
+import { ApiError, getErrorMessage, hasErrorCode, isTransportError } from "@/services/apiError";
 import type { ProposalState } from "@/services/proposals";
 
+import { ApplyRefusalNotice } from "./ApplyRefusalNotice";
 import { STATE_APPEARANCES } from "./proposalStates";
 
 export const describeSupersededCommand = (newState: ProposalState): string =>
@@ -25,12 +26,20 @@ type CommandFailureNoticeProps = {
   error: unknown;
   /** The state that something else has given the proposal since the command was sent. */
   newState?: ProposalState | null;
+  /** An apply was refused, and the proposal is still approved. */
+  isApprovalKept?: boolean;
   /** The response was lost, and the proposal could not be read since. */
   isOutcomeUnknown: boolean;
   onCheckAgain: () => void;
 };
 
-export function CommandFailureNotice({ error, newState, isOutcomeUnknown, onCheckAgain }: CommandFailureNoticeProps) {
+export function CommandFailureNotice({
+  error,
+  newState,
+  isApprovalKept,
+  isOutcomeUnknown,
+  onCheckAgain,
+}: CommandFailureNoticeProps) {
   const { t } = useTranslation();
   if (isOutcomeUnknown) {
     return (
@@ -45,5 +54,6 @@ export function CommandFailureNotice({ error, newState, isOutcomeUnknown, onChec
   }
   if (newState) return <Notice tone="danger" message={describeSupersededCommand(newState)} />;
   if (hasErrorCode(error, "writes_stopped")) return <StopRefusalNotice error={error} />;
+  if (isApprovalKept && error instanceof ApiError) return <ApplyRefusalNotice error={error} />;
   return <Notice tone="danger" message={isTransportError(error) ? t("proposals.unchanged") : getErrorMessage(error)} />;
 }

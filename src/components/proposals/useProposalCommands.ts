@@ -7,7 +7,7 @@ import { showToast } from "@/components/ui/toast";
 import { useDeviceCheck } from "@/components/ui/useDeviceCheck";
 import { useDeviceServices } from "@/device/DeviceServices";
 import { useProposalCommandMutation } from "@/hooks/useProposals";
-import { getErrorMessage, isTransportError } from "@/services/apiError";
+import { ApiError, getErrorMessage, isTransportError } from "@/services/apiError";
 import type { ProposalAction, ProposalCommand, ProposalDetail, ProposalState } from "@/services/proposals";
 import { useCurrentUser } from "@/stores/sessionStore";
 
@@ -76,6 +76,17 @@ interface CommandFailure {
   error: unknown;
   /** Set if something else has changed the proposal's state since the command was sent. */
   newState: ProposalState | null;
+  isApprovalKept: boolean;
+}
+
+function buildFailure({ command: { action }, state, error }: Attempt, proposal: ProposalDetail): CommandFailure {
+  const isConflict = error instanceof ApiError && error.status === 409;
+  return {
+    action,
+    error,
+    newState: proposal.state === state ? null : proposal.state,
+    isApprovalKept: isConflict && APPLY_ACTIONS.includes(action) && proposal.state === "approved",
+  };
 }
 
 interface ProposalCommands {
@@ -132,14 +143,7 @@ export function useProposalCommands(proposal: ProposalDetail): ProposalCommands 
     return runWithDeviceCheck(prompt, () => executeCommand(command));
   }
 
-  const failure =
-    attempt && isUnresolved(attempt, proposal, userId)
-      ? {
-          action: attempt.command.action,
-          error: attempt.error,
-          newState: proposal.state === attempt.state ? null : proposal.state,
-        }
-      : null;
+  const failure = attempt && isUnresolved(attempt, proposal, userId) ? buildFailure(attempt, proposal) : null;
   const isApplyUnanswered = !!failure && APPLY_ACTIONS.includes(failure.action) && isTransportError(failure.error);
   return {
     pendingAction: mutation.isPending ? mutation.variables.action : null,

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { signIn } from "../support/apiSession";
 import { postBatch, replaceOpenProposals } from "../support/batches";
-import { graphApi } from "../support/fakes";
+import { confirmDeviceCheck, graphApi } from "../support/fakes";
 import { clickButton } from "../support/forms";
 import { moveExpiryToPast } from "../support/proposals";
 import { defineScene } from "../support/scene";
@@ -86,3 +86,16 @@ defineScene("queue-propose-again", async (openApp) => {
   await page.getByText("Also open on this campaign").nth(1).waitFor();
   return page;
 });
+
+defineScene(
+  "batch-results-skipped",
+  async (openApp) => {
+    const proposals = await addApprovedProposals(3);
+    moveExpiryToPast(proposals[0].id);
+    const page = await openApp("admin", `/batches/new?action=apply&ids=${proposals.map(({ id }) => id).join(",")}`);
+    await clickButton(page, "Apply 2 proposals");
+    await confirmDeviceCheck(page);
+    return waitForText(page, "1 proposal was skipped.");
+  },
+  { isMain: true },
+);

@@ -106,3 +106,20 @@ defineScene("proposal-rejection-superseded", async (openApp) => {
   await confirmDeviceCheck(page);
   return waitForText(page, "Your request didn’t go through");
 });
+
+defineScene(
+  "proposal-apply-too-soon",
+  async (openApp) => {
+    const page = await openProposal(openApp, "applier", "approved", "pause");
+    await stubRequests(
+      page,
+      /\/apply$/,
+      { code: "edit_too_soon", message: "", details: { retryAfterSeconds: 55 } },
+      409,
+    );
+    await page.getByRole("button", { name: "Apply" }).click();
+    await confirmDeviceCheck(page);
+    return waitForText(page, "The approval still stands");
+  },
+  { isMain: true },
+);

@@ -1,4 +1,5 @@
-import type { Batch, BatchItem, BatchSelection, BatchSummary } from "@/services/batches";
+import type { Batch, BatchItem, BatchSummary } from "@/services/batches";
+import type { Schemas } from "@/types/schemas";
 
 import { findById, selectPage } from "../lookups";
 import { defineRoute } from "../route";
@@ -40,29 +41,33 @@ export function putBatch(id: string, action: Batch["action"], items: BatchItem[]
     itemCount: items.length,
     finishedCount,
     succeededCount: items.filter(({ status }) => status === "succeeded").length,
+    skippedCount: items.filter(({ refusalCode }) => refusalCode === "batch_item_skipped").length,
   };
   batchesState.batches = [batch, ...batchesState.batches.filter((stored) => stored.id !== id)];
   return batch;
 }
 
-export function runBatch({ id, action, proposalIds }: BatchSelection & { id: string }): Batch {
-  for (const proposalId of proposalIds) {
+export function runBatch({ id, action, proposalIds, skippedProposalIds = [] }: Schemas["BatchRequest"]): Batch {
+  const items = proposalIds.map((proposalId) => {
+    if (skippedProposalIds.includes(proposalId)) {
+      return buildBatchItem(proposalId, { status: "refused", refusalCode: "batch_item_skipped" });
+    }
     if (action === "apply") setProposalState(proposalId, "applied");
     else setProposalState(proposalId, "approved", { allowedActions: ["apply"], batchAction: "apply" });
-  }
-  return putBatch(
-    id,
-    action,
-    proposalIds.map((proposalId) => buildBatchItem(proposalId)),
-  );
+    return buildBatchItem(proposalId);
+  });
+  return putBatch(id, action, items);
+}
+
+function buildSummaryItem(proposalId: string): BatchSummary["items"][number] {
+  const proposal = findById(proposalsState.proposals, proposalId);
+  const { adsManagerUrl, maySpendUntilApplied } = proposal;
+  return { proposal, adsManagerUrl, maySpendUntilApplied, issue: batchesState.issues[proposalId] ?? null };
 }
 
 export const routes = [
   defineRoute("post", "/batches/summary", ({ body }) => ({
-    items: body.proposalIds.map((id) => ({
-      proposal: findById(proposalsState.proposals, id),
-      issue: batchesState.issues[id] ?? null,
-    })),
+    items: body.proposalIds.map(buildSummaryItem),
     budgetChanges: batchesState.budgetChanges,
     planCount: 0,
   })),

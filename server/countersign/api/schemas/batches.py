@@ -25,6 +25,8 @@ class BatchRequestSchema(BatchSelectionSchema):
 class BatchSummaryItemSchema(ResponseSchema):
     proposal = fields.Nested(ProposalSchema)
     issue = fields.Enum(ItemIssue, by_value=True, allow_none=True)
+    ads_manager_url = fields.String()
+    may_spend_until_applied = fields.Boolean(metadata={"description": "As in ProposalDetail."})
 
 
 class BudgetChangeSchema(ResponseSchema):
@@ -70,6 +72,7 @@ class BatchProgressSchema(ViewSchema):
     item_count = fields.Integer()
     finished_count = fields.Integer()
     succeeded_count = fields.Integer()
+    skipped_count = fields.Integer(metadata={"description": "itemCount and finishedCount include these."})
 
 
 class BatchSchema(BatchProgressSchema):

@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
+from countersign.campaigns.models import build_ads_manager_url
 from countersign.organizations.models import Membership
 from countersign.proposals.batches.budgets import BudgetChange, compute_budget_changes
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.batches.selection import load_selection
 from countersign.proposals.models import Proposal, ProposalType
 from countersign.proposals.targets import find_target
-from countersign.proposals.views import ProposalView, build_views
+from countersign.proposals.views import ProposalView, build_views, may_spend_until_applied
 
 
 class ItemIssue(StrEnum):
@@ -25,6 +26,14 @@ class ItemIssue(StrEnum):
 class SummaryItem:
     proposal: ProposalView
     issue: ItemIssue | None
+
+    @property
+    def may_spend_until_applied(self) -> bool:
+        return may_spend_until_applied(self.proposal.row)
+
+    @property
+    def ads_manager_url(self) -> str:
+        return build_ads_manager_url(self.proposal.row.account, self.proposal.row.campaign_external_id)
 
 
 @dataclass(frozen=True)

@@ -8,7 +8,14 @@ from countersign.core.errors import NotFoundError
 from countersign.organizations.access import get_membership
 from countersign.organizations.models import Membership
 from countersign.proposals.batches.items import get_attempt_result
-from countersign.proposals.batches.models import UNFINISHED_STATUSES, Batch, BatchAction, BatchItem, ItemStatus
+from countersign.proposals.batches.models import (
+    SKIPPED_CODE,
+    UNFINISHED_STATUSES,
+    Batch,
+    BatchAction,
+    BatchItem,
+    ItemStatus,
+)
 from countersign.proposals.batches.queries import find_batch
 from countersign.proposals.views import ProposalView, build_views, may_still_spend
 
@@ -47,6 +54,10 @@ class BatchView:
     @property
     def succeeded_count(self) -> int:
         return sum(item.status == ItemStatus.SUCCEEDED for item in self.items)
+
+    @property
+    def skipped_count(self) -> int:
+        return sum(item.refusal_code == SKIPPED_CODE for item in self.items)
 
 
 def get_own_batch(user_id: UUID, batch_id: UUID) -> tuple[Batch, Membership]:
