@@ -5,14 +5,15 @@ from uuid import uuid4
 
 from sqlalchemy import func, select
 
-from countersign.ad_accounts.models import AccountStatus, AdAccount, BusinessManager, UnreadableReason
+from countersign.ad_accounts.health import set_account_health
+from countersign.ad_accounts.models import UNKNOWN_CURRENCY, AccountStatus, AdAccount, BusinessManager, UnreadableReason
 from countersign.audit.events import record_audit_event
 from countersign.core.database import JsonObject, db
 from countersign.core.runtime import get_now
-from countersign.meta_api.accounts import PlatformAdAccount
+from countersign.meta_api.accounts import IncompleteAdAccount, PlatformAdAccount
 from countersign.meta_api.currencies import UnlistedCurrencyError, get_currency_offset
 
-STATUSES_BY_META_CODE = {
+STATUSES_BY_META_CODE: dict[int | None, AccountStatus] = {
     1: AccountStatus.ACTIVE,
     2: AccountStatus.DISABLED,
     3: AccountStatus.UNSETTLED,
@@ -26,7 +27,9 @@ STATUSES_BY_META_CODE = {
 REASONS_FOR_REASSIGNMENT = (UnreadableReason.DISCONNECTED, UnreadableReason.PERMISSION_MISSING)
 
 
-def store_accounts(business_manager: BusinessManager, platform_accounts: Sequence[PlatformAdAccount]) -> None:
+def store_accounts(
+    business_manager: BusinessManager, platform_accounts: Sequence[PlatformAdAccount | IncompleteAdAccount]
+) -> None:
     """Add or update each account. An account that two business managers list is stored once."""
     # Serializes imports within the organization, which could otherwise insert the same shared account.
     lock_key = func.hashtextextended(f"accounts:{business_manager.org_id}", 0)
@@ -35,6 +38,10 @@ def store_accounts(business_manager: BusinessManager, platform_accounts: Sequenc
     accounts = {account.external_id: account for account in db.session.scalars(statement)}
     for platform_account in platform_accounts:
         account = accounts.get(platform_account.external_id)
+        if isinstance(platform_account, IncompleteAdAccount):
+            if account is None:
+                add_incomplete_account(business_manager, platform_account)
+            continue
         if account is None:
             add_account(business_manager, platform_account)
             continue
@@ -69,6 +76,25 @@ def add_account(business_manager: BusinessManager, platform_account: PlatformAdA
     update_account_details(account, platform_account)
     db.session.add(account)
     record_event(account, "imported", {"external_id": account.external_id})
+
+
+def add_incomplete_account(business_manager: BusinessManager, platform_account: IncompleteAdAccount) -> None:
+    """It is listed as unreadable until its own sync has read its details."""
+    account = AdAccount(
+        id=uuid4(),
+        org_id=business_manager.org_id,
+        bm_id=business_manager.id,
+        external_id=platform_account.external_id,
+        name=platform_account.name,
+        currency=UNKNOWN_CURRENCY,
+        timezone_name="UTC",
+        account_status=AccountStatus.UNKNOWN,
+        readable=True,
+        next_sync_at=get_now(),
+    )
+    db.session.add(account)
+    record_event(account, "imported", {"external_id": account.external_id})
+    set_account_health(account, UnreadableReason.PERMISSION_MISSING)
 
 
 def should_reassign(account: AdAccount, platform_account: PlatformAdAccount) -> bool:

@@ -13,7 +13,13 @@ from countersign.ad_accounts.errors import (
     TokenScopesMissingError,
 )
 from countersign.core.runtime import get_now, get_runtime
-from countersign.meta_api.accounts import PlatformAdAccount, PlatformBusiness, fetch_business, list_business_accounts
+from countersign.meta_api.accounts import (
+    IncompleteAdAccount,
+    PlatformAdAccount,
+    PlatformBusiness,
+    fetch_business,
+    list_business_accounts,
+)
 from countersign.meta_api.client import GraphClient, GraphCredentials
 from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 from countersign.meta_api.tokens import TokenInfo, fetch_token_info
@@ -25,7 +31,7 @@ TIMEOUT_SECONDS = 15
 class CredentialCheck:
     token: TokenInfo
     business: PlatformBusiness
-    accounts: list[PlatformAdAccount]
+    accounts: list[PlatformAdAccount | IncompleteAdAccount]
 
 
 def check_credentials(business_id: str, credentials: GraphCredentials) -> CredentialCheck:

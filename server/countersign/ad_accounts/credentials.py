@@ -3,6 +3,7 @@
 from typing import TypeVar
 
 from countersign.ad_accounts.models import AdAccount, BusinessManager
+from countersign.ad_accounts.quota import FOREGROUND_SHARE, QuotaLedger, QuotaShare
 from countersign.core.database import commit_before_request, db
 from countersign.core.runtime import get_runtime, get_settings
 from countersign.core.settings import create_cipher
@@ -30,11 +31,23 @@ def create_graph_client(client_type: type[Client], business_manager: BusinessMan
     return client_type(runtime.http_client, runtime.settings.meta_api_url, credentials, timeout_seconds)
 
 
-def commit_and_create_client(client_type: type[Client], account: AdAccount, timeout_seconds: float) -> Client:
+def commit_and_create_client(
+    client_type: type[Client], account: AdAccount, timeout_seconds: float, share: QuotaShare | None = None
+) -> Client:
+    """The client shares the usage that Meta reports. Without a share it may use the whole quota, as an apply does."""
     # The session's copy can hold credentials that were erased or replaced during an earlier request to Meta.
     business_manager = db.session.get_one(BusinessManager, account.bm_id, populate_existing=True)
     commit_before_request()
-    return create_graph_client(client_type, business_manager, timeout_seconds)
+    client = create_graph_client(client_type, business_manager, timeout_seconds)
+    client.quota_guard = QuotaLedger(business_manager.app_id, account.external_id, share)
+    return client
+
+
+def commit_and_create_guarded_client(
+    account: AdAccount, timeout_seconds: float, share: QuotaShare = FOREGROUND_SHARE
+) -> GraphClient:
+    """Return a client that raises QuotaReservedError instead of sending a request beyond share."""
+    return commit_and_create_client(GraphClient, account, timeout_seconds, share)
 
 
 def encrypt_secret(plaintext: str) -> bytes:

@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.core.database import Base, UuidPrimaryKey
 
+# ISO 4217's code for "no currency". An account has it until Meta has given its details.
+UNKNOWN_CURRENCY = "XXX"
+
 
 class UnreadableReason(StrEnum):
     TOKEN_EXPIRED = "token_expired"
@@ -89,6 +92,13 @@ class AdAccount(SyncedSource):
     # Delivery stops when amount_spent_minor reaches the cap.
     spend_cap_minor: Mapped[int | None]
     amount_spent_minor: Mapped[int | None]
+    # When the latest complete read of each list started.
+    campaigns_listed_at: Mapped[datetime | None]
+    ad_sets_listed_at: Mapped[datetime | None]
+    ads_listed_at: Mapped[datetime | None]
+    archived_campaigns_listed_at: Mapped[datetime | None]
+    archived_ad_sets_listed_at: Mapped[datetime | None]
+    archived_ads_listed_at: Mapped[datetime | None]
     readable: Mapped[bool] = mapped_column(default=True)
     unreadable_reason: Mapped[UnreadableReason | None]
     fixer_hint: Mapped[FixerRole | None]

@@ -1,5 +1,8 @@
 """Stores reads from Meta in the caller's transaction. A row is replaced only by a read that started later.
 
+With skips_unchanged, a row whose values are the same is neither locked nor written. Only the read of a whole list may
+use it, because the time of that list then stands for the row's own (see compute_read_time).
+
 Campaigns and ad sets are stored through proposals.cache_updates, which acts on the returned updates.
 """
 
@@ -8,11 +11,20 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, null, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Text, any_, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import Ad, AdSet, CachedObject, Campaign, ObjectStatus
+from countersign.campaigns.models import (
+    Ad,
+    AdSet,
+    BudgetedObject,
+    CachedObject,
+    Campaign,
+    ObjectStatus,
+    ReadIssue,
+    compute_read_time,
+)
 from countersign.core.database import JsonObject, db
 from countersign.meta_api.objects import PlatformAd, PlatformAdSet, PlatformCampaign
 
@@ -33,7 +45,11 @@ class CacheUpdate:
 
 
 def upsert_campaigns(
-    account: AdAccount, campaigns: Sequence[PlatformCampaign], read_started_at: datetime
+    account: AdAccount,
+    campaigns: Sequence[PlatformCampaign],
+    read_started_at: datetime,
+    *,
+    skips_unchanged: bool = False,
 ) -> list[CacheUpdate]:
     rows = [
         build_budgeted_row(campaign)
@@ -46,11 +62,11 @@ def upsert_campaigns(
         }
         for campaign in campaigns
     ]
-    return upsert_observed_rows(Campaign, account, rows, read_started_at)
+    return upsert_rows(Campaign, account, rows, read_started_at, skips_unchanged=skips_unchanged)
 
 
 def upsert_ad_sets(
-    account: AdAccount, ad_sets: Sequence[PlatformAdSet], read_started_at: datetime
+    account: AdAccount, ad_sets: Sequence[PlatformAdSet], read_started_at: datetime, *, skips_unchanged: bool = False
 ) -> list[CacheUpdate]:
     """An ad set whose campaign is not cached yet is left for the next sync."""
     campaign_ids = map_external_ids(Campaign, account, {ad_set.campaign_external_id for ad_set in ad_sets})
@@ -59,10 +75,12 @@ def upsert_ad_sets(
         for ad_set in ad_sets
         if ad_set.campaign_external_id in campaign_ids
     ]
-    return upsert_observed_rows(AdSet, account, rows, read_started_at)
+    return upsert_rows(AdSet, account, rows, read_started_at, skips_unchanged=skips_unchanged)
 
 
-def store_ads(account: AdAccount, ads: Sequence[PlatformAd], read_started_at: datetime) -> None:
+def store_ads(
+    account: AdAccount, ads: Sequence[PlatformAd], read_started_at: datetime, *, skips_unchanged: bool = False
+) -> None:
     """An ad whose ad set is not cached yet is left for the next sync."""
     campaign_ids = map_external_ids(Campaign, account, {ad.campaign_external_id for ad in ads})
     ad_set_ids = map_external_ids(AdSet, account, {ad.ad_set_external_id for ad in ads})
@@ -74,20 +92,40 @@ def store_ads(account: AdAccount, ads: Sequence[PlatformAd], read_started_at: da
             "review_feedback": ad.review_feedback,
         }
         for ad in ads
-        if ad.ad_set_external_id in ad_set_ids
+        if ad.ad_set_external_id in ad_set_ids and ad.campaign_external_id in campaign_ids
     ]
-    upsert_rows(Ad, complete_rows(account, rows, read_started_at))
+    upsert_rows(Ad, account, rows, read_started_at, skips_unchanged=skips_unchanged)
 
 
 def mark_deleted(
-    model: type[CachedObject], row_filter: ColumnElement[bool], read_started_at: datetime
+    model: type[CachedObject], account: AdAccount, row_filter: ColumnElement[bool], read_started_at: datetime
 ) -> list[CacheUpdate]:
-    row_filter &= model.synced_at < read_started_at
-    deleted = ObjectStatus.DELETED
-    stored_rows = lock_observed_rows(model, row_filter) if issubclass(model, Campaign | AdSet) else []
-    statement = update(model).where(row_filter)
-    db.session.execute(statement.values(status=deleted, effective_status=deleted, synced_at=read_started_at))
-    return [build_update(stored, get_observed_values(stored) | {"status": deleted}) for stored in stored_rows]
+    stored_rows, deleted = lock_older_rows(model, account, row_filter, read_started_at), ObjectStatus.DELETED
+    values = {"status": deleted, "effective_status": deleted, "read_issue": None, "synced_at": read_started_at}
+    update_rows(model, [{"id": stored["id"]} | values for stored in stored_rows])
+    return list_updates(model, [(stored, stored | values) for stored in stored_rows])
+
+
+def mark_archived_with_parent(
+    model: type[CachedObject], account: AdAccount, row_filter: ColumnElement[bool], read_started_at: datetime
+) -> None:
+    """The rows keep their own status until the archive is listed."""
+    values = {"effective_status": ObjectStatus.ARCHIVED, "read_issue": None, "synced_at": read_started_at}
+    stored_rows = lock_older_rows(model, account, row_filter, read_started_at)
+    update_rows(model, [{"id": stored["id"]} | values for stored in stored_rows])
+
+
+def set_read_issue(
+    model: type[CachedObject],
+    account: AdAccount,
+    external_ids: Collection[str],
+    issue: ReadIssue,
+    read_started_at: datetime,
+) -> None:
+    """The time of the account's list no longer applies to such a row, so synced_at takes its read time."""
+    row_filter = build_external_id_filter(model, account, external_ids) & model.read_issue.is_distinct_from(issue)
+    stored_rows = lock_older_rows(model, account, row_filter, read_started_at) if external_ids else []
+    update_rows(model, [{"id": row["id"], "read_issue": issue, "synced_at": row["read_at"]} for row in stored_rows])
 
 
 def build_row(platform_object: PlatformCampaign | PlatformAdSet | PlatformAd) -> JsonObject:
@@ -96,6 +134,7 @@ def build_row(platform_object: PlatformCampaign | PlatformAdSet | PlatformAd) ->
         "name": platform_object.name,
         "status": platform_object.status,
         "effective_status": platform_object.effective_status,
+        "read_issue": None,
     }
 
 
@@ -108,55 +147,85 @@ def build_budgeted_row(platform_object: PlatformCampaign | PlatformAdSet) -> Jso
     }
 
 
+def build_external_id_filter(
+    model: type[CachedObject], account: AdAccount, external_ids: Collection[str]
+) -> ColumnElement[bool]:
+    """The ids are one array parameter, because a statement takes at most 65,535 parameters."""
+    return (model.org_id == account.org_id) & (model.external_id == any_(literal(list(external_ids), ARRAY(Text))))
+
+
 def map_external_ids(model: type[CachedObject], account: AdAccount, external_ids: Collection[str]) -> dict[str, UUID]:
-    statement = select(model.external_id, model.id).where(
-        model.org_id == account.org_id, model.external_id.in_(external_ids)
-    )
+    statement = select(model.external_id, model.id).where(build_external_id_filter(model, account, external_ids))
     return {row.external_id: row.id for row in db.session.execute(statement)}
 
 
-def upsert_observed_rows(
-    model: type[Campaign | AdSet], account: AdAccount, rows: Sequence[JsonObject], read_started_at: datetime
+def upsert_rows(
+    model: type[CachedObject],
+    account: AdAccount,
+    rows: Sequence[JsonObject],
+    read_started_at: datetime,
+    *,
+    skips_unchanged: bool,
 ) -> list[CacheUpdate]:
     """New rows are inserted first, so that every row exists and is locked while its values are compared."""
+    if skips_unchanged and rows:
+        rows = list_changed_rows(model, account, rows)
     if not rows:
         return []
     rows = complete_rows(account, rows, read_started_at)
-    rows_by_external_id = {row["external_id"]: row for row in rows}
     inserted_ids = set(db.session.scalars(insert(model).on_conflict_do_nothing().returning(model.id), rows))
+    known_rows = {row["external_id"]: row for row in rows if row["id"] not in inserted_ids}
+    stored_rows = lock_older_rows(model, account, build_external_id_filter(model, account, known_rows), read_started_at)
+    replacements = [
+        (stored, known_rows[stored["external_id"]] | {name: stored[name] for name in IDENTITY_COLUMN_NAMES})
+        for stored in stored_rows
+    ]
+    update_rows(model, [row for _, row in replacements])
+    return list_updates(model, [*((None, row) for row in rows if row["id"] in inserted_ids), *replacements])
+
+
+def list_changed_rows(model: type[CachedObject], account: AdAccount, rows: Sequence[JsonObject]) -> list[JsonObject]:
+    rows_by_external_id = {row["external_id"]: row for row in rows}
+    statement = select(*(getattr(model, name) for name in rows[0]))
+    stored_rows = db.session.execute(statement.where(build_external_id_filter(model, account, rows_by_external_id)))
+    stored_values = {stored.external_id: stored._asdict() for stored in stored_rows}
+    return [row for external_id, row in rows_by_external_id.items() if row != stored_values.get(external_id)]
+
+
+def lock_older_rows(
+    model: type[CachedObject], account: AdAccount, row_filter: ColumnElement[bool], read_started_at: datetime
+) -> list[JsonObject]:
+    """Lock the rows, and return those that were last read before read_started_at. That time is in "read_at"."""
+    # The session's copy of the account can be older than the latest list.
+    listed_at = select(getattr(AdAccount, model.list_time_name)).where(AdAccount.id == account.id).scalar_subquery()
+    statement = select(model.__table__, listed_at.label("listed_at")).where(row_filter)
+    statement = statement.order_by(model.external_id.collate("C")).with_for_update(key_share=True)
+    rows = [row._asdict() | {"read_at": compute_read_time(row, row.listed_at)} for row in db.session.execute(statement)]
+    return [row for row in rows if row["read_at"] < read_started_at]
+
+
+def update_rows(model: type[CachedObject], rows: Sequence[JsonObject]) -> None:
+    if rows:
+        db.session.execute(update(model).execution_options(synchronize_session=False), rows)
+
+
+def list_updates(
+    model: type[CachedObject], row_pairs: Sequence[tuple[JsonObject | None, JsonObject]]
+) -> list[CacheUpdate]:
+    """Each pair is a stored row, or None for a new one, and the row that replaced it."""
+    if not issubclass(model, BudgetedObject):
+        return []
     updates = []
-    row_filter = (model.org_id == account.org_id) & model.external_id.in_(rows_by_external_id)
-    for stored in lock_observed_rows(model, row_filter):
-        after = get_observed_values(rows_by_external_id[stored["external_id"]])
-        if stored["id"] in inserted_ids:
-            updates.append(CacheUpdate(stored["campaign_id"], stored["ad_set_id"], after, None, None))
-        elif stored["synced_at"] < read_started_at and after != get_observed_values(stored):
-            updates.append(build_update(stored, after))
-    upsert_rows(model, [row for row in rows if row["id"] not in inserted_ids])
+    for stored, row in row_pairs:
+        before, after = stored and get_observed_values(stored), get_observed_values(row)
+        if before != after:
+            campaign_id, ad_set_id = (row["campaign_id"], row["id"]) if model is AdSet else (row["id"], None)
+            updates.append(CacheUpdate(campaign_id, ad_set_id, after, before, stored["read_at"] if stored else None))
     return updates
-
-
-def lock_observed_rows(model: type[Campaign | AdSet], row_filter: ColumnElement[bool]) -> list[JsonObject]:
-    campaign_id, ad_set_id = (AdSet.campaign_id, AdSet.id) if model is AdSet else (Campaign.id, null())
-    statement = select(
-        model.id,
-        model.external_id,
-        model.synced_at,
-        campaign_id.label("campaign_id"),
-        ad_set_id.label("ad_set_id"),
-        *(getattr(model, name) for name in OBSERVED_COLUMN_NAMES),
-    )
-    statement = statement.where(row_filter).order_by(model.external_id.collate("C")).with_for_update(key_share=True)
-    return [row._asdict() for row in db.session.execute(statement)]
 
 
 def get_observed_values(row: JsonObject) -> JsonObject:
     return {name: row[name] for name in OBSERVED_COLUMN_NAMES}
-
-
-def build_update(stored: JsonObject, after: JsonObject) -> CacheUpdate:
-    before = get_observed_values(stored)
-    return CacheUpdate(stored["campaign_id"], stored["ad_set_id"], after, before, stored["synced_at"])
 
 
 def complete_rows(account: AdAccount, rows: Sequence[JsonObject], read_started_at: datetime) -> list[JsonObject]:
@@ -165,15 +234,3 @@ def complete_rows(account: AdAccount, rows: Sequence[JsonObject], read_started_a
     # Meta can repeat an object on two pages. The later one is newer.
     rows_by_external_id = {row["external_id"]: row for row in rows}
     return [row | shared_values | {"id": uuid4()} for _, row in sorted(rows_by_external_id.items())]
-
-
-def upsert_rows(model: type[CachedObject], rows: Sequence[JsonObject]) -> None:
-    if not rows:
-        return
-    statement = insert(model)
-    statement = statement.on_conflict_do_update(
-        index_elements=[model.org_id, model.external_id],
-        set_={name: statement.excluded[name] for name in rows[0] if name not in IDENTITY_COLUMN_NAMES},
-        where=model.synced_at < statement.excluded.synced_at,
-    )
-    db.session.execute(statement, rows)

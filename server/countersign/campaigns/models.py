@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import ClassVar, Protocol
 from urllib.parse import urlencode
 from uuid import UUID
 
@@ -21,10 +22,23 @@ class ObjectStatus(StrEnum):
 
 ADS_MANAGER_URL = "https://adsmanager.facebook.com/adsmanager/manage/campaigns"
 EDITABLE_STATUSES = (ObjectStatus.ACTIVE, ObjectStatus.PAUSED)
+# The effective statuses that a routine sync does not list.
+UNLISTED_STATUSES = (ObjectStatus.ARCHIVED, ObjectStatus.DELETED)
+
+
+class ReadIssue(StrEnum):
+    """Why the latest list did not confirm a cached row."""
+
+    OMITTED = "omitted"
+    UNREADABLE = "unreadable"
 
 
 class CachedObject(Base):
     __abstract__ = True
+
+    # The columns of AdAccount that say when the lists of this type of object were read.
+    list_time_name: ClassVar[str]
+    archive_time_name: ClassVar[str]
 
     id: Mapped[UuidPrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
@@ -33,8 +47,30 @@ class CachedObject(Base):
     name: Mapped[str]
     status: Mapped[str]
     effective_status: Mapped[str]
-    # When the read that gave these values started. Only a later read may replace them.
+    # When the read that wrote this row started. A list writes no unchanged row, so see get_read_time.
     synced_at: Mapped[datetime]
+    read_issue: Mapped[ReadIssue | None]
+
+    def get_read_time(self, account: AdAccount) -> datetime:
+        return compute_read_time(self, getattr(account, self.list_time_name))
+
+
+class ReadState(Protocol):
+    @property
+    def synced_at(self) -> datetime: ...
+    @property
+    def effective_status(self) -> str: ...
+    @property
+    def read_issue(self) -> ReadIssue | None: ...
+
+
+def compute_read_time(row: ReadState, listed_at: datetime | None) -> datetime:
+    """Return the start of the latest read known to have shown the row's values. Only a later read may replace them.
+
+    listed_at is the start of the latest complete list of the account's current objects of that type.
+    """
+    is_listed = row.read_issue is None and row.effective_status not in UNLISTED_STATUSES
+    return max(row.synced_at, listed_at) if listed_at and is_listed else row.synced_at
 
 
 class BudgetedObject(CachedObject):
@@ -53,6 +89,7 @@ class BudgetedObject(CachedObject):
 
 class Campaign(BudgetedObject):
     __tablename__ = "campaigns"
+    list_time_name, archive_time_name = "campaigns_listed_at", "archived_campaigns_listed_at"
     __table_args__ = (
         UniqueConstraint("org_id", "external_id"),
         Index("ix_campaigns_name", "org_id", text("lower(name)"), "id"),
@@ -72,9 +109,14 @@ class Campaign(BudgetedObject):
     account: Mapped[AdAccount] = relationship()
     ad_sets: Mapped[list["AdSet"]] = relationship(order_by="AdSet.name", viewonly=True)
 
+    @property
+    def read_at(self) -> datetime:
+        return self.get_read_time(self.account)
+
 
 class AdSet(BudgetedObject):
     __tablename__ = "ad_sets"
+    list_time_name, archive_time_name = "ad_sets_listed_at", "archived_ad_sets_listed_at"
     __table_args__ = (UniqueConstraint("org_id", "external_id"),)
 
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), index=True)
@@ -83,6 +125,7 @@ class AdSet(BudgetedObject):
 
 class Ad(CachedObject):
     __tablename__ = "ads"
+    list_time_name, archive_time_name = "ads_listed_at", "archived_ads_listed_at"
     __table_args__ = (UniqueConstraint("org_id", "external_id"),)
 
     campaign_id: Mapped[UUID] = mapped_column(ForeignKey("campaigns.id", ondelete="CASCADE"), index=True)

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from countersign.ad_accounts.models import AdAccount
+from countersign.ad_accounts.quota import QuotaReservedError
 from countersign.campaigns.models import EDITABLE_STATUSES
 from countersign.core.database import commit_before_request, db
 from countersign.external_changes.models import ExternalChange
@@ -81,6 +82,9 @@ def fetch_activities(
     since, until = min(change.previous_read_at for change in changes), max(change.read_at for change in changes)
     try:
         return list_account_activities(client, account.external_id, since, until)
+    except QuotaReservedError:
+        # The changes stay observed until the sync continues, so that they get their actor and time.
+        raise
     except GraphError as error:
         logger.warning("Activities could not be read: ad_account_id=%s %s", account.id, error)
         return []

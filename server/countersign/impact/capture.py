@@ -8,12 +8,11 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
-from countersign.ad_accounts.credentials import commit_and_create_client
+from countersign.ad_accounts.credentials import commit_and_create_guarded_client
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.core.runtime import get_now, get_settings
 from countersign.impact.models import IS_APPLIED_CHANGE, ApplyTotals
-from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
 from countersign.meta_api.insights import list_campaign_day_rows
 from countersign.metrics.days import SyncedDay, load_campaign_days
@@ -60,7 +59,7 @@ def commit_and_fetch_running_totals(campaign: Campaign, day: date) -> SyncedDay 
     if not account.readable or (account.sync_deferred_until and account.sync_deferred_until > read_at):
         return None
     try:
-        client = commit_and_create_client(GraphClient, account, get_settings().meta_sync_timeout_seconds)
+        client = commit_and_create_guarded_client(account, get_settings().meta_sync_timeout_seconds)
         rows = list_campaign_day_rows(client, campaign.external_id, day)
     except GraphError as error:
         logger.warning("Running totals of campaign_id=%s were not read: %s", campaign.id, error)

@@ -6,7 +6,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from countersign.meta_api.client import GraphClient, JsonObject
-from countersign.meta_api.values import parse_time
+from countersign.meta_api.values import parse_id, parse_name, parse_or_none, parse_time
 
 ACTIVITY_FIELDS = "event_time,event_type,actor_name,object_id"
 
@@ -43,7 +43,7 @@ def list_account_activities(
         "since": math.floor(since.timestamp()),
         "until": math.ceil(until.timestamp()),
     }
-    activities = filter(None, client.list_objects(f"{account_id}/activities", parameters, parse_activity))
+    activities = filter(None, client.list_readable_objects(f"{account_id}/activities", parameters, parse_activity))
     return sorted(activities, key=lambda activity: activity.occurred_at, reverse=True)
 
 
@@ -51,4 +51,6 @@ def parse_activity(row: JsonObject) -> PlatformActivity | None:
     kind = KINDS_BY_EVENT_TYPE.get(row["event_type"])
     if kind is None:
         return None
-    return PlatformActivity(kind, row["object_id"], row.get("actor_name"), parse_time(row["event_time"]))
+    return PlatformActivity(
+        kind, parse_id(row["object_id"]), parse_or_none(row, "actor_name", parse_name), parse_time(row["event_time"])
+    )

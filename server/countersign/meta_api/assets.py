@@ -2,8 +2,10 @@
 
 import hashlib
 from dataclasses import dataclass
+from functools import partial
 
-from countersign.meta_api.client import GraphClient
+from countersign.meta_api.client import GraphClient, JsonObject
+from countersign.meta_api.values import parse_id, parse_name, parse_or_none
 
 
 @dataclass(frozen=True)
@@ -25,9 +27,12 @@ def list_account_pixels(client: GraphClient, account_id: str) -> list[PlatformAs
 
 
 def list_assets(client: GraphClient, path: str, name_field: str) -> list[PlatformAsset]:
-    return client.list_objects(
-        path, {"fields": f"id,{name_field}"}, lambda row: PlatformAsset(row["id"], row.get(name_field) or row["id"])
-    )
+    return client.list_readable_objects(path, {"fields": f"id,{name_field}"}, partial(parse_asset, name_field))
+
+
+def parse_asset(name_field: str, row: JsonObject) -> PlatformAsset:
+    external_id = parse_id(row["id"])
+    return PlatformAsset(external_id, parse_or_none(row, name_field, parse_name) or external_id)
 
 
 def list_account_creatives(client: GraphClient, account_id: str) -> list[PlatformAsset]:

@@ -144,6 +144,10 @@ class GraphClient:
         body = self._send_request("POST", f"{account_id}/insights", parameters)
         return parse_body(body, lambda body: parse_id(body["report_run_id"]))
 
+    def reserve_quota(self, point_count: int) -> None:
+        if self.quota_guard:
+            self.quota_guard.reserve_points(point_count)
+
     def _send_request(
         self,
         method: str,
@@ -160,8 +164,7 @@ class GraphClient:
         if not TOKEN_PATTERN.fullmatch(token):
             raise GraphError(GraphErrorKind.TOKEN_INVALID, "The token is empty or not printable ASCII without spaces")
 
-        if self.quota_guard:
-            self.quota_guard.reserve_points(POINTS_BY_METHOD[method])
+        self.reserve_quota(POINTS_BY_METHOD[method])
 
         headers = {"Authorization": f"Bearer {token}"}
         if idempotency_key is not None:

@@ -67,6 +67,10 @@ class GraphError(Exception):
         )
 
 
+class UnreadableObjectError(GraphError):
+    """Meta answered with JSON in which a required field is missing or unreadable."""
+
+
 RATE_LIMIT_CODES = {4, 17, 32, 613, *range(80000, 80015)}
 TOKEN_CODES = {102, 190}
 TOKEN_KINDS_BY_SUBCODE: dict[int | None, GraphErrorKind] = {
@@ -136,7 +140,7 @@ def classify_error(code: int | None, subcode: int | None, message: str) -> Graph
     return KINDS_BY_CODE.get(code, GraphErrorKind.REJECTED)
 
 
-def build_malformed_response_error(description: str) -> GraphError:
-    return GraphError(
+def build_malformed_response_error(description: str, error_type: type[GraphError] = GraphError) -> GraphError:
+    return error_type(
         GraphErrorKind.UNAVAILABLE, f"Unexpected response from Meta ({description})", is_outcome_unknown=True
     )

@@ -6,10 +6,12 @@ Baselines and verifications rest on an object's ids, status, budgets, spend cap 
 if one of those is. Any other unreadable field counts as absent.
 """
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Generic
 
-from countersign.meta_api.client import GraphClient, JsonObject
+from countersign.meta_api.client import GraphClient, JsonObject, T
 from countersign.meta_api.values import (
     parse_budget,
     parse_enum_value,
@@ -26,6 +28,7 @@ from countersign.meta_api.values import (
 CAMPAIGN_STATUSES = ("ACTIVE", "PAUSED", "IN_PROCESS", "WITH_ISSUES", "ARCHIVED")
 AD_SET_STATUSES = (*CAMPAIGN_STATUSES, "CAMPAIGN_PAUSED")
 AD_STATUSES = (*AD_SET_STATUSES, "ADSET_PAUSED", "PENDING_REVIEW", "DISAPPROVED", "PREAPPROVED", "PENDING_BILLING_INFO")
+ARCHIVE_FILTER = {"effective_status": ["ARCHIVED"]}
 
 COMMON_FIELDS = "id,name,status,effective_status,updated_time"
 CAMPAIGN_FIELDS = (
@@ -102,29 +105,13 @@ def list_account_campaigns(client: GraphClient, account_id: str) -> list[Platfor
     return client.list_objects(f"{account_id}/campaigns", parameters, parse_campaign)
 
 
-def list_account_ad_sets(client: GraphClient, account_id: str) -> list[PlatformAdSet]:
-    return list_ad_sets(client, account_id)
-
-
 def list_campaign_ad_sets(client: GraphClient, campaign_id: str) -> list[PlatformAdSet]:
-    return list_ad_sets(client, campaign_id)
-
-
-def list_account_ads(client: GraphClient, account_id: str) -> list[PlatformAd]:
-    return list_ads(client, account_id)
+    parameters = {"fields": AD_SET_FIELDS, "effective_status": AD_SET_STATUSES}
+    return client.list_objects(f"{campaign_id}/adsets", parameters, parse_ad_set)
 
 
 def list_campaign_ads(client: GraphClient, campaign_id: str) -> list[PlatformAd]:
-    return list_ads(client, campaign_id)
-
-
-def list_ads(client: GraphClient, parent_id: str) -> list[PlatformAd]:
-    return client.list_objects(f"{parent_id}/ads", {"fields": AD_FIELDS, "effective_status": AD_STATUSES}, parse_ad)
-
-
-def list_ad_sets(client: GraphClient, parent_id: str) -> list[PlatformAdSet]:
-    parameters = {"fields": AD_SET_FIELDS, "effective_status": AD_SET_STATUSES}
-    return client.list_objects(f"{parent_id}/adsets", parameters, parse_ad_set)
+    return client.list_objects(f"{campaign_id}/ads", {"fields": AD_FIELDS, "effective_status": AD_STATUSES}, parse_ad)
 
 
 def parse_campaign(row: JsonObject) -> PlatformCampaign:
@@ -194,3 +181,18 @@ def parse_rejection_reasons(feedback: JsonObject) -> list[str]:
 def parse_issues(issues: list[JsonObject]) -> list[str]:
     messages = [issue.get("error_message") or issue.get("error_summary") for issue in issues]
     return [parse_text(message) for message in messages if message]
+
+
+@dataclass(frozen=True)
+class ObjectEdge(Generic[T]):
+    """The edge of an ad account that lists one type of object."""
+
+    name: str
+    fields: str
+    parse: Callable[[JsonObject], T]
+    takes_updated_since: bool
+
+
+CAMPAIGN_EDGE = ObjectEdge("campaigns", CAMPAIGN_FIELDS, parse_campaign, takes_updated_since=False)
+AD_SET_EDGE = ObjectEdge("adsets", AD_SET_FIELDS, parse_ad_set, takes_updated_since=True)
+AD_EDGE = ObjectEdge("ads", AD_FIELDS, parse_ad, takes_updated_since=True)

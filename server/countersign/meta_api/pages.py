@@ -5,7 +5,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 
-from countersign.meta_api.errors import build_malformed_response_error
+from countersign.meta_api.errors import UnreadableObjectError, build_malformed_response_error
 from countersign.meta_api.values import PARSE_ERRORS, parse_text
 
 JsonObject = dict[str, Any]
@@ -51,4 +51,4 @@ def parse_body(body: JsonObject, parse: Callable[[JsonObject], T]) -> T:
         return parse(body)
     except PARSE_ERRORS as error:
         description = f"missing field {error}" if isinstance(error, KeyError) else type(error).__name__
-    raise build_malformed_response_error(description)
+    raise build_malformed_response_error(description, UnreadableObjectError)

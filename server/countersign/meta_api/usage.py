@@ -7,6 +7,8 @@ from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
 
+from countersign.meta_api.values import PARSE_ERRORS, parse_decimal, parse_or_none
+
 logger = logging.getLogger(__name__)
 
 POINTS_BY_METHOD = {"GET": 1, "POST": 3}
@@ -16,9 +18,11 @@ EDIT_INTERVAL = timedelta(seconds=30)
 DEFAULT_WAIT_SECONDS = 60
 LIMITED_TIER = "development_access"
 LIMITED_TIER_POINTS, FULL_TIER_POINTS = 60, 9000
-FLAT_HEADERS = ("X-Ad-Account-Usage", "X-FB-Ads-Insights-Throttle", "X-App-Usage")
+SCORE_HEADER = "X-Ad-Account-Usage"
+FLAT_HEADERS = (SCORE_HEADER, "X-FB-Ads-Insights-Throttle", "X-App-Usage")
 BUSINESS_HEADER = "X-Business-Use-Case-Usage"
 PERCENT_KEYS = ("call_count", "total_cputime", "total_time", "acc_id_util_pct", "app_id_util_pct")
+MAX_WAIT_SECONDS = 24 * 3600
 
 
 @dataclass(frozen=True)
@@ -28,6 +32,8 @@ class GraphUsage:
     percent: float
     wait_seconds: int
     access_tier: str | None
+    # The usage of the account's score alone. Meta does not always report it.
+    score_percent: float | None = None
 
 
 def parse_usage(headers: Mapping[str, str]) -> GraphUsage | None:
@@ -37,11 +43,12 @@ def parse_usage(headers: Mapping[str, str]) -> GraphUsage | None:
         if not quotas:
             return None
         return GraphUsage(
-            percent=max(float(quota.get(key, 0)) for quota in quotas for key in PERCENT_KEYS),
-            wait_seconds=max(get_wait_seconds(quota) for quota in quotas),
+            percent=max(parse_percent(quota.get(key, 0)) for quota in quotas for key in PERCENT_KEYS),
+            wait_seconds=min(max(0, *map(get_wait_seconds, quotas)), MAX_WAIT_SECONDS),
             access_tier=next(filter(None, (quota.get("ads_api_access_tier") for quota in quotas)), None),
+            score_percent=parse_or_none(json.loads(headers.get(SCORE_HEADER, "{}")), "acc_id_util_pct", parse_percent),
         )
-    except (AttributeError, TypeError, ValueError):
+    except PARSE_ERRORS:
         logger.warning("Ignored a malformed Graph API usage header")
         return None
 
@@ -51,6 +58,10 @@ def parse_quotas(headers: Mapping[str, str]) -> list[dict[str, Any]]:
     for use_cases in json.loads(headers.get(BUSINESS_HEADER, "{}")).values():
         quotas.extend(use_cases)
     return quotas
+
+
+def parse_percent(value: object) -> float:
+    return float(parse_decimal(value))
 
 
 def get_wait_seconds(quota: Mapping[str, Any]) -> int:

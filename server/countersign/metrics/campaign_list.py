@@ -48,6 +48,7 @@ SELECT_ROLLUPS_WITH_CAMPAIGNS = (
             AdAccount.timezone_name,
             AdAccount.readable,
             AdAccount.unreadable_reason,
+            AdAccount.campaigns_listed_at,
         )
     )
     .execution_options(populate_existing=True)

@@ -8,7 +8,7 @@ from typing import Any
 
 from sqlalchemy import BigInteger, ColumnElement, Select, bindparam, cast, func, select
 
-from countersign.ad_accounts.models import AdAccount
+from countersign.ad_accounts.models import UNKNOWN_CURRENCY, AdAccount
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import build_sum_columns
@@ -54,7 +54,8 @@ class Summary(PeriodReport):
 
 def load_summary(membership: Membership, period: Period, currency: str | None) -> Summary:
     """Call commit_overdue_rollups first. A currency that is None or not in scope gives that of the most accounts."""
-    groups = list_currency_groups(membership)
+    all_groups = list_currency_groups(membership)
+    groups = [group for group in all_groups if group.currency != UNKNOWN_CURRENCY]
     group = next((group for group in groups if group.currency == currency), groups[0] if groups else None)
     if group is None or group.earliest_today is None:
         report = build_report(period, get_now().date(), {}, {})
@@ -63,7 +64,7 @@ def load_summary(membership: Membership, period: Period, currency: str | None) -
         points = sum_days(account_filter, get_trend_range(period, group.earliest_today), group.stored_count)
         report = build_report(period, group.earliest_today, sum_period(account_filter, period), points)
     selected_currency = group.currency if group else None
-    return Summary(**vars(report), currency=selected_currency, currencies=groups, coverage=build_coverage(groups))
+    return Summary(**vars(report), currency=selected_currency, currencies=groups, coverage=build_coverage(all_groups))
 
 
 def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:

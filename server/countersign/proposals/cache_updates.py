@@ -18,20 +18,29 @@ from countersign.proposals.snapshots import MetaSnapshot
 from countersign.proposals.targets import Target
 
 
-def store_campaigns(account: AdAccount, campaigns: Sequence[PlatformCampaign], read_started_at: datetime) -> None:
-    updates = upsert_campaigns(account, campaigns, read_started_at)
+def store_campaigns(
+    account: AdAccount,
+    campaigns: Sequence[PlatformCampaign],
+    read_started_at: datetime,
+    *,
+    skips_unchanged: bool = False,
+) -> None:
+    updates = upsert_campaigns(account, campaigns, read_started_at, skips_unchanged=skips_unchanged)
     insert_campaign_rollups(account, [update.campaign_id for update in updates if update.before is None])
     record_observed_changes(account, updates, read_started_at)
 
 
-def store_ad_sets(account: AdAccount, ad_sets: Sequence[PlatformAdSet], read_started_at: datetime) -> None:
-    record_observed_changes(account, upsert_ad_sets(account, ad_sets, read_started_at), read_started_at)
+def store_ad_sets(
+    account: AdAccount, ad_sets: Sequence[PlatformAdSet], read_started_at: datetime, *, skips_unchanged: bool = False
+) -> None:
+    updates = upsert_ad_sets(account, ad_sets, read_started_at, skips_unchanged=skips_unchanged)
+    record_observed_changes(account, updates, read_started_at)
 
 
 def store_deletions(
     account: AdAccount, model: type[CachedObject], row_filter: ColumnElement[bool], read_started_at: datetime
 ) -> None:
-    record_observed_changes(account, mark_deleted(model, row_filter, read_started_at), read_started_at)
+    record_observed_changes(account, mark_deleted(model, account, row_filter, read_started_at), read_started_at)
 
 
 def store_snapshot(target: Target, snapshot: MetaSnapshot) -> None:

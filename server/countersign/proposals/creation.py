@@ -7,11 +7,10 @@ from uuid import UUID
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
-from countersign.ad_accounts.credentials import commit_and_create_client
+from countersign.ad_accounts.credentials import commit_and_create_guarded_client
 from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject, db
 from countersign.core.runtime import get_now, get_settings
-from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Membership, Permission
@@ -136,7 +135,7 @@ def commit_baseline_read(target: Target, definition: ChangeDefinition) -> MetaSn
     if not campaign.account.readable:
         raise AccountUnreadableError(f"ad_account_id={campaign.ad_account_id} is marked as unreadable")
     try:
-        client = commit_and_create_client(GraphClient, campaign.account, get_settings().meta_read_timeout_seconds)
+        client = commit_and_create_guarded_client(campaign.account, get_settings().meta_read_timeout_seconds)
         snapshot = fetch_baseline_snapshot(client, target, definition)
     except GraphError as error:
         if error.kind in (*UNANSWERED_KINDS, GraphErrorKind.RATE_LIMITED):

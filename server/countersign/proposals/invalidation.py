@@ -45,7 +45,9 @@ def find_cached_differences(proposal: Proposal) -> list[JsonObject]:
     target = get_target(proposal)
     campaign = target.campaign
     newer_ids = {
-        item.external_id for item in (campaign, *campaign.ad_sets) if item.synced_at > proposal.baseline_read_at
+        item.external_id
+        for item in (campaign, *campaign.ad_sets)
+        if item.get_read_time(campaign.account) > proposal.baseline_read_at
     }
     # The baseline's currency came from the cache, so the cache is never older.
     newer_ids.add(campaign.account.external_id)

@@ -100,8 +100,10 @@ def record_value_changes(
 
 
 def record_creation(account: AdAccount, update: CacheUpdate, read_at: datetime) -> None:
-    """The campaigns of an account's first import are not new."""
-    if account.last_synced_at is not None:
+    """A campaign is new only if the list that contains it has been read before."""
+    is_archived = update.after["status"] == ObjectStatus.ARCHIVED
+    listed_at = account.archived_campaigns_listed_at if is_archived else account.campaigns_listed_at
+    if listed_at is not None:
         db.session.add(
             ObservedChange(
                 ad_account_id=account.id,
@@ -109,7 +111,7 @@ def record_creation(account: AdAccount, update: CacheUpdate, read_at: datetime) 
                 kind=ChangeKind.CREATION,
                 before={},
                 after=update.after,
-                previous_read_at=account.last_synced_at,
+                previous_read_at=listed_at,
                 read_at=read_at,
             )
         )

@@ -38,7 +38,7 @@ MetaSnapshot = Snapshot[PlatformCampaign, PlatformAdSet]
 
 
 def get_cached_snapshot(campaign: Campaign) -> CachedSnapshot:
-    read_started_at = min(ad_object.synced_at for ad_object in (campaign, *campaign.ad_sets))
+    read_started_at = min(ad_object.get_read_time(campaign.account) for ad_object in (campaign, *campaign.ad_sets))
     return Snapshot([campaign], campaign.ad_sets, read_started_at)
 
 

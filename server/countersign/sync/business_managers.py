@@ -6,6 +6,7 @@ from countersign.ad_accounts.cache import store_accounts
 from countersign.ad_accounts.credentials import create_graph_client
 from countersign.ad_accounts.health import get_unreadable_reason, set_business_manager_health
 from countersign.ad_accounts.models import BusinessManager
+from countersign.ad_accounts.quota import delete_old_quota_usages
 from countersign.core.database import db
 from countersign.core.runtime import get_settings
 from countersign.meta_api.accounts import fetch_business, list_business_accounts
@@ -27,6 +28,8 @@ def commit_business_manager_sync(business_manager_id: UUID) -> None:
             reason = get_unreadable_reason(error)
             if reason is not None and lock_if_connected(business_manager):
                 set_business_manager_health(business_manager, reason)
+        db.session.commit()
+        delete_old_quota_usages()
         db.session.commit()
 
 

@@ -1,73 +1,95 @@
-"""Sync step: cached objects that Meta's lists omitted. Lists never contain deleted objects."""
+"""Sync step: cached objects that their list omitted. Most were archived, and no list contains deleted objects."""
 
-from collections.abc import Callable, Sequence
-from datetime import datetime
-from typing import TypeVar
-from uuid import UUID
+import logging
+import math
+from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy import ColumnElement, exists, func, select
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.cache import store_ads
-from countersign.campaigns.models import Ad, AdSet, CachedObject, Campaign, ObjectStatus
-from countersign.core.database import db
+from countersign.campaigns.cache import mark_archived_with_parent, set_read_issue
+from countersign.campaigns.models import Ad, AdSet, CachedObject, Campaign, ObjectStatus, ReadIssue
+from countersign.core.database import commit_before_request, db
 from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.errors import GraphError, GraphErrorKind
-from countersign.meta_api.objects import fetch_ad, fetch_ad_set, fetch_campaign
-from countersign.proposals.cache_updates import store_ad_sets, store_campaigns, store_deletions
-from countersign.proposals.invalidation import mark_changed_proposals
-from countersign.sync.scheduling import require_quota_headroom
+from countersign.meta_api.errors import GraphError, GraphErrorKind, UnreadableObjectError
+from countersign.meta_api.objects import ARCHIVE_FILTER
+from countersign.proposals.cache_updates import store_deletions
+from countersign.sync.object_lists import AD_SETS, ADS, CAMPAIGNS, ObjectList, ObjectType, commit_list
 
-PlatformObject = TypeVar("PlatformObject")
+# Above this count, the list of archived objects is likely to take fewer requests than a read of each.
+MAX_COUNT_WITHOUT_LIST = 2
+# A mass deletion must not delay the totals, so further objects wait for the last step.
+MAX_EARLY_READ_COUNT = 10
+# Allows for a difference between Meta's clock and this server's.
+CLOCK_MARGIN = timedelta(minutes=5)
+PARENT_COLUMNS = {AdSet: (AdSet.campaign_id, Campaign), Ad: (Ad.ad_set_id, AdSet)}
 
-
-def commit_missing_object_sync(account: AdAccount, client: GraphClient) -> None:
-    """Read each one by id. The children of a deleted object are deleted too, and need no request."""
-    changed_count = commit_object_rereads(account, client, Campaign, fetch_campaign, store_campaigns)
-    delete_children(account, AdSet, AdSet.campaign_id, Campaign)
-    changed_count += commit_object_rereads(account, client, AdSet, fetch_ad_set, store_ad_sets)
-    if changed_count:
-        mark_changed_proposals(account.id)
-        db.session.commit()
-    delete_children(account, Ad, Ad.ad_set_id, AdSet)
-    commit_object_rereads(account, client, Ad, fetch_ad, store_ads)
+logger = logging.getLogger(__name__)
 
 
-def commit_object_rereads(
+def commit_missing_object_sync(
+    object_type: ObjectType,
     account: AdAccount,
     client: GraphClient,
-    model: type[CachedObject],
-    fetch_object: Callable[[GraphClient, str], PlatformObject],
-    store_objects: Callable[[AdAccount, Sequence[PlatformObject], datetime], None],
-) -> int:
-    """Return the object count. Each object is committed by itself, so that a deferred sync does not read it again."""
-    rows = db.session.execute(select(model.id, model.external_id).where(build_missing_filter(account, model))).all()
-    db.session.commit()
-    for row in rows:
-        require_quota_headroom(client)
-        read_started_at = get_now()
-        try:
-            store_objects(account, [fetch_object(client, row.external_id)], read_started_at)
-        except GraphError as error:
-            if error.kind is not GraphErrorKind.NOT_FOUND:
-                raise
-            store_deletions(account, model, model.id == row.id, read_started_at)
-        db.session.commit()
-    return len(rows)
-
-
-def delete_children(
-    account: AdAccount, model: type[CachedObject], parent_id: QueryableAttribute[UUID], parent: type[CachedObject]
+    *,
+    max_read_count: int | None = MAX_EARLY_READ_COUNT,
 ) -> None:
-    deleted_parent_ids = select(parent.id).filter_by(ad_account_id=account.id, effective_status=ObjectStatus.DELETED)
-    store_deletions(account, model, build_missing_filter(account, model) & parent_id.in_(deleted_parent_ids), get_now())
+    """Take the status from the parent or from the archive where possible, and read the other objects by id."""
+    model = object_type.model
+    is_omitted = (model.ad_account_id == account.id) & (model.read_issue == ReadIssue.OMITTED)
+    if not db.session.scalar(select(exists().where(is_omitted))):
+        return
+    commit_parent_statuses(account, model, is_omitted)
+    count, last_read_at = db.session.execute(select(func.count(), func.min(model.synced_at)).where(is_omitted)).one()
+    if count > MAX_COUNT_WITHOUT_LIST:
+        commit_newly_archived_list(object_type, account, client, last_read_at - CLOCK_MARGIN)
+    external_ids = db.session.scalars(select(model.external_id).where(is_omitted).limit(max_read_count)).all()
+    commit_before_request()
+    for external_id in external_ids:
+        commit_object_read(object_type, account, client, external_id)
 
 
-def build_missing_filter(account: AdAccount, model: type[CachedObject]) -> ColumnElement[bool]:
-    return (
-        (model.ad_account_id == account.id)
-        & (model.synced_at < account.last_sync_started_at)
-        & (model.effective_status != ObjectStatus.DELETED)
-    )
+def commit_all_missing_object_sync(account: AdAccount, client: GraphClient) -> None:
+    for object_type in (CAMPAIGNS, AD_SETS, ADS):
+        commit_missing_object_sync(object_type, account, client, max_read_count=None)
+
+
+def commit_parent_statuses(account: AdAccount, model: type[CachedObject], is_omitted: ColumnElement[bool]) -> None:
+    """The children of a deleted or archived object have its status, and need no request."""
+    if model not in PARENT_COLUMNS:
+        return
+    parent_id, parent = PARENT_COLUMNS[model]
+    parent_ids = select(parent.id).filter_by(ad_account_id=account.id)
+    has_deleted_parent = parent_id.in_(parent_ids.filter_by(effective_status=ObjectStatus.DELETED))
+    store_deletions(account, model, is_omitted & has_deleted_parent, get_now())
+    db.session.commit()
+    has_archived_parent = parent_id.in_(parent_ids.filter_by(effective_status=ObjectStatus.ARCHIVED))
+    mark_archived_with_parent(model, account, is_omitted & has_archived_parent, get_now())
+    db.session.commit()
+
+
+def commit_newly_archived_list(
+    object_type: ObjectType, account: AdAccount, client: GraphClient, since: datetime
+) -> None:
+    edge = object_type.edge
+    filters = {**ARCHIVE_FILTER, "updated_since": math.floor(since.timestamp()) if edge.takes_updated_since else None}
+    progress = commit_list(account, client, ObjectList(f"newly_archived_{edge.name}", object_type, filters))
+    progress.delete_pages()
+
+
+def commit_object_read(object_type: ObjectType, account: AdAccount, client: GraphClient, external_id: str) -> None:
+    model, edge, read_started_at = object_type.model, object_type.edge, get_now()
+    try:
+        platform_object = client.fetch_object(external_id, {"fields": edge.fields}, edge.parse)
+    except UnreadableObjectError as error:
+        logger.warning("Skipped external_id=%s of ad_account_id=%s: %s", external_id, account.id, error)
+        set_read_issue(model, account, [external_id], ReadIssue.UNREADABLE, read_started_at)
+    except GraphError as error:
+        if error.kind is not GraphErrorKind.NOT_FOUND:
+            raise
+        row_filter = (model.org_id == account.org_id) & (model.external_id == external_id)
+        store_deletions(account, model, row_filter, read_started_at)
+    else:
+        object_type.store_objects(account, [platform_object], read_started_at)
+    db.session.commit()

@@ -11,16 +11,11 @@ from countersign.ad_accounts.health import get_unreadable_reason
 from countersign.ad_accounts.models import SyncedSource
 from countersign.core.database import build_id_filter, db
 from countersign.core.runtime import get_now
-from countersign.meta_api.client import GraphClient
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.errors import GraphError
 
 SYNC_INTERVAL = timedelta(minutes=15)
 MIN_SYNC_INTERVAL = timedelta(minutes=1)
 RETRY_DELAY = timedelta(minutes=3)
-# The rest of the quota is left for applies.
-MAX_USAGE_PERCENT = 75
-# The hourly quota's header states a wait only once the quota is used up.
-DEFAULT_WAIT_SECONDS = 300
 
 logger = logging.getLogger(__name__)
 
@@ -73,14 +68,3 @@ def reschedule_failed_sync(source: SyncedSource, error: GraphError) -> None:
         defer_sync(source, timedelta(seconds=error.retry_after_seconds))
     elif get_unreadable_reason(error) is None:
         schedule_retry(source)
-
-
-def require_quota_headroom(client: GraphClient) -> None:
-    """Raise a rate limit error if the last response reported usage of MAX_USAGE_PERCENT or more."""
-    usage = client.last_usage
-    if usage is not None and usage.percent >= MAX_USAGE_PERCENT:
-        raise GraphError(
-            GraphErrorKind.RATE_LIMITED,
-            f"usage_percent={usage.percent} has reached the sync's limit of {MAX_USAGE_PERCENT}",
-            retry_after_seconds=usage.wait_seconds or DEFAULT_WAIT_SECONDS,
-        )

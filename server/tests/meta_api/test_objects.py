@@ -3,16 +3,17 @@ from datetime import UTC, datetime
 
 import pytest
 
+from countersign.meta_api.errors import GraphError, UnreadableObjectError
 from countersign.meta_api.objects import (
     PlatformCampaign,
     fetch_ad,
     fetch_ad_set,
     fetch_campaign,
-    list_account_ad_sets,
-    list_account_ads,
     list_account_campaigns,
     list_campaign_ad_sets,
+    list_campaign_ads,
 )
+from tests.fakes.graph_api.serialization import serialize_node
 
 
 def test_campaign_is_parsed_into_typed_values(client, graph):
@@ -78,7 +79,7 @@ def test_children_of_a_paused_campaign_are_listed(client, graph, account):
     campaign = graph.add_campaign(account.id, status="PAUSED")
     graph.add_ad(graph.add_ad_set(campaign.id).id)
 
-    children = [*list_account_ad_sets(client, account.id), *list_account_ads(client, account.id)]
+    children = [*list_campaign_ad_sets(client, campaign.id), *list_campaign_ads(client, campaign.id)]
 
     assert [(child.status, child.effective_status) for child in children] == [("ACTIVE", "CAMPAIGN_PAUSED")] * 2
 
@@ -97,3 +98,45 @@ def test_rejected_ad_has_review_feedback(client, graph, campaign):
 
     assert ad.effective_status == "DISAPPROVED"
     assert ad.review_feedback == "Health: No before-and-after images."
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [{"status": None}, {"status": 1}, {"daily_budget": "abc"}, {"daily_budget": "50.5"}, {"spend_cap": []}],
+    ids=str,
+)
+def test_read_by_id_invents_no_status_or_amount(client, graph, campaign, changes):
+    graph.add_fault(body=serialize_node(campaign) | changes)
+
+    with pytest.raises(UnreadableObjectError):
+        fetch_campaign(client, campaign.id)
+
+
+def test_list_for_a_baseline_raises_on_an_unreadable_row(client, graph, campaign):
+    graph.add_fault(body={"data": [serialize_node(graph.add_ad_set(campaign.id)) | {"daily_budget": "abc"}]})
+
+    with pytest.raises(GraphError, match="unreadable_row_count=1"):
+        list_campaign_ad_sets(client, campaign.id)
+
+
+@pytest.mark.parametrize(
+    ("changes", "attribute_name", "expected_value"),
+    [
+        ({"start_time": "1969-12-31T15:59:59-0800"}, "start_at", None),
+        ({"start_time": "2027-01-05T09:30:00-0800"}, "start_at", datetime(2027, 1, 5, 17, 30, tzinfo=UTC)),
+        ({"stop_time": 0}, "stop_at", None),
+        ({"stop_time": 1798761600}, "stop_at", datetime(2027, 1, 1, tzinfo=UTC)),
+        ({"spend_cap": "922337203685478"}, "spend_cap_minor", None),
+        ({"daily_budget": 5000}, "daily_budget_minor", 5000),
+        ({"budget_remaining": "0"}, "budget_remaining_minor", 0),
+        ({"id": 17}, "external_id", "17"),
+        ({"name": 2027}, "name", "2027"),
+        ({"name": "Sale \ud83d"}, "name", "Sale "),
+        ({"effective_status": None}, "effective_status", "ACTIVE"),
+    ],
+    ids=ascii,
+)
+def test_irregular_value_is_repaired(client, graph, campaign, changes, attribute_name, expected_value):
+    graph.add_fault(body=serialize_node(campaign) | changes)
+
+    assert getattr(fetch_campaign(client, campaign.id), attribute_name) == expected_value

@@ -16,7 +16,9 @@ def test_last_usage_reports_the_consumed_quota(client, graph, campaign):
     for _ in range(3):
         fetch_campaign(client, campaign.id)
 
-    assert client.last_usage == GraphUsage(percent=10, wait_seconds=300, access_tier="development_access")
+    assert client.last_usage == GraphUsage(
+        percent=10, wait_seconds=300, access_tier="development_access", score_percent=10
+    )
 
 
 def test_last_usage_is_the_highest_of_all_quotas(client, graph, campaign):

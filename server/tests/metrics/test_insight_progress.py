@@ -49,9 +49,10 @@ def test_stopped_day_continues_with_its_next_page(graph, clock, account):
     assert list_insight_requests(graph)[0].parameters["after"] == refused_cursor
 
 
-@pytest.mark.usefixtures("stopped_day")
-def test_day_that_ends_during_its_read_is_partial(graph, clock, account, member):
-    record_next_sync(graph, clock, account, hours=15)
+def test_day_that_ends_during_its_read_is_partial(request, graph, clock, account, member):
+    clock.advance(hours=13, minutes=55)
+    request.getfixturevalue("stopped_day")
+    record_next_sync(graph, clock, account, minutes=10)
     assert fetch_summary(member)["trend"][-1]["isPartial"]
 
 

@@ -13,6 +13,21 @@ from tests.support.concurrency import suspend_at_request
 from tests.support.factories import reload_row, update_row
 
 
+def add_campaign_with_ads(graph, account, ad_count=1, **campaign_fields):
+    """Add a campaign with one ad set to the fake only."""
+    campaign = graph.add_campaign(account.external_id, daily_budget=5000, **campaign_fields)
+    ad_set = graph.add_ad_set(campaign.id)
+    for _ in range(ad_count):
+        graph.add_ad(ad_set.id)
+    return campaign
+
+
+def list_edge_requests(graph, edge):
+    """Return the parameters of the requests for the current objects of an edge."""
+    requests = [request.parameters for request in graph.requests if request.path.endswith(f"/{edge}")]
+    return [parameters for parameters in requests if "effective_status" not in parameters]
+
+
 def make_sync_due(source):
     return update_row(source, next_sync_at=get_now())
 

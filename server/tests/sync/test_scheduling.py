@@ -6,6 +6,7 @@ from sqlalchemy import text
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.sync import accounts
+from countersign.sync.steps import SyncStep
 from countersign.sync.tasks import enqueue_due_syncs, run_account_sync
 from tests.support.ad_factories import create_account
 from tests.support.factories import create_member, reload_row, update_row
@@ -59,7 +60,7 @@ def test_sync_of_a_killed_worker_is_run_again(account, clock):
 
 def test_unexpected_exception_releases_the_account(account, monkeypatch):
     with monkeypatch.context() as patch:
-        patch.setattr(accounts, "SYNC_STEPS", [lambda _account, _client: 1 / 0])
+        patch.setattr(accounts, "SYNC_STEPS", [SyncStep("division", lambda _account, _client: 1 / 0)])
         with pytest.raises(ZeroDivisionError):
             run_due_sync(account)
 

@@ -58,7 +58,7 @@ class CampaignSchema(BudgetedObjectSchema):
         allow_none=True, metadata={"description": "The sum of the active ad sets' daily budgets."}
     )
     open_proposal_ids = fields.List(fields.UUID())
-    synced_at = fields.DateTime()
+    synced_at = fields.DateTime(attribute="read_at")
 
 
 class CampaignListItemSchema(CampaignSchema):

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from countersign.ad_accounts.credentials import commit_and_create_client
+from countersign.ad_accounts.credentials import commit_and_create_guarded_client
 from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import db
 from countersign.core.errors import ApiError, NotFoundError
@@ -15,7 +15,6 @@ from countersign.meta_api.assets import (
     list_account_pages,
     list_account_pixels,
 )
-from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
 from countersign.organizations.access import find_membership, require_permission
 from countersign.organizations.models import Membership, Permission
@@ -58,7 +57,7 @@ def commit_and_fetch_plan_options(account: AdAccount) -> PlanOptions:
     if account.currency_offset is None:
         raise CurrencyUnsupportedError(f"currency={account.currency} has no known unit", currency=account.currency)
     try:
-        client = commit_and_create_client(GraphClient, account, get_settings().meta_read_timeout_seconds)
+        client = commit_and_create_guarded_client(account, get_settings().meta_read_timeout_seconds)
         platform_account = fetch_account(client, account.external_id)
         return PlanOptions(
             pages=list_account_pages(client, account.external_id),

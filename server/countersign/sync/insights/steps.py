@@ -1,4 +1,4 @@
-"""The sync steps, in the order in which they get the quota."""
+"""Sync steps: the insights of one window of days."""
 
 import logging
 
@@ -12,19 +12,14 @@ from countersign.sync.insights.reader import WindowReader
 logger = logging.getLogger(__name__)
 
 
-def commit_recent_totals_sync(account: AdAccount, client: GraphClient) -> None:
-    WindowReader(account, client, TOTALS_POLICY, DayWindow.RECENT).commit_due_days()
+def commit_totals_sync(window: DayWindow, account: AdAccount, client: GraphClient) -> None:
+    WindowReader(account, client, TOTALS_POLICY, window).commit_due_days()
 
 
-def commit_older_totals_sync(account: AdAccount, client: GraphClient) -> None:
-    WindowReader(account, client, TOTALS_POLICY, DayWindow.OLDER).commit_due_days()
-
-
-def commit_ad_insights_sync(account: AdAccount, client: GraphClient) -> None:
+def commit_ad_insights_sync(window: DayWindow, account: AdAccount, client: GraphClient) -> None:
     """A failure does not fail the sync: a campaign's report says that its ads' figures are missing or old."""
     try:
-        for window in DayWindow:
-            WindowReader(account, client, AD_POLICY, window).commit_due_days()
+        WindowReader(account, client, AD_POLICY, window).commit_due_days()
     except GraphError as error:
         if error.retry_after_seconds is not None:
             raise

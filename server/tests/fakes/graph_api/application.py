@@ -47,7 +47,7 @@ class FakeGraphApi(GraphProtocol):
             endpoint, arguments = ROUTES.bind_to_environ(environ).match()
             request = GraphRequest(environ)
             if endpoint == "graph":
-                response = self.handle_graph_request(request, arguments["path"])
+                response = self.handle_graph_request(request, arguments["path"].removesuffix("/"))
             else:
                 response = self._handle_control_request(request, endpoint, arguments.get("object_id", ""))
         except HTTPException as error:

@@ -6,7 +6,7 @@ import json
 from collections.abc import Callable, Mapping
 from typing import Any
 
-from tests.fakes.graph_api.errors import build_parameter_error, build_validation_error
+from tests.fakes.graph_api.errors import build_parameter_error, build_validation_error, reject_unknown_parameters
 from tests.fakes.graph_api.records import AdAccount
 from tests.fakes.graph_api.state import GraphState
 from tests.fakes.graph_api.updates import SYSTEM_USER_NAME, parse_daily_budget
@@ -16,15 +16,28 @@ Form = Mapping[str, str]
 OBJECTIVES = {f"OUTCOME_{name}" for name in ("SALES", "LEADS", "TRAFFIC", "ENGAGEMENT", "AWARENESS", "APP_PROMOTION")}
 EU_COUNTRIES = "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK"
 UNCAPPED_BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
+PARAMETERS_BY_EDGE = {
+    "campaigns": (
+        "name objective status special_ad_categories daily_budget bid_strategy is_adset_budget_sharing_enabled"
+    ),
+    "adsets": (
+        "name campaign_id status billing_event optimization_goal targeting daily_budget bid_strategy bid_amount "
+        "promoted_object dsa_beneficiary dsa_payor"
+    ),
+    "adimages": "bytes",
+    "adcreatives": "name object_story_spec",
+    "ads": "name adset_id creative status conversion_domain",
+}
 
 
 def create_object(
     state: GraphState, account: AdAccount, edge: str, form: Form, idempotency_key: str | None
 ) -> dict[str, Any]:
+    if edge not in PARAMETERS_BY_EDGE:
+        raise build_parameter_error(f"Unsupported post request to edge {edge}")
+    reject_unknown_parameters(form, PARAMETERS_BY_EDGE[edge].split())
     if edge == "adimages":
         return create_image(account, form)
-    if edge not in CREATORS:
-        raise build_parameter_error(f"Unsupported post request to edge {edge}")
     if idempotency_key is None or not state.honors_idempotency_keys:
         return {"id": CREATORS[edge](state, account, form)}
     key = (account.id, idempotency_key)

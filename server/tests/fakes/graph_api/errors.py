@@ -1,5 +1,6 @@
 """Meta's error bodies."""
 
+from collections.abc import Collection, Mapping
 from typing import Any
 
 GENERIC_MESSAGE = "An unexpected error has occurred. Please retry your request later."
@@ -9,6 +10,10 @@ NAMED_ERRORS: dict[str, tuple[int, dict[str, Any]]] = {
     "rate_limited": (
         400,
         {"code": 80004, "error_subcode": 2446079, "message": "There have been too many calls to this ad-account."},
+    ),
+    "insights_rate_limited": (
+        400,
+        {"code": 80000, "error_subcode": 2446079, "message": "There have been too many calls from this ad-account."},
     ),
     "quota_exhausted": (400, {"code": 17, "error_subcode": 2446079, "message": "User request limit reached"}),
     "budget_change_limit": (
@@ -83,3 +88,9 @@ def build_parameter_error(message: str, code: int = 100) -> RefusalError:
 def build_validation_error(subcode: int, title: str, user_message: str) -> RefusalError:
     details = {"error_subcode": subcode, "error_user_title": title, "error_user_msg": user_message}
     return RefusalError(400, {"code": 100, "message": "Invalid parameter", "is_transient": False, **details})
+
+
+def reject_unknown_parameters(parameters: Mapping[str, str], implemented_names: Collection[str]) -> None:
+    """Ignoring a parameter would let a test pass although Meta answers differently."""
+    if unknown_names := parameters.keys() - implemented_names:
+        raise build_parameter_error(f"FakeGraphApi does not implement parameters={sorted(unknown_names)}")

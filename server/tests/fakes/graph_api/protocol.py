@@ -8,7 +8,12 @@ from werkzeug import Request, Response
 
 from tests.fakes.graph_api.authentication import authenticate_token, check_scopes, debug_token
 from tests.fakes.graph_api.creates import create_object
-from tests.fakes.graph_api.errors import RefusalError, build_named_error, build_parameter_error
+from tests.fakes.graph_api.errors import (
+    RefusalError,
+    build_named_error,
+    build_parameter_error,
+    reject_unknown_parameters,
+)
 from tests.fakes.graph_api.faults import Fault, build_json_response
 from tests.fakes.graph_api.quotas import Quotas
 from tests.fakes.graph_api.reads import read_node
@@ -51,7 +56,7 @@ class GraphProtocol(GraphState):
     def handle_graph_request(self, request: Request, path: str) -> Response:
         parameters = request.values.to_dict()
         proof = parameters.pop("appsecret_proof", "")
-        access_token = request.headers.get("Authorization", "").removeprefix("Bearer ")
+        access_token = parameters.pop("access_token", request.headers.get("Authorization", "").removeprefix("Bearer "))
         idempotency_key = request.headers.get("X-Client-Idempotent-Key")
         with self.lock:
             record = RecordedRequest(request.method, path, parameters, idempotency_key, self.clock())
@@ -80,13 +85,14 @@ class GraphProtocol(GraphState):
         response = build_json_response(record.response, http_status)
         if node is not None and not isinstance(node, Business):
             account = node if isinstance(node, AdAccount) else node.account
-            response.headers.update(self.quotas.build_headers(account.id, self.clock()))
+            response.headers.update(self.quotas.build_headers(account, record.path.partition("/")[2], self.clock()))
         return response
 
     def _route_request(
         self, record: RecordedRequest, node: Node | None, access_token: str, proof: str
     ) -> dict[str, Any]:
         if record.path == "debug_token":
+            reject_unknown_parameters(record.parameters, ["input_token"])
             return debug_token(self, access_token, record.parameters.get("input_token", ""))
         token = authenticate_token(self, access_token, proof)
         if node is None:
@@ -97,7 +103,7 @@ class GraphProtocol(GraphState):
             account = node if isinstance(node, AdAccount) else node.account
             if account.error:
                 raise build_named_error(account.error)
-            self.quotas.charge_request(account.id, record.method, self.clock())
+            self.quotas.charge_request(account, record.method, edge, self.clock())
             if run := self.report_runs.get(record.object_id):
                 return read_report_run(self, run, edge, record.parameters)
             if record.method == "POST" and node is account and edge == "insights":

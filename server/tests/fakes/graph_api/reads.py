@@ -4,16 +4,28 @@ import json
 from collections.abc import Mapping, Sequence
 from typing import Any
 
-from tests.fakes.graph_api.errors import build_parameter_error
+from tests.fakes.graph_api.errors import build_parameter_error, reject_unknown_parameters
 from tests.fakes.graph_api.insights import read_insights
 from tests.fakes.graph_api.records import AdAccount, AdObject, AdSet, Business, Campaign, Node
 from tests.fakes.graph_api.serialization import build_page, format_time, select_fields, serialize_node
 from tests.fakes.graph_api.state import GraphState
 
 WEEK_SECONDS = 7 * 24 * 3600
+LIST_PARAMETERS = ("fields", "limit", "after", "summary")
+FILTERS_BY_EDGE = {
+    "activities": ("since", "until"),
+    "adimages": ("hashes",),
+    "campaigns": ("effective_status",),
+    "adsets": ("effective_status", "updated_since"),
+    "ads": ("effective_status", "updated_since"),
+}
 
 
 def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str, str]) -> dict[str, Any]:
+    if edge != "insights":
+        reject_unknown_parameters(
+            parameters, (*LIST_PARAMETERS, *FILTERS_BY_EDGE.get(edge, ())) if edge else ["fields"]
+        )
     match node, edge:
         case _, "":
             return select_fields(serialize_node(node), parameters)
@@ -31,7 +43,10 @@ def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str,
             return read_activities(state, account, parameters)
         case (AdAccount() | Campaign()) as parent, "insights":
             return read_insights(state, parent, parameters)
-    return build_page(state, filter_by_status(list_children(node, edge), parameters), parameters, serialize_node)
+    objects = filter_by_status(list_children(node, edge), parameters)
+    if "updated_since" in parameters:
+        objects = [item for item in objects if item.updated_time.timestamp() >= int(parameters["updated_since"])]
+    return build_page(state, objects, parameters, serialize_node)
 
 
 def list_children(node: Node, edge: str) -> Sequence[AdObject]:

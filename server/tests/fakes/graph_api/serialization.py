@@ -2,7 +2,7 @@
 
 import base64
 from collections.abc import Callable, Mapping, Sequence
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Any, TypeVar
 from zoneinfo import ZoneInfo
 
@@ -14,6 +14,8 @@ T = TypeVar("T")
 
 DEFAULT_PAGE_SIZE = 25
 MAX_PAGE_SIZE = 500
+# Meta states no lifetime, only that cursors must not be stored.
+CURSOR_LIFETIME = timedelta(minutes=30)
 # What Meta reports as the start of an object that has none.
 UNSET_START_TIME = datetime(1969, 12, 31, 23, 59, 59, tzinfo=UTC)
 ACCOUNT_FIELDS = (
@@ -26,12 +28,17 @@ def format_time(value: datetime | None, account: AdAccount) -> str | None:
     return value.astimezone(ZoneInfo(account.timezone_name)).strftime("%Y-%m-%dT%H:%M:%S%z") if value else None
 
 
+def get_offset_hours(account: AdAccount) -> float:
+    return (datetime.now(ZoneInfo(account.timezone_name)).utcoffset() or timedelta(0)) / timedelta(hours=1)
+
+
 def serialize_node(node: Node) -> dict[str, Any]:
     if isinstance(node, Business):
         return {"id": node.id, "name": node.name}
     if isinstance(node, AdAccount):
         return {name: getattr(node, name) for name in ACCOUNT_FIELDS.split()} | {
             "account_id": node.id.removeprefix("act_"),
+            "timezone_offset_hours_utc": get_offset_hours(node),
             "spend_cap": str(node.spend_cap or 0),
             "amount_spent": str(node.amount_spent),
         }
@@ -65,21 +72,31 @@ def build_page(
     limit = min(int(parameters.get("limit", DEFAULT_PAGE_SIZE)), MAX_PAGE_SIZE)
     if state.max_page_size is not None and limit > state.max_page_size:
         raise build_named_error("too_much_data")
-    start = int(base64.urlsafe_b64decode(parameters["after"])) if "after" in parameters else 0
+    start = decode_cursor(state, parameters["after"]) if "after" in parameters else 0
+    # Meta's SDK asks for it with every list.
+    summary = {"summary": {"total_count": len(items)}} if parameters.get("summary") == "true" else {}
     if not items:
-        return {"data": []}
+        return {"data": [], **summary}
     if start >= len(items):
         raise build_parameter_error("Invalid cursor", code=2642)
     end = min(start + limit, len(items))
-    paging: dict[str, Any] = {"cursors": {"before": encode_cursor(start), "after": encode_cursor(end)}}
+    paging: dict[str, Any] = {"cursors": {"before": encode_cursor(state, start), "after": encode_cursor(state, end)}}
     if end < len(items):
         # The URL is relative and has no proof, so a client that follows it fails.
-        paging["next"] = f"?limit={limit}&after={encode_cursor(end)}"
-    return {"data": [select_fields(serialize(item), parameters) for item in items[start:end]], "paging": paging}
+        paging["next"] = f"?limit={limit}&after={encode_cursor(state, end)}"
+    rows = [select_fields(serialize(item), parameters) for item in items[start:end]]
+    return {"data": rows, "paging": paging, **summary}
 
 
-def encode_cursor(index: int) -> str:
-    return base64.urlsafe_b64encode(str(index).encode()).decode()
+def encode_cursor(state: GraphState, index: int) -> str:
+    return base64.urlsafe_b64encode(f"{index} {state.clock().isoformat()}".encode()).decode()
+
+
+def decode_cursor(state: GraphState, cursor: str) -> int:
+    index, issued_at = base64.urlsafe_b64decode(cursor).decode().split()
+    if state.clock() > datetime.fromisoformat(issued_at) + CURSOR_LIFETIME:
+        raise build_parameter_error("Invalid cursor", code=2642)
+    return int(index)
 
 
 def serialize_campaign(campaign: Campaign) -> dict[str, Any]:
