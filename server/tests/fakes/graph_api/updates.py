@@ -54,7 +54,8 @@ def check_budget_covers_spend(state: GraphState, target: AdObject, budget: int) 
     state.advance_delivery()
     account = target.account
     today = state.clock().astimezone(ZoneInfo(account.timezone_name)).date()
-    spend = sum(account.insights.get((item.id, today), Metrics()).spend for item in (target, *target.ads))
+    object_ids = [target.id, *(ad.id for ad in target.ads)]
+    spend = sum(account.insights.get((object_id, today), Metrics()).spend for object_id in object_ids)
     if budget < spend * get_currency_offset(account.currency) * Decimal("1.1"):
         message = "The new budget must be at least 10% greater than the amount already spent."
         raise build_validation_error(1885650, "Budget is too low", message)
