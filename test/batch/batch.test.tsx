@@ -231,6 +231,7 @@ test.each<[Partial<BatchItem>, RegExp]>([
   ],
   [{ status: "pending", waitReason: "pending_pause", waitUntil: "2027-01-08T12:15:00" }, /^Waiting for the pause/],
   [{ status: "refused", refusalCode: "pause_not_applied" }, /pause in this campaign wasn’t applied/],
+  [{ status: "refused", refusalCode: "edit_too_soon" }, /limits how often this can be edited/],
   [{ status: "refused", refusalCode: "account_disconnected" }, /disconnected from Meta/],
 ])("an item with %j names its cause", async (overrides, expectedText) => {
   addWaitingProposals(1);

@@ -5,6 +5,7 @@ import pytest
 from countersign.proposals.batches.tasks import continue_batches
 from tests.support.ad_factories import create_ad_set, create_campaign
 from tests.support.batch_requests import build_selection_body, fetch_results, post_batch
+from tests.support.factories import reload_row
 from tests.support.proposal_requests import build_budget_body, build_pause_body, post_action, submit_approved_proposal
 
 
@@ -85,6 +86,34 @@ def test_increase_waits_for_an_unapplied_pause(graph, applier, first_ad_set, pau
     assert fetch_results(applier, batch_id)[increase_id] == "succeeded"
 
 
+def test_waiting_increase_spends_none_of_the_quota_that_its_pause_needs(
+    graph, applier, first_ad_set, pause_id, propose_sibling_budget, clock
+):
+    increase_id = propose_sibling_budget(1500)
+    graph.add_fault(method="GET", path=first_ad_set.external_id, error="server_error")
+    post_batch(applier, "apply", [pause_id, increase_id])
+    request_count = len(graph.requests)
+    clock.advance(seconds=10)
+
+    continue_batches()
+
+    assert len(graph.requests) == request_count
+
+
+def test_withdrawn_increase_does_not_wait_for_the_pause(
+    graph, member, applier, first_ad_set, pause_id, propose_sibling_budget, clock
+):
+    increase_id = propose_sibling_budget(1500)
+    graph.add_fault(method="GET", path=first_ad_set.external_id, error="server_error")
+    batch_id = post_batch(applier, "apply", [pause_id, increase_id]).json["id"]
+    post_action(member, increase_id, "withdraw")
+    clock.advance(seconds=10)
+
+    continue_batches()
+
+    assert fetch_results(applier, batch_id)[increase_id] == "proposal_state_changed"
+
+
 def test_increase_is_not_sent_after_a_failed_pause(graph, applier, pause_id, propose_sibling_budget):
     increase_id = propose_sibling_budget(1500)
     graph.add_fault(method="POST", error="policy_block")
@@ -114,3 +143,20 @@ def test_item_waits_for_the_edit_interval(graph, member, approver, applier, camp
 
     assert results_during_interval == {pause_id: "edit_interval"}
     assert fetch_results(applier, batch_id) == {pause_id: "succeeded"}
+
+
+def test_item_whose_wait_would_outlast_the_batch_is_refused_at_once(
+    member, approver, applier, campaign, first_ad_set, clock
+):
+    def approve_budget(budget_minor):
+        body = build_budget_body(campaign, budget_minor, reload_row(first_ad_set))
+        return submit_approved_proposal(member, approver, body)
+
+    for budget_minor in (1100, 1200, 1300, 1400):
+        post_action(applier, approve_budget(budget_minor), "apply")
+        clock.advance(minutes=1)
+    fifth_id = approve_budget(1500)
+
+    batch_id = post_batch(applier, "apply", [fifth_id]).json["id"]
+
+    assert fetch_results(applier, batch_id) == {fifth_id: "edit_too_soon"}

@@ -15,6 +15,7 @@ const PROGRESS_KEYS = {
 const REFUSAL_KEYS: Partial<Record<string, TranslationKey>> = {
   interrupted: "batches.item.interrupted",
   batch_timed_out: "batches.item.timedOut",
+  edit_too_soon: "proposals.refusal.editTooSoon",
   pause_not_applied: "batches.item.pauseNotApplied",
   // The result outlives the stop, so it does not say that writes are stopped.
   writes_stopped: "batches.item.stopped",

@@ -30,8 +30,8 @@ from countersign.proposals.batches.quota import commit_and_fetch_quota_wait
 from countersign.proposals.changes.registry import adds_spend, stops_delivery
 from countersign.proposals.emergency_stop import has_stop_since
 from countersign.proposals.models import Proposal, ProposalState
+from countersign.proposals.states import find_state_refusal
 
-MAX_DURATION = timedelta(minutes=30)
 PENDING_PAUSE_WAIT = timedelta(seconds=10)
 
 
@@ -43,13 +43,15 @@ def run_batch(batch_id: UUID) -> None:
             return
         resolve_interrupted_items(batch)
         while not (end_code := find_end_code(batch)) and (item := select_next_item(batch)):
-            quota_wait = commit_and_fetch_item_quota_wait(batch, item)
+            pause = find_unapplied_pause(batch, item)
+            # The quota read costs quota, so an item that waits for a pause does not make it.
+            quota_wait = None if pause else commit_and_fetch_item_quota_wait(batch, item)
             # Once the lock is lost, another worker may have run the items that this one still sees as pending.
             lock.require_held()
-            if quota_wait:
-                defer_account_items(batch, item.proposal.ad_account_id, quota_wait)
-            elif pause := find_unapplied_pause(batch, item):
+            if pause:
                 hold_increase(batch, item, pause)
+            elif quota_wait:
+                defer_account_items(batch, item.proposal.ad_account_id, quota_wait)
             else:
                 attempt_item(batch, item)
         commit_push_release(batch.id)
@@ -74,7 +76,7 @@ def find_end_code(batch: Batch) -> str | None:
     """A stop ends the batch even if it was lifted before the worker reached the next item."""
     if batch.action == BatchAction.APPLY and has_stop_since(batch.org_id, batch.created_at):
         return WritesStoppedError.code
-    return TIMED_OUT_CODE if get_now() > batch.created_at + MAX_DURATION else None
+    return TIMED_OUT_CODE if get_now() > batch.deadline else None
 
 
 def select_next_item(batch: Batch) -> BatchItem | None:
@@ -110,8 +112,10 @@ def find_unapplied_pause(batch: Batch, item: BatchItem) -> Proposal | None:
 
 
 def hold_increase(batch: Batch, item: BatchItem, pause: Proposal) -> None:
-    """The item waits while pause can still be applied, by this batch or by a person."""
-    if pause.state in (ProposalState.APPROVED, ProposalState.APPLYING):
+    """The item waits while it is approved and pause can still be applied, by this batch or by a person."""
+    if refusal := find_state_refusal(item.proposal, ProposalState.APPROVED):
+        set_item_status(item, ItemStatus.REFUSED, refusal.code)
+    elif pause.state in (ProposalState.APPROVED, ProposalState.APPLYING):
         defer_item(item, WaitReason.PENDING_PAUSE, PENDING_PAUSE_WAIT)
     else:
         set_item_status(item, ItemStatus.REFUSED, PAUSE_NOT_APPLIED_CODE)

@@ -46,13 +46,20 @@ def attempt_item(batch: Batch, item: BatchItem) -> None:
         run_action(batch, item)
     except ApiError as refusal:
         db.session.rollback()
-        if wait_reason := WAIT_REASONS_BY_REFUSAL.get(type(refusal)):
-            defer_item(item, wait_reason, timedelta(seconds=refusal.details["retry_after_seconds"]))
-        else:
-            set_item_status(item, ItemStatus.REFUSED, refusal.code)
+        defer_or_refuse_item(batch, item, refusal)
     else:
         set_item_status(item, *get_attempt_result(batch, item))
     commit_progress(batch)
+
+
+def defer_or_refuse_item(batch: Batch, item: BatchItem, refusal: ApiError) -> None:
+    """An item waits only if the batch can still try it again afterwards."""
+    if wait_reason := WAIT_REASONS_BY_REFUSAL.get(type(refusal)):
+        duration = timedelta(seconds=refusal.details["retry_after_seconds"])
+        if get_now() + duration < batch.deadline:
+            defer_item(item, wait_reason, duration)
+            return
+    set_item_status(item, ItemStatus.REFUSED, refusal.code)
 
 
 def run_action(batch: Batch, item: BatchItem) -> None:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -34,6 +34,7 @@ class WaitReason(StrEnum):
     PENDING_PAUSE = "pending_pause"
 
 
+MAX_DURATION = timedelta(minutes=30)
 UNFINISHED_STATUSES = (ItemStatus.PENDING, ItemStatus.RUNNING)
 # The refusal codes that no ApiError has.
 INTERRUPTED_CODE = "interrupted"
@@ -59,6 +60,11 @@ class Batch(Base):
     finished_at: Mapped[datetime | None]
 
     items: Mapped[list["BatchItem"]] = relationship(order_by="BatchItem.position", viewonly=True)
+
+    @property
+    def deadline(self) -> datetime:
+        """No item is attempted after this time."""
+        return self.created_at + MAX_DURATION
 
 
 class BatchItem(Base):
