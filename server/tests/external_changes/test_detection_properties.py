@@ -6,7 +6,7 @@ import pytest
 
 from countersign.proposals.apply.recovery import recover_proposal
 from tests.support.ad_factories import create_campaign
-from tests.support.oversight import apply_change, edit_externally, fetch_external_changes
+from tests.support.oversight import approve_and_apply, edit_externally, fetch_external_changes
 from tests.support.proposal_requests import build_proposal_body, submit_proposal
 from tests.support.syncs import block_sync, run_due_sync
 
@@ -56,10 +56,12 @@ class Simulation:
     def apply_proposal(self, *, is_verified=True):
         campaign, name, value = self.choose_change()
         self.record_read(campaign)
+        proposal_id = submit_proposal(self.owner, self.build_body(campaign, name, value))
+        self.clock.advance(seconds=30)
         if not is_verified:
-            # The reads at creation and before the write succeed.
-            self.graph.add_fault(method="GET", path=campaign.external_id, error="server_error", skip_count=2)
-        proposal = apply_change(self.owner, self.build_body(campaign, name, value))
+            # The read before the write succeeds.
+            self.graph.add_fault(method="GET", path=campaign.external_id, error="server_error", skip_count=1)
+        proposal = approve_and_apply(self.owner, proposal_id)
         assert proposal["state"] == ("applied" if is_verified else "applying")
         self.known_values[campaign, name] = value
         return proposal["id"]

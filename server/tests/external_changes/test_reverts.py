@@ -5,7 +5,13 @@ import pytest
 from tests.support.ad_factories import create_campaign
 from tests.support.factories import reload_row
 from tests.support.findings import create_running_campaign, fetch_findings, set_days
-from tests.support.oversight import apply_change, edit_externally, fetch_external_changes, fetch_related_changes
+from tests.support.oversight import (
+    apply_change,
+    approve_and_apply,
+    edit_externally,
+    fetch_external_changes,
+    fetch_related_changes,
+)
 from tests.support.proposal_requests import build_budget_body, build_pause_body, get_refusal, post_action
 from tests.support.syncs import list_event_kinds, run_due_sync
 
@@ -108,14 +114,14 @@ def test_earlier_applied_proposal_cannot_be_linked_as_a_revert(graph, account, c
     assert get_refusal(response) == (422, "revert_mismatch")
 
 
-def test_applied_revert_of_an_external_change_restores_the_value(graph, account, campaign, owner):
+def test_applied_revert_of_an_external_change_restores_the_value(graph, clock, account, campaign, owner):
     edit_externally(graph, campaign, daily_budget=9000)
+    clock.advance(minutes=1)
     run_due_sync(account)
     path = f"/external-changes/{fetch_external_changes(owner)[0]['id']}/revert"
 
     revert_id = owner.client.post(path, json=build_budget_body(reload_row(campaign), 5000)).json["id"]
-    for action in ("approve", "apply"):
-        post_action(owner, revert_id, action)
+    approve_and_apply(owner, revert_id)
     run_due_sync(account)
 
     assert graph.campaigns[campaign.external_id].daily_budget == 5000

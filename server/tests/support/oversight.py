@@ -2,7 +2,7 @@
 
 from countersign.core.runtime import get_adapters
 from tests.support.insights import fetch_json
-from tests.support.proposal_requests import post_action, submit_approved_proposal
+from tests.support.proposal_requests import post_action, submit_proposal
 
 
 def edit_externally(graph, item, **changes):
@@ -13,7 +13,16 @@ def edit_externally(graph, item, **changes):
 
 
 def apply_change(owner, body):
-    response = post_action(owner, submit_approved_proposal(owner, owner, body), "apply")
+    return approve_and_apply(owner, submit_proposal(owner, body))
+
+
+def approve_and_apply(owner, proposal_id):
+    """Wait for Meta's edit interval if the target was just edited."""
+    post_action(owner, proposal_id, "approve")
+    response = post_action(owner, proposal_id, "apply")
+    if response.json.get("code") == "edit_too_soon":
+        get_adapters().clock.advance(seconds=response.json["details"]["retryAfterSeconds"])
+        response = post_action(owner, proposal_id, "apply")
     assert response.status_code == 200, response.json
     return response.json
 
