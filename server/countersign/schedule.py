@@ -9,7 +9,7 @@ from typing import Any
 from celery import Celery, Task
 
 from countersign.assistant.tasks import recover_replies
-from countersign.auth.tasks import prune_email_codes, prune_sessions
+from countersign.auth.tasks import deliver_security_notices, prune_email_codes, prune_sessions
 from countersign.core.settings import Settings
 from countersign.core.tasks import QUEUES
 from countersign.images.tasks import prune_images
@@ -38,6 +38,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (roll_over_periods, timedelta(seconds=30)),
     (deliver_invitations, timedelta(seconds=30)),
     (prune_invitations, timedelta(hours=1)),
+    (deliver_security_notices, timedelta(seconds=30)),
     (prune_email_codes, timedelta(hours=1)),
     (prune_sessions, timedelta(hours=1)),
 ]

@@ -1,5 +1,6 @@
 import axios, { isAxiosError, isCancel } from "axios";
 
+import { requireDeviceConfirmation } from "@/stores/deviceConfirmationStore";
 import { endRejectedSession, useSessionStore } from "@/stores/sessionStore";
 
 import { convertAxiosError } from "./apiError";
@@ -21,19 +22,24 @@ function getAuthorizationHeader(): string | null {
 }
 
 apiClient.interceptors.request.use((config) => {
-  config.headers.setAuthorization(getAuthorizationHeader());
+  if (!config.headers.hasAuthorization()) config.headers.setAuthorization(getAuthorizationHeader());
   return config;
 });
 
-apiClient.interceptors.response.use(undefined, (error: unknown) => {
+apiClient.interceptors.response.use(undefined, async (error: unknown) => {
   if (!isAxiosError(error) || isCancel(error)) throw error;
+  const apiError = convertAxiosError(error);
 
   // A late 401 for a previous session's token must not end the current session.
   const authorization = getAuthorizationHeader();
   if (error.response?.status === 401 && authorization && error.config?.headers.Authorization === authorization) {
-    endRejectedSession();
+    endRejectedSession(apiError.details);
   }
-  throw convertAxiosError(error);
+  // The refused request had no effect. It is sent again only if the user presses "Confirm and continue".
+  if (apiError.code === "device_confirmation_required" && error.config && (await requireDeviceConfirmation())) {
+    return apiClient.request(error.config);
+  }
+  throw apiError;
 });
 
 /** Reads every page of a short list. A list that can be long uses usePaginatedQuery. */

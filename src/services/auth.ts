@@ -2,7 +2,7 @@ import type { Schemas } from "@/types/schemas";
 
 import { apiClient } from "./apiClient";
 
-export type PendingReset = Schemas["PendingPasswordReset"];
+type PendingReset = Schemas["PendingPasswordReset"];
 
 export async function postSignUp(request: Schemas["SignUpRequest"]): Promise<Schemas["PendingSignUp"]> {
   return (await apiClient.post("/auth/signup", request)).data;
@@ -20,8 +20,16 @@ export async function postLogin(request: Schemas["LoginRequest"]): Promise<Schem
   return (await apiClient.post("/auth/login", request)).data;
 }
 
-export async function postLogout(): Promise<void> {
-  await apiClient.post("/auth/logout");
+export async function postLogout(token: string): Promise<void> {
+  await apiClient.post("/auth/logout", undefined, { headers: { Authorization: `Bearer ${token}` } });
+}
+
+export async function postDeviceConfirmation(): Promise<Schemas["PendingCode"]> {
+  return (await apiClient.post("/me/device-confirmation")).data;
+}
+
+export async function postDeviceConfirmationCode(code: string): Promise<void> {
+  await apiClient.post("/me/device-confirmation/confirm", { code });
 }
 
 export async function postPasswordReset(request: Schemas["PasswordResetRequest"]): Promise<PendingReset> {

@@ -67,8 +67,8 @@ export function openLiveConnection(apiUrl: string, accessToken: string): () => v
   socket.on("disconnect", (reason) => {
     if (reason === "io server disconnect") scheduleReconnect(0);
   });
-  socket.on("connect_error", (error) => {
-    if (error.message === "unauthorized") endRejectedSession();
+  socket.on("connect_error", (error: Error & { data?: object }) => {
+    if (error.message === "unauthorized") endRejectedSession(error.data);
     else if (!socket.active) scheduleReconnect(RETRY_DELAY_MS);
   });
 

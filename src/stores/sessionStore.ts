@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import type { Schemas } from "@/types/schemas";
+
 export interface SessionUser {
   id: string;
   name: string;
@@ -10,18 +12,26 @@ export interface SessionUser {
 
 export interface SessionState {
   accessToken: string | null;
+  /** Can only end the session. A session that release 0.1.0 stored has none. */
+  signOutToken: string | null;
   user: SessionUser | null;
   orgId: string | null;
-  /** True from a 401 until the next sign-in. */
-  isTokenRejected: boolean;
+  /** Set from a 401 until the next sign-in. */
+  rejectionReason: "sessionEnded" | "userDeleted" | null;
 }
 
-const SIGNED_OUT_STATE: SessionState = { accessToken: null, user: null, orgId: null, isTokenRejected: false };
+const SIGNED_OUT_STATE: SessionState = {
+  accessToken: null,
+  signOutToken: null,
+  user: null,
+  orgId: null,
+  rejectionReason: null,
+};
 
 export const useSessionStore = create<SessionState>(() => SIGNED_OUT_STATE);
 
-export function startSession({ accessToken, user }: { accessToken: string; user: SessionUser }): void {
-  useSessionStore.setState({ ...SIGNED_OUT_STATE, accessToken, user });
+export function startSession({ accessToken, signOutToken, user }: Schemas["Session"]): void {
+  useSessionStore.setState({ ...SIGNED_OUT_STATE, accessToken, signOutToken, user });
 }
 
 /** Signs out on this device. The route guard opens sign-in, and the user's cached data is deleted. */
@@ -29,9 +39,10 @@ export function endSession(): void {
   useSessionStore.setState(SIGNED_OUT_STATE);
 }
 
-/** Signs out because the server no longer accepts the token. */
-export function endRejectedSession(): void {
-  useSessionStore.setState({ ...SIGNED_OUT_STATE, isTokenRejected: true });
+/** Signs out because the server no longer accepts the token. details are those of its refusal. */
+export function endRejectedSession(details: { isUserDeleted?: unknown } = {}): void {
+  const rejectionReason = details.isUserDeleted ? "userDeleted" : "sessionEnded";
+  useSessionStore.setState({ ...SIGNED_OUT_STATE, rejectionReason });
 }
 
 /** Sets the current organization. With orgId=null, the route guard opens the scope picker. */

@@ -4,21 +4,15 @@ import { fakeServer } from "../fakeServer/fakeServer";
 import { NEW_USER_EMAIL, PASSWORD, SIGN_UP_ID } from "../fakeServer/resources/auth";
 import { FakeApiError } from "../fakeServer/route";
 import { CURRENT_USER } from "../support/identity";
-import { fillField, pressButton } from "../support/interactions";
+import { pressButton, signIn } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
 
 const renderSignIn = () => renderApp("/sign-in", { isSignedIn: false, routes: { scope: () => null } });
 
-async function submitCredentials(email: string, password: string) {
-  await fillField("Email", email);
-  await fillField("Password", password);
-  await pressButton("Sign in");
-}
-
 test("sends the normalized email with the device's name and platform", async () => {
   const { services } = await renderSignIn();
 
-  await submitCredentials("  Dana@Example.com ", PASSWORD);
+  await signIn("  Dana@Example.com ", PASSWORD);
 
   expect(fakeServer.getRequests("post", "/auth/login").map(({ body }) => body)).toEqual([
     { email: "dana@example.com", password: PASSWORD, deviceName: "Test phone", platform: services.platform },
@@ -28,7 +22,7 @@ test("sends the normalized email with the device's name and platform", async () 
 test("opens the scope picker after signing in", async () => {
   await renderSignIn();
 
-  await submitCredentials(CURRENT_USER.email, PASSWORD);
+  await signIn(CURRENT_USER.email, PASSWORD);
 
   expect(screen).toHavePathname("/scope");
 });
@@ -36,7 +30,7 @@ test("opens the scope picker after signing in", async () => {
 test("names each invalid field and sends nothing", async () => {
   await renderSignIn();
 
-  await submitCredentials("dana.example.com", "");
+  await signIn("dana.example.com", "");
 
   expect(screen.getByText("Enter an address like name@agency.com.")).toBeOnTheScreen();
   expect(screen.getByText("Enter your password.")).toBeOnTheScreen();
@@ -46,7 +40,7 @@ test("names each invalid field and sends nothing", async () => {
 describe("wrong credentials", () => {
   beforeEach(async () => {
     await renderSignIn();
-    await submitCredentials(CURRENT_USER.email, "wrong password");
+    await signIn(CURRENT_USER.email, "wrong password");
   });
 
   test("are reported", () => {
@@ -61,7 +55,7 @@ describe("wrong credentials", () => {
 test("signs in on a second attempt after a timeout", async () => {
   await renderSignIn();
   const restoreRoute = fakeServer.failRoute("post", "/auth/login", "timeout");
-  await submitCredentials(CURRENT_USER.email, PASSWORD);
+  await signIn(CURRENT_USER.email, PASSWORD);
   expect(screen.getByText(/took too long/)).toBeOnTheScreen();
 
   restoreRoute();
@@ -75,7 +69,7 @@ describe("an unconfirmed sign-up", () => {
     await renderSignIn();
     const details = { signUpId: SIGN_UP_ID, email: NEW_USER_EMAIL, resendInSeconds: 0 };
     fakeServer.failRoute("post", "/auth/login", new FakeApiError(403, "email_not_verified", details));
-    await submitCredentials(NEW_USER_EMAIL, PASSWORD);
+    await signIn(NEW_USER_EMAIL, PASSWORD);
   });
 
   test("continues on the code screen", () => {
@@ -94,4 +88,13 @@ test("masks the password until the user reveals it", async () => {
   await pressButton("Show password");
 
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
+});
+
+test("a blocked sign-in points to the password reset", async () => {
+  fakeServer.failRoute("post", "/auth/login", new FakeApiError(429, "rate_limited"));
+  await renderSignIn();
+
+  await signIn();
+
+  expect(screen.getByText(/reset your password to sign in now/)).toBeOnTheScreen();
 });

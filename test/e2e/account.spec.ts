@@ -1,5 +1,5 @@
 import { getLogin, signIn } from "./support/apiSession";
-import { waitForMail } from "./support/fakes";
+import { waitForCode } from "./support/fakes";
 import { clickButton, getField, submitSignInForm } from "./support/forms";
 import { expect, test } from "./support/test";
 
@@ -13,8 +13,7 @@ test("a password reset signs this device in and another one out", async ({ openA
   await clickButton(page, "Forgot password?");
   await clickButton(page, "Send code");
   await page.getByText("Check your email").waitFor();
-  const { body } = await waitForMail(email);
-  await getField(page, "6-digit code").fill(body.match(/\b\d{6}\b/)?.[0] ?? "");
+  await getField(page, "6-digit code").fill(await waitForCode(email));
   await getField(page, "New password").fill("lamp river october");
   await clickButton(page, "Save password and sign in");
 

@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 
 import { getLogin } from "./support/apiSession";
-import { waitForMail } from "./support/fakes";
+import { enableDeviceConfirmation } from "./support/deviceConfirmation";
+import { confirmDeviceCheck, waitForCode } from "./support/fakes";
 import { clickButton, fillSignUpForm, getField, NEW_USER, submitSignInForm } from "./support/forms";
+import { createBudgetProposal, fetchProposalState } from "./support/proposals";
 import { expect, test } from "./support/test";
 
 async function submitSignUp(page: Page): Promise<string> {
@@ -11,8 +13,7 @@ async function submitSignUp(page: Page): Promise<string> {
   await clickButton(page, "Create account");
   // The inbox keeps earlier tests' mail, so wait until the server has sent this code.
   await expect(page).toHaveURL("/verify");
-  const { body } = await waitForMail(NEW_USER.email);
-  return body.match(/\b\d{6}\b/)?.[0] ?? "";
+  return waitForCode(NEW_USER.email);
 }
 
 test("acceptance 1: signing up and entering the emailed code opens the scope picker", async ({ openApp }) => {
@@ -50,4 +51,19 @@ test("signing up with a used address is refused", async ({ openApp }) => {
   await clickButton(page, "Create account");
 
   await expect(page.getByText("This email already has an account")).toBeVisible();
+});
+
+test("a new device that skipped the code confirms it at its first approval", async ({ openApp }) => {
+  const proposal = await createBudgetProposal();
+  enableDeviceConfirmation();
+  const page = await openApp("approver", `/proposals/${proposal.id}`);
+  await clickButton(page, "Approve");
+  await confirmDeviceCheck(page);
+
+  await clickButton(page, "Send code");
+  await getField(page, "6-digit code").waitFor();
+  await getField(page, "6-digit code").fill(await waitForCode(getLogin("approver").email));
+  await clickButton(page, "Confirm and continue");
+
+  await expect.poll(() => fetchProposalState(proposal.id)).toBe("approved");
 });

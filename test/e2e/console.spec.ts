@@ -11,7 +11,7 @@ import {
 } from "./support/console";
 import { runSql } from "./support/database";
 import { getEnvironment } from "./support/environment";
-import { confirmDeviceCheck, graphApi, waitForMail } from "./support/fakes";
+import { confirmDeviceCheck, graphApi, waitForCode, waitForMail } from "./support/fakes";
 import { clickButton, fillSignUpForm, getField, submitSignInForm } from "./support/forms";
 import { CAMPAIGN_NAME, getProposalCard } from "./support/proposals";
 import { expect, type OpenApp, test } from "./support/test";
@@ -38,8 +38,7 @@ async function signUp(page: Page, person: Person): Promise<void> {
   await fillSignUpForm(page, person);
   await clickButton(page, "Create account");
   await page.getByRole("heading", { name: "Check your email" }).waitFor();
-  const { body } = await waitForMail(person.email);
-  await getField(page, "6-digit code").fill(body.match(/\b\d{6}\b/)?.[0] ?? "");
+  await getField(page, "6-digit code").fill(await waitForCode(person.email));
   await clickButton(page, "Confirm email");
 }
 
@@ -55,6 +54,8 @@ async function joinFromMail(openApp: OpenApp, person: Person): Promise<void> {
 async function signInToApp(openApp: OpenApp, person: Person, accountCount: number): Promise<Page> {
   const page = await openApp(null);
   await submitSignInForm(page, person);
+  // A new organization offers the code to those who can approve or apply. A pause does not need it.
+  if (person !== MEMBER) await clickButton(page, "Skip");
   await clickButton(page, "Continue");
   await page.getByText("Connected to Meta").waitFor();
   await clickButton(page, "Continue");

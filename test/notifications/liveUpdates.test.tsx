@@ -137,6 +137,15 @@ test("a refused token is explained on sign-in", async () => {
   expect(await screen.findByText("You’ve been signed out")).toBeOnTheScreen();
 });
 
+test("a deleted user's token is explained as a deletion", async () => {
+  await renderEmptyApprovals();
+  const refusal = Object.assign(new Error("unauthorized"), { data: { isUserDeleted: true } });
+
+  await act(async () => getSocket().emit("connect_error", refusal));
+
+  expect(await screen.findByText("Your account was deleted")).toBeOnTheScreen();
+});
+
 test("a network error keeps the session", async () => {
   await renderEmptyApprovals();
 

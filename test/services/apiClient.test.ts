@@ -5,10 +5,11 @@ import { ApiError, getErrorMessage } from "@/services/apiError";
 import { startSession, useSessionStore } from "@/stores/sessionStore";
 
 import { fakeServer } from "../fakeServer/fakeServer";
+import { SESSION } from "../fakeServer/resources/auth";
 import { FakeApiError } from "../fakeServer/route";
-import { ACCESS_TOKEN, CURRENT_USER } from "../support/identity";
+import { ACCESS_TOKEN } from "../support/identity";
 
-const signIn = (accessToken = ACCESS_TOKEN) => startSession({ accessToken, user: CURRENT_USER });
+const signIn = (accessToken = ACCESS_TOKEN) => startSession({ ...SESSION, accessToken });
 
 describe("requests", () => {
   test("carry the session token", async () => {

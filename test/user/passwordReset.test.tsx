@@ -2,10 +2,11 @@ import { screen } from "expo-router/testing-library";
 
 import { fakeServer } from "../fakeServer/fakeServer";
 import { EMAILED_CODE } from "../fakeServer/resources/auth";
-import { FakeApiError } from "../fakeServer/route";
+import { PENDING_RESET } from "../fakeServer/resources/user";
+import { defineRoute, FakeApiError } from "../fakeServer/route";
 import { CURRENT_USER } from "../support/identity";
 import { fillField, pressButton } from "../support/interactions";
-import { advanceTime, renderApp } from "../support/renderApp";
+import { advanceTime, renderApp, restartApp } from "../support/renderApp";
 
 const NEW_PASSWORD = "lamp river october";
 
@@ -71,4 +72,63 @@ test("a new code can be requested after the cooldown", async () => {
   await pressButton("Send a new code");
 
   expect(await screen.findByText("New code sent")).toBeOnTheScreen();
+});
+
+test("a common password is refused beside its field, which keeps the code", async () => {
+  fakeServer.failRoute("post", "/auth/password-reset/confirm", new FakeApiError(422, "password_too_common"));
+  await requestCode();
+
+  await submitReset(EMAILED_CODE, "password");
+
+  expect(await screen.findByText(/too easy to guess/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(EMAILED_CODE)).toBeOnTheScreen();
+});
+
+test("a long code is sent whole", async () => {
+  fakeServer.overrideRoute(defineRoute("post", "/auth/password-reset", () => ({ ...PENDING_RESET, codeLength: 12 })));
+  await requestCode();
+
+  await fillField("12-digit code", "482915 306174");
+  await fillField("New password", NEW_PASSWORD);
+  await pressButton("Save password and sign in");
+
+  const [{ body }] = fakeServer.getRequests("post", "/auth/password-reset/confirm");
+  expect(body).toMatchObject({ code: "482915306174" });
+});
+
+describe("after a restart", () => {
+  beforeEach(requestCode);
+
+  test("the code can still be entered", async () => {
+    await restartApp("/");
+
+    await submitReset(EMAILED_CODE);
+
+    expect(await screen.findByText("Password changed")).toBeOnTheScreen();
+  });
+
+  test("going back leads to sign-in", async () => {
+    await restartApp("/");
+
+    await pressButton("Back");
+    await pressButton("Back");
+
+    expect(screen).toHavePathname("/sign-in");
+  });
+
+  test("a reset that the user left is not continued", async () => {
+    await pressButton("Back");
+
+    await restartApp("/");
+
+    expect(screen).toHavePathname("/sign-in");
+  });
+
+  test("a reset of two hours ago is not continued", async () => {
+    jest.setSystemTime(Date.now() + 2 * 60 * 60 * 1000);
+
+    await restartApp("/");
+
+    expect(screen).toHavePathname("/sign-in");
+  });
 });

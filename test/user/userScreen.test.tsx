@@ -1,9 +1,11 @@
+import { AxiosError } from "axios";
 import { screen } from "expo-router/testing-library";
 
 import { fakeServer } from "../fakeServer/fakeServer";
 import { userState, CONSOLE_URL } from "../fakeServer/resources/user";
 import { PASSWORD } from "../fakeServer/resources/auth";
 import { organizationsState } from "../fakeServer/resources/organizations";
+import { defineRoute, FakeApiError } from "../fakeServer/route";
 import { ORG_ID } from "../support/identity";
 import { fillField, pressButton } from "../support/interactions";
 import { renderApp, setAirplaneMode } from "../support/renderApp";
@@ -63,6 +65,27 @@ test("an incorrect current password is shown once", async () => {
   await submitPasswordChange("not my password");
 
   expect(await screen.findByText("That password isn’t right.")).toBeOnTheScreen();
+});
+
+test("a common new password is refused once", async () => {
+  fakeServer.failRoute("post", "/me/password", new FakeApiError(422, "password_too_common"));
+
+  await submitPasswordChange(PASSWORD);
+
+  expect(await screen.findByText(/too easy to guess/)).toBeOnTheScreen();
+});
+
+test("a deletion whose answer is lost is reported as a deletion", async () => {
+  fakeServer.overrideRoute(
+    defineRoute("post", "/me/deletion", () => {
+      fakeServer.failRoute("get", "/me/deletion", new FakeApiError(401, "unauthorized", { isUserDeleted: true }));
+      throw new AxiosError("timeout", AxiosError.ETIMEDOUT);
+    }),
+  );
+
+  await submitDeletion(PASSWORD);
+
+  expect(await screen.findByText("Your account was deleted")).toBeOnTheScreen();
 });
 
 test("deleting the account returns to sign-in", async () => {

@@ -3,7 +3,12 @@
 from typing import Any
 from uuid import UUID
 
-from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
+from countersign.api.authentication import (
+    create_blueprint,
+    get_request_membership,
+    get_request_session,
+    get_request_user,
+)
 from countersign.api.proposals import respond_with_proposal
 from countersign.api.rate_limits import get_request_user_key, limiter
 from countersign.api.schemas.assistant import (
@@ -23,6 +28,8 @@ from countersign.assistant.consent import AssistantStatus, grant_consent, load_a
 from countersign.assistant.drafts import DraftView, get_draft_view, send_draft, send_edited_draft
 from countersign.assistant.reply_states import commit_stalled_reply_failures
 from countersign.core.pagination import Page
+from countersign.device_confirmation import require_confirmation_to_decide
+from countersign.organizations.models import Permission
 from countersign.proposals.apply.assistant_permission import commit_assistant_permission
 from countersign.proposals.apply.procedure import apply_proposal
 from countersign.proposals.creation import ChangeRequest
@@ -136,6 +143,7 @@ def post_edited_draft(request: ChangeRequest | PlanRequest, draft_id: UUID) -> P
 def post_assistant_apply(proposal_id: UUID) -> ProposalDetailView:
     """Set assistantApplyAllowed on this approved assistant proposal, then apply it with every check of Apply."""
     user_id = get_request_user().id
+    require_confirmation_to_decide(get_request_session(), Permission.APPLY, [proposal_id])
     commit_assistant_permission(user_id, proposal_id)
     return respond_with_proposal(apply_proposal(user_id, proposal_id))
 

@@ -10,12 +10,14 @@ from flask_smorest import Blueprint
 from countersign.api.bodies import OrjsonParser
 from countersign.api.error_handlers import create_error_response
 from countersign.auth.models import DeviceSession, User
-from countersign.auth.sessions import commit_session_use, find_active_session
+from countersign.auth.sessions import commit_session_use, find_active_session, is_session_user_deleted
 from countersign.organizations.access import get_membership
 from countersign.organizations.models import Membership
 
 # A closed app polls these, so they do not count as use of the session.
 BACKGROUND_ENDPOINTS = {"notifications.get_pushable_notifications"}
+# It also accepts a sign-out token.
+SIGN_OUT_ENDPOINT = "me.post_logout"
 
 
 def create_blueprint(name: str, *, is_public: bool = False) -> Blueprint:
@@ -28,13 +30,13 @@ def create_blueprint(name: str, *, is_public: bool = False) -> Blueprint:
 
 
 def require_access_token() -> None:
-    verify_jwt_in_request()
+    verify_jwt_in_request(verify_type=request.endpoint != SIGN_OUT_ENDPOINT)
 
 
 def init_authentication(app: Flask) -> None:
     jwt = JWTManager(app)
     jwt.user_lookup_loader(load_device_session)
-    jwt.user_lookup_error_loader(refuse_token)
+    jwt.user_lookup_error_loader(refuse_ended_session)
     jwt.unauthorized_loader(refuse_token)
     jwt.invalid_token_loader(refuse_token)
 
@@ -44,8 +46,15 @@ def load_device_session(_header: dict[str, Any], claims: dict[str, Any]) -> Devi
     return load_session(UUID(claims["sub"]))
 
 
-def refuse_token(*_cause: object) -> Response:
-    return create_error_response(401, "unauthorized", "The access token is missing, expired or revoked")
+def refuse_token(_reason: str) -> Response:
+    return create_error_response(401, "unauthorized", "The access token is missing or invalid")
+
+
+def refuse_ended_session(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
+    """The details tell an app that lost the answer to its account deletion that the deletion took place."""
+    is_user_deleted = is_session_user_deleted(UUID(claims["sub"]))
+    message = "The session has expired or was revoked"
+    return create_error_response(401, "unauthorized", message, is_user_deleted=is_user_deleted)
 
 
 def get_request_session() -> DeviceSession:

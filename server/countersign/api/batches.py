@@ -1,6 +1,11 @@
 from uuid import UUID
 
-from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
+from countersign.api.authentication import (
+    create_blueprint,
+    get_request_membership,
+    get_request_session,
+    get_request_user,
+)
 from countersign.api.schemas.base import OrgQuerySchema
 from countersign.api.schemas.batches import (
     BatchPageSchema,
@@ -10,7 +15,9 @@ from countersign.api.schemas.batches import (
     BatchSummarySchema,
 )
 from countersign.core.pagination import Page
+from countersign.device_confirmation import require_confirmation_to_decide
 from countersign.metrics.rollups import commit_overdue_rollups
+from countersign.organizations.models import Permission
 from countersign.proposals.batches.creation import commit_batch_start
 from countersign.proposals.batches.models import BatchAction
 from countersign.proposals.batches.queries import list_recent_batches
@@ -40,6 +47,7 @@ def post_batch(
 ) -> BatchView:
     """Approve the proposals now, or apply them in the worker. A repeated request returns the stored batch."""
     membership = get_request_membership(org_id)
+    require_confirmation_to_decide(get_request_session(), Permission(action), proposal_ids)
     commit_due_expiries(org_id)
     commit_batch_start(membership, batch_id, action, proposal_ids, skipped_proposal_ids)
     return respond_with_batch(batch_id)

@@ -2,8 +2,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from countersign.api.authentication import create_blueprint, get_request_membership
+from countersign.api.authentication import create_blueprint, get_request_membership, get_request_session
 from countersign.api.schemas.emergency_stop import StopRequestSchema, StopResultSchema
+from countersign.device_confirmation import require_confirmation_to_administer
 from countersign.organizations.models import Membership
 from countersign.proposals.emergency_stop import commit_stop, commit_stop_lift
 from countersign.proposals.queries import list_writes_in_flight
@@ -27,5 +28,6 @@ def post_stop(org_id: UUID, write_stopped: bool, stopped_at: datetime | None) ->
     if write_stopped:
         commit_stop(membership)
     else:
+        require_confirmation_to_administer(get_request_session(), membership)
         commit_stop_lift(membership, stopped_at)
     return StopResult(membership, build_views(list_writes_in_flight(membership), membership))

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from countersign.account_deletion import commit_user_deletion
 from countersign.api.authentication import create_blueprint, get_request_session, get_request_user
+from countersign.api.schemas.auth import DeviceConfirmationRequestSchema, PendingCodeSchema
 from countersign.api.schemas.base import PageQuerySchema
 from countersign.api.schemas.passwords import AccountDeletionRequestSchema, PasswordChangeRequestSchema
 from countersign.api.schemas.users import (
@@ -13,10 +14,11 @@ from countersign.api.schemas.users import (
     UserSchema,
     UserUpdateSchema,
 )
-from countersign.api.sign_in_limits import limit_password_checks
+from countersign.api.sign_in_limits import limit_confirmation_checks, limit_confirmation_mails, limit_password_checks
 from countersign.auth.devices import commit_device_sign_out, commit_other_sign_outs, list_device_sessions
-from countersign.auth.models import DeviceSession, User
+from countersign.auth.models import DeviceSession, EmailCode, User
 from countersign.auth.password_changes import change_password
+from countersign.auth.session_confirmation import commit_confirmation_start, confirm_session_by_code
 from countersign.auth.users import commit_profile_update
 from countersign.core.pagination import Page
 from countersign.organizations.ownership import list_solely_owned_organizations
@@ -86,8 +88,25 @@ def delete_device(device_id: UUID) -> None:
     commit_device_sign_out(get_request_user().id, device_id)
 
 
+@blueprint.post("/me/device-confirmation")
+@blueprint.response(200, PendingCodeSchema)
+def post_device_confirmation() -> EmailCode:
+    """Mail a code for the current device, which replaces its previous one."""
+    with limit_confirmation_mails(get_request_session()):
+        return commit_confirmation_start(get_request_session())
+
+
+@blueprint.post("/me/device-confirmation/confirm")
+@blueprint.arguments(DeviceConfirmationRequestSchema, as_kwargs=True)
+@blueprint.response(204)
+def post_device_confirmation_code(code: str) -> None:
+    """Confirm the current device. Its actions then no longer give 403 device_confirmation_required."""
+    with limit_confirmation_checks(get_request_session()):
+        confirm_session_by_code(get_request_session(), code)
+
+
 @blueprint.post("/auth/logout")
 @blueprint.response(204)
 def post_logout() -> None:
-    """Sign out the current device."""
+    """Sign out the current device, with its access token or its sign-out token."""
     commit_device_sign_out(get_request_user().id, get_request_session().id)

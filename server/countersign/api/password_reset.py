@@ -11,7 +11,7 @@ from countersign.api.schemas.passwords import (
     PasswordResetResendRequestSchema,
     PendingPasswordResetSchema,
 )
-from countersign.api.sign_in_limits import limit_code_checks, limit_code_mails, limit_code_resends
+from countersign.api.sign_in_limits import limit_reset_checks, limit_reset_mails, limit_reset_resends
 from countersign.auth.models import EmailCode
 from countersign.auth.password_changes import (
     commit_password_reset_start,
@@ -28,7 +28,7 @@ blueprint = create_blueprint("password_reset", is_public=True)
 @blueprint.response(201, PendingPasswordResetSchema)
 def post_password_reset(email: str, locale: str) -> EmailCode:
     """Start a password reset and mail its code."""
-    with limit_code_mails(email):
+    with limit_reset_mails(email):
         return commit_password_reset_start(email, locale)
 
 
@@ -38,7 +38,7 @@ def post_password_reset(email: str, locale: str) -> EmailCode:
 @blueprint.response(200, PendingPasswordResetSchema)
 def post_password_reset_resend(reset_id: UUID) -> EmailCode:
     """Mail a new code, which replaces the previous one."""
-    with limit_code_resends(reset_id):
+    with limit_reset_resends(reset_id):
         return send_password_reset_code(reset_id)
 
 
@@ -50,5 +50,6 @@ def post_password_reset_confirm(
     reset_id: UUID, code: str, new_password: str, device_name: str, platform: str
 ) -> dict[str, object]:
     """Store the new password, sign out every device and sign this one in."""
-    with limit_code_checks(reset_id):
-        return sign_in_device(complete_password_reset(reset_id, code, new_password), device_name, platform)
+    with limit_reset_checks(reset_id):
+        user = complete_password_reset(reset_id, code, new_password, device_name)
+        return sign_in_device(user, device_name, platform, is_confirmed=True)

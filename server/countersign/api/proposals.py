@@ -1,7 +1,12 @@
 from typing import Any
 from uuid import UUID
 
-from countersign.api.authentication import create_blueprint, get_request_membership, get_request_user
+from countersign.api.authentication import (
+    create_blueprint,
+    get_request_membership,
+    get_request_session,
+    get_request_user,
+)
 from countersign.api.schemas.base import OrgQuerySchema
 from countersign.api.schemas.proposal_requests import ProposalListQuerySchema, RejectionSchema
 from countersign.api.schemas.proposal_union import PROPOSAL_REQUEST_BODY, select_proposal_schema
@@ -14,8 +19,10 @@ from countersign.api.schemas.proposals import (
 from countersign.auth.models import User
 from countersign.campaigns.models import Campaign
 from countersign.core.pagination import Page
+from countersign.device_confirmation import require_confirmation_to_decide
 from countersign.metrics.rollups import commit_overdue_rollups
 from countersign.organizations.access import get_accessible_resource
+from countersign.organizations.models import Permission
 from countersign.proposals.apply.procedure import apply_proposal
 from countersign.proposals.creation import ChangeRequest, create_proposal
 from countersign.proposals.decisions import approve_proposal, reject_proposal, withdraw_proposal
@@ -108,6 +115,7 @@ def get_proposal_detail(proposal_id: UUID) -> ProposalDetailView:
 @blueprint.post("/proposals/<uuid:proposal_id>/approve")
 @blueprint.response(200, ProposalDetailSchema)
 def post_approval(proposal_id: UUID) -> ProposalDetailView:
+    require_confirmation_to_decide(get_request_session(), Permission.APPROVE, [proposal_id])
     return respond_with_proposal(approve_proposal(get_request_user().id, proposal_id))
 
 
@@ -129,6 +137,7 @@ def post_withdrawal(proposal_id: UUID) -> ProposalDetailView:
 @blueprint.response(200, ProposalDetailSchema)
 def post_apply(proposal_id: UUID) -> ProposalDetailView:
     """Write an approved change to Meta. The state is then applied, failed, or applying until Meta confirms."""
+    require_confirmation_to_decide(get_request_session(), Permission.APPLY, [proposal_id])
     return respond_with_proposal(apply_proposal(get_request_user().id, proposal_id))
 
 

@@ -2,6 +2,7 @@
 
 import math
 import time
+from ipaddress import IPv6Address, IPv6Network, ip_address
 from typing import Any
 
 from flask import Flask, Response, g
@@ -16,6 +17,7 @@ from countersign.core.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 1
 OUTSIDE_TRANSACTION_SCHEME = "outside-transaction"
+IPV6_CLIENT_PREFIX_LENGTH = 64
 
 
 class OutsideTransactionStorage(Storage):
@@ -60,9 +62,20 @@ class OutsideTransactionStorage(Storage):
         return self._target.reset()
 
 
+def get_client_network(ipv6_prefix_length: int = IPV6_CLIENT_PREFIX_LENGTH) -> str:
+    """Return the client's IPv4 address, or its IPv6 prefix: one connection can use every address of a /64."""
+    try:
+        address = ip_address(get_remote_address())
+    except ValueError:
+        return get_remote_address()
+    if isinstance(address, IPv6Address):
+        return str(address.ipv4_mapped or IPv6Network((int(address), ipv6_prefix_length), strict=False))
+    return str(address)
+
+
 # During a Redis outage each process counts in its own memory.
 limiter = Limiter(
-    get_remote_address,
+    get_client_network,
     key_prefix="countersign",
     in_memory_fallback_enabled=True,
     swallow_errors=True,

@@ -10,7 +10,7 @@ from flask_socketio import SocketIO, join_room
 from gevent.monkey import is_module_patched
 from jwt import PyJWTError
 
-from countersign.auth.sessions import find_active_session
+from countersign.auth.sessions import find_active_session, is_session_user_deleted
 from countersign.core.interfaces import SocketMessage
 from countersign.core.runtime import get_adapters
 
@@ -39,7 +39,8 @@ class SocketServer:
         join_room(str(session_id))
         join_room(ALL_SOCKETS_ROOM)
         if find_active_session(session_id) is None:
-            raise flask_socketio.ConnectionRefusedError("unauthorized")
+            details = {"isUserDeleted": is_session_user_deleted(session_id)}
+            raise flask_socketio.ConnectionRefusedError("unauthorized", details)
 
     def deliver_message(self, message: SocketMessage) -> None:
         if message.event_name is None:
@@ -60,6 +61,9 @@ class SocketServer:
 def read_session_id(auth: object) -> UUID:
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
-        return UUID(decode_token(str(token))["sub"])
+        claims = decode_token(str(token))
     except (PyJWTError, JWTExtendedException):
         raise flask_socketio.ConnectionRefusedError("unauthorized") from None
+    if claims["type"] != "access":
+        raise flask_socketio.ConnectionRefusedError("unauthorized")
+    return UUID(claims["sub"])

@@ -22,6 +22,11 @@ def list_device_sessions(current_session: DeviceSession, cursor: str | None, lim
     return select_page(statement, SortOrder("devices", columns, is_descending=True), cursor, limit)
 
 
+def list_active_sessions(user_id: UUID) -> Sequence[DeviceSession]:
+    statement = select(DeviceSession).where(build_active_filter(user_id)).order_by(DeviceSession.created_at.desc())
+    return db.session.scalars(statement).all()
+
+
 def commit_device_sign_out(user_id: UUID, session_id: UUID) -> None:
     """Revoke one session of user_id. A repeated request succeeds and changes nothing."""
     device_session = db.session.get(DeviceSession, session_id)

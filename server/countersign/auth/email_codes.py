@@ -1,4 +1,4 @@
-"""Six-digit codes sent by email. An operation creates an EmailCode, and gives its id only to the requester."""
+"""Numeric codes sent by email. An operation creates an EmailCode, and gives its id only to the requester."""
 
 import hmac
 import math
@@ -6,7 +6,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from countersign.audit.events import record_audit_event
 from countersign.auth.errors import (
@@ -16,25 +16,25 @@ from countersign.auth.errors import (
     CodeRequestNotFoundError,
     ResendTooSoonError,
 )
-from countersign.auth.models import CodePurpose, EmailCode
-from countersign.core.database import db
+from countersign.auth.models import CODE_LENGTH, LONG_CODE_LENGTH, CodePurpose, EmailCode
+from countersign.core.database import commit_before_request, db
 from countersign.core.errors import ApiError
 from countersign.core.mail import send_mail
-from countersign.core.runtime import get_now, get_settings
+from countersign.core.runtime import get_now, hash_with_secret_key
 
-CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPTS = 5
 RESEND_INTERVAL = timedelta(seconds=60)
 # After this time a request can no longer be confirmed or resent, and a periodic task deletes it.
 REQUEST_LIFETIME = timedelta(days=1)
+MAX_SHORT_RESET_CODES = 6
 
 
-def create_email_code(purpose: CodePurpose, email: str, locale: str) -> EmailCode:
+def create_email_code(purpose: CodePurpose, email: str, locale: str, code_id: UUID | None = None) -> EmailCode:
     """Add an unsent code to the caller's transaction."""
     now = get_now()
     email_code = EmailCode(
-        id=uuid4(), purpose=purpose, email=email, locale=locale, resend_available_at=now, created_at=now
+        id=code_id or uuid4(), purpose=purpose, email=email, locale=locale, resend_available_at=now, created_at=now
     )
     db.session.add(email_code)
     record_audit_event("email_code.requested", subject_id=email_code.id, actor_id=None, details={"purpose": purpose})
@@ -47,20 +47,26 @@ def commit_and_send_email_code(code_id: UUID, purpose: CodePurpose, template_nam
     if wait_seconds := get_resend_wait_seconds(email_code):
         raise ResendTooSoonError(f"A new code is available in {wait_seconds} s", retry_after_seconds=wait_seconds)
     email_code.resend_available_at = get_now() + RESEND_INTERVAL
+    email_code.sent_count += 1
     db.session.commit()
 
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+    code_length = choose_code_length(email_code)
+    commit_before_request()
+    code = f"{secrets.randbelow(10**code_length):0{code_length}}"
     lifetime_minutes = CODE_LIFETIME // timedelta(minutes=1)
     template_name = template_name or f"{purpose}_code"
     try:
         send_mail(template_name, email_code.email, email_code.locale, code=code, lifetime_minutes=lifetime_minutes)
     except ApiError:
-        lock_email_code(code_id, purpose).resend_available_at = get_now()
+        email_code = lock_email_code(code_id, purpose)
+        email_code.resend_available_at = get_now()
+        email_code.sent_count -= 1
         db.session.commit()
         raise
 
     email_code = lock_email_code(code_id, purpose)
     email_code.code_hash = hash_code(code_id, code)
+    email_code.code_length = code_length
     email_code.expires_at = get_now() + CODE_LIFETIME
     email_code.failed_attempt_count = 0
     record_audit_event("email_code.sent", subject_id=code_id, actor_id=None)
@@ -68,8 +74,24 @@ def commit_and_send_email_code(code_id: UUID, purpose: CodePurpose, template_nam
     return email_code
 
 
+def choose_code_length(email_code: EmailCode) -> int:
+    """Give a long code once the pending resets of the email have had MAX_SHORT_RESET_CODES.
+
+    Refusing further resets would let a stranger block the mailbox's owner, so the length bounds guessing instead.
+    Each request has committed its own count, so concurrent requests cannot exceed the maximum.
+    """
+    if email_code.purpose != CodePurpose.PASSWORD_RESET:
+        return CODE_LENGTH
+    statement = select(func.sum(EmailCode.sent_count)).where(
+        EmailCode.email == email_code.email,
+        EmailCode.purpose == email_code.purpose,
+        EmailCode.created_at > get_now() - REQUEST_LIFETIME,
+    )
+    return LONG_CODE_LENGTH if (db.session.scalar(statement) or 0) > MAX_SHORT_RESET_CODES else CODE_LENGTH
+
+
 def commit_code_attempt(code_id: UUID, purpose: CodePurpose, code: str) -> EmailCode:
-    """Return the locked row if code is correct. The caller calls delete_email_codes in the same transaction."""
+    """Return the locked row if code is correct. The caller deletes it in the same transaction."""
     email_code = lock_email_code(code_id, purpose)
     if email_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS:
         raise CodeAttemptsExceededError(f"Code id={code_id} has {MAX_FAILED_ATTEMPTS} failed attempts")
@@ -115,6 +137,4 @@ def get_resend_wait_seconds(email_code: EmailCode) -> int:
 
 
 def hash_code(code_id: UUID, code: str) -> str:
-    """Use a keyed hash: an unkeyed hash of six digits can be reversed by trying every value."""
-    secret_key = get_settings().secret_key.get_secret_value()
-    return hmac.new(secret_key.encode(), f"email-code:{code_id}:{code}".encode(), "sha256").hexdigest()
+    return hash_with_secret_key(f"email-code:{code_id}:{code}")

@@ -11,6 +11,10 @@ class PasswordIncorrectError(ApiError):
     status_code, code = 422, "password_incorrect"
 
 
+class PasswordTooCommonError(ApiError):
+    status_code, code = 422, "password_too_common"
+
+
 class EmailNotVerifiedError(ApiError):
     """The password belongs to a pending sign-up. The details let the client continue with its code."""
 

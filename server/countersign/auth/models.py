@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.core.database import Base, UuidPrimaryKey
 
+CODE_LENGTH = 6
+LONG_CODE_LENGTH = 12
+
 
 class User(Base):
     """The row of a deleted user stays for the history that refers to it, with an empty name."""
@@ -31,7 +34,12 @@ class DeviceSession(Base):
     platform: Mapped[str]
     created_at: Mapped[datetime]
     last_seen_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
     revoked_at: Mapped[datetime | None]
+    # None while only the password vouches for the session. A mailed code or an operator sets it.
+    confirmed_at: Mapped[datetime | None]
+    # A keyed hash of the client network of the sign-in, if it is known.
+    network_hash: Mapped[str | None]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 
@@ -41,6 +49,7 @@ class CodePurpose(StrEnum):
 
     SIGN_UP = "sign_up"
     PASSWORD_RESET = "password_reset"
+    DEVICE_CONFIRMATION = "device_confirmation"
 
 
 class EmailCode(Base):
@@ -55,6 +64,9 @@ class EmailCode(Base):
     # code_hash and expires_at are None until the SMTP server has accepted a message.
     code_hash: Mapped[str | None]
     expires_at: Mapped[datetime | None]
+    code_length: Mapped[int] = mapped_column(default=CODE_LENGTH)
+    # Includes a code that is being sent.
+    sent_count: Mapped[int] = mapped_column(default=0)
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     resend_available_at: Mapped[datetime]
     created_at: Mapped[datetime]
@@ -70,3 +82,22 @@ class SignUp(Base):
     password_hash: Mapped[str]
 
     email_code: Mapped[EmailCode] = relationship(lazy="joined", innerjoin=True)
+
+
+class SecurityNoticeKind(StrEnum):
+    """The value names the mail template."""
+
+    NEW_SIGN_IN = "new_sign_in"
+    PASSWORD_CHANGED = "password_changed"
+
+
+class SecurityNotice(Base):
+    """An event that its user has not been mailed about yet."""
+
+    __tablename__ = "security_notices"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    kind: Mapped[SecurityNoticeKind]
+    device_name: Mapped[str]
+    created_at: Mapped[datetime]

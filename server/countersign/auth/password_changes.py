@@ -14,8 +14,14 @@ from countersign.auth.email_codes import (
     lock_email_code,
 )
 from countersign.auth.errors import CodeRequestNotFoundError, PasswordIncorrectError
-from countersign.auth.models import CodePurpose, DeviceSession, EmailCode, User
-from countersign.auth.passwords import hash_password, lock_unchanged_password, verify_password
+from countersign.auth.models import CodePurpose, DeviceSession, EmailCode, SecurityNoticeKind, User
+from countersign.auth.passwords import (
+    hash_password,
+    lock_unchanged_password,
+    require_uncommon_password,
+    verify_password,
+)
+from countersign.auth.security_notices import add_security_notice
 from countersign.auth.users import find_user_by_email, normalize_email
 from countersign.core.database import db
 
@@ -29,6 +35,7 @@ def require_password(user: User, password: str) -> None:
 def change_password(current_session: DeviceSession, current_password: str, new_password: str) -> None:
     user = current_session.user
     require_password(user, current_password)
+    add_security_notice(user, SecurityNoticeKind.PASSWORD_CHANGED, current_session.device_name)
     commit_password(user, new_password, "user.password_changed", DeviceSession.id != current_session.id)
 
 
@@ -48,16 +55,18 @@ def send_password_reset_code(reset_id: UUID) -> EmailCode:
     return commit_and_send_email_code(reset_id, CodePurpose.PASSWORD_RESET, template_name)
 
 
-def complete_password_reset(reset_id: UUID, code: str, new_password: str) -> User:
+def complete_password_reset(reset_id: UUID, code: str, new_password: str, device_name: str) -> User:
     """Store new_password and revoke every session. The caller signs the requesting device in."""
     user = find_user_by_email(commit_code_attempt(reset_id, CodePurpose.PASSWORD_RESET, code).email)
     if user is None:
         raise CodeRequestNotFoundError(f"Password reset id={reset_id} has no user")
+    add_security_notice(user, SecurityNoticeKind.PASSWORD_CHANGED, device_name)
     commit_password(user, new_password, "user.password_reset")
     return user
 
 
 def commit_password(user: User, password: str, event_kind: str, *session_conditions: ColumnElement[bool]) -> None:
+    require_uncommon_password(password)
     user.password_hash = hash_password(password)
     # The UPDATE waits for a login that holds the row lock, so that the revocation includes its session.
     db.session.flush()

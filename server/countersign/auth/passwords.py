@@ -6,12 +6,28 @@ from functools import cache
 
 from sqlalchemy import select
 from werkzeug.security import check_password_hash, generate_password_hash
+from zxcvbn import zxcvbn
 
+from countersign.auth.errors import PasswordTooCommonError
 from countersign.auth.models import User
 from countersign.core.database import db
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
+# zxcvbn scores from 0 to 4. Below 2, a password is among the first million guesses.
+MIN_PASSWORD_SCORE = 2
+# zxcvbn tries each way to read digits and symbols as letters. Without these bounds, that can take seconds.
+MAX_SCORED_LENGTH = 32
+MAX_SCORED_DISTINCT_NON_LETTERS = 12
+
+
+def require_uncommon_password(password: str) -> None:
+    """For a new password only. A password with too many distinct digits and symbols to be scored is not common."""
+    prefix = unicodedata.normalize("NFKC", password)[:MAX_SCORED_LENGTH]
+    if len({character for character in prefix if not character.isalpha()}) > MAX_SCORED_DISTINCT_NON_LETTERS:
+        return
+    if zxcvbn(prefix, user_inputs=["countersign"])["score"] < MIN_PASSWORD_SCORE:
+        raise PasswordTooCommonError(f"The password has a zxcvbn score below {MIN_PASSWORD_SCORE}")
 
 
 def hash_password(password: str) -> str:

@@ -13,7 +13,7 @@ from countersign.auth.email_codes import (
 )
 from countersign.auth.errors import EmailAlreadyUsedError
 from countersign.auth.models import CodePurpose, EmailCode, SignUp, User
-from countersign.auth.passwords import hash_password
+from countersign.auth.passwords import hash_password, require_uncommon_password
 from countersign.auth.users import create_user, find_user_by_email, normalize_email
 from countersign.core.database import db
 from countersign.core.runtime import get_now
@@ -21,6 +21,7 @@ from countersign.core.runtime import get_now
 
 def commit_sign_up_start(name: str, email: str, password: str, locale: str) -> EmailCode:
     """Store the attempt, then mail its code. After a mail failure, a login with the same password resumes it."""
+    require_uncommon_password(password)
     password_hash = hash_password(password)
     if find_user_by_email(email):
         raise EmailAlreadyUsedError("A user with this email exists")

@@ -3,7 +3,7 @@
 from click import Command
 from flask import Flask
 
-from countersign.cli import business_managers, operations, organizations
+from countersign.cli import business_managers, operations, organizations, sessions
 
 COMMANDS: list[Command] = [
     business_managers.run_connect_business_manager,
@@ -14,6 +14,8 @@ COMMANDS: list[Command] = [
     organizations.run_add_member,
     organizations.run_create_organization,
     organizations.run_list_organizations,
+    sessions.run_confirm_session,
+    sessions.run_list_sessions,
 ]
 
 

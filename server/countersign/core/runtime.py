@@ -1,5 +1,6 @@
 """Access to the settings, adapters and request id of the current Flask application."""
 
+import hmac
 from contextvars import ContextVar
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -48,3 +49,8 @@ def get_now() -> datetime:
 def build_console_url(path: str = "") -> str:
     """Return the absolute URL of a console page. It is based on PUBLIC_URL, never on a request's Host header."""
     return f"{get_settings().public_url.rstrip('/')}{CONSOLE_PATH}{path}"
+
+
+def hash_with_secret_key(text: str) -> str:
+    """For a value such as a code or an IP address, whose unkeyed hash can be reversed by trying every value."""
+    return hmac.new(get_settings().secret_key.get_secret_value().encode(), text.encode(), "sha256").hexdigest()

@@ -50,6 +50,7 @@ class Organization(Base):
     write_stopped: Mapped[bool] = mapped_column(default=False)
     stopped_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     stopped_at: Mapped[datetime | None]
+    confirm_new_devices: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
 
     stopped_by: Mapped[User | None] = relationship()

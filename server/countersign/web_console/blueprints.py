@@ -2,12 +2,13 @@
 
 from typing import Any
 
-from flask import Blueprint, g, session
+from flask import Blueprint, g, request, session
 
+from countersign.device_confirmation import is_administration_blocked, require_confirmation_to_administer
 from countersign.organizations.access import get_membership
 from countersign.organizations.administration import require_admin
 from countersign.organizations.models import Membership
-from countersign.web_console.login_session import get_login_user, require_login
+from countersign.web_console.login_session import get_login_session, get_login_user, require_login
 
 LAST_ORG_ID_KEY = "last_org_id"
 
@@ -36,6 +37,12 @@ def create_organization_blueprint(name: str, url_prefix: str, *, is_admin_only: 
         session[LAST_ORG_ID_KEY] = str(g.org_id)
         if is_admin_only:
             require_admin(g.membership)
+
+    @blueprint.before_request
+    def require_confirmed_browser() -> None:
+        g.is_administration_blocked = is_administration_blocked(get_login_session(), g.membership)
+        if request.method == "POST":
+            require_confirmation_to_administer(get_login_session(), g.membership)
 
     return blueprint
 

@@ -1,14 +1,17 @@
 """The browser's login: a signed cookie that names a device session."""
 
 import re
+from urllib.parse import urlsplit, urlunsplit
 from uuid import UUID
 
 from flask import g, redirect, request, session, url_for
 from werkzeug import Response
 
+from countersign.api.rate_limits import get_client_network
 from countersign.auth.models import DeviceSession, User
 from countersign.auth.sessions import commit_new_session, commit_session_use
 from countersign.core.runtime import CONSOLE_PATH
+from countersign.device_confirmation import CONSOLE_PERMISSIONS, should_offer_confirmation
 
 SESSION_ID_KEY = "device_session_id"
 # Excludes dot segments, backslashes and control characters, with which a browser could leave the console.
@@ -57,13 +60,16 @@ def get_login_user() -> User:
     return get_login_session().user
 
 
-def start_login(user: User) -> Response:
-    """Create a device session for this browser, and redirect to the page that required the login."""
-    device_session = commit_new_session(user, get_device_name(), "web")
+def start_login(user: User, *, is_confirmed: bool) -> Response:
+    """Create a device session for this browser. Offer its confirmation, or open the page that required the login."""
+    network = get_client_network()
+    device_session = commit_new_session(user, get_device_name(), "web", network=network, is_confirmed=is_confirmed)
     # Also discards the CSRF token that was issued before the login.
     session.clear()
     session[SESSION_ID_KEY] = str(device_session.id)
     session.permanent = True
+    if should_offer_confirmation(device_session, CONSOLE_PERMISSIONS):
+        return redirect(url_for("console.device_confirmation.confirm_browser", next=get_next_url()))
     return redirect_to_next_url()
 
 
@@ -71,6 +77,13 @@ def get_next_url() -> str | None:
     """Return the query parameter next, if it is a console page."""
     next_url = request.args.get("next", "")
     return next_url if CONSOLE_URL_PATTERN.fullmatch(next_url) else None
+
+
+def get_referring_url() -> str | None:
+    """Return the console page whose form sent this request."""
+    url = urlsplit(request.referrer or "")
+    referring_url = urlunsplit(("", "", url.path, url.query, ""))
+    return referring_url if CONSOLE_URL_PATTERN.fullmatch(referring_url) else None
 
 
 def redirect_to_next_url() -> Response:

@@ -17,6 +17,7 @@ from countersign.web_console.formatting import format_count
 REFUSAL_TEXTS = {
     "invalid_credentials": "The email or password is incorrect.",
     "password_incorrect": "This password is incorrect.",
+    "password_too_common": "This password is too easy to guess. A few unrelated words work well.",
     "email_already_used": "This email already has an account. Sign in, or reset your password.",
     "email_undeliverable": "Our mail server can’t deliver to this address. Check the spelling.",
     "mail_unavailable": "We couldn’t send the email. Try again in a minute.",

@@ -10,6 +10,7 @@ from countersign.ad_accounts.amounts import format_money
 from countersign.core.errors import ApiError
 from countersign.core.runtime import CONSOLE_PATH, get_now
 from countersign.core.settings import Settings
+from countersign.device_confirmation import DeviceConfirmationRequiredError
 from countersign.organizations.models import ADMIN_ROLES, DEFAULT_PERMISSIONS
 from countersign.web_console import formatting
 from countersign.web_console.login_session import get_next_url, resume_login
@@ -20,6 +21,7 @@ from countersign.web_console.pages import (
     auth,
     budgets,
     connections,
+    device_confirmation,
     home,
     members,
     overview,
@@ -37,6 +39,7 @@ BLUEPRINTS = [
     auth.blueprint,
     budgets.blueprint,
     connections.blueprint,
+    device_confirmation.blueprint,
     home.blueprint,
     members.blueprint,
     overview.blueprint,
@@ -76,6 +79,7 @@ def init_console(app: Flask, app_settings: Settings) -> None:
     # RateLimitExceeded is listed because the API's handler for its status code would take precedence.
     for error_type in (ApiError, HTTPException, RateLimitExceeded):
         console.register_error_handler(error_type, render_error)
+    console.register_error_handler(DeviceConfirmationRequiredError, device_confirmation.redirect_refused_form)
     # Flask reports an unmatched URL outside any blueprint, which would give the API's JSON error.
     console.add_url_rule("/<path:path>", view_func=refuse_unknown_path)
     for blueprint in BLUEPRINTS:

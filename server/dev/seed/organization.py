@@ -62,6 +62,7 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     users = create_users()
     owner = users[Role.OWNER]
     organization = create_organization(BUSINESS_NAME, owner, actor_id=owner.id)
+    organization.confirm_new_devices = False
     for role, user in users.items():
         if user is not owner:
             commit_new_member(organization, user, role, actor_id=owner.id)

@@ -6,7 +6,7 @@ from werkzeug.security import check_password_hash
 from countersign.auth.passwords import hash_password
 from tests.support.api_client import ApiClient
 from tests.support.factories import update_row
-from tests.support.sign_up import EMAIL, get_error, get_last_code, post_login, post_verify
+from tests.support.sign_up import EMAIL, get_error, get_last_code, post_login, post_sign_up, post_verify
 
 
 @pytest.mark.parametrize("typed_email", [EMAIL, "  DANA@Example.com ", "dana\uff20example.com"])
@@ -68,3 +68,20 @@ def test_password_of_a_pending_sign_up_does_not_sign_in_to_an_existing_user(anon
     update_row(user, password_hash=hash_password("the password of the user"))
 
     assert get_error(post_login(anonymous_client)) == (401, "invalid_credentials")
+
+
+def test_login_during_a_mail_outage_does_not_ask_for_an_unsent_code(anonymous_client, mailer):
+    mailer.error = TimeoutError()
+    post_sign_up(anonymous_client)
+
+    assert get_error(post_login(anonymous_client)) == (503, "mail_unavailable")
+
+
+def test_login_after_a_mail_outage_sends_the_code_of_the_sign_up(anonymous_client, mailer):
+    mailer.error = TimeoutError()
+    post_sign_up(anonymous_client)
+    mailer.error = None
+
+    sign_up_id = post_login(anonymous_client).json["details"]["signUpId"]
+
+    assert post_verify(anonymous_client, sign_up_id, get_last_code(mailer)).status_code == 200

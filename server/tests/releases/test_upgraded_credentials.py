@@ -1,3 +1,10 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from countersign.auth.models import DeviceSession
+from countersign.core.database import db
+from countersign.organizations.models import Organization
 from tests.releases import release_0_1_0 as release
 
 
@@ -18,3 +25,13 @@ def test_request_to_meta_carries_the_stored_token(writable_deployment):
     options = writable_deployment.fetch_json(f"/accounts/{release.USD_ACCOUNT_ID}/plan-options")
 
     assert [page["name"] for page in options["pages"]] == ["Page in Meta"]
+
+
+def test_organization_of_the_release_does_not_confirm_new_devices(writable_deployment):
+    assert not db.session.get_one(Organization, release.ORG_ID).confirm_new_devices
+
+
+def test_session_of_the_release_lasts_180_days_from_its_last_use(writable_deployment):
+    lifetimes = {session.expires_at - session.last_seen_at for session in db.session.scalars(select(DeviceSession))}
+
+    assert lifetimes == {timedelta(days=180)}

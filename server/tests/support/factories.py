@@ -55,7 +55,7 @@ def create_user(**overrides):
 
 
 def create_organization(name="Test Agency"):
-    return save_row(Organization(name=name, created_at=get_now()))
+    return save_row(Organization(name=name, confirm_new_devices=False, created_at=get_now()))
 
 
 def create_signed_in_client(user, device_name="Test Phone"):

@@ -26,11 +26,12 @@ def post_login(client, email=EMAIL, password=PASSWORD, address="127.0.0.1"):
 
 
 def get_last_code(mailer):
-    return re.search(r"\d{6}", mailer.messages[-1].body).group()
+    return re.search(r"\d{6,}", mailer.messages[-1].body).group()
 
 
 def get_incorrect_code(mailer):
-    return f"{(int(get_last_code(mailer)) + 1) % 1_000_000:06}"
+    code = get_last_code(mailer)
+    return f"{code[:-1]}{(int(code[-1]) + 1) % 10}"
 
 
 def get_error(response):

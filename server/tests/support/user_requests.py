@@ -1,4 +1,4 @@
-"""Requests of the password and account deletion routes, with valid defaults."""
+"""Requests of the password, device confirmation and account deletion routes, with valid defaults."""
 
 from countersign.organizations.invitations import commit_invitations, list_pending_invitations
 from countersign.organizations.models import Role
@@ -8,13 +8,13 @@ from tests.support.sign_up import DEVICE, EMAIL
 NEW_PASSWORD = "lamp river october"
 
 
-def post_reset(client, email=EMAIL):
-    return client.post("/auth/password-reset", json={"email": email})
+def post_reset(client, email=EMAIL, address="127.0.0.1"):
+    return client.post("/auth/password-reset", json={"email": email}, environ_base={"REMOTE_ADDR": address})
 
 
-def post_reset_confirm(client, reset_id, code, new_password=NEW_PASSWORD):
+def post_reset_confirm(client, reset_id, code, new_password=NEW_PASSWORD, address="127.0.0.1"):
     body = {"resetId": reset_id, "code": code, "newPassword": new_password} | DEVICE
-    return client.post("/auth/password-reset/confirm", json=body)
+    return client.post("/auth/password-reset/confirm", json=body, environ_base={"REMOTE_ADDR": address})
 
 
 def post_password(client, current_password=PASSWORD, new_password=NEW_PASSWORD):
@@ -23,6 +23,14 @@ def post_password(client, current_password=PASSWORD, new_password=NEW_PASSWORD):
 
 def post_deletion(client, password=PASSWORD):
     return client.post("/me/deletion", json={"password": password})
+
+
+def post_confirmation(client):
+    return client.post("/me/device-confirmation")
+
+
+def post_confirmation_code(client, code):
+    return client.post("/me/device-confirmation/confirm", json={"code": code})
 
 
 def invite_to_new_organization(user):

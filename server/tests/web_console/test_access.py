@@ -15,7 +15,7 @@ from tests.access.route_case import ADMIN_ROLES, ALL_ROLES
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_ID, APP_SECRET
 from tests.support.ad_factories import create_account
 from tests.support.console import Browser, sign_in
-from tests.support.factories import create_member, create_organization
+from tests.support.factories import create_member, create_organization, update_row
 from tests.support.proposal_requests import build_pause_body, submit_proposal
 
 ORG_RULE_PREFIX = "/console/orgs/<uuid:org_id>"
@@ -86,6 +86,7 @@ CASES = [
     Case("POST", "/members/invitations/{invitation_id}/revoke"),
     Case("GET", "/settings", ALL_ROLES),
     Case("POST", "/settings", fields={"name": "New name"}),
+    Case("POST", "/settings/confirm-new-devices/off"),
     Case("POST", "/settings/leave", ALL_ROLES),
     Case("GET", "/settings/transfer", OWNER_ROLES),
     Case("POST", "/settings/transfer", OWNER_ROLES, {"user_id": "{user_id}"}),
@@ -166,3 +167,17 @@ def test_member_limited_to_another_account_sees_nothing_of_it(graph, organizatio
 @parametrize_cases([case for case in CASES if case.method == "POST"])
 def test_post_without_the_csrf_token_gives_400(owner, ids, case):
     assert sign_in(owner).send_request("POST", case.path.format(**ids), data=case.fields).status_code == 400
+
+
+@parametrize_cases([case for case in CASES if case.method == "POST"])
+def test_post_of_an_unconfirmed_owner_redirects_to_the_confirmation(organization, owner, ids, case):
+    update_row(organization, confirm_new_devices=True)
+
+    assert case.send_request(sign_in(owner), ids).location == "/console/confirm-browser"
+
+
+@parametrize_cases([case for case in CASES if case.method == "GET"])
+def test_unconfirmed_owner_can_read(organization, owner, ids, case):
+    update_row(organization, confirm_new_devices=True)
+
+    assert case.send_request(sign_in(owner), ids).status_code == 200

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 
+import { DeviceConfirmationHost } from "@/components/devices/DeviceConfirmationSheet";
 import { StopBanner } from "@/components/emergencyStop/StopBanner";
 import { PermissionPrompt } from "@/components/notifications/PermissionPrompt";
 import { useNotificationNavigation } from "@/components/notifications/useNotificationNavigation";
@@ -19,15 +20,17 @@ import { OfflineBanner, useOfflineAnnouncement } from "./OfflineBanner";
 
 /** Explains why sign-in opened after the server rejected the session's token. */
 function useSignedOutToast(): void {
-  const isTokenRejected = useSessionStore((state) => state.isTokenRejected);
+  const rejectionReason = useSessionStore((state) => state.rejectionReason);
   useEffect(() => {
-    if (!isTokenRejected) return;
-    showToast({
-      tone: "info",
-      title: i18n.t("navigation.signedOut.title"),
-      message: i18n.t("navigation.signedOut.message"),
-    });
-  }, [isTokenRejected]);
+    if (rejectionReason === "userDeleted") showToast({ title: i18n.t("user.deletion.done") });
+    if (rejectionReason === "sessionEnded") {
+      showToast({
+        tone: "info",
+        title: i18n.t("navigation.signedOut.title"),
+        message: i18n.t("navigation.signedOut.message"),
+      });
+    }
+  }, [rejectionReason]);
 }
 
 /** Runs live updates and notifications beside the navigator, for as long as the app is open. */
@@ -87,6 +90,7 @@ export function RootNavigator() {
         </Stack.Protected>
       </Stack>
       <NotificationHost />
+      <DeviceConfirmationHost />
     </ScreenBannerContext>
   );
 }

@@ -1,13 +1,13 @@
 import { type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
-import MaskInput from "react-native-mask-input";
+import { useMaskedInputProps } from "react-native-mask-input";
 
 import { AppText } from "@/components/ui/AppText";
+import { BareTextInput } from "@/components/ui/BareTextInput";
 import { FieldMessage } from "@/components/ui/FieldMessage";
 import { Column } from "@/components/ui/layout";
 import { radii, spacing } from "@/constants/theme";
-import { typography } from "@/constants/typography";
 import { useIsRtl } from "@/hooks/useDisplay";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { normalizeDigits } from "@/utils/numbers";
@@ -15,52 +15,64 @@ import { normalizeDigits } from "@/utils/numbers";
 import { CODE_LENGTH } from "./formFields";
 
 const DIGIT_IN_ANY_SCRIPT = /\p{Nd}/u;
-const CODE_MASK = Array.from({ length: CODE_LENGTH }, () => DIGIT_IN_ANY_SCRIPT);
 
 interface CodeFieldProps {
   value: string;
   /** Receives only the digits, as 0 to 9. */
   onChange: (code: string) => void;
+  /** A multiple of CODE_LENGTH, which is the number of cells in a row. */
+  length?: number;
   error?: string;
   ref?: Ref<TextInput>;
 }
 
 /** One invisible input covers the cells, so that paste and one-time-code autofill fill them all. */
-export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
+export function CodeField({ value, onChange, length = CODE_LENGTH, error, ref }: CodeFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRtl = useIsRtl();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
+  const { onChangeText } = useMaskedInputProps({
+    value,
+    mask: Array.from({ length }, () => DIGIT_IN_ANY_SCRIPT),
+    onChangeText: (code) => onChange(normalizeDigits(code)),
+  });
+  const activeIndex = isFocused ? Math.min(value.length, length - 1) : null;
+  const rowOffsets = Array.from({ length: length / CODE_LENGTH }, (_, rowIndex) => rowIndex * CODE_LENGTH);
+
+  function renderCell(index: number) {
+    return (
+      <View
+        key={index}
+        style={[
+          styles.cell,
+          index < value.length && styles.filledCell,
+          !!error && styles.invalidCell,
+          index === activeIndex && styles.activeCell,
+        ]}
+      >
+        <AppText variant="digit">{value.charAt(index)}</AppText>
+        {index === activeIndex && index === value.length && <View style={styles.caret} />}
+      </View>
+    );
+  }
+
   return (
     <Column>
-      <View>
-        <View aria-hidden style={[styles.cells, isRtl && styles.leftToRightCells]}>
-          {CODE_MASK.map((_, index) => (
-            <View
-              key={index}
-              style={[
-                styles.cell,
-                index < value.length && styles.filledCell,
-                !!error && styles.invalidCell,
-                index === activeIndex && styles.activeCell,
-              ]}
-            >
-              <AppText variant="digit">{value.charAt(index)}</AppText>
-              {index === activeIndex && index === value.length && <View style={styles.caret} />}
-            </View>
-          ))}
-        </View>
-        <MaskInput
+      <Column>
+        {rowOffsets.map((offset) => (
+          <View key={offset} aria-hidden style={[styles.cells, isRtl && styles.leftToRightCells]}>
+            {Array.from({ length: CODE_LENGTH }, (_, index) => renderCell(offset + index))}
+          </View>
+        ))}
+        <BareTextInput
           ref={ref}
-          aria-label={t("auth.fields.code")}
+          aria-label={t(length === CODE_LENGTH ? "auth.fields.code" : "auth.fields.longCode")}
           accessibilityHint={error}
-          mask={CODE_MASK}
           value={value}
-          onChangeText={(code) => onChange(normalizeDigits(code))}
+          onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          placeholder=""
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
@@ -68,7 +80,7 @@ export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
           selectionColor="transparent"
           style={styles.input}
         />
-      </View>
+      </Column>
       <FieldMessage error={error} />
     </Column>
   );
@@ -93,5 +105,5 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   activeCell: { borderColor: tones.primary.solid, boxShadow: `0 0 0 4px ${colors.focusRing}` },
   caret: { position: "absolute", width: 2, height: 26, backgroundColor: tones.primary.solid },
   // iOS delivers no touches to a view whose opacity is below 0.01.
-  input: { ...StyleSheet.absoluteFill, ...typography.input, color: "transparent", opacity: 0.02 },
+  input: { ...StyleSheet.absoluteFill, color: "transparent", opacity: 0.02 },
 }));

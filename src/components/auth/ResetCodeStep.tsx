@@ -6,24 +6,25 @@ import { z } from "zod/v3";
 
 import { Notice } from "@/components/ui/Notice";
 import { showToast } from "@/components/ui/toast";
-import { type ResetAttempt, useConfirmResetMutation, useResendResetCodeMutation } from "@/hooks/useAuth";
+import { useConfirmResetMutation, useResendResetCodeMutation } from "@/hooks/useAuth";
 import { useAndroidBack } from "@/hooks/useGestures";
 import { getErrorMessage } from "@/services/apiError";
+import type { ResetAttempt } from "@/stores/resetStore";
 
 import { AuthFrame } from "./AuthFrame";
 import { CodeField } from "./CodeField";
 import { CodeFormActions } from "./CodeFormActions";
-import { buildCodeSchema, buildNewPasswordSchema, CODE_LENGTH, isCodeRejected } from "./formFields";
+import { buildCodeSchema, buildNewPasswordSchema, isCodeRejected, isPasswordTooCommon } from "./formFields";
 import { NewPasswordField } from "./NewPasswordField";
 
-type ResetCodeStepProps = { attempt: ResetAttempt; onCodeSent: (attempt: ResetAttempt) => void; onBack: () => void };
-
-export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProps) {
+export function ResetCodeStep({ attempt, onBack }: { attempt: ResetAttempt; onBack: () => void }) {
   const { t } = useTranslation();
   const confirmReset = useConfirmResetMutation(attempt.resetId);
   const resendCode = useResendResetCodeMutation(attempt.resetId);
   const { control, handleSubmit, resetField, setError, setFocus, setValue } = useForm({
-    resolver: zodResolver(z.object({ code: buildCodeSchema(t), newPassword: buildNewPasswordSchema(t) })),
+    resolver: zodResolver(
+      z.object({ code: buildCodeSchema(t, attempt.codeLength), newPassword: buildNewPasswordSchema(t) }),
+    ),
     defaultValues: { code: "", newPassword: "" },
   });
   useAndroidBack(onBack);
@@ -34,9 +35,12 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
       await confirmReset.mutateAsync(values);
       showToast({ title: t("user.password.changed"), message: t("user.password.othersSignedOut") });
     } catch (error) {
-      if (!isCodeRejected(error)) return;
-      setValue("code", "");
-      setError("code", { message: getErrorMessage(error) }, { shouldFocus: true });
+      const fieldError = { message: getErrorMessage(error) };
+      if (isPasswordTooCommon(error)) setError("newPassword", fieldError, { shouldFocus: true });
+      if (isCodeRejected(error)) {
+        setValue("code", "");
+        setError("code", fieldError, { shouldFocus: true });
+      }
     }
   });
 
@@ -54,10 +58,11 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
           <CodeField
             ref={field.ref}
             value={field.value}
+            length={attempt.codeLength}
             error={fieldState.error?.message}
             onChange={(code) => {
               field.onChange(code);
-              if (code.length === CODE_LENGTH) setFocus("newPassword");
+              if (code.length === attempt.codeLength) setFocus("newPassword");
             }}
           />
         )}
@@ -71,7 +76,7 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
         icon={Lock}
         onSubmitEditing={() => submitForm()}
       />
-      {confirmReset.error && !isCodeRejected(confirmReset.error) && (
+      {confirmReset.error && !isCodeRejected(confirmReset.error) && !isPasswordTooCommon(confirmReset.error) && (
         <Notice tone="danger" message={getErrorMessage(confirmReset.error)} />
       )}
       <CodeFormActions
@@ -80,10 +85,7 @@ export function ResetCodeStep({ attempt, onCodeSent, onBack }: ResetCodeStepProp
         onSubmit={submitForm}
         resendCode={resendCode}
         resendAvailableAt={attempt.resendAvailableAt}
-        onCodeSent={(newAttempt) => {
-          onCodeSent(newAttempt);
-          resetField("code");
-        }}
+        onCodeSent={() => resetField("code")}
       />
     </AuthFrame>
   );

@@ -11,16 +11,15 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Column } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { navigateBack } from "@/components/ui/PageHeader";
-import { type ResetAttempt, useStartResetMutation } from "@/hooks/useAuth";
+import { useStartResetMutation } from "@/hooks/useAuth";
 import { getErrorMessage } from "@/services/apiError";
+import { clearResetAttempt, useResetStore } from "@/stores/resetStore";
 
 import { AuthFrame } from "./AuthFrame";
 import { buildEmailSchema, EMAIL_FIELD_PROPS } from "./formFields";
 import { ResetCodeStep } from "./ResetCodeStep";
 
-type ResetEmailStepProps = { initialEmail: string; onCodeSent: (attempt: ResetAttempt) => void };
-
-function ResetEmailStep({ initialEmail, onCodeSent }: ResetEmailStepProps) {
+function ResetEmailStep({ initialEmail }: { initialEmail: string }) {
   const { t } = useTranslation();
   const startReset = useStartResetMutation();
   const { control, handleSubmit } = useForm({
@@ -29,7 +28,7 @@ function ResetEmailStep({ initialEmail, onCodeSent }: ResetEmailStepProps) {
   });
 
   const submitForm = handleSubmit(({ email }) => {
-    if (!startReset.isPending) startReset.mutate(email, { onSuccess: onCodeSent });
+    if (!startReset.isPending) startReset.mutate(email);
   });
 
   return (
@@ -54,13 +53,13 @@ function ResetEmailStep({ initialEmail, onCodeSent }: ResetEmailStepProps) {
 
 export function ResetPasswordScreen({ initialEmail = "" }: { initialEmail?: string }) {
   const [email, setEmail] = useState(initialEmail);
-  const [attempt, setAttempt] = useState<ResetAttempt | null>(null);
+  const attempt = useResetStore((state) => state.attempt);
 
-  function storeAttempt(newAttempt: ResetAttempt) {
-    setEmail(newAttempt.email);
-    setAttempt(newAttempt);
+  function returnToEmailStep(lastEmail: string) {
+    setEmail(lastEmail);
+    clearResetAttempt();
   }
 
-  if (!attempt) return <ResetEmailStep initialEmail={email} onCodeSent={storeAttempt} />;
-  return <ResetCodeStep attempt={attempt} onCodeSent={storeAttempt} onBack={() => setAttempt(null)} />;
+  if (!attempt) return <ResetEmailStep initialEmail={email} />;
+  return <ResetCodeStep attempt={attempt} onBack={() => returnToEmailStep(attempt.email)} />;
 }

@@ -69,7 +69,14 @@ export function SignInScreen() {
         onPress={() => router.push({ pathname: "/reset-password", params: { email: getValues("email") } })}
         style={styles.resetLink}
       />
-      {signIn.error && <Notice tone="danger" message={getErrorMessage(signIn.error)} />}
+      {signIn.error && (
+        <Notice
+          tone="danger"
+          message={
+            hasErrorCode(signIn.error, "rate_limited") ? t("auth.signIn.rateLimited") : getErrorMessage(signIn.error)
+          }
+        />
+      )}
       <Button label={t("auth.signIn.submit")} size="large" isLoading={signIn.isPending} onPress={submitForm} />
       <Column gap="md" style={styles.signUp}>
         <AppText variant="callout" color="secondary" isCentered>

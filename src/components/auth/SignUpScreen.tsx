@@ -15,10 +15,19 @@ import { useSignUpMutation } from "@/hooks/useAuth";
 import { getErrorMessage, hasErrorCode } from "@/services/apiError";
 
 import { AuthFrame } from "./AuthFrame";
-import { buildEmailSchema, buildNameSchema, buildNewPasswordSchema, EMAIL_FIELD_PROPS } from "./formFields";
+import {
+  buildEmailSchema,
+  buildNameSchema,
+  buildNewPasswordSchema,
+  EMAIL_FIELD_PROPS,
+  isPasswordTooCommon,
+} from "./formFields";
 import { NewPasswordField } from "./NewPasswordField";
 
-const isEmailError = (error: Error): boolean => hasErrorCode(error, "email_already_used", "email_undeliverable");
+function findRefusedField(error: Error): "email" | "password" | null {
+  if (hasErrorCode(error, "email_already_used", "email_undeliverable")) return "email";
+  return isPasswordTooCommon(error) ? "password" : null;
+}
 
 export function SignUpScreen() {
   const { t } = useTranslation();
@@ -35,7 +44,8 @@ export function SignUpScreen() {
     signUp.mutate(profile, {
       onSuccess: () => router.push("/verify"),
       onError: (error) => {
-        if (isEmailError(error)) setError("email", { message: getErrorMessage(error) }, { shouldFocus: true });
+        const fieldName = findRefusedField(error);
+        if (fieldName) setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
       },
     });
   });
@@ -73,7 +83,9 @@ export function SignUpScreen() {
         icon={Lock}
         onSubmitEditing={() => submitForm()}
       />
-      {signUp.error && !isEmailError(signUp.error) && <Notice tone="danger" message={getErrorMessage(signUp.error)} />}
+      {signUp.error && !findRefusedField(signUp.error) && (
+        <Notice tone="danger" message={getErrorMessage(signUp.error)} />
+      )}
       <Column>
         <Button label={t("auth.signUp.submit")} size="large" isLoading={signUp.isPending} onPress={submitForm} />
         <Button label={t("auth.signUp.signInInstead")} variant="text" onPress={() => router.dismissTo("/sign-in")} />

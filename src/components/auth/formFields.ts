@@ -52,8 +52,9 @@ export function buildNewPasswordSchema(t: TFunction) {
   );
 }
 
-export function buildCodeSchema(t: TFunction) {
-  return z.string().length(CODE_LENGTH, t("auth.validation.codeIncomplete"));
+export function buildCodeSchema(t: TFunction, length = CODE_LENGTH) {
+  const messageKey = length === CODE_LENGTH ? "auth.validation.codeIncomplete" : "auth.validation.longCodeIncomplete";
+  return z.string().length(length, t(messageKey));
 }
 
 /** The keyboard and autofill settings of an email field that another field follows. */
@@ -72,3 +73,5 @@ export const EMAIL_FIELD_PROPS = {
 /** After any other failure the entered code may be right, so it stays for a retry. */
 export const isCodeRejected = (error: unknown): boolean =>
   hasErrorCode(error, "code_incorrect", "code_expired", "code_attempts_exceeded");
+
+export const isPasswordTooCommon = (error: unknown): boolean => hasErrorCode(error, "password_too_common");

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
-import { buildNewPasswordSchema, buildPasswordSchema } from "@/components/auth/formFields";
+import { buildNewPasswordSchema, buildPasswordSchema, isPasswordTooCommon } from "@/components/auth/formFields";
 import { NewPasswordField } from "@/components/auth/NewPasswordField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { FormTextField } from "@/components/ui/FormTextField";
@@ -31,9 +31,9 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
         onClose();
       },
       onError: (error) => {
-        if (isPasswordRejected(error)) {
-          setError("currentPassword", { message: getErrorMessage(error) }, { shouldFocus: true });
-        }
+        const fieldError = { message: getErrorMessage(error) };
+        if (isPasswordRejected(error)) setError("currentPassword", fieldError, { shouldFocus: true });
+        if (isPasswordTooCommon(error)) setError("newPassword", fieldError, { shouldFocus: true });
       },
     });
   });

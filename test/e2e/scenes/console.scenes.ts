@@ -11,6 +11,7 @@ import {
   openConsole,
 } from "../support/console";
 import { runSql } from "../support/database";
+import { enableDeviceConfirmation } from "../support/deviceConfirmation";
 import { getEnvironment } from "../support/environment";
 import { clickButton, fillSignUpForm, submitSignInForm } from "../support/forms";
 import { capturePage, sceneTest } from "../support/scene";
@@ -48,6 +49,7 @@ const updateDatabase = (sql: string) => async () => runSql(getEnvironment().data
 const openSwitcher = (page: Page) => page.getByLabel("Switch organization").click();
 
 const NEW_ORGANIZATION: Step[] = [
+  updateDatabase("UPDATE device_sessions SET confirmed_at = now()"),
   openSwitcher,
   "Create or join",
   (page) => createOrganization(page, "Northbeam Studio"),
@@ -66,6 +68,10 @@ defineConsoleScene(
   fillForm({ Email: "owner@example.com" }),
   pressButton("Send code"),
 );
+const UNCONFIRMED: Step[] = [async () => enableDeviceConfirmation(), "Settings"];
+defineConsoleScene("confirm-browser-banner", "owner", ...UNCONFIRMED);
+defineConsoleScene("confirm-browser-refused", "owner", ...UNCONFIRMED, pressButton("Save name"));
+defineConsoleScene("confirm-browser-code", "owner", ...UNCONFIRMED, "confirm this browser", pressButton("Send code"));
 defineConsoleScene("new-organization", "owner", openSwitcher, "Create or join");
 defineConsoleScene("checklist", "owner", ...NEW_ORGANIZATION);
 defineConsoleScene("overview", "owner");

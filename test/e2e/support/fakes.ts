@@ -25,14 +25,20 @@ export const graphApi = {
   },
 };
 
-/** Waits for a mail to recipient, and returns the latest. */
-export async function waitForMail(recipient: string): Promise<Mail> {
+/** Waits for a mail to recipient whose subject matches, and returns the latest. */
+export async function waitForMail(recipient: string, subjectPattern = /./): Promise<Mail> {
   async function listMail(): Promise<Mail[]> {
     const { data } = await createHttpClient(getEnvironment().apiUrl).get<Mail[]>("/dev/mail");
-    return data.filter((mail) => mail.recipient === recipient);
+    return data.filter((mail) => mail.recipient === recipient && subjectPattern.test(mail.subject));
   }
   await expect.poll(listMail).not.toHaveLength(0);
   return (await listMail()).slice(-1)[0];
+}
+
+/** Returns the latest code that was mailed to recipient. A notice about a sign-in can be newer. */
+export async function waitForCode(recipient: string): Promise<string> {
+  const codePattern = /\b\d{6}\b/;
+  return (await waitForMail(recipient, codePattern)).subject.match(codePattern)?.[0] ?? "";
 }
 
 const pressPromptButton = (page: Page, name: string) =>

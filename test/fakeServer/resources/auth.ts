@@ -6,10 +6,13 @@ import { defineRoute, FakeApiError } from "../route";
 export const PASSWORD = "correct horse battery";
 export const EMAILED_CODE = "482915";
 export const SIGN_UP_ID = "00000000-0000-4000-8000-000000000010";
+export const SIGN_OUT_TOKEN = "sign-out-token";
 export const NEW_USER_EMAIL = "noor@example.com";
 
 export const SESSION: Schemas["Session"] = {
   accessToken: ACCESS_TOKEN,
+  signOutToken: SIGN_OUT_TOKEN,
+  shouldConfirmDevice: false,
   user: { ...CURRENT_USER, emailVerified: true, locale: "en", createdAt: "2027-01-01T09:00:00Z" },
 };
 
@@ -37,4 +40,9 @@ export const routes = [
     return SESSION;
   }),
   defineRoute("post", "/auth/logout", () => undefined),
+  defineRoute("post", "/me/device-confirmation", () => ({ ...PENDING_SIGN_UP, email: CURRENT_USER.email })),
+  defineRoute("post", "/me/device-confirmation/confirm", ({ body }) => {
+    if (body.code !== EMAILED_CODE) throw new FakeApiError(422, "code_incorrect", { attemptsLeft: 4 });
+    return undefined;
+  }),
 ];

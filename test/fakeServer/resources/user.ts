@@ -24,11 +24,12 @@ export const userState = defineState(() => ({
   solelyOwnedOrganizations: [] as Schemas["OrganizationReference"][],
 }));
 
-const PENDING_RESET: Schemas["PendingPasswordReset"] = {
+export const PENDING_RESET: Schemas["PendingPasswordReset"] = {
   resetId: "reset-1",
   email: CURRENT_USER.email,
   codeExpiresAt: "2027-01-01T09:10:00Z",
   resendInSeconds: 60,
+  codeLength: 6,
 };
 
 function requirePassword(password: string): undefined {

@@ -6,7 +6,8 @@ from marshmallow import fields, validate
 
 from countersign.api.schemas.base import RequestSchema, ResponseSchema, Text
 from countersign.api.schemas.users import Locale, UserName, UserSchema
-from countersign.auth.email_codes import CODE_LENGTH, get_resend_wait_seconds
+from countersign.auth.email_codes import get_resend_wait_seconds
+from countersign.auth.models import CODE_LENGTH
 from countersign.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from countersign.auth.users import normalize_email
 from countersign.core.settings import DEFAULT_LOCALE
@@ -33,12 +34,15 @@ class EmailAddress(Text):
 class Code(fields.String):
     """An emailed code in the digits of any script, with optional separators. Loads as ASCII digits."""
 
-    default_error_messages = {"invalid_code": f"Must have {CODE_LENGTH} digits."}  # noqa: RUF012
+    def __init__(self, lengths: tuple[int, ...] = (CODE_LENGTH,), **options: Any) -> None:
+        message = f"Must have {' or '.join(map(str, lengths))} digits."
+        super().__init__(error_messages={"invalid_code": message}, **options)
+        self.lengths = lengths
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
         text = super()._deserialize(value, attr, data, **kwargs)
         digits = [character for character in text if unicodedata.category(character) not in SEPARATOR_CATEGORIES]
-        if len(digits) != CODE_LENGTH or not all(digit.isdecimal() for digit in digits):
+        if len(digits) not in self.lengths or not all(digit.isdecimal() for digit in digits):
             raise self.make_error("invalid_code")
         return "".join(str(unicodedata.decimal(digit)) for digit in digits)
 
@@ -69,6 +73,10 @@ class LoginRequestSchema(DeviceRequestSchema):
     password = CurrentPassword(required=True)
 
 
+class DeviceConfirmationRequestSchema(RequestSchema):
+    code = Code(required=True)
+
+
 class PendingCodeSchema(ResponseSchema):
     """An operation that waits for its code. Dumps an EmailCode."""
 
@@ -84,4 +92,8 @@ class PendingSignUpSchema(PendingCodeSchema):
 
 class SessionSchema(ResponseSchema):
     access_token = fields.String()
+    sign_out_token = fields.String(metadata={"description": "A bearer token that only POST /auth/logout accepts."})
+    should_confirm_device = fields.Boolean(
+        metadata={"description": "Some of the user's actions need POST /me/device-confirmation first."}
+    )
     user = fields.Nested(UserSchema)

@@ -10,6 +10,7 @@ from countersign.api.schemas.auth import (
 )
 from countersign.api.schemas.base import RequestSchema
 from countersign.api.schemas.users import Locale
+from countersign.auth.models import CODE_LENGTH, LONG_CODE_LENGTH
 from countersign.core.settings import DEFAULT_LOCALE
 
 
@@ -24,12 +25,13 @@ class PasswordResetResendRequestSchema(RequestSchema):
 
 class PasswordResetConfirmRequestSchema(DeviceRequestSchema):
     reset_id = fields.UUID(required=True)
-    code = Code(required=True)
+    code = Code((CODE_LENGTH, LONG_CODE_LENGTH), required=True)
     new_password = NewPassword(required=True)
 
 
 class PendingPasswordResetSchema(PendingCodeSchema):
     reset_id = fields.UUID(attribute="id")
+    code_length = fields.Integer(metadata={"description": "6, or 12 after many requests for the email."})
 
 
 class PasswordChangeRequestSchema(RequestSchema):

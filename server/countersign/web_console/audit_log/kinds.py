@@ -57,6 +57,8 @@ WORDINGS = {
     "batch.finished": Wording("Countersign finished a batch of proposals", "check-check"),
     STOPPED_AUDIT_KIND: Wording("{actor} stopped all writes to Meta", "octagon-x", "danger"),
     LIFTED_AUDIT_KIND: Wording("{actor} lifted the emergency stop", "play", "success"),
+    "organization.device_confirmation_enabled": Wording("{actor} turned on “Confirm new devices”", "key-round"),
+    "organization.device_confirmation_disabled": Wording("{actor} turned off “Confirm new devices”", "key-round"),
     "organization.created": Wording("{actor} created the organization", "building-2", "primary"),
     "organization.renamed": Wording("{actor} renamed the organization", "building-2"),
     "member.added": Wording("{subject} joined the organization", "user-plus", "primary"),

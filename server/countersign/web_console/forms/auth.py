@@ -2,13 +2,14 @@ from functools import partial
 
 from countersign.api.schemas.auth import Code, EmailAddress, LoginRequestSchema, SignUpRequestSchema
 from countersign.api.schemas.users import UserName
-from countersign.auth.email_codes import CODE_LENGTH
+from countersign.auth.models import CODE_LENGTH, LONG_CODE_LENGTH
 from countersign.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from countersign.web_console.forms.base import ConsoleForm, SchemaField
 
+CODE_ERROR_FIELDS = dict.fromkeys(("code_incorrect", "code_expired", "code_attempts_exceeded"), "code")
+
 NameField = partial(SchemaField, "Full name", UserName(), "Enter your name, in up to 100 characters.")
 EmailField = partial(SchemaField, "Email", EmailAddress(), "Enter an email address such as name@agency.com.")
-CodeField = partial(SchemaField, f"{CODE_LENGTH}-digit code", Code(), f"Enter the {CODE_LENGTH} digits from the email.")
 PasswordField = partial(
     SchemaField, schema_field=LoginRequestSchema().fields["password"], error_text="Enter your password."
 )
@@ -32,7 +33,7 @@ class SignUpForm(ConsoleForm):
 
 
 class VerifyForm(ConsoleForm):
-    code = CodeField()
+    code = SchemaField(f"{CODE_LENGTH}-digit code", Code(), f"Enter the {CODE_LENGTH} digits from the email.")
 
 
 class ForgotPasswordForm(ConsoleForm):
@@ -40,7 +41,7 @@ class ForgotPasswordForm(ConsoleForm):
 
 
 class ResetPasswordForm(ConsoleForm):
-    code = CodeField()
+    code = SchemaField("Code", Code((CODE_LENGTH, LONG_CODE_LENGTH)), "Enter all the digits from the email.")
     password = NewPasswordField("New password")
 
 

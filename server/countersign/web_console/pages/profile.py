@@ -52,7 +52,10 @@ def edit_password() -> ResponseReturnValue:
     form = ChangePasswordForm()
     if form.validate_on_submit():
         current_password, new_password = form.data["current_password"], form.data["new_password"]
-        with report_refusal(form, password_incorrect="current_password"), limit_password_checks(get_login_session()):
+        with (
+            report_refusal(form, password_incorrect="current_password", password_too_common="new_password"),
+            limit_password_checks(get_login_session()),
+        ):
             change_password(get_login_session(), current_password, new_password)
             flash("Your password was changed, and your other devices were signed out.", "success")
             return redirect(url_for(".show_profile"))

@@ -1,6 +1,7 @@
 from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
+from countersign.device_confirmation import commit_confirmation_setting
 from countersign.operations.member_access import commit_member_departure, commit_ownership_transfer
 from countersign.organizations.administration import lock_organization, require_admin, require_owner
 from countersign.organizations.invitations import list_invited_emails
@@ -33,6 +34,13 @@ def show_settings() -> ResponseReturnValue:
         is_last_owner=is_last_owner(membership),
         invited_emails=list_invited_emails(membership),
     )
+
+
+@blueprint.post("/confirm-new-devices/<any(on, off):state>")
+def post_device_confirmation(state: str) -> ResponseReturnValue:
+    commit_confirmation_setting(get_page_membership(), is_enabled=state == "on")
+    flash(f"Confirm new devices is {state}.", "success")
+    return redirect(url_for(".show_settings"))
 
 
 @blueprint.post("/leave")

@@ -1,5 +1,14 @@
 from countersign.auth.sessions import commit_new_session
+from countersign.core.runtime import get_adapters
 from tests.access.route_case import Ownership, RouteCase
+from tests.support.sign_up import get_last_code
+from tests.support.user_requests import post_confirmation
+
+
+def build_confirmation_code(_tenant, member):
+    post_confirmation(member.client)
+    return {"json": {"code": get_last_code(get_adapters().mailer)}}
+
 
 CASES = [
     RouteCase("GET /health", Ownership.PUBLIC),
@@ -12,6 +21,8 @@ CASES = [
     RouteCase("POST /auth/logout", Ownership.USER),
     RouteCase("GET /me", Ownership.USER),
     RouteCase("PATCH /me", Ownership.USER, lambda _tenant, _member: {"json": {"name": "New name"}}),
+    RouteCase("POST /me/device-confirmation", Ownership.USER),
+    RouteCase("POST /me/device-confirmation/confirm", Ownership.USER, build_confirmation_code),
     RouteCase("GET /me/devices", Ownership.USER),
     RouteCase("POST /me/devices/sign-out-others", Ownership.USER),
     RouteCase(

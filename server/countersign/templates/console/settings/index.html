@@ -11,6 +11,18 @@
 {% endcall %}
 {% endif %}
 <ul class="card flush rows">
+  <li class="row wrapping">
+    {{ ui.row_text("Confirm new devices: " ~ ("on" if organization.confirm_new_devices else "off"), "When it is on, a new phone or browser needs an emailed code before it approves, applies, lifts the stop or makes changes here. Pausing and setting the stop never need it.") }}
+    {% if g.membership.is_admin and organization.confirm_new_devices %}
+    {% call forms.confirm_button("device-confirmation-off", "Turn off", "Stop confirming new devices?", url_for(".post_device_confirmation", state="off"), "button") %}
+    Anyone who learns a member’s password can then approve and apply as that member.
+    {% endcall %}
+    {% elif g.membership.is_admin %}
+    {{ forms.post_button("Turn on", url_for(".post_device_confirmation", state="on")) }}
+    {% endif %}
+  </li>
+</ul>
+<ul class="card flush rows">
   {% if g.membership.role == "owner" %}
   <li class="row wrapping">
     {{ ui.row_text("Transfer ownership", "Another member becomes an owner, and you become an admin.") }}

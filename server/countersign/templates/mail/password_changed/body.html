@@ -1,0 +1,2 @@
+{% extends "security_notice_layout.html" %}
+{% block heading %}{{ _("Your Countersign password was changed") }}{% endblock %}
