@@ -34,6 +34,8 @@ def fetch_pre_write_read(client: GraphClient, proposal: Proposal) -> PreWriteRea
     target, definition = get_target(proposal), get_change_definition(proposal.type)
     account = None if definition.stops_delivery else fetch_account(client, proposal.account.external_id)
     spend_floors = fetch_spend_floors(client, target.campaign) if find_reduced_ad_set_budget(proposal) else None
+    # The guard stores each response's usage, which can wait for a lock or a connection. The verification stores it.
+    client.quota_guard = None
     snapshot = fetch_baseline_snapshot(client, target, definition)
     return PreWriteRead(snapshot, account, spend_floors, client.last_usage, get_now())
 
