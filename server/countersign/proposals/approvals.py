@@ -8,11 +8,14 @@ from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.organizations.models import Membership
 from countersign.proposals.errors import ApprovalRevokedError
-from countersign.proposals.models import IS_OPEN, Proposal, ProposalApproval, ProposalEvent, ProposalState
+from countersign.proposals.models import IS_OPEN, Proposal, ProposalApproval, ProposalEvent, ProposalState, ProposalType
 from countersign.proposals.permissions import can_approve
 from countersign.proposals.states import transition_proposal
 
-UNSENT_STATES = (ProposalState.APPROVED, ProposalState.APPLYING)
+# A change has one write. A plan needs its approval again before each step.
+HAS_UNSENT_WRITE = Proposal.state.in_((ProposalState.APPROVED, ProposalState.APPLYING)) & (
+    Proposal.write_started_at.is_(None) | (Proposal.type == ProposalType.CAMPAIGN_PLAN)
+)
 IS_VALID = ProposalApproval.revoked_at.is_(None)
 HAS_VALID_APPROVAL = exists().where(ProposalApproval.proposal_id == Proposal.id, IS_VALID)
 
@@ -43,8 +46,7 @@ def revoke_lost_approvals(user_id: UUID) -> None:
         select(ProposalApproval, Proposal, Membership)
         .join(Proposal, Proposal.id == ProposalApproval.proposal_id)
         .outerjoin(Membership, (Membership.org_id == Proposal.org_id) & (Membership.user_id == user_id))
-        .where(ProposalApproval.approver_id == user_id, IS_VALID)
-        .where(Proposal.state.in_(UNSENT_STATES), Proposal.write_started_at.is_(None))
+        .where(ProposalApproval.approver_id == user_id, IS_VALID, HAS_UNSENT_WRITE)
     )
     for approval, proposal, membership in db.session.execute(statement).all():
         if not can_approve(membership, proposal):

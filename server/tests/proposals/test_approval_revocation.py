@@ -62,7 +62,8 @@ def test_another_approver_can_approve_again(admin, applier, approved_id, remove_
 
     proposal = post_action(applier, approved_id, "apply").json
 
-    assert (proposal["state"], proposal["decidedBy"]["id"]) == ("applied", str(admin.user.id))
+    assert proposal["state"] == "applied"
+    assert proposal["decidedBy"]["id"] == str(admin.user.id)
 
 
 def test_approvers_are_notified_of_the_reopened_proposal(admin, approved_id, remove_approver):
@@ -76,7 +77,8 @@ def test_timeline_names_the_revocation(admin, approved_id, remove_approver):
 
     event = fetch_proposal(admin, approved_id)["timeline"][-1]
 
-    assert (event["kind"], event["cause"]) == ("released", "approval_revoked")
+    assert event["kind"] == "released"
+    assert event["cause"] == "approval_revoked"
 
 
 def test_applied_proposal_keeps_its_approval(applier, approved_id, remove_approver):
@@ -87,7 +89,7 @@ def test_applied_proposal_keeps_its_approval(applier, approved_id, remove_approv
     assert db.session.scalars(select(ProposalApproval.revoked_at)).all() == [None]
 
 
-def test_removal_and_return_during_the_meta_read_send_no_write(
+def test_approver_who_rejoins_during_the_meta_read_does_not_restore_the_approval(
     organization, admin, approver, approved_id, suspend_apply, graph
 ):
     with suspend_apply(approved_id, "GET") as pending_apply:

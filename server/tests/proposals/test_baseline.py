@@ -143,7 +143,9 @@ def test_changed_currency_makes_a_budget_out_of_date(applier, approved_id, accou
 
     assert get_refusal(post_action(applier, approved_id, "apply")) == (409, "proposal_out_of_date")
     [difference] = fetch_proposal(applier, approved_id)["baselineDifferences"]
-    assert (difference["field"], difference["before"], difference["after"]) == ("currency", "USD", "JPY")
+    assert difference["field"] == "currency"
+    assert difference["before"] == "USD"
+    assert difference["after"] == "JPY"
 
 
 def test_sync_of_a_changed_currency_marks_a_budget_out_of_date(member, approved_id, account, graph):
