@@ -11,6 +11,7 @@ from zxcvbn import zxcvbn
 from countersign.auth.errors import PasswordTooCommonError
 from countersign.auth.models import User
 from countersign.core.database import db
+from countersign.core.threads import run_in_thread
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
@@ -26,17 +27,18 @@ def require_uncommon_password(password: str) -> None:
     prefix = unicodedata.normalize("NFKC", password)[:MAX_SCORED_LENGTH]
     if len({character for character in prefix if not character.isalpha()}) > MAX_SCORED_DISTINCT_NON_LETTERS:
         return
-    if zxcvbn(prefix, user_inputs=["countersign"])["score"] < MIN_PASSWORD_SCORE:
+    if run_in_thread(zxcvbn, prefix, user_inputs=["countersign"])["score"] < MIN_PASSWORD_SCORE:
         raise PasswordTooCommonError(f"The password has a zxcvbn score below {MIN_PASSWORD_SCORE}")
 
 
 def hash_password(password: str) -> str:
-    return generate_password_hash(unicodedata.normalize("NFKC", password))
+    return run_in_thread(generate_password_hash, unicodedata.normalize("NFKC", password))
 
 
 def verify_password(password_hash: str | None, password: str) -> bool:
     """Compute one hash even if password_hash is None, so that the duration does not reveal an unknown email."""
-    return check_password_hash(password_hash or get_dummy_hash(), unicodedata.normalize("NFKC", password))
+    normalized_password = unicodedata.normalize("NFKC", password)
+    return run_in_thread(check_password_hash, password_hash or get_dummy_hash(), normalized_password)
 
 
 def lock_unchanged_password(user: User) -> bool:
