@@ -21,6 +21,7 @@ from countersign.organizations.tasks import deliver_invitations, prune_invitatio
 from countersign.proposals.batches.tasks import continue_batches
 from countersign.proposals.plans.tasks import continue_plans
 from countersign.proposals.tasks import expire_proposals, recover_applies, remind_of_expiry, reopen_unapproved
+from countersign.sync.connection_check.tasks import enqueue_due_checks
 from countersign.sync.tasks import enqueue_due_syncs
 
 PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
@@ -31,6 +32,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (enqueue_captures, timedelta(seconds=30)),
     (prune_images, timedelta(hours=1)),
     (enqueue_due_syncs, timedelta(seconds=30)),
+    (enqueue_due_checks, timedelta(seconds=15)),
     (remind_of_expiry, timedelta(minutes=1)),
     (deliver_pushes, timedelta(seconds=30)),
     (enqueue_digests, timedelta(seconds=30)),

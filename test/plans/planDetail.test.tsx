@@ -59,6 +59,12 @@ describe("a plan that is being applied", () => {
   });
 });
 
+test("a failure by an unpublished Meta app says how to fix it", async () => {
+  await openPlan({ state: "failed", allowedActions: [], failureCode: "app_not_published" });
+
+  expect(screen.getByText(/error 1885183.*publish the app/)).toBeOnTheScreen();
+});
+
 describe("a failure after the campaign step", () => {
   beforeEach(async () => {
     await openPlan(

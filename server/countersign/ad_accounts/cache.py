@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from sqlalchemy import func, select
 
-from countersign.ad_accounts.health import set_account_health
+from countersign.ad_accounts.health import notify_admins_of_restriction, report_status_change, set_account_health
 from countersign.ad_accounts.models import UNKNOWN_CURRENCY, AccountStatus, AdAccount, BusinessManager, UnreadableReason
 from countersign.audit.events import record_audit_event
 from countersign.core.database import JsonObject, db
@@ -52,9 +52,8 @@ def store_accounts(
 
 
 def update_account_details(account: AdAccount, platform_account: PlatformAdAccount) -> None:
-    status = STATUSES_BY_META_CODE.get(platform_account.account_status, AccountStatus.UNKNOWN)
-    if account.account_status not in (None, status):
-        record_event(account, "status_changed", {"status": status, "previous_status": account.account_status})
+    status = get_account_status(platform_account)
+    report_status_change(account, status)
     account.account_status = status
     account.name = platform_account.name
     account.currency = platform_account.currency
@@ -72,10 +71,18 @@ def add_account(business_manager: BusinessManager, platform_account: PlatformAdA
         bm_id=business_manager.id,
         external_id=platform_account.external_id,
         next_sync_at=get_now(),
+        account_status=get_account_status(platform_account),
     )
     update_account_details(account, platform_account)
     db.session.add(account)
     record_event(account, "imported", {"external_id": account.external_id})
+    # A business manager also lists the accounts that its owner closed long ago.
+    if account.is_restricted and account.account_status is not AccountStatus.CLOSED:
+        notify_admins_of_restriction(account)
+
+
+def get_account_status(platform_account: PlatformAdAccount) -> AccountStatus:
+    return STATUSES_BY_META_CODE.get(platform_account.account_status, AccountStatus.UNKNOWN)
 
 
 def add_incomplete_account(business_manager: BusinessManager, platform_account: IncompleteAdAccount) -> None:

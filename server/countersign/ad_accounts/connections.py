@@ -19,6 +19,16 @@ from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphCredentials
 from countersign.meta_api.tokens import PAGE_SCOPES
 
+# These concern the whole connection, so a passed credential check shows that they no longer hold.
+CONNECTION_REASONS = (
+    UnreadableReason.TOKEN_EXPIRED,
+    UnreadableReason.TOKEN_INVALID,
+    UnreadableReason.APP_SECRET_INVALID,
+    UnreadableReason.USER_CHECKPOINT,
+    UnreadableReason.DISCONNECTED,
+    UnreadableReason.VERSION_EXPIRED,
+)
+
 
 @dataclass(frozen=True)
 class ConnectionResult:
@@ -50,6 +60,7 @@ def commit_connection(
     business_manager = lock_business_manager(org_id, check.business.external_id)
     record_event(business_manager, "token_replaced" if business_manager.connected else "connected", actor_id)
     business_manager.connected = True
+    business_manager.reset_sync_failures()
     business_manager.unreadable_reason = None
     business_manager.app_id = credentials.app_id
     business_manager.access_token_ciphertext = encrypt_secret(credentials.access_token)
@@ -57,11 +68,19 @@ def commit_connection(
     business_manager.token_expires_at = check.token.expires_at
 
     store_accounts(business_manager, check.accounts)
-    now = get_now()
-    for source in (business_manager, *lock_accounts(business_manager)):
+    accounts, now = lock_accounts(business_manager), get_now()
+    for account in accounts:
+        start_reimport(account)
+    for source in (business_manager, *accounts):
         source.next_sync_at = max(now, source.sync_deferred_until or now)
     db.session.commit()
     return ConnectionResult(business_manager, len(check.accounts), sorted(PAGE_SCOPES - check.token.scopes))
+
+
+def start_reimport(account: AdAccount) -> None:
+    if account.unreadable_reason in CONNECTION_REASONS:
+        set_account_health(account, None)
+    account.is_reimport_pending = True
 
 
 def replace_access_token(
@@ -84,8 +103,9 @@ def commit_disconnection(business_manager: BusinessManager, *, actor_id: UUID | 
         business_manager.unreadable_reason = UnreadableReason.DISCONNECTED
         business_manager.access_token_ciphertext = business_manager.app_secret_ciphertext = None
         business_manager.token_expires_at = business_manager.next_sync_at = None
+        business_manager.reset_sync_failures()
         for account in lock_accounts(business_manager):
-            account.next_sync_at = None
+            account.next_sync_at, account.is_reimport_pending = None, False
             set_account_health(account, UnreadableReason.DISCONNECTED)
     db.session.commit()
 

@@ -25,6 +25,8 @@ from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphError
 from countersign.meta_api.tokens import TokenInfo, fetch_token_info
 
 TIMEOUT_SECONDS = 15
+# debug_token refuses another app's token with code 100 and no subcode, so only its message identifies the cause.
+APP_MISMATCH_TEXT = "did not match the Viewing App"
 
 
 @dataclass(frozen=True)
@@ -44,7 +46,7 @@ def check_credentials(business_id: str, credentials: GraphCredentials) -> Creden
     try:
         return CredentialCheck(token, fetch_business(client, business_id), list_business_accounts(client, business_id))
     except GraphError as error:
-        if error.kind in (GraphErrorKind.NOT_FOUND, GraphErrorKind.PERMISSION_MISSING):
+        if error.kind is GraphErrorKind.NOT_FOUND:
             raise BusinessInaccessibleError(
                 f"Business manager {business_id} does not exist, or the token's system user does not belong to it"
             ) from error
@@ -58,6 +60,8 @@ def check_token(client: GraphClient) -> TokenInfo:
     except GraphError as error:
         if error.kind in (GraphErrorKind.TOKEN_INVALID, GraphErrorKind.APP_SECRET_INVALID):
             raise AppCredentialsInvalidError("Meta does not accept this app ID with this app secret") from error
+        if error.code == 100 and APP_MISMATCH_TEXT in error.user_message:
+            raise build_app_mismatch_error(app_id) from error
         raise convert_error(error) from error
 
     if token.expires_at is not None and token.expires_at <= get_now():
@@ -65,14 +69,16 @@ def check_token(client: GraphClient) -> TokenInfo:
     if not token.is_valid:
         raise TokenInvalidError("Meta does not accept the access token: it is incomplete or was revoked")
     if token.app_id != app_id:
-        raise TokenAppMismatchError(
-            f"The access token was issued by app {token.app_id}, not by app {app_id}", token_app_id=token.app_id
-        )
+        raise build_app_mismatch_error(app_id)
     if token.missing_scopes:
         raise TokenScopesMissingError(
             f"The access token lacks these permissions: {', '.join(token.missing_scopes)}", scopes=token.missing_scopes
         )
     return token
+
+
+def build_app_mismatch_error(app_id: str) -> TokenAppMismatchError:
+    return TokenAppMismatchError(f"The access token was issued by another app than {app_id}", app_id=app_id)
 
 
 def convert_error(error: GraphError) -> ConnectionRefusalError:

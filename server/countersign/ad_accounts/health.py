@@ -1,6 +1,9 @@
-"""Whether an ad account can be read, why not, and who can fix it."""
+"""Whether an ad account can be read and can run ads, why not, and who can fix it."""
+
+from collections.abc import Sequence
 
 from countersign.ad_accounts.models import (
+    RESTRICTED_STATUSES,
     AccountStatus,
     AdAccount,
     BusinessManager,
@@ -8,6 +11,7 @@ from countersign.ad_accounts.models import (
     UnreadableReason,
 )
 from countersign.audit.events import record_audit_event
+from countersign.core.database import JsonObject, db
 from countersign.core.runtime import get_now
 from countersign.meta_api.errors import GraphError, GraphErrorKind
 from countersign.notifications.creation import notify_members
@@ -51,34 +55,62 @@ def set_account_health(account: AdAccount, reason: UnreadableReason | None) -> N
     if reason == account.unreadable_reason:
         return
 
-    record_audit_event(
-        "ad_account.became_unreadable" if reason else "ad_account.became_readable",
-        subject_id=account.id,
-        actor_id=None,
-        org_id=account.org_id,
-        ad_account_id=account.id,
-        details={"reason": reason, "previous_reason": account.unreadable_reason},
-    )
-    emit_to_account("account.changed", account.org_id, account.id, account.id)
+    details = {"reason": reason, "previous_reason": account.unreadable_reason}
+    record_account_change(account, "became_unreadable" if reason else "became_readable", details)
     # A disconnect is an admin's own action.
     if account.readable and reason not in (None, UnreadableReason.DISCONNECTED):
-        notify_admins_of_unreadable_account(account)
+        notify_admins(NotificationKind.ACCOUNT_UNREADABLE, account, resolving_verbs=["became_readable"])
+    if reason in (None, UnreadableReason.DISCONNECTED):
+        account.reset_sync_failures()
     account.readable = reason is None
     account.unreadable_reason = reason
     account.fixer_hint = FIXERS_BY_REASON[reason] if reason else None
     account.unreadable_since = (account.unreadable_since or get_now()) if reason else None
 
 
-def notify_admins_of_unreadable_account(account: AdAccount) -> None:
+def report_status_change(account: AdAccount, status: AccountStatus) -> None:
+    """Lock the account and report it if status differs from the stored one. The caller stores status and commits."""
+    if status == account.account_status:
+        return
+    # The syncs of the account and of its business manager can both read the change, and only one may report it.
+    db.session.refresh(account, ["account_status"], with_for_update={"key_share": True})
+    if status == account.account_status:
+        return
+
+    is_restricted = status in RESTRICTED_STATUSES
+    verb = "restriction_lifted" if account.is_restricted and not is_restricted else "status_changed"
+    record_account_change(account, verb, {"status": status, "previous_status": account.account_status})
+    if is_restricted and not account.is_restricted:
+        notify_admins_of_restriction(account)
+
+
+def notify_admins_of_restriction(account: AdAccount) -> None:
+    notify_admins(NotificationKind.ACCOUNT_RESTRICTED, account, resolving_verbs=["restriction_lifted"])
+
+
+def notify_admins(kind: NotificationKind, account: AdAccount, *, resolving_verbs: Sequence[str]) -> None:
     notify_members(
-        NotificationKind.ACCOUNT_UNREADABLE,
+        kind,
         org_id=account.org_id,
         ad_account_id=account.id,
         subject_id=account.id,
         is_recipient=lambda membership: membership.is_admin,
         parameters={"accountName": account.name},
-        resolving_audit_kinds=["ad_account.became_readable"],
+        resolving_audit_kinds=[f"ad_account.{verb}" for verb in resolving_verbs],
     )
+
+
+def record_account_change(account: AdAccount, verb: str, details: JsonObject) -> None:
+    """Add the audit event and the live event of a change of health."""
+    record_audit_event(
+        f"ad_account.{verb}",
+        subject_id=account.id,
+        actor_id=None,
+        org_id=account.org_id,
+        ad_account_id=account.id,
+        details=details,
+    )
+    emit_to_account("account.changed", account.org_id, account.id, account.id)
 
 
 def set_business_manager_health(business_manager: BusinessManager, reason: UnreadableReason | None) -> None:

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -9,6 +10,8 @@ from countersign.core.database import Base, UuidPrimaryKey
 
 # ISO 4217's code for "no currency". An account has it until Meta has given its details.
 UNKNOWN_CURRENCY = "XXX"
+# Fewer consecutive failed syncs are not reported, because Meta's short outages are common.
+REPORTED_FAILURE_COUNT = 3
 
 
 class UnreadableReason(StrEnum):
@@ -42,6 +45,27 @@ class AccountStatus(StrEnum):
     UNKNOWN = "unknown"
 
 
+# Meta runs no ads of such an account, and refuses its edits.
+RESTRICTED_STATUSES = (AccountStatus.DISABLED, AccountStatus.UNSETTLED, AccountStatus.IN_REVIEW, AccountStatus.CLOSED)
+
+
+class SyncErrorCause(StrEnum):
+    META_ERROR = "meta_error"
+    # A timeout, a failed connection or a response that is not in the Graph API's format.
+    NO_RESPONSE = "no_response"
+    INTERNAL_ERROR = "internal_error"
+
+
+@dataclass(frozen=True)
+class SyncError:
+    """The latest of the consecutive failed syncs that began at first_failed_at. code is Meta's error code."""
+
+    cause: SyncErrorCause
+    message: str
+    code: int | None
+    first_failed_at: datetime
+
+
 class SyncedSource(Base):
     """Something that a background task reads from Meta at intervals."""
 
@@ -58,6 +82,27 @@ class SyncedSource(Base):
     last_synced_at: Mapped[datetime | None]
     # No sync starts before this time, because Meta's quota is used up or reserved for applies.
     sync_deferred_until: Mapped[datetime | None]
+    # Why Meta refuses the reads until a person acts.
+    unreadable_reason: Mapped[UnreadableReason | None]
+    # Failed syncs since the last complete one. The next four columns are None while it is 0.
+    sync_failure_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    sync_first_failed_at: Mapped[datetime | None]
+    sync_error_cause: Mapped[SyncErrorCause | None]
+    sync_error_code: Mapped[int | None]
+    sync_error_message: Mapped[str | None]
+
+    @property
+    def sync_error(self) -> SyncError | None:
+        """None before REPORTED_FAILURE_COUNT failures, unless Meta's refusal has made the source unreadable."""
+        is_reported = self.sync_failure_count >= REPORTED_FAILURE_COUNT or self.unreadable_reason is not None
+        if not is_reported or self.sync_error_cause is None or self.sync_first_failed_at is None:
+            return None
+        message = self.sync_error_message or ""
+        return SyncError(self.sync_error_cause, message, self.sync_error_code, self.sync_first_failed_at)
+
+    def reset_sync_failures(self) -> None:
+        self.sync_failure_count = 0
+        self.sync_first_failed_at = self.sync_error_cause = self.sync_error_code = self.sync_error_message = None
 
 
 class BusinessManager(SyncedSource):
@@ -72,8 +117,6 @@ class BusinessManager(SyncedSource):
     access_token_ciphertext: Mapped[bytes | None]
     app_secret_ciphertext: Mapped[bytes | None]
     token_expires_at: Mapped[datetime | None]
-    # Why its ad accounts cannot be listed.
-    unreadable_reason: Mapped[UnreadableReason | None]
 
 
 class AdAccount(SyncedSource):
@@ -100,9 +143,23 @@ class AdAccount(SyncedSource):
     archived_ad_sets_listed_at: Mapped[datetime | None]
     archived_ads_listed_at: Mapped[datetime | None]
     readable: Mapped[bool] = mapped_column(default=True)
-    unreadable_reason: Mapped[UnreadableReason | None]
     fixer_hint: Mapped[FixerRole | None]
     unreadable_since: Mapped[datetime | None]
     account_status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.ACTIVE, server_default="active")
+    # True from when new credentials are stored until a sync completes or has a sync_error.
+    is_reimport_pending: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     business_manager: Mapped[BusinessManager] = relationship()
+
+    @property
+    def is_restricted(self) -> bool:
+        return self.account_status in RESTRICTED_STATUSES
+
+    @property
+    def is_editable(self) -> bool:
+        """False if a change other than a pause can only fail. A pause is always tried."""
+        return self.readable and not self.is_restricted
+
+    @property
+    def is_importing(self) -> bool:
+        return self.is_reimport_pending or (self.readable and self.last_synced_at is None and self.sync_error is None)

@@ -1,4 +1,5 @@
 import os
+import time
 from uuid import UUID
 
 import click
@@ -12,6 +13,9 @@ from countersign.cli.lookups import get_organization
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphCredentials
+from countersign.sync.connection_check.models import Outcome
+from countersign.sync.connection_check.reports import CheckReport, build_report, list_check_reports
+from countersign.sync.connection_check.runs import POLL_INTERVAL, commit_check_request, commit_check_run
 from countersign.sync.refresh import sync_organization
 
 org_option = click.option("--org", "org_id", required=True, type=click.UUID, help="Id of the organization.")
@@ -81,6 +85,52 @@ def describe_failure(source: BusinessManager | AdAccount) -> str:
         return "a worker is syncing it"
     if source.sync_deferred_until:
         return f"rate limited until {source.sync_deferred_until:%H:%M} UTC"
-    if source.unreadable_reason:
-        return f"unreadable ({source.unreadable_reason})"
-    return "failed, see the log"
+    outcome = f"unreadable ({source.unreadable_reason})" if source.unreadable_reason else "failed"
+    return f"{outcome}: {source.sync_error_message}" if source.sync_error_message else outcome
+
+
+@click.command("check-connection")
+@org_option
+@click.option("--business-id", help="Meta id of one business manager. The default is every connected one.")
+@with_appcontext
+def run_check_connection(org_id: UUID, business_id: str | None) -> None:
+    """Try every kind of read on each ad account, and print what works. Nothing is changed at Meta.
+
+    The exit status is 1 if a read failed.
+    """
+    business_managers = [
+        source
+        for source in list_synced_sources(get_organization(org_id).id)
+        if isinstance(source, BusinessManager) and source.connected and business_id in (None, source.external_id)
+    ]
+    if not business_managers:
+        raise click.ClickException("The organization has no such connection. Run connect-business-manager first.")
+    outcomes = [outcome for business_manager in business_managers for outcome in check_connection(business_manager)]
+    click.echo("No read shows whether the Meta app is published. Until it is, new ads fail with error 1885183.")
+    if Outcome.FAILED in outcomes:
+        raise click.ClickException("Some reads failed.")
+
+
+def check_connection(business_manager: BusinessManager) -> list[Outcome]:
+    """Run the checks in this process, which needs no worker, and print each report once it has finished."""
+    commit_check_request(business_manager)
+    outcomes: dict[UUID, Outcome] = {}
+    while reports := [report for report in list_check_reports(business_manager.id) if report.check.id not in outcomes]:
+        for report in reports:
+            commit_check_run(report.check.id, is_due_required=False)
+            if report.check.is_finished:
+                finished_report = build_report(report.check)
+                outcomes[report.check.id] = finished_report.outcome
+                print_report(finished_report)
+        if pending_count := sum(report.check.id not in outcomes for report in reports):
+            click.echo(f"Waiting for Meta's background report or request limit: {pending_count} left.", err=True)
+            time.sleep(POLL_INTERVAL.total_seconds())
+    return list(outcomes.values())
+
+
+def print_report(report: CheckReport) -> None:
+    click.echo(f"{report.check.source.external_id}  {report.check.source.name}: {report.outcome}")
+    for result in report.results:
+        click.echo(f"  {result.outcome:8} {result.label}{': ' if result.detail else ''}{result.detail}")
+    if tier_text := report.describe_tier():
+        click.echo(f"  {tier_text}")

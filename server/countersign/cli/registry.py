@@ -6,6 +6,7 @@ from flask import Flask
 from countersign.cli import business_managers, operations, organizations, sessions
 
 COMMANDS: list[Command] = [
+    business_managers.run_check_connection,
     business_managers.run_connect_business_manager,
     business_managers.run_disconnect_business_manager,
     business_managers.run_sync,

@@ -6,10 +6,10 @@ Baselines and verifications rest on an object's ids, status, budgets, spend cap 
 if one of those is. Any other unreadable field counts as absent.
 """
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Generic
+from typing import Any, Generic
 
 from countersign.meta_api.client import GraphClient, JsonObject, T
 from countersign.meta_api.values import (
@@ -196,3 +196,14 @@ class ObjectEdge(Generic[T]):
 CAMPAIGN_EDGE = ObjectEdge("campaigns", CAMPAIGN_FIELDS, parse_campaign, takes_updated_since=False)
 AD_SET_EDGE = ObjectEdge("adsets", AD_SET_FIELDS, parse_ad_set, takes_updated_since=True)
 AD_EDGE = ObjectEdge("ads", AD_FIELDS, parse_ad, takes_updated_since=True)
+OBJECT_EDGES: tuple[ObjectEdge[Any], ...] = (CAMPAIGN_EDGE, AD_SET_EDGE, AD_EDGE)
+
+
+def count_objects(
+    client: GraphClient, account_id: str, edge: ObjectEdge[Any], statuses: Sequence[str] | None = None
+) -> int:
+    """With statuses=None, Meta counts every object that is neither archived nor deleted."""
+    parameters = {"fields": "id", "limit": 1, "summary": "total_count", "effective_status": statuses}
+    return client.fetch_object(
+        f"{account_id}/{edge.name}", parameters, lambda body: parse_integer(body["summary"]["total_count"])
+    )

@@ -8,7 +8,7 @@ from typing import Any
 
 from sqlalchemy import BigInteger, ColumnElement, Select, bindparam, cast, func, select
 
-from countersign.ad_accounts.models import UNKNOWN_CURRENCY, AdAccount
+from countersign.ad_accounts.models import REPORTED_FAILURE_COUNT, UNKNOWN_CURRENCY, AdAccount
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import build_sum_columns
@@ -27,7 +27,7 @@ class CurrencyGroup:
     currency: str
     currency_offset: int | None
     account_count: int
-    readable_count: int
+    updating_count: int
     covered_count: int
     stored_count: int
     backfill_day_count: int
@@ -77,14 +77,15 @@ def list_currency_groups(membership: Membership) -> list[CurrencyGroup]:
 def build_currency_statement() -> Select[*tuple[Any, ...]]:
     """Cached, because building the expressions takes longer than executing them."""
     state = AccountRollupState
-    backfill_day_count = func.sum(func.coalesce(state.backfill_day_count, HISTORY_DAY_COUNT)).filter(AdAccount.readable)
+    is_updating = AdAccount.readable & (AdAccount.sync_failure_count < REPORTED_FAILURE_COUNT)
+    backfill_day_count = func.sum(func.coalesce(state.backfill_day_count, HISTORY_DAY_COUNT)).filter(is_updating)
     is_sync_pending = AdAccount.is_sync_running | (AdAccount.next_sync_at <= bindparam("now"))
     return (
         select(
             AdAccount.currency,
             func.min(AdAccount.currency_offset).label("currency_offset"),
             func.count().label("account_count"),
-            func.count().filter(AdAccount.readable).label("readable_count"),
+            func.count().filter(is_updating).label("updating_count"),
             func.count(state.today).filter(AdAccount.readable).label("covered_count"),
             func.count(state.today).label("stored_count"),
             cast(func.coalesce(backfill_day_count, 0), BigInteger).label("backfill_day_count"),
@@ -133,7 +134,7 @@ def sum_days(account_filter: ColumnElement[bool], day_range: DayRange, account_c
 
 def build_coverage(groups: Sequence[CurrencyGroup]) -> Coverage:
     backfill_day_count = sum(group.backfill_day_count for group in groups)
-    history_day_count = HISTORY_DAY_COUNT * sum(group.readable_count for group in groups)
+    history_day_count = HISTORY_DAY_COUNT * sum(group.updating_count for group in groups)
     return Coverage(
         account_count=sum(group.account_count for group in groups),
         covered_account_count=sum(group.covered_count for group in groups),

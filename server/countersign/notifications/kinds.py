@@ -12,6 +12,8 @@ class NotificationKind(StrEnum):
     ALERT_FIRED = "alert_fired"
     EXTERNAL_CHANGE = "external_change"
     ACCOUNT_UNREADABLE = "account_unreadable"
+    ACCOUNT_RESTRICTED = "account_restricted"
+    SYNC_FAILING = "sync_failing"
     WRITES_STOPPED = "writes_stopped"
     STOP_LIFTED = "stop_lifted"
 
@@ -23,4 +25,6 @@ MAILED_KINDS = (
     NotificationKind.PROPOSAL_EXPIRING,
     NotificationKind.PROPOSAL_FAILED,
     NotificationKind.ACCOUNT_UNREADABLE,
+    NotificationKind.ACCOUNT_RESTRICTED,
+    NotificationKind.SYNC_FAILING,
 )

@@ -14,6 +14,7 @@ from countersign.core.runtime import get_now, get_settings
 from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 from countersign.organizations.access import get_accessible_resource, require_permission
 from countersign.organizations.models import Membership, Permission
+from countersign.proposals.account_checks import require_editable_account
 from countersign.proposals.baseline import build_baseline, has_values
 from countersign.proposals.cache_updates import store_snapshot
 from countersign.proposals.changes.definition import AdObjectValues, ChangeDefinition
@@ -130,15 +131,18 @@ def rebuild_request(proposal: Proposal) -> ChangeRequest:
 
 
 def commit_baseline_read(target: Target, definition: ChangeDefinition) -> MetaSnapshot | CachedSnapshot:
-    """Read the target from Meta and cache it, or use the cache if Meta is unreachable. Apply always reads from Meta."""
+    """Read the target from Meta and cache it, or use the cache if Meta is unreachable. Apply always reads from Meta.
+
+    A pause also uses the cache if Meta refuses the read.
+    """
     campaign = target.campaign
-    if not campaign.account.readable:
-        raise AccountUnreadableError(f"ad_account_id={campaign.ad_account_id} is marked as unreadable")
+    if not definition.stops_delivery:
+        require_editable_account(campaign.account)
     try:
         client = commit_and_create_guarded_client(campaign.account, get_settings().meta_read_timeout_seconds)
         snapshot = fetch_baseline_snapshot(client, target, definition)
     except GraphError as error:
-        if error.kind in (*UNANSWERED_KINDS, GraphErrorKind.RATE_LIMITED):
+        if definition.stops_delivery or error.kind in (*UNANSWERED_KINDS, GraphErrorKind.RATE_LIMITED):
             return get_cached_snapshot(campaign)
         raise AccountUnreadableError(f"Meta refused the read of campaign_id={campaign.id}: {error}") from error
     store_snapshot(target, snapshot)

@@ -66,6 +66,8 @@ class ProposalEvent(StrEnum):
 class FailureCode(StrEnum):
     PLATFORM_ERROR = "platform_error"
     OUTCOME_UNKNOWN = "outcome_unknown"
+    # Meta refused a plan's creative, because the Meta app is in development mode.
+    APP_NOT_PUBLISHED = "app_not_published"
     # A plan's attempt ended between two of its steps.
     WRITES_STOPPED = "writes_stopped"
     ACCESS_LOST = "access_lost"

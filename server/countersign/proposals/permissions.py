@@ -76,7 +76,7 @@ def can_propose_again(proposal: Proposal, viewer: Membership) -> bool:
         return False
     if target := find_target(proposal):
         return proposal.type in list_allowed_changes(viewer, target)
-    return viewer.has_permission(Permission.PROPOSE) and proposal.account.readable
+    return viewer.has_permission(Permission.PROPOSE) and proposal.account.is_editable
 
 
 def get_waiting_for(proposal: Proposal, viewer: Membership, approver: Membership | None) -> WaitingFor | None:

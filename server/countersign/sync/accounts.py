@@ -32,8 +32,9 @@ def sync_account(ad_account_id: UUID) -> None:
             reschedule_failed_sync(account, error)
             if reason := get_unreadable_reason(error):
                 commit_sync_result(account, reason)
-        else:
-            commit_sync_result(account, None)
+            commit_analyses(account)
+            raise
+        commit_sync_result(account, None)
         commit_analyses(account)
 
 

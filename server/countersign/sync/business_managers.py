@@ -28,6 +28,8 @@ def commit_business_manager_sync(business_manager_id: UUID) -> None:
             reason = get_unreadable_reason(error)
             if reason is not None and lock_if_connected(business_manager):
                 set_business_manager_health(business_manager, reason)
+            db.session.commit()
+            raise
         db.session.commit()
         delete_old_quota_usages()
         db.session.commit()

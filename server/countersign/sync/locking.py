@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from countersign.ad_accounts.models import AdAccount, SyncedSource
+from countersign.ad_accounts.sync_failures import record_sync_failure, track_sync_failures
 from countersign.core.advisory_locks import try_advisory_lock
 from countersign.core.database import db
 from countersign.core.runtime import get_now
@@ -17,16 +18,26 @@ from countersign.sync.scheduling import SYNC_INTERVAL, build_due_filter
 Source = TypeVar("Source", bound=SyncedSource)
 
 
+class SyncInterruptedError(Exception):
+    """The process of the last sync was killed."""
+
+
 @contextmanager
 def claim_due_sync(model: type[Source], source_id: UUID) -> Iterator[Source | None]:
-    """Yield the row if its sync is due and no other process runs it, otherwise None."""
+    """Yield the row if its sync is due and no other process runs it, otherwise None.
+
+    An exception of the block counts as a failed sync. A GraphError is then suppressed.
+    """
     with try_advisory_lock(f"sync:{source_id}") as lock:
         source = commit_sync_start(model, source_id) if lock else None
+        if source is None:
+            yield None
+            return
         try:
-            yield source
+            with track_sync_failures(source):
+                yield source
         finally:
-            if source is not None:
-                commit_sync_end(source)
+            commit_sync_end(source)
 
 
 def commit_sync_end(source: SyncedSource) -> None:
@@ -46,6 +57,8 @@ def commit_sync_start(model: type[Source], source_id: UUID) -> Source | None:
     statement = select(model).where(model.id == source_id, build_due_filter(model, now))
     source = db.session.scalar(statement.with_for_update(key_share=True).execution_options(populate_existing=True))
     if source is not None:
+        if source.is_sync_running:
+            record_sync_failure(source, SyncInterruptedError())
         source.is_sync_running = True
         source.last_sync_started_at = now
         source.next_sync_at = now + SYNC_INTERVAL

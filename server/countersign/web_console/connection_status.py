@@ -19,7 +19,23 @@ class ConnectionStatus:
 
     @property
     def pending_import_count(self) -> int:
-        return sum(account.readable and account.last_synced_at is None for account in self.accounts)
+        return sum(account.is_importing for account in self.accounts)
+
+    @property
+    def imported_count(self) -> int:
+        return sum(
+            account.readable and account.last_synced_at is not None and not account.is_importing
+            for account in self.accounts
+        )
+
+    @property
+    def failing_accounts(self) -> list[AdAccount]:
+        return [account for account in self.accounts if account.readable and account.sync_error is not None]
+
+    @property
+    def needs_attention(self) -> bool:
+        manager = self.business_manager
+        return bool(manager.unreadable_reason or manager.sync_error or self.is_token_expiring or self.failing_accounts)
 
     @property
     def unreadable_count(self) -> int:

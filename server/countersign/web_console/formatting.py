@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo, available_timezones
 from babel.dates import format_datetime, format_timedelta
 from flask import request
 
-from countersign.ad_accounts.models import UnreadableReason
+from countersign.ad_accounts.models import AccountStatus, SyncError, SyncErrorCause, UnreadableReason
 from countersign.core.runtime import get_now
 from countersign.organizations.models import Permission, Role
 
@@ -41,6 +41,12 @@ UNREADABLE_REASON_TEXTS = {
     UnreadableReason.DISCONNECTED: "The business manager is disconnected.",
     UnreadableReason.VERSION_EXPIRED: "Meta has retired this server’s API version. Its operator must update it.",
 }
+RESTRICTION_TEXTS = {
+    AccountStatus.DISABLED: "Meta has disabled this ad account, so its ads aren’t running.",
+    AccountStatus.UNSETTLED: "Meta holds back the ads until the balance is paid.",
+    AccountStatus.IN_REVIEW: "Meta is reviewing this ad account, and its ads may not run.",
+    AccountStatus.CLOSED: "This ad account is closed.",
+}
 
 get_timezone_names = cache(available_timezones)
 
@@ -63,6 +69,16 @@ def format_relative_time(timestamp: datetime) -> str:
     if abs(offset.total_seconds()) < 60:
         return "just now"
     return format_timedelta(offset, threshold=1.5, granularity="minute", add_direction=True, locale="en")
+
+
+def format_sync_error(error: SyncError) -> str:
+    match error.cause:
+        case SyncErrorCause.META_ERROR:
+            return f"Meta says: {error.message}"
+        case SyncErrorCause.NO_RESPONSE:
+            return f"{error.message}."
+        case SyncErrorCause.INTERNAL_ERROR:
+            return f"{error.message}. The server’s log has the details."
 
 
 def format_count(count: int, noun: str) -> str:

@@ -35,7 +35,7 @@ REFUSAL_TEXTS = {
     "app_credentials_invalid": "Meta doesn’t accept this app ID with this secret. Copy both from App settings, Basic.",
     "token_invalid": "Meta doesn’t accept this token. It is incomplete or was revoked: generate a new one.",
     "token_expired": "This token expired on {expired_at:%b %d, %Y}. Generate a new one.",
-    "token_app_mismatch": "This token was issued by another app, {token_app_id}. Use that app’s ID and secret.",
+    "token_app_mismatch": "This token was issued by another Meta app. Generate one for app {app_id}.",
     "token_scopes_missing": "This token lacks {scopes}. Generate a new one and select every listed permission.",
     "business_inaccessible": "Meta has no business manager with this ID that the token’s system user belongs to.",
 }

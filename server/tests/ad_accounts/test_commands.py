@@ -2,6 +2,7 @@ import pytest
 
 from countersign.ad_accounts.models import BusinessManager
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_ID, APP_SECRET
+from tests.fakes.graph_api.errors import NAMED_ERRORS
 from tests.support.syncs import list_rows
 
 SECRET_VARIABLES = {"META_ACCESS_TOKEN": ACCESS_TOKEN, "META_APP_SECRET": APP_SECRET}
@@ -51,7 +52,7 @@ def test_sync_reports_each_account(graph, business, run_connect, run_command):
     assert run_command("sync").stdout.splitlines() == [
         f"{business.id}  Harbor Agency: synced",
         "act_1  Books: synced",
-        "act_2  Swim: unreadable (permission_missing)",
+        f"act_2  Swim: unreadable (permission_missing): {NAMED_ERRORS['permission_missing'][1]['message']}",
     ]
 
 

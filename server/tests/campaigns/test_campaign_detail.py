@@ -46,7 +46,10 @@ def test_campaign_explains_its_read_only_budget(graph, account, member, graph_fi
 
 @pytest.mark.parametrize(
     ("account_values", "expected_options"),
-    [({"currency_offset": None}, (["pause"], "unlisted_currency")), ({"readable": False}, ([], "account_unreadable"))],
+    [
+        ({"currency_offset": None}, (["pause"], "unlisted_currency")),
+        ({"readable": False}, (["pause"], "account_unreadable")),
+    ],
 )
 def test_account_can_make_the_budget_read_only(account, campaign, member, account_values, expected_options):
     update_row(account, **account_values)

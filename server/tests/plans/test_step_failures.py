@@ -65,6 +65,12 @@ def test_refusal_ends_the_plan_at_that_step(applier, approved_id, graph, clock, 
     assert list_written_edges(graph) == EDGES[: step_index + 1]
 
 
+def test_unpublished_app_has_its_own_failure_code(applier, approved_id, graph):
+    graph.is_app_published = False
+
+    assert post_action(applier, approved_id, "apply").json["failureCode"] == "app_not_published"
+
+
 @pytest.mark.parametrize("edge", EDGES)
 def test_lost_response_is_resolved_by_a_read(applier, approved_id, graph, edge):
     graph.add_fault(method="POST", path=f"*/{edge}", drops_connection=True, takes_effect=True)

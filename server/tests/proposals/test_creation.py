@@ -135,10 +135,10 @@ def test_baseline_comes_from_the_cache_when_meta_does_not_answer(member, campaig
     assert post_proposal(member, build_pause_body(campaign)).status_code == 201
 
 
-def test_expired_token_refuses_the_proposal(member, campaign, graph):
+def test_expired_token_refuses_a_budget(member, campaign, graph):
     graph.add_fault(error="token_expired")
 
-    assert get_refusal(post_proposal(member, build_pause_body(campaign))) == (409, "account_unreadable")
+    assert get_refusal(post_proposal(member, build_budget_body(campaign))) == (409, "account_unreadable")
 
 
 def test_repeated_request_returns_the_stored_proposal(member, campaign):

@@ -74,6 +74,8 @@ CASES = [
     Case("GET", "/connections/{bm_id}"),
     Case("GET", "/connections/{bm_id}/token"),
     Case("POST", "/connections/{bm_id}/token", fields={"access_token": ACCESS_TOKEN}),
+    Case("GET", "/connections/{bm_id}/check"),
+    Case("POST", "/connections/{bm_id}/check"),
     Case("POST", "/connections/{bm_id}/disconnect"),
     Case("GET", "/members"),
     Case("GET", "/members/{user_id}"),

@@ -4,11 +4,13 @@ import pytest
 
 from countersign.ad_accounts.credentials import decrypt_secret
 from countersign.ad_accounts.queries import list_business_managers
+from countersign.sync.tasks import enqueue_due_syncs
 from tests.fakes.graph_api import ACCESS_TOKEN, APP_ID, APP_SECRET
 from tests.support.ad_factories import create_account
 from tests.support.console import get_text, sign_in
 from tests.support.factories import reload_row, update_row
 from tests.support.proposal_requests import build_pause_body, submit_proposal
+from tests.support.syncs import run_due_sync
 
 
 @pytest.fixture
@@ -98,6 +100,16 @@ def test_expired_token_is_refused_with_its_date(post_connection, graph, clock):
     assert "This token expired on Jan 11, 2027" in get_text(post_connection(access_token="EAAExpired"))
 
 
+def test_token_of_another_app_is_explained(post_connection, graph):
+    graph.add_token("EAAOtherApp", app_id="777")
+
+    assert "issued by another Meta app" in get_text(post_connection(access_token="EAAOtherApp"))
+
+
+def test_setup_steps_explain_an_unpublished_app(admin):
+    assert "error 1885183" in get_text(sign_in(admin).get("/connections/new"))
+
+
 def test_meta_outage_is_reported(post_connection, graph):
     graph.add_fault(method="GET", error="server_error", count=None)
 
@@ -124,6 +136,47 @@ def test_token_is_replaced_only_if_meta_accepts_it(graph, admin, account, submit
     sign_in(admin).post(f"/connections/{account.bm_id}/token", access_token=submitted_token)
 
     assert decrypt_secret(reload_row(account.business_manager).access_token_ciphertext) == stored_token
+
+
+@pytest.fixture
+def replace_token(graph, admin, account, monkeypatch):
+    """Replace the token after a sync that ended with error_name. No worker runs the queued syncs."""
+
+    def post_token(error_name):
+        run_due_sync(account)
+        graph.tokens[ACCESS_TOKEN].error = error_name
+        run_due_sync(account)
+        graph.add_token("EAANew")
+        monkeypatch.setattr(enqueue_due_syncs, "delay", lambda: None)
+        return sign_in(admin).post(f"/connections/{account.bm_id}/token", follow_redirects=True, access_token="EAANew")
+
+    return post_token
+
+
+@pytest.mark.parametrize("error_name", [None, "token_expired", "permission_missing"])
+def test_replaced_token_shows_import_progress(replace_token, error_name):
+    assert "0 of 1 ad account imported" in get_text(replace_token(error_name))
+
+
+def test_replaced_token_is_no_longer_shown_as_expired(replace_token):
+    assert "expired" not in get_text(replace_token("token_expired"))
+
+
+@pytest.mark.parametrize("account_error", [None, "permission_missing"])
+def test_page_stops_refreshing_after_the_import(graph, admin, account, replace_token, account_error):
+    replace_token("token_expired")
+    graph.accounts[account.external_id].error = account_error
+
+    enqueue_due_syncs()
+
+    assert "data-refresh" not in sign_in(admin).get(f"/connections/{account.bm_id}").text
+
+
+def test_connecting_again_shows_import_progress(post_connection, admin, monkeypatch):
+    sign_in(admin).post(f"{post_connection().request.path}/disconnect")
+    monkeypatch.setattr(enqueue_due_syncs, "delay", lambda: None)
+
+    assert "0 of 1 ad account imported" in get_text(post_connection())
 
 
 def test_disconnect_erases_the_token(admin, account):

@@ -1,16 +1,34 @@
 import { Fragment, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Divider } from "@/components/ui/layout";
+import { Column, Divider } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
+import { spacing } from "@/constants/theme";
 import type { AdAccount } from "@/services/adAccounts";
-import { formatTime, formatTimeAgo } from "@/utils/dates";
+import { formatDateTime, formatTime, formatTimeAgo } from "@/utils/dates";
+
+import { describeSyncError } from "./describeSyncError";
 
 const COLLAPSED_ROW_COUNT = 8;
 
 type AdAccountRowsProps = { adAccounts: AdAccount[]; isRateLimited?: boolean; trailing?: ReactNode };
+
+function SyncErrorDetails({ syncError }: { syncError: NonNullable<AdAccount["syncError"]> }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xxs" style={styles.details}>
+      <AppText variant="callout" selectable>
+        {describeSyncError(syncError)}
+      </AppText>
+      <AppText variant="caption" color="secondary">
+        {t("adAccountHealth.syncError.since", { time: formatDateTime(syncError.firstFailedAt) })}
+      </AppText>
+    </Column>
+  );
+}
 
 export function AdAccountRows({ adAccounts, isRateLimited, trailing }: AdAccountRowsProps) {
   const { t } = useTranslation();
@@ -31,6 +49,7 @@ export function AdAccountRows({ adAccounts, isRateLimited, trailing }: AdAccount
         <Fragment key={adAccount.id}>
           {index > 0 && <Divider />}
           <ListRow title={adAccount.name} subtitle={describeSync(adAccount)} trailing={trailing} />
+          {adAccount.syncError && <SyncErrorDetails syncError={adAccount.syncError} />}
         </Fragment>
       ))}
       {visibleAdAccounts.length < adAccounts.length && (
@@ -43,3 +62,5 @@ export function AdAccountRows({ adAccounts, isRateLimited, trailing }: AdAccount
     </View>
   );
 }
+
+const styles = StyleSheet.create({ details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg } });

@@ -17,6 +17,7 @@ import { ISSUE_DEFINITIONS } from "./issueDefinitions";
 const SEVERITY_STYLES = {
   unreadable: { tone: "warning", labelKey: "adAccountHealth.severities.unreadable" },
   restricted: { tone: "warning", labelKey: "adAccountHealth.severities.restricted" },
+  failing: { tone: "warning", labelKey: "adAccountHealth.severities.failing" },
   delayed: { tone: "info", labelKey: "adAccountHealth.severities.delayed" },
 } as const;
 

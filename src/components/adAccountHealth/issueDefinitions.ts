@@ -5,6 +5,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
+import RefreshCwOff from "lucide-react-native/icons/refresh-cw-off";
 import ScanSearch from "lucide-react-native/icons/scan-search";
 import ServerCog from "lucide-react-native/icons/server-cog";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
@@ -110,6 +111,16 @@ export const ISSUE_DEFINITIONS = {
     title: "adAccountHealth.issues.closed.title",
     explanation: "adAccountHealth.issues.closed.explanation",
     steps: ["adAccountHealth.steps.reactivate"],
+  },
+  sync_failing: {
+    icon: RefreshCwOff,
+    title: "adAccountHealth.issues.syncFailing.title",
+    explanation: "adAccountHealth.issues.syncFailing.explanation",
+    steps: [
+      "adAccountHealth.steps.openConsole",
+      "adAccountHealth.steps.checkConnection",
+      "adAccountHealth.steps.shareReport",
+    ],
   },
   rate_limited: {
     icon: Timer,

@@ -7,15 +7,17 @@ import type { Tone } from "@/constants/theme";
 import { i18n } from "@/locales/i18n";
 import { formatNumber } from "@/utils/numbers";
 
-import type { AdAccountGroups } from "./groupAdAccounts";
+import type { AdAccountGroups, IssueGroup } from "./groupAdAccounts";
 
 type HealthSummary = { icon: IconComponent; tone: Tone; title: string; message: string };
 
+const listAdAccounts = (issues: IssueGroup[]) => [...new Set(issues.flatMap((group) => group.adAccounts))];
+
 export function summarizeHealth({ issues, healthyAdAccounts }: AdAccountGroups): HealthSummary {
-  const adAccounts = [...healthyAdAccounts, ...issues.flatMap((group) => group.adAccounts)];
-  const adAccountsToFix = issues.filter(({ severity }) => severity !== "delayed").flatMap((group) => group.adAccounts);
+  const adAccounts = [...healthyAdAccounts, ...listAdAccounts(issues)];
+  const adAccountsToFix = listAdAccounts(issues.filter(({ severity }) => severity !== "delayed"));
   if (adAccountsToFix.length > 0) {
-    const readableCount = formatNumber(adAccounts.filter(({ readable }) => readable).length);
+    const readableCount = formatNumber(adAccounts.filter(({ readable, syncError }) => readable && !syncError).length);
     return {
       icon: TriangleAlert,
       tone: "warning",

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AdAccountNotice } from "@/components/adAccountHealth/AdAccountNotice";
 import type { ChangePrefill } from "@/components/changes/changeDefinitions";
 import { ExternalChangesSection } from "@/components/externalChanges/ExternalChangesSection";
 import { FindingsSection } from "@/components/findings/FindingsSection";
@@ -67,6 +68,7 @@ export function CampaignDetailScreen({ campaignId }: { campaignId: string }) {
         onRefresh={syncMutation.mutateAsync}
       >
         <RefreshErrorNotice query={query.isError ? query : reportQuery} />
+        <AdAccountNotice orgId={campaign.orgId} adAccountId={campaign.adAccountId} />
         {report ? (
           <SpendHero report={report} unit={campaign.account} />
         ) : (

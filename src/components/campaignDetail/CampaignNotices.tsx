@@ -9,11 +9,14 @@ import type { CampaignDetail } from "@/services/campaigns";
 
 import { READ_ONLY_REASON_KEYS } from "./budgetLabels";
 
+const AD_ACCOUNT_REASONS: CampaignDetail["budgetReadOnlyReason"][] = ["account_unreadable", "account_restricted"];
+
 /** The campaign's open proposals, and why its budget cannot be changed here. */
 export function CampaignNotices({ campaign }: { campaign: CampaignDetail }) {
   const { t } = useTranslation();
-  const { openProposalIds, account } = campaign;
-  const readOnlyReason = account.readable ? campaign.budgetReadOnlyReason : "account_unreadable";
+  const { openProposalIds, budgetReadOnlyReason } = campaign;
+  // AdAccountNotice explains the ad account's state.
+  const readOnlyReason = AD_ACCOUNT_REASONS.includes(budgetReadOnlyReason) ? null : budgetReadOnlyReason;
 
   function openProposals() {
     if (openProposalIds.length === 1) router.push(`/proposals/${openProposalIds[0]}`);
@@ -31,9 +34,7 @@ export function CampaignNotices({ campaign }: { campaign: CampaignDetail }) {
           />
         </ListCard>
       )}
-      {readOnlyReason && (
-        <Notice tone={account.readable ? "neutral" : "warning"} message={t(READ_ONLY_REASON_KEYS[readOnlyReason])} />
-      )}
+      {readOnlyReason && <Notice tone="neutral" message={t(READ_ONLY_REASON_KEYS[readOnlyReason])} />}
     </>
   );
 }

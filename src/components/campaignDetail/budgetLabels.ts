@@ -47,6 +47,7 @@ export const READ_ONLY_REASON_KEYS = {
   archived_or_deleted: "campaignDetail.readOnly.archivedOrDeleted",
   legacy_advantage_plus: "campaignDetail.readOnly.legacyAdvantagePlus",
   unlisted_currency: "campaignDetail.readOnly.unlistedCurrency",
-  account_unreadable: "campaignDetail.readOnly.adAccountUnreadable",
+  account_unreadable: "adAccountHealth.severities.unreadable",
+  account_restricted: "adAccountHealth.severities.restricted",
   permission_denied: "campaignDetail.readOnly.permissionDenied",
 } as const satisfies Record<NonNullable<CampaignDetail["budgetReadOnlyReason"]>, TranslationKey>;

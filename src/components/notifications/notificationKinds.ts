@@ -1,9 +1,11 @@
 import type { Href } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import Ban from "lucide-react-native/icons/ban";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import OctagonPause from "lucide-react-native/icons/octagon-pause";
+import RefreshCwOff from "lucide-react-native/icons/refresh-cw-off";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Send from "lucide-react-native/icons/send";
@@ -98,6 +100,24 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     title: "notifications.kinds.adAccountUnreadable.title",
     body: "notifications.kinds.adAccountUnreadable.body",
     preferenceTitle: "notifications.kinds.adAccountUnreadable.preferenceTitle",
+    preferenceDescription: "notifications.kinds.adAccountUnreadable.preferenceDescription",
+    buildHref: () => "/account-health",
+  },
+  account_restricted: {
+    icon: Ban,
+    tone: "warning",
+    title: "notifications.kinds.adAccountRestricted.title",
+    body: "notifications.kinds.adAccountRestricted.body",
+    preferenceTitle: "notifications.kinds.adAccountRestricted.preferenceTitle",
+    preferenceDescription: "notifications.kinds.adAccountUnreadable.preferenceDescription",
+    buildHref: () => "/account-health",
+  },
+  sync_failing: {
+    icon: RefreshCwOff,
+    tone: "warning",
+    title: "notifications.kinds.syncFailing.title",
+    body: "notifications.kinds.adAccountUnreadable.body",
+    preferenceTitle: "notifications.kinds.syncFailing.preferenceTitle",
     preferenceDescription: "notifications.kinds.adAccountUnreadable.preferenceDescription",
     buildHref: () => "/account-health",
   },

@@ -8,6 +8,7 @@ import { Notice } from "@/components/ui/Notice";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Section } from "@/components/ui/Section";
 import { useAnnouncement } from "@/hooks/useAccessibility";
+import { i18n } from "@/locales/i18n";
 import type { PlanDetail } from "@/services/plans";
 import type { ProposalDetail } from "@/services/proposals";
 import { formatNumber } from "@/utils/numbers";
@@ -18,6 +19,7 @@ import { PlanSteps } from "./PlanSteps";
 const FAILURE_KEYS = {
   platform_error: "plans.failure.platformError",
   outcome_unknown: "plans.failure.outcomeUnknown",
+  app_not_published: "plans.failure.appNotPublished",
   writes_stopped: "plans.failure.writesStopped",
   access_lost: "plans.failure.accessLost",
   timed_out: "plans.failure.timedOut",
@@ -47,6 +49,11 @@ function PlanProgress({ plan: { steps } }: Pick<PlanOutcomeProps, "plan">) {
   );
 }
 
+function describeFailure({ failureCode, failureMessage }: ProposalDetail): string {
+  if (failureCode === "app_not_published") return i18n.t("plans.failure.publishApp");
+  return failureMessage ?? i18n.t("plans.failure.message");
+}
+
 function PlanFailure({ proposal, plan: { steps } }: PlanOutcomeProps) {
   const { t } = useTranslation();
   const mayHaveCampaign = steps.some(
@@ -62,7 +69,7 @@ function PlanFailure({ proposal, plan: { steps } }: PlanOutcomeProps) {
       <Notice
         tone="danger"
         title={t(FAILURE_KEYS[proposal.failureCode ?? "platform_error"])}
-        message={proposal.failureMessage ?? t("plans.failure.message")}
+        message={describeFailure(proposal)}
         action={mayHaveCampaign ? adsManagerAction : undefined}
       />
       <Section title={t("plans.failure.inMeta")}>

@@ -1,6 +1,8 @@
 import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 
+import { AdAccountNotice } from "@/components/adAccountHealth/AdAccountNotice";
+import { isOpenState } from "@/components/proposals/proposalStates";
 import { SpendWarning } from "@/components/proposals/SpendWarning";
 import { Notice, type NoticeProps } from "@/components/ui/Notice";
 import { i18n } from "@/locales/i18n";
@@ -62,6 +64,7 @@ export function ProposalNotices({ proposal, mayStillSpend }: { proposal: Proposa
 
   return (
     <>
+      {isOpenState(proposal.state) && <AdAccountNotice orgId={proposal.orgId} adAccountId={proposal.adAccountId} />}
       {stateNotice && (
         <Notice {...stateNotice} action={isUnconfirmed && !mayStillSpend ? adsManagerAction : undefined} />
       )}

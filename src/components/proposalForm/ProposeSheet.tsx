@@ -4,6 +4,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AdAccountNotice } from "@/components/adAccountHealth/AdAccountNotice";
 import {
   CHANGE_DEFINITIONS,
   type ChangePrefill,
@@ -111,6 +112,13 @@ export function ProposeSheet({ prefill, postRequest, onClose, onProposed }: Prop
         footer={footer}
       >
         {!campaignQuery.data && <QueryFallback query={campaignQuery} skeleton={<ListSkeleton rowCount={4} />} />}
+        {campaignQuery.data && (
+          <AdAccountNotice
+            orgId={campaignQuery.data.orgId}
+            adAccountId={campaignQuery.data.adAccountId}
+            hasLink={false}
+          />
+        )}
         {target && change && (
           <>
             {baselineChange && (

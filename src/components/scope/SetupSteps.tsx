@@ -19,7 +19,12 @@ const SETUP_TEXT_KEYS = {
   connection: {
     title: "scope.setup.connection.title",
     message: "scope.setup.connection.message",
-    steps: ["scope.setup.connection.createToken", "scope.setup.openConsole", "scope.setup.connect"],
+    steps: [
+      "scope.setup.connection.publishApp",
+      "scope.setup.connection.createToken",
+      "scope.setup.openConsole",
+      "scope.setup.connect",
+    ],
   },
 } as const;
 

@@ -18,13 +18,15 @@ import { formatDateTime, formatTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
 import { joinLabels } from "@/utils/text";
 
+type CoverageLinkProps = Pick<MetricsSummary, "coverage"> & { hasFault: boolean };
+
 /** "7 of 8 accounts, as of 9:15 AM" */
-export function CoverageLink({ coverage }: Pick<MetricsSummary, "coverage">) {
+export function CoverageLink({ coverage, hasFault }: CoverageLinkProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const isOffline = useIsOffline();
   const { accountCount, coveredAccountCount, asOf } = coverage;
-  const isComplete = coveredAccountCount === accountCount;
+  const isHealthy = coveredAccountCount === accountCount && !hasFault;
   const isSyncing = coverage.isSyncing && !isOffline;
   const countText = t("today.coverage.adAccounts", { covered: formatNumber(coveredAccountCount), count: accountCount });
   const time = asOf && (isToday(asOf) ? formatTime(asOf) : formatDateTime(asOf));
@@ -33,14 +35,14 @@ export function CoverageLink({ coverage }: Pick<MetricsSummary, "coverage">) {
   return (
     <Touchable
       role="link"
-      label={joinLabels(text, isSyncing && t("today.coverage.syncing"), t("today.coverage.open"))}
+      label={joinLabels(text, isSyncing && t("today.coverage.syncing"), t("adAccountHealth.open"))}
       onPress={() => router.push("/account-health")}
       style={styles.link}
     >
       <Icon
-        icon={isComplete ? CircleCheck : TriangleAlert}
+        icon={isHealthy ? CircleCheck : TriangleAlert}
         size={16}
-        color={tones[isComplete ? "success" : "warning"].icon}
+        color={tones[isHealthy ? "success" : "warning"].icon}
       />
       <AppText variant="caption" color="secondary" style={styles.text}>
         {text}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import ChartSpline from "lucide-react-native/icons/chart-spline";
 import { useTranslation } from "react-i18next";
 
+import { groupAdAccounts } from "@/components/adAccountHealth/groupAdAccounts";
 import { ExternalChangesSection } from "@/components/externalChanges/ExternalChangesSection";
 import { FindingsSection } from "@/components/findings/FindingsSection";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
@@ -18,9 +19,11 @@ import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { useScopeAdAccounts } from "@/hooks/useAdAccounts";
 import { useSummaryQuery, useSyncMutation } from "@/hooks/useMetrics";
 import { useReportStore } from "@/stores/reportStore";
 
+import { AdAccountIssuesCard } from "./AdAccountIssuesCard";
 import { BackfillCard } from "./BackfillCard";
 import { CoverageLink } from "./CoverageLink";
 import { DecisionShortcuts } from "./DecisionShortcuts";
@@ -30,6 +33,7 @@ export function TodayScreen() {
   const { period, currency } = useReportStore();
   const query = useSummaryQuery(period, currency);
   const syncMutation = useSyncMutation();
+  const { issues } = groupAdAccounts(useScopeAdAccounts(), query.dataUpdatedAt);
   const summary = query.data;
   const unit = summary?.currencies.find((group) => group.currency === summary.currency);
   const backfillProgress = summary?.coverage.backfillProgress ?? null;
@@ -58,6 +62,7 @@ export function TodayScreen() {
   return (
     <Screen header={header} toolbar={toolbar} onRefresh={syncMutation.mutateAsync}>
       <RefreshErrorNotice query={query} />
+      <AdAccountIssuesCard issues={issues} />
       {backfillProgress !== null && <BackfillCard progress={backfillProgress} />}
       {summary && unit ? (
         <>
@@ -70,7 +75,7 @@ export function TodayScreen() {
                 : undefined
             }
           />
-          <CoverageLink coverage={summary.coverage} />
+          <CoverageLink coverage={summary.coverage} hasFault={issues.some(({ severity }) => severity !== "delayed")} />
         </>
       ) : (
         <QueryFallback query={query} skeleton={<SpendHeroSkeleton />} />

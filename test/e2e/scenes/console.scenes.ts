@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { FAILING_SYNCS_SQL } from "../support/adAccounts";
 import type { Role } from "../support/apiSession";
 import {
   clickLink,
@@ -97,6 +98,22 @@ defineConsoleScene(
   updateDatabase("UPDATE ad_accounts SET last_synced_at = NULL WHERE name > 'K'"),
   "Connections",
   /\d+ ad accounts/,
+);
+defineConsoleScene(
+  "connection-failing",
+  "owner",
+  updateDatabase(FAILING_SYNCS_SQL),
+  updateDatabase("UPDATE ad_accounts SET account_status = 'unsettled' WHERE name > 'T'"),
+  "Connections",
+  /\d+ ad accounts/,
+);
+defineConsoleScene(
+  "connection-check",
+  "owner",
+  "Connections",
+  /\d+ ad accounts/,
+  pressButton("Check connection"),
+  (page) => page.getByText(/^Checked .* Access tier/).waitFor({ timeout: 75_000 }),
 );
 defineConsoleScene("members", "admin", (page) =>
   invitePeople(page, "noor.haddad@example.com, Sam Lee <sam.lee@example.com>", "Approver"),

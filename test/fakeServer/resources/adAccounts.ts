@@ -4,7 +4,13 @@ import { ORG_ID } from "../../support/identity";
 import { defineRoute } from "../route";
 import { defineState } from "../state";
 
-const SYNCED_SOURCE = { orgId: ORG_ID, unreadableReason: null, lastSyncedAt: "2027-01-10T09:00:00Z", isSyncing: false };
+const SYNCED_SOURCE = {
+  orgId: ORG_ID,
+  unreadableReason: null,
+  lastSyncedAt: "2027-01-10T09:00:00Z",
+  isSyncing: false,
+  syncError: null,
+};
 
 export function buildBusinessManager(overrides: Partial<BusinessManager> = {}): BusinessManager {
   return {

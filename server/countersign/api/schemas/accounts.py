@@ -1,9 +1,16 @@
 from marshmallow import fields
 
-from countersign.ad_accounts.models import AccountStatus, FixerRole, UnreadableReason
+from countersign.ad_accounts.models import AccountStatus, FixerRole, SyncErrorCause, UnreadableReason
 from countersign.api.schemas.base import PageSchema, ResponseSchema, UserReferenceSchema
 from countersign.core.runtime import get_now
 from countersign.sync.scheduling import is_sync_pending
+
+
+class SyncErrorSchema(ResponseSchema):
+    cause = fields.Enum(SyncErrorCause, by_value=True)
+    message = fields.String(metadata={"description": "Meta's message for cause meta_error, otherwise a technical one."})
+    code = fields.Integer(allow_none=True, metadata={"description": "Meta's error code."})
+    first_failed_at = fields.DateTime()
 
 
 class SyncedSourceSchema(ResponseSchema):
@@ -14,6 +21,11 @@ class SyncedSourceSchema(ResponseSchema):
     unreadable_reason = fields.Enum(UnreadableReason, by_value=True, allow_none=True)
     last_synced_at = fields.DateTime(allow_none=True)
     is_syncing = fields.Function(lambda source: is_sync_pending(source, get_now()), metadata={"type": "boolean"})
+    sync_error = fields.Nested(
+        SyncErrorSchema,
+        allow_none=True,
+        metadata={"description": "The latest failure, from the third failed sync in a row or with unreadableReason."},
+    )
 
 
 class BusinessManagerSchema(SyncedSourceSchema):

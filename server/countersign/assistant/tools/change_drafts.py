@@ -75,6 +75,7 @@ def get_available_target(membership: Membership, arguments: ChangeArguments, cha
             status=target.ad_object.status,
             allowed_changes=allowed_changes,
             is_account_readable=campaign.account.readable,
+            account_status=campaign.account.account_status,
         )
     return target
 

@@ -68,6 +68,8 @@ def find_accounts(membership: Membership, arguments: NameSearch) -> JsonObject:
             "name": account.name,
             "currency": account.currency,
             "unreadable_reason": account.unreadable_reason,
+            "account_status": account.account_status,
+            "sync_error": account.sync_error and account.sync_error.message,
             "last_synced_at": account.last_synced_at,
         }
         for account in accounts[:MAX_ROW_COUNT]

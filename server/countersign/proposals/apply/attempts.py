@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
+from countersign.proposals.account_checks import require_unrestricted_status
 from countersign.proposals.apply.write_check import require_write_authorization
 from countersign.proposals.approvals import reopen_proposal
 from countersign.proposals.campaign_lock import require_idle_campaign
@@ -16,7 +17,7 @@ from countersign.proposals.errors import (
     ProposalExpiredError,
     ProposalStateError,
 )
-from countersign.proposals.models import Proposal, ProposalEvent, ProposalState
+from countersign.proposals.models import Proposal, ProposalEvent, ProposalState, ProposalType
 from countersign.proposals.states import lock_proposal, record_proposal_event, require_state, transition_proposal
 
 # Meta has no conditional write, so an edit between the last read and the write is overwritten. This bounds that gap.
@@ -41,6 +42,9 @@ def commit_attempt_start(proposal_id: UUID, applier_id: UUID, push_hold_id: UUID
         reopen_proposal(proposal)
         db.session.commit()
         raise
+    # A change has a read of its ad account before the write, and a plan has none.
+    if proposal.type is ProposalType.CAMPAIGN_PLAN:
+        require_unrestricted_status(proposal.account.account_status)
     require_idle_campaign(proposal)
     attempt = Attempt(uuid4(), proposal_id, push_hold_id)
     proposal.applied_by_id, proposal.apply_attempt_id = applier_id, attempt.id

@@ -8,6 +8,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from countersign.ad_accounts.cache import get_account_status
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.meta_api.usage import (
@@ -17,6 +18,7 @@ from countersign.meta_api.usage import (
     GraphUsage,
     get_point_limit,
 )
+from countersign.proposals.account_checks import require_unrestricted_status
 from countersign.proposals.apply.pre_write_read import PreWriteRead, find_reduced_ad_set_budget
 from countersign.proposals.changes.registry import get_change_definition
 from countersign.proposals.changes.spend_floor import load_spend_floors
@@ -43,6 +45,8 @@ class Write:
 
 def require_acceptable_write(proposal: Proposal, read: PreWriteRead) -> None:
     target = get_target(proposal)
+    if read.account:
+        require_unrestricted_status(get_account_status(read.account))
     require_budget_above_spend(proposal, target, read)
     require_write_quota(read.usage)
     require_edit_allowed(proposal, target, read.snapshot)

@@ -19,6 +19,7 @@ class BudgetReadOnlyReason(StrEnum):
     LEGACY_ADVANTAGE_PLUS = "legacy_advantage_plus"
     UNLISTED_CURRENCY = "unlisted_currency"
     ACCOUNT_UNREADABLE = "account_unreadable"
+    ACCOUNT_RESTRICTED = "account_restricted"
     PERMISSION_DENIED = "permission_denied"
 
 
@@ -51,10 +52,14 @@ def get_read_only_reason(target: Target) -> BudgetReadOnlyReason:
         return BudgetReadOnlyReason.ARCHIVED_OR_DELETED
     if is_legacy_advantage_plus(target.campaign):
         return BudgetReadOnlyReason.LEGACY_ADVANTAGE_PLUS
+    if not account.readable:
+        return BudgetReadOnlyReason.ACCOUNT_UNREADABLE
+    if account.is_restricted:
+        return BudgetReadOnlyReason.ACCOUNT_RESTRICTED
     if ad_object.lifetime_budget_minor:
         return BudgetReadOnlyReason.LIFETIME_BUDGET
     if not ad_object.daily_budget_minor:
         return REASONS_WITHOUT_BUDGET[target.kind]
     if account.currency_offset is None:
         return BudgetReadOnlyReason.UNLISTED_CURRENCY
-    return BudgetReadOnlyReason.PERMISSION_DENIED if account.readable else BudgetReadOnlyReason.ACCOUNT_UNREADABLE
+    return BudgetReadOnlyReason.PERMISSION_DENIED

@@ -73,7 +73,7 @@ def can_propose_change(
     account = target.campaign.account
     return (
         proposer.has_permission(Permission.PROPOSE)
-        and account.readable
+        and (account.is_editable or definition.stops_delivery)
         and target.kind in definition.target_kinds
         and ad_object.status in EDITABLE_STATUSES
         and definition.is_available(account, ad_object)

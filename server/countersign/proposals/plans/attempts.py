@@ -66,10 +66,10 @@ def commit_created_id(step: PlanStep, external_id: str) -> None:
     db.session.commit()
 
 
-def commit_refusal(step: PlanStep, message: str) -> None:
+def commit_refusal(step: PlanStep, code: FailureCode, message: str) -> None:
     lock_proposal(step.proposal_id)
     step.is_refused = True
-    commit_failure(step.proposal_id, FailureCode.PLATFORM_ERROR, message)
+    commit_failure(step.proposal_id, code, message)
 
 
 def require_step_allowed(proposal: Proposal) -> None:

@@ -32,6 +32,9 @@ from countersign.proposals.plans.parameters import build_ad, build_ad_set, build
 from countersign.proposals.plans.steps import PlanProgress
 from countersign.proposals.plans.verification import commit_plan_verification, find_created_id
 
+# Meta's error for a creative from an app that is not published.
+DEVELOPMENT_MODE_CODE = 1885183
+
 logger = logging.getLogger(__name__)
 
 
@@ -72,10 +75,15 @@ def send_step(progress: PlanProgress, step: PlanStep, attempt: Attempt) -> bool:
     except GraphError as error:
         if error.is_outcome_unknown:
             return resolve_step(progress, step)
-        commit_refusal(step, error.user_message)
+        commit_refusal(step, get_failure_code(error), error.user_message)
         return False
     commit_created_id(step, external_id)
     return True
+
+
+def get_failure_code(error: GraphError) -> FailureCode:
+    is_app_unpublished = DEVELOPMENT_MODE_CODE in (error.code, error.subcode)
+    return FailureCode.APP_NOT_PUBLISHED if is_app_unpublished else FailureCode.PLATFORM_ERROR
 
 
 def prepare_request(client: writes.AdWriteClient, progress: PlanProgress, step: PlanStep) -> Callable[[], str]:

@@ -18,6 +18,7 @@ from countersign.meta_api.assets import (
 from countersign.meta_api.errors import GraphError
 from countersign.organizations.access import find_membership, require_permission
 from countersign.organizations.models import Membership, Permission
+from countersign.proposals.account_checks import require_editable_account
 from countersign.proposals.errors import (
     AccountUnreadableError,
     convert_temporary_error,
@@ -52,8 +53,7 @@ def get_account_for_plan(user_id: UUID, ad_account_id: UUID) -> tuple[AdAccount,
 
 
 def commit_and_fetch_plan_options(account: AdAccount) -> PlanOptions:
-    if not account.readable:
-        raise AccountUnreadableError(f"ad_account_id={account.id} is marked as unreadable")
+    require_editable_account(account)
     if account.currency_offset is None:
         raise CurrencyUnsupportedError(f"currency={account.currency} has no known unit", currency=account.currency)
     try:

@@ -3,7 +3,7 @@
 {% block content %}
 {% set membership = g.membership %}
 {{ ui.page_header("Overview", "Set up and review here. Proposing, approving and applying happen in the Countersign app.") }}
-{% for connection in connections %}{{ lists.connection_notice(connection) }}{% endfor %}
+{% for connection in connections %}{{ lists.connection_notice(connection) }}{{ lists.failing_accounts_notice(connection) }}{% endfor %}
 
 {% set done_count = steps|selectattr("is_done")|list|length %}
 {% if done_count < steps|length %}
@@ -30,8 +30,11 @@
 <div class="card tile">{{ ui.tinted_icon(icon_name) }}<div><span class="eyebrow">{{ label }}</span><strong>{{ value }}</strong><span class="secondary">{{ caption }}</span></div></div>
 {% endmacro %}
 {% set unreadable_count = accounts|rejectattr("readable")|list|length %}
+{% set failing_count = accounts|selectattr("readable")|selectattr("sync_error")|list|length %}
+{% set restricted_count = accounts|selectattr("readable")|selectattr("is_restricted")|list|length %}
+{% set problems = [unreadable_count and unreadable_count ~ " can’t be read", failing_count and failing_count ~ " not updating", restricted_count and restricted_count ~ " restricted"]|select|join(" · ") %}
 <div class="tiles">
-  {{ tile("megaphone", "Ad accounts", accounts|length, unreadable_count ~ " can’t be read" if unreadable_count else "All can be read" if accounts else "None yet") }}
+  {{ tile("megaphone", "Ad accounts", accounts|length, problems or ("All can be read" if accounts else "None yet")) }}
   {{ tile("users", "Members", member_count, "Including you") }}
   {{ tile("shield-check", "Your role", membership.role|title, "Can " ~ membership.permissions|join(", ") if membership.permissions else "Read only") }}
 </div>

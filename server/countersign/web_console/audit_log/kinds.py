@@ -91,6 +91,9 @@ WORDINGS = {
     "ad_account.monthly_budget_changed": Wording("{actor} changed the monthly budget of {subject}", "wallet"),
     "ad_account.reassigned": Wording("{subject} moved to another business manager", "megaphone"),
     "ad_account.status_changed": Wording("Meta changed the status of {subject}", "megaphone", "warning"),
+    "ad_account.restriction_lifted": Wording("Meta lifted its restriction of {subject}", "check", "success"),
+    "ad_account.sync_failing": Wording("{subject} stopped updating", "triangle-alert", "danger"),
+    "ad_account.sync_recovered": Wording("{subject} is updating again", "check", "success"),
     "ad_account.became_unreadable": Wording("{subject} can no longer be read", "triangle-alert", "warning"),
     "ad_account.became_readable": Wording("{subject} can be read again", "check", "success"),
 }

@@ -13,6 +13,9 @@ from countersign.core.errors import NotFoundError
 from countersign.core.tasks import enqueue_task
 from countersign.meta_api.client import GraphCredentials
 from countersign.meta_api.tokens import PAGE_SCOPES, REQUIRED_SCOPES
+from countersign.sync.connection_check.reports import find_check_time, list_check_reports
+from countersign.sync.connection_check.runs import commit_check_request
+from countersign.sync.connection_check.tasks import enqueue_due_checks
 from countersign.sync.tasks import enqueue_due_syncs
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.connection_status import ConnectionStatus, list_connection_statuses
@@ -59,7 +62,8 @@ def add_connection() -> ResponseReturnValue:
 
 @blueprint.get("/<uuid:business_manager_id>")
 def show_connection(business_manager_id: UUID) -> ResponseReturnValue:
-    return render_page("connections/detail", connection=get_connection(business_manager_id))
+    connection = get_connection(business_manager_id)
+    return render_page("connections/detail", connection=connection, checked_at=find_check_time(business_manager_id))
 
 
 @blueprint.route("/<uuid:business_manager_id>/token", methods=["GET", "POST"])
@@ -71,6 +75,22 @@ def replace_token(business_manager_id: UUID) -> ResponseReturnValue:
             result = replace_access_token(business_manager, form.data["access_token"], actor_id=actor_id)
             return start_import(result, "The token was replaced.")
     return render_page("connections/token", form=form, business_manager=business_manager)
+
+
+@blueprint.get("/<uuid:business_manager_id>/check")
+def show_check(business_manager_id: UUID) -> ResponseReturnValue:
+    business_manager = get_connection(business_manager_id).business_manager
+    reports = list_check_reports(business_manager.id)
+    return render_page("connections/check", business_manager=business_manager, reports=reports)
+
+
+@blueprint.post("/<uuid:business_manager_id>/check")
+def post_check(business_manager_id: UUID) -> ResponseReturnValue:
+    business_manager = get_connection(business_manager_id).business_manager
+    with report_refusal(), limit_credential_checks():
+        commit_check_request(business_manager)
+        enqueue_task(enqueue_due_checks)
+    return redirect(url_for(".show_check", business_manager_id=business_manager.id))
 
 
 @blueprint.post("/<uuid:business_manager_id>/disconnect")

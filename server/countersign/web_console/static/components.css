@@ -31,6 +31,11 @@ a.row:focus-visible { outline-offset: -2px; }
 .row-text { display: grid; flex: 1; min-width: 0; }
 .row-text .secondary { font-size: 0.8125rem; font-weight: 400; }
 .audit-row time { flex: none; margin-left: 16px; font-size: 0.8125rem; font-variant-numeric: tabular-nums; }
+.check-row { align-items: start; }
+.check-row .row-text { gap: 4px; justify-items: start; }
+.check-row > .badge { margin-top: 6px; }
+.check-row summary { padding-block: 12px; margin-block: -8px; cursor: pointer; font-size: 0.8125rem; font-weight: 600; }
+.check-problem { padding: 8px 12px; border-radius: 12px; background: var(--tint); color: var(--on-tint); font-size: 0.8125rem; overflow-wrap: anywhere; }
 .amount { flex: none; font-variant-numeric: tabular-nums; }
 .member-access { display: grid; grid-template-columns: 96px 170px 96px; align-items: center; gap: 4px 12px; font-size: 0.8125rem; }
 

@@ -3,7 +3,7 @@
 import hmac
 from typing import Any
 
-from tests.fakes.graph_api.errors import NAMED_ERRORS, build_named_error
+from tests.fakes.graph_api.errors import NAMED_ERRORS, build_named_error, build_parameter_error
 from tests.fakes.graph_api.records import Business, Node, Token
 from tests.fakes.graph_api.state import GraphState
 
@@ -29,6 +29,8 @@ def check_scopes(token: Token, method: str, node: Node) -> None:
 def debug_token(state: GraphState, app_token: str, input_token: str) -> dict[str, Any]:
     if not any(app_token == f"{token.app_id}|{token.app_secret}" for token in state.tokens.values()):
         raise build_named_error("token_invalid")
+    if input_token in state.tokens and state.tokens[input_token].app_id != app_token.partition("|")[0]:
+        raise build_parameter_error("The App_id in the input_token did not match the Viewing App")
     error_name = find_token_error(state, input_token)
     data: dict[str, Any] = {"is_valid": error_name is None, "scopes": []}
     if token := state.tokens.get(input_token):

@@ -126,6 +126,9 @@ def create_creative(state: GraphState, account: AdAccount, form: Form) -> str:
     require_fields(link_data, "link", "image_hash")
     if link_data["image_hash"] not in account.images:
         raise build_parameter_error("image_hash is not an image of this ad account")
+    if not state.is_app_published:
+        title = "Ads creative post was created by an app that is in development mode"
+        raise build_validation_error(1885183, title, f"{title}. It must be in public to create this ad.")
     creative_id = state.generate_id()
     account.creatives[creative_id] = {"name": form["name"], "object_story_spec": story}
     return creative_id

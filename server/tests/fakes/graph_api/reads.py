@@ -15,9 +15,9 @@ LIST_PARAMETERS = ("fields", "limit", "after", "summary")
 FILTERS_BY_EDGE = {
     "activities": ("since", "until"),
     "adimages": ("hashes",),
-    "campaigns": ("effective_status",),
-    "adsets": ("effective_status", "updated_since"),
-    "ads": ("effective_status", "updated_since"),
+    "campaigns": ("effective_status", "summary"),
+    "adsets": ("effective_status", "summary", "updated_since"),
+    "ads": ("effective_status", "summary", "updated_since"),
 }
 
 
@@ -46,7 +46,8 @@ def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str,
     objects = filter_by_status(list_children(node, edge), parameters)
     if "updated_since" in parameters:
         objects = [item for item in objects if item.updated_time.timestamp() >= int(parameters["updated_since"])]
-    return build_page(state, objects, parameters, serialize_node)
+    page = build_page(state, objects, parameters, serialize_node)
+    return page | {"summary": {"total_count": len(objects)}} if parameters.get("summary") == "total_count" else page
 
 
 def list_children(node: Node, edge: str) -> Sequence[AdObject]:

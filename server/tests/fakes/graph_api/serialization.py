@@ -128,6 +128,7 @@ def serialize_ad(ad: Ad) -> dict[str, Any]:
     return {
         "campaign_id": ad.campaign.id,
         "adset_id": ad.ad_set.id,
-        "creative": {"id": ad.creative_id} if ad.creative_id else None,
+        # Every ad at Meta has a creative.
+        "creative": {"id": ad.creative_id or f"9{ad.id}"},
         "ad_review_feedback": {"global": ad.review_feedback} if ad.review_feedback else None,
     }

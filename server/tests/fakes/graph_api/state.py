@@ -53,6 +53,7 @@ class GraphState:
         self.reset()
 
     def reset(self) -> None:
+        self.is_app_published = True
         self.businesses: dict[str, Business] = {}
         self.accounts: dict[str, AdAccount] = {}
         self.campaigns: dict[str, Campaign] = {}

@@ -3,7 +3,7 @@
 {% block content %}
 {% set connect_link %}<a class="button primary-solid" href="{{ url_for('.add_connection') }}">{{ ui.icon("plus") }}Connect a business manager</a>{% endset %}
 {% call ui.page_header("Connections", "The Meta business managers whose ad accounts your team works on.") %}{{ connect_link if connections }}{% endcall %}
-{% for connection in connections %}{{ lists.connection_notice(connection) }}{% endfor %}
+{% for connection in connections %}{{ lists.connection_notice(connection) }}{{ lists.failing_accounts_notice(connection) }}{% endfor %}
 <section class="card flush">
   {% if connections %}
   <ul class="rows">
@@ -14,7 +14,7 @@
         {{ ui.tinted_icon("plug" if manager.connected else "unplug", "primary" if manager.connected else "neutral") }}
         {{ ui.row_text(manager.name, connection.accounts|length|count_of("ad account") ~ (" · " ~ connection.unreadable_count ~ " can’t be read" if manager.connected and connection.unreadable_count else "")) }}
         {% if not manager.connected %}{{ ui.badge("Disconnected") }}
-        {% elif manager.unreadable_reason or connection.is_token_expiring %}{{ ui.badge("Needs attention", "warning") }}
+        {% elif connection.needs_attention %}{{ ui.badge("Needs attention", "warning") }}
         {% elif connection.pending_import_count %}{{ ui.badge("Importing", "info") }}
         {% else %}{{ ui.badge("Connected", "success") }}{% endif %}
         {{ ui.icon("chevron-right") }}

@@ -13,6 +13,10 @@
       <p>In <a href="https://developers.facebook.com/apps" target="_blank" rel="noreferrer">Meta for Developers</a>, choose <b>Create app</b>, pick the <b>Marketing API</b> use case for managing ads, and attach the app to your business. In <b>App settings</b> › <b>Basic</b>, copy the <b>App ID</b> and <b>App secret</b>.</p>
     </li>
     <li>
+      <h2>Publish the app</h2>
+      <p>Add a <b>Privacy policy URL</b> in <b>App settings</b> › <b>Basic</b>, then open <b>Publish</b> and publish the app. An app in development mode can read and edit campaigns, but Meta refuses every new ad with error 1885183.</p>
+    </li>
+    <li>
       <h2>Add a system user</h2>
       <p>In business settings, open <b>Users</b> › <b>System users</b> and choose <b>Add</b>. Name it Countersign, with the <b>Employee</b> role.</p>
     </li>

@@ -15,16 +15,31 @@
 </ol>
 {%- endmacro %}
 
+{% macro failure_text(sync_error) -%}
+Failing since {{ sync_error.first_failed_at|date }}, {{ sync_error.first_failed_at|time }}. {{ sync_error|sync_error }}
+{%- endmacro %}
+
 {% macro account_rows(accounts) -%}
 <ul class="rows">
   {% for account in accounts %}
   <li class="row">
     {{ ui.avatar(account.name) }}
-    {{ ui.row_text(account.name, UNREADABLE_REASON_TEXTS[account.unreadable_reason] if account.unreadable_reason else account.currency ~ " · " ~ account.external_id) }}
-    {% if not account.readable %}{{ ui.badge("Can’t be read", "warning") }}
-    {% elif account.last_synced_at %}{{ ui.badge("Synced " ~ account.last_synced_at|relative_time, "success") }}
-    {% elif account.sync_deferred_until and account.sync_deferred_until > get_now() %}{{ ui.badge("Waiting for Meta’s rate limit", "info") }}
-    {% else %}{{ ui.badge("Importing" if account.is_sync_running else "Queued", "info") }}{% endif %}
+    <span class="row-text">
+      <strong>{{ account.name }}</strong>
+      {% if account.is_importing or account.readable and not account.is_restricted and not account.sync_error %}
+      <span class="secondary">{{ account.currency }} · {{ account.external_id }}</span>
+      {% else %}
+      {% if account.unreadable_reason %}<span class="secondary">{{ UNREADABLE_REASON_TEXTS[account.unreadable_reason] }}</span>
+      {% elif account.is_restricted %}<span class="secondary">{{ RESTRICTION_TEXTS[account.account_status] }}</span>{% endif %}
+      {% if account.sync_error %}<span class="secondary">{{ failure_text(account.sync_error) }}</span>{% endif %}
+      {% endif %}
+    </span>
+    {% if account.is_importing and account.sync_deferred_until and account.sync_deferred_until > get_now() %}{{ ui.badge("Waiting for Meta’s rate limit", "info") }}
+    {% elif account.is_importing %}{{ ui.badge("Importing" if account.is_sync_running else "Trying again" if account.sync_failure_count else "Queued", "info") }}
+    {% elif not account.readable %}{{ ui.badge("Can’t be read", "warning") }}
+    {% elif account.sync_error %}{{ ui.badge("Not updating", "danger") }}
+    {% elif account.is_restricted %}{{ ui.badge("Ads restricted", "warning") }}
+    {% else %}{{ ui.badge("Synced " ~ account.last_synced_at|relative_time, "success") }}{% endif %}
   </li>
   {% endfor %}
 </ul>
@@ -39,11 +54,27 @@
 {% if manager.unreadable_reason %}{{ UNREADABLE_REASON_TEXTS[manager.unreadable_reason] }}
 {% elif is_broken %}{{ UNREADABLE_REASON_TEXTS["token_expired"] }}
 {% else %}The token expires {{ manager.token_expires_at|relative_time }}, on {{ manager.token_expires_at|date }}. After that, nothing can be read or applied.{% endif %}
+{% if manager.unreadable_reason and manager.sync_error %}{{ manager.sync_error|sync_error }}{% endif %}
 {% if manager.unreadable_reason == "app_secret_invalid" %}
 <a href="{{ url_for('console.connections.add_connection', business_id=manager.external_id, app_id=manager.app_id) }}">Enter credentials</a>
 {% elif manager.unreadable_reason in (none, "token_expired", "token_invalid") %}
 <a href="{{ url_for('console.connections.replace_token', business_manager_id=manager.id) }}">Replace it now</a>
 {% endif %}
+{% endcall %}
+{% endif %}
+{% if manager.sync_error and not manager.unreadable_reason %}
+{% call ui.notice("danger") %}<strong>{{ manager.name }}:</strong> Its list of ad accounts isn’t updating. {{ failure_text(manager.sync_error) }}{% endcall %}
+{% endif %}
+{%- endmacro %}
+
+{% macro failing_accounts_notice(connection) -%}
+{% if connection.failing_accounts %}
+{% set account = connection.failing_accounts[0] %}
+{% set other_count = connection.failing_accounts|length - 1 %}
+{% call ui.notice("danger") %}
+<strong>{{ account.name }} {{ "and " ~ other_count|count_of("other ad account") ~ " aren’t" if other_count else "isn’t" }} updating.</strong>
+{{ account.sync_error|sync_error }}
+<a href="{{ url_for('console.connections.show_connection', business_manager_id=connection.business_manager.id) }}">View the connection</a>
 {% endcall %}
 {% endif %}
 {%- endmacro %}
