@@ -16,7 +16,9 @@ from countersign.core.database import db, list_foreign_keys_to
 from countersign.core.settings import DEFAULT_LOCALE
 from countersign.images.models import Image
 from countersign.images.storage import delete_unreferenced_images
+from countersign.notifications.permission_grants import anonymize_grant_notifications
 from countersign.organizations.member_changes import leave_all_organizations
+from countersign.organizations.models import InvitedAddress
 from countersign.proposals.approvals import revoke_lost_approvals
 
 
@@ -29,6 +31,8 @@ def commit_user_deletion(user: User, password: str) -> None:
     delete_owned_rows(user.id)
     delete_unreferenced_images(Image.uploaded_by_id == user.id)
     db.session.execute(delete(EmailCode).filter_by(email=user.email))
+    db.session.execute(delete(InvitedAddress).filter_by(email=user.email))
+    anonymize_grant_notifications(user.id)
     anonymize_user(user)
     record_audit_event("user.deleted", subject_id=user.id, actor_id=user.id)
     db.session.commit()
@@ -44,6 +48,6 @@ def anonymize_user(user: User) -> None:
     # Unique, and not a valid address, so that no login, reset or invitation can name it.
     user.email = f"deleted:{user.id}"
     user.email_verified = False
-    user.name = ""
+    user.name, user.renamed_at = "", None
     user.password_hash = ""
     user.locale = DEFAULT_LOCALE

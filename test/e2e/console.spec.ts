@@ -157,6 +157,18 @@ test("a member is removed only after the confirmation", async ({ openApp }) => {
   await expect(page.getByText("member@example.com")).toBeHidden();
 });
 
+test("choosing a month shows its report", async ({ openApp }) => {
+  const page = await openConsole(openApp, "owner");
+  await clickLink(page, "Change reports");
+  await page.getByRole("link", { name: /Möbelwerk Lindau/ }).click();
+  const monthField = page.getByLabel("Month", { exact: true });
+  const monthName = await monthField.getByRole("option").nth(3).textContent();
+
+  await monthField.selectOption({ index: 3 });
+
+  await expect(page.getByText(`Change report · ${monthName}`)).toBeVisible();
+});
+
 test("no section overflows a narrow phone or violates the content security policy", async ({ openApp }) => {
   const page = await openConsole(openApp, "owner");
   const errors: string[] = [];

@@ -31,6 +31,11 @@ describe("the inbox", () => {
     [{ isResolved: true }, "No action needed"],
     [{ kind: "proposal_outcome", parameters: { proposalState: "rejected" } }, "Mika Chen rejected your proposal"],
     [{ kind: "writes_stopped" }, "No change can be applied in Harborlight Media. Ads keep running."],
+    [{ kind: "permission_granted" }, "Mika Chen has new rights to approve or apply"],
+    [
+      { kind: "permission_granted", parameters: { memberLabel: "mika@example.com" } },
+      "mika@example.com in Harborlight Media. If you didn’t expect this, check Members in the web console.",
+    ],
     [{ kind: "added_later" as Notification["kind"] }, "New activity"],
   ])("a notification with %j reads %s", async (overrides, expectedText) => {
     addNotification(overrides);

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from countersign.ad_accounts.health import notify_admins_of_restriction, report_status_change, set_account_health
 from countersign.ad_accounts.models import UNKNOWN_CURRENCY, AccountStatus, AdAccount, BusinessManager, UnreadableReason
 from countersign.audit.events import record_audit_event
+from countersign.audit.names import rename_row
 from countersign.core.database import JsonObject, db
 from countersign.core.runtime import get_now
 from countersign.meta_api.accounts import IncompleteAdAccount, PlatformAdAccount
@@ -55,7 +56,7 @@ def update_account_details(account: AdAccount, platform_account: PlatformAdAccou
     status = get_account_status(platform_account)
     report_status_change(account, status)
     account.account_status = status
-    account.name = platform_account.name
+    rename_row(account, platform_account.name, account.org_id)
     account.currency = platform_account.currency
     account.currency_offset = find_currency_offset(platform_account.currency)
     account.timezone_name = platform_account.timezone_name

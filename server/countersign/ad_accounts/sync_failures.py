@@ -60,8 +60,7 @@ def record_sync_failure(source: SyncedSource, error: Exception) -> None:
 
 
 def report_failing_syncs(account: AdAccount) -> None:
-    details = {"code": account.sync_error_code, "message": account.sync_error_message}
-    record_account_change(account, "sync_failing", details)
+    record_account_change(account, "sync_failing", {"code": account.sync_error_code})
     notify_admins(NotificationKind.SYNC_FAILING, account, resolving_verbs=["sync_recovered", "became_readable"])
 
 

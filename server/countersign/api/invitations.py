@@ -4,8 +4,8 @@ from uuid import UUID
 
 from countersign.api.authentication import create_blueprint, get_request_user
 from countersign.api.schemas.organizations import InvitationListSchema, OrganizationSchema
+from countersign.operations.member_access import commit_invitation_acceptance
 from countersign.organizations.invitations import (
-    commit_invitation_acceptance,
     commit_invitation_refusal,
     list_pending_invitations,
 )

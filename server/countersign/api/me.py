@@ -19,8 +19,8 @@ from countersign.auth.devices import commit_device_sign_out, commit_other_sign_o
 from countersign.auth.models import DeviceSession, EmailCode, User
 from countersign.auth.password_changes import change_password
 from countersign.auth.session_confirmation import commit_confirmation_start, confirm_session_by_code
-from countersign.auth.users import commit_profile_update
 from countersign.core.pagination import Page
+from countersign.organizations.members import commit_profile_update
 from countersign.organizations.ownership import list_solely_owned_organizations
 
 blueprint = create_blueprint("me")

@@ -14,7 +14,10 @@ def record_audit_event(
     ad_account_id: UUID | None = None,
     details: JsonObject | None = None,
 ) -> None:
-    """Add an event to the caller's transaction. kind is "<subject type>.<verb>"; details name users only by id."""
+    """Add an event to the caller's transaction. kind is "<subject type>.<verb>".
+
+    An event cannot be erased, so details hold only ids, codes and amounts, and never a name, an email or free text.
+    """
     db.session.add(
         AuditEvent(
             kind=kind,

@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Identity, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from countersign.core.database import Base, JsonObject
+from countersign.core.database import Base, JsonObject, UuidPrimaryKey
 
 
 class AuditEvent(Base):
@@ -31,3 +31,27 @@ class AuditEvent(Base):
     actor_id: Mapped[UUID | None]
     details: Mapped[JsonObject]
     created_at: Mapped[datetime]
+
+    @property
+    def subject_type(self) -> str:
+        return self.kind.partition(".")[0]
+
+
+class FormerName(Base):
+    """The name that a user or an object had before replaced_at. It is deleted with its user or its organization.
+
+    Events hold no names: they refer to these rows by an object's id and their own time. A trigger refuses UPDATE.
+    """
+
+    __tablename__ = "former_names"
+    __table_args__ = (
+        Index(None, "object_id", "replaced_at"),
+        CheckConstraint("(org_id IS NULL) <> (user_id IS NULL)", name="one_owner"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    object_id: Mapped[UUID]
+    org_id: Mapped[UUID | None] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    name: Mapped[str]
+    replaced_at: Mapped[datetime]

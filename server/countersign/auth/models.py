@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -5,10 +6,20 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from countersign.audit.models import FormerName
+from countersign.audit.names import get_name_at
 from countersign.core.database import Base, UuidPrimaryKey
 
 CODE_LENGTH = 6
 LONG_CODE_LENGTH = 12
+
+
+@dataclass(frozen=True, slots=True)
+class UserReference:
+    """A user under the name that they had when they acted. The name of a deleted user is empty."""
+
+    id: UUID
+    name: str
 
 
 class User(Base):
@@ -23,6 +34,24 @@ class User(Base):
     password_hash: Mapped[str]
     locale: Mapped[str] = mapped_column(default="en")
     created_at: Mapped[datetime]
+    # The latest replaced_at of former_names. With it, a list reads them only for a user who was renamed since a row.
+    renamed_at: Mapped[datetime | None]
+
+    former_names: Mapped[list[FormerName]] = relationship(order_by=FormerName.replaced_at, viewonly=True)
+
+    @property
+    def is_deleted(self) -> bool:
+        return not self.name
+
+    def get_reference_at(self, timestamp: datetime) -> UserReference:
+        if self.renamed_at is None or self.renamed_at <= timestamp:
+            return UserReference(self.id, self.name)
+        return UserReference(self.id, get_name_at(self.name, self.former_names, timestamp))
+
+
+def find_reference_at(user: User | None, timestamp: datetime | None) -> UserReference | None:
+    """Return None for an action that nobody has taken, whose user and timestamp are None."""
+    return user.get_reference_at(timestamp) if user and timestamp else None
 
 
 class DeviceSession(Base):

@@ -5,6 +5,8 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from countersign.audit.events import record_audit_event
+from countersign.audit.models import FormerName
+from countersign.audit.names import record_former_name
 from countersign.auth.errors import EmailAlreadyUsedError
 from countersign.auth.models import User
 from countersign.core.database import db
@@ -43,13 +45,18 @@ def create_user(name: str, email: str, password_hash: str, locale: str = DEFAULT
     return user
 
 
-def commit_profile_update(user: User, name: str | None = None, locale: str | None = None) -> User:
-    """Store the values that are not None. The audit event names the changed fields, without personal data."""
+def update_profile(user: User, name: str | None, locale: str | None) -> FormerName | None:
+    """Set the values that are not None, in the caller's transaction. Return the former name if name differs."""
+    lock_user(user)
     requested_values = {"name": name, "locale": locale}
     changes = {field: value for field, value in requested_values.items() if value not in (None, getattr(user, field))}
-    if changes:
-        for field, value in changes.items():
-            setattr(user, field, value)
-        record_audit_event("user.updated", subject_id=user.id, actor_id=user.id, details={"fields": list(changes)})
-        db.session.commit()
-    return user
+    if not changes or user.is_deleted:
+        return None
+    former_name = None
+    if "name" in changes:
+        former_name = record_former_name(user.id, user.name, user_id=user.id)
+        user.renamed_at = former_name.replaced_at
+    for field, value in changes.items():
+        setattr(user, field, value)
+    record_audit_event("user.updated", subject_id=user.id, actor_id=user.id, details={"fields": list(changes)})
+    return former_name

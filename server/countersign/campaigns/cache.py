@@ -15,6 +15,7 @@ from sqlalchemy import ColumnElement, Text, any_, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from countersign.ad_accounts.models import AdAccount
+from countersign.audit.names import record_former_name
 from countersign.campaigns.models import (
     Ad,
     AdSet,
@@ -176,6 +177,9 @@ def upsert_rows(
     inserted_ids = set(db.session.scalars(insert(model).on_conflict_do_nothing().returning(model.id), rows))
     known_rows = {row["external_id"]: row for row in rows if row["id"] not in inserted_ids}
     stored_rows = lock_older_rows(model, account, build_external_id_filter(model, account, known_rows), read_started_at)
+    for stored in stored_rows:
+        if stored["name"] != known_rows[stored["external_id"]]["name"]:
+            record_former_name(stored["id"], stored["name"], org_id=account.org_id)
     replacements = [
         (stored, known_rows[stored["external_id"]] | {name: stored[name] for name in IDENTITY_COLUMN_NAMES})
         for stored in stored_rows

@@ -7,6 +7,8 @@ from decimal import Decimal
 from sqlalchemy import select
 
 from countersign.ad_accounts.models import AdAccount
+from countersign.audit.names import NameGetter, NameHistory, load_name_history
+from countersign.change_reports.coverage import MonthCoverage, load_month_coverage
 from countersign.core.database import build_id_filter, db
 from countersign.external_changes.models import ExternalChange, RevertLink
 from countersign.external_changes.queries import CHANGES_WITH_NAMES
@@ -26,18 +28,25 @@ class ApprovedEntry:
     proposal: Proposal
     checks: Sequence[CheckView]
     is_revert: bool
+    # Gives the names at the time of the write.
+    get_name: NameGetter
 
 
 @dataclass(frozen=True)
 class ExternalEntry:
     change: ExternalChange
     revert: Proposal | None
+    # Gives the names at the time of the read that showed the change.
+    get_name: NameGetter
 
 
 @dataclass(frozen=True)
 class ChangeReport:
     account: AdAccount
+    # The account's name at the end of month.
+    account_name: str
     month: DayRange
+    coverage: MonthCoverage
     # In major units, over the synced_day_count days of the month that are stored.
     spend: Decimal
     synced_day_count: int
@@ -54,8 +63,10 @@ class ChangeReport:
 
     @property
     def approved_percent(self) -> int | None:
-        """Rounded down, so that 100 means every change."""
-        return 100 * self.applied_count // self.change_count if self.change_count else None
+        """Rounded down, so that 100 means every known change. None if there is none, or no edit could be detected."""
+        if not self.change_count or not self.coverage.has_monitored_time:
+            return None
+        return 100 * self.applied_count // self.change_count
 
 
 def load_change_report(account: AdAccount, month: DayRange) -> ChangeReport:
@@ -74,20 +85,30 @@ def load_change_report(account: AdAccount, month: DayRange) -> ChangeReport:
     changes = db.session.scalars(change_statement.order_by(ExternalChange.changed_at, ExternalChange.read_at)).all()
     reverts = load_revert_proposals(RevertLink.external_change_id, [change.id for change in changes])
     days = load_account_days(account.id, month)
+    rows: list[Proposal | ExternalChange] = [*proposals, *changes]
+    target_ids = {target_id for row in rows for target_id in (row.campaign_id, row.ad_set_id) if target_id}
+    names = load_name_history({account.id, *target_ids})
     return ChangeReport(
         account=account,
+        account_name=names.build_name_getter(end)(account),
         month=month,
+        coverage=load_month_coverage(account, month),
         spend=sum((day.totals.spend for day in days.values()), Decimal(0)),
         synced_day_count=len(days),
-        approved_entries=build_approved_entries(proposals),
-        external_entries=[ExternalEntry(change, reverts.get(change.id)) for change in changes],
+        approved_entries=build_approved_entries(proposals, names),
+        external_entries=[
+            ExternalEntry(change, reverts.get(change.id), names.build_name_getter(change.read_at)) for change in changes
+        ],
     )
 
 
-def build_approved_entries(proposals: Sequence[Proposal]) -> list[ApprovedEntry]:
+def build_approved_entries(proposals: Sequence[Proposal], names: NameHistory) -> list[ApprovedEntry]:
     ids = [proposal.id for proposal in proposals]
     impacts = list_change_impacts(build_id_filter(Proposal.id, ids), None, max(len(ids), 1)).items
     checks = {impact.row.id: impact.checks for impact in impacts}
     links = select(RevertLink.proposal_id).where(build_id_filter(RevertLink.proposal_id, ids))
     revert_ids = set(db.session.scalars(links))
-    return [ApprovedEntry(row, checks.get(row.id, ()), row.id in revert_ids) for row in proposals]
+    return [
+        ApprovedEntry(row, checks.get(row.id, ()), row.id in revert_ids, names.build_name_getter(row.state_changed_at))
+        for row in proposals
+    ]

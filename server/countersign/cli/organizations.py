@@ -5,11 +5,10 @@ from flask.cli import with_appcontext
 
 from countersign.ad_accounts.queries import find_account_id
 from countersign.cli.lookups import get_organization, get_user
+from countersign.operations.member_access import commit_new_member, commit_new_organization
 from countersign.organizations.members import (
     MAX_NAME_LENGTH,
     AlreadyMemberError,
-    commit_new_member,
-    create_organization,
     list_organizations,
 )
 from countersign.organizations.models import Role
@@ -24,7 +23,7 @@ def run_create_organization(name: str, owner_email: str) -> None:
     name = name.strip()
     if not 1 <= len(name) <= MAX_NAME_LENGTH:
         raise click.BadParameter(f"Must have 1 to {MAX_NAME_LENGTH} characters.", param_hint="--name")
-    click.echo(create_organization(name, get_user(owner_email)).id)
+    click.echo(commit_new_organization(name, get_user(owner_email)).id)
 
 
 @click.command("list-organizations")
@@ -51,7 +50,7 @@ def run_add_member(org_id: UUID, email: str, role: Role, account_external_ids: t
     organization, user = get_organization(org_id), get_user(email)
     account_ids = sorted({get_account_id(org_id, external_id) for external_id in account_external_ids})
     try:
-        commit_new_member(organization, user, role, account_ids=account_ids or None)
+        commit_new_member(organization, user, role, account_ids or None)
     except AlreadyMemberError:
         raise click.ClickException(f"{user.email} is already a member of {organization.name}.") from None
     click.echo(f"Added {user.email} to {organization.name} as {role}.")

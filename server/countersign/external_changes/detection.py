@@ -12,6 +12,7 @@ from countersign.ad_accounts.quota import QuotaReservedError
 from countersign.campaigns.models import EDITABLE_STATUSES
 from countersign.core.database import commit_before_request, db
 from countersign.external_changes.models import ExternalChange
+from countersign.external_changes.monitoring import record_monitored_read
 from countersign.external_changes.own_writes import find_explaining_proposal_id
 from countersign.external_changes.queries import ACKNOWLEDGED_AUDIT_KIND, DETECTED_AUDIT_KIND, record_change_event
 from countersign.meta_api.activities import ActivityKind, PlatformActivity, list_account_activities
@@ -36,8 +37,14 @@ def detect_external_changes(account: AdAccount, client: GraphClient) -> None:
     """The caller holds the account's sync lock, and commits."""
     observed_changes = collect_unexplained_changes(account)
     commit_before_request()
-    if not observed_changes:
-        return
+    if observed_changes:
+        record_external_changes(account, client, observed_changes)
+    record_monitored_read(account.id)
+
+
+def record_external_changes(
+    account: AdAccount, client: GraphClient, observed_changes: Sequence[ObservedChange]
+) -> None:
     activities = fetch_activities(account, client, observed_changes)
     changes = [record_change(account, change, find_activity(change, activities)) for change in observed_changes]
     notify_members(

@@ -5,7 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.auth.models import User
+from countersign.auth.models import User, UserReference, find_reference_at
 from countersign.campaigns.models import AdSet, Campaign
 from countersign.core.database import Base, UuidPrimaryKey
 from countersign.proposals.models import Proposal
@@ -37,6 +37,10 @@ class ExternalChange(ValueChange):
     campaign: Mapped[Campaign] = relationship()
     ad_set: Mapped[AdSet | None] = relationship()
     acknowledged_by: Mapped[User | None] = relationship()
+
+    @property
+    def acknowledged_by_reference(self) -> UserReference | None:
+        return find_reference_at(self.acknowledged_by, self.acknowledged_at)
 
 
 class RevertLink(Base):

@@ -9,8 +9,9 @@ from sqlalchemy import ColumnElement, and_, func, select
 from countersign.ad_accounts.models import AdAccount
 from countersign.ad_accounts.queries import list_accounts
 from countersign.audit.events import record_audit_event
+from countersign.audit.names import describe_rename, rename_row
 from countersign.campaigns.models import Campaign
-from countersign.core.database import db
+from countersign.core.database import JsonObject, db
 from countersign.core.errors import NotFoundError
 from countersign.core.runtime import get_now
 from countersign.core.tasks import enqueue_task
@@ -23,6 +24,7 @@ from countersign.findings.rule_checks import DAY_COUNTS_BY_WINDOW, check_rule, i
 from countersign.findings.rule_validation import AlertRuleValues, validate_rule
 from countersign.findings.tasks import evaluate_organization
 from countersign.organizations.administration import require_admin
+from countersign.organizations.members import describe_account_ids
 from countersign.organizations.models import Membership
 
 MAX_ENABLED_RULE_COUNT = 50
@@ -75,11 +77,12 @@ def commit_rule_update(membership: Membership, rule_id: UUID, rule_values: Alert
     changed_names = {name for name, value in values.items() if getattr(rule, name) != value}
     if not changed_names:
         return rule
+    details = {"before": describe_rule(rule)} | describe_rename(rename_row(rule, values["name"], rule.org_id))
     for name in changed_names:
         setattr(rule, name, values[name])
     if changed_names != {"name"}:
         clear_alerts(membership, rule)
-    return commit_rule_change(membership, rule, "updated")
+    return commit_rule_change(membership, rule, "updated", details)
 
 
 def commit_rule_state(membership: Membership, rule_id: UUID, *, is_enabled: bool) -> AlertRule:
@@ -123,11 +126,16 @@ def clear_alerts(membership: Membership, rule: AlertRule) -> None:
         emit_findings_changed(rule.org_id, ad_account_id)
 
 
-def commit_rule_change(membership: Membership, rule: AlertRule, action: str) -> AlertRule:
-    details = {name: getattr(rule, name) for name in ("name", "metric", "comparison", "window", "currency")} | {
-        "threshold": str(rule.threshold),
-        "account_ids": None if rule.account_ids is None else [*map(str, rule.account_ids)],
-    }
+def describe_rule(rule: AlertRule) -> JsonObject:
+    """Return the rule's condition and accounts as audit event details."""
+    values = {name: getattr(rule, name) for name in ("metric", "comparison", "window", "currency")}
+    return values | {"threshold": str(rule.threshold), "account_ids": describe_account_ids(rule.account_ids)}
+
+
+def commit_rule_change(
+    membership: Membership, rule: AlertRule, action: str, extra_details: JsonObject | None = None
+) -> AlertRule:
+    details = describe_rule(rule) | (extra_details or {})
     record_audit_event(
         f"alert_rule.{action}", subject_id=rule.id, actor_id=membership.user_id, org_id=rule.org_id, details=details
     )

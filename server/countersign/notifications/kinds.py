@@ -16,6 +16,7 @@ class NotificationKind(StrEnum):
     SYNC_FAILING = "sync_failing"
     WRITES_STOPPED = "writes_stopped"
     STOP_LIFTED = "stop_lifted"
+    PERMISSION_GRANTED = "permission_granted"
 
 
 # The kinds that ask the recipient to act. Each has a line in templates/mail/notification_digest/summary.txt.
@@ -24,6 +25,7 @@ MAILED_KINDS = (
     NotificationKind.PROPOSAL_APPROVED,
     NotificationKind.PROPOSAL_EXPIRING,
     NotificationKind.PROPOSAL_FAILED,
+    NotificationKind.PERMISSION_GRANTED,
     NotificationKind.ACCOUNT_UNREADABLE,
     NotificationKind.ACCOUNT_RESTRICTED,
     NotificationKind.SYNC_FAILING,

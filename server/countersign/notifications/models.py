@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index, any_, exists, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from countersign.audit.models import AuditEvent
-from countersign.auth.models import User
+from countersign.auth.models import User, UserReference, find_reference_at
 from countersign.core.database import Base, JsonObject, UuidPrimaryKey
 from countersign.notifications.kinds import NotificationKind
 from countersign.organizations.models import Organization, Permission
@@ -52,6 +52,10 @@ class Notification(Base):
 
     organization: Mapped[Organization] = relationship()
     actor: Mapped[User | None] = relationship(foreign_keys=[actor_id])
+
+    @property
+    def actor_reference(self) -> UserReference | None:
+        return find_reference_at(self.actor, self.created_at)
 
 
 class NotificationPreference(Base):

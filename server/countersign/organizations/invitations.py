@@ -17,8 +17,8 @@ from countersign.core.runtime import get_now
 from countersign.organizations.access import find_membership
 from countersign.organizations.administration import INVITABLE_ROLES, lock_admin, lock_organization
 from countersign.organizations.live_events import emit_to_user
-from countersign.organizations.members import commit_new_member, resolve_account_ids
-from countersign.organizations.models import Invitation, MailStatus, Membership, Role
+from countersign.organizations.members import add_member, describe_account_ids, resolve_account_ids
+from countersign.organizations.models import Invitation, InvitedAddress, MailStatus, Membership, Role
 
 INVITATION_LIFETIME = timedelta(days=7)
 
@@ -47,7 +47,7 @@ def commit_invitations(
             result.member_emails.append(email)
             continue
         invitation = db.session.scalar(select(Invitation).filter_by(org_id=actor.org_id, email=email))
-        invitation = invitation or Invitation(id=uuid4(), org_id=actor.org_id, email=email)
+        invitation = invitation or create_invitation(actor.org_id, email)
         invitation.role, invitation.account_ids = role, resolve_account_ids(role, account_ids)
         issue_invitation(invitation, actor, "created")
         result.invited_emails.append(email)
@@ -78,16 +78,21 @@ def revoke_invitations(org_id: UUID, condition: ColumnElement[bool], *, actor_id
         delete_invitation(invitation, "revoked", actor_id)
 
 
-def commit_invitation_acceptance(user: User, invitation_id: UUID) -> Membership:
-    invitation = lock_own_invitation(user, invitation_id)
+def accept_invitation(user: User, invitation: Invitation) -> Membership:
+    """invitation comes from lock_own_invitation. The membership of a user who has one stays as it is."""
     if invitation.expires_at <= get_now():
-        raise InvitationExpiredError(f"Invitation id={invitation_id} has expires_at={invitation.expires_at}")
+        raise InvitationExpiredError(f"Invitation id={invitation.id} has expires_at={invitation.expires_at}")
     delete_invitation(invitation, "accepted", user.id)
     if membership := find_membership(user.id, invitation.org_id):
-        db.session.commit()
         return membership
-    organization, role, account_ids = invitation.organization, invitation.role, invitation.account_ids
-    return commit_new_member(organization, user, role, account_ids=account_ids, actor_id=user.id)
+    return add_member(
+        invitation.organization,
+        user,
+        invitation.role,
+        account_ids=invitation.account_ids,
+        actor_id=user.id,
+        invited_by_id=invitation.invited_by_id,
+    )
 
 
 def commit_invitation_refusal(user: User, invitation_id: UUID) -> None:
@@ -140,6 +145,12 @@ def lock_own_invitation(user: User, invitation_id: UUID) -> Invitation:
     return get_own_invitation(user, invitation_id)
 
 
+def create_invitation(org_id: UUID, email: str) -> Invitation:
+    address = InvitedAddress(id=uuid4(), org_id=org_id, email=email)
+    db.session.add(address)
+    return Invitation(id=address.id, org_id=org_id, email=email)
+
+
 def issue_invitation(invitation: Invitation, actor: Membership, verb: str) -> None:
     invitation.invited_by_id = actor.user_id
     invitation.created_at = get_now()
@@ -155,13 +166,12 @@ def delete_invitation(invitation: Invitation, verb: str, actor_id: UUID | None) 
 
 
 def record_event(invitation: Invitation, verb: str, actor_id: UUID | None) -> None:
-    """The event omits the address, because the audit log cannot be erased."""
     record_audit_event(
         f"invitation.{verb}",
         subject_id=invitation.id,
         actor_id=actor_id,
         org_id=invitation.org_id,
-        details={"role": invitation.role},
+        details={"role": invitation.role, "account_ids": describe_account_ids(invitation.account_ids)},
     )
     if invitee := find_user_by_email(invitation.email):
         emit_to_user("invitation.changed", invitee.id)

@@ -55,8 +55,8 @@ def update_member(
     return target
 
 
-def transfer_ownership(actor: Membership, user_id: UUID) -> None:
-    """Make user_id an owner, and actor an admin."""
+def transfer_ownership(actor: Membership, user_id: UUID) -> Membership:
+    """Make user_id an owner, and actor an admin. Return the new owner."""
     actor = lock_member(actor.org_id, actor.user_id)
     require_owner(actor)
     if user_id == actor.user_id:
@@ -65,6 +65,7 @@ def transfer_ownership(actor: Membership, user_id: UUID) -> None:
     set_access(target, Role.OWNER, [], None)
     set_access(actor, Role.ADMIN, [], None)
     record_change(target, "ownership_transferred", actor.user_id)
+    return target
 
 
 def commit_member_sign_out(actor: Membership, user_id: UUID) -> int:

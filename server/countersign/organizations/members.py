@@ -8,7 +8,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import contains_eager
 
 from countersign.audit.events import record_audit_event
+from countersign.audit.names import describe_rename
 from countersign.auth.models import User
+from countersign.auth.users import update_profile
 from countersign.core.database import JsonObject, db
 from countersign.core.errors import ApiError
 from countersign.core.pagination import Page, SortOrder, select_page
@@ -25,23 +27,24 @@ class AlreadyMemberError(ApiError):
 
 
 def create_organization(name: str, owner: User, *, actor_id: UUID | None = None) -> Organization:
-    """Commit an organization together with its first owner."""
+    """Add an organization with its first owner to the caller's transaction."""
     organization = Organization(id=uuid4(), name=name, created_at=get_now())
     db.session.add(organization)
     record_audit_event("organization.created", subject_id=organization.id, actor_id=actor_id, org_id=organization.id)
-    commit_new_member(organization, owner, Role.OWNER, actor_id=actor_id)
+    add_member(organization, owner, Role.OWNER, actor_id=actor_id)
     return organization
 
 
-def commit_new_member(
+def add_member(
     organization: Organization,
     user: User,
     role: Role,
     *,
     account_ids: list[UUID] | None = None,
     actor_id: UUID | None = None,
+    invited_by_id: UUID | None = None,
 ) -> Membership:
-    """Commit a membership with the default permissions of role. account_ids=None gives access to all accounts."""
+    """Add a membership with the default permissions of role. account_ids=None gives access to all accounts."""
     statement = insert(Membership).values(
         org_id=organization.id,
         user_id=user.id,
@@ -53,11 +56,20 @@ def commit_new_member(
     membership = db.session.scalar(statement.on_conflict_do_nothing().returning(Membership))
     if membership is None:
         raise AlreadyMemberError(f"User id={user.id} is already a member of organization id={organization.id}")
-    details = describe_access(membership)
+    details = describe_access(membership) | {"invited_by_id": invited_by_id and str(invited_by_id)}
     record_audit_event("member.added", subject_id=user.id, actor_id=actor_id, org_id=organization.id, details=details)
     emit_to_user("membership.changed", user.id, organization.id)
-    db.session.commit()
     return membership
+
+
+def commit_profile_update(user: User, name: str | None = None, locale: str | None = None) -> User:
+    """Store the values that are not None. A new name is logged in each of the user's organizations."""
+    if former_name := update_profile(user, name, locale):
+        details = describe_rename(former_name)
+        for org_id in db.session.scalars(select(Membership.org_id).filter_by(user_id=user.id)).all():
+            record_audit_event("member.renamed", subject_id=user.id, actor_id=user.id, org_id=org_id, details=details)
+    db.session.commit()
+    return user
 
 
 def resolve_account_ids(role: Role, account_ids: list[UUID] | None) -> list[UUID] | None:
@@ -67,8 +79,17 @@ def resolve_account_ids(role: Role, account_ids: list[UUID] | None) -> list[UUID
 
 def describe_access(membership: Membership) -> JsonObject:
     """Return the member's rights as audit event details."""
-    account_ids = None if membership.account_ids is None else [*map(str, membership.account_ids)]
+    account_ids = describe_account_ids(membership.account_ids)
     return {"role": membership.role, "permissions": membership.permissions, "account_ids": account_ids}
+
+
+def describe_account_ids(account_ids: list[UUID] | None) -> list[str] | None:
+    return None if account_ids is None else [*map(str, account_ids)]
+
+
+def format_member_id(user_id: UUID) -> str:
+    """Return the first group of the id. The audit log's CSV file has all of it."""
+    return f"ID {user_id.hex[:8]}"
 
 
 def list_organizations() -> Sequence[Organization]:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from countersign.auth.models import User
+from countersign.auth.models import User, UserReference, find_reference_at
 from countersign.core.database import Base, UuidPrimaryKey
 
 
@@ -54,6 +54,10 @@ class Organization(Base):
     created_at: Mapped[datetime]
 
     stopped_by: Mapped[User | None] = relationship()
+
+    @property
+    def stopped_by_reference(self) -> UserReference | None:
+        return find_reference_at(self.stopped_by, self.stopped_at)
 
 
 class Membership(Base):
@@ -104,3 +108,13 @@ class Invitation(Base):
 
     organization: Mapped[Organization] = relationship()
     invited_by: Mapped[User] = relationship()
+
+
+class InvitedAddress(Base):
+    """The address that an invitation's audit events show. It outlives the invitation, which has the same id."""
+
+    __tablename__ = "invited_addresses"
+
+    id: Mapped[UuidPrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+    email: Mapped[str] = mapped_column(index=True)

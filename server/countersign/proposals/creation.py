@@ -105,7 +105,9 @@ def commit_new_proposal(proposal: Proposal) -> bool:
         if not isinstance(error.orig, UniqueViolation):
             raise
         return False
-    details = {"type": proposal.type, "before": proposal.before, "after": proposal.after, "source": proposal.source}
+    # A plan's values are free text, which an audit event must not hold.
+    values = {"before": proposal.before, "after": proposal.after} if proposal.type in CHANGE_TYPES else {}
+    details = {"type": proposal.type, "source": proposal.source, **values}
     record_proposal_event(proposal, ProposalEvent.CREATED, proposal.proposed_by_id, details)
     db.session.commit()
     return True

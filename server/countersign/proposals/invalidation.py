@@ -59,4 +59,5 @@ def find_cached_differences(proposal: Proposal) -> list[JsonObject]:
 
 def mark_out_of_date(proposal: Proposal, differences: list[JsonObject], push_hold_id: UUID | None) -> None:
     proposal.baseline_differences = differences
-    transition_proposal(proposal, ProposalEvent.OUT_OF_DATE, None, {"differences": differences}, push_hold_id)
+    unnamed_differences = [{key: row[key] for key in row if key != "object_name"} for row in differences]
+    transition_proposal(proposal, ProposalEvent.OUT_OF_DATE, None, {"differences": unnamed_differences}, push_hold_id)

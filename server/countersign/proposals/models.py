@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.auth.models import User
+from countersign.auth.models import User, UserReference, find_reference_at
 from countersign.campaigns.models import AdSet, Campaign
 from countersign.core.database import Base, JsonObject, UuidPrimaryKey
 from countersign.core.runtime import get_now
@@ -168,6 +168,18 @@ class Proposal(Base):
     def campaign_name(self) -> str:
         """The name of the changed campaign, or of the campaign that a plan creates."""
         return self.campaign.name if self.campaign else str(self.after["name"])
+
+    @property
+    def proposed_by_reference(self) -> UserReference:
+        return self.proposed_by.get_reference_at(self.created_at)
+
+    @property
+    def decided_by_reference(self) -> UserReference | None:
+        return find_reference_at(self.decided_by, self.decided_at)
+
+    @property
+    def applied_by_reference(self) -> UserReference | None:
+        return find_reference_at(self.applied_by, self.write_started_at or self.state_changed_at)
 
     @property
     def is_past_expiry(self) -> bool:

@@ -38,9 +38,9 @@ PROPOSAL_LIST = select(Proposal).options(
     joinedload(Proposal.account).load_only(AdAccount.name, AdAccount.currency, AdAccount.currency_offset),
     joinedload(Proposal.campaign).load_only(Campaign.name),
     joinedload(Proposal.ad_set).load_only(AdSet.name, AdSet.external_id),
-    joinedload(Proposal.proposed_by).load_only(User.name),
-    joinedload(Proposal.decided_by).load_only(User.name),
-    joinedload(Proposal.applied_by).load_only(User.name),
+    joinedload(Proposal.proposed_by).load_only(User.name, User.renamed_at),
+    joinedload(Proposal.decided_by).load_only(User.name, User.renamed_at),
+    joinedload(Proposal.applied_by).load_only(User.name, User.renamed_at),
 )
 SELECT_OPEN_PROPOSAL_IDS = (
     select(Proposal.campaign_id, Proposal.id)

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from countersign.audit.models import AuditEvent
-from countersign.auth.models import User
+from countersign.auth.models import User, UserReference, find_reference_at
 from countersign.campaigns.models import build_ads_manager_url
 from countersign.core.database import db
 from countersign.metrics.campaign_list import load_period_totals
@@ -43,7 +43,7 @@ UNAPPLIED_END_STATES = (ProposalState.FAILED, ProposalState.OUT_OF_DATE, Proposa
 @dataclass(frozen=True)
 class TimelineEvent:
     kind: ProposalEvent
-    actor: User | None
+    actor: UserReference | None
     # For a released attempt: the error code of the refusal, or "interrupted".
     cause: str | None
     created_at: datetime
@@ -65,6 +65,18 @@ class ProposalView:
     @property
     def campaign(self) -> CampaignReference:
         return CampaignReference(self.row.campaign_name, self.row.campaign_external_id)
+
+    @property
+    def proposed_by(self) -> UserReference:
+        return self.row.proposed_by_reference
+
+    @property
+    def decided_by(self) -> UserReference | None:
+        return self.row.decided_by_reference
+
+    @property
+    def applied_by(self) -> UserReference | None:
+        return self.row.applied_by_reference
 
     @property
     def batch_action(self) -> ProposalAction | None:
@@ -153,6 +165,11 @@ def load_timeline(proposal_id: UUID) -> list[TimelineEvent]:
         .order_by(AuditEvent.id)
     )
     return [
-        TimelineEvent(TIMELINE_EVENTS_BY_AUDIT_KIND[event.kind], actor, event.details.get("cause"), event.created_at)
+        TimelineEvent(
+            kind=TIMELINE_EVENTS_BY_AUDIT_KIND[event.kind],
+            actor=find_reference_at(actor, event.created_at),
+            cause=event.details.get("cause"),
+            created_at=event.created_at,
+        )
         for event, actor in db.session.execute(statement)
     ]

@@ -7,6 +7,7 @@ from countersign.ad_accounts.credentials import create_graph_client
 from countersign.ad_accounts.health import get_unreadable_reason, set_business_manager_health
 from countersign.ad_accounts.models import BusinessManager
 from countersign.ad_accounts.quota import delete_old_quota_usages
+from countersign.audit.names import rename_row
 from countersign.core.database import db
 from countersign.core.runtime import get_settings
 from countersign.meta_api.accounts import fetch_business, list_business_accounts
@@ -40,7 +41,7 @@ def import_accounts(business_manager: BusinessManager) -> None:
     business = fetch_business(client, business_manager.external_id)
     platform_accounts = list_business_accounts(client, business_manager.external_id)
     if lock_if_connected(business_manager):
-        business_manager.name = business.name
+        rename_row(business_manager, business.name, business_manager.org_id)
         business_manager.last_synced_at = business_manager.last_sync_started_at
         set_business_manager_health(business_manager, None)
         store_accounts(business_manager, platform_accounts)

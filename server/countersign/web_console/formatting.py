@@ -5,7 +5,7 @@ from functools import cache
 from urllib.parse import unquote
 from zoneinfo import ZoneInfo, available_timezones
 
-from babel.dates import format_datetime, format_timedelta
+from babel.dates import format_timedelta
 from flask import request
 
 from countersign.ad_accounts.models import AccountStatus, SyncError, SyncErrorCause, UnreadableReason
@@ -57,11 +57,12 @@ def get_viewer_timezone() -> ZoneInfo:
 
 
 def format_date(timestamp: datetime) -> str:
-    return format_datetime(timestamp, "MMM d, y", tzinfo=get_viewer_timezone(), locale="en")
+    local_time = timestamp.astimezone(get_viewer_timezone())
+    return f"{local_time:%b} {local_time.day}, {local_time.year}"
 
 
 def format_time(timestamp: datetime) -> str:
-    return format_datetime(timestamp, "HH:mm", tzinfo=get_viewer_timezone(), locale="en")
+    return f"{timestamp.astimezone(get_viewer_timezone()):%H:%M}"
 
 
 def format_relative_time(timestamp: datetime) -> str:

@@ -13,13 +13,14 @@ from countersign.auth.passwords import hash_password
 from countersign.auth.users import create_user
 from countersign.core.database import db
 from countersign.core.runtime import get_now
+from countersign.external_changes.monitoring import MonitoredPeriod
 from countersign.findings.models import AlertComparison, AlertWindow
 from countersign.findings.rule_validation import AlertRuleValues
 from countersign.findings.rules import commit_rule_creation
 from countersign.metrics.definitions import Metric
 from countersign.notifications.models import Notification
 from countersign.organizations.access import get_membership
-from countersign.organizations.members import commit_new_member, create_organization
+from countersign.organizations.members import add_member, create_organization
 from countersign.organizations.models import Role
 from countersign.sync.refresh import sync_organization
 from dev.agency import BUSINESS_ID, BUSINESS_NAME, fill_agency
@@ -65,13 +66,14 @@ def seed_database(graph: FakeGraphApi, clock: SeedClock) -> None:
     organization.confirm_new_devices = False
     for role, user in users.items():
         if user is not owner:
-            commit_new_member(organization, user, role, actor_id=owner.id)
+            add_member(organization, user, role, actor_id=owner.id)
     commit_connection(organization.id, BUSINESS_ID, graph.credentials, actor_id=owner.id)
     sync_organization(organization.id)
 
     seed_proposals(graph, clock, users)
     seed_external_edit(graph, clock)
     clock.set_hours_ago(0)
+    extend_monitored_periods()
     seed_plan(users[Role.MEMBER])
     commit_rule_creation(get_membership(owner.id, organization.id), ALERT_RULE)
     sync_organization(organization.id)
@@ -85,6 +87,12 @@ def create_users() -> dict[Role, User]:
         role = Role(login["role"])
         users[role] = create_user(NAMES_BY_ROLE[role], login["email"], hash_password(login["password"]))
     return users
+
+
+def extend_monitored_periods() -> None:
+    """Stand in for the regular syncs since the connection, which the seed does not run."""
+    db.session.execute(update(MonitoredPeriod).values(ended_at=get_now()))
+    db.session.commit()
 
 
 def mark_notifications_delivered() -> None:

@@ -1,11 +1,11 @@
 import pytest
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import select
 
 from countersign.auth.errors import InvalidCredentialsError
-from countersign.core.database import Base, db, list_foreign_keys_to
+from countersign.core.database import db, list_foreign_keys_to
 from countersign.images.models import Image
 from tests.support.assistant_requests import ask_question
-from tests.support.audit import list_event_kinds
+from tests.support.audit import count_rows, list_event_kinds, list_tables_containing
 from tests.support.factories import PASSWORD_HASH, create_member, create_signed_in_client, create_user, reload_row
 from tests.support.image_requests import upload_image
 from tests.support.plan_requests import build_plan_body
@@ -23,6 +23,7 @@ HISTORY_COLUMNS = {
     "images.uploaded_by_id",
     "notifications.actor_id",
     "organizations.stopped_by_id",
+    "proposal_approvals.approver_id",
     "proposals.applied_by_id",
     "proposals.decided_by_id",
     "proposals.proposed_by_id",
@@ -42,15 +43,6 @@ def activity(anonymous_client, deleting_member, member, campaign):
     ask_question(deleting_member, f"Which proposals are by {NAME}?")
     invite_to_new_organization(deleting_member.user)
     post_reset(anonymous_client)
-
-
-def count_rows(table, condition):
-    return db.session.scalar(select(func.count()).select_from(table).where(condition))
-
-
-def list_tables_containing(value):
-    tables = Base.metadata.sorted_tables
-    return [table.name for table in tables if count_rows(table, cast(table.table_valued(), Text).contains(value))]
 
 
 def test_every_reference_to_users_is_deleted_or_listed_as_history(app):

@@ -7,8 +7,10 @@ from datetime import UTC, datetime
 
 import flask_migrate
 from flask import Flask
+from sqlalchemy import text
 
 from countersign.app import create_app
+from countersign.core.database import db
 from dev.environment import create_dev_settings, create_temporary_database
 from tests.fakes.clock import FakeClock
 from tests.fakes.graph_api import FakeGraphApi, FakeGraphServer
@@ -71,8 +73,8 @@ def create_graph(clock):
 
 
 @contextmanager
-def upgrade_deployment(adapters, session_app):
-    """Yield a Deployment whose database is the dump, migrated to head."""
+def upgrade_deployment(adapters, session_app, *statements):
+    """Yield a Deployment whose database is the dump, changed by the SQL statements and migrated to head."""
     clock = FakeClock()
     clock.now = release.UPGRADE_TIME
     with restore_dump() as database_url, FakeGraphServer(create_graph(clock)) as graph_server:
@@ -90,6 +92,9 @@ def upgrade_deployment(adapters, session_app):
         app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
         try:
             with app.app_context():
+                for statement in statements:
+                    db.session.execute(text(statement))
+                db.session.commit()
                 flask_migrate.upgrade()
                 yield Deployment(app, graph_server.graph, ApiClient(app, release.OWNER_SESSION_TOKEN))
         finally:

@@ -11,6 +11,7 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Send from "lucide-react-native/icons/send";
 import Stamp from "lucide-react-native/icons/stamp";
 import Unplug from "lucide-react-native/icons/unplug";
+import UserCheck from "lucide-react-native/icons/user-check";
 
 import type { IconComponent } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
@@ -138,6 +139,16 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     preferenceTitle: "notifications.kinds.stopLifted.preferenceTitle",
     preferenceDescription: "notifications.kinds.stopLifted.preferenceDescription",
     buildHref: () => "/emergency-stop",
+  },
+  permission_granted: {
+    icon: UserCheck,
+    tone: "warning",
+    title: "notifications.kinds.permissionGranted.title",
+    body: "notifications.kinds.permissionGranted.body",
+    preferenceTitle: "notifications.kinds.permissionGranted.preferenceTitle",
+    preferenceDescription: "notifications.kinds.permissionGranted.preferenceDescription",
+    // Members are managed in the web console, so the app has no other screen to open.
+    buildHref: () => "/notifications",
   },
 };
 

@@ -155,6 +155,16 @@ defineConsoleScene(
   pressButton("Preview"),
 );
 defineConsoleScene("audit-log", "owner", "Audit log");
+defineConsoleScene(
+  "audit-log-members",
+  "owner",
+  "Your account",
+  fillForm({ "Full name": "Nadia Okafor-Reyes" }),
+  pressButton("Save name"),
+  "Audit log",
+  (page) => page.getByLabel("Event").selectOption("Members and invitations"),
+  pressButton("Filter"),
+);
 defineConsoleScene("audit-log-empty", "owner", "Audit log", fillForm({ To: "2020-01-01" }), pressButton("Filter"));
 defineConsoleScene("settings", "owner", "Settings");
 defineConsoleScene("delete-organization", "owner", "Settings", "Delete");
@@ -164,6 +174,10 @@ defineConsoleScene("budgets", "owner", "Monthly budgets");
 defineConsoleScene("budget-edit", "owner", "Monthly budgets", "Edit Lumeva Skincare");
 defineConsoleScene("reports", "owner", "Change reports");
 defineConsoleScene("report", "owner", "Change reports", /Möbelwerk Lindau/);
+defineConsoleScene("report-not-monitored", "owner", "Change reports", /Möbelwerk Lindau/, async (page) => {
+  await page.getByLabel("Month", { exact: true }).selectOption({ index: 3 });
+  await page.waitForURL(/month=/);
+});
 defineConsoleScene("report-print", "owner", "Change reports", /Möbelwerk Lindau/, (page) =>
   page.emulateMedia({ media: "print" }),
 );

@@ -15,7 +15,7 @@ class NotificationSchema(ResponseSchema):
     org_id = fields.UUID()
     org_name = fields.String(attribute="organization.name")
     subject_id = fields.UUID(metadata={"description": "The id of the object that the kind is about."})
-    actor = fields.Nested(UserReferenceSchema, allow_none=True)
+    actor = fields.Nested(UserReferenceSchema, attribute="actor_reference", allow_none=True)
     parameters = fields.Dict(keys=fields.String(), values=fields.String())
     created_at = fields.DateTime()
     read_at = fields.DateTime(allow_none=True)

@@ -15,7 +15,7 @@ class OrganizationSchema(ResponseSchema):
     id = fields.UUID(attribute="org_id")
     name = fields.String(attribute="organization.name")
     write_stopped = fields.Boolean(attribute="organization.write_stopped")
-    stopped_by = fields.Nested(UserReferenceSchema, attribute="organization.stopped_by", allow_none=True)
+    stopped_by = fields.Nested(UserReferenceSchema, attribute="organization.stopped_by_reference", allow_none=True)
     stopped_at = fields.DateTime(attribute="organization.stopped_at", allow_none=True)
     role = fields.Enum(Role, by_value=True)
     perms = fields.List(fields.Enum(Permission, by_value=True), attribute="permissions")

@@ -76,7 +76,7 @@ class ExternalChangeSchema(ViewSchema):
     actor_name = fields.String(allow_none=True)
     changed_at = fields.DateTime()
     is_time_exact = fields.Boolean(metadata={"description": "If false, changedAt is when the change was first read."})
-    acknowledged_by = fields.Nested(UserReferenceSchema, allow_none=True)
+    acknowledged_by = fields.Nested(UserReferenceSchema, attribute="acknowledged_by_reference", allow_none=True)
     can_acknowledge = fields.Boolean()
     revert = fields.Nested(RevertStatusSchema)
 

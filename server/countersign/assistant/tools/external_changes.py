@@ -43,10 +43,14 @@ def get_external_changes(membership: Membership, arguments: ExternalChangeArgume
 
 
 def get_change_report(membership: Membership, arguments: ReportArguments) -> JsonObject:
-    """Summarize an account's month: its latest approved and external changes, and the share approved first."""
+    """Summarize an account's month: its latest approved and external changes, and the share approved first.
+
+    External changes are known only for the monitored days.
+    """
     account = get_accessible_account(membership, arguments.account_id)
     report = load_change_report(account, get_month(date(arguments.year, arguments.month, 1)))
     return {
+        "days": {coverage: [*map(asdict, ranges)] for coverage, ranges in report.coverage.day_ranges.items()},
         "applied_count": report.applied_count,
         "external_count": len(report.external_entries),
         "approved_first_percent": report.approved_percent,
@@ -72,6 +76,6 @@ def describe_change(change: ExternalChange, revert: Proposal | None) -> JsonObje
         "after": describe_values(change.account, change.after),
         "changed_by": change.actor_name,
         "changed_at" if change.is_time_exact else "noticed_at": change.changed_at,
-        "acknowledged_by": change.acknowledged_by and change.acknowledged_by.name,
+        "acknowledged_by": change.acknowledged_by_reference and change.acknowledged_by_reference.name,
         "revert_state": revert and revert.state,
     }

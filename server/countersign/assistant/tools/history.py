@@ -77,8 +77,8 @@ def describe_proposal(proposal: Proposal) -> JsonObject:
         "before": describe_values(proposal.account, proposal.before),
         "after": describe_values(proposal.account, after),
         "reason": proposal.reason,
-        "proposed_by": proposal.proposed_by.name,
-        "decided_by": proposal.decided_by and proposal.decided_by.name,
+        "proposed_by": proposal.proposed_by_reference.name,
+        "decided_by": proposal.decided_by_reference and proposal.decided_by_reference.name,
         "decision_note": proposal.decision_note,
         "failure_message": proposal.failure_message,
     }

@@ -56,5 +56,5 @@ def commit_failure(
     proposal = lock_proposal(proposal_id)
     if proposal.state == ProposalState.APPLYING:
         proposal.failure_code, proposal.failure_message = code, message
-        transition_proposal(proposal, ProposalEvent.FAILED, None, {"code": code, "message": message}, push_hold_id)
+        transition_proposal(proposal, ProposalEvent.FAILED, None, {"code": code}, push_hold_id)
     db.session.commit()

@@ -40,7 +40,7 @@
   <main id="main" class="stack {% block width %}{% endblock %}">
     {% if g.membership and g.membership.organization.write_stopped %}
     {% set organization = g.membership.organization %}
-    {% call ui.notice("danger") %}<strong>Writes stopped {% if organization.stopped_by %}by {{ organization.stopped_by.name or DELETED_USER_NAME }}{% else %}after a database restore{% endif %}</strong> {{ organization.stopped_at|relative_time }}. Ads keep running. An owner or admin can lift the stop in the app.{% endcall %}
+    {% call ui.notice("danger") %}<strong>Writes stopped {% if organization.stopped_by %}by {{ organization.stopped_by_reference.name or DELETED_USER_NAME }}{% else %}after a database restore{% endif %}</strong> {{ organization.stopped_at|relative_time }}. Ads keep running. An owner or admin can lift the stop in the app.{% endcall %}
     {% endif %}
     {% if g.is_administration_blocked %}
     {% call ui.notice("warning") %}You can read everything, but change nothing until you <a href="{{ url_for('console.device_confirmation.confirm_browser', next=request.full_path.rstrip('?')) }}">confirm this browser</a> with an emailed code.{% endcall %}

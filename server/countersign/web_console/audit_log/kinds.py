@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from countersign.audit_log.records import STOP_KINDS
 from countersign.proposals.emergency_stop import LIFTED_AUDIT_KIND, STOPPED_AUDIT_KIND
 
 
@@ -19,7 +20,6 @@ class Wording:
     tone: str = "neutral"
 
 
-STOP_KINDS = (STOPPED_AUDIT_KIND, LIFTED_AUDIT_KIND)
 EVENT_GROUPS = {
     "proposals": EventGroup("All proposal events", ("proposal.", "batch.")),
     "proposed": EventGroup("Proposed", ("proposal.created",)),
@@ -63,6 +63,7 @@ WORDINGS = {
     "organization.renamed": Wording("{actor} renamed the organization", "building-2"),
     "member.added": Wording("{subject} joined the organization", "user-plus", "primary"),
     "member.updated": Wording("{actor} changed the access of {subject}", "users"),
+    "member.renamed": Wording("{actor} changed their name", "users", "warning"),
     "member.scope_changed": Wording("{actor} chose which ad accounts to work on", "users"),
     "member.ownership_transferred": Wording("{actor} transferred ownership to {subject}", "crown", "primary"),
     "member.signed_out": Wording("{actor} signed out the devices of {subject}", "log-out"),

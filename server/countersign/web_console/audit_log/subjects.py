@@ -1,27 +1,17 @@
-"""The names of the objects that audit events refer to. Each function makes a fixed number of queries."""
-
-from collections.abc import Callable, Sequence
-from uuid import UUID
-
-from sqlalchemy import SQLColumnExpression, func, select
-from sqlalchemy.orm import QueryableAttribute, joinedload
+"""The people and objects of an audit event in words, under the names that they had then."""
 
 from countersign.ad_accounts.models import AdAccount, BusinessManager
-from countersign.audit.models import AuditEvent
-from countersign.auth.models import User
-from countersign.core.database import build_id_filter, db
+from countersign.audit.names import NameGetter
+from countersign.audit_log.people import Person
+from countersign.audit_log.records import AuditRecord
 from countersign.external_changes.models import ExternalChange
-from countersign.external_changes.queries import CHANGES_WITH_NAMES
 from countersign.findings.models import AlertRule, Finding, FindingCode
-from countersign.organizations.models import Invitation
+from countersign.organizations.members import format_member_id
+from countersign.organizations.models import InvitedAddress, Organization
 from countersign.proposals.models import Proposal
-from countersign.proposals.queries import PROPOSAL_LIST
-from countersign.web_console.change_texts import describe_external_change
+from countersign.web_console.change_texts import describe_external_change, describe_proposal
 from countersign.web_console.formatting import DELETED_USER_NAME
 
-Names = dict[UUID, str]
-
-USER_NAME = func.coalesce(func.nullif(User.name, ""), DELETED_USER_NAME)
 FINDING_LABELS = {
     FindingCode.SPEND_WITHOUT_PURCHASES: "Spend without purchases",
     FindingCode.SPEND_SPIKE: "Spend spike",
@@ -34,68 +24,39 @@ FINDING_LABELS = {
 }
 
 
-def load_names(
-    id_column: QueryableAttribute[UUID], name_column: SQLColumnExpression[str], ids: Sequence[UUID]
-) -> Names:
-    return {
-        row[0]: row[1]
-        for row in db.session.execute(select(id_column, name_column).where(build_id_filter(id_column, ids)))
-    }
+def describe_subject(record: AuditRecord) -> str:
+    subject, get_name = record.subject, record.get_name
+    match subject:
+        case Person():
+            return get_person_name(subject)
+        case Proposal():
+            return describe_proposal(subject, get_name)
+        case ExternalChange():
+            return describe_external_change(subject, get_name)
+        case Finding():
+            return describe_finding(subject, get_name)
+        case InvitedAddress():
+            return subject.email
+        case AdAccount() | AlertRule() | BusinessManager() | Organization():
+            return get_name(subject)
+        case None:
+            return "an address that is not on record" if record.event.subject_type == "invitation" else "a deleted item"
 
 
-def load_invitee_names(invitation_ids: Sequence[UUID]) -> Names:
-    """An answered invitation is deleted, and is then named after the user who answered it."""
-    answers = (
-        select(AuditEvent.subject_id, USER_NAME)
-        .join(User, User.id == AuditEvent.actor_id)
-        .where(build_id_filter(AuditEvent.subject_id, invitation_ids))
-        .where(AuditEvent.kind.in_(["invitation.accepted", "invitation.declined"]))
-    )
-    names = dict.fromkeys(invitation_ids, "someone") | {row[0]: row[1] for row in db.session.execute(answers)}
-    return names | load_names(Invitation.id, Invitation.email, invitation_ids)
+def describe_finding(finding: Finding, get_name: NameGetter) -> str:
+    name = f"alert “{get_name(finding.rule)}”" if finding.rule else f"finding “{FINDING_LABELS[finding.code]}”"
+    return f"the {name} on “{get_name(finding.campaign or finding.account)}”"
 
 
-def load_finding_names(finding_ids: Sequence[UUID]) -> Names:
-    statement = select(Finding).where(build_id_filter(Finding.id, finding_ids))
-    findings = db.session.scalars(
-        statement.options(*map(joinedload, (Finding.account, Finding.campaign, Finding.rule)))
-    )
-    return {finding.id: describe_finding(finding) for finding in findings}
+def get_person_name(person: Person) -> str:
+    return person.name or DELETED_USER_NAME
 
 
-def describe_finding(finding: Finding) -> str:
-    name = f"alert “{finding.rule.name}”" if finding.rule else f"finding “{FINDING_LABELS[finding.code]}”"
-    return f"the {name} on “{(finding.campaign or finding.account).name}”"
+def describe_person(person: Person) -> str:
+    """Return the name with what tells it from another user's equal name."""
+    return f"{get_person_name(person)} ({person.email or format_member_id(person.id)})"
 
 
-def load_external_change_names(change_ids: Sequence[UUID]) -> Names:
-    changes = db.session.scalars(CHANGES_WITH_NAMES.where(build_id_filter(ExternalChange.id, change_ids)))
-    return {change.id: describe_external_change(change) for change in changes}
-
-
-NAME_LOADERS: dict[str, Callable[[Sequence[UUID]], Names]] = {
-    "ad_account": lambda ids: load_names(AdAccount.id, AdAccount.name, ids),
-    "alert_rule": lambda ids: load_names(AlertRule.id, AlertRule.name, ids),
-    "external_change": load_external_change_names,
-    "finding": load_finding_names,
-    "business_manager": lambda ids: load_names(BusinessManager.id, BusinessManager.name, ids),
-    "invitation": load_invitee_names,
-    "member": lambda ids: load_names(User.id, USER_NAME, ids),
-}
-
-
-def list_subject_ids(events: Sequence[AuditEvent], subject_type: str) -> list[UUID]:
-    return [event.subject_id for event in events if event.kind.startswith(f"{subject_type}.")]
-
-
-def load_subject_names(events: Sequence[AuditEvent]) -> Names:
-    names: Names = {}
-    for subject_type, load in NAME_LOADERS.items():
-        if subject_ids := list_subject_ids(events, subject_type):
-            names |= load(subject_ids)
-    return names
-
-
-def load_proposals(events: Sequence[AuditEvent]) -> dict[UUID, Proposal]:
-    statement = PROPOSAL_LIST.where(build_id_filter(Proposal.id, list_subject_ids(events, "proposal")))
-    return {proposal.id: proposal for proposal in db.session.scalars(statement)}
+def describe_identity(person: Person, *, has_inviter: bool) -> str:
+    inviter_text = f"invited by {describe_person(person.inviter)}" if has_inviter and person.inviter else None
+    return " · ".join(filter(None, (person.email, format_member_id(person.id), inviter_text)))

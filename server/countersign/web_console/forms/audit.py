@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
+from operator import attrgetter
 from uuid import UUID
 
 from flask import request
@@ -8,9 +9,11 @@ from wtforms.validators import Optional
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.audit.queries import AuditFilter
+from countersign.audit_log.people import describe_user
 from countersign.auth.models import User
 from countersign.web_console.audit_log.kinds import EVENT_GROUPS
-from countersign.web_console.formatting import DELETED_USER_NAME, get_viewer_timezone
+from countersign.web_console.audit_log.subjects import describe_person
+from countersign.web_console.formatting import get_viewer_timezone
 from countersign.web_console.forms.base import build_choices
 
 MIN_DATE, MAX_DATE = date(2000, 1, 1), date(2999, 12, 31)
@@ -33,9 +36,7 @@ class AuditFilterForm(Form):
     def __init__(self, accounts: Sequence[AdAccount], people: Sequence[User]) -> None:
         super().__init__(request.args)
         self.account.choices = build_choices({"": "All accounts", **{account.id: account.name for account in accounts}})
-        self.person.choices = build_choices(
-            {"": "Everyone", **{user.id: user.name or DELETED_USER_NAME for user in people}}
-        )
+        self.person.choices = build_choices({"": "Everyone", **{user.id: describe_choice(user) for user in people}})
         self.kind.choices = build_choices(
             {"": "All events", **{name: group.label for name, group in EVENT_GROUPS.items()}}
         )
@@ -56,6 +57,10 @@ class AuditFilterForm(Form):
             since=get_day_start(first_day) if first_day else None,
             before=get_day_start(last_day + timedelta(days=1)) if last_day else None,
         )
+
+
+def describe_choice(user: User) -> str:
+    return describe_person(describe_user(user, attrgetter("name")))
 
 
 def get_day_start(day: date) -> datetime:

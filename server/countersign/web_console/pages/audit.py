@@ -4,10 +4,12 @@ from flask import Response, request
 
 from countersign.ad_accounts.queries import list_accounts
 from countersign.audit.queries import AuditFilter
+from countersign.audit_log.people import list_people
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.organizations.models import Membership
-from countersign.web_console.audit_log.entries import AuditEntry, list_entries, list_people
+from countersign.web_console.audit_log.entries import AuditEntry, list_entries
+from countersign.web_console.audit_log.subjects import describe_person
 from countersign.web_console.blueprints import create_organization_blueprint, get_page_membership
 from countersign.web_console.csv_export import Cell, create_csv_response
 from countersign.web_console.forms.audit import AuditFilterForm
@@ -25,6 +27,10 @@ EXPORT_HEADER = [
     "Campaign",
     "Kind",
     "Subject ID",
+    "Subject email",
+    "Email",
+    "Member ID",
+    "Invited by",
 ]
 
 blueprint = create_organization_blueprint("audit", "/audit-log", is_admin_only=False)
@@ -64,15 +70,19 @@ def iterate_export_batches(membership: Membership, audit_filter: AuditFilter) ->
 
 
 def build_export_row(entry: AuditEntry) -> list[Cell]:
-    event, account = entry.event, entry.account
+    event, actor, account = entry.record.event, entry.record.actor, entry.record.account
     return [
         event.created_at,
         entry.actor_name,
         entry.sentence,
         entry.note,
-        account.name if account else None,
+        entry.account_name,
         account.external_id if account else None,
-        entry.proposal.campaign_name if entry.proposal else None,
+        entry.campaign_name,
         event.kind,
         str(event.subject_id),
+        entry.subject_email,
+        actor.email if actor else None,
+        str(actor.id) if actor else None,
+        describe_person(actor.inviter) if actor and actor.inviter else None,
     ]

@@ -6,13 +6,12 @@ from flask import flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 
 from countersign.core.errors import NotFoundError
+from countersign.operations.member_access import commit_invitation_acceptance, commit_new_organization
 from countersign.organizations.invitations import (
-    commit_invitation_acceptance,
     commit_invitation_refusal,
     get_own_invitation,
     list_pending_invitations,
 )
-from countersign.organizations.members import create_organization
 from countersign.web_console.blueprints import create_user_blueprint
 from countersign.web_console.forms.organizations import OrganizationForm
 from countersign.web_console.limits import limit_created_organizations
@@ -37,7 +36,7 @@ def add_organization() -> ResponseReturnValue:
     form, user = OrganizationForm(), get_login_user()
     if form.validate_on_submit():
         with report_refusal(form), limit_created_organizations():
-            organization = create_organization(form.data["name"], user, actor_id=user.id)
+            organization = commit_new_organization(form.data["name"], user, actor_id=user.id)
             return redirect(url_for("console.overview.show_overview", org_id=organization.id))
     return render_page("organizations", form=form, invitations=list_pending_invitations(user))
 

@@ -10,7 +10,8 @@ from countersign.api.schemas.base import MAX_PAGE_SIZE
 from countersign.api.sign_in_limits import limit_password_checks
 from countersign.auth.devices import commit_device_sign_out, commit_other_sign_outs, list_device_sessions
 from countersign.auth.password_changes import change_password
-from countersign.auth.users import commit_profile_update, lock_user
+from countersign.auth.users import lock_user
+from countersign.organizations.members import commit_profile_update
 from countersign.organizations.ownership import list_solely_owned_organizations
 from countersign.web_console.blueprints import create_user_blueprint
 from countersign.web_console.formatting import format_count

@@ -30,6 +30,7 @@ a.row:hover, a.row:active { background: var(--muted); }
 a.row:focus-visible { outline-offset: -2px; }
 .row-text { display: grid; flex: 1; min-width: 0; }
 .row-text .secondary { font-size: 0.8125rem; font-weight: 400; }
+.audit-row .row-text .identity { font-size: 0.75rem; }
 .audit-row time { flex: none; margin-left: 16px; font-size: 0.8125rem; font-variant-numeric: tabular-nums; }
 .check-row { align-items: start; }
 .check-row .row-text { gap: 4px; justify-items: start; }

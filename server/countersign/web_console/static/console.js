@@ -54,6 +54,12 @@ function centerCurrentSection() {
   link?.parentElement.scrollTo({ left: link.offsetLeft - (window.innerWidth - link.offsetWidth) / 2 });
 }
 
+/** Print stays disabled until the chosen month has replaced the one on the page. */
+function showReportMonth({ form }) {
+  form.querySelector("[data-print]").disabled = true;
+  form.requestSubmit();
+}
+
 function closeSwitcher() {
   document.querySelector(".switcher")?.removeAttribute("open");
 }
@@ -71,6 +77,9 @@ document.addEventListener("keydown", (event) => {
 document.addEventListener("input", ({ target }) => {
   if (target.matches("[data-permissions]")) selectRolePermissions(target);
   if (target.matches("[data-filter]")) filterChoices(target);
+});
+document.addEventListener("change", ({ target }) => {
+  if (target.matches("[data-report-month]")) showReportMonth(target);
 });
 document.addEventListener("submit", markFormBusy);
 // A page restored by the Back button would still have its busy state.

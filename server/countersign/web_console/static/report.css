@@ -28,6 +28,7 @@
 .report-entry .change { color: var(--primary); font-weight: 600; }
 .report-entry blockquote { margin: 0; padding-left: 12px; border-left: 3px solid var(--border); white-space: pre-line; }
 .report-entry .facts { grid-template-columns: repeat(4, minmax(0, 1fr)); font-size: 0.875rem; }
+.report-entry .facts.report-coverage { grid-template-columns: repeat(auto-fit, minmax(160px, 1fr)); }
 .report-entry table { width: 100%; border-radius: 12px; border-spacing: 0; background: var(--muted); font-size: 0.8125rem; font-variant-numeric: tabular-nums; table-layout: fixed; }
 .report-entry :is(th, td) { padding: 8px 12px; font-weight: 600; text-align: start; }
 .report-entry td.secondary { font-weight: 400; }

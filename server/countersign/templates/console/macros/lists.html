@@ -3,13 +3,15 @@
 {% macro audit_rows(entries) -%}
 <ol class="rows">
   {% for entry in entries %}
+  {% set created_at = entry.record.event.created_at %}
   <li class="row audit-row">
     {{ ui.tinted_icon(entry.wording.icon, entry.wording.tone) }}
     <div class="row-text">
       <span>{{ entry.sentence }}</span>
-      {% if entry.account or entry.note %}<span class="secondary">{{ [entry.account.name if entry.account, entry.note|truncate(300)]|select|join(" · ") }}</span>{% endif %}
+      {% if entry.account_name or entry.note %}<span class="secondary">{{ [entry.account_name, entry.note|truncate(300)]|select|join(" · ") }}</span>{% endif %}
+      {% for line in entry.identity_lines %}<span class="secondary identity">{{ line }}</span>{% endfor %}
     </div>
-    <time class="secondary" datetime="{{ entry.event.created_at.isoformat() }}">{{ entry.event.created_at|date }}, {{ entry.event.created_at|time }}</time>
+    <time class="secondary" datetime="{{ created_at.isoformat() }}">{{ created_at|date }}, {{ created_at|time }}</time>
   </li>
   {% endfor %}
 </ol>

@@ -4,11 +4,11 @@
 <div><dt>{{ label }}</dt><dd>{{ user.name or DELETED_USER_NAME }}<span class="secondary">{{ texts.format_account_time(timestamp, account) }}</span></dd></div>
 {%- endmacro %}
 
-{% macro heading(campaign_name, ad_set, description) -%}
+{% macro heading(row, get_name, account, texts) -%}
 <header>
   <div>
-    <h3>{{ campaign_name }}{% if ad_set %} <span class="secondary">· Ad set {{ ad_set.name }}</span>{% endif %}</h3>
-    <p class="change">{{ description }}</p>
+    <h3>{{ texts.get_campaign_name(row, get_name) }}{% if row.ad_set %} <span class="secondary">· Ad set {{ get_name(row.ad_set) }}</span>{% endif %}</h3>
+    <p class="change">{{ texts.describe_values(row.before, row.after, account) }}</p>
   </div>
   {{ caller() }}
 </header>
@@ -38,15 +38,15 @@
 {% macro approved_entry(entry, account, texts) -%}
 {% set proposal = entry.proposal %}
 <li class="report-entry">
-  {% call heading(proposal.campaign_name, proposal.ad_set, texts.describe_values(proposal.before, proposal.after, account)) %}
+  {% call heading(proposal, entry.get_name, account, texts) %}
   {% if entry.is_revert %}{{ ui.badge("Revert", "info") }}{% endif %}
   {% if not proposal.applied_at %}{{ ui.badge("Not confirmed", "warning") }}{% endif %}
   {% endcall %}
   <blockquote>{{ proposal.reason }}</blockquote>
   <dl class="facts">
-    {{ person("Proposed", proposal.proposed_by, proposal.created_at, account, texts) }}
-    {{ person("Self-approved" if proposal.decided_by_id == proposal.proposed_by_id else "Approved", proposal.decided_by, proposal.decided_at, account, texts) }}
-    {{ person("Applied", proposal.applied_by, proposal.write_started_at or proposal.state_changed_at, account, texts) }}
+    {{ person("Proposed", proposal.proposed_by_reference, proposal.created_at, account, texts) }}
+    {{ person("Self-approved" if proposal.decided_by_id == proposal.proposed_by_id else "Approved", proposal.decided_by_reference, proposal.decided_at, account, texts) }}
+    {{ person("Applied", proposal.applied_by_reference, proposal.write_started_at or proposal.state_changed_at, account, texts) }}
     <div>
       <dt>Confirmed by Meta</dt>
       {% if proposal.applied_at %}
@@ -61,12 +61,12 @@
 {% macro external_entry(entry, account, texts) -%}
 {% set change = entry.change %}
 <li class="report-entry">
-  {% call heading(change.campaign.name, change.ad_set, texts.describe_values(change.before, change.after, account)) %}
+  {% call heading(change, entry.get_name, account, texts) %}
   {% if entry.revert %}{{ ui.badge("Reverted", "info") if entry.revert.applied_at else ui.badge("Revert proposed") }}{% endif %}
   {% endcall %}
   <dl class="facts">
     <div><dt>{{ "Changed" if change.is_time_exact else "Noticed" }}</dt><dd>{{ change.actor_name or "Person unknown" }}<span class="secondary">{{ texts.format_account_time(change.changed_at, account) }}</span></dd></div>
-    {% if change.acknowledged_at %}{{ person("Acknowledged", change.acknowledged_by, change.acknowledged_at, account, texts) }}
+    {% if change.acknowledged_at %}{{ person("Acknowledged", change.acknowledged_by_reference, change.acknowledged_at, account, texts) }}
     {% else %}<div><dt>Acknowledged</dt><dd>Not yet</dd></div>{% endif %}
   </dl>
 </li>
