@@ -73,6 +73,10 @@ class EditTooSoonError(ApiError):
     status_code, code = 409, "edit_too_soon"
 
 
+class LegacyAdvantagePlusError(ApiError):
+    status_code, code = 409, "legacy_advantage_plus"
+
+
 class AccountDisconnectedError(ApiError):
     status_code, code = 409, "account_disconnected"
 

@@ -177,7 +177,8 @@ def test_legacy_advantage_plus_campaign_offers_only_a_pause(member, account, gra
 
     detail = member.client.get(f"/campaigns/{campaign.id}").json
 
-    assert (detail["allowedActions"], detail["budgetReadOnlyReason"]) == (["pause"], "legacy_advantage_plus")
+    assert detail["allowedActions"] == ["pause"]
+    assert detail["budgetReadOnlyReason"] == "legacy_advantage_plus"
 
 
 def test_budget_of_a_legacy_advantage_plus_campaign_is_refused(member, account, graph):

@@ -12,6 +12,7 @@ from tests.support.proposal_requests import (
     post_action,
     submit_approved_proposal,
 )
+from tests.support.syncs import run_due_sync
 
 
 @pytest.fixture
@@ -51,6 +52,19 @@ def test_write_soon_after_another_write_says_when_to_retry(apply_new_proposal, c
     assert len(graph.writes) == 1
 
 
+def test_edit_interval_starts_at_the_end_of_a_slow_write(
+    apply_new_proposal, approved_id, account, campaign, suspend_apply, clock
+):
+    with suspend_apply(approved_id, "POST"):
+        clock.advance(seconds=4)
+    run_due_sync(account)
+    clock.advance(seconds=27)
+
+    response = apply_new_proposal(build_pause_body(campaign))
+
+    assert get_refusal(response) == (409, "edit_too_soon")
+
+
 @pytest.mark.parametrize("edit", [{"name": "Renamed"}, {"daily_budget": 6000}])
 def test_write_soon_after_an_edit_in_meta_succeeds_later(member, approver, applier, campaign, graph, clock, edit):
     clock.advance(seconds=1)
@@ -88,3 +102,19 @@ def test_write_that_meta_refuses_for_its_edit_interval_fails(applier, approved_i
     graph.add_fault(method="POST", error="concurrent_edit_limit")
 
     assert post_action(applier, approved_id, "apply").json["state"] == "failed"
+
+
+def test_budget_of_a_legacy_advantage_plus_campaign_is_not_sent(applier, approved_id, campaign, graph):
+    """Release 0.1.0 accepted such a proposal."""
+    graph.campaigns[campaign.external_id].smart_promotion_type = "AUTOMATED_SHOPPING_ADS"
+
+    assert get_refusal(post_action(applier, approved_id, "apply")) == (409, "legacy_advantage_plus")
+    assert graph.writes == []
+
+
+def test_pause_of_a_legacy_advantage_plus_campaign_is_tried(apply_new_proposal, account, graph):
+    campaign = create_campaign(graph, account, daily_budget=5000, smart_promotion_type="AUTOMATED_SHOPPING_ADS")
+
+    apply_new_proposal(build_pause_body(campaign))
+
+    assert len(graph.writes) == 1

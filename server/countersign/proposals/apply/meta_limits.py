@@ -20,11 +20,12 @@ from countersign.meta_api.usage import (
 )
 from countersign.proposals.account_checks import require_unrestricted_status
 from countersign.proposals.apply.pre_write_read import PreWriteRead, find_reduced_ad_set_budget
-from countersign.proposals.changes.registry import get_change_definition
+from countersign.proposals.changes.registry import get_change_definition, is_legacy_advantage_plus, stops_delivery
 from countersign.proposals.changes.spend_floor import load_spend_floors
 from countersign.proposals.errors import (
     BudgetBelowSpendError,
     EditTooSoonError,
+    LegacyAdvantagePlusError,
     MetaRateLimitedError,
 )
 from countersign.proposals.models import FailureCode, Proposal, ProposalType
@@ -47,9 +48,17 @@ def require_acceptable_write(proposal: Proposal, read: PreWriteRead) -> None:
     target = get_target(proposal)
     if read.account:
         require_unrestricted_status(get_account_status(read.account))
+    require_editable_campaign_type(proposal, read.snapshot)
     require_budget_above_spend(proposal, target, read)
     require_write_quota(read.usage)
     require_edit_allowed(proposal, target, read.snapshot)
+
+
+def require_editable_campaign_type(proposal: Proposal, snapshot: MetaSnapshot) -> None:
+    """A pause is tried even where Meta is expected to refuse it."""
+    [campaign] = snapshot.campaigns
+    if is_legacy_advantage_plus(campaign) and not stops_delivery(proposal.type):
+        raise LegacyAdvantagePlusError(f"Meta accepts no edit of smart_promotion_type={campaign.smart_promotion_type}")
 
 
 def require_budget_above_spend(proposal: Proposal, target: Target, read: PreWriteRead) -> None:
@@ -105,7 +114,7 @@ def list_recent_writes(target: Target, since: datetime) -> list[Write]:
 def list_noticed_edit_times(target: Target) -> Sequence[datetime]:
     """A budget edit does not advance updated_time. The read that first showed one is the latest time it can have."""
     statement = select(ObservedChange.read_at).filter_by(
-        ad_account_id=target.campaign.ad_account_id, proposal_id=None, **asdict(get_target_ids(target))
+        ad_account_id=target.campaign.ad_account_id, **asdict(get_target_ids(target))
     )
     is_budget_edit = ObservedChange.kind.in_([ChangeKind.DAILY_BUDGET, ChangeKind.LIFETIME_BUDGET])
     return db.session.scalars(statement.where(is_budget_edit)).all()

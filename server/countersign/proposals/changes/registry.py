@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from countersign.campaigns.models import EDITABLE_STATUSES, Campaign
 from countersign.core.database import JsonObject
+from countersign.meta_api.objects import PlatformCampaign
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.changes.daily_budget import SET_DAILY_BUDGET
 from countersign.proposals.changes.definition import AdObjectValues, ChangeDefinition
@@ -81,6 +82,6 @@ def can_propose_change(
     )
 
 
-def is_legacy_advantage_plus(campaign: Campaign) -> bool:
+def is_legacy_advantage_plus(campaign: Campaign | PlatformCampaign) -> bool:
     """Since version 25.0, the Marketing API refuses edits of these campaigns."""
     return campaign.smart_promotion_type in LEGACY_PROMOTION_TYPES
