@@ -10,11 +10,13 @@ export type Campaign = Schemas["CampaignListItem"];
 export type CampaignIndexEntry = Schemas["CampaignIndexEntry"];
 export type CampaignDetail = Schemas["CampaignDetail"];
 export type AdSet = Schemas["AdSet"];
+export type DeliveryStatus = Campaign["deliveryStatus"];
+export type Delivery = Pick<Campaign, "deliveryStatus" | "deliveryCause">;
 
 export interface CampaignFilter {
   accountId?: string;
-  /** Without it, the server lists active and paused campaigns. */
-  status?: "ACTIVE" | "PAUSED" | "ARCHIVED" | "DELETED";
+  /** Without it, the server omits archived and deleted campaigns. */
+  deliveryStatus?: DeliveryStatus;
 }
 
 export type CampaignSort = NonNullable<paths["/campaigns"]["get"]["parameters"]["query"]["sort"]>;

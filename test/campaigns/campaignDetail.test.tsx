@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { buildCampaign, campaignsState } from "../fakeServer/resources/campaigns";
+import { buildAdSet, buildCampaign, campaignsState } from "../fakeServer/resources/campaigns";
 import { renderApp, setAirplaneMode } from "../support/renderApp";
 
 const CAMPAIGN_PATH = "/campaigns/campaign-1";
@@ -23,6 +23,23 @@ test("lists the ads", async () => {
   await screen.findByText("$1,000");
 
   expect(screen.getByText("Snow video")).toBeOnTheScreen();
+});
+
+test("an unknown status is not shown as a known one", async () => {
+  campaignsState.campaigns = [buildCampaign({ deliveryStatus: "not_delivering", deliveryCause: "unknown" })];
+
+  await renderApp(CAMPAIGN_PATH);
+
+  expect(await screen.findByText("Unknown status")).toBeOnTheScreen();
+});
+
+test("an ad set that is not delivering shows the cause", async () => {
+  const adSet = buildAdSet({ deliveryStatus: "not_delivering", deliveryCause: "no_active_ad" });
+  campaignsState.campaigns = [buildCampaign({ adSets: [adSet] })];
+
+  await renderApp(CAMPAIGN_PATH);
+
+  expect(await screen.findByText("No active ad")).toBeOnTheScreen();
 });
 
 test("offers only the actions that the server allows", async () => {

@@ -54,6 +54,42 @@ test("a status without campaigns offers to clear the filter", async () => {
   expect(await screen.findByText("Winter Boots")).toBeOnTheScreen();
 });
 
+test("a campaign that has ended is shown as completed", async () => {
+  campaignsState.campaigns = [buildCampaign({ deliveryStatus: "completed" })];
+
+  await renderApp("/campaigns");
+
+  expect(await screen.findByRole("button", { name: /Winter Boots.*, Completed,/ })).toBeOnTheScreen();
+});
+
+test("the Active filter omits a campaign that has ended", async () => {
+  campaignsState.campaigns = [buildCampaign({ deliveryStatus: "completed" })];
+  await renderApp("/campaigns");
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Active" }));
+
+  expect(await screen.findByText("No matching campaigns")).toBeOnTheScreen();
+});
+
+test("a campaign that is not delivering shows the cause", async () => {
+  campaignsState.campaigns = [buildCampaign({ deliveryStatus: "not_delivering", deliveryCause: "account_unpaid" })];
+
+  await renderApp("/campaigns");
+
+  expect(await screen.findByText("The ad account needs a payment")).toBeOnTheScreen();
+});
+
+test("a search result shows the delivery status", async () => {
+  campaignsState.campaigns = [buildCampaign({ deliveryStatus: "not_delivering", deliveryCause: "no_active_ad" })];
+  await renderApp("/campaigns");
+
+  fireEvent.changeText(await screen.findByLabelText("Search campaigns"), "boots");
+
+  expect(
+    await screen.findByRole("button", { name: /Winter Boots.*, Not delivering, No active ad$/ }),
+  ).toBeOnTheScreen();
+});
+
 test("loads the next page at the end of the list", async () => {
   campaignsState.campaigns = Array.from({ length: 21 }, (_, index) => buildCampaign({ id: `campaign-${index}` }));
   await renderApp("/campaigns");

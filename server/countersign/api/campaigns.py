@@ -16,11 +16,13 @@ from countersign.campaigns.models import Campaign
 from countersign.campaigns.queries import list_campaign_index
 from countersign.core.pagination import Page
 from countersign.metrics.campaign_list import CampaignListQuery, list_campaign_metrics
+from countersign.metrics.deliveries import commit_stale_deliveries
 from countersign.metrics.rollups import commit_overdue_rollups
 from countersign.organizations.access import get_accessible_resource
 from countersign.proposals.campaign_history import list_decided_proposals
 from countersign.proposals.campaign_views import (
     CampaignDetailView,
+    CampaignIndexView,
     CampaignListView,
     build_campaign_detail_view,
     build_campaign_list_views,
@@ -38,6 +40,7 @@ def get_campaigns(org_id: UUID, cursor: str | None, limit: int, **query: Any) ->
     """List the campaigns in the member's scope, with their totals for a period"""
     membership = get_request_membership(org_id)
     commit_overdue_rollups(org_id)
+    commit_stale_deliveries(org_id)
     page = list_campaign_metrics(membership, CampaignListQuery(**query), cursor, limit)
     return Page(build_campaign_list_views(page.items), page.next_cursor)
 
@@ -47,7 +50,9 @@ def get_campaigns(org_id: UUID, cursor: str | None, limit: int, **query: Any) ->
 @blueprint.response(200, CampaignIndexSchema)
 def get_campaign_index(org_id: UUID) -> dict[str, Any]:
     """List the id and name of every campaign in the member's scope, without pagination"""
-    return {"items": [row._asdict() for row in list_campaign_index(get_request_membership(org_id))]}
+    membership = get_request_membership(org_id)
+    commit_stale_deliveries(org_id)
+    return {"items": [CampaignIndexView(**row._asdict()) for row in list_campaign_index(membership)]}
 
 
 @blueprint.get("/campaigns/<uuid:campaign_id>")

@@ -7,6 +7,7 @@ from countersign.api.authentication import create_blueprint, get_request_members
 from countersign.api.schemas.findings import FindingPageSchema, FindingQuerySchema, SuppressionRequestSchema
 from countersign.findings.queries import FindingPage, list_findings
 from countersign.findings.suppression import commit_suppression, commit_unsuppression
+from countersign.metrics.deliveries import commit_stale_deliveries
 
 blueprint = create_blueprint("findings")
 
@@ -16,7 +17,9 @@ blueprint = create_blueprint("findings")
 @blueprint.response(200, FindingPageSchema)
 def get_findings(org_id: UUID, **query: Any) -> FindingPage:
     """List the open findings and alerts in the member's scope, most urgent first"""
-    return list_findings(get_request_membership(org_id), **query)
+    membership = get_request_membership(org_id)
+    commit_stale_deliveries(org_id)
+    return list_findings(membership, **query)
 
 
 @blueprint.post("/findings/<uuid:finding_id>/suppress")

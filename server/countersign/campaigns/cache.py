@@ -16,6 +16,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.audit.names import record_former_name
+from countersign.campaigns.delivery_models import mark_deliveries_stale
 from countersign.campaigns.models import (
     Ad,
     AdSet,
@@ -104,6 +105,7 @@ def mark_deleted(
     stored_rows, deleted = lock_older_rows(model, account, row_filter, read_started_at), ObjectStatus.DELETED
     values = {"status": deleted, "effective_status": deleted, "read_issue": None, "synced_at": read_started_at}
     update_rows(model, [{"id": stored["id"]} | values for stored in stored_rows])
+    mark_deliveries_stale(list_campaign_ids(model, stored_rows))
     return list_updates(model, [(stored, stored | values) for stored in stored_rows])
 
 
@@ -114,6 +116,7 @@ def mark_archived_with_parent(
     values = {"effective_status": ObjectStatus.ARCHIVED, "read_issue": None, "synced_at": read_started_at}
     stored_rows = lock_older_rows(model, account, row_filter, read_started_at)
     update_rows(model, [{"id": stored["id"]} | values for stored in stored_rows])
+    mark_deliveries_stale(list_campaign_ids(model, stored_rows))
 
 
 def set_read_issue(
@@ -175,6 +178,7 @@ def upsert_rows(
         return []
     rows = complete_rows(account, rows, read_started_at)
     inserted_ids = set(db.session.scalars(insert(model).on_conflict_do_nothing().returning(model.id), rows))
+    inserted_rows = [row for row in rows if row["id"] in inserted_ids]
     known_rows = {row["external_id"]: row for row in rows if row["id"] not in inserted_ids}
     stored_rows = lock_older_rows(model, account, build_external_id_filter(model, account, known_rows), read_started_at)
     for stored in stored_rows:
@@ -185,7 +189,8 @@ def upsert_rows(
         for stored in stored_rows
     ]
     update_rows(model, [row for _, row in replacements])
-    return list_updates(model, [*((None, row) for row in rows if row["id"] in inserted_ids), *replacements])
+    mark_deliveries_stale(list_campaign_ids(model, [*stored_rows, *inserted_rows]))
+    return list_updates(model, [*((None, row) for row in inserted_rows), *replacements])
 
 
 def list_changed_rows(model: type[CachedObject], account: AdAccount, rows: Sequence[JsonObject]) -> list[JsonObject]:
@@ -211,6 +216,10 @@ def lock_older_rows(
 def update_rows(model: type[CachedObject], rows: Sequence[JsonObject]) -> None:
     if rows:
         db.session.execute(update(model).execution_options(synchronize_session=False), rows)
+
+
+def list_campaign_ids(model: type[CachedObject], rows: Sequence[JsonObject]) -> list[UUID]:
+    return [row["id" if model is Campaign else "campaign_id"] for row in rows]
 
 
 def list_updates(

@@ -5,6 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, Row, cast, func, select
 
+from countersign.campaigns.delivery import Delivery
+from countersign.campaigns.delivery_models import CampaignDelivery
 from countersign.campaigns.models import Ad, AdSet, Campaign, ObjectStatus
 from countersign.core.database import ANY_ID, db
 from countersign.organizations.access import build_scope_filter
@@ -20,10 +22,12 @@ SELECT_AD_SET_BUDGETS = (
 )
 
 
-def list_campaign_index(membership: Membership) -> Sequence[Row[UUID, str, str, UUID]]:
-    """Return the id, name, status and account of every campaign in the member's scope, for the app's search."""
-    statement = select(Campaign.id, Campaign.name, Campaign.status, Campaign.ad_account_id).where(
-        build_scope_filter(membership, Campaign.org_id, Campaign.ad_account_id)
+def list_campaign_index(membership: Membership) -> Sequence[Row[UUID, str, str, UUID, Delivery]]:
+    """List every campaign in the member's scope, for the app's search. Call commit_stale_deliveries first."""
+    statement = (
+        select(Campaign.id, Campaign.name, Campaign.status, Campaign.ad_account_id, CampaignDelivery.delivery)
+        .join(CampaignDelivery)
+        .where(build_scope_filter(membership, Campaign.org_id, Campaign.ad_account_id))
     )
     return db.session.execute(statement.order_by(func.lower(Campaign.name), Campaign.id)).all()
 

@@ -1,20 +1,21 @@
-"""The input of an evaluation: an account's running campaigns and their recent days, loaded in a few queries."""
+"""The input of an evaluation: an account's switched-on campaigns and their recent days, loaded in a few queries."""
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy import func, select
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import Ad, AdSet, Campaign, ObjectStatus
+from countersign.campaigns.delivery import Delivery
+from countersign.campaigns.models import Ad, Campaign
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import SyncedDay, load_account_days
 from countersign.metrics.definitions import TOTAL_NAMES, Totals
+from countersign.metrics.deliveries import IS_NOT_SWITCHED_OFF, load_campaign_trees, load_delivery_resolver
 from countersign.metrics.models import CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_local_day
 from countersign.proposals.models import Proposal, ProposalState
@@ -22,9 +23,10 @@ from countersign.proposals.models import Proposal, ProposalState
 
 @dataclass(frozen=True)
 class CampaignActivity:
-    """A running campaign. Days are account-local."""
+    """A campaign that is switched on and has not ended. Days are account-local."""
 
     campaign: Campaign
+    delivery: Delivery
     today: date
     # The account's synced days. Such a day without an entry in totals_by_day had no delivery.
     synced_days: Mapping[date, SyncedDay]
@@ -60,43 +62,45 @@ def load_campaign_activities(account: AdAccount, past_day_count: int) -> list[Ca
     day_range = DayRange.ending_on(today, past_day_count + 1)
     synced_days = load_account_days(account.id, day_range)
     totals = load_daily_totals(account.id, day_range)
-    rejected_ads = load_rejected_ads(account.id)
-    return [
-        CampaignActivity(
-            campaign=campaign,
-            today=today,
-            synced_days=synced_days,
-            totals_by_day=totals[campaign.id],
-            rejected_ads=rejected_ads[campaign.id],
-            last_edit_day=get_local_day(account.timezone_name, last_edit_at),
-            last_applied_day=last_applied_at and get_local_day(account.timezone_name, last_applied_at),
+    campaigns = load_campaign_trees((Campaign.ad_account_id == account.id) & IS_NOT_SWITCHED_OFF)
+    resolver = load_delivery_resolver(campaigns)
+    disapproved_ads, applied_days = load_disapproved_ads(account.id), load_last_applied_days(account)
+    activities = []
+    for campaign in campaigns:
+        ad_sets = [ad_set for ad_set, delivery in resolver.resolve_ad_sets(campaign).items() if delivery.is_switched_on]
+        if not ad_sets:
+            continue
+        rejected_ads = [
+            ad
+            for ad_set in ad_sets
+            for ad in disapproved_ads[ad_set.id]
+            if resolver.resolve_ad(campaign, ad_set, ad) is Delivery.REJECTED
+        ]
+        last_edit_at = max(campaign.platform_updated_at, min(ad_set.platform_updated_at for ad_set in ad_sets))
+        activities.append(
+            CampaignActivity(
+                campaign=campaign,
+                delivery=resolver.resolve_campaign(campaign),
+                today=today,
+                synced_days=synced_days,
+                totals_by_day=totals[campaign.id],
+                rejected_ads=rejected_ads,
+                last_edit_day=get_local_day(account.timezone_name, last_edit_at),
+                last_applied_day=applied_days.get(campaign.id),
+            )
         )
-        for campaign, last_edit_at, last_applied_at in load_running_campaigns(account.id)
-    ]
+    return activities
 
 
-def build_running_filter(
-    model: type[Campaign | AdSet], end: QueryableAttribute[datetime | None]
-) -> ColumnElement[bool]:
-    """Meta leaves the status ACTIVE after the end of a schedule."""
-    return (model.status == ObjectStatus.ACTIVE) & (end.is_(None) | (end > get_now()))
-
-
-def load_running_campaigns(ad_account_id: UUID) -> Sequence[tuple[Campaign, datetime, datetime | None]]:
-    """A campaign runs if it and at least one of its ad sets are active and have not ended."""
-    last_edit_at = func.greatest(Campaign.platform_updated_at, func.min(AdSet.platform_updated_at))
+def load_last_applied_days(account: AdAccount) -> dict[UUID, date]:
     last_applied_at = select(func.max(Proposal.applied_at)).where(
         Proposal.campaign_id == Campaign.id, Proposal.state == ProposalState.APPLIED
     )
-    statement = (
-        select(Campaign, last_edit_at, last_applied_at.scalar_subquery())
-        .join(AdSet, (AdSet.campaign_id == Campaign.id) & build_running_filter(AdSet, AdSet.end_at))
-        .where(Campaign.ad_account_id == ad_account_id, build_running_filter(Campaign, Campaign.stop_at))
-        .group_by(Campaign.id)
-        .order_by(Campaign.name, Campaign.id)
-        .execution_options(populate_existing=True)
+    statement = select(Campaign.id, last_applied_at.scalar_subquery()).where(
+        Campaign.ad_account_id == account.id, IS_NOT_SWITCHED_OFF
     )
-    return db.session.execute(statement).all()
+    rows = db.session.execute(statement)
+    return {campaign_id: get_local_day(account.timezone_name, time) for campaign_id, time in rows if time}
 
 
 def load_daily_totals(ad_account_id: UUID, day_range: DayRange) -> defaultdict[UUID, dict[date, Totals]]:
@@ -110,18 +114,10 @@ def load_daily_totals(ad_account_id: UUID, day_range: DayRange) -> defaultdict[U
     return totals
 
 
-def load_rejected_ads(ad_account_id: UUID) -> defaultdict[UUID, list[Ad]]:
-    """Only ads that would otherwise deliver."""
-    statement = (
-        select(Ad)
-        .join(AdSet, (AdSet.id == Ad.ad_set_id) & build_running_filter(AdSet, AdSet.end_at))
-        .where(
-            Ad.ad_account_id == ad_account_id, Ad.status == ObjectStatus.ACTIVE, Ad.effective_status == "DISAPPROVED"
-        )
-        .order_by(Ad.name, Ad.id)
-        .execution_options(populate_existing=True)
-    )
+def load_disapproved_ads(ad_account_id: UUID) -> defaultdict[UUID, list[Ad]]:
+    """Return the ads by ad set id."""
+    statement = select(Ad).filter_by(ad_account_id=ad_account_id, effective_status="DISAPPROVED")
     ads: defaultdict[UUID, list[Ad]] = defaultdict(list)
-    for ad in db.session.scalars(statement):
-        ads[ad.campaign_id].append(ad)
+    for ad in db.session.scalars(statement.order_by(Ad.name, Ad.id).execution_options(populate_existing=True)):
+        ads[ad.ad_set_id].append(ad)
     return ads

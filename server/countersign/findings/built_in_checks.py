@@ -3,6 +3,7 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from countersign.campaigns.delivery import Delivery
 from countersign.findings.activity import CampaignActivity
 from countersign.findings.check_results import CheckResult, ConditionStatus, Measurement
 from countersign.findings.models import FindingCode
@@ -25,6 +26,8 @@ MIN_BASELINE_IMPRESSIONS = 3000
 
 
 def run_built_in_checks(activity: CampaignActivity) -> dict[FindingCode, CheckResult]:
+    if activity.delivery is Delivery.SCHEDULED:
+        return {FindingCode.REJECTED_ADS: check_rejected_ads(activity)}
     return check_efficiency(activity) | {
         FindingCode.SPEND_SPIKE: check_spend_spike(activity),
         FindingCode.NO_DELIVERY: check_no_delivery(activity),

@@ -10,7 +10,8 @@ from sqlalchemy import ScalarSelect, Select, func, select
 from sqlalchemy.orm import contains_eager, joinedload, undefer
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import Campaign, ObjectStatus
+from countersign.campaigns.delivery import Delivery
+from countersign.campaigns.delivery_models import CampaignDelivery
 from countersign.core.database import db
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.core.runtime import get_now
@@ -24,6 +25,7 @@ from countersign.proposals.changes.registry import SuggestedChange
 MOST_URGENT_FIRST = SortOrder("finding_priority", (Finding.priority, Finding.fired_at, Finding.id), is_descending=True)
 # Counting stops here, so that a page costs the same with any number of findings. The app shows "99+".
 MAX_COUNT = 100
+IS_SWITCHED_ON = CampaignDelivery.delivery.in_([delivery for delivery in Delivery if delivery.is_switched_on])
 
 
 class FindingFilter(StrEnum):
@@ -61,15 +63,19 @@ def list_findings(
     limit: int,
     all_accounts: bool = False,
 ) -> FindingPage:
-    """List the member's scope. campaign_id and all_accounts select accessible accounts whatever the scope."""
+    """List the member's scope. campaign_id and all_accounts select accessible accounts whatever the scope.
+
+    Call commit_stale_deliveries first.
+    """
     build_filter = build_access_filter if campaign_id or all_accounts else build_scope_filter
-    # A pause hides its findings before the next evaluation clears them. An unreadable account has no current data.
+    # A pause or the end of a schedule hides findings before the next evaluation clears them.
+    # An unreadable account has no current data.
     statement = (
         select(Finding)
-        .outerjoin(Finding.campaign)
+        .outerjoin(CampaignDelivery, CampaignDelivery.campaign_id == Finding.campaign_id)
         .join(Finding.account)
         .where(build_filter(viewer, Finding.org_id, Finding.ad_account_id), Finding.cleared_at.is_(None))
-        .where(Finding.campaign_id.is_(None) | (Campaign.status == ObjectStatus.ACTIVE), AdAccount.readable)
+        .where(Finding.campaign_id.is_(None) | IS_SWITCHED_ON, AdAccount.readable)
     )
     if campaign_id:
         statement = statement.where(Finding.campaign_id == campaign_id)
@@ -91,7 +97,7 @@ def list_findings(
         case _:
             assert_never(state)
     statement = statement.options(
-        contains_eager(Finding.campaign),
+        joinedload(Finding.campaign),
         contains_eager(Finding.account),
         joinedload(Finding.rule),
         undefer(Finding.open_proposal_id),

@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.delivery import Delivery
 from countersign.findings.activity import CampaignActivity
 from countersign.findings.check_results import CheckResult, ConditionStatus, Measurement
 from countersign.findings.models import AlertComparison, AlertRule, AlertWindow
@@ -25,6 +26,8 @@ def is_account_covered(rule: AlertRule, account: AdAccount) -> bool:
 
 
 def check_rule(rule: AlertRule, activity: CampaignActivity) -> CheckResult:
+    if activity.delivery is Delivery.SCHEDULED:
+        return ConditionStatus.NOT_MET
     last_day_age = 0 if rule.window is AlertWindow.TODAY else 1
     days = activity.get_past_range(DAY_COUNTS_BY_WINDOW[rule.window], last_day_age=last_day_age)
     if not activity.has_data(days):

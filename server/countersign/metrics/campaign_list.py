@@ -7,10 +7,12 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Double, SQLColumnExpression, bindparam, func, literal_column, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, with_expression
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import EDITABLE_STATUSES, Campaign, ObjectStatus
+from countersign.campaigns.delivery import DeliveryStatus, list_deliveries
+from countersign.campaigns.delivery_models import CampaignDelivery
+from countersign.campaigns.models import Campaign, ObjectStatus
 from countersign.core.database import ANY_ID, db
 from countersign.core.pagination import Page, SortOrder, select_page
 from countersign.metrics.definitions import (
@@ -38,7 +40,9 @@ MONEY_SORTS = tuple(CampaignSort(metric) for metric in SORT_METRICS if metric in
 SELECT_ROLLUPS_WITH_CAMPAIGNS = (
     select(CampaignPeriodMetrics)
     .join(CampaignPeriodMetrics.campaign)
+    .join(CampaignDelivery, CampaignDelivery.campaign_id == CampaignPeriodMetrics.campaign_id)
     .options(
+        with_expression(CampaignPeriodMetrics.delivery, CampaignDelivery.delivery),
         contains_eager(CampaignPeriodMetrics.campaign)
         .joinedload(Campaign.account, innerjoin=True)
         .load_only(
@@ -49,7 +53,7 @@ SELECT_ROLLUPS_WITH_CAMPAIGNS = (
             AdAccount.readable,
             AdAccount.unreadable_reason,
             AdAccount.campaigns_listed_at,
-        )
+        ),
     )
     .execution_options(populate_existing=True)
 )
@@ -70,20 +74,32 @@ class CampaignListQuery:
     currency: str | None = None
     account_id: UUID | None = None
     status: ObjectStatus | None = None
+    delivery_status: DeliveryStatus | None = None
 
 
 def list_campaign_metrics(
     membership: Membership, query: CampaignListQuery, cursor: str | None, limit: int
 ) -> Page[CampaignPeriodMetrics]:
-    """Archived and deleted campaigns appear only if query.status selects them. A money sort lists one currency."""
+    """Archived and deleted campaigns appear only if a filter selects them. A money sort lists one currency.
+
+    Call commit_overdue_rollups and commit_stale_deliveries first.
+    """
     rollup = CampaignPeriodMetrics
     # The filters name the table whose index gives the order.
     indexed = Campaign if query.sort is CampaignSort.NAME else rollup
     statement = SELECT_ROLLUPS_WITH_CAMPAIGNS.where(
         build_scope_filter(membership, indexed.org_id, indexed.ad_account_id),
         rollup.period == query.period,
-        Campaign.status.in_([query.status] if query.status else EDITABLE_STATUSES),
     )
+    if query.status is not None:
+        statement = statement.where(Campaign.status == query.status)
+    if query.delivery_status is not None:
+        statement = statement.where(
+            CampaignDelivery.org_id == membership.org_id,
+            CampaignDelivery.delivery.in_(list_deliveries(query.delivery_status)),
+        )
+    if query.status is None and query.delivery_status is None:
+        statement = statement.where(Campaign.status.not_in([ObjectStatus.ARCHIVED, ObjectStatus.DELETED]))
     if query.account_id is not None:
         statement = statement.where(indexed.ad_account_id == query.account_id)
     currency = query.currency

@@ -4,8 +4,9 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Column, Computed, Double, ForeignKey, Index, false, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
+from countersign.campaigns.delivery import Delivery
 from countersign.campaigns.models import Campaign
 from countersign.core.database import Base
 from countersign.metrics.definitions import MONEY_METRICS, RATIOS, SORT_METRICS, TOTAL_NAMES, Metric, Totals
@@ -198,6 +199,8 @@ class CampaignPeriodMetrics(TotalColumns):
     has_unreadable_rows: Mapped[bool] = mapped_column(server_default=false())
 
     campaign: Mapped[Campaign] = relationship()
+    # Loaded only by list_campaign_metrics.
+    delivery: Mapped[Delivery] = query_expression()
 
     @property
     def synced_totals(self) -> Totals | None:

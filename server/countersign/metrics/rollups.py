@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, func, literal, select, tuple_, union_all, upda
 from sqlalchemy.dialects.postgresql import insert
 
 from countersign.ad_accounts.models import AdAccount
+from countersign.campaigns.delivery_models import mark_deliveries_stale
 from countersign.campaigns.models import Campaign
 from countersign.core.database import db
 from countersign.core.runtime import get_now
@@ -35,7 +36,8 @@ def lock_account_metrics(ad_account_id: UUID) -> None:
 
 
 def insert_campaign_rollups(account: AdAccount, campaign_ids: Collection[UUID]) -> None:
-    """Give each new campaign an empty row per period, so that a page sorted by a metric omits none."""
+    """Give each new campaign an empty row per period and a delivery, so that a page of campaigns omits none."""
+    mark_deliveries_stale(campaign_ids)
     shared_values = {"org_id": account.org_id, "ad_account_id": account.id, "currency": account.currency}
     rows = [
         shared_values | {"campaign_id": campaign_id, "period": period}

@@ -1,11 +1,11 @@
 """The cached budgets that can spend, with or without proposed changes."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
-from countersign.campaigns.models import AdSet, Campaign, ObjectStatus
-from countersign.core.runtime import get_now
+from countersign.campaigns.delivery import DeliveryResolver
+from countersign.campaigns.models import AdSet, Campaign
 
 
 @dataclass(frozen=True)
@@ -16,24 +16,32 @@ class SpendChange:
     daily_budget_minor: int | None = None
 
 
+@dataclass(frozen=True)
+class ActiveBudget:
+    owner: Campaign | AdSet
+    # None for a lifetime budget.
+    daily_minor: int | None
+    # The ad sets that spend it.
+    ad_sets: Sequence[AdSet]
+
+
 # By the id of the campaign or ad set.
 SpendChanges = Mapping[UUID, SpendChange]
 NO_CHANGE = SpendChange()
 
 
-def get_active_budgets(campaign: Campaign, changes: SpendChanges) -> dict[UUID, int | None]:
-    """Return the budgets that can spend after changes, by owner id: the daily amount, or None for a lifetime budget."""
-    active_ad_sets = [ad_set for ad_set in campaign.ad_sets if is_active(ad_set, changes)]
-    if not is_active(campaign, changes) or (campaign.ad_sets and not active_ad_sets):
-        return {}
-    has_campaign_budget = campaign.daily_budget_minor or campaign.lifetime_budget_minor
-    owners: Sequence[Campaign | AdSet] = [campaign] if has_campaign_budget else active_ad_sets
-    return {
-        owner.id: changes.get(owner.id, NO_CHANGE).daily_budget_minor or owner.daily_budget_minor for owner in owners
-    }
+def list_active_budgets(campaign: Campaign, changes: SpendChanges, resolver: DeliveryResolver) -> list[ActiveBudget]:
+    """List the budgets of campaign that can spend after changes."""
+    if statuses := {object_id: change.status for object_id, change in changes.items() if change.status}:
+        resolver = replace(resolver, proposed_statuses=statuses)
+    active_ad_sets = [ad_set for ad_set, delivery in resolver.resolve_ad_sets(campaign).items() if delivery.can_spend]
+    if not active_ad_sets and not resolver.resolve_campaign(campaign).can_spend:
+        return []
 
+    def build_budget(owner: Campaign | AdSet, ad_sets: Sequence[AdSet]) -> ActiveBudget:
+        daily_minor = changes.get(owner.id, NO_CHANGE).daily_budget_minor or owner.daily_budget_minor
+        return ActiveBudget(owner, daily_minor, ad_sets)
 
-def is_active(ad_object: Campaign | AdSet, changes: SpendChanges) -> bool:
-    ends_at = ad_object.stop_at if isinstance(ad_object, Campaign) else ad_object.end_at
-    status = changes.get(ad_object.id, NO_CHANGE).status or ad_object.status
-    return status == ObjectStatus.ACTIVE and (ends_at is None or ends_at > get_now())
+    if campaign.daily_budget_minor or campaign.lifetime_budget_minor:
+        return [build_budget(campaign, active_ad_sets)]
+    return [build_budget(ad_set, [ad_set]) for ad_set in active_ad_sets]

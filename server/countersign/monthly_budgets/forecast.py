@@ -1,4 +1,4 @@
-"""Month-end spend of an account: the spend so far, plus every running budget until its end or the month's end."""
+"""Month-end spend of an account: the spend so far, plus every budget that can spend in the rest of the month."""
 
 import calendar
 from collections.abc import Collection, Sequence
@@ -13,23 +13,30 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload, load_only
 
 from countersign.ad_accounts.models import AdAccount
-from countersign.campaigns.models import AdSet, Campaign, ObjectStatus
+from countersign.campaigns.delivery import DeliveryResolver
+from countersign.campaigns.models import AdSet, Campaign
 from countersign.core.database import build_id_filter, db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import load_account_days
+from countersign.metrics.deliveries import IS_NOT_SWITCHED_OFF, load_delivery_resolver
 from countersign.metrics.models import AdSetDayMetrics, CampaignDayMetrics
 from countersign.metrics.periods import DayRange, get_day_end, get_local_day
-from countersign.monthly_budgets.active_budgets import SpendChanges, get_active_budgets, is_active
+from countersign.monthly_budgets.active_budgets import ActiveBudget, SpendChanges, list_active_budgets
 
 SECONDS_PER_DAY = 86_400
 AMOUNT_PRECISION = Decimal("0.01")
+SHARED_COLUMN_NAMES = ("status", "effective_status", "start_at", "daily_budget_minor", "lifetime_budget_minor")
 SELECT_BUDGETS = (
     select(Campaign)
     .options(
-        load_only(Campaign.status, Campaign.daily_budget_minor, Campaign.lifetime_budget_minor, Campaign.stop_at),
-        joinedload(Campaign.ad_sets).load_only(
-            AdSet.status, AdSet.daily_budget_minor, AdSet.lifetime_budget_minor, AdSet.end_at
+        load_only(
+            *(getattr(Campaign, name) for name in SHARED_COLUMN_NAMES),
+            Campaign.ad_account_id,
+            Campaign.stop_at,
+            Campaign.spend_cap_minor,
+            Campaign.budget_remaining_minor,
         ),
+        joinedload(Campaign.ad_sets).load_only(*(getattr(AdSet, name) for name in SHARED_COLUMN_NAMES), AdSet.end_at),
     )
     .execution_options(populate_existing=True)
 )
@@ -44,6 +51,7 @@ class MonthForecast:
     spend: Decimal
     spend_read_at: datetime
     campaigns: Sequence[Campaign]
+    resolver: DeliveryResolver
     # All stored spend, by the id of the campaign or ad set that owns a lifetime budget.
     lifetime_spend: dict[UUID, Decimal]
 
@@ -59,25 +67,23 @@ class MonthForecast:
         return [self._project_campaign(campaign, {}) for campaign in self.campaigns]
 
     def _project_campaign(self, campaign: Campaign, changes: SpendChanges) -> Decimal:
-        owners: dict[UUID, Campaign | AdSet] = {campaign.id: campaign, **{item.id: item for item in campaign.ad_sets}}
-        remaining_spend = Decimal(0)
-        for owner_id, daily_minor in get_active_budgets(campaign, changes).items():
-            end = get_delivery_end(campaign, owners[owner_id], changes)
-            remaining_spend += self._project_budget(owners[owner_id], daily_minor, end)
-        return remaining_spend
+        budgets = list_active_budgets(campaign, changes, self.resolver)
+        return sum((self._project_budget(campaign, budget) for budget in budgets), Decimal(0))
 
-    def _project_budget(self, owner: Campaign | AdSet, daily_minor: int | None, end: datetime | None) -> Decimal:
-        offset, end = self.account.currency_offset or 1, end or self.month_end
-        day_count = self._count_days_until(min(end, self.month_end))
-        if daily_minor is not None:
-            return Decimal(daily_minor) / offset * day_count
+    def _project_budget(self, campaign: Campaign, budget: ActiveBudget) -> Decimal:
+        offset, owner = self.account.currency_offset or 1, budget.owner
+        start = max(self.spend_read_at, get_delivery_start(campaign, budget.ad_sets) or self.spend_read_at)
+        end = get_delivery_end(campaign, budget.ad_sets) or self.month_end
+        day_count = self._count_days(start, min(end, self.month_end))
+        if budget.daily_minor is not None:
+            return Decimal(budget.daily_minor) / offset * day_count
         unspent = Decimal(owner.lifetime_budget_minor or 0) / offset - self.lifetime_spend.get(owner.id, 0)
-        return unspent * day_count / self._count_days_until(end) if unspent > 0 and day_count else Decimal(0)
+        return unspent * day_count / self._count_days(start, end) if unspent > 0 and day_count else Decimal(0)
 
-    def _count_days_until(self, end: datetime) -> Decimal:
+    def _count_days(self, start: datetime, end: datetime) -> Decimal:
         """Times in one zone subtract by wall clock, so a day with a daylight-saving change counts as one day."""
         zone = ZoneInfo(self.account.timezone_name)
-        duration = end.astimezone(zone) - self.spend_read_at.astimezone(zone)
+        duration = end.astimezone(zone) - start.astimezone(zone)
         return Decimal(max(round(duration.total_seconds()), 0)) / SECONDS_PER_DAY
 
 
@@ -104,21 +110,28 @@ def load_forecast(account: AdAccount, month: DayRange, changed_ids: Collection[U
         return None
     statement = SELECT_BUDGETS.where(
         Campaign.ad_account_id == account.id,
-        (Campaign.status == ObjectStatus.ACTIVE) | build_id_filter(Campaign.id, list(changed_ids)),
+        IS_NOT_SWITCHED_OFF | build_id_filter(Campaign.id, list(changed_ids)),
     )
     campaigns = db.session.scalars(statement).unique().all()
     read_at = min(days[latest_day].read_at, get_day_end(account.timezone_name, latest_day)) if latest_day else None
     spend = sum((day.totals.spend for day in days.values()), Decimal(0))
-    return MonthForecast(account, month_end, spend, read_at or month_start, campaigns, load_lifetime_spend(campaigns))
+    resolver, lifetime_spend = load_delivery_resolver(campaigns), load_lifetime_spend(campaigns)
+    return MonthForecast(account, month_end, spend, read_at or month_start, campaigns, resolver, lifetime_spend)
 
 
 def is_changed(campaign: Campaign, changes: SpendChanges) -> bool:
     return campaign.id in changes or any(ad_set.id in changes for ad_set in campaign.ad_sets)
 
 
-def get_delivery_end(campaign: Campaign, owner: Campaign | AdSet, changes: SpendChanges) -> datetime | None:
-    """A campaign's budget spends until the last of its running ad sets ends."""
-    ad_sets = [owner] if isinstance(owner, AdSet) else [item for item in campaign.ad_sets if is_active(item, changes)]
+def get_delivery_start(campaign: Campaign, ad_sets: Sequence[AdSet]) -> datetime | None:
+    """A budget spends from the first start of its ad_sets."""
+    start_times = [ad_set.start_at for ad_set in ad_sets if ad_set.start_at]
+    first_start = min(start_times) if start_times and len(start_times) == len(ad_sets) else None
+    return max(filter(None, (campaign.start_at, first_start)), default=None)
+
+
+def get_delivery_end(campaign: Campaign, ad_sets: Sequence[AdSet]) -> datetime | None:
+    """A budget spends until the last end of its ad_sets."""
     end_times = [ad_set.end_at for ad_set in ad_sets if ad_set.end_at]
     last_end = max(end_times) if end_times and len(end_times) == len(ad_sets) else None
     return min(filter(None, (campaign.stop_at, last_end)), default=None)

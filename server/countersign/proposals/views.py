@@ -13,8 +13,8 @@ from countersign.campaigns.models import build_ads_manager_url
 from countersign.core.database import db
 from countersign.metrics.campaign_list import load_period_totals
 from countersign.metrics.definitions import Totals
+from countersign.metrics.deliveries import load_delivery_resolver
 from countersign.metrics.periods import Period
-from countersign.monthly_budgets.active_budgets import is_active
 from countersign.organizations.models import Membership
 from countersign.proposals.campaign_lock import find_campaign_wait
 from countersign.proposals.changes.registry import stops_delivery
@@ -133,7 +133,7 @@ def may_spend_until_applied(proposal: Proposal) -> bool:
     if not stops_delivery(proposal.type) or proposal.state is ProposalState.APPLIED:
         return False
     target = get_target(proposal)
-    return is_active(target.campaign, {}) and is_active(target.ad_object, {})
+    return load_delivery_resolver([target.campaign]).resolve(target.campaign, target.ad_object).can_spend
 
 
 def may_still_spend(proposal: Proposal, *, is_apply_refused: bool) -> bool:

@@ -13,6 +13,7 @@ from countersign.findings.budget_overruns import refresh_projection
 from countersign.findings.evaluation import evaluate_findings
 from countersign.impact.checks import compute_due_checks
 from countersign.meta_api.errors import GraphError
+from countersign.metrics.deliveries import commit_account_deliveries
 from countersign.proposals.invalidation import mark_changed_proposals
 from countersign.sync.account_steps import SYNC_STEPS
 from countersign.sync.locking import claim_due_sync
@@ -47,6 +48,7 @@ def commit_analyses(account: AdAccount) -> None:
     """This sends no request and waits for missing days, so it also follows a sync that ended early."""
     mark_changed_proposals(account.id)
     db.session.commit()
+    commit_account_deliveries(account)
     if account.readable:
         evaluate_findings(account)
         compute_due_checks(account)

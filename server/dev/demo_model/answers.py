@@ -20,7 +20,7 @@ def summarize_week(_match: re.Match[str], _question: str) -> Steps:
 
 
 def rank_campaigns(_match: re.Match[str], _question: str) -> Steps:
-    ranking = yield build_call("rank_campaigns", period="7d", sort="roas", status="ACTIVE", limit=3)
+    ranking = yield build_call("rank_campaigns", period="7d", sort="roas", delivery_status="delivering", limit=3)
     lines = [
         f"1. {format_campaign_link(campaign)}: **{totals['roas']:.2f}** on "
         f"{format_amount(totals['spend'], campaign['currency'])}"

@@ -23,6 +23,7 @@ def test_member_gets_the_budget_limits(campaign, member):
         "maxMinor": 50000,
         "confirmAtOrAboveMinor": 10000,
         "confirmAtOrBelowMinor": 2500,
+        "spendFloorMinor": None,
     }
 
 

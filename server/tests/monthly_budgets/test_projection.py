@@ -70,6 +70,43 @@ def test_only_running_ad_sets_count_until_their_end_dates(graph, account, owner)
     assert fetch_figures(owner) == (0, 245)
 
 
+def test_scheduled_budget_counts_from_its_start(graph, account, campaign, owner):
+    create_ad_set(graph, campaign, start_time=datetime(2027, 1, 22, tzinfo=UTC))
+
+    sync_with_budget(owner, account)
+
+    # 50 * 10
+    assert fetch_figures(owner) == (0, 500)
+
+
+@pytest.mark.parametrize(
+    ("ad_fields", "expected_spend"),
+    [
+        ({"status": "PAUSED"}, 0),
+        ({"review_feedback": {"Policy": "Not allowed."}}, 0),
+        # 50 * 19.5
+        ({"active_status": "PENDING_REVIEW"}, 975),
+        ({"active_status": "THROTTLED"}, 975),
+    ],
+)
+def test_budget_counts_unless_its_ads_are_known_not_to_spend(
+    graph, account, campaign, owner, ad_fields, expected_spend
+):
+    graph.add_ad(graph.add_ad_set(campaign.external_id).id, **ad_fields)
+
+    sync_with_budget(owner, account)
+
+    assert fetch_figures(owner) == (0, expected_spend)
+
+
+def test_account_at_its_spend_cap_spends_no_more(graph, account, campaign, owner):
+    vars(graph.accounts[account.external_id]).update(spend_cap=9000, amount_spent=9000)
+
+    sync_with_budget(owner, account)
+
+    assert fetch_figures(owner) == (0, 0)
+
+
 def test_campaign_budget_ends_with_its_last_ad_set(graph, account, campaign, owner):
     for day in (14, 20):
         create_ad_set(graph, campaign, end_time=datetime(2027, 1, day, tzinfo=UTC))

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { StatusBadge } from "@/components/changes/adObjectStatus";
+import { DeliveryBadge, DeliveryCause } from "@/components/changes/adObjectStatus";
 import type { ChangePrefill } from "@/components/changes/changeDefinitions";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/layout";
@@ -42,7 +42,8 @@ export function AdSetsSection({ campaign, onPropose }: AdSetsSectionProps) {
                 trailing={!budget && buttons}
               >
                 <Row isWrapping style={styles.status}>
-                  <StatusBadge status={adSet.effectiveStatus} />
+                  <DeliveryBadge delivery={adSet} />
+                  {adSet.deliveryCause !== campaign.deliveryCause && <DeliveryCause delivery={adSet} />}
                   {(reason === "lifetime_budget" || reason === "owned_by_campaign") && (
                     <AppText variant="footnote" color="secondary" style={styles.reason}>
                       {t(READ_ONLY_REASON_KEYS[reason])}

@@ -1,14 +1,16 @@
 import ImageIcon from "lucide-react-native/icons/image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { StatusBadge } from "@/components/changes/adObjectStatus";
+import { DeliveryBadge, DeliveryCause } from "@/components/changes/adObjectStatus";
 import { formatMetric } from "@/components/metrics/metricDefinitions";
 import { AppText } from "@/components/ui/AppText";
-import { Column } from "@/components/ui/layout";
+import { Row } from "@/components/ui/layout";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
+import { spacing } from "@/constants/theme";
 import type { CampaignDetail } from "@/services/campaigns";
 import type { CampaignReport } from "@/services/metrics";
 
@@ -17,7 +19,7 @@ const COLLAPSED_AD_COUNT = 6;
 type AdsSectionProps = { campaign: CampaignDetail; report: CampaignReport | undefined };
 
 /** Lists the ads by their spend in the report's period. */
-export function AdsSection({ campaign: { ads, adSets, account }, report }: AdsSectionProps) {
+export function AdsSection({ campaign: { ads, adSets, account, deliveryCause }, report }: AdsSectionProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const getSpend = (adId: string) => (report?.totals ? (report.spendByAdId[adId] ?? 0) : null);
@@ -40,14 +42,15 @@ export function AdsSection({ campaign: { ads, adSets, account }, report }: AdsSe
             title={ad.name}
             subtitle={adSets.find(({ id }) => id === ad.adSetId)?.name}
             trailing={
-              <Column gap="xs" align="flex-end">
-                <AppText variant="value" isTabular>
-                  {formatMetric("spend", getSpend(ad.id), account)}
-                </AppText>
-                <StatusBadge status={ad.effectiveStatus} />
-              </Column>
+              <AppText variant="value" isTabular>
+                {formatMetric("spend", getSpend(ad.id), account)}
+              </AppText>
             }
           >
+            <Row isWrapping style={styles.status}>
+              <DeliveryBadge delivery={ad} />
+              {ad.deliveryCause !== deliveryCause && <DeliveryCause delivery={ad} />}
+            </Row>
             {!!ad.reviewFeedback && (
               <AppText variant="caption" color="danger">
                 {ad.reviewFeedback}
@@ -59,3 +62,5 @@ export function AdsSection({ campaign: { ads, adSets, account }, report }: AdsSe
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ status: { marginTop: spacing.xs } });

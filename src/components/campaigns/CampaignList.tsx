@@ -42,7 +42,7 @@ export function CampaignList({ listQuery, metric, onClearFilter }: CampaignListP
   const maxSpendByCurrency = mapMaxSpendByCurrency(campaigns ?? []);
 
   const emptyState =
-    listQuery.accountId || listQuery.status ? (
+    listQuery.accountId || listQuery.deliveryStatus ? (
       <EmptyState
         icon={ListFilter}
         title={t("campaigns.noMatch.title")}

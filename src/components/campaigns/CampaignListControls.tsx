@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { getStatusLabel } from "@/components/changes/adObjectStatus";
+import { DELIVERY_STATUSES, getDeliveryStatusLabel } from "@/components/changes/adObjectStatus";
 import { CurrencyChip } from "@/components/metrics/CurrencyChip";
 import { getMetricLabel, METRIC_DEFINITIONS, RATIO_METRICS } from "@/components/metrics/metricDefinitions";
 import { listPeriodChoices } from "@/components/metrics/PeriodControl";
@@ -12,8 +12,6 @@ import { selectPeriod } from "@/stores/reportStore";
 import { AdAccountFilterChip } from "./AdAccountFilterChip";
 import { SortChip } from "./SortChip";
 import type { CampaignListOptions } from "./useCampaignListOptions";
-
-const FILTER_STATUSES = ["ACTIVE", "PAUSED", "ARCHIVED", "DELETED"] as const;
 
 export function CampaignListControls({ options }: { options: CampaignListOptions }) {
   const { t } = useTranslation();
@@ -46,13 +44,15 @@ export function CampaignListControls({ options }: { options: CampaignListOptions
           onChange={(accountId) => setFilter({ ...filter, accountId })}
         />
       )}
-      {FILTER_STATUSES.map((status) => (
+      {DELIVERY_STATUSES.map((status) => (
         <Chip
           key={status}
           role="checkbox"
-          label={getStatusLabel(status)}
-          isSelected={filter.status === status}
-          onPress={() => setFilter({ ...filter, status: filter.status === status ? undefined : status })}
+          label={getDeliveryStatusLabel(status)}
+          isSelected={filter.deliveryStatus === status}
+          onPress={() =>
+            setFilter({ ...filter, deliveryStatus: filter.deliveryStatus === status ? undefined : status })
+          }
         />
       ))}
     </ChipRow>

@@ -4,7 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getStatusLabel, StatusBadge } from "@/components/changes/adObjectStatus";
+import { DeliveryBadge, DeliveryCause, describeDelivery } from "@/components/changes/adObjectStatus";
 import { describeMetric, formatMetric, getMetricLabel, type RatioMetric } from "@/components/metrics/metricDefinitions";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -24,7 +24,7 @@ type CampaignRowProps = {
 
 export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpend }: CampaignRowProps) {
   const { t } = useTranslation();
-  const { name, account, effectiveStatus, openProposalIds, metrics } = campaign;
+  const { name, account, openProposalIds, metrics } = campaign;
   const proposalLabel = openProposalIds.length > 0 && t("campaigns.proposalCount", { count: openProposalIds.length });
   const figures = (["spend", "purchases", metric] as const).map((key) => describeMetric(key, metrics?.[key], account));
   const purchases = metrics
@@ -36,7 +36,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpen
 
   return (
     <Touchable
-      label={joinLabels(name, account.name, getStatusLabel(effectiveStatus), ...figures, proposalLabel)}
+      label={joinLabels(name, account.name, describeDelivery(campaign), ...figures, proposalLabel)}
       onPress={() => router.push(`/campaigns/${campaign.id}`)}
       style={styles.row}
     >
@@ -61,7 +61,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpen
       <ProgressBar fraction={maxSpend > 0 ? (metrics?.spend ?? 0) / maxSpend : 0} />
       <Row justify="space-between" isWrapping>
         <Row gap="xs" isWrapping style={styles.badges}>
-          <StatusBadge status={effectiveStatus} />
+          <DeliveryBadge delivery={campaign} />
           {proposalLabel && <Badge tone="primary" icon={Hourglass} label={proposalLabel} />}
         </Row>
         <Row gap="xs" align="baseline">
@@ -73,6 +73,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpen
           </AppText>
         </Row>
       </Row>
+      <DeliveryCause delivery={campaign} />
     </Touchable>
   );
 });

@@ -5,7 +5,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getStatusLabel, StatusBadge } from "@/components/changes/adObjectStatus";
+import { DeliveryBadge, DeliveryCause, describeDelivery } from "@/components/changes/adObjectStatus";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCardItem } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
@@ -38,10 +38,12 @@ export function CampaignSearchResults({ searchText, query }: CampaignSearchResul
         <ListRow
           title={item.name}
           subtitle={adAccountName}
-          trailing={<StatusBadge status={item.status} />}
-          accessibilityLabel={joinLabels(item.name, adAccountName, getStatusLabel(item.status))}
+          trailing={<DeliveryBadge delivery={item} />}
+          accessibilityLabel={joinLabels(item.name, adAccountName, describeDelivery(item))}
           onPress={() => router.push(`/campaigns/${item.id}`)}
-        />
+        >
+          <DeliveryCause delivery={item} />
+        </ListRow>
       </ListCardItem>
     );
   }

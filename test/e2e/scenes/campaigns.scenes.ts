@@ -59,6 +59,32 @@ defineScene("campaigns-account-filter", async (openApp) => {
   return page;
 });
 
+function reachAccountSpendCaps() {
+  runSql(
+    getEnvironment().databaseName,
+    `UPDATE ad_accounts SET spend_cap_minor = 100, amount_spent_minor = 100;
+     UPDATE campaign_deliveries SET expires_at = '2000-01-01'`,
+  );
+}
+
+defineScene(
+  "campaigns-not-delivering",
+  async (openApp) => {
+    reachAccountSpendCaps();
+    return waitForText(await openApp("member", "/campaigns"), "Account spending limit reached");
+  },
+  { isMain: true },
+);
+
+defineScene(
+  "campaign-not-delivering",
+  (openApp) => {
+    reachAccountSpendCaps();
+    return openCampaign(openApp);
+  },
+  { isMain: true },
+);
+
 defineScene("campaign-ad-set-budgets", (openApp) => openCampaign(openApp, "Home Office | Prospecting"));
 defineScene("campaign-lifetime-budget", (openApp) => openCampaign(openApp, "Indoor Trainers"));
 

@@ -30,7 +30,7 @@ function buildChange({ dailyBudgetMinor }: Schemas["CampaignListItem"], index: n
 export async function replaceOpenProposals(count: number): Promise<Schemas["ProposalDetail"][]> {
   await rejectOpenProposals(await signIn("approver"));
   const { api, orgId } = await signIn("member");
-  const params = { orgId, status: "ACTIVE", sort: "name", limit: 200 };
+  const params = { orgId, deliveryStatus: "delivering", sort: "name", limit: 200 };
   const { data } = await api.get<Schemas["CampaignPage"]>("/campaigns", { params });
   // The seed leaves a proposal on "Basket Reminders" in applying.
   const campaigns = data.items.filter(({ name, account }) => account.readable && name !== "Basket Reminders");

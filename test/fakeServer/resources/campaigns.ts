@@ -15,6 +15,8 @@ export function buildAdSet(overrides: Partial<AdSet> = {}): AdSet {
     name: "Broad US",
     status: "ACTIVE",
     effectiveStatus: "ACTIVE",
+    deliveryStatus: "delivering",
+    deliveryCause: null,
     dailyBudgetMinor: null,
     lifetimeBudgetMinor: null,
     endAt: null,
@@ -37,6 +39,8 @@ export function buildCampaign(overrides: Partial<CampaignDetail> = {}): Campaign
     objective: "OUTCOME_SALES",
     status: "ACTIVE",
     effectiveStatus: "ACTIVE",
+    deliveryStatus: "delivering",
+    deliveryCause: null,
     budgetOwner: "campaign",
     dailyBudgetMinor: 100_000,
     lifetimeBudgetMinor: null,
@@ -63,6 +67,8 @@ export function buildCampaign(overrides: Partial<CampaignDetail> = {}): Campaign
         name: "Snow video",
         status: "ACTIVE",
         effectiveStatus: "ACTIVE",
+        deliveryStatus: "delivering",
+        deliveryCause: null,
         reviewFeedback: null,
       },
     ],
@@ -82,7 +88,7 @@ export const routes = [
   defineRoute("get", "/campaigns", ({ query }) => {
     const campaigns = campaignsState.campaigns
       .filter(({ adAccountId }) => !query.accountId || adAccountId === query.accountId)
-      .filter(({ status }) => !query.status || status === query.status);
+      .filter(({ deliveryStatus }) => !query.deliveryStatus || deliveryStatus === query.deliveryStatus);
     return selectPage(
       campaigns.map((campaign) => ({ ...campaign, metrics: getTotals(campaign.id) })),
       query.cursor,

@@ -3,6 +3,7 @@ from marshmallow import fields, validate
 from countersign.ad_accounts.models import UnreadableReason
 from countersign.api.schemas.base import PageQuerySchema, PageSchema, ResponseSchema, ViewSchema
 from countersign.api.schemas.metrics import SummaryQuerySchema, TotalsSchema
+from countersign.campaigns.delivery import Delivery, DeliveryStatus
 from countersign.campaigns.models import ObjectStatus
 from countersign.metrics.campaign_list import MONEY_SORTS, SortDirection
 from countersign.metrics.definitions import CampaignSort
@@ -23,8 +24,12 @@ class CampaignQuerySchema(SummaryQuerySchema, PageQuerySchema):
     )
     account_id = fields.UUID(load_default=None)
     status = fields.Enum(
-        ObjectStatus, by_value=True, load_default=None, metadata={"description": "The default is ACTIVE and PAUSED."}
+        ObjectStatus,
+        by_value=True,
+        load_default=None,
+        metadata={"description": "Without this or deliveryStatus, archived and deleted campaigns are omitted."},
     )
+    delivery_status = fields.Enum(DeliveryStatus, by_value=True, load_default=None)
 
 
 class CampaignAccountSchema(ResponseSchema):
@@ -37,7 +42,20 @@ class CampaignAccountSchema(ResponseSchema):
     unreadable_reason = fields.Enum(UnreadableReason, by_value=True, allow_none=True)
 
 
-class AdObjectSchema(ResponseSchema):
+class DeliverySchema(ResponseSchema):
+    delivery_status = fields.Enum(
+        DeliveryStatus,
+        by_value=True,
+        metadata={"description": "What the Delivery column of Ads Manager would say."},
+    )
+    delivery_cause = fields.String(
+        allow_none=True,
+        validate=validate.OneOf([delivery.value for delivery in Delivery if delivery.cause]),
+        metadata={"description": "Why it is not_delivering, or which ancestor makes it paused."},
+    )
+
+
+class AdObjectSchema(ViewSchema, DeliverySchema):
     id = fields.UUID()
     external_id = fields.String()
     name = fields.String()
@@ -45,7 +63,7 @@ class AdObjectSchema(ResponseSchema):
     effective_status = fields.String()
 
 
-class BudgetedObjectSchema(AdObjectSchema, ViewSchema):
+class BudgetedObjectSchema(AdObjectSchema):
     daily_budget_minor = fields.Integer(allow_none=True)
     lifetime_budget_minor = fields.Integer(allow_none=True)
 
@@ -69,7 +87,7 @@ class CampaignPageSchema(PageSchema):
     items = fields.List(fields.Nested(CampaignListItemSchema))
 
 
-class CampaignIndexEntrySchema(ResponseSchema):
+class CampaignIndexEntrySchema(DeliverySchema):
     id = fields.UUID()
     name = fields.String()
     status = fields.String()

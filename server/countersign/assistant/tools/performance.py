@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, selectinload
 
 from countersign.ad_accounts.amounts import convert_to_major
 from countersign.ad_accounts.queries import list_accounts
@@ -17,12 +17,14 @@ from countersign.assistant.tools.base import (
     ToolArguments,
     get_chat_resource,
 )
-from countersign.assistant.tools.values import describe_campaign, describe_report, describe_totals
+from countersign.assistant.tools.values import describe_campaign, describe_delivery, describe_report, describe_totals
+from countersign.campaigns.delivery import DeliveryResolver, DeliveryStatus
 from countersign.campaigns.models import Campaign, ObjectStatus
 from countersign.core.database import JsonObject, db
 from countersign.findings.queries import MAX_COUNT, FindingFilter, list_findings
 from countersign.metrics.campaign_list import CampaignListQuery, SortDirection, list_campaign_metrics
 from countersign.metrics.definitions import CampaignSort
+from countersign.metrics.deliveries import commit_stale_deliveries, load_delivery_resolver
 from countersign.metrics.periods import Period
 from countersign.metrics.reports import load_campaign_report
 from countersign.metrics.rollups import commit_overdue_rollups
@@ -45,6 +47,7 @@ class RankingArguments(SummaryArguments):
     direction: SortDirection = SortDirection.DESCENDING
     account_id: UUID | None = None
     status: ObjectStatus | None = None
+    delivery_status: DeliveryStatus | None = None
     limit: RowLimit = 10
 
 
@@ -82,16 +85,15 @@ def find_campaigns(membership: Membership, arguments: NameSearch) -> JsonObject:
     words = (arguments.name or "").split()
     statement = (
         select(Campaign)
-        .options(joinedload(Campaign.account))
+        .options(joinedload(Campaign.account), selectinload(Campaign.ad_sets))
         .where(build_access_filter(membership, Campaign.org_id, Campaign.ad_account_id))
         .where(*(Campaign.name.icontains(word, autoescape=True) for word in words))
         .order_by(func.length(Campaign.name), Campaign.id)
     )
     campaigns = db.session.scalars(statement.limit(MAX_ROW_COUNT + 1)).all()
-    return {
-        "campaigns": [*map(describe_campaign, campaigns[:MAX_ROW_COUNT])],
-        "has_more": len(campaigns) > MAX_ROW_COUNT,
-    }
+    resolver = load_delivery_resolver(campaigns)
+    rows = [describe_campaign(campaign, resolver.resolve_campaign(campaign)) for campaign in campaigns[:MAX_ROW_COUNT]]
+    return {"campaigns": rows, "has_more": len(campaigns) > MAX_ROW_COUNT}
 
 
 def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObject:
@@ -111,26 +113,34 @@ def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonO
     """Rank the campaigns of the accounts that the user works on. Spend and every cost rank one currency."""
     query = CampaignListQuery(**arguments.model_dump(exclude={"limit"}))
     commit_overdue_rollups(membership.org_id)
+    commit_stale_deliveries(membership.org_id)
     page = list_campaign_metrics(membership, query, cursor=None, limit=arguments.limit)
-    rows = [describe_campaign(row.campaign) | {"totals": describe_totals(row.synced_totals)} for row in page.items]
+    rows = [
+        describe_campaign(row.campaign, row.delivery) | {"totals": describe_totals(row.synced_totals)}
+        for row in page.items
+    ]
     return {"campaigns": rows, "has_more": page.next_cursor is not None}
 
 
 def compare_campaigns(membership: Membership, arguments: ComparisonArguments) -> JsonObject:
     """Read one to five campaigns: figures, the period before, and ad sets with their budgets."""
     campaigns = [get_chat_resource(membership, Campaign, campaign_id) for campaign_id in arguments.campaign_ids]
-    return {"campaigns": [describe_campaign_detail(campaign, arguments.period) for campaign in campaigns]}
+    resolver = load_delivery_resolver(campaigns)
+    return {"campaigns": [describe_campaign_detail(campaign, arguments.period, resolver) for campaign in campaigns]}
 
 
 def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObject:
     """List the findings and fired alert rules, most urgent first. reference_value is the usual value or the limit."""
+    commit_stale_deliveries(membership.org_id)
     page = list_findings(
         membership, campaign_id=arguments.campaign_id, state=FindingFilter.ACTIVE, cursor=None, limit=arguments.limit
     )
+    resolver = load_delivery_resolver([view.row.campaign for view in page.items if view.row.campaign])
     rows = [
         {
             "account": finding.account.name,
-            "campaign": finding.campaign and describe_campaign(finding.campaign),
+            "campaign": finding.campaign
+            and describe_campaign(finding.campaign, resolver.resolve_campaign(finding.campaign)),
             "code": finding.code,
             "rule": finding.rule and {"name": finding.rule.name, "metric": finding.rule.metric},
             "first_day": finding.first_day,
@@ -148,18 +158,19 @@ def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObj
     return {"findings": rows, "total_count": total_count}
 
 
-def describe_campaign_detail(campaign: Campaign, period: Period) -> JsonObject:
+def describe_campaign_detail(campaign: Campaign, period: Period, resolver: DeliveryResolver) -> JsonObject:
     ad_sets = [
         {
             "ad_set_id": ad_set.id,
             "name": ad_set.name,
             "status": ad_set.status,
+            **describe_delivery(delivery),
             "daily_budget": convert_to_major(campaign.account, ad_set.daily_budget_minor),
         }
-        for ad_set in campaign.ad_sets[:MAX_ROW_COUNT]
+        for ad_set, delivery in [*resolver.resolve_ad_sets(campaign).items()][:MAX_ROW_COUNT]
     ]
     return {
-        **describe_campaign(campaign),
+        **describe_campaign(campaign, resolver.resolve_campaign(campaign)),
         **describe_report(load_campaign_report(campaign, period)),
         "lifetime_budget": convert_to_major(campaign.account, campaign.lifetime_budget_minor),
         "ad_sets": ad_sets,

@@ -8,6 +8,7 @@ from pydantic import Field, WithJsonSchema
 from countersign.ad_accounts.amounts import convert_to_major
 from countersign.ad_accounts.models import AdAccount
 from countersign.assistant.errors import ToolRefusedError
+from countersign.campaigns.delivery import Delivery
 from countersign.campaigns.models import Campaign
 from countersign.core.database import JsonObject
 from countersign.metrics.definitions import METRIC_DEFINITIONS, Metric, Totals, Unit
@@ -35,15 +36,20 @@ def describe_values(account: AdAccount, values: JsonObject) -> JsonObject:
     }
 
 
-def describe_campaign(campaign: Campaign) -> JsonObject:
+def describe_campaign(campaign: Campaign, delivery: Delivery) -> JsonObject:
     return {
         "campaign_id": campaign.id,
         "name": campaign.name,
         "status": campaign.status,
+        **describe_delivery(delivery),
         "account": campaign.account.name,
         "currency": campaign.account.currency,
         "daily_budget": convert_to_major(campaign.account, campaign.daily_budget_minor),
     }
+
+
+def describe_delivery(delivery: Delivery) -> JsonObject:
+    return {"delivery_status": delivery.status} | ({"delivery_cause": delivery.cause} if delivery.cause else {})
 
 
 def describe_totals(totals: Totals | None) -> JsonObject | None:

@@ -4,12 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
-
 from countersign.campaigns.models import Campaign
-from countersign.core.database import build_id_filter, db
-from countersign.monthly_budgets.active_budgets import get_active_budgets
+from countersign.core.database import build_id_filter
+from countersign.metrics.deliveries import load_campaign_trees, load_delivery_resolver
+from countersign.monthly_budgets.active_budgets import ActiveBudget, list_active_budgets
 from countersign.proposals.models import CHANGE_TYPES, Proposal
 from countersign.proposals.projections import get_proposed_change, map_spend_changes
 from countersign.proposals.targets import get_target
@@ -36,12 +34,14 @@ def compute_budget_changes(proposals: Sequence[Proposal]) -> list[BudgetChange]:
     change_proposals = [proposal for proposal in proposals if proposal.type in CHANGE_TYPES]
     spend_changes = map_spend_changes(map(get_proposed_change, change_proposals))
     campaign_ids = [get_target(proposal).campaign.id for proposal in change_proposals]
-    statement = select(Campaign).where(build_id_filter(Campaign.id, campaign_ids))
+    campaigns = load_campaign_trees(build_id_filter(Campaign.id, campaign_ids))
+    resolver = load_delivery_resolver(campaigns)
     totals: dict[str, BudgetChange] = {}
-    for campaign in db.session.scalars(statement.options(selectinload(Campaign.ad_sets))):
+    for campaign in campaigns:
         account = campaign.account
         total = totals.setdefault(account.currency, BudgetChange(account.currency, account.currency_offset))
-        before, after = get_active_budgets(campaign, {}), get_active_budgets(campaign, spend_changes)
+        before = list_active_budgets(campaign, {}, resolver)
+        after = list_active_budgets(campaign, spend_changes, resolver)
         total.before_minor += sum_daily_budgets(before)
         total.after_minor += sum_daily_budgets(after)
         started_or_stopped_ids = find_lifetime_owner_ids(before).symmetric_difference(find_lifetime_owner_ids(after))
@@ -49,9 +49,9 @@ def compute_budget_changes(proposals: Sequence[Proposal]) -> list[BudgetChange]:
     return [totals[currency] for currency in sorted(totals)]
 
 
-def sum_daily_budgets(budgets: dict[UUID, int | None]) -> int:
-    return sum(daily_minor for daily_minor in budgets.values() if daily_minor is not None)
+def sum_daily_budgets(budgets: Sequence[ActiveBudget]) -> int:
+    return sum(budget.daily_minor or 0 for budget in budgets)
 
 
-def find_lifetime_owner_ids(budgets: dict[UUID, int | None]) -> set[UUID]:
-    return {owner_id for owner_id, daily_minor in budgets.items() if daily_minor is None}
+def find_lifetime_owner_ids(budgets: Sequence[ActiveBudget]) -> set[UUID]:
+    return {budget.owner.id for budget in budgets if budget.daily_minor is None}

@@ -87,10 +87,12 @@ class Campaign:
     stop_time: datetime | None = None
     bid_strategy: str | None = None
     ad_sets: list["AdSet"] = field(default_factory=list, repr=False)
+    # The effective_status while it is active, such as WITH_ISSUES. Schedules and children never affect it.
+    active_status: str = "ACTIVE"
 
     @property
     def effective_status(self) -> str:
-        return self.status
+        return self.active_status if self.status == "ACTIVE" else self.status
 
 
 @dataclass(eq=False)
@@ -110,6 +112,8 @@ class AdSet:
     attribution_setting: str = "7d_click_1d_view"
     targeting: dict[str, Any] = field(default_factory=dict)
     ads: list["Ad"] = field(default_factory=list, repr=False)
+    # As in Campaign.
+    active_status: str = "ACTIVE"
 
     @property
     def account(self) -> AdAccount:
@@ -119,7 +123,9 @@ class AdSet:
     def effective_status(self) -> str:
         if self.campaign.status in ("ARCHIVED", "DELETED"):
             return self.campaign.status
-        return "CAMPAIGN_PAUSED" if (self.status, self.campaign.status) == ("ACTIVE", "PAUSED") else self.status
+        if self.status != "ACTIVE":
+            return self.status
+        return "CAMPAIGN_PAUSED" if self.campaign.status == "PAUSED" else self.active_status
 
 
 @dataclass(eq=False)
@@ -133,6 +139,8 @@ class Ad:
     status: str = "ACTIVE"
     review_feedback: dict[str, str] | None = None
     creative_id: str | None = None
+    # As in Campaign. An ad can also be PENDING_REVIEW, PREAPPROVED or PENDING_BILLING_INFO.
+    active_status: str = "ACTIVE"
 
     @property
     def account(self) -> AdAccount:
@@ -151,7 +159,9 @@ class Ad:
             return self.status
         if self.review_feedback:
             return "DISAPPROVED"
-        return "ADSET_PAUSED" if parent_status == "PAUSED" else parent_status
+        if parent_status == "PAUSED":
+            return "ADSET_PAUSED"
+        return parent_status if parent_status == "CAMPAIGN_PAUSED" else self.active_status
 
 
 @dataclass(eq=False)
