@@ -5,7 +5,7 @@ import pytest
 from countersign.core.settings import Settings
 from countersign.production.settings import load_settings
 
-CONFIGURATION_PAGE = Path(__file__).parents[3] / "docs" / "configuration.md"
+OPERATIONS_PAGE = Path(__file__).parents[3] / "docs" / "operations.md"
 
 
 @pytest.fixture
@@ -54,6 +54,6 @@ def test_smtp_username_requires_a_password(get_start_error):
 
 
 def test_every_setting_is_documented():
-    page = CONFIGURATION_PAGE.read_text(encoding="utf-8")
+    page = OPERATIONS_PAGE.read_text(encoding="utf-8")
 
     assert [name for name in Settings.model_fields if f"`{name.upper()}`" not in page] == []
