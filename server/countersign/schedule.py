@@ -14,7 +14,7 @@ from countersign.core.settings import Settings
 from countersign.core.tasks import QUEUES
 from countersign.images.tasks import prune_images
 from countersign.impact.tasks import enqueue_captures
-from countersign.metrics.tasks import roll_over_periods
+from countersign.metrics.tasks import prune_metrics, roll_over_periods
 from countersign.notifications.tasks import deliver_pushes, enqueue_digests, prune_notifications
 from countersign.operations.tasks import record_queue_heartbeat
 from countersign.organizations.tasks import deliver_invitations, prune_invitations
@@ -38,6 +38,7 @@ PERIODIC_TASKS: "list[tuple[Task[[], Any], timedelta]]" = [
     (enqueue_digests, timedelta(seconds=30)),
     (prune_notifications, timedelta(hours=1)),
     (roll_over_periods, timedelta(seconds=30)),
+    (prune_metrics, timedelta(hours=1)),
     (deliver_invitations, timedelta(seconds=30)),
     (prune_invitations, timedelta(hours=1)),
     (deliver_security_notices, timedelta(seconds=30)),

@@ -94,6 +94,35 @@ describe("Campaign detail", () => {
     expect(await screen.findByText("$512.25")).toBeOnTheScreen();
   });
 
+  test.each([
+    ["missing", /^Meta hasn’t sent the ads’ figures/],
+    ["partial", /^The ads’ figures cover only part/],
+    ["old", /^The ads’ figures are from Jan 5/],
+  ] as const)("says that the ads' figures are %s", async (state, message) => {
+    metricsState.report.adFigures = { state, readAt: state === "missing" ? null : "2027-01-05T12:00:00Z" };
+
+    await renderApp("/campaigns/campaign-1");
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test("has no note on current ad figures", async () => {
+    await renderApp("/campaigns/campaign-1");
+    await screen.findByText("$512.25");
+
+    expect(screen.queryByText(/ads’ figures/)).toBeNull();
+  });
+
+  test("does not show missing ad figures as zero", async () => {
+    metricsState.report.adFigures = { state: "missing", readAt: null };
+    metricsState.report.spendByAdId = {};
+
+    await renderApp("/campaigns/campaign-1");
+    await screen.findByText(/^Meta hasn’t sent/);
+
+    expect(screen.queryByText(/^\$0(\.00)?$/)).toBeNull();
+  });
+
   test("names the days of applied changes", async () => {
     metricsState.report.appliedChanges = [{ proposalId: "proposal-1", day: "2027-01-05" }];
 
@@ -127,4 +156,14 @@ test.each(["/approvals", "/proposals/proposal-1"])("%s shows the campaign's last
   await renderApp(path);
 
   expect(await screen.findByText("3.25×")).toBeOnTheScreen();
+});
+
+test.each(["/today", "/campaigns/campaign-1", "/proposals/proposal-1"])("%s warns of unreadable rows", async (path) => {
+  addProposal({ campaignWeek: buildTotals() });
+  metricsState.summary.hasUnreadableRows = true;
+  metricsState.report.hasUnreadableRows = true;
+
+  await renderApp(path);
+
+  expect(await screen.findByText(/these figures may be too low/)).toBeOnTheScreen();
 });

@@ -47,7 +47,7 @@ class ChangeReport:
     account_name: str
     month: DayRange
     coverage: MonthCoverage
-    # In major units, over the synced_day_count days of the month that are stored.
+    # In major units, over the month's stored days. synced_day_count of them have no unreadable row.
     spend: Decimal
     synced_day_count: int
     approved_entries: list[ApprovedEntry]
@@ -94,7 +94,7 @@ def load_change_report(account: AdAccount, month: DayRange) -> ChangeReport:
         month=month,
         coverage=load_month_coverage(account, month),
         spend=sum((day.totals.spend for day in days.values()), Decimal(0)),
-        synced_day_count=len(days),
+        synced_day_count=sum(not day.has_unreadable_rows for day in days.values()),
         approved_entries=build_approved_entries(proposals, names),
         external_entries=[
             ExternalEntry(change, reverts.get(change.id), names.build_name_getter(change.read_at)) for change in changes

@@ -8,9 +8,11 @@ from hypothesis import strategies as st
 
 from countersign.meta_api.insights import ROW_FIELDS
 from tests.support.ad_factories import create_account
+from tests.support.console import get_text, sign_in
 from tests.support.factories import create_member, create_organization, reload_row
 from tests.support.findings import create_running_campaign, fetch_finding_codes
 from tests.support.insights import (
+    TODAY,
     fetch_campaigns,
     fetch_json,
     fetch_summary,
@@ -148,6 +150,11 @@ def test_every_report_of_a_period_with_a_skipped_row_says_so(member, period, is_
 def test_readable_response_completes_the_day(graph, clock, account, member):
     record_next_sync(graph, clock, account, minutes=15)
     assert not fetch_summary(member)["hasUnreadableRows"]
+
+
+@pytest.mark.usefixtures("skipped_row")
+def test_monthly_report_does_not_count_a_partial_day(account, owner):
+    assert f"{TODAY.day - 1} of 31 days" in get_text(sign_in(owner).get(f"/reports/{account.id}"))
 
 
 def test_unreadable_ad_row_makes_only_the_ad_figures_partial(graph, clock, synced_account, member):

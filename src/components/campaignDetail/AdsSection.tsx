@@ -14,7 +14,10 @@ import { spacing } from "@/constants/theme";
 import type { CampaignDetail } from "@/services/campaigns";
 import type { CampaignReport } from "@/services/metrics";
 
+import { AdFiguresNotice } from "./AdFiguresNotice";
+
 const COLLAPSED_AD_COUNT = 6;
+const COMPLETE_STATES: CampaignReport["adFigures"]["state"][] = ["current", "old"];
 
 type AdsSectionProps = { campaign: CampaignDetail; report: CampaignReport | undefined };
 
@@ -22,7 +25,9 @@ type AdsSectionProps = { campaign: CampaignDetail; report: CampaignReport | unde
 export function AdsSection({ campaign: { ads, adSets, account, deliveryCause }, report }: AdsSectionProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const getSpend = (adId: string) => (report?.totals ? (report.spendByAdId[adId] ?? 0) : null);
+  // An ad without a row is known to have spent nothing only if every day of ad rows was read.
+  const absentSpend = report && COMPLETE_STATES.includes(report.adFigures.state) ? 0 : null;
+  const getSpend = (adId: string) => (report?.totals ? (report.spendByAdId[adId] ?? absentSpend) : null);
   const sortedAds = [...ads].sort((first, second) => (getSpend(second.id) ?? 0) - (getSpend(first.id) ?? 0));
   const visibleAds = isExpanded ? sortedAds : sortedAds.slice(0, COLLAPSED_AD_COUNT);
   const expandAction = {
@@ -32,6 +37,7 @@ export function AdsSection({ campaign: { ads, adSets, account, deliveryCause }, 
 
   return (
     <Section title={t("campaignDetail.ads")} action={visibleAds.length < ads.length ? expandAction : undefined}>
+      {report && ads.length > 0 && <AdFiguresNotice report={report} />}
       <ListCard>
         {ads.length === 0 && <ListRow title={t("campaignDetail.noAds")} titleColor="secondary" />}
         {visibleAds.map((ad) => (

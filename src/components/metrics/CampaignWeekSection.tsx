@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { useCampaignReportQuery } from "@/hooks/useMetrics";
 import type { Totals } from "@/services/metrics";
@@ -23,6 +24,7 @@ export function CampaignWeekSection({ campaignId, totals, unit }: CampaignWeekSe
         <Card>
           <MetricFigures metrics={WEEK_METRICS} totals={totals} comparison={report?.comparison} unit={unit} />
         </Card>
+        {report?.hasUnreadableRows && <Notice tone="warning" message={t("metrics.unreadableRows")} />}
         {isPending && <TrendCardSkeleton />}
         {report && <TrendCard trend={report.trend} appliedChanges={report.appliedChanges} unit={unit} />}
       </Column>

@@ -1,12 +1,14 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { HeroCard } from "@/components/ui/HeroCard";
+import { Icon } from "@/components/ui/Icon";
 import { Column, Divider, Row } from "@/components/ui/layout";
 import { SkeletonGroup } from "@/components/ui/Skeleton";
 import { HeroSkeleton } from "@/components/ui/skeletons";
 import { radii, spacing } from "@/constants/theme";
-import { createThemedStyles } from "@/hooks/useTheme";
+import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { i18n } from "@/locales/i18n";
 import type { PeriodReport } from "@/services/metrics";
 import type { CurrencyUnit } from "@/utils/money";
@@ -35,6 +37,7 @@ type SpendHeroProps = { report: PeriodReport; unit: CurrencyUnit; label?: string
 export function SpendHero({ report, unit, label }: SpendHeroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { totals, comparison } = report;
 
   return (
@@ -55,10 +58,18 @@ export function SpendHero({ report, unit, label }: SpendHeroProps) {
         </AppText>
         <Row gap="xs" isWrapping>
           <MetricChange metric="spend" comparison={comparison} isOnGradient />
-          <AppText variant="caption" color="onGradientSecondary" style={styles.comparison}>
+          <AppText variant="caption" color="onGradientSecondary" style={styles.caption}>
             {describeComparison(report, unit)}
           </AppText>
         </Row>
+        {report.hasUnreadableRows && (
+          <Row gap="xs" align="flex-start" style={styles.warning}>
+            <Icon icon={TriangleAlert} size={16} color={colors.onGradient} />
+            <AppText variant="captionStrong" color="onGradient" style={styles.caption}>
+              {t("metrics.unreadableRows")}
+            </AppText>
+          </Row>
+        )}
       </Column>
       <Divider isOnGradient />
       <MetricFigures metrics={RESULT_METRICS} totals={totals} comparison={comparison} unit={unit} isOnGradient />
@@ -82,5 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.onGradientFill,
   },
-  comparison: { flexShrink: 1 },
+  caption: { flexShrink: 1 },
+  warning: { marginTop: spacing.sm },
 }));

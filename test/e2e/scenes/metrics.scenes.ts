@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Schemas } from "../../../src/types/schemas";
 import { signIn } from "../support/apiSession";
 import { clickButton } from "../support/forms";
-import { stubRequests } from "../support/network";
+import { rewriteResponses, stubRequests } from "../support/network";
 import { findProposal } from "../support/proposals";
 import { defineScene } from "../support/scene";
 import { defineScreen } from "../support/screenScenes";
@@ -113,6 +113,30 @@ defineScene("today-empty", async (openApp) => {
   await page.getByText("No ad accounts yet").waitFor();
   return page;
 });
+
+const markRowsUnreadable = (page: Page) => rewriteResponses(page, (key, value) => key === "hasUnreadableRows" || value);
+
+defineScene("today-unreadable-rows", async (openApp) => {
+  const page = await openApp("approver", "/today", { beforeLoad: markRowsUnreadable });
+  await page.getByText("these figures may be too low").waitFor();
+  return page;
+});
+
+for (const state of ["missing", "old"] as const) {
+  defineScene(`campaign-ad-figures-${state}`, async (openApp) => {
+    const session = await signIn("member");
+    const changedFields: Record<string, unknown> =
+      state === "old"
+        ? { adFigures: { state, readAt: new Date().toISOString() } }
+        : { adFigures: { state, readAt: null }, spendByAdId: {} };
+    const page = await openApp(session, `/campaigns/${(await findProposal(session, "applied")).campaignId}`, {
+      beforeLoad: (page) => rewriteResponses(page, (key, value) => changedFields[key] ?? value),
+    });
+    await page.getByText("ads’ figures").waitFor();
+    await scrollToTop(page, "Ads");
+    return page;
+  });
+}
 
 defineScene("campaigns-sort", async (openApp) => {
   const page = await openApp("member", "/campaigns");
