@@ -1,6 +1,6 @@
 """The organization setting "Confirm new devices": which actions need a session that a mailed code has confirmed.
 
-A member who lacks the permission or the ad account passes these checks, and gets the refusal of the action itself.
+A member who lacks the permission passes these checks, and gets the refusal of the action itself.
 """
 
 from collections.abc import Sequence
@@ -11,7 +11,7 @@ from sqlalchemy import select
 from countersign.audit.events import record_audit_event
 from countersign.auth.models import DeviceSession
 from countersign.core.database import build_id_filter, db
-from countersign.core.errors import ApiError
+from countersign.core.errors import ApiError, NotFoundError
 from countersign.organizations.administration import lock_admin
 from countersign.organizations.models import Membership, Organization, Permission
 from countersign.proposals.changes.registry import stops_delivery
@@ -50,17 +50,23 @@ def should_offer_confirmation(device_session: DeviceSession, permissions: Sequen
 def require_confirmation_to_decide(
     device_session: DeviceSession, permission: Permission, proposal_ids: Sequence[UUID]
 ) -> None:
-    """permission is APPROVE or APPLY. A selection of only pauses needs no confirmation."""
+    """permission is APPROVE or APPLY. A selection of only pauses needs no confirmation.
+
+    An unknown id raises NotFoundError here, because a concurrent request could create it before the action reads it.
+    """
     if device_session.confirmed_at:
         return
     statement = (
-        PROTECTED_MEMBERSHIPS.add_columns(Proposal.type, Proposal.ad_account_id)
+        select(Membership, Organization.confirm_new_devices, Proposal.id, Proposal.type, Proposal.ad_account_id)
+        .join(Membership.organization)
         .join(Proposal, Proposal.org_id == Membership.org_id)
         .where(Membership.user_id == device_session.user_id, build_id_filter(Proposal.id, proposal_ids))
     )
-    for member, proposal_type, account_id in db.session.execute(statement).all():
-        is_permitted = member.has_permission(permission) and member.can_access_account(account_id)
-        if is_permitted and not stops_delivery(proposal_type):
+    rows = [row for row in db.session.execute(statement) if row.Membership.can_access_account(row.ad_account_id)]
+    if unknown_ids := set(proposal_ids).difference(row.id for row in rows):
+        raise NotFoundError(f"Proposal id={min(unknown_ids)} was not found")
+    for row in rows:
+        if row.confirm_new_devices and row.Membership.has_permission(permission) and not stops_delivery(row.type):
             raise DeviceConfirmationRequiredError(device_session)
 
 

@@ -47,7 +47,8 @@ def post_batch(
 ) -> BatchView:
     """Approve the proposals now, or apply them in the worker. A repeated request returns the stored batch."""
     membership = get_request_membership(org_id)
-    require_confirmation_to_decide(get_request_session(), Permission(action), proposal_ids)
+    counted_ids = [proposal_id for proposal_id in proposal_ids if proposal_id not in skipped_proposal_ids]
+    require_confirmation_to_decide(get_request_session(), Permission(action), counted_ids)
     commit_due_expiries(org_id)
     commit_batch_start(membership, batch_id, action, proposal_ids, skipped_proposal_ids)
     return respond_with_batch(batch_id)

@@ -1,12 +1,15 @@
 """The setting "Confirm new devices". Every client of the fixtures has signed in with only a password."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from countersign.auth.users import find_user_by_email
 from countersign.organizations.members import create_organization
+from countersign.proposals.decisions import approve_proposal
 from tests.support.ad_factories import create_campaign
 from tests.support.api_client import ApiClient
-from tests.support.batch_requests import post_batch
+from tests.support.batch_requests import fetch_results, post_batch
 from tests.support.factories import Member, create_member, create_signed_in_client, update_row
 from tests.support.factories import create_organization as create_unprotected_organization
 from tests.support.proposal_requests import (
@@ -92,6 +95,20 @@ def test_batch_with_another_change_beside_a_pause_needs_confirmation(admin, budg
     assert get_refusal(post_batch(admin, action, [pause_id, budget_id])) == REQUIRED
 
 
+def test_proposal_created_after_the_check_is_not_approved(owner, campaign, monkeypatch):
+    """The client chooses a proposal's id, so it can request the approval before the creation."""
+    body = build_budget_body(campaign)
+
+    def approve_after_concurrent_creation(user_id, proposal_id):
+        with ThreadPoolExecutor() as executor:
+            executor.submit(submit_proposal, owner, body).result()
+        return approve_proposal(user_id, proposal_id)
+
+    monkeypatch.setattr("countersign.api.proposals.approve_proposal", approve_after_concurrent_creation)
+
+    assert post_action(owner, body["id"], "approve").status_code == 404
+
+
 def test_lifting_the_stop_needs_confirmation(admin):
     assert get_refusal(lift_stop(admin)) == REQUIRED
 
@@ -109,6 +126,13 @@ def test_pause_needs_no_confirmation(approver, applier, pause_id):
 @pytest.mark.parametrize("action", ["approve", "apply"])
 def test_batch_of_pauses_needs_no_confirmation(admin, pause_id, action):
     assert post_batch(admin, action, [pause_id]).status_code == 201
+
+
+def test_batch_that_skips_every_change_except_a_pause_needs_no_confirmation(admin, budget_id, pause_id):
+    response = post_batch(admin, "approve", [pause_id, budget_id], skippedProposalIds=[budget_id])
+
+    assert response.status_code == 201
+    assert fetch_results(admin, response.json["id"]) == {pause_id: "succeeded", budget_id: "batch_item_skipped"}
 
 
 def test_rejection_needs_no_confirmation(approver, budget_id):
