@@ -23,12 +23,17 @@ MAX_SCORED_DISTINCT_NON_LETTERS = 12
 
 
 def require_uncommon_password(password: str) -> None:
-    """For a new password only. A password with too many distinct digits and symbols to be scored is not common."""
-    prefix = unicodedata.normalize("NFKC", password)[:MAX_SCORED_LENGTH]
-    if len({character for character in prefix if not character.isalpha()}) > MAX_SCORED_DISTINCT_NON_LETTERS:
-        return
-    if run_in_thread(zxcvbn, prefix, user_inputs=["countersign"])["score"] < MIN_PASSWORD_SCORE:
+    """For a new password only."""
+    if run_in_thread(zxcvbn, get_scored_prefix(password), user_inputs=["countersign"])["score"] < MIN_PASSWORD_SCORE:
         raise PasswordTooCommonError(f"The password has a zxcvbn score below {MIN_PASSWORD_SCORE}")
+
+
+def get_scored_prefix(password: str) -> str:
+    """Return the longest prefix within MAX_SCORED_LENGTH and MAX_SCORED_DISTINCT_NON_LETTERS."""
+    prefix = unicodedata.normalize("NFKC", password)[:MAX_SCORED_LENGTH]
+    while len({character for character in prefix if not character.isalpha()}) > MAX_SCORED_DISTINCT_NON_LETTERS:
+        prefix = prefix[:-1]
+    return prefix
 
 
 def hash_password(password: str) -> str:
