@@ -26,16 +26,21 @@ def sync_account(ad_account_id: UUID) -> None:
     with claim_due_sync(AdAccount, ad_account_id) as account:
         if account is None:
             return
+        was_never_listed = account.campaigns_listed_at is None
         try:
             commit_sync_steps(account)
         except GraphError as error:
             db.session.rollback()
             reschedule_failed_sync(account, error)
             if reason := get_unreadable_reason(error):
-                commit_sync_result(account, reason)
+                commit_sync_result(account, reason, is_complete=False)
+            elif was_never_listed and account.campaigns_listed_at is not None:
+                # An import can take hours. After the first list only a complete sync makes the account readable,
+                # so that a later step that Meta refuses does not notify the admins again and again.
+                commit_sync_result(account, None, is_complete=False)
             commit_analyses(account)
             raise
-        commit_sync_result(account, None)
+        commit_sync_result(account, None, is_complete=True)
         commit_analyses(account)
 
 
@@ -57,11 +62,11 @@ def commit_analyses(account: AdAccount) -> None:
         db.session.commit()
 
 
-def commit_sync_result(account: AdAccount, reason: UnreadableReason | None) -> None:
+def commit_sync_result(account: AdAccount, reason: UnreadableReason | None, *, is_complete: bool) -> None:
     db.session.refresh(account, with_for_update={"key_share": True})
     if not db.session.get_one(BusinessManager, account.bm_id, populate_existing=True).connected:
         reason, account.next_sync_at = UnreadableReason.DISCONNECTED, None
-    if reason is None:
+    elif is_complete:
         # A sync that continues after a stop for quota can skip the lists.
         account.last_synced_at = min(filter(None, (account.last_sync_started_at, account.campaigns_listed_at)))
     set_account_health(account, reason)

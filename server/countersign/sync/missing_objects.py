@@ -23,6 +23,8 @@ MAX_COUNT_WITHOUT_LIST = 2
 MAX_EARLY_READ_COUNT = 10
 # Allows for a difference between Meta's clock and this server's.
 CLOCK_MARGIN = timedelta(minutes=5)
+# The account's list has been read, so these concern only the requested object.
+OBJECT_REFUSAL_KINDS = (GraphErrorKind.PERMISSION_MISSING, GraphErrorKind.REJECTED)
 PARENT_COLUMNS = {AdSet: (AdSet.campaign_id, Campaign), Ad: (Ad.ad_set_id, AdSet)}
 
 logger = logging.getLogger(__name__)
@@ -82,14 +84,15 @@ def commit_object_read(object_type: ObjectType, account: AdAccount, client: Grap
     model, edge, read_started_at = object_type.model, object_type.edge, get_now()
     try:
         platform_object = client.fetch_object(external_id, {"fields": edge.fields}, edge.parse)
-    except UnreadableObjectError as error:
-        logger.warning("Skipped external_id=%s of ad_account_id=%s: %s", external_id, account.id, error)
-        set_read_issue(model, account, [external_id], ReadIssue.UNREADABLE, read_started_at)
     except GraphError as error:
-        if error.kind is not GraphErrorKind.NOT_FOUND:
+        if error.kind is GraphErrorKind.NOT_FOUND:
+            row_filter = (model.org_id == account.org_id) & (model.external_id == external_id)
+            store_deletions(account, model, row_filter, read_started_at)
+        elif isinstance(error, UnreadableObjectError) or error.kind in OBJECT_REFUSAL_KINDS:
+            logger.warning("Skipped external_id=%s of ad_account_id=%s: %s", external_id, account.id, error)
+            set_read_issue(model, account, [external_id], ReadIssue.UNREADABLE, read_started_at)
+        else:
             raise
-        row_filter = (model.org_id == account.org_id) & (model.external_id == external_id)
-        store_deletions(account, model, row_filter, read_started_at)
     else:
         object_type.store_objects(account, [platform_object], read_started_at)
     db.session.commit()

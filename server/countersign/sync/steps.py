@@ -14,7 +14,7 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import Base, commit_before_request, db
 from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.errors import UNANSWERED_KINDS, GraphError, GraphErrorKind
 
 logger = logging.getLogger(__name__)
 
@@ -46,7 +46,7 @@ def commit_steps(account: AdAccount, client: GraphClient, steps: Sequence[SyncSt
     statement = select(FinishedStep.name, FinishedStep.finished_at).filter_by(ad_account_id=account.id)
     finish_times = dict(db.session.execute(statement).all())
     commit_before_request()
-    errors = []
+    errors: list[GraphError] = []
     for step in steps:
         if step.name in finish_times and get_now() < finish_times[step.name] + step.repeat_interval:
             continue
@@ -54,9 +54,12 @@ def commit_steps(account: AdAccount, client: GraphClient, steps: Sequence[SyncSt
             step.run(account, client)
         except GraphError as error:
             db.session.rollback()
-            is_quota_stop = error.kind is GraphErrorKind.RATE_LIMITED
-            if is_quota_stop or step.is_required or get_unreadable_reason(error):
-                commit_finished_steps(account, finish_times if is_quota_stop else {})
+            if error.kind is GraphErrorKind.RATE_LIMITED:
+                commit_finished_steps(account, finish_times)
+                raise_first_refusal(errors, error)
+                raise
+            if step.is_required or get_unreadable_reason(error):
+                commit_finished_steps(account, {})
                 raise
             logger.warning("Sync step=%s of ad_account_id=%s failed: %s", step.name, account.id, error)
             errors.append(error)
@@ -67,6 +70,18 @@ def commit_steps(account: AdAccount, client: GraphClient, steps: Sequence[SyncSt
     commit_finished_steps(account, {})
     if errors:
         raise errors[0]
+
+
+def raise_first_refusal(errors: Sequence[GraphError], quota_stop: GraphError) -> None:
+    """Raise the first of errors that Meta answered, with the wait of quota_stop.
+
+    Every sync of a long import stops for quota, which must not hide a refused step. Timeouts and server errors are
+    left out: no such sync resets the failure count, so occasional ones would add up to a sync_error.
+    """
+    for error in errors:
+        if error.kind not in UNANSWERED_KINDS:
+            error.retry_after_seconds = quota_stop.retry_after_seconds
+            raise error from quota_stop
 
 
 def commit_finished_steps(account: AdAccount, finish_times: Mapping[str, datetime]) -> None:

@@ -219,3 +219,28 @@ def test_console_reports_a_failing_list_of_accounts(graph, account, admin):
         run_business_manager_sync(str(make_sync_due(reload_row(account.business_manager)).id))
 
     assert "Its list of ad accounts isn’t updating" in get_text(sign_in(admin).get(""))
+
+
+def test_refusal_before_a_stop_for_quota_is_reported(graph, member, run_syncs):
+    graph.add_fault(path="*/ads", error=FIELD_ERROR, count=None)
+    graph.add_fault(parameters={"level": "ad"}, error="rate_limited", count=None)
+
+    run_syncs(3)
+
+    assert fetch_sync_error(member)["message"] == FIELD_ERROR["message"]
+
+
+def test_refusal_before_a_stop_for_quota_keeps_the_deferral(graph, account):
+    graph.add_fault(path="*/ads", error=FIELD_ERROR)
+    graph.add_fault(parameters={"level": "ad"}, error="rate_limited")
+
+    assert run_due_sync(account).sync_deferred_until is not None
+
+
+def test_server_errors_during_a_long_import_are_not_reported(graph, member, run_syncs):
+    graph.add_fault(path="*/ads", error={"code": 2}, count=None)
+    graph.add_fault(parameters={"level": "ad"}, error="rate_limited", count=None)
+
+    run_syncs(3)
+
+    assert fetch_sync_error(member) is None

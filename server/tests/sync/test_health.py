@@ -50,6 +50,22 @@ def test_blocked_account_recovers_at_the_next_sync(blocked_account):
     assert blocked_account.unreadable_since is None
 
 
+def test_newly_assigned_account_is_readable_during_its_import(graph, account):
+    graph.add_fault(error="permission_missing")
+    run_due_sync(account)
+    graph.add_fault(path="*/ads", error="rate_limited")
+
+    assert run_due_sync(account).readable is True
+
+
+def test_stop_for_quota_before_a_refused_step_keeps_the_account_unreadable(graph, account):
+    graph.add_fault(path="*/ads", error="permission_missing")
+    run_due_sync(account)
+    graph.add_fault(path="*/adsets", error="rate_limited")
+
+    assert run_due_sync(account).readable is False
+
+
 def test_disabled_account_that_refuses_reads_has_its_own_reason(graph, account):
     graph.accounts[account.external_id].account_status = 2
     graph.add_fault(path="*/ads", error="permission_missing")

@@ -173,6 +173,14 @@ def test_campaign_that_meta_no_longer_knows_is_kept_as_deleted(graph, account, c
     assert account.readable is True
 
 
+@pytest.mark.parametrize("error", ["permission_missing", {"code": 100}], ids=["permission", "parameter"])
+def test_refused_read_of_one_omitted_campaign_does_not_fail_the_sync(graph, account, campaign, error):
+    graph.edit_object(campaign.external_id, status="DELETED")
+    graph.add_fault(path=campaign.external_id, error=error, count=None)
+
+    assert run_due_sync(account).sync_failure_count == 0
+
+
 def test_more_ids_than_a_statement_has_parameters_are_mapped(account, campaign):
     external_ids = [*map(str, range(70_000)), campaign.external_id]
 
