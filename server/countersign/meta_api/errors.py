@@ -30,6 +30,8 @@ class GraphErrorKind(StrEnum):
 
 # A request for less data can succeed.
 SIZE_ERROR_KINDS = frozenset({GraphErrorKind.TOO_MUCH_DATA, GraphErrorKind.TIMED_OUT})
+# Meta refuses an old cursor with its own code, or as an invalid parameter.
+CURSOR_ERROR_KINDS = frozenset({GraphErrorKind.CURSOR_INVALID, GraphErrorKind.REJECTED})
 # Meta neither answered the request nor refused it.
 UNANSWERED_KINDS = frozenset({GraphErrorKind.UNAVAILABLE, GraphErrorKind.TIMED_OUT})
 

@@ -12,15 +12,13 @@ from countersign.campaigns.models import Ad, AdSet, CachedObject, Campaign, Read
 from countersign.core.database import commit_before_request, db
 from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphClient, Parameters
-from countersign.meta_api.errors import GraphError, GraphErrorKind
+from countersign.meta_api.errors import CURSOR_ERROR_KINDS, GraphError, GraphErrorKind
 from countersign.meta_api.objects import AD_EDGE, AD_SET_EDGE, CAMPAIGN_EDGE, ObjectEdge
 from countersign.meta_api.pages import Page
 from countersign.meta_api.values import parse_id, parse_or_none
 from countersign.proposals.cache_updates import store_ad_sets, store_campaigns
 from countersign.sync.list_progress import ListProgress, load_page_size, store_page_size
 
-# Meta refuses an old cursor with its own code, or as an invalid parameter.
-CURSOR_ERROR_KINDS = (GraphErrorKind.CURSOR_INVALID, GraphErrorKind.REJECTED)
 # A sync gives up after a few socket timeouts, so the next one starts with this page size and can go lower.
 PAGE_SIZE_AFTER_TIMEOUT = 100
 

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.factories import reload_row
 from tests.support.insights import (
     fetch_summary,
     list_insight_requests,
@@ -61,6 +62,13 @@ def test_day_whose_cursor_expired_is_read_as_a_report(graph, clock, account, mem
     graph.add_fault(path="act_*/insights", error={"code": 2642, "message": "Invalid cursor"})
     run_scheduled_syncs(clock, account, minute_count=7)
     assert fetch_summary(member, "today")["totals"]["spend"] == AD_SET_COUNT
+
+
+@pytest.mark.usefixtures("stopped_day")
+def test_cursor_refused_as_an_invalid_parameter_does_not_fail_the_sync(graph, clock, account):
+    graph.add_fault(path="act_*/insights", error={"code": 100, "message": "(#100) Invalid cursor"})
+    record_next_sync(graph, clock, account, minutes=5)
+    assert reload_row(account).sync_failure_count == 0
 
 
 def test_day_that_always_fails_does_not_block_later_days(graph, clock, account, campaign, member):

@@ -9,7 +9,7 @@ from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.errors import SIZE_ERROR_KINDS, GraphError, GraphErrorKind
+from countersign.meta_api.errors import CURSOR_ERROR_KINDS, SIZE_ERROR_KINDS, GraphError, GraphErrorKind
 from countersign.metrics.storage import RangeRows
 from countersign.sync.insights.due_days import (
     LevelPolicy,
@@ -108,7 +108,7 @@ class WindowReader:
         raise error
 
     def _prepare_retry(self, progress: RangeProgress, error: GraphError) -> bool:
-        if error.kind is GraphErrorKind.CURSOR_INVALID:
+        if progress.cursor is not None and error.kind in CURSOR_ERROR_KINDS:
             # The rows of a completed report do not change, so its cursors outlast a stop for quota.
             return switch_to_reports(self._limits)
         return error.kind in SIZE_ERROR_KINDS and reduce_limits(self._limits, progress.day_range.day_count)
