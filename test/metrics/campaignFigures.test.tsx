@@ -4,6 +4,7 @@ import { fakeServer } from "../fakeServer/fakeServer";
 import { buildCampaign, campaignsState } from "../fakeServer/resources/campaigns";
 import { buildTotals, metricsState } from "../fakeServer/resources/metrics";
 import { addProposal } from "../fakeServer/resources/proposals";
+import { defineRoute } from "../fakeServer/route";
 import { fillField, pressButton } from "../support/interactions";
 import { advanceTime, renderApp } from "../support/renderApp";
 
@@ -22,6 +23,15 @@ describe("Campaigns", () => {
     await selectChoice(/^Show metric/, /^CTR/);
 
     expect(await screen.findByText("1.80%")).toBeOnTheScreen();
+  });
+
+  test("a campaign with unreadable rows is marked as incomplete", async () => {
+    const items = [{ ...buildCampaign(), metrics: buildTotals(), hasUnreadableRows: true }];
+    fakeServer.overrideRoute(defineRoute("get", "/campaigns", () => ({ items, nextCursor: null })));
+
+    await renderApp("/campaigns");
+
+    expect(await screen.findByRole("button", { name: /Incomplete figures/ })).toBeOnTheScreen();
   });
 
   test("a zero denominator shows a dash", async () => {

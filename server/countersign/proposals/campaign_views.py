@@ -56,6 +56,7 @@ class CampaignView(DeliveryView):
 @dataclass(frozen=True)
 class CampaignListView(CampaignView):
     metrics: Totals | None
+    has_unreadable_rows: bool
 
 
 @dataclass(frozen=True)
@@ -93,7 +94,10 @@ def build_campaign_views(deliveries: Mapping[Campaign, Delivery]) -> list[Campai
 
 def build_campaign_list_views(rollups: Sequence[CampaignPeriodMetrics]) -> list[CampaignListView]:
     views = build_campaign_views({rollup.campaign: rollup.delivery for rollup in rollups})
-    return [CampaignListView(**vars(view), metrics=row.synced_totals) for view, row in zip(views, rollups, strict=True)]
+    return [
+        CampaignListView(**vars(view), metrics=row.synced_totals, has_unreadable_rows=row.has_unreadable_rows)
+        for view, row in zip(views, rollups, strict=True)
+    ]
 
 
 def build_campaign_detail_view(campaign: Campaign, viewer: Membership) -> CampaignDetailView:

@@ -142,6 +142,7 @@ def test_skipped_row_keeps_its_stored_figures(member):
 @pytest.mark.usefixtures("skipped_row")
 def test_every_report_of_a_period_with_a_skipped_row_says_so(member, period, is_flagged):
     [campaign] = fetch_campaigns(member, period=period)["items"]
+    assert campaign["hasUnreadableRows"] is is_flagged
     assert fetch_json(member, f"/campaigns/{campaign['id']}/metrics", period=period)["hasUnreadableRows"] is is_flagged
     assert fetch_summary(member, period)["hasUnreadableRows"] is is_flagged
 

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -26,6 +27,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpen
   const { t } = useTranslation();
   const { name, account, openProposalIds, metrics } = campaign;
   const proposalLabel = openProposalIds.length > 0 && t("campaigns.proposalCount", { count: openProposalIds.length });
+  const incompleteLabel = campaign.hasUnreadableRows && t("campaigns.incompleteFigures");
   const figures = (["spend", "purchases", metric] as const).map((key) => describeMetric(key, metrics?.[key], account));
   const purchases = metrics
     ? t("campaigns.purchaseCount", {
@@ -36,7 +38,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpen
 
   return (
     <Touchable
-      label={joinLabels(name, account.name, describeDelivery(campaign), ...figures, proposalLabel)}
+      label={joinLabels(name, account.name, describeDelivery(campaign), ...figures, incompleteLabel, proposalLabel)}
       onPress={() => router.push(`/campaigns/${campaign.id}`)}
       style={styles.row}
     >
@@ -63,6 +65,7 @@ export const CampaignRow = memo(function CampaignRow({ campaign, metric, maxSpen
         <Row gap="xs" isWrapping style={styles.badges}>
           <DeliveryBadge delivery={campaign} />
           {proposalLabel && <Badge tone="primary" icon={Hourglass} label={proposalLabel} />}
+          {incompleteLabel && <Badge tone="warning" icon={TriangleAlert} label={incompleteLabel} />}
         </Row>
         <Row gap="xs" align="baseline">
           <AppText variant="footnote" color="secondary">

@@ -122,6 +122,12 @@ defineScene("today-unreadable-rows", async (openApp) => {
   return page;
 });
 
+defineScene("campaigns-unreadable-rows", async (openApp) => {
+  const page = await openApp("member", "/campaigns", { beforeLoad: markRowsUnreadable });
+  await page.getByText("Incomplete figures").first().waitFor();
+  return page;
+});
+
 for (const state of ["missing", "old"] as const) {
   defineScene(`campaign-ad-figures-${state}`, async (openApp) => {
     const session = await signIn("member");

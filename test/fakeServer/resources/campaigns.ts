@@ -90,7 +90,7 @@ export const routes = [
       .filter(({ adAccountId }) => !query.accountId || adAccountId === query.accountId)
       .filter(({ deliveryStatus }) => !query.deliveryStatus || deliveryStatus === query.deliveryStatus);
     return selectPage(
-      campaigns.map((campaign) => ({ ...campaign, metrics: getTotals(campaign.id) })),
+      campaigns.map((campaign) => ({ ...campaign, metrics: getTotals(campaign.id), hasUnreadableRows: false })),
       query.cursor,
     );
   }),

@@ -81,6 +81,7 @@ class CampaignSchema(BudgetedObjectSchema):
 
 class CampaignListItemSchema(CampaignSchema):
     metrics = fields.Nested(TotalsSchema, allow_none=True, metadata={"description": "Null if no day is synced."})
+    has_unreadable_rows = fields.Boolean(metadata={"description": "As in the campaign's report for the period."})
 
 
 class CampaignPageSchema(PageSchema):
