@@ -266,8 +266,9 @@ def test_applied_plan_has_no_checks(graph, clock, account, owner):
     assert fetch_json(owner, f"/proposals/{proposal_id}/impact")["items"] == []
 
 
-def test_campaign_lists_only_applied_changes_latest_first(scenario):
+def test_campaign_lists_only_applied_changes_latest_first(clock, scenario):
     scenario.apply_change(15_000)
+    clock.advance(minutes=1)
     reload_row(scenario.campaign)
     scenario.apply_change(18_000)
     reload_row(scenario.campaign)
