@@ -7,6 +7,7 @@ import { CAMPAIGN_NAME, findCampaign } from "./support/proposals";
 import { expect, test } from "./support/test";
 
 const SYNC_TIMEOUT_MS = 45_000;
+const META_EDIT_INTERVAL_MS = 30_000;
 
 /** The seed's own sync is moved into the past, because a refresh waits for a minute after the last one. */
 async function requestSync({ api, orgId }: ApiSession): Promise<void> {
@@ -18,6 +19,7 @@ async function requestSync({ api, orgId }: ApiSession): Promise<void> {
 test("a budget edited in Meta is reported after the next sync, and its approved revert restores it", async ({
   openApp,
 }) => {
+  test.slow();
   const session = await signIn("member");
   const campaign = await findCampaign(session);
   await graphApi.editObject("campaigns", campaign.externalId, { daily_budget: 150_000 });
@@ -27,12 +29,14 @@ test("a budget edited in Meta is reported after the next sync, and its approved 
   await expect(page.getByLabel("Daily budget changed: from $850 to $1,500", { exact: true })).toBeVisible({
     timeout: SYNC_TIMEOUT_MS,
   });
+  const editSeenAt = Date.now();
   await page.getByRole("button", { name: `Propose revert, Daily budget changed, ${CAMPAIGN_NAME}` }).click();
   await clickButton(page, "Send for approval");
   await page.getByRole("button", { name: /^View proposed revert/ }).click();
   await expect(page.getByRole("heading", { name: "The change it reverts" })).toBeVisible();
   expect(await graphApi.getWrites()).toEqual([]);
 
+  await page.waitForTimeout(Math.max(0, editSeenAt + META_EDIT_INTERVAL_MS - Date.now()));
   const adminPage = await openApp("admin", new URL(page.url()).pathname);
   for (const action of ["Approve", "Apply"]) {
     await adminPage.getByRole("button", { name: action, exact: true }).click();

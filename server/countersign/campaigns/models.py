@@ -80,6 +80,8 @@ class BudgetedObject(CachedObject):
     lifetime_budget_minor: Mapped[int | None]
     start_at: Mapped[datetime | None]
     platform_updated_at: Mapped[datetime]
+    # A budget edit does not advance platform_updated_at. The read that first showed it is the latest time it can have.
+    budget_edit_seen_at: Mapped[datetime | None]
 
     @property
     def updated_at(self) -> datetime:

@@ -5,6 +5,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+import sqlalchemy
 from sqlalchemy import ForeignKey, Identity, Index, func, select
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -64,6 +65,7 @@ def record_observed_changes(account: AdAccount, updates: Sequence[CacheUpdate], 
         # A campaign that only an insights row names is cached as DELETED, so leaving that status is its creation.
         if update.before is not None and update.before["status"] != ObjectStatus.DELETED:
             record_value_changes(account, update, update.before, read_at, last_write_times.get(update.campaign_id))
+            record_budget_edit(update, update.before, read_at)
         elif update.ad_set_id is None and update.after["status"] != ObjectStatus.DELETED:
             record_creation(account, update, read_at)
 
@@ -97,6 +99,13 @@ def record_value_changes(
         for name, value in update.after.items()
         if value != before[name]
     )
+
+
+def record_budget_edit(update: CacheUpdate, before: JsonObject, read_at: datetime) -> None:
+    if any(update.after[kind] != before[kind] for kind in (ChangeKind.DAILY_BUDGET, ChangeKind.LIFETIME_BUDGET)):
+        model = AdSet if update.ad_set_id else Campaign
+        statement = sqlalchemy.update(model).filter_by(id=update.ad_set_id or update.campaign_id)
+        db.session.execute(statement.values(budget_edit_seen_at=read_at))
 
 
 def record_creation(account: AdAccount, update: CacheUpdate, read_at: datetime) -> None:

@@ -78,6 +78,14 @@ def test_write_soon_after_an_edit_in_meta_succeeds_later(member, approver, appli
     assert post_action(applier, proposal_id, "apply").json["state"] == "applied"
 
 
+def test_write_soon_after_a_synced_budget_edit_keeps_the_approval(apply_new_proposal, account, campaign, graph, clock):
+    clock.advance(seconds=1)
+    graph.edit_object(campaign.external_id, daily_budget=6000)
+    run_due_sync(account)
+
+    assert get_refusal(apply_new_proposal(build_pause_body(campaign))) == (409, "edit_too_soon")
+
+
 def test_edit_of_a_campaign_does_not_delay_its_ad_set(apply_new_proposal, campaign, graph):
     ad_set = create_ad_set(graph, campaign)
     apply_new_proposal(build_budget_body(campaign))

@@ -1,8 +1,7 @@
 """Refusals by Meta that can be foreseen. A refused write loses its approval, so these are checked before it."""
 
 import math
-from collections.abc import Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy import select
@@ -29,9 +28,8 @@ from countersign.proposals.errors import (
     MetaRateLimitedError,
 )
 from countersign.proposals.models import FailureCode, Proposal, ProposalType
-from countersign.proposals.observed_changes import ChangeKind, ObservedChange
 from countersign.proposals.snapshots import MetaSnapshot
-from countersign.proposals.targets import Target, get_target, get_target_ids
+from countersign.proposals.targets import Target, get_target
 
 # An updated_time further ahead than this says nothing about the last edit.
 MAX_CLOCK_SKEW = timedelta(minutes=1)
@@ -82,8 +80,9 @@ def require_edit_allowed(proposal: Proposal, target: Target, snapshot: MetaSnaps
     """Raise EditTooSoonError while one of Meta's limits on the frequency of edits applies to target."""
     now, definition = get_now(), get_change_definition(proposal.type)
     writes = list_recent_writes(target, since=now - HOUR)
-    edit_times = [snapshot.get_object(target.external_id).updated_at, *list_noticed_edit_times(target)]
-    edit_times += [write.started_at for write in writes]
+    edit_times = [snapshot.get_object(target.external_id).updated_at, *(write.started_at for write in writes)]
+    if budget_edit_seen_at := target.ad_object.budget_edit_seen_at:
+        edit_times.append(budget_edit_seen_at)
     allowed_times = [edited_at + EDIT_INTERVAL for edited_at in edit_times if edited_at < now + MAX_CLOCK_SKEW]
     if max_count := definition.hourly_write_limits.get(target.kind):
         same_type_times = sorted(write.started_at for write in writes if write.type == proposal.type)
@@ -109,12 +108,3 @@ def list_recent_writes(target: Target, since: datetime) -> list[Write]:
         for proposal in proposals
         if proposal.write_started_at and get_target(proposal).external_id == target.external_id
     ]
-
-
-def list_noticed_edit_times(target: Target) -> Sequence[datetime]:
-    """A budget edit does not advance updated_time. The read that first showed one is the latest time it can have."""
-    statement = select(ObservedChange.read_at).filter_by(
-        ad_account_id=target.campaign.ad_account_id, **asdict(get_target_ids(target))
-    )
-    is_budget_edit = ObservedChange.kind.in_([ChangeKind.DAILY_BUDGET, ChangeKind.LIFETIME_BUDGET])
-    return db.session.scalars(statement.where(is_budget_edit)).all()
