@@ -5,6 +5,23 @@ from dataclasses import dataclass
 # Meta's default strategy needs a bid amount on every ad set.
 BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
 FULL_AGE_RANGE = (18, 65)
+OPT_OUT = {"enroll_status": "OPT_OUT"}
+# The Advantage+ creative features that can change a single-image ad. Meta has no switch for all of them.
+AUTOMATIC_CREATIVE_FEATURES = (
+    "adapt_to_placement",
+    "add_text_overlay",
+    "description_automation",
+    "enhance_cta",
+    "image_animation",
+    "image_background_gen",
+    "image_brightness_and_contrast",
+    "image_templates",
+    "image_touchups",
+    "image_uncrop",
+    "inline_comment",
+    "media_type_automation",
+    "text_optimizations",
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -67,6 +84,8 @@ class NewAdSet:
 
 @dataclass(frozen=True, kw_only=True)
 class NewCreative:
+    """It opts out of Meta's automatic changes, so that the delivered ad is the approved one."""
+
     name: str
     page_id: str
     image_hash: str
@@ -89,7 +108,12 @@ class NewCreative:
         }
         if self.instagram_user_id:
             story["instagram_user_id"] = self.instagram_user_id
-        return {"name": self.name, "object_story_spec": story}
+        return {
+            "name": self.name,
+            "object_story_spec": story,
+            "degrees_of_freedom_spec": {"creative_features_spec": dict.fromkeys(AUTOMATIC_CREATIVE_FEATURES, OPT_OUT)},
+            "contextual_multi_ads": OPT_OUT,
+        }
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -83,6 +83,21 @@ def test_special_category_is_sent_with_its_countries(member, owner, body, graph)
     assert parameters["special_ad_category_country"] == '["US","CA"]'
 
 
+def test_creative_has_no_automatic_changes(applier, approved_id, graph, account):
+    post_action(applier, approved_id, "apply")
+
+    [creative] = graph.accounts[account.external_id].creatives.values()
+    features = creative["degrees_of_freedom_spec"]["creative_features_spec"]
+    assert {feature["enroll_status"] for feature in features.values()} == {"OPT_OUT"}
+
+
+def test_creative_is_not_shown_in_multi_advertiser_units(applier, approved_id, graph, account):
+    post_action(applier, approved_id, "apply")
+
+    [creative] = graph.accounts[account.external_id].creatives.values()
+    assert creative["contextual_multi_ads"] == {"enroll_status": "OPT_OUT"}
+
+
 def test_each_ad_gets_its_own_image(member, owner, body, graph, account):
     red_id, blue_id = upload_image(member, "red"), upload_image(member, "blue")
     apply_plan(member, owner, body, ads=[build_ad(image_id) for image_id in (red_id, blue_id, red_id)])

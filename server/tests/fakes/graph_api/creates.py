@@ -16,6 +16,7 @@ Form = Mapping[str, str]
 OBJECTIVES = {f"OUTCOME_{name}" for name in ("SALES", "LEADS", "TRAFFIC", "ENGAGEMENT", "AWARENESS", "APP_PROMOTION")}
 EU_COUNTRIES = "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK"
 UNCAPPED_BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
+OPT_IN = {"enroll_status": "OPT_IN"}
 PARAMETERS_BY_EDGE = {
     "campaigns": (
         "name objective status special_ad_categories daily_budget bid_strategy is_adset_budget_sharing_enabled"
@@ -25,7 +26,7 @@ PARAMETERS_BY_EDGE = {
         "promoted_object dsa_beneficiary dsa_payor"
     ),
     "adimages": "bytes",
-    "adcreatives": "name object_story_spec",
+    "adcreatives": "name object_story_spec degrees_of_freedom_spec contextual_multi_ads",
     "ads": "name adset_id creative status conversion_domain",
 }
 
@@ -130,7 +131,14 @@ def create_creative(state: GraphState, account: AdAccount, form: Form) -> str:
         title = "Ads creative post was created by an app that is in development mode"
         raise build_validation_error(1885183, title, f"{title}. It must be in public to create this ad.")
     creative_id = state.generate_id()
-    account.creatives[creative_id] = {"name": form["name"], "object_story_spec": story}
+    features = json.loads(form.get("degrees_of_freedom_spec", "{}")).get("creative_features_spec", {})
+    account.creatives[creative_id] = {
+        "name": form["name"],
+        "object_story_spec": story,
+        # Both are on unless the request opts out.
+        "degrees_of_freedom_spec": {"creative_features_spec": {"adapt_to_placement": OPT_IN} | features},
+        "contextual_multi_ads": json.loads(form.get("contextual_multi_ads", "{}")) or OPT_IN,
+    }
     return creative_id
 
 
