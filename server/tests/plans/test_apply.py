@@ -53,6 +53,10 @@ def test_approved_disclosure_is_sent(member, owner, body, graph):
     assert parameters["dsa_payor"] == "Agency"
 
 
+def test_disclosure_that_meta_discards_outside_the_eu_is_confirmed(member, owner, body):
+    assert apply_plan(member, owner, body, dsaBeneficiary="Brand", dsaPayor="Agency")["state"] == "applied"
+
+
 def test_sales_ad_names_the_registrable_domain(applier, approved_id, graph):
     post_action(applier, approved_id, "apply")
 
@@ -76,9 +80,10 @@ def test_campaign_request_has_the_fields_that_meta_requires(applier, approved_id
 
 
 def test_special_category_is_sent_with_its_countries(member, owner, body, graph):
-    apply_plan(member, owner, body, specialAdCategories=["HOUSING"], ageMin=18, ageMax=65)
+    proposal = apply_plan(member, owner, body, specialAdCategories=["HOUSING"], ageMin=18, ageMax=65)
 
     parameters = get_parameters(graph, "campaigns")
+    assert proposal["state"] == "applied"
     assert parameters["special_ad_categories"] == '["HOUSING"]'
     assert parameters["special_ad_category_country"] == '["US","CA"]'
 

@@ -9,12 +9,12 @@ from babel import Locale
 NON_COUNTRY_CODES = "AC AQ BV CP CQ DG EA EU EZ GS HM IC QO TA TF UM UN XA XB ZZ"
 # Meta does not deliver ads in these countries.
 UNAVAILABLE_CODES = "CU IR KP RU"
-# The EU with its outermost regions and Åland, and the other EEA states.
-DISCLOSURE_CODES = (
-    "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK AX GF GP MF MQ RE YT IS LI NO"
-)
+EU_CODES = "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK"
+# The EU's outermost regions and Åland, and the other EEA states.
+EU_ASSOCIATED_CODES = "AX GF GP MF MQ RE YT IS LI NO"
 
-DISCLOSURE_COUNTRIES = frozenset(DISCLOSURE_CODES.split())
+EU_COUNTRIES = frozenset(EU_CODES.split())
+DISCLOSURE_COUNTRIES = EU_COUNTRIES.union(EU_ASSOCIATED_CODES.split())
 COUNTRY_CODES = frozenset(code for code in map(str, Locale("en").territories) if code.isalpha()) - {
     *NON_COUNTRY_CODES.split(),
     *UNAVAILABLE_CODES.split(),

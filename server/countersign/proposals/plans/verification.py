@@ -1,6 +1,7 @@
 """Reads that establish what a plan's requests created. Nothing here writes to Meta."""
 
 from datetime import datetime, timedelta
+from urllib.parse import urlsplit
 
 from sqlalchemy import select
 
@@ -10,7 +11,12 @@ from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.meta_api.assets import find_image_hash, list_account_creatives
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.delivery_settings import AdSetSettings, fetch_ad_set_settings, fetch_creative_ids
+from countersign.meta_api.delivery_settings import (
+    AdSetSettings,
+    PlatformCreative,
+    fetch_ad_creatives,
+    fetch_ad_set_settings,
+)
 from countersign.meta_api.objects import (
     PlatformCampaign,
     fetch_campaign,
@@ -20,6 +26,7 @@ from countersign.meta_api.objects import (
 )
 from countersign.proposals.apply.outcomes import commit_applied
 from countersign.proposals.cache_updates import store_ad_sets, store_campaigns
+from countersign.proposals.plans.countries import EU_COUNTRIES
 from countersign.proposals.plans.models import PlanStep, StepKind
 from countersign.proposals.plans.plan import CampaignPlan
 from countersign.proposals.plans.steps import PlanProgress
@@ -70,20 +77,60 @@ def has_planned_values(campaign: PlatformCampaign, plan: CampaignPlan) -> bool:
     return meta_values == (plan.name, ObjectStatus.PAUSED, plan.objective, plan.daily_budget_minor)
 
 
-def has_planned_audience(client: GraphClient, progress: PlanProgress) -> bool:
-    plan = progress.plan
-    planned_settings = AdSetSettings(frozenset(plan.countries), plan.age_min, plan.age_max, plan.pixel_id)
-    return fetch_ad_set_settings(client, progress.get_created_id(StepKind.AD_SET)) == planned_settings
+def has_planned_settings(settings: AdSetSettings, plan: CampaignPlan) -> bool:
+    return (
+        settings.countries == set(plan.countries)
+        and (settings.age_min, settings.age_max) == (plan.age_min, plan.age_max)
+        and settings.pixel_id == plan.pixel_id
+        and settings.special_ad_categories == set(plan.special_ad_categories)
+        and has_planned_disclosure(settings, plan)
+    )
+
+
+def has_planned_disclosure(settings: AdSetSettings, plan: CampaignPlan) -> bool:
+    """Outside the EU, Meta can discard the names, or store the account's defaults if the plan has none."""
+    name_pairs = [(settings.dsa_beneficiary, plan.dsa_beneficiary), (settings.dsa_payor, plan.dsa_payor)]
+    targets_eu = not EU_COUNTRIES.isdisjoint(plan.countries)
+    return all(
+        is_same_text(meta_name, planned_name)
+        for meta_name, planned_name in name_pairs
+        if planned_name and (meta_name or targets_eu)
+    )
 
 
 def has_planned_ads(client: GraphClient, progress: PlanProgress) -> bool:
-    """Meta gives an edited ad a new creative, so the creative's id stands for the ad's content."""
-    planned_creative_ids = {
-        progress.get_created_id(StepKind.AD, ad_index): progress.get_created_id(StepKind.CREATIVE, ad_index)
-        for ad_index in range(len(progress.plan.ads))
-    }
-    meta_creative_ids = fetch_creative_ids(client, progress.get_created_id(StepKind.CAMPAIGN))
-    return planned_creative_ids.items() <= meta_creative_ids.items()
+    creatives = fetch_ad_creatives(client, progress.get_created_id(StepKind.CAMPAIGN))
+    ad_ids = [progress.get_created_id(StepKind.AD, ad_index) for ad_index in range(len(progress.plan.ads))]
+    return all(
+        ad_id in creatives and is_planned_creative(creatives[ad_id], progress, ad_index)
+        for ad_index, ad_id in enumerate(ad_ids)
+    )
+
+
+def is_planned_creative(creative: PlatformCreative, progress: PlanProgress, ad_index: int) -> bool:
+    plan, ad = progress.plan, progress.plan.ads[ad_index]
+    return (
+        creative.external_id == progress.get_created_id(StepKind.CREATIVE, ad_index)
+        and creative.page_id == plan.page_id
+        # Without a planned profile, Meta can use one that represents the Page.
+        and plan.instagram_user_id in (None, creative.instagram_user_id)
+        and creative.image_hash == progress.get_image_hash(ad_index)
+        and is_same_text(creative.text, ad.text)
+        and is_same_text(creative.headline, ad.headline)
+        and normalize_link(creative.link or "") == normalize_link(ad.link)
+        and creative.call_to_action == ad.call_to_action
+    )
+
+
+def is_same_text(meta_text: str | None, planned_text: str) -> bool:
+    """Differences in whitespace are ignored."""
+    return (meta_text or "").split() == planned_text.split()
+
+
+def normalize_link(link: str) -> str:
+    """The case of the host and the slash of an empty path do not change a link's destination."""
+    url = urlsplit(link)
+    return url._replace(netloc=url.netloc.lower(), path=url.path or "/").geturl()
 
 
 def commit_plan_verification(client: GraphClient, progress: PlanProgress) -> None:
@@ -96,7 +143,7 @@ def commit_plan_verification(client: GraphClient, progress: PlanProgress) -> Non
     ads = list_campaign_ads(client, campaign_id)
     is_confirmed = (
         has_planned_values(campaign, progress.plan)
-        and has_planned_audience(client, progress)
+        and has_planned_settings(fetch_ad_set_settings(client, progress.get_created_id(StepKind.AD_SET)), progress.plan)
         and has_planned_ads(client, progress)
     )
 

@@ -15,7 +15,7 @@ from countersign.meta_api import assets, insights, objects
 from countersign.meta_api.accounts import fetch_account, fetch_business, list_business_accounts
 from countersign.meta_api.activities import list_account_activities
 from countersign.meta_api.client import GraphClient
-from countersign.meta_api.delivery_settings import fetch_ad_set_settings, fetch_creative_ids
+from countersign.meta_api.delivery_settings import fetch_ad_creatives, fetch_ad_set_settings
 from countersign.meta_api.errors import SIZE_ERROR_KINDS, GraphError
 from countersign.meta_api.insight_rows import InsightLevel
 from countersign.meta_api.pages import Page
@@ -175,7 +175,7 @@ ACCOUNT_PROBES = (
     build_object_probe("One ad", objects.fetch_ad, "ads_id"),
     build_object_probe("Ad sets of one campaign", objects.list_campaign_ad_sets, "campaigns_id"),
     build_object_probe("Ads of one campaign", objects.list_campaign_ads, "campaigns_id"),
-    build_object_probe("Creatives of one campaign", fetch_creative_ids, "campaigns_id"),
+    build_object_probe("Creatives of one campaign", fetch_ad_creatives, "campaigns_id"),
     build_object_probe("Targeting of one ad set", fetch_ad_set_settings, "adsets_id"),
     build_node_probe("Facebook Pages", assets.list_account_pages),
     build_node_probe("Instagram profiles", assets.list_account_instagram_profiles),

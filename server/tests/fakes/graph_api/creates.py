@@ -19,7 +19,8 @@ UNCAPPED_BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
 OPT_IN = {"enroll_status": "OPT_IN"}
 PARAMETERS_BY_EDGE = {
     "campaigns": (
-        "name objective status special_ad_categories daily_budget bid_strategy is_adset_budget_sharing_enabled"
+        "name objective status special_ad_categories special_ad_category_country daily_budget bid_strategy "
+        "is_adset_budget_sharing_enabled"
     ),
     "adsets": (
         "name campaign_id status billing_event optimization_goal targeting daily_budget bid_strategy bid_amount "
@@ -64,6 +65,7 @@ def create_campaign(state: GraphState, account: AdAccount, form: Form) -> str:
         objective=form["objective"],
         daily_budget=parse_daily_budget(account, form["daily_budget"]) if "daily_budget" in form else None,
         bid_strategy=form.get("bid_strategy"),
+        special_ad_categories=json.loads(form["special_ad_categories"]),
         updated_time=state.clock().replace(microsecond=0),
     )
     state.log_creation(campaign.id, SYSTEM_USER_NAME)
@@ -90,7 +92,18 @@ def create_ad_set(state: GraphState, account: AdAccount, form: Form) -> str:
         daily_budget=parse_daily_budget(account, form["daily_budget"]) if "daily_budget" in form else None,
         pixel_id=pixel_id,
         targeting=json.loads(form["targeting"]),
+        **get_disclosure(account, form),
     ).id
+
+
+def get_disclosure(account: AdAccount, form: Form) -> dict[str, Any]:
+    """Only an ad set that targets the EU stores the names."""
+    if set(json.loads(form["targeting"])["geo_locations"]["countries"]).isdisjoint(EU_COUNTRIES.split()):
+        return {}
+    return {
+        "dsa_beneficiary": form.get("dsa_beneficiary") or account.default_dsa_beneficiary,
+        "dsa_payor": form.get("dsa_payor") or account.default_dsa_payor,
+    }
 
 
 def check_targeting(account: AdAccount, form: Form) -> None:
@@ -100,9 +113,7 @@ def check_targeting(account: AdAccount, form: Form) -> None:
         raise build_parameter_error("targeting must have geo_locations.countries")
     if targeting.get("targeting_automation", {}).get("advantage_audience") not in (0, 1):
         raise build_parameter_error("targeting_automation.advantage_audience must be 0 or 1")
-    has_beneficiary = form.get("dsa_beneficiary") or account.default_dsa_beneficiary
-    has_payor = form.get("dsa_payor") or account.default_dsa_payor
-    if set(countries) & set(EU_COUNTRIES.split()) and not (has_beneficiary and has_payor):
+    if not all(get_disclosure(account, form).values()):
         message = "Ads shown in the EU must name who benefits from them and who pays for them."
         raise build_validation_error(3858152, "Beneficiary and payer are missing", message)
 

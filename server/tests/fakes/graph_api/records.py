@@ -86,6 +86,7 @@ class Campaign:
     start_time: datetime | None = None
     stop_time: datetime | None = None
     bid_strategy: str | None = None
+    special_ad_categories: list[str] = field(default_factory=list)
     ad_sets: list["AdSet"] = field(default_factory=list, repr=False)
     # The effective_status while it is active, such as WITH_ISSUES. Schedules and children never affect it.
     active_status: str = "ACTIVE"
@@ -111,6 +112,8 @@ class AdSet:
     custom_event_type: str = "PURCHASE"
     attribution_setting: str = "7d_click_1d_view"
     targeting: dict[str, Any] = field(default_factory=dict)
+    dsa_beneficiary: str | None = None
+    dsa_payor: str | None = None
     ads: list["Ad"] = field(default_factory=list, repr=False)
     # As in Campaign.
     active_status: str = "ACTIVE"

@@ -1,6 +1,7 @@
 """Meta's response formats: field selection, numeric strings and cursor paging."""
 
 import base64
+import re
 from collections.abc import Callable, Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 from typing import Any, TypeVar
@@ -18,6 +19,9 @@ MAX_PAGE_SIZE = 500
 CURSOR_LIFETIME = timedelta(minutes=30)
 # What Meta reports as the start of an object that has none.
 UNSET_START_TIME = datetime(1969, 12, 31, 23, 59, 59, tzinfo=UTC)
+# A field name, optionally with the fields of the node that it refers to: creative{id,name}.
+FIELD_PATTERN = re.compile(r"([^,{}]+)(?:\{([^{}]*)\})?")
+NODE_FIELDS = ("campaign", "creative")
 ACCOUNT_FIELDS = (
     "id name currency timezone_name account_status disable_reason min_daily_budget user_tasks "
     "default_dsa_beneficiary default_dsa_payor"
@@ -58,12 +62,16 @@ def serialize_node(node: Node) -> dict[str, Any]:
 
 def select_fields(row: Mapping[str, Any], parameters: Mapping[str, str]) -> dict[str, Any]:
     """Keep the requested fields that have a value, and those that Meta always sends."""
-    requested_names = parameters["fields"].split(",") if "fields" in parameters else []
-    for name in requested_names:
+    subfields_by_name = dict(FIELD_PATTERN.findall(parameters.get("fields", "")))
+    for name in subfields_by_name:
         if name not in row:
             raise build_parameter_error(f"Tried accessing nonexisting field ({name})")
-    names = (*requested_names, "id", "date_start", "date_stop")
-    return {name: row[name] for name in names if row.get(name) is not None}
+    names = (*subfields_by_name, "id", "date_start", "date_stop")
+    return {
+        name: select_fields(row[name], {"fields": subfields_by_name[name]}) if name in NODE_FIELDS else row[name]
+        for name in names
+        if row.get(name) is not None
+    }
 
 
 def build_page(
@@ -104,6 +112,7 @@ def serialize_campaign(campaign: Campaign) -> dict[str, Any]:
     budget = campaign.daily_budget or campaign.lifetime_budget or 0
     return {
         "objective": campaign.objective,
+        "special_ad_categories": campaign.special_ad_categories,
         "smart_promotion_type": campaign.smart_promotion_type,
         "budget_remaining": str(budget if campaign.budget_remaining is None else campaign.budget_remaining),
         "start_time": format_time(campaign.start_time or UNSET_START_TIME, campaign.account),
@@ -120,15 +129,19 @@ def serialize_ad_set(ad_set: AdSet) -> dict[str, Any]:
         "start_time": format_time(ad_set.start_time or UNSET_START_TIME, ad_set.account),
         "end_time": format_time(ad_set.end_time, ad_set.account),
         "targeting": ad_set.targeting,
+        "dsa_beneficiary": ad_set.dsa_beneficiary,
+        "dsa_payor": ad_set.dsa_payor,
+        "campaign": {"id": ad_set.campaign.id, "special_ad_categories": ad_set.campaign.special_ad_categories},
         "promoted_object": {"pixel_id": ad_set.pixel_id} if ad_set.pixel_id else None,
     }
 
 
 def serialize_ad(ad: Ad) -> dict[str, Any]:
+    # Every ad at Meta has a creative. One that promotes an existing post has no object_story_spec.
+    creative_id = ad.creative_id or f"9{ad.id}"
     return {
         "campaign_id": ad.campaign.id,
         "adset_id": ad.ad_set.id,
-        # Every ad at Meta has a creative.
-        "creative": {"id": ad.creative_id or f"9{ad.id}"},
+        "creative": {"id": creative_id, "object_story_spec": None, **ad.account.creatives.get(creative_id, {})},
         "ad_review_feedback": {"global": ad.review_feedback} if ad.review_feedback else None,
     }
