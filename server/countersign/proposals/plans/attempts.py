@@ -2,6 +2,9 @@
 
 from datetime import timedelta
 
+from sqlalchemy import func, select
+
+from countersign.ad_accounts.quota import SCORE_WINDOW
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.core.runtime import get_now
@@ -15,7 +18,7 @@ from countersign.proposals.plans.models import PlanStep
 from countersign.proposals.plans.steps import PlanProgress, load_progress
 from countersign.proposals.states import lock_proposal, record_proposal_event
 
-ATTEMPT_DURATION = timedelta(minutes=30)
+MIN_ATTEMPT_DURATION = timedelta(minutes=30)
 
 
 class AttemptTimedOutError(ApiError):
@@ -58,6 +61,17 @@ def commit_step_start(step: PlanStep, attempt: Attempt) -> bool:
     return True
 
 
+def commit_wait_check(attempt: Attempt) -> None:
+    """End an attempt that waits for quota if its next step would be refused."""
+    proposal = lock_attempt(attempt)
+    try:
+        require_step_allowed(proposal)
+    except ApiError as refusal:
+        commit_attempt_end(proposal, refusal)
+    else:
+        db.session.commit()
+
+
 def commit_created_id(step: PlanStep, external_id: str) -> None:
     """Store the id even if the attempt has ended, because the object exists."""
     lock_proposal(step.proposal_id)
@@ -77,8 +91,14 @@ def require_step_allowed(proposal: Proposal) -> None:
     # A stop ends the attempt even if it was lifted before the worker reached the next step.
     if has_stop_since(proposal.org_id, proposal.state_changed_at):
         raise WritesStoppedError(f"Writes were stopped after {proposal.state_changed_at}")
-    if get_now() > proposal.state_changed_at + ATTEMPT_DURATION:
+    if get_now() > proposal.state_changed_at + compute_attempt_duration(proposal):
         raise AttemptTimedOutError(f"The attempt started at {proposal.state_changed_at}")
+
+
+def compute_attempt_duration(proposal: Proposal) -> timedelta:
+    """During an import on the Limited tier, each step may have to wait for the next quota window."""
+    step_count = db.session.execute(select(func.count()).where(PlanStep.proposal_id == proposal.id)).scalar_one()
+    return max(MIN_ATTEMPT_DURATION, step_count * SCORE_WINDOW)
 
 
 def commit_attempt_end(proposal: Proposal, refusal: ApiError) -> None:

@@ -31,11 +31,11 @@ def create_plan_proposal(user_id: UUID, request: PlanRequest, source: ProposalSo
         return require_same_request(stored_proposal, user_id, request)
 
     plan = request.after
-    options = commit_and_fetch_plan_options(account)
+    used_asset_ids = [*filter(None, (plan.page_id, plan.instagram_user_id, plan.pixel_id))]
+    options = commit_and_fetch_plan_options(account, used_asset_ids)
     validate_plan(plan, options, membership)
 
     asset_names = options.map_asset_names()
-    used_asset_ids = filter(None, (plan.page_id, plan.instagram_user_id, plan.pixel_id))
     now = get_now()
     proposal = Proposal(
         id=request.id,

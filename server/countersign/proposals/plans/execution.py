@@ -2,6 +2,8 @@
 
 Any number of workers can run the same attempt: a step is sent only by the one that commits its write_started_at. A
 started step without an id is never sent again. A read finds its object, or the plan fails as outcome_unknown.
+
+Every request leaves the quota for two pauses. A step without quota stays unsent until continue_plans runs it again.
 """
 
 import logging
@@ -9,12 +11,17 @@ from collections.abc import Callable
 from datetime import datetime
 from functools import partial
 
-from countersign.ad_accounts.credentials import DisconnectedError, commit_and_create_client
+from countersign.ad_accounts.credentials import (
+    DisconnectedError,
+    commit_and_create_client,
+    commit_and_create_guarded_client,
+)
+from countersign.ad_accounts.quota import FOREGROUND_SHARE, QuotaLedger, QuotaReservedError
 from countersign.core.database import db
 from countersign.core.runtime import get_now, get_settings
 from countersign.meta_api import writes
-from countersign.meta_api.client import GraphClient
 from countersign.meta_api.errors import GraphError
+from countersign.meta_api.usage import POINTS_BY_METHOD
 from countersign.proposals.apply.attempts import Attempt, lock_attempt
 from countersign.proposals.apply.outcomes import commit_failure
 from countersign.proposals.apply.recovery import get_verification_deadline
@@ -26,6 +33,7 @@ from countersign.proposals.plans.attempts import (
     commit_progress_read,
     commit_refusal,
     commit_step_start,
+    commit_wait_check,
 )
 from countersign.proposals.plans.models import PlanStep, StepKind
 from countersign.proposals.plans.parameters import build_ad, build_ad_set, build_campaign, build_creative
@@ -67,6 +75,9 @@ def send_step(progress: PlanProgress, step: PlanStep, attempt: Attempt) -> bool:
     except DisconnectedError as error:
         commit_attempt_end(lock_attempt(attempt), AccountDisconnectedError(str(error)))
         return False
+    if not reserve_write_quota(client.credentials.app_id, progress.proposal.account.external_id):
+        commit_wait_check(attempt)
+        return False
     send_request = prepare_request(client, progress, step)
     if not commit_step_start(step, attempt):
         return False
@@ -78,6 +89,15 @@ def send_step(progress: PlanProgress, step: PlanStep, attempt: Attempt) -> bool:
         commit_refusal(step, get_failure_code(error), error.user_message)
         return False
     commit_created_id(step, external_id)
+    return True
+
+
+def reserve_write_quota(app_id: str, account_external_id: str) -> bool:
+    """The write client has no share, because a step that has started cannot wait."""
+    try:
+        QuotaLedger(app_id, account_external_id, FOREGROUND_SHARE).reserve_points(POINTS_BY_METHOD["POST"])
+    except QuotaReservedError:
+        return False
     return True
 
 
@@ -105,7 +125,7 @@ def prepare_request(client: writes.AdWriteClient, progress: PlanProgress, step: 
 
 def resolve_step(progress: PlanProgress, step: PlanStep) -> bool:
     try:
-        client = commit_and_create_client(GraphClient, progress.proposal.account, get_timeout_seconds())
+        client = commit_and_create_guarded_client(progress.proposal.account, get_timeout_seconds())
         external_id = find_created_id(client, progress, step, get_last_write_time(progress))
     except GraphError as error:
         logger.warning("Lookup failed: proposal_id=%s position=%d %s", step.proposal_id, step.position, error)
@@ -119,7 +139,7 @@ def resolve_step(progress: PlanProgress, step: PlanStep) -> bool:
 
 def confirm_plan(progress: PlanProgress) -> None:
     try:
-        client = commit_and_create_client(GraphClient, progress.proposal.account, get_timeout_seconds())
+        client = commit_and_create_guarded_client(progress.proposal.account, get_timeout_seconds())
         commit_plan_verification(client, progress)
     except GraphError as error:
         logger.warning("Verification read failed: proposal_id=%s %s", progress.proposal.id, error)

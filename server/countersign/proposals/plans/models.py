@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from countersign.core.database import Base
+from countersign.core.database import Base, JsonObject
 from countersign.images.models import Image
 from countersign.proposals.models import Proposal
 
@@ -45,3 +45,13 @@ class PlanStep(Base):
 
     proposal: Mapped[Proposal] = relationship()
     image: Mapped[Image | None] = relationship()
+
+
+class CachedPlanOptions(Base):
+    """The latest read of an ad account's PlanOptions, shared by all processes."""
+
+    __tablename__ = "cached_plan_options"
+
+    ad_account_id: Mapped[UUID] = mapped_column(ForeignKey("ad_accounts.id", ondelete="CASCADE"), primary_key=True)
+    options: Mapped[JsonObject]
+    read_at: Mapped[datetime]

@@ -1,13 +1,18 @@
-"""What an ad account can use in a plan, read from Meta."""
+"""What an ad account can use in a plan, read from Meta and cached."""
 
-from dataclasses import dataclass
+from collections.abc import Collection
+from dataclasses import asdict, dataclass
+from datetime import timedelta
 from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy.dialects.postgresql import insert
 
 from countersign.ad_accounts.credentials import commit_and_create_guarded_client
 from countersign.ad_accounts.models import AdAccount
 from countersign.core.database import db
 from countersign.core.errors import ApiError, NotFoundError
-from countersign.core.runtime import get_settings
+from countersign.core.runtime import get_now, get_settings
 from countersign.meta_api.accounts import fetch_account
 from countersign.meta_api.assets import (
     PlatformAsset,
@@ -23,6 +28,9 @@ from countersign.proposals.errors import (
     AccountUnreadableError,
     convert_temporary_error,
 )
+from countersign.proposals.plans.models import CachedPlanOptions
+
+CACHE_DURATION = timedelta(minutes=15)
 
 
 class CurrencyUnsupportedError(ApiError):
@@ -41,6 +49,13 @@ class PlanOptions:
     def map_asset_names(self) -> dict[str, str]:
         return {asset.external_id: asset.name for asset in (*self.pages, *self.instagram_profiles, *self.pixels)}
 
+    def has_assets(self, asset_ids: Collection[str]) -> bool:
+        """Without asset_ids, return whether there are a Page and a pixel: the form offers a retry for either."""
+        return self.map_asset_names().keys() >= set(asset_ids) if asset_ids else bool(self.pages and self.pixels)
+
+
+OPTIONS_ADAPTER = TypeAdapter(PlanOptions)
+
 
 def get_account_for_plan(user_id: UUID, ad_account_id: UUID) -> tuple[AdAccount, Membership]:
     """Return the account, and the membership through which user_id may propose in it."""
@@ -52,10 +67,30 @@ def get_account_for_plan(user_id: UUID, ad_account_id: UUID) -> tuple[AdAccount,
     return account, membership
 
 
-def commit_and_fetch_plan_options(account: AdAccount) -> PlanOptions:
+def commit_and_fetch_plan_options(account: AdAccount, asset_ids: Collection[str] = ()) -> PlanOptions:
+    """Use the cache unless it lacks an asset, which may have been added in Meta since."""
     require_editable_account(account)
     if account.currency_offset is None:
         raise CurrencyUnsupportedError(f"currency={account.currency} has no known unit", currency=account.currency)
+    cached_options = find_cached_options(account)
+    if cached_options and cached_options.has_assets(asset_ids):
+        return cached_options
+    options = commit_options_read(account)
+    values = {"options": asdict(options), "read_at": get_now()}
+    statement = insert(CachedPlanOptions).values(ad_account_id=account.id, **values)
+    db.session.execute(statement.on_conflict_do_update(index_elements=["ad_account_id"], set_=values))
+    db.session.commit()
+    return options
+
+
+def find_cached_options(account: AdAccount) -> PlanOptions | None:
+    row = db.session.get(CachedPlanOptions, account.id, populate_existing=True)
+    if row is None or row.read_at + CACHE_DURATION <= get_now():
+        return None
+    return OPTIONS_ADAPTER.validate_python(row.options)
+
+
+def commit_options_read(account: AdAccount) -> PlanOptions:
     try:
         client = commit_and_create_guarded_client(account, get_settings().meta_read_timeout_seconds)
         platform_account = fetch_account(client, account.external_id)

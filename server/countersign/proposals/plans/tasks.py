@@ -19,7 +19,7 @@ def run_plan(proposal_id: str, attempt_id: str) -> None:
 
 @shared_task(name="plans.continue-attempts")
 def continue_plans() -> None:
-    """Queue every running attempt again, in case its message was lost, its worker died or a read is due."""
+    """Queue every running attempt again: its message may be lost, its worker dead, or a step or a read due."""
     statement = select(Proposal.id, Proposal.apply_attempt_id).where(
         IS_APPLYING, Proposal.type == ProposalType.CAMPAIGN_PLAN
     )
