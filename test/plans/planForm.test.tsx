@@ -177,6 +177,16 @@ test("a photo that is too small for an ad is refused with the minimum size", asy
   expect(screen.getAllByText(/at least 600 pixels wide and 315 high/)[0]).toBeOnTheScreen();
 });
 
+test("a country that needs a regional declaration is refused with the reason", async () => {
+  const issues = [{ field: "countries", code: "regional_declaration_required", limit: null }];
+  fakeServer.failRoute("post", "/proposals", new FakeApiError(422, "plan_invalid", { issues }));
+  await openFilledForm();
+
+  await submitForm();
+
+  expect(screen.getAllByText(/^Meta requires a regional declaration/)[0]).toBeOnTheScreen();
+});
+
 test("a retry after a timeout repeats the same id", async () => {
   const restoreRoute = fakeServer.failRoute("post", "/proposals", "timeout");
   await openFilledForm();

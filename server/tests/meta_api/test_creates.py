@@ -40,6 +40,14 @@ def test_five_requests_create_an_ad_in_a_paused_campaign(client, graph, account,
     assert link_data["link"] == creative.link
 
 
+@pytest.mark.parametrize(("country", "expected_subcode"), [("TW", 3858634), ("SG", 3858636)])
+def test_fake_rejects_an_ad_set_without_a_regional_declaration(client, account, new_ad_set, country, expected_subcode):
+    with pytest.raises(GraphError) as raised:
+        create_ad_set(client, account.id, replace(new_ad_set, countries=(country,)), "ad-set")
+
+    assert raised.value.subcode == expected_subcode
+
+
 def test_image_of_several_megabytes_arrives_unchanged(client, account):
     content = bytes(range(256)) * 12_000
 

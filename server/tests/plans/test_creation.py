@@ -106,6 +106,21 @@ def test_broken_rule_names_its_field(member, body, overrides, expected_issues):
 
 
 @pytest.mark.parametrize(
+    ("country", "categories"),
+    [("TW", []), ("SG", []), ("AU", ["FINANCIAL_PRODUCTS_SERVICES"]), ("IN", ["FINANCIAL_PRODUCTS_SERVICES"])],
+)
+def test_country_that_needs_a_regional_declaration_is_refused(member, body, country, categories):
+    response = post_plan(member, body, countries=["US", country], specialAdCategories=categories, ageMin=18, ageMax=65)
+
+    assert list_issues(response) == [("countries", "regional_declaration_required")]
+
+
+@pytest.mark.parametrize("country", ["AU", "IN"])
+def test_only_financial_ads_need_a_declaration_in_some_countries(member, body, country):
+    assert post_plan(member, body, countries=[country]).status_code == 201
+
+
+@pytest.mark.parametrize(
     ("field", "add_asset"),
     [("pageId", "add_page"), ("instagramUserId", "add_instagram_account"), ("pixelId", "add_pixel")],
 )

@@ -13,6 +13,7 @@ const ISSUE_KEYS = {
   pixel_not_used: "errors.validation_failed",
   asset_unavailable: "plans.issues.assetUnavailable",
   country_unavailable: "plans.issues.countryUnavailable",
+  regional_declaration_required: "plans.issues.regionalDeclarationRequired",
   age_range_reversed: "plans.issues.ageRangeReversed",
   age_range_restricted: "plans.issues.ageRangeRestricted",
   disclosure_required: "plans.issues.disclosureRequired",

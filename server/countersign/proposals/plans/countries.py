@@ -15,6 +15,9 @@ EU_ASSOCIATED_CODES = "AX GF GP MF MQ RE YT IS LI NO"
 
 EU_COUNTRIES = frozenset(EU_CODES.split())
 DISCLOSURE_COUNTRIES = EU_COUNTRIES.union(EU_ASSOCIATED_CODES.split())
+# Meta refuses an ad set for these without a verified advertiser's regional declaration, which a plan does not carry.
+DECLARATION_COUNTRIES = frozenset({"SG", "TW"})
+FINANCIAL_DECLARATION_COUNTRIES = DECLARATION_COUNTRIES | {"AU", "IN"}
 COUNTRY_CODES = frozenset(code for code in map(str, Locale("en").territories) if code.isalpha()) - {
     *NON_COUNTRY_CODES.split(),
     *UNAVAILABLE_CODES.split(),

@@ -9,7 +9,12 @@ from countersign.core.errors import ApiError
 from countersign.images.models import Image
 from countersign.meta_api.assets import PlatformAsset
 from countersign.organizations.models import Membership
-from countersign.proposals.plans.countries import COUNTRY_CODES, DISCLOSURE_COUNTRIES
+from countersign.proposals.plans.countries import (
+    COUNTRY_CODES,
+    DECLARATION_COUNTRIES,
+    DISCLOSURE_COUNTRIES,
+    FINANCIAL_DECLARATION_COUNTRIES,
+)
 from countersign.proposals.plans.image_access import can_view_image
 from countersign.proposals.plans.options import PlanOptions
 from countersign.proposals.plans.plan import (
@@ -41,6 +46,7 @@ class IssueCode(StrEnum):
     PIXEL_NOT_USED = "pixel_not_used"
     ASSET_UNAVAILABLE = "asset_unavailable"
     COUNTRY_UNAVAILABLE = "country_unavailable"
+    REGIONAL_DECLARATION_REQUIRED = "regional_declaration_required"
     AGE_RANGE_REVERSED = "age_range_reversed"
     AGE_RANGE_RESTRICTED = "age_range_restricted"
     DISCLOSURE_REQUIRED = "disclosure_required"
@@ -84,6 +90,8 @@ def find_asset_issues(field: str, external_id: str | None, assets: list[Platform
 def find_audience_issues(plan: CampaignPlan) -> Iterator[PlanIssue]:
     if not COUNTRY_CODES.issuperset(plan.countries):
         yield PlanIssue("countries", IssueCode.COUNTRY_UNAVAILABLE)
+    elif needs_regional_declaration(plan):
+        yield PlanIssue("countries", IssueCode.REGIONAL_DECLARATION_REQUIRED)
     if plan.age_min > plan.age_max:
         yield PlanIssue("ageMax", IssueCode.AGE_RANGE_REVERSED)
     elif ALL_AGES_CATEGORIES.intersection(plan.special_ad_categories):
@@ -96,6 +104,12 @@ def find_audience_issues(plan: CampaignPlan) -> Iterator[PlanIssue]:
             yield PlanIssue("dsaBeneficiary", IssueCode.DISCLOSURE_REQUIRED)
         if not plan.dsa_payor:
             yield PlanIssue("dsaPayor", IssueCode.DISCLOSURE_REQUIRED)
+
+
+def needs_regional_declaration(plan: CampaignPlan) -> bool:
+    is_financial = SpecialAdCategory.FINANCIAL_PRODUCTS_SERVICES in plan.special_ad_categories
+    regulated_countries = FINANCIAL_DECLARATION_COUNTRIES if is_financial else DECLARATION_COUNTRIES
+    return not regulated_countries.isdisjoint(plan.countries)
 
 
 def find_ad_issues(plan: CampaignPlan, membership: Membership) -> Iterator[PlanIssue]:

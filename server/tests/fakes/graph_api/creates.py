@@ -15,6 +15,7 @@ Form = Mapping[str, str]
 
 OBJECTIVES = {f"OUTCOME_{name}" for name in ("SALES", "LEADS", "TRAFFIC", "ENGAGEMENT", "AWARENESS", "APP_PROMOTION")}
 EU_COUNTRIES = "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK"
+DECLARATION_SUBCODES = {"TW": 3858634, "SG": 3858636}
 UNCAPPED_BID_STRATEGY = "LOWEST_COST_WITHOUT_CAP"
 OPT_IN = {"enroll_status": "OPT_IN"}
 PARAMETERS_BY_EDGE = {
@@ -113,6 +114,9 @@ def check_targeting(account: AdAccount, form: Form) -> None:
         raise build_parameter_error("targeting must have geo_locations.countries")
     if targeting.get("targeting_automation", {}).get("advantage_audience") not in (0, 1):
         raise build_parameter_error("targeting_automation.advantage_audience must be 0 or 1")
+    for country in DECLARATION_SUBCODES.keys() & countries:
+        message = "Provide regional_regulated_categories and regional_regulation_identities."
+        raise build_validation_error(DECLARATION_SUBCODES[country], "Regional declaration is missing", message)
     if not all(get_disclosure(account, form).values()):
         message = "Ads shown in the EU must name who benefits from them and who pays for them."
         raise build_validation_error(3858152, "Beneficiary and payer are missing", message)
