@@ -15,11 +15,22 @@ class PlatformAsset:
 
 
 def list_account_pages(client: GraphClient, account_id: str) -> list[PlatformAsset]:
-    return list_assets(client, f"{account_id}/promote_pages", "name")
+    """promote_pages is empty until the account has advertised. The system user's Pages then stand in for it."""
+    return list_assets(client, f"{account_id}/promote_pages", "name") or list_user_pages(client)
+
+
+def list_user_pages(client: GraphClient) -> list[PlatformAsset]:
+    pages = client.list_readable_objects("me/accounts", {"fields": "id,name,tasks"}, parse_advertisable_page)
+    return [page for page in pages if page]
+
+
+def parse_advertisable_page(row: JsonObject) -> PlatformAsset | None:
+    return parse_asset("name", row) if "ADVERTISE" in row.get("tasks", []) else None
 
 
 def list_account_instagram_profiles(client: GraphClient, account_id: str) -> list[PlatformAsset]:
-    return list_assets(client, f"{account_id}/instagram_accounts", "username")
+    profiles = list_assets(client, f"{account_id}/instagram_accounts", "username")
+    return profiles or list_assets(client, f"{account_id}/connected_instagram_accounts", "username")
 
 
 def list_account_pixels(client: GraphClient, account_id: str) -> list[PlatformAsset]:

@@ -1,4 +1,4 @@
-from tests.support.proposal_requests import submit_proposal
+from tests.support.proposal_requests import post_action, submit_approved_proposal, submit_proposal
 
 
 def fetch_options(member, account):
@@ -47,3 +47,27 @@ def test_page_that_is_newer_than_the_cache_can_be_proposed(member, body, account
     body["after"]["pageId"] = graph.add_page(account.external_id, "Second page")
 
     assert member.client.post("/proposals", json=body).status_code == 201
+
+
+def test_new_account_offers_the_pages_that_the_system_user_can_advertise(member, account, graph):
+    graph.add_user_page("New client")
+    graph.add_user_page("Reports only", tasks=("ANALYZE",))
+
+    assert list_names(fetch_options(member, account)["pages"]) == ["New client"]
+
+
+def test_account_with_pages_offers_no_other_page(member, body, account, graph):
+    graph.add_user_page("Other client")
+
+    assert list_names(fetch_options(member, account)["pages"]) == ["Brand page"]
+
+
+def test_plan_is_applied_in_a_new_account(member, owner, body, account, graph):
+    graph.accounts[account.external_id].promote_pages.clear()
+    graph.accounts[account.external_id].instagram_accounts.clear()
+    body["after"]["pageId"] = graph.add_user_page("New client")
+    body["after"]["instagramUserId"] = graph.add_connected_instagram_account(account.external_id, "new.client")
+
+    proposal_id = submit_approved_proposal(member, owner, body)
+
+    assert post_action(owner, proposal_id, "apply").json["state"] == "applied"

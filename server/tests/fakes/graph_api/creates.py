@@ -133,11 +133,13 @@ def create_image(account: AdAccount, form: Form) -> dict[str, Any]:
 def create_creative(state: GraphState, account: AdAccount, form: Form) -> str:
     require_fields(form, "name", "object_story_spec")
     story = json.loads(form["object_story_spec"])
-    require_asset(account.promote_pages, "page_id", story.get("page_id"))
+    user_pages = [page for page in state.user_pages if "ADVERTISE" in page["tasks"]]
+    require_asset(account.promote_pages + user_pages, "page_id", story.get("page_id"))
     if "instagram_actor_id" in story:
         raise build_parameter_error("instagram_actor_id is not a valid key of object_story_spec")
     if "instagram_user_id" in story:
-        require_asset(account.instagram_accounts, "instagram_user_id", story["instagram_user_id"])
+        profiles = account.instagram_accounts + account.connected_instagram_accounts
+        require_asset(profiles, "instagram_user_id", story["instagram_user_id"])
     link_data = story.get("link_data", {})
     require_fields(link_data, "link", "image_hash")
     if link_data["image_hash"] not in account.images:

@@ -16,7 +16,7 @@ from tests.fakes.graph_api.errors import (
 )
 from tests.fakes.graph_api.faults import Fault, build_json_response
 from tests.fakes.graph_api.quotas import Quotas
-from tests.fakes.graph_api.reads import read_node
+from tests.fakes.graph_api.reads import read_node, read_user_pages
 from tests.fakes.graph_api.records import AdAccount, Business, Node, RecordedRequest
 from tests.fakes.graph_api.report_runs import read_report_run, start_report_run
 from tests.fakes.graph_api.state import GraphState
@@ -95,6 +95,8 @@ class GraphProtocol(GraphState):
             reject_unknown_parameters(record.parameters, ["input_token"])
             return debug_token(self, access_token, record.parameters.get("input_token", ""))
         token = authenticate_token(self, access_token, proof)
+        if (record.method, record.path) == ("GET", "me/accounts"):
+            return read_user_pages(self, record.parameters)
         if node is None:
             raise build_named_error("not_found")
         check_scopes(token, record.method, node)

@@ -31,7 +31,7 @@ def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str,
             return select_fields(serialize_node(node), parameters)
         case Business(), "owned_ad_accounts" | "client_ad_accounts":
             return build_page(state, getattr(node, edge), parameters, serialize_node)
-        case AdAccount(), "promote_pages" | "instagram_accounts" | "adspixels":
+        case AdAccount(), "promote_pages" | "instagram_accounts" | "connected_instagram_accounts" | "adspixels":
             return build_page(state, getattr(node, edge), parameters, dict)
         case AdAccount(creatives=creatives), "adcreatives":
             rows = [{"id": creative_id, **creative} for creative_id, creative in creatives.items()]
@@ -48,6 +48,11 @@ def read_node(state: GraphState, node: Node, edge: str, parameters: Mapping[str,
         objects = [item for item in objects if item.updated_time.timestamp() >= int(parameters["updated_since"])]
     page = build_page(state, objects, parameters, serialize_node)
     return page | {"summary": {"total_count": len(objects)}} if parameters.get("summary") == "total_count" else page
+
+
+def read_user_pages(state: GraphState, parameters: Mapping[str, str]) -> dict[str, Any]:
+    reject_unknown_parameters(parameters, LIST_PARAMETERS)
+    return build_page(state, state.user_pages, parameters, dict)
 
 
 def list_children(node: Node, edge: str) -> Sequence[AdObject]:

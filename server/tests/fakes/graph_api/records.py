@@ -64,6 +64,7 @@ class AdAccount:
     activities: list[dict[str, Any]] = field(default_factory=list, repr=False)
     promote_pages: list[dict[str, str]] = field(default_factory=list, repr=False)
     instagram_accounts: list[dict[str, str]] = field(default_factory=list, repr=False)
+    connected_instagram_accounts: list[dict[str, str]] = field(default_factory=list, repr=False)
     adspixels: list[dict[str, str]] = field(default_factory=list, repr=False)
     images: dict[str, bytes] = field(default_factory=dict, repr=False)
     creatives: dict[str, dict[str, Any]] = field(default_factory=dict, repr=False)

@@ -59,6 +59,8 @@ class GraphState:
         self.campaigns: dict[str, Campaign] = {}
         self.ad_sets: dict[str, AdSet] = {}
         self.ads: dict[str, Ad] = {}
+        # The Pages assigned to the system user. An account's promote_pages omits them until it has advertised.
+        self.user_pages: list[dict[str, Any]] = []
         self.tokens: dict[str, Token] = {}
         # Keyed by object id: the time and the field names of each edit.
         self.edits: defaultdict[str, list[tuple[datetime, set[str]]]] = defaultdict(list)
@@ -147,6 +149,12 @@ class GraphState:
     def add_page(self, account_id: str, name: str = "Test page") -> str:
         return self._add_asset(self.accounts[account_id].promote_pages, name=name)
 
+    def add_user_page(self, name: str, tasks: tuple[str, ...] = ("ADVERTISE", "ANALYZE")) -> str:
+        return self._add_asset(self.user_pages, name=name, tasks=tasks)
+
+    def add_connected_instagram_account(self, account_id: str, username: str) -> str:
+        return self._add_asset(self.accounts[account_id].connected_instagram_accounts, username=username)
+
     def add_instagram_account(self, account_id: str, username: str = "test.profile") -> str:
         return self._add_asset(self.accounts[account_id].instagram_accounts, username=username)
 
@@ -209,7 +217,7 @@ class GraphState:
             }
         )
 
-    def _add_asset(self, assets: list[dict[str, str]], **fields: str) -> str:
+    def _add_asset(self, assets: list[dict[str, Any]], **fields: Any) -> str:
         asset_id = self.generate_id()
         assets.append({"id": asset_id, **fields})
         return asset_id
