@@ -11,6 +11,8 @@ import { FakeApiError } from "../fakeServer/route";
 import { fillField, pressButton } from "../support/interactions";
 import { advanceTime, renderApp, setAirplaneMode } from "../support/renderApp";
 
+const EU_PLAN = { ...PLAN, countries: ["AT"], dsaBeneficiary: "First client", dsaPayor: "First payer" };
+
 const getSentBodies = () => fakeServer.getRequests("post", "/proposals").map(({ body }) => body as PlanRequest);
 const submitForm = () => pressButton("Send for approval");
 
@@ -33,8 +35,19 @@ async function openEmptyForm() {
   return app;
 }
 
-async function openFilledForm() {
-  addProposal(buildPlanFields());
+async function selectOtherAdAccount(currency: string) {
+  await pressButton(/^Ad account/);
+  await selectOption("radio", new RegExp(`Client in ${currency}`));
+  await advanceTime(100);
+}
+
+function addOtherAdAccount(currency: string) {
+  const [first] = adAccountsState.accounts;
+  adAccountsState.accounts.push({ ...first, id: "other-account", name: `Client in ${currency}`, currency });
+}
+
+async function openFilledForm(plan = PLAN) {
+  addProposal(buildPlanFields(plan));
   const app = await renderApp("/proposals/proposal-1");
   await pressButton("Copy to a new plan");
   await screen.findByRole("button", { name: "Facebook Page, Brand page" });
@@ -107,6 +120,36 @@ test("a copy has a new id", async () => {
   await submitForm();
 
   expect(getSentBodies()[0].id).not.toBe("proposal-1");
+});
+
+test("a copy to another ad account replaces the EU names with that account's defaults", async () => {
+  addOtherAdAccount("USD");
+  await openFilledForm(EU_PLAN);
+  plansState.options = { ...plansState.options, defaultDsaPayor: "Second payer" };
+
+  await selectOtherAdAccount("USD");
+
+  expect(screen.getByLabelText("Advertiser (EU disclosure)")).toHaveDisplayValue("");
+  expect(screen.getByLabelText("Paid for by (EU disclosure)")).toHaveDisplayValue("Second payer");
+});
+
+test("another ad account clears an EU name that was typed for the previous one", async () => {
+  addOtherAdAccount("USD");
+  await openFilledForm(EU_PLAN);
+  await fillField("Advertiser (EU disclosure)", "First client Ltd");
+
+  await selectOtherAdAccount("USD");
+
+  expect(screen.getByLabelText("Advertiser (EU disclosure)")).toHaveDisplayValue("");
+});
+
+test("a copy to an ad account with another currency clears the budget", async () => {
+  addOtherAdAccount("CHF");
+  await openFilledForm();
+
+  await selectOtherAdAccount("CHF");
+
+  expect(screen.getByLabelText("Daily budget")).toHaveDisplayValue("");
 });
 
 test("Propose again sends the values and the reason of an expired plan", async () => {

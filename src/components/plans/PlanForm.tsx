@@ -44,7 +44,7 @@ export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, o
   const isKeyboardVisible = useIsKeyboardVisible();
   const isUploading = useIsUploadingPhoto();
   const countries = useCountriesQuery().data;
-  const { form, adAccount, optionsQuery, clearAdAccountAssets } = usePlanForm(prefill, adAccounts);
+  const { form, adAccount, optionsQuery, clearAdAccountValues } = usePlanForm(prefill, adAccounts);
   const { control, formState } = form;
   const mutation = useMutation({ mutationFn: onSubmit });
 
@@ -99,7 +99,7 @@ export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, o
         adAccounts={adAccounts}
         adAccount={adAccount}
         minBudgetMinor={optionsQuery.data?.minDailyBudgetMinor}
-        onAdAccountChange={clearAdAccountAssets}
+        onAdAccountChange={clearAdAccountValues}
       />
       <AudienceSection control={control} />
       <FormSection title={t("plans.sections.identity")}>

@@ -12,6 +12,7 @@ import { createPlanSchema, type PlanFormOutput, type PlanFormValues } from "./pl
 export type PlanControl = Control<PlanFormValues, unknown, PlanFormOutput>;
 
 const AD_ACCOUNT_ASSET_FIELDS = ["pageId", "instagramUserId", "pixelId"] as const;
+const DISCLOSURE_FIELDS = ["dsaBeneficiary", "dsaPayor"] as const;
 
 const getOnlyAssetId = (assets: PlanOptions["pages"]) => (assets.length === 1 ? assets[0].externalId : "");
 
@@ -23,7 +24,6 @@ export function usePlanForm(prefill: PlanPrefill, adAccounts: AdAccount[]) {
       zodResolver(createPlanSchema(findAdAccount(values.adAccountId)))(values, context, resolverOptions),
   });
   const { control, getValues, setValue, getFieldState, clearErrors } = form;
-  const { defaultValues } = form.formState;
   const adAccount = findAdAccount(useWatch({ control, name: "adAccountId" }));
   const optionsQuery = usePlanOptionsQuery(adAccount?.id);
   const options = optionsQuery.data;
@@ -34,19 +34,18 @@ export function usePlanForm(prefill: PlanPrefill, adAccounts: AdAccount[]) {
     setValue("instagramUserId", getOnlyAssetId(options.instagramProfiles));
     setValue("pixelId", getOnlyAssetId(options.pixels));
     clearErrors(AD_ACCOUNT_ASSET_FIELDS);
-    // An account's default disclosure replaces the previous account's, but never what the user typed.
-    const defaults = [
-      ["dsaBeneficiary", options.defaultDsaBeneficiary],
-      ["dsaPayor", options.defaultDsaPayor],
-    ] as const;
-    for (const [name, defaultText] of defaults) {
-      if (!getFieldState(name).isDirty) setValue(name, defaultText ?? defaultValues?.[name] ?? "");
-    }
-  }, [options, getValues, setValue, getFieldState, clearErrors, defaultValues]);
+    if (!getValues("dsaBeneficiary")) setValue("dsaBeneficiary", options.defaultDsaBeneficiary ?? "");
+    if (!getValues("dsaPayor")) setValue("dsaPayor", options.defaultDsaPayor ?? "");
+  }, [options, getValues, setValue, clearErrors]);
 
-  function clearAdAccountAssets() {
+  /** Called when the field has the new account and adAccount is still the previous one. */
+  function clearAdAccountValues() {
     for (const name of AD_ACCOUNT_ASSET_FIELDS) setValue(name, "");
+    // Names that were typed before any account was chosen belong to the first one.
+    for (const name of DISCLOSURE_FIELDS) if (adAccount || !getFieldState(name).isDirty) setValue(name, "");
+    const newCurrency = findAdAccount(getValues("adAccountId"))?.currency;
+    if (adAccount && adAccount.currency !== newCurrency) setValue("dailyBudgetMinor", "");
   }
 
-  return { form, adAccount, optionsQuery, clearAdAccountAssets };
+  return { form, adAccount, optionsQuery, clearAdAccountValues };
 }
