@@ -163,6 +163,42 @@ test("Propose again sends the values and the reason of an expired plan", async (
   expect(getSentBodies()).toMatchObject([{ type: "campaign_plan", after: PLAN, reason: "Autumn" }]);
 });
 
+test("twice the largest budget is not sent before a confirmation", async () => {
+  await openFilledForm({ ...PLAN, dailyBudgetMinor: 10_000 });
+
+  await submitForm();
+
+  expect(screen.getByText(/2× this ad account’s largest daily budget/)).toBeOnTheScreen();
+  expect(getSentBodies()).toEqual([]);
+});
+
+test("a confirmed budget is sent", async () => {
+  await openFilledForm({ ...PLAN, dailyBudgetMinor: 10_000 });
+  await submitForm();
+
+  await pressButton(/^Propose .*100/);
+
+  expect(getSentBodies()[0].after.dailyBudgetMinor).toBe(10_000);
+});
+
+test("an ad account without a budget always asks", async () => {
+  plansState.options.budgetLimits = { largestMinor: null, maxMinor: null, confirmAtOrAboveMinor: 0 };
+  await openFilledForm();
+
+  await submitForm();
+
+  expect(screen.getByText("There is no other daily budget to compare it with.")).toBeOnTheScreen();
+});
+
+test("a budget above the member's limit is refused at its field", async () => {
+  await openFilledForm({ ...PLAN, dailyBudgetMinor: 50_001 });
+
+  await submitForm();
+
+  expect(screen.getByLabelText("Daily budget")).toHaveProp("accessibilityHint", expect.stringMatching(/up to .*500/));
+  expect(getSentBodies()).toEqual([]);
+});
+
 test("a traffic plan sends no pixel", async () => {
   await openFilledForm();
   await selectOption("radio", /^Traffic/);

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import Send from "lucide-react-native/icons/send";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ExpiryField } from "@/components/proposalForm/ExpiryField";
@@ -18,11 +18,13 @@ import type { AdAccount } from "@/services/adAccounts";
 import { getErrorMessage, hasErrorCode } from "@/services/apiError";
 import type { PlanInput } from "@/services/plans";
 import { useIsOffline } from "@/stores/connectivityStore";
+import { formatBudget } from "@/utils/money";
 
 import { AdsSection } from "./AdsSection";
 import { AudienceSection } from "./AudienceSection";
 import { CampaignSection } from "./CampaignSection";
 import { IdentityFields } from "./IdentityFields";
+import { PlanBudgetDialog } from "./PlanBudgetDialog";
 import type { PlanPrefill } from "./planFormValues";
 import { describePlanIssues, listErrorMessages } from "./planIssues";
 import { buildPlanInput, type PlanFormOutput } from "./planSchema";
@@ -47,6 +49,8 @@ export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, o
   const { form, adAccount, optionsQuery, clearAdAccountValues } = usePlanForm(prefill, adAccounts);
   const { control, formState } = form;
   const mutation = useMutation({ mutationFn: onSubmit });
+  const [unconfirmedInput, setUnconfirmedInput] = useState<PlanInput | null>(null);
+  const budgetLimits = optionsQuery.data?.budgetLimits;
 
   const notifySubmitted = useEffectEvent(onSubmitted);
   useEffect(() => {
@@ -60,8 +64,21 @@ export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, o
     );
   }
 
+  function sendPlan(input: PlanInput) {
+    setUnconfirmedInput(null);
+    mutation.mutate(input, { onError: showIssues });
+  }
+
   function submitPlan(output: PlanFormOutput) {
-    mutation.mutate(buildPlanInput(output, countries), { onError: showIssues });
+    const input = buildPlanInput(output, countries);
+    if (adAccount && budgetLimits?.maxMinor && output.dailyBudgetMinor > budgetLimits.maxMinor) {
+      const message = t("errors.budget_too_high", { limit: formatBudget(budgetLimits.maxMinor, adAccount) });
+      form.setError("dailyBudgetMinor", { message }, { shouldFocus: true });
+    } else if (output.dailyBudgetMinor >= (budgetLimits?.confirmAtOrAboveMinor ?? 0)) {
+      setUnconfirmedInput(input);
+    } else {
+      sendPlan(input);
+    }
   }
 
   function getNotice(): NoticeProps | null {
@@ -117,6 +134,15 @@ export function PlanForm({ header, adAccounts, prefill, submitLabel, onSubmit, o
         <ExpiryField control={control} name="expiresInHours" />
       </FormSection>
       <Notice message={t("plans.startsPaused")} />
+      {unconfirmedInput && adAccount && (
+        <PlanBudgetDialog
+          budgetMinor={unconfirmedInput.after.dailyBudgetMinor}
+          largestMinor={budgetLimits?.largestMinor ?? null}
+          unit={adAccount}
+          onConfirm={() => sendPlan(unconfirmedInput)}
+          onCancel={() => setUnconfirmedInput(null)}
+        />
+      )}
       <LeaveGuard hasUnsavedInput={formState.isDirty && !mutation.isSuccess} isSubmitting={mutation.isPending} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import type { PlanFormValues } from "./planSchema";
 
 const ISSUE_KEYS = {
   budget_too_low: "errors.budget_too_low",
+  budget_too_high: "errors.budget_too_high",
   pixel_required: "plans.issues.pixelRequired",
   pixel_not_used: "errors.validation_failed",
   asset_unavailable: "plans.issues.assetUnavailable",

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { signIn } from "../support/apiSession";
 import { graphApi } from "../support/fakes";
-import { clickButton } from "../support/forms";
+import { clickButton, getField } from "../support/forms";
 import { failRequests } from "../support/network";
 import { findProposal } from "../support/proposals";
 import { defineScene } from "../support/scene";
@@ -43,6 +43,15 @@ defineScreen("plan-form", {
 defineScreen("plan-waiting", {
   openScreen: (openApp) => openSeededPlan(openApp, "/proposals/"),
   readyText: "Sponsored",
+});
+
+defineScene("plan-form-large-budget", async (openApp) => {
+  const page = await openSeededPlan(openApp, FORM_PATH);
+  await page.getByRole("button", { name: /^Facebook Page, / }).waitFor();
+  await getField(page, "Daily budget").fill("75500");
+  await clickButton(page, "Send for approval");
+  await page.getByRole("button", { name: "Change the amount" }).waitFor();
+  return page;
 });
 
 defineScene("plan-form-countries", async (openApp) => {

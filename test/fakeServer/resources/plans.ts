@@ -68,6 +68,7 @@ export const plansState = defineState<{ options: Schemas["PlanOptions"]; imageCo
     instagramProfiles: [{ externalId: "instagram-1", name: "brand" }],
     pixels: [{ externalId: "pixel-1", name: "Web shop" }],
     minDailyBudgetMinor: 100,
+    budgetLimits: { largestMinor: 5000, maxMinor: 50_000, confirmAtOrAboveMinor: 10_000 },
     defaultDsaBeneficiary: null,
     defaultDsaPayor: null,
   },

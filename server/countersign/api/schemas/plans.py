@@ -67,11 +67,18 @@ class PlanAssetSchema(ResponseSchema):
     name = fields.String()
 
 
+class PlanBudgetLimitsSchema(ResponseSchema):
+    largest_minor = fields.Integer(allow_none=True, metadata={"description": "The account's largest daily budget."})
+    max_minor = fields.Integer(allow_none=True)
+    confirm_at_or_above_minor = fields.Integer()
+
+
 class PlanOptionsSchema(ResponseSchema):
     pages = fields.List(fields.Nested(PlanAssetSchema))
     instagram_profiles = fields.List(fields.Nested(PlanAssetSchema))
     pixels = fields.List(fields.Nested(PlanAssetSchema))
     min_daily_budget_minor = fields.Integer()
+    budget_limits = fields.Nested(PlanBudgetLimitsSchema)
     default_dsa_beneficiary = fields.String(allow_none=True)
     default_dsa_payor = fields.String(allow_none=True)
 

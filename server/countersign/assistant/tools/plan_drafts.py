@@ -55,7 +55,7 @@ def draft_campaign_plan(membership: Membership, arguments: PlanArguments) -> Dra
             "special_ad_categories": [*dict.fromkeys(arguments.special_ad_categories)],
         }
     )
-    validate_plan(plan, options, membership)
+    validate_plan(plan, account.id, options, membership)
     return Draft(
         ad_account_id=account.id,
         type=ProposalType.CAMPAIGN_PLAN,

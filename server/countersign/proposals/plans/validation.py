@@ -3,12 +3,14 @@
 from collections.abc import Iterator
 from dataclasses import asdict, dataclass
 from enum import StrEnum
+from uuid import UUID
 
 from countersign.core.database import db
 from countersign.core.errors import ApiError
 from countersign.images.models import Image
 from countersign.meta_api.assets import PlatformAsset
 from countersign.organizations.models import Membership
+from countersign.proposals.plans.budget_limits import get_plan_budget_limits
 from countersign.proposals.plans.countries import (
     COUNTRY_CODES,
     DECLARATION_COUNTRIES,
@@ -42,6 +44,7 @@ class PlanInvalidError(ApiError):
 
 class IssueCode(StrEnum):
     BUDGET_TOO_LOW = "budget_too_low"
+    BUDGET_TOO_HIGH = "budget_too_high"
     PIXEL_REQUIRED = "pixel_required"
     PIXEL_NOT_USED = "pixel_not_used"
     ASSET_UNAVAILABLE = "asset_unavailable"
@@ -63,16 +66,27 @@ class PlanIssue:
     limit: int | None = None
 
 
-def validate_plan(plan: CampaignPlan, options: PlanOptions, membership: Membership) -> None:
-    issues = [*find_account_issues(plan, options), *find_audience_issues(plan), *find_ad_issues(plan, membership)]
+def validate_plan(plan: CampaignPlan, ad_account_id: UUID, options: PlanOptions, membership: Membership) -> None:
+    max_minor = get_plan_budget_limits(membership, ad_account_id).max_minor
+    issues = [
+        *find_budget_issues(plan, options.min_daily_budget_minor, max_minor),
+        *find_account_issues(plan, options),
+        *find_audience_issues(plan),
+        *find_ad_issues(plan, membership),
+    ]
     if issues:
         summary = ", ".join(f"{issue.field}={issue.code}" for issue in issues)
         raise PlanInvalidError(f"Invalid plan: {summary}", issues=[*map(asdict, issues)])
 
 
+def find_budget_issues(plan: CampaignPlan, min_minor: int, max_minor: int | None) -> Iterator[PlanIssue]:
+    if plan.daily_budget_minor < min_minor:
+        yield PlanIssue("dailyBudgetMinor", IssueCode.BUDGET_TOO_LOW, min_minor)
+    elif max_minor is not None and plan.daily_budget_minor > max_minor:
+        yield PlanIssue("dailyBudgetMinor", IssueCode.BUDGET_TOO_HIGH, max_minor)
+
+
 def find_account_issues(plan: CampaignPlan, options: PlanOptions) -> Iterator[PlanIssue]:
-    if plan.daily_budget_minor < options.min_daily_budget_minor:
-        yield PlanIssue("dailyBudgetMinor", IssueCode.BUDGET_TOO_LOW, options.min_daily_budget_minor)
     if plan.objective == Objective.SALES and plan.pixel_id is None:
         yield PlanIssue("pixelId", IssueCode.PIXEL_REQUIRED)
     if plan.objective == Objective.TRAFFIC and plan.pixel_id is not None:
