@@ -27,6 +27,10 @@ async function toggleCountry(name: string) {
   await pressButton("Done");
 }
 
+function refusePlan(...issues: { field: string; code: string }[]) {
+  fakeServer.failRoute("post", "/proposals", new FakeApiError(422, "plan_invalid", { issues }));
+}
+
 async function openEmptyForm() {
   const app = await renderApp("/campaigns");
   await pressButton("New campaign");
@@ -264,6 +268,44 @@ test("a country that needs a regional declaration is refused with the reason", a
   await submitForm();
 
   expect(screen.getAllByText(/^Meta requires a regional declaration/)[0]).toBeOnTheScreen();
+});
+
+test("correcting the minimum age clears the error of the maximum age", async () => {
+  refusePlan({ field: "ageMax", code: "age_range_reversed" });
+  await openFilledForm({ ...PLAN, ageMin: 50, ageMax: 40 });
+  await submitForm();
+  expect(screen.getByText(/needs? attention/)).toBeOnTheScreen();
+
+  await fillField("Minimum age", "30");
+  await advanceTime(10);
+
+  expect(screen.queryByText(/needs? attention/)).toBeNull();
+});
+
+test("removing the EU country clears only the errors of the hidden disclosure", async () => {
+  refusePlan({ field: "dsaPayor", code: "disclosure_required" }, { field: "ads.0.link", code: "link_invalid" });
+  await openFilledForm({ ...PLAN, countries: ["AT", "US"] });
+  await submitForm();
+
+  await toggleCountry("Austria");
+
+  expect(screen.getByText("1 field needs attention")).toBeOnTheScreen();
+});
+
+test("a hidden EU name that is too long does not block the plan", async () => {
+  await openFilledForm({ ...PLAN, dsaPayor: "x".repeat(201) });
+
+  await submitForm();
+
+  expect(getSentBodies()[0].after.dsaPayor).toBeNull();
+});
+
+test("the Page is not counted as an error before an ad account is chosen", async () => {
+  await renderApp("/plans/new");
+
+  await submitForm();
+
+  expect(screen.getByText("8 fields need attention")).toBeOnTheScreen();
 });
 
 test("a retry after a timeout repeats the same id", async () => {

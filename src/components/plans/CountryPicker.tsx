@@ -18,8 +18,8 @@ import { ListSkeleton } from "@/components/ui/skeletons";
 import { spacing } from "@/constants/theme";
 import { useIsMotionReduced } from "@/hooks/useAccessibility";
 import { findCountryName, useCountriesQuery } from "@/hooks/usePlans";
-import { filterByName } from "@/utils/search";
 
+import { filterCountries } from "./countrySearch";
 import { toggleValue } from "./planFormValues";
 
 type CountryPickerProps = { codes: string[]; onChange: (codes: string[]) => void; onClose: () => void };
@@ -30,7 +30,7 @@ export function CountryPicker({ codes, onChange, onClose }: CountryPickerProps) 
   const query = useCountriesQuery();
   const isMotionReduced = useIsMotionReduced();
   const [searchText, setSearchText] = useState("");
-  const matches = useMemo(() => filterByName(query.data ?? [], searchText), [query.data, searchText]);
+  const matches = useMemo(() => filterCountries(query.data ?? [], searchText), [query.data, searchText]);
 
   const footer = (
     <>

@@ -64,8 +64,9 @@ function createAmountSchema(adAccount: AdAccount | undefined) {
   });
 }
 
-/** Checks that each field is present and readable. The server checks Meta's rules, and names the fields. */
-export function createPlanSchema(adAccount: AdAccount | undefined) {
+/** Checks that each visible field is present and readable. The server checks Meta's rules, and names the fields. */
+export function createPlanSchema(adAccount: AdAccount | undefined, hasDisclosure: boolean) {
+  const disclosureSchema = hasDisclosure ? createTextSchema(MAX_NAME_LENGTH) : z.string();
   return z.object({
     adAccountId: z.string().refine(() => adAccount !== undefined, i18n.t("plans.errors.adAccount")),
     name: createTextSchema(MAX_NAME_LENGTH).min(1, i18n.t("plans.errors.name")),
@@ -75,9 +76,9 @@ export function createPlanSchema(adAccount: AdAccount | undefined) {
     countries: z.array(z.string()).min(1, i18n.t("plans.errors.countries")),
     ageMin: createAgeSchema(),
     ageMax: createAgeSchema(),
-    dsaBeneficiary: createTextSchema(MAX_NAME_LENGTH),
-    dsaPayor: createTextSchema(MAX_NAME_LENGTH),
-    pageId: z.string().min(1, i18n.t("plans.errors.page")),
+    dsaBeneficiary: disclosureSchema,
+    dsaPayor: disclosureSchema,
+    pageId: z.string().refine((pageId) => pageId !== "" || !adAccount, i18n.t("plans.errors.page")),
     instagramUserId: z.string(),
     pixelId: z.string(),
     ads: z.array(createAdSchema()),
