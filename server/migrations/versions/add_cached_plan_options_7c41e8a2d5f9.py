@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
 revision = "7c41e8a2d5f9"
-down_revision = "5d7e90b3c218"
+down_revision = "5d2e9b7c41a8"
 
 
 def upgrade() -> None:
