@@ -20,7 +20,7 @@ blueprint = create_blueprint("plans")
 def get_plan_options(account_id: UUID) -> dict[str, object]:
     """List the pages, Instagram profiles, pixels and budgets that a plan in this account can use."""
     account, membership = get_account_for_plan(get_request_user().id, account_id)
-    options = commit_and_fetch_plan_options(account)
+    options = commit_and_fetch_plan_options(account, membership)
     return asdict(options) | {"budget_limits": get_plan_budget_limits(membership, account.id)}
 
 

@@ -15,8 +15,8 @@ class PlatformAsset:
 
 
 def list_account_pages(client: GraphClient, account_id: str) -> list[PlatformAsset]:
-    """promote_pages is empty until the account has advertised. The system user's Pages then stand in for it."""
-    return list_assets(client, f"{account_id}/promote_pages", "name") or list_user_pages(client)
+    """Meta lists none until the account has advertised."""
+    return list_assets(client, f"{account_id}/promote_pages", "name")
 
 
 def list_user_pages(client: GraphClient) -> list[PlatformAsset]:

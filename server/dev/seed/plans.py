@@ -29,7 +29,7 @@ DAYLIGHT_COLORS = ("#38bdf8", "#ecfeff", "#94b8c9", "#3f8f7f", "#14532d")
 def seed_plan(proposer: User) -> None:
     account = db.session.scalars(select(AdAccount).filter_by(name="Alder & Pine Outdoor")).one()
     membership = get_membership(proposer.id, account.org_id)
-    options = commit_and_fetch_plan_options(account)
+    options = commit_and_fetch_plan_options(account, membership)
     ads = (
         PlannedAd(
             image_id=commit_new_image(membership, draw_landscape(*SUNRISE_COLORS)).id,

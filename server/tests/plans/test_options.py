@@ -1,3 +1,4 @@
+from tests.support.factories import update_row
 from tests.support.proposal_requests import post_action, submit_approved_proposal, submit_proposal
 
 
@@ -54,6 +55,13 @@ def test_new_account_offers_the_pages_that_the_system_user_can_advertise(member,
     graph.add_user_page("Reports only", tasks=("ANALYZE",))
 
     assert list_names(fetch_options(member, account)["pages"]) == ["New client"]
+
+
+def test_limited_member_is_not_offered_the_pages_of_other_clients(member, account, graph):
+    graph.add_user_page("Other client")
+    update_row(member.membership, account_ids=[account.id])
+
+    assert fetch_options(member, account)["pages"] == []
 
 
 def test_account_with_pages_offers_no_other_page(member, body, account, graph):

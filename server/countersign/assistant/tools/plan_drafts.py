@@ -34,7 +34,7 @@ class PlanArguments(PlanContent, AccountArguments):
 def get_plan_options(membership: Membership, arguments: AccountArguments) -> JsonObject:
     """Read the pages, Instagram profiles, pixels and minimum budget that a new campaign in the account can use."""
     account = get_account(membership, arguments.account_id)
-    options = asdict(commit_and_fetch_plan_options(account))
+    options = asdict(commit_and_fetch_plan_options(account, membership))
     min_daily_budget = convert_to_major(account, options.pop("min_daily_budget_minor"))
     return options | {"currency": account.currency, "min_daily_budget": min_daily_budget}
 
@@ -46,7 +46,7 @@ def draft_campaign_plan(membership: Membership, arguments: PlanArguments) -> Dra
     dsa_beneficiary and dsa_payor name who benefits from and who pays for the ads, and are required in the EU.
     """
     account = get_account(membership, arguments.account_id)
-    options = commit_and_fetch_plan_options(account)
+    options = commit_and_fetch_plan_options(account, membership)
     plan = parse_plan(
         arguments.model_dump()
         | {

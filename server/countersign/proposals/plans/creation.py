@@ -32,7 +32,7 @@ def create_plan_proposal(user_id: UUID, request: PlanRequest, source: ProposalSo
 
     plan = request.after
     used_asset_ids = [*filter(None, (plan.page_id, plan.instagram_user_id, plan.pixel_id))]
-    options = commit_and_fetch_plan_options(account, used_asset_ids)
+    options = commit_and_fetch_plan_options(account, membership, used_asset_ids)
     validate_plan(plan, account.id, options, membership)
 
     asset_names = options.map_asset_names()

@@ -1,7 +1,7 @@
 """What an ad account can use in a plan, read from Meta and cached."""
 
 from collections.abc import Collection
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, replace
 from datetime import timedelta
 from uuid import UUID
 
@@ -19,6 +19,7 @@ from countersign.meta_api.assets import (
     list_account_instagram_profiles,
     list_account_pages,
     list_account_pixels,
+    list_user_pages,
 )
 from countersign.meta_api.errors import GraphError
 from countersign.organizations.access import find_membership, require_permission
@@ -40,6 +41,8 @@ class CurrencyUnsupportedError(ApiError):
 @dataclass(frozen=True)
 class PlanOptions:
     pages: list[PlatformAsset]
+    # False if pages are those of the system user, because the account lists none.
+    has_own_pages: bool
     instagram_profiles: list[PlatformAsset]
     pixels: list[PlatformAsset]
     min_daily_budget_minor: int
@@ -67,7 +70,15 @@ def get_account_for_plan(user_id: UUID, ad_account_id: UUID) -> tuple[AdAccount,
     return account, membership
 
 
-def commit_and_fetch_plan_options(account: AdAccount, asset_ids: Collection[str] = ()) -> PlanOptions:
+def commit_and_fetch_plan_options(
+    account: AdAccount, membership: Membership, asset_ids: Collection[str] = ()
+) -> PlanOptions:
+    """The system user's Pages belong to every client, so only a member with access to all accounts gets them."""
+    options = commit_and_load_options(account, asset_ids)
+    return options if options.has_own_pages or membership.account_ids is None else replace(options, pages=[])
+
+
+def commit_and_load_options(account: AdAccount, asset_ids: Collection[str]) -> PlanOptions:
     """Use the cache unless it lacks an asset, which may have been added in Meta since."""
     require_editable_account(account)
     if account.currency_offset is None:
@@ -94,8 +105,10 @@ def commit_options_read(account: AdAccount) -> PlanOptions:
     try:
         client = commit_and_create_guarded_client(account, get_settings().meta_read_timeout_seconds)
         platform_account = fetch_account(client, account.external_id)
+        own_pages = list_account_pages(client, account.external_id)
         return PlanOptions(
-            pages=list_account_pages(client, account.external_id),
+            pages=own_pages or list_user_pages(client),
+            has_own_pages=bool(own_pages),
             instagram_profiles=list_account_instagram_profiles(client, account.external_id),
             pixels=list_account_pixels(client, account.external_id),
             min_daily_budget_minor=platform_account.min_daily_budget_minor or 1,

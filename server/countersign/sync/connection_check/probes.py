@@ -143,6 +143,10 @@ def read_image_library(context: ProbeContext) -> None:
     assets.find_image_hash(context.client, context.node_id, b"")
 
 
+def list_plan_pages(client: GraphClient, account_id: str) -> list[assets.PlatformAsset]:
+    return assets.list_account_pages(client, account_id) or assets.list_user_pages(client)
+
+
 def build_node_probe(label: str, read_node: Callable[[GraphClient, str], object]) -> Probe:
     return Probe(label, lambda context: read_node(context.client, context.node_id))
 
@@ -177,7 +181,7 @@ ACCOUNT_PROBES = (
     build_object_probe("Ads of one campaign", objects.list_campaign_ads, "campaigns_id"),
     build_object_probe("Creatives of one campaign", fetch_ad_creatives, "campaigns_id"),
     build_object_probe("Targeting of one ad set", fetch_ad_set_settings, "adsets_id"),
-    build_node_probe("Facebook Pages", assets.list_account_pages),
+    build_node_probe("Facebook Pages", list_plan_pages),
     build_node_probe("Instagram profiles", assets.list_account_instagram_profiles),
     build_node_probe("Pixels", assets.list_account_pixels),
     build_node_probe("Creative library", assets.list_account_creatives),
