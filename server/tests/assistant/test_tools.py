@@ -33,9 +33,18 @@ def test_every_tool_has_a_description():
         assert tool.description
 
 
-def test_every_tool_has_a_closed_schema():
-    for tool in list_tool_definitions():
-        assert tool.parameters["additionalProperties"] is False
+def test_every_tool_refuses_an_unknown_argument(member, model):
+    ask_with_calls(member, *(build_call(tool.name, unknown=1) for tool in list_tool_definitions()))
+
+    for result in model.list_tool_results():
+        assert ["unknown"] in [problem["field"] for problem in result["problems"]]
+
+
+def test_definition_inlines_an_optional_enum():
+    [tool] = [tool for tool in list_tool_definitions() if tool.name == "rank_campaigns"]
+
+    expected_schema = {"type": "string", "enum": ["ACTIVE", "PAUSED", "ARCHIVED", "DELETED"]}
+    assert tool.parameters["properties"]["status"] == expected_schema
 
 
 def test_summary_sums_the_period(run_tool, other_campaign):

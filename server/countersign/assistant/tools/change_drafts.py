@@ -24,12 +24,12 @@ from countersign.proposals.targets import Target, TargetIds, get_target_ids, res
 
 STATUS_CHANGES = {"pause": PAUSE, "resume": RESUME}
 
-Reason = Annotated[Text, Field(max_length=500, description="For the approver, in the language of the reply")]
+Reason = Annotated[Text, Field(max_length=500)]
 
 
 class ChangeArguments(ToolArguments):
     campaign_id: UUID
-    ad_set_id: UUID | None = Field(default=None, description="To change one ad set of the campaign")
+    ad_set_id: UUID | None = None
     reason: Reason
 
 
@@ -42,14 +42,14 @@ class BudgetArguments(ChangeArguments):
 
 
 def draft_status_change(membership: Membership, arguments: StatusArguments) -> Draft:
-    """Draft the pause or resume of a campaign or ad set. Nothing changes until people send, approve and apply it."""
+    """Draft the pause or resume of a campaign or one of its ad sets."""
     change_type = ProposalType(arguments.type)
     target = get_available_target(membership, arguments, change_type)
     return build_draft(membership, target, change_type, STATUS_CHANGES[arguments.type].after, arguments.reason)
 
 
 def draft_budget_change(membership: Membership, arguments: BudgetArguments) -> Draft:
-    """Draft a new daily budget for the campaign or ad set that has one. Nothing changes until people apply it."""
+    """Draft a daily budget for the campaign or ad set that has one."""
     target = get_available_target(membership, arguments, ProposalType.SET_DAILY_BUDGET)
     account = target.campaign.account
     after = {"daily_budget_minor": convert_to_minor(account, arguments.daily_budget)}

@@ -34,7 +34,7 @@ class ReportArguments(ToolArguments):
 
 
 def get_external_changes(membership: Membership, arguments: ExternalChangeArguments) -> JsonObject:
-    """List changes made in Meta without an approved proposal, latest first. The state open means unacknowledged."""
+    """List changes made in Meta without approval. open means unacknowledged."""
     if arguments.campaign_id:
         get_chat_resource(membership, Campaign, arguments.campaign_id)
     page = list_external_changes(membership, cursor=None, **arguments.model_dump())
@@ -43,10 +43,7 @@ def get_external_changes(membership: Membership, arguments: ExternalChangeArgume
 
 
 def get_change_report(membership: Membership, arguments: ReportArguments) -> JsonObject:
-    """Summarize an account's month: its latest approved and external changes, and the share approved first.
-
-    External changes are known only for the monitored days.
-    """
+    """Report a month's changes. External ones are known only for monitored days."""
     account = get_accessible_account(membership, arguments.account_id)
     report = load_change_report(account, get_month(date(arguments.year, arguments.month, 1)))
     return {

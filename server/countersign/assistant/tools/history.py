@@ -33,21 +33,21 @@ class ImpactArguments(ToolArguments):
 
 
 def get_proposals(membership: Membership, arguments: ProposalListArguments) -> JsonObject:
-    """List the proposals that wait for approval, that are approved and wait to be applied, or that are decided."""
+    """List proposals."""
     commit_due_expiries(membership.org_id)
     page = list_proposals(membership, arguments.state_group, all_accounts=False, cursor=None, limit=arguments.limit)
     return describe_page(page)
 
 
 def get_campaign_history(membership: Membership, arguments: HistoryArguments) -> JsonObject:
-    """List the decided proposals of one campaign, latest first."""
+    """List decided proposals."""
     campaign = get_chat_resource(membership, Campaign, arguments.campaign_id)
     commit_due_expiries(membership.org_id)
     return describe_page(list_decided_proposals(campaign, cursor=None, limit=arguments.limit))
 
 
 def get_impact_checks(membership: Membership, arguments: ImpactArguments) -> JsonObject:
-    """Compare spend and ROAS 24 and 72 hours after the latest applied changes with the week before. Approximate."""
+    """Compare spend and ROAS 24 and 72 hours after applied changes with the week before. Approximate."""
     condition = build_scope_filter(membership, Proposal.org_id, Proposal.ad_account_id)
     if arguments.campaign_id:
         condition = Proposal.campaign_id == get_chat_resource(membership, Campaign, arguments.campaign_id).id

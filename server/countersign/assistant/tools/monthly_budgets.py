@@ -19,7 +19,7 @@ class ProjectionArguments(ToolArguments):
 
 
 def get_monthly_budgets(membership: Membership, arguments: MonthlyBudgetArguments) -> JsonObject:
-    """List monthly budgets with the spend so far and the projected month-end spend, most at risk first."""
+    """List monthly budgets and forecasts."""
     commit_stale_projections(membership.org_id)
     page = list_scope_budgets(membership, None, arguments.limit)
     rows = [
@@ -37,7 +37,7 @@ def get_monthly_budgets(membership: Membership, arguments: MonthlyBudgetArgument
 
 
 def get_budget_projection(membership: Membership, arguments: ProjectionArguments) -> JsonObject:
-    """Project month-end spend before and after an open proposal. Empty if its account has no monthly budget."""
+    """Project a proposal's month-end spend. Empty without a monthly budget."""
     rows = [
         {"currency": row.account.currency, "monthly_budget": row.amount, "before": row.before, "after": row.after}
         for row in project_proposals(membership, [arguments.proposal_id])

@@ -62,7 +62,7 @@ class FindingArguments(ToolArguments):
 
 
 def find_accounts(membership: Membership, arguments: NameSearch) -> JsonObject:
-    """List the user's ad accounts, or those whose name contains name."""
+    """Find ad accounts."""
     name = (arguments.name or "").casefold()
     accounts = [account for account in list_accounts(membership) if name in account.name.casefold()]
     rows = [
@@ -81,7 +81,7 @@ def find_accounts(membership: Membership, arguments: NameSearch) -> JsonObject:
 
 
 def find_campaigns(membership: Membership, arguments: NameSearch) -> JsonObject:
-    """Find the campaigns whose name contains every word of name, shortest name first."""
+    """Find campaigns by name."""
     words = (arguments.name or "").split()
     statement = (
         select(Campaign)
@@ -97,7 +97,7 @@ def find_campaigns(membership: Membership, arguments: NameSearch) -> JsonObject:
 
 
 def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObject:
-    """Sum the accounts that the user works on, in one currency. Call it again for each of other_currencies."""
+    """Total the selected accounts in one currency. Repeat it for other_currencies."""
     commit_overdue_rollups(membership.org_id)
     summary = load_summary(membership, arguments.period, arguments.currency)
     return describe_report(summary) | {
@@ -110,7 +110,7 @@ def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObje
 
 
 def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonObject:
-    """Rank the campaigns of the accounts that the user works on. Spend and every cost rank one currency."""
+    """Rank campaigns. Amounts rank one currency."""
     query = CampaignListQuery(**arguments.model_dump(exclude={"limit"}))
     commit_overdue_rollups(membership.org_id)
     commit_stale_deliveries(membership.org_id)
@@ -123,14 +123,14 @@ def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonO
 
 
 def compare_campaigns(membership: Membership, arguments: ComparisonArguments) -> JsonObject:
-    """Read one to five campaigns: figures, the period before, and ad sets with their budgets."""
+    """Read 1-5 campaigns' figures and ad sets."""
     campaigns = [get_chat_resource(membership, Campaign, campaign_id) for campaign_id in arguments.campaign_ids]
     resolver = load_delivery_resolver(campaigns)
     return {"campaigns": [describe_campaign_detail(campaign, arguments.period, resolver) for campaign in campaigns]}
 
 
 def get_findings(membership: Membership, arguments: FindingArguments) -> JsonObject:
-    """List the findings and fired alert rules, most urgent first. reference_value is the usual value or the limit."""
+    """List findings and alerts. reference_value is the usual value or the limit."""
     commit_stale_deliveries(membership.org_id)
     page = list_findings(
         membership, campaign_id=arguments.campaign_id, state=FindingFilter.ACTIVE, cursor=None, limit=arguments.limit

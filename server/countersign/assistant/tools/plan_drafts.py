@@ -32,7 +32,7 @@ class PlanArguments(PlanContent, AccountArguments):
 
 
 def get_plan_options(membership: Membership, arguments: AccountArguments) -> JsonObject:
-    """Read the pages, Instagram profiles, pixels and minimum budget that a new campaign in the account can use."""
+    """List pages, pixels and minimum budget."""
     account = get_account(membership, arguments.account_id)
     options = asdict(commit_and_fetch_plan_options(account, membership))
     min_daily_budget = convert_to_major(account, options.pop("min_daily_budget_minor"))
@@ -40,10 +40,9 @@ def get_plan_options(membership: Membership, arguments: AccountArguments) -> Jso
 
 
 def draft_campaign_plan(membership: Membership, arguments: PlanArguments) -> Draft:
-    """Draft a new campaign with one to five ads. Call get_plan_options first. If applied, it is created paused.
+    """Draft a paused campaign with 1-5 ads. Call get_plan_options first.
 
-    image_id is a photo that the user attached to the chat. pixel_id is required for sales and not allowed for traffic.
-    dsa_beneficiary and dsa_payor name who benefits from and who pays for the ads, and are required in the EU.
+    image_id is an attached photo. Only sales take pixel_id. The EU requires dsa_beneficiary and dsa_payor.
     """
     account = get_account(membership, arguments.account_id)
     options = commit_and_fetch_plan_options(account, membership)

@@ -13,7 +13,7 @@ from countersign.assistant.tools import (
     performance,
     plan_drafts,
 )
-from countersign.assistant.tools.base import Tool
+from countersign.assistant.tools.base import Tool, ToolArguments
 from countersign.core.assistant_model import ToolDefinition
 
 TOOLS: list[Tool[Any]] = [
@@ -36,11 +36,33 @@ TOOLS: list[Tool[Any]] = [
     Tool(plan_drafts.draft_campaign_plan, plan_drafts.PlanArguments, Activity.DRAFT),
 ]
 TOOLS_BY_NAME = {tool.function.__name__: tool for tool in TOOLS}
+# Every request carries the definitions, so they omit limits and patterns. A call that breaks one is told which.
+SCHEMA_KEYWORDS = ("type", "enum", "description", "required")
 
 
 @cache
 def list_tool_definitions() -> tuple[ToolDefinition, ...]:
     return tuple(
-        ToolDefinition(name, getdoc(tool.function) or "", tool.arguments_type.model_json_schema())
+        ToolDefinition(name, getdoc(tool.function) or "", build_parameters(tool.arguments_type))
         for name, tool in TOOLS_BY_NAME.items()
     )
+
+
+def build_parameters(arguments_type: type[ToolArguments]) -> dict[str, Any]:
+    schema = arguments_type.model_json_schema()
+    return compact_schema(schema, schema.get("$defs", {}))
+
+
+def compact_schema(schema: dict[str, Any], definitions: dict[str, Any]) -> dict[str, Any]:
+    """Keep SCHEMA_KEYWORDS, inline each $ref without its docstring, and reduce an optional value to its type."""
+    if "anyOf" in schema:
+        [variant] = [variant for variant in schema["anyOf"] if variant != {"type": "null"}]
+        schema = variant | schema
+    if "$ref" in schema:
+        schema = definitions[schema["$ref"].removeprefix("#/$defs/")] | {"description": None} | schema
+    result = {keyword: schema[keyword] for keyword in SCHEMA_KEYWORDS if schema.get(keyword)}
+    if "items" in schema:
+        result["items"] = compact_schema(schema["items"], definitions)
+    if "properties" in schema:
+        result["properties"] = {name: compact_schema(item, definitions) for name, item in schema["properties"].items()}
+    return result

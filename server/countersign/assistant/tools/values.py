@@ -17,7 +17,7 @@ from countersign.metrics.reports import PeriodReport
 Amount = Annotated[
     Decimal,
     Field(gt=0, le=10**12, decimal_places=2),
-    WithJsonSchema({"type": "number", "description": "In major units of the account's currency, such as 49.5"}),
+    WithJsonSchema({"type": "number"}),
 ]
 
 
