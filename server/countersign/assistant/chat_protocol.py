@@ -1,23 +1,23 @@
-"""One streamed request of the OpenAI-compatible chat completions protocol."""
+"""The messages and chunks of the OpenAI-compatible chat completions protocol."""
 
+import json
 from base64 import b64encode
-from collections import defaultdict
 from collections.abc import Generator, Iterable
+from contextlib import closing
 from dataclasses import dataclass
-from functools import partial
-from json import JSONDecodeError
-from typing import TYPE_CHECKING
+from typing import Any, cast
+from uuid import uuid4
 
-import openai
 from openai.types.chat import (
     ChatCompletionAssistantMessageParam,
     ChatCompletionChunk,
     ChatCompletionFunctionToolParam,
+    ChatCompletionMessageFunctionToolCallParam,
     ChatCompletionMessageParam,
 )
-from openai.types.chat.chat_completion_chunk import ChoiceDeltaToolCall
-from pydantic import SecretStr
+from openai.types.chat.chat_completion_chunk import ChoiceDelta, ChoiceDeltaToolCall
 
+from countersign.assistant.chat_connection import stream_chunks
 from countersign.core.assistant_model import (
     ModelError,
     ModelErrorKind,
@@ -30,77 +30,58 @@ from countersign.core.assistant_model import (
 )
 from countersign.core.settings import Settings
 
-if TYPE_CHECKING:
-    from httpx2 import Request
-
 MAX_ARGUMENTS_LENGTH = 50_000
-CONNECT_TIMEOUT_SECONDS = 5
-TRANSPORT_HEADERS = {"accept", "accept-encoding", "content-length", "content-type", "host", "user-agent"}
 
 
 @dataclass
 class PartialToolCall:
+    index: int | None
     id: str = ""
     name: str = ""
     arguments: str = ""
+    extra_content: dict[str, Any] | None = None
+
+    def is_continued_by(self, fragment: ChoiceDeltaToolCall) -> bool:
+        """Gemini gives parallel calls no index or the same one, and sometimes no id. Each starts with its name."""
+        if not (self.name and fragment.function and fragment.function.name):
+            return True
+        return fragment.id == self.id if fragment.id else not is_json(self.arguments)
 
     def add_fragment(self, fragment: ChoiceDeltaToolCall) -> None:
         self.id = fragment.id or self.id
+        self.extra_content = getattr(fragment, "extra_content", None) or self.extra_content
         if fragment.function:
             self.name = fragment.function.name or self.name
             self.arguments += fragment.function.arguments or ""
 
+    def build_call(self) -> ToolCall:
+        return ToolCall(self.id or f"call_{uuid4().hex}", self.name, self.arguments, self.extra_content)
+
 
 def stream_completion(settings: Settings, request: ModelRequest) -> Generator[str | ToolCall]:
-    try:
-        with (
-            create_client(settings) as client,
-            client.chat.completions.create(
-                model=settings.assistant_model_name,
-                messages=[{"role": "system", "content": request.instructions}, *map(build_message, request.turns)],
-                tools=[*map(build_tool, request.tools)],
-                stream=True,
-            ) as chunks,
-        ):
-            yield from read_chunks(chunks)
-    except openai.APIError as error:
-        status_code = error.status_code if isinstance(error, openai.APIStatusError) else None
-        raise ModelError(classify_error(error), f"{type(error).__name__}, status_code={status_code}") from None
-    except JSONDecodeError:
-        raise ModelError(ModelErrorKind.UNAVAILABLE, "An event of the stream is not JSON") from None
+    messages: list[ChatCompletionMessageParam] = [
+        {"role": "system", "content": request.instructions},
+        *map(build_message, request.turns),
+    ]
+    with closing(stream_chunks(settings, messages, [*map(build_tool, request.tools)])) as chunks:
+        yield from read_chunks(chunks)
 
 
-def create_client(settings: Settings) -> openai.OpenAI:
-    """The client sends each request once, and only to assistant_base_url."""
-    request_hook = partial(replace_headers, settings.assistant_api_key)
-    return openai.OpenAI(
-        base_url=settings.assistant_base_url,
-        api_key="set-by-replace-headers",
-        max_retries=0,
-        timeout=openai.Timeout(settings.assistant_timeout_seconds, connect=CONNECT_TIMEOUT_SECONDS),
-        http_client=openai.DefaultHttpxClient(follow_redirects=False, event_hooks={"request": [request_hook]}),
-    )
-
-
-def replace_headers(api_key: SecretStr | None, request: "Request") -> None:
-    """Remove the headers that the package takes from OPENAI_* variables, which belong to another provider's account."""
-    for name in request.headers.keys() - TRANSPORT_HEADERS:
-        del request.headers[name]
-    if api_key:
-        request.headers["authorization"] = f"Bearer {api_key.get_secret_value()}"
-
-
-def read_chunks(chunks: Iterable[ChatCompletionChunk]) -> Generator[str | ToolCall]:
-    """Tool calls arrive as fragments with an index. They are complete only once a chunk has a finish_reason."""
-    calls_by_index: dict[int, PartialToolCall] = defaultdict(PartialToolCall)
+def read_chunks(chunks: Iterable[ChatCompletionChunk | None]) -> Generator[str | ToolCall]:
+    """Tool calls arrive as fragments. They are complete only once a chunk has a finish_reason."""
+    calls: list[PartialToolCall] = []
     finish_reason = None
-    for choice in (choice for chunk in chunks for choice in chunk.choices):
-        for fragment in choice.delta.tool_calls or ():
-            calls_by_index[fragment.index].add_fragment(fragment)
-        if sum(len(call.arguments) for call in calls_by_index.values()) > MAX_ARGUMENTS_LENGTH:
-            raise ModelError(ModelErrorKind.TOO_LONG, f"Tool arguments exceed {MAX_ARGUMENTS_LENGTH} characters")
+    for chunk in chunks:
+        # The package does not validate chunks: a usage chunk can lack choices, and Azure's filter results lack delta.
+        if chunk is None or not chunk.choices:
+            yield ""
+            continue
+        choice = chunk.choices[0]
+        delta = choice.delta or ChoiceDelta()
+        for fragment in delta.tool_calls or ():
+            add_call_fragment(calls, fragment)
         finish_reason = choice.finish_reason or finish_reason
-        yield choice.delta.content or choice.delta.refusal or ""
+        yield delta.content or delta.refusal or ""
 
     match finish_reason:
         case None:
@@ -109,17 +90,25 @@ def read_chunks(chunks: Iterable[ChatCompletionChunk]) -> Generator[str | ToolCa
             raise ModelError(ModelErrorKind.TOO_LONG, "finish_reason=length")
         case "content_filter":
             raise ModelError(ModelErrorKind.REFUSED, "finish_reason=content_filter")
-    yield from (ToolCall(call.id, call.name, call.arguments) for call in calls_by_index.values())
+    yield from (call.build_call() for call in calls)
 
 
-def classify_error(error: openai.APIError) -> ModelErrorKind:
-    if isinstance(error, openai.APITimeoutError):
-        return ModelErrorKind.TIMED_OUT
-    if isinstance(error, openai.RateLimitError):
-        return ModelErrorKind.BUSY
-    if isinstance(error, openai.APIStatusError) and error.status_code < 500:
-        return ModelErrorKind.REFUSED
-    return ModelErrorKind.UNAVAILABLE
+def add_call_fragment(calls: list[PartialToolCall], fragment: ChoiceDeltaToolCall) -> None:
+    call = next((call for call in reversed(calls) if call.index == fragment.index), None)
+    if call is None or not call.is_continued_by(fragment):
+        call = PartialToolCall(fragment.index)
+        calls.append(call)
+    call.add_fragment(fragment)
+    if sum(len(call.arguments) for call in calls) > MAX_ARGUMENTS_LENGTH:
+        raise ModelError(ModelErrorKind.TOO_LONG, f"Tool arguments exceed {MAX_ARGUMENTS_LENGTH} characters")
+
+
+def is_json(text: str) -> bool:
+    try:
+        json.loads(text)
+    except json.JSONDecodeError:
+        return False
+    return True
 
 
 def build_tool(tool: ToolDefinition) -> ChatCompletionFunctionToolParam:
@@ -146,8 +135,11 @@ def build_message(turn: Turn) -> ChatCompletionMessageParam:
 def build_model_message(turn: ModelTurn) -> ChatCompletionAssistantMessageParam:
     message: ChatCompletionAssistantMessageParam = {"role": "assistant", "content": turn.text or None}
     if turn.tool_calls:
-        message["tool_calls"] = [
-            {"type": "function", "id": call.id, "function": {"name": call.name, "arguments": call.arguments}}
-            for call in turn.tool_calls
-        ]
+        message["tool_calls"] = [*map(build_tool_call, turn.tool_calls)]
     return message
+
+
+def build_tool_call(call: ToolCall) -> ChatCompletionMessageFunctionToolCallParam:
+    fields = {"type": "function", "id": call.id, "function": {"name": call.name, "arguments": call.arguments}}
+    extra_fields = {"extra_content": call.extra_content} if call.extra_content else {}
+    return cast(ChatCompletionMessageFunctionToolCallParam, fields | extra_fields)

@@ -8,11 +8,11 @@ from uuid import UUID
 from countersign.assistant.consent import get_consented_model
 from countersign.assistant.errors import AssistantNotConfiguredError, ConsentRequiredError
 from countersign.assistant.models import HAS_UNCHANGED_ACCESS, ChatMessage, MessageState, ReplyActivity, ReplyFailure
-from countersign.assistant.prompt import build_instructions, load_history
+from countersign.assistant.prompt import build_instructions, load_history, remove_images
 from countersign.assistant.reply_states import emit_progress, end_replies, update_replies
 from countersign.assistant.tools.registry import list_tool_definitions
 from countersign.assistant.tools.runner import ToolRunner, get_activity
-from countersign.core.assistant_model import ModelError, ModelRequest, ModelTurn, ToolCall, ToolTurn
+from countersign.core.assistant_model import ModelError, ModelRequest, ModelTurn, ToolCall, ToolTurn, Turn
 from countersign.core.database import commit_before_request, db
 from countersign.core.runtime import get_now
 
@@ -21,6 +21,10 @@ MAX_TOOL_CALL_COUNT = 24
 MAX_REPLY_LENGTH = 12_000
 MAX_REPLY_DURATION = timedelta(minutes=3)
 PROGRESS_INTERVAL = timedelta(milliseconds=150)
+# Without new text, progress is saved only to notice a cancellation or the deadline.
+IDLE_PROGRESS_INTERVAL = timedelta(seconds=1)
+# Providers share no error code for a model without image input, and some answer with 404 or 500.
+IMAGE_REFUSAL_STATUS_CODES = {400, 404, 413, 415, 422, 500}
 
 logger = logging.getLogger(__name__)
 
@@ -65,27 +69,41 @@ class ReplyWriter:
         self.user_id = reply.user_id
         self.is_attempt = (ChatMessage.id == reply.id) & (ChatMessage.attempt_id == reply.attempt_id)
         self.tool_runner = ToolRunner(reply.user_id, reply.org_id, reply.id)
-        self.text = ""
+        self.text = self.saved_text = ""
+        self.turns: list[Turn] = []
         self.tool_call_count = 0
         self.started_at = self.saved_at = get_now()
 
     def run_model_steps(self) -> None:
-        instructions, turns = build_instructions(self.reply.locale), load_history(self.reply)
+        instructions, self.turns = build_instructions(self.reply.locale), load_history(self.reply)
         for _ in range(MAX_STEP_COUNT):
-            turn = self.stream_turn(ModelRequest(instructions, tuple(turns), list_tool_definitions()))
+            turn = self.stream_turn_with_image_fallback(instructions)
             if not turn.tool_calls:
                 if not self.text.strip() and not self.tool_runner.drafts:
                     raise ReplyFailedError(ReplyFailure.EMPTY)
                 return
-            turns.append(turn)
+            self.turns.append(turn)
             if turn.text:
                 self.text += "\n\n"
             for call in turn.tool_calls:
                 self.commit_progress(get_activity(call))
-                turns.append(ToolTurn(call.id, self.tool_runner.run_call(call)))
+                self.turns.append(ToolTurn(call.id, self.tool_runner.run_call(call)))
         raise ReplyFailedError(ReplyFailure.STEP_LIMIT)
 
-    def stream_turn(self, request: ModelRequest) -> ModelTurn:
+    def stream_turn_with_image_fallback(self, instructions: str) -> ModelTurn:
+        """A refused photo stays in the history, so without the fallback it would fail every later question."""
+        try:
+            return self.stream_turn(instructions)
+        except ModelError as error:
+            text_turns = remove_images(self.turns)
+            if error.response.status_code not in IMAGE_REFUSAL_STATUS_CODES or text_turns == self.turns:
+                raise
+            logger.warning("Repeating a request without its images: %s", error)
+        self.turns = text_turns
+        return self.stream_turn(instructions)
+
+    def stream_turn(self, instructions: str) -> ModelTurn:
+        request = ModelRequest(instructions, tuple(self.turns), list_tool_definitions())
         self.commit_progress(self.tool_runner.latest_activity)
         model = get_consented_model(self.user_id)
         commit_before_request()
@@ -97,7 +115,8 @@ class ReplyWriter:
                     tool_calls.append(output)
                 else:
                     self.append_text(output)
-                if get_now() - self.saved_at >= PROGRESS_INTERVAL:
+                interval = IDLE_PROGRESS_INTERVAL if self.text == self.saved_text else PROGRESS_INTERVAL
+                if get_now() - self.saved_at >= interval:
                     self.commit_progress(None if len(self.text) > start_index else self.tool_runner.latest_activity)
         return ModelTurn(self.text[start_index:], tool_calls)
 
@@ -113,7 +132,7 @@ class ReplyWriter:
         self.text += fragment.replace("\0", "").encode(errors="replace").decode()
 
     def commit_progress(self, activity: ReplyActivity | None) -> None:
-        self.saved_at = get_now()
+        self.saved_at, self.saved_text = get_now(), self.text
         if self.saved_at - self.started_at > MAX_REPLY_DURATION:
             raise ReplyFailedError(ReplyFailure.TIMED_OUT)
         replies = update_replies(self.is_attempt & HAS_UNCHANGED_ACCESS, text=self.text, activity=activity)

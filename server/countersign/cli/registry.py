@@ -3,9 +3,10 @@
 from click import Command
 from flask import Flask
 
-from countersign.cli import business_managers, operations, organizations, sessions
+from countersign.cli import assistant, business_managers, operations, organizations, sessions
 
 COMMANDS: list[Command] = [
+    assistant.run_check_assistant,
     business_managers.run_check_connection,
     business_managers.run_connect_business_manager,
     business_managers.run_disconnect_business_manager,

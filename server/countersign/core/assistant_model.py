@@ -20,6 +20,8 @@ class ToolCall:
     name: str
     # JSON text as the model wrote it, not validated.
     arguments: str
+    # Opaque data that the provider needs back with the call, such as Gemini's thought signature.
+    extra_content: dict[str, Any] | None = None
 
 
 @dataclass(frozen=True)
@@ -58,12 +60,22 @@ class ModelErrorKind(StrEnum):
     TOO_LONG = "too_long"
 
 
-class ModelError(Exception):
-    """The message never contains the provider's response body, which can repeat the conversation."""
+@dataclass(frozen=True)
+class ErrorResponse:
+    """The identifiers in a provider's error. status_code is None for an error event within a stream."""
 
-    def __init__(self, kind: ModelErrorKind, message: str) -> None:
-        super().__init__(message)
+    status_code: int | None = None
+    code: str | None = None
+    parameter: str | None = None
+
+
+class ModelError(Exception):
+    """The message never contains the provider's own message, which can repeat the conversation."""
+
+    def __init__(self, kind: ModelErrorKind, message: str, response: ErrorResponse | None = None) -> None:
+        super().__init__(f"{message}, {response}" if response else message)
         self.kind = kind
+        self.response = response or ErrorResponse()
 
 
 class AssistantModel(Protocol):
@@ -71,4 +83,7 @@ class AssistantModel(Protocol):
     provider_name: str
 
     def stream_turn(self, request: ModelRequest) -> Generator[str | ToolCall]:
-        """Yield text fragments and complete tool calls, or raise ModelError. An empty fragment signals progress."""
+        """Yield text fragments and complete tool calls, or raise ModelError.
+
+        While it waits, the generator yields empty fragments, so that the caller can close it and its connection.
+        """

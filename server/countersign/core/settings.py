@@ -1,12 +1,16 @@
 """Server settings, read from environment variables with the upper-case field names."""
 
+import json
+from typing import Annotated, Any
+
 from cryptography.fernet import Fernet, MultiFernet
 from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 # The languages of the app and of mail.
 SUPPORTED_LOCALES = ("en", "es", "pt-BR", "fr", "de", "it", "ja", "zh-Hans", "id", "vi", "th", "ar")
 DEFAULT_LOCALE = "en"
+RESERVED_ASSISTANT_FIELDS = ("model", "messages", "tools", "stream")
 
 
 class Settings(BaseSettings):
@@ -51,6 +55,16 @@ class Settings(BaseSettings):
     assistant_api_key: SecretStr | None = None
     assistant_provider_name: str = ""
     assistant_timeout_seconds: float = Field(default=60, gt=0)
+    # Added to each request. NoDecode leaves the JSON to the validator, whose errors name the setting.
+    assistant_extra_body: Annotated[dict[str, Any], NoDecode] = {}
+
+    @field_validator("assistant_extra_body", mode="before")
+    @classmethod
+    def parse_extra_body(cls, value: object) -> object:
+        fields = json.loads(value) if isinstance(value, str) else value
+        if not isinstance(fields, dict) or fields.keys() & RESERVED_ASSISTANT_FIELDS:
+            raise ValueError(f"must be a JSON object without the fields {', '.join(RESERVED_ASSISTANT_FIELDS)}")
+        return fields
 
     @field_validator("token_encryption_keys")
     @classmethod

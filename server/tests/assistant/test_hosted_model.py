@@ -3,9 +3,6 @@
 import json
 import subprocess
 import sys
-from contextlib import suppress
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from threading import Event, Thread
 
 import pytest
 
@@ -21,49 +18,13 @@ from countersign.core.assistant_model import (
     UserTurn,
 )
 from dev.environment import create_dev_settings
+from tests.fakes.chat_provider import KEEP_ALIVE_COMMENT, build_call_events, build_event, encode_event
 
 REQUEST = ModelRequest("Be brief", [UserTurn("Hello")], [ToolDefinition("find", "Finds", {"type": "object"})])
 
 
-def build_event(finish_reason=None, **delta):
-    choice = {"index": 0, "delta": delta, "finish_reason": finish_reason}
-    chunk = {"id": "chatcmpl-1", "object": "chat.completion.chunk", "created": 1, "model": "m", "choices": [choice]}
-    return f"data: {json.dumps(chunk)}\n\n"
-
-
 def build_fragment_event(index, call_id=None, **function):
     return build_event(tool_calls=[{"index": index, "id": call_id, "function": function}])
-
-
-class StubHandler(BaseHTTPRequestHandler):
-    def do_POST(self):
-        stub = self.server
-        stub.requests.append(
-            (self.path, self.headers, json.loads(self.rfile.read(int(self.headers["Content-Length"]))))
-        )
-        self.send_response(stub.status)
-        for name, value in {"Content-Type": "text/event-stream", **stub.headers}.items():
-            self.send_header(name, value)
-        self.end_headers()
-        with suppress(ConnectionError):
-            self.wfile.write("".join(stub.events).encode())
-        stub.may_close.wait()
-
-    def log_message(self, *_arguments):
-        pass
-
-
-@pytest.fixture
-def stub():
-    with ThreadingHTTPServer(("127.0.0.1", 0), StubHandler) as server:
-        server.requests, server.status, server.headers, server.may_close = [], 200, {}, Event()
-        server.events = [build_event(content="Hi"), build_event("stop"), "data: [DONE]\n\n"]
-        server.base_url = f"http://127.0.0.1:{server.server_port}/v1"
-        server.may_close.set()
-        Thread(target=server.serve_forever, args=[0.01]).start()
-        yield server
-        server.may_close.set()
-        server.shutdown()
 
 
 def read_outputs(stub, request=REQUEST, **settings):
@@ -157,11 +118,67 @@ def test_redirect_is_not_followed(stub):
     assert len(stub.requests) == 1
 
 
-def test_silent_stream_times_out(stub):
-    stub.events = [build_event(content="Hi")]
-    stub.may_close.clear()
+@pytest.mark.parametrize("stall_text", ["", KEEP_ALIVE_COMMENT], ids=["silence", "keep-alive comments"])
+def test_stream_without_chunks_times_out(stub, stall_text):
+    stub.events, stub.stall_text = [build_event(content="Hi")], stall_text
 
     assert read_error(stub, assistant_timeout_seconds=0.2).kind == ModelErrorKind.TIMED_OUT
+
+
+@pytest.mark.parametrize("index_field", [{}, {"index": 0}], ids=["no index", "same index"])
+@pytest.mark.parametrize("call_ids", [("call_a", "call_b"), ("", "")], ids=["ids", "empty ids"])
+def test_parallel_calls_without_distinct_indexes_stay_separate(stub, index_field, call_ids):
+    stub.events = build_call_events(
+        {"id": call_ids[0], "function": {"name": "find", "arguments": '{"name": "a"}'}, **index_field},
+        {"id": call_ids[1], "function": {"name": "find", "arguments": '{"name": "b"}'}, **index_field},
+    )
+
+    calls = read_outputs(stub)
+
+    assert [call.arguments for call in calls] == ['{"name": "a"}', '{"name": "b"}']
+    assert calls[0].id != calls[1].id
+
+
+@pytest.mark.parametrize("call_id", ["call_a", None])
+def test_fragment_that_repeats_the_name_continues_its_call(stub, call_id):
+    stub.events = [
+        build_fragment_event(0, "call_a", name="find", arguments='{"limit"'),
+        build_fragment_event(0, call_id, name="find", arguments=": 3}"),
+        build_event("tool_calls"),
+    ]
+
+    assert read_outputs(stub) == [ToolCall("call_a", "find", '{"limit": 3}')]
+
+
+@pytest.mark.parametrize(
+    "choices", [None, [{"index": 0, "finish_reason": None, "content_filter_results": {}}]], ids=["usage", "filter"]
+)
+def test_chunk_without_a_delta_is_skipped(stub, choices):
+    stub.events = [build_event(content="Hi"), build_event("stop"), encode_event(choices=choices)]
+
+    assert read_outputs(stub) == ["Hi"]
+
+
+def test_content_filter_without_a_delta_is_a_refusal(stub):
+    stub.events = [encode_event(choices=[{"index": 0, "finish_reason": "content_filter"}])]
+
+    assert read_error(stub).kind == ModelErrorKind.REFUSED
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_code"),
+    [
+        ({"error": {"code": "model_not_found", "type": "invalid_request_error"}}, "model_not_found"),
+        ([{"error": {"code": 400, "status": "INVALID_ARGUMENT"}}], "INVALID_ARGUMENT"),
+        ({"error": {"code": "private text"}}, None),
+        ({"error": "private text"}, None),
+    ],
+    ids=["OpenAI", "Gemini", "text as code", "text as error"],
+)
+def test_error_has_the_providers_code(stub, body, expected_code):
+    stub.status, stub.events = 400, [json.dumps(body)]
+
+    assert read_error(stub).response.code == expected_code
 
 
 @pytest.mark.parametrize("headers", [{}, {"Content-Length": "100000"}], ids=["clean close", "short body"])

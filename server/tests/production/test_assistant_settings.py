@@ -28,3 +28,11 @@ def test_provider_name_defaults_to_the_host_without_credentials(build_settings):
     )
 
     assert create_hosted_model(settings).provider_name == "models.example.com"
+
+
+@pytest.mark.parametrize("value", ["reasoning_effort=none", "[]", '{"stream": false}'])
+def test_invalid_extra_body_is_refused(build_settings, monkeypatch, value):
+    monkeypatch.setenv("ASSISTANT_EXTRA_BODY", value)
+
+    with pytest.raises(ValidationError, match="assistant_extra_body"):
+        build_settings()
