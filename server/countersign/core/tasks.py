@@ -1,8 +1,10 @@
 """Celery set-up. Redis can redeliver or lose a task, so tasks are idempotent and periodic tasks find due work."""
 
 import logging
+import ssl
 from functools import partial
 from typing import Any
+from urllib.parse import urlsplit
 
 from celery import Celery, Task
 from flask import Flask
@@ -36,6 +38,8 @@ TASK_PATTERNS_BY_QUEUE = {
 QUEUES = (DEFAULT_QUEUE, *TASK_PATTERNS_BY_QUEUE)
 # Periodic tasks queue their due work at every run, so a queue without a worker would grow until Redis is full.
 MAX_QUEUE_LENGTH = 10_000
+# Without options, kombu accepts any certificate. With ssl_* parameters in the URL, redis-py verifies it by default.
+BROKER_TLS_OPTIONS = {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
 
 logger = logging.getLogger(__name__)
 
@@ -46,7 +50,8 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery: Celery = Celery(app.name, broker=settings.redis_url.get_secret_value(), task_cls=AppContextTask)
+    broker_url = settings.redis_url.get_secret_value()
+    celery: Celery = Celery(app.name, broker=broker_url, task_cls=AppContextTask)
     celery.conf.update(
         task_default_queue=DEFAULT_QUEUE,
         task_queues=[Queue(name, routing_key=name) for name in QUEUES],
@@ -57,6 +62,7 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
         task_acks_late=True,
         task_publish_retry=False,
         worker_prefetch_multiplier=1,
+        broker_use_ssl=BROKER_TLS_OPTIONS if urlsplit(broker_url).scheme == "rediss" else None,
         broker_connection_max_retries=None,
         broker_transport_options={
             # Without this, queuing a task waits until the broker is back. The worker still reconnects without limit.
