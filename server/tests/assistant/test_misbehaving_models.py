@@ -47,11 +47,13 @@ def test_inaccessible_ids_are_not_found(member, model, hidden_campaign):
         build_call("compare_campaigns", campaign_ids=[hidden_campaign.id]),
         build_call("get_campaign_history", campaign_id=hidden_campaign.id),
         build_call("get_impact_checks", campaign_id=hidden_campaign.id),
+        build_call("rank_campaigns", account_id=hidden_campaign.ad_account_id),
+        build_call("get_summary", account_id=hidden_campaign.ad_account_id),
         build_call("get_plan_options", account_id=hidden_campaign.ad_account_id),
         build_budget_call(hidden_campaign),
     )
 
-    assert [result["error"] for result in model.list_tool_results()] == ["not_found"] * 5
+    assert [result["error"] for result in model.list_tool_results()] == ["not_found"] * 7
     assert reply["drafts"] == []
     assert reply["notices"] == ["draft_refused", "lookup_refused"]
 
@@ -62,7 +64,6 @@ def test_lists_omit_inaccessible_accounts(member, model, hidden_campaign):
         build_call("find_accounts"),
         build_call("find_campaigns"),
         build_call("rank_campaigns", sort="name"),
-        build_call("rank_campaigns", account_id=hidden_campaign.ad_account_id),
         build_call("get_findings", campaign_id=hidden_campaign.id),
         build_call("get_proposals", state_group="waiting"),
     )

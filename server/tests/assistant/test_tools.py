@@ -2,8 +2,9 @@ import pytest
 
 from countersign.assistant.tools.registry import list_tool_definitions
 from tests.fakes.assistant_model import build_call
-from tests.support.ad_factories import create_campaign
+from tests.support.ad_factories import create_account, create_campaign
 from tests.support.assistant_requests import ask_with_calls
+from tests.support.factories import update_row
 from tests.support.findings import RECENT_AGES, create_running_campaign, set_days
 from tests.support.insights import set_daily_insights, sync_accounts
 from tests.support.proposal_requests import build_budget_body, post_action, submit_approved_proposal, submit_proposal
@@ -53,6 +54,32 @@ def test_summary_sums_the_period(run_tool, other_campaign):
     assert summary["currency"] == "USD"
     assert summary["totals"]["spend"] == 280
     assert summary["totals"]["roas"] == 1
+
+
+@pytest.fixture
+def scoped_account(graph, organization, member):
+    """The only account in the member's scope. It spends 5 a day."""
+    scoped_account = create_account(graph, organization, "Scoped")
+    set_daily_insights(graph, create_campaign(graph, scoped_account, "Scoped").external_id, range(1, 15), spend="5")
+    sync_accounts(scoped_account)
+    update_row(member.membership, scope_account_ids=[scoped_account.id])
+    return scoped_account
+
+
+def test_summary_totals_one_account_outside_the_scope(run_tool, account, other_campaign, scoped_account):
+    assert run_tool("get_summary", account_id=account.id)["totals"]["spend"] == 280
+
+
+def test_summary_of_one_account_keeps_the_stored_scope(run_tool, account, other_campaign, scoped_account):
+    run_tool("get_summary", account_id=account.id)
+
+    assert run_tool("get_summary")["totals"]["spend"] == 35
+
+
+def test_ranking_lists_an_account_outside_the_scope(run_tool, account, campaign, other_campaign, scoped_account):
+    names = [row["name"] for row in run_tool("rank_campaigns", account_id=account.id)["campaigns"]]
+
+    assert names == [other_campaign.name, campaign.name]
 
 
 def test_ranking_follows_the_metric(run_tool, campaign, other_campaign):

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field
 
+from countersign.ad_accounts.scope import require_accessible_accounts
 from countersign.assistant.models import Draft, ReplyActivity
 from countersign.core.database import JsonObject, db
 from countersign.core.errors import NotFoundError
@@ -47,3 +48,11 @@ def get_chat_resource(membership: Membership, model: type[Resource], resource_id
     ):
         raise NotFoundError(f"{model.__name__} id={resource_id} was not found")
     return resource
+
+
+def build_scoped_membership(membership: Membership, account_id: UUID | None) -> Membership:
+    """A question about one account overrides the stored scope. The copy is for query filters, and is never stored."""
+    if account_id is None:
+        return membership
+    require_accessible_accounts(membership, [account_id])
+    return Membership(org_id=membership.org_id, account_ids=membership.account_ids, scope_account_ids=[account_id])

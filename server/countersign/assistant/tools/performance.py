@@ -15,6 +15,7 @@ from countersign.assistant.tools.base import (
     RowLimit,
     Text,
     ToolArguments,
+    build_scoped_membership,
     get_chat_resource,
 )
 from countersign.assistant.tools.values import describe_campaign, describe_delivery, describe_report, describe_totals
@@ -40,12 +41,12 @@ class NameSearch(ToolArguments):
 class SummaryArguments(ToolArguments):
     period: Period = Period.LAST_7_DAYS
     currency: CurrencyCode | None = None
+    account_id: UUID | None = None
 
 
 class RankingArguments(SummaryArguments):
     sort: CampaignSort = CampaignSort.SPEND
     direction: SortDirection = SortDirection.DESCENDING
-    account_id: UUID | None = None
     status: ObjectStatus | None = None
     delivery_status: DeliveryStatus | None = None
     limit: RowLimit = 10
@@ -97,9 +98,11 @@ def find_campaigns(membership: Membership, arguments: NameSearch) -> JsonObject:
 
 
 def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObject:
-    """Total the selected accounts in one currency. Repeat it for other_currencies."""
+    """Total account_id, or the selected accounts in one currency. Repeat it for other_currencies."""
     commit_overdue_rollups(membership.org_id)
-    summary = load_summary(membership, arguments.period, arguments.currency)
+    summary = load_summary(
+        build_scoped_membership(membership, arguments.account_id), arguments.period, arguments.currency
+    )
     return describe_report(summary) | {
         "currency": summary.currency,
         "other_currencies": [group.currency for group in summary.currencies if group.currency != summary.currency],
@@ -114,7 +117,8 @@ def rank_campaigns(membership: Membership, arguments: RankingArguments) -> JsonO
     query = CampaignListQuery(**arguments.model_dump(exclude={"limit"}))
     commit_overdue_rollups(membership.org_id)
     commit_stale_deliveries(membership.org_id)
-    page = list_campaign_metrics(membership, query, cursor=None, limit=arguments.limit)
+    scoped_membership = build_scoped_membership(membership, arguments.account_id)
+    page = list_campaign_metrics(scoped_membership, query, cursor=None, limit=arguments.limit)
     rows = [
         describe_campaign(row.campaign, row.delivery) | {"totals": describe_totals(row.synced_totals)}
         for row in page.items
