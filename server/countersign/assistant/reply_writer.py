@@ -77,7 +77,7 @@ class ReplyWriter:
     def run_model_steps(self) -> None:
         instructions, self.turns = build_instructions(self.reply.locale), load_history(self.reply)
         for _ in range(MAX_STEP_COUNT):
-            turn = self.stream_turn_with_image_fallback(instructions)
+            turn = self.run_turn_with_image_fallback(instructions)
             if not turn.tool_calls:
                 if not self.text.strip() and not self.tool_runner.drafts:
                     raise ReplyFailedError(ReplyFailure.EMPTY)
@@ -90,19 +90,19 @@ class ReplyWriter:
                 self.turns.append(ToolTurn(call.id, self.tool_runner.run_call(call)))
         raise ReplyFailedError(ReplyFailure.STEP_LIMIT)
 
-    def stream_turn_with_image_fallback(self, instructions: str) -> ModelTurn:
+    def run_turn_with_image_fallback(self, instructions: str) -> ModelTurn:
         """A refused photo stays in the history, so without the fallback it would fail every later question."""
         try:
-            return self.stream_turn(instructions)
+            return self.run_turn(instructions)
         except ModelError as error:
             text_turns = remove_images(self.turns)
             if error.response.status_code not in IMAGE_REFUSAL_STATUS_CODES or text_turns == self.turns:
                 raise
             logger.warning("Repeating a request without its images: %s", error)
         self.turns = text_turns
-        return self.stream_turn(instructions)
+        return self.run_turn(instructions)
 
-    def stream_turn(self, instructions: str) -> ModelTurn:
+    def run_turn(self, instructions: str) -> ModelTurn:
         request = ModelRequest(instructions, tuple(self.turns), list_tool_definitions())
         self.commit_progress(self.tool_runner.latest_activity)
         model = get_consented_model(self.user_id)

@@ -100,9 +100,8 @@ def find_campaigns(membership: Membership, arguments: NameSearch) -> JsonObject:
 def get_summary(membership: Membership, arguments: SummaryArguments) -> JsonObject:
     """Total account_id, or the selected accounts in one currency. Repeat it for other_currencies."""
     commit_overdue_rollups(membership.org_id)
-    summary = load_summary(
-        build_scoped_membership(membership, arguments.account_id), arguments.period, arguments.currency
-    )
+    scoped_membership = build_scoped_membership(membership, arguments.account_id)
+    summary = load_summary(scoped_membership, arguments.period, arguments.currency)
     return describe_report(summary) | {
         "currency": summary.currency,
         "other_currencies": [group.currency for group in summary.currencies if group.currency != summary.currency],
