@@ -82,6 +82,13 @@ describe("a draft that was edited before sending", () => {
   });
 });
 
+test("a replaced draft shows a note in place of its card", async () => {
+  await renderDraft({ isReplaced: true, canSend: false });
+
+  expect(await screen.findByText("A newer draft replaces this one.")).toBeOnTheScreen();
+  expect(screen.queryByText("$1,250")).toBeNull();
+});
+
 test("a user who may not propose cannot send", async () => {
   await renderDraft({ canSend: false });
 

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from countersign.ad_accounts.scope import require_accessible_accounts
-from countersign.assistant.errors import DraftTargetChangedError
+from countersign.assistant.errors import DraftReplacedError, DraftTargetChangedError
 from countersign.assistant.models import ChatMessage, Draft, build_readable_filter
 from countersign.core.database import build_id_filter, db
 from countersign.core.errors import NotFoundError
@@ -37,7 +37,7 @@ class DraftView:
 
     @property
     def can_send(self) -> bool:
-        return self.row.proposal is None and self.viewer.has_permission(Permission.PROPOSE)
+        return not (self.row.proposal or self.row.is_replaced) and self.viewer.has_permission(Permission.PROPOSE)
 
     @property
     def needs_confirmation(self) -> bool:
@@ -82,6 +82,11 @@ def get_draft_view(user_id: UUID, draft_id: UUID) -> DraftView:
     return DraftView(draft, membership)
 
 
+def require_current_draft(draft: Draft) -> None:
+    if draft.is_replaced and draft.proposal is None:
+        raise DraftReplacedError(f"A later draft replaced draft_id={draft.id}")
+
+
 def send_draft(user_id: UUID, draft_id: UUID) -> Proposal:
     """Propose the stored values. A draft that was already sent returns its proposal."""
     draft = get_draft_view(user_id, draft_id).row
@@ -89,6 +94,7 @@ def send_draft(user_id: UUID, draft_id: UUID) -> Proposal:
         proposal, _ = get_accessible_resource(user_id, Proposal, draft.proposal.id)
         commit_due_expiry(proposal)
         return proposal
+    require_current_draft(draft)
     return commit_draft_proposal(user_id, build_request(draft))
 
 
@@ -103,6 +109,7 @@ def send_edited_draft(user_id: UUID, draft_id: UUID, request: ChangeRequest | Pl
     """Propose the values of request. The proposal takes the id of the draft instead of request.id."""
     view = get_draft_view(user_id, draft_id)
     draft = view.row
+    require_current_draft(draft)
     if isinstance(request, PlanRequest):
         require_accessible_accounts(view.viewer, [request.ad_account_id])
         has_same_target = draft.type == ProposalType.CAMPAIGN_PLAN

@@ -27,6 +27,10 @@ class MessageIdConflictError(ApiError):
     status_code, code = 409, "message_id_conflict"
 
 
+class DraftReplacedError(ApiError):
+    status_code, code = 409, "draft_replaced"
+
+
 class DraftTargetChangedError(ApiError):
     """An edit may change the values of a draft, but not its type, campaign or ad set."""
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, ForeignKeyConstraint, Identity, Index, exists, text, true
+from sqlalchemy import ColumnElement, ForeignKey, ForeignKeyConstraint, Identity, Index, exists, false, text, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from countersign.ad_accounts.models import AdAccount
@@ -105,7 +105,7 @@ class ChatMessage(Base):
 
 
 class Draft(Base):
-    """An immutable suggestion. Sending it creates the proposal with the same id, so it is sent at most once."""
+    """A suggestion. Sending it creates the proposal with the same id, so it is sent at most once."""
 
     __tablename__ = "assistant_drafts"
 
@@ -121,6 +121,8 @@ class Draft(Base):
     before: Mapped[JsonObject]
     after: Mapped[JsonObject]
     reason: Mapped[str]
+    # A later reply revised the draft, which can no longer be sent.
+    is_replaced: Mapped[bool] = mapped_column(server_default=false())
 
     proposal: Mapped[Proposal | None] = relationship(primaryjoin="foreign(Draft.id) == Proposal.id", viewonly=True)
     account: Mapped[AdAccount] = relationship()

@@ -6,6 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from countersign.assistant.consent import get_consented_model
+from countersign.assistant.draft_history import replace_earlier_drafts
 from countersign.assistant.errors import AssistantNotConfiguredError, ConsentRequiredError
 from countersign.assistant.models import HAS_UNCHANGED_ACCESS, ChatMessage, MessageState, ReplyActivity, ReplyFailure
 from countersign.assistant.prompt import build_instructions, load_history, remove_images
@@ -146,6 +147,7 @@ class ReplyWriter:
         db.session.rollback()
         notices = self.tool_runner.list_notices()
         replies = end_replies(self.is_attempt, state, text=self.text.strip(), failure=failure, notices=notices)
-        if replies and state == MessageState.COMPLETE:
+        if replies and state == MessageState.COMPLETE and self.tool_runner.drafts:
+            replace_earlier_drafts(replies[0], self.tool_runner.drafts, self.tool_runner.revised_draft_ids)
             db.session.add_all(self.tool_runner.drafts)
         db.session.commit()

@@ -44,7 +44,9 @@ class DemoModel:
 
 def choose_output(request: ModelRequest) -> str | ToolCall:
     """Replay the question's script with the tool results so far, and return its next tool call or its answer."""
-    question = next(turn.text for turn in reversed(request.turns) if isinstance(turn, UserTurn))
+    questions = [(index, turn.text) for index, turn in enumerate(request.turns) if isinstance(turn, UserTurn)]
+    question_index, question = questions[-1]
+    results = [json.loads(turn.result_json) for turn in request.turns[question_index:] if isinstance(turn, ToolTurn)]
     first_line = question.partition("\n")[0].rstrip(".?! ")
     for pattern, script in SCRIPTS_BY_PATTERN.items():
         if match := re.search(pattern, first_line, re.IGNORECASE):
@@ -54,7 +56,7 @@ def choose_output(request: ModelRequest) -> str | ToolCall:
         return HELP_TEXT
     try:
         call = next(steps)
-        for result in (json.loads(turn.result_json) for turn in request.turns if isinstance(turn, ToolTurn)):
+        for result in results:
             if "error" in result:
                 return f"I could not do that. The server answered: {result.get('message', result['error'])}."
             call = steps.send(result)

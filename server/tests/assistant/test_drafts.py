@@ -8,6 +8,7 @@ from tests.support.assistant_requests import (
     ask_question,
     ask_with_calls,
     build_budget_call,
+    build_plan_call,
     create_budget_draft,
     list_messages,
     post_draft,
@@ -45,28 +46,6 @@ def post_edited_draft(member, draft, body):
 
 def post_assistant_apply(applier, proposal_id):
     return post_action(applier, proposal_id, "allow-assistant-apply")
-
-
-def build_plan_call(graph, account, image_id):
-    ad = {
-        "image_id": image_id,
-        "text": "Warm",
-        "headline": "New",
-        "link": "https://example.com",
-        "call_to_action": "SHOP_NOW",
-    }
-    return build_call(
-        "draft_campaign_plan",
-        account_id=account.id,
-        reason="New season",
-        name="Winter launch",
-        objective="OUTCOME_TRAFFIC",
-        special_ad_categories=[],
-        daily_budget=40,
-        countries=["US"],
-        page_id=graph.add_page(account.external_id, "Brand page"),
-        ads=[ad],
-    )
 
 
 def test_draft_has_the_values_of_the_server(member, model, campaign):

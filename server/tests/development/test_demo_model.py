@@ -42,3 +42,11 @@ def test_every_suggestion_is_answered(member, graph, account, campaign, suggesti
 )
 def test_change_request_gives_a_draft(member, campaign, question, expected):
     assert [draft["after"] for draft in ask_question(member, question)["drafts"]] == [expected]
+
+
+def test_request_after_a_draft_gives_a_draft(member, campaign):
+    ask_question(member, "Raise the budget of Test campaign")
+
+    [draft] = ask_question(member, "Pause test campaign.")["drafts"]
+
+    assert draft["type"] == "pause"

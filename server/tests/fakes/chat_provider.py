@@ -33,8 +33,9 @@ def build_signed_call(name):
 
 
 def refuse_unsigned_calls(body):
-    """Gemini's rule."""
-    calls = [message["tool_calls"][0] for message in body["messages"] if "tool_calls" in message]
+    """Gemini's rule, which covers the calls after the latest question."""
+    question_index = max(index for index, message in enumerate(body["messages"]) if message["role"] == "user")
+    calls = [message["tool_calls"][0] for message in body["messages"][question_index:] if "tool_calls" in message]
     if any(call.get("extra_content") != build_signed_call("")["extra_content"] for call in calls):
         return [{"error": {"code": 400, "message": "Missing a thought_signature", "status": "INVALID_ARGUMENT"}}]
     return None

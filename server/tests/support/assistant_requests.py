@@ -50,3 +50,25 @@ def create_budget_draft(member, campaign):
 
 def post_draft(member, draft):
     return member.client.post(f"/assistant/drafts/{draft['id']}/send")
+
+
+def build_plan_call(graph, account, image_id):
+    ad = {
+        "image_id": image_id,
+        "text": "Warm",
+        "headline": "New",
+        "link": "https://example.com",
+        "call_to_action": "SHOP_NOW",
+    }
+    return build_call(
+        "draft_campaign_plan",
+        account_id=account.id,
+        reason="New season",
+        name="Winter launch",
+        objective="OUTCOME_TRAFFIC",
+        special_ad_categories=[],
+        daily_budget=40,
+        countries=["US"],
+        page_id=graph.add_page(account.external_id, "Brand page"),
+        ads=[ad],
+    )

@@ -2,6 +2,7 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/ui/Badge";
+import { Notice } from "@/components/ui/Notice";
 import { useSendDraftMutation } from "@/hooks/useAssistant";
 import type { Draft } from "@/services/assistant";
 
@@ -15,6 +16,9 @@ export function DraftCard({ draft }: { draft: Draft }) {
   const proposalId = draft.proposalId ?? mutation.data?.id;
 
   if (proposalId) return <SentDraftCard proposalId={proposalId} />;
+  if (draft.isReplaced) {
+    return <Notice tone="neutral" icon={PenLine} title={draft.campaign.name} message={t("errors.draft_replaced")} />;
+  }
   return (
     <DraftFrame
       change={draft}

@@ -39,7 +39,7 @@ export function buildDraft(overrides: Partial<Draft> = {}): Draft {
   const change = { adAccountId, campaignId, adSetId, account, campaign, adSet, type, before, after, reason };
   const draft = { id: "draft-1", ...change, plan: null, proposalId: null, canSend: true, ...overrides };
   const needsConfirmation = (draft.after.dailyBudgetMinor ?? 0) >= 2 * (draft.before.dailyBudgetMinor ?? Infinity);
-  return { needsConfirmation, ...draft };
+  return { needsConfirmation, isReplaced: false, ...draft };
 }
 
 function findDraft(draftId: string): Draft {

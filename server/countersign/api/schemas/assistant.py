@@ -52,6 +52,7 @@ class QuestionSchema(RequestSchema):
 class DraftSchema(ProposedChangeSchema):
     plan = fields.Nested(CampaignPlanSchema, allow_none=True)
     proposal_id = fields.UUID(allow_none=True, metadata={"description": "Set once the draft is sent."})
+    is_replaced = fields.Boolean(metadata={"description": "A later reply revised the draft."})
     can_send = fields.Boolean()
     needs_confirmation = fields.Boolean(metadata={"description": "The user confirms the change before it is sent."})
 

@@ -29,6 +29,8 @@ class AccountArguments(ToolArguments):
 class PlanArguments(PlanContent, AccountArguments):
     reason: Reason
     daily_budget: Amount
+    # The name identifies a plan's earlier draft, unless the revision changes it.
+    replaces: UUID | None = None
 
 
 def get_plan_options(membership: Membership, arguments: AccountArguments) -> JsonObject:

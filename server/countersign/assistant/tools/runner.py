@@ -10,6 +10,7 @@ from pydantic import ValidationError
 from countersign.assistant.errors import ToolRefusedError
 from countersign.assistant.models import Draft, ReplyActivity, ReplyNotice
 from countersign.assistant.tools.base import Tool
+from countersign.assistant.tools.plan_drafts import PlanArguments
 from countersign.assistant.tools.registry import TOOLS_BY_NAME
 from countersign.core.assistant_model import ToolCall
 from countersign.core.database import JsonObject, db
@@ -29,6 +30,7 @@ class ToolRunner:
     def __init__(self, user_id: UUID, org_id: UUID, reply_id: UUID) -> None:
         self.user_id, self.org_id, self.reply_id = user_id, org_id, reply_id
         self.drafts: list[Draft] = []
+        self.revised_draft_ids: set[UUID] = set()
         self.latest_activity: ReplyActivity | None = None
         self.notices_by_subject: dict[tuple[str, str], ReplyNotice] = {}
 
@@ -65,6 +67,8 @@ class ToolRunner:
         result = tool.function(get_membership(self.user_id, self.org_id), arguments)
         if isinstance(result, Draft):
             self.add_draft(result)
+            if isinstance(arguments, PlanArguments) and arguments.replaces:
+                self.revised_draft_ids.add(arguments.replaces)
             return encode_result({"status": "The user sees a draft card. It is not sent, and nothing has changed."})
         result_json = encode_result(result)
         if len(result_json) > MAX_RESULT_LENGTH:

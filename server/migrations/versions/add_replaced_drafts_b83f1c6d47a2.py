@@ -1,0 +1,15 @@
+"""Mark the assistant's drafts that a later reply revised."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "b83f1c6d47a2"
+down_revision = "5d7e90b3c218"
+
+
+def upgrade() -> None:
+    op.add_column("assistant_drafts", sa.Column("is_replaced", sa.Boolean(), server_default=sa.false(), nullable=False))
+
+
+def downgrade() -> None:
+    op.drop_column("assistant_drafts", "is_replaced")
