@@ -1,3 +1,4 @@
+import { getLanguage } from "@/locales/i18n";
 import type { Schemas } from "@/types/schemas";
 
 import { apiClient } from "./apiClient";
@@ -49,7 +50,8 @@ export async function postQuestion(question: Question) {
 }
 
 export async function postReplyAction(replyId: string, action: ReplyAction) {
-  return (await apiClient.post<ChatPage>(`/assistant/messages/${replyId}/${action}`)).data;
+  const body = action === "retry" ? { locale: getLanguage() } : undefined;
+  return (await apiClient.post<ChatPage>(`/assistant/messages/${replyId}/${action}`, body)).data;
 }
 
 export async function deleteMessages(orgId: string) {

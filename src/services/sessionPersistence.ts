@@ -3,6 +3,7 @@ import { type SessionState, useSessionStore } from "@/stores/sessionStore";
 
 import { queryClient } from "./queryClient";
 import { deletePersistedQueries, persistQueries } from "./queryPersistence";
+import { deleteUnsentTexts } from "./unsentText";
 
 export const SESSION_STORAGE_KEY = "session";
 
@@ -30,6 +31,7 @@ export async function startSessionPersistence(services: DeviceServices): Promise
     queryClient.clear();
     stopPersistingQueries?.();
     deletePersistedQueries(userId).catch(reportError);
+    deleteUnsentTexts(userId).catch(reportError);
   }
 
   await restoreSession(services).catch(reportError);

@@ -18,16 +18,16 @@ from countersign.api.schemas.assistant import (
     ConsentRequestSchema,
     DraftSchema,
     QuestionSchema,
+    ReplyRequestSchema,
 )
 from countersign.api.schemas.base import DEFAULT_PAGE_SIZE, OrgQuerySchema
 from countersign.api.schemas.proposal_union import PROPOSAL_REQUEST_BODY, select_proposal_schema
 from countersign.api.schemas.proposals import ProposalDetailSchema
 from countersign.assistant import chat
-from countersign.assistant.chat import MessageView, Question
+from countersign.assistant.chat import ChatPage, Question
 from countersign.assistant.consent import AssistantStatus, grant_consent, load_assistant_status, revoke_consent
 from countersign.assistant.drafts import DraftView, get_draft_view, send_draft, send_edited_draft
 from countersign.assistant.reply_states import commit_stalled_reply_failures
-from countersign.core.pagination import Page
 from countersign.device_confirmation import require_confirmation_to_decide
 from countersign.organizations.models import Permission
 from countersign.proposals.apply.assistant_permission import commit_assistant_permission
@@ -68,7 +68,7 @@ def delete_consent() -> AssistantStatus:
 @blueprint.get("/assistant/messages")
 @blueprint.arguments(ChatQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, ChatMessagePageSchema)
-def get_messages(org_id: UUID, cursor: str | None, limit: int) -> Page[MessageView]:
+def get_messages(org_id: UUID, cursor: str | None, limit: int) -> ChatPage:
     """List the user's chat in the organization, latest first."""
     membership = get_request_membership(org_id)
     # The periodic task does the same, but not while every worker is down.
@@ -81,7 +81,7 @@ def get_messages(org_id: UUID, cursor: str | None, limit: int) -> Page[MessageVi
 @limit_replies_per_address
 @blueprint.arguments(QuestionSchema, as_kwargs=True)
 @blueprint.response(202, ChatMessagePageSchema)
-def post_message(org_id: UUID, locale: str | None, **values: Any) -> Page[MessageView]:
+def post_message(org_id: UUID, locale: str | None, **values: Any) -> ChatPage:
     """Ask a question and return the chat's first page. The reply follows as assistant.progress socket events."""
     question = Question(locale=locale or get_request_user().locale, **values)
     chat.ask_question(get_request_membership(org_id), question)
@@ -91,7 +91,7 @@ def post_message(org_id: UUID, locale: str | None, **values: Any) -> Page[Messag
 @blueprint.delete("/assistant/messages")
 @blueprint.arguments(OrgQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, ChatMessagePageSchema)
-def delete_messages(org_id: UUID) -> Page[MessageView]:
+def delete_messages(org_id: UUID) -> ChatPage:
     """Delete the chat with its drafts. Proposals that were sent from it remain."""
     chat.commit_chat_deletion(get_request_membership(org_id))
     return list_latest_messages(org_id)
@@ -99,7 +99,7 @@ def delete_messages(org_id: UUID) -> Page[MessageView]:
 
 @blueprint.post("/assistant/messages/<uuid:message_id>/cancel")
 @blueprint.response(200, ChatMessagePageSchema)
-def post_cancellation(message_id: UUID) -> Page[MessageView]:
+def post_cancellation(message_id: UUID) -> ChatPage:
     reply = chat.get_reply(get_request_user().id, message_id)
     chat.commit_reply_cancellation(reply)
     return list_latest_messages(reply.org_id)
@@ -108,11 +108,12 @@ def post_cancellation(message_id: UUID) -> Page[MessageView]:
 @blueprint.post("/assistant/messages/<uuid:message_id>/retry")
 @limit_replies_per_user
 @limit_replies_per_address
+@blueprint.arguments(ReplyRequestSchema, as_kwargs=True, required=False)
 @blueprint.response(202, ChatMessagePageSchema)
-def post_retry(message_id: UUID) -> Page[MessageView]:
+def post_retry(message_id: UUID, locale: str | None) -> ChatPage:
     """Write the latest reply again after it failed or was cancelled."""
     reply = chat.get_reply(get_request_user().id, message_id)
-    chat.retry_reply(get_request_membership(reply.org_id), reply)
+    chat.retry_reply(get_request_membership(reply.org_id), reply, locale or get_request_user().locale)
     return list_latest_messages(reply.org_id)
 
 
@@ -148,5 +149,5 @@ def post_assistant_apply(proposal_id: UUID) -> ProposalDetailView:
     return respond_with_proposal(apply_proposal(user_id, proposal_id))
 
 
-def list_latest_messages(org_id: UUID) -> Page[MessageView]:
+def list_latest_messages(org_id: UUID) -> ChatPage:
     return chat.list_messages(get_request_membership(org_id), cursor=None, limit=DEFAULT_PAGE_SIZE)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy import ColumnElement, Select, delete, exists, select
 
 from countersign.assistant.consent import get_consented_model
 from countersign.assistant.drafts import DraftView, load_draft_views
@@ -42,14 +42,28 @@ class MessageView:
     drafts: Sequence[DraftView]
 
 
+@dataclass(frozen=True, kw_only=True)
+class ChatPage(Page[MessageView]):
+    has_hidden_messages: bool
+
+
 def build_chat_filter(membership: Membership) -> ColumnElement[bool]:
     return (ChatMessage.org_id == membership.org_id) & (ChatMessage.user_id == membership.user_id)
 
 
-def list_messages(membership: Membership, cursor: str | None, limit: int) -> Page[MessageView]:
+def list_messages(membership: Membership, cursor: str | None, limit: int) -> ChatPage:
     page = select_page(select_readable_messages(membership), LATEST_FIRST, cursor, limit)
     drafts = load_draft_views(membership, [message.id for message in page.items])
-    return Page([MessageView(message, drafts.get(message.id, [])) for message in page.items], page.next_cursor)
+    views = [MessageView(message, drafts.get(message.id, [])) for message in page.items]
+    return ChatPage(views, page.next_cursor, has_hidden_messages=has_hidden_messages(membership))
+
+
+def has_hidden_messages(membership: Membership) -> bool:
+    """Report whether the chat has messages from before the loss of an account."""
+    if membership.account_ids is None:
+        return False
+    is_hidden = build_readable_filter(membership.account_ids).is_not(True)
+    return bool(db.session.scalar(select(exists().where(build_chat_filter(membership), is_hidden))))
 
 
 def ask_question(membership: Membership, question: Question) -> None:
@@ -90,7 +104,7 @@ def commit_reply_cancellation(reply: ChatMessage) -> None:
     db.session.commit()
 
 
-def retry_reply(membership: Membership, reply: ChatMessage) -> None:
+def retry_reply(membership: Membership, reply: ChatMessage, locale: str) -> None:
     """Write the chat's latest reply again after it failed or was cancelled."""
     get_consented_model(membership.user_id)
     commit_stalled_reply_failures(build_chat_filter(membership))
@@ -99,6 +113,7 @@ def retry_reply(membership: Membership, reply: ChatMessage) -> None:
     latest = db.session.scalar(statement.limit(1))
     if latest is not reply or reply.state not in (MessageState.FAILED, MessageState.CANCELLED):
         raise ReplyNotRetryableError(f"reply_id={reply.id} is not the latest message, or has state={reply.state}")
+    reply.locale = locale
     commit_queued_reply(membership, reply)
 
 

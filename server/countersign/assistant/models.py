@@ -36,6 +36,7 @@ class ReplyFailure(StrEnum):
     STEP_LIMIT = "step_limit"
     EMPTY = "empty"
     INTERRUPTED = "interrupted"
+    ACCESS_CHANGED = "access_changed"
 
 
 class ReplyActivity(StrEnum):

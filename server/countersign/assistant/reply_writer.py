@@ -52,7 +52,10 @@ def commit_reply_attempt(reply_id: UUID, attempt_id: UUID) -> None:
     try:
         writer.run_model_steps()
         writer.commit_end(MessageState.COMPLETE)
-    except (AttemptEndedError, ConsentRequiredError, AssistantNotConfiguredError):
+    except AttemptEndedError:
+        # Only an access change leaves the attempt unfinished. After the other causes, this updates no row.
+        writer.commit_end(MessageState.FAILED, ReplyFailure.ACCESS_CHANGED)
+    except (ConsentRequiredError, AssistantNotConfiguredError):
         writer.commit_end(MessageState.CANCELLED)
     except ReplyFailedError as error:
         writer.commit_end(MessageState.FAILED, error.failure)

@@ -6,6 +6,7 @@ from collections.abc import Generator
 from countersign.core.assistant_model import ModelRequest, ToolCall, ToolTurn, UserTurn
 from dev.demo_model import answers, drafts
 from dev.demo_model.scripts import Script
+from dev.demo_model.suggestions import translate_suggestion
 
 WORD_INTERVAL_SECONDS = 0.02
 LOOKUP_SECONDS = 0.3
@@ -47,7 +48,7 @@ def choose_output(request: ModelRequest) -> str | ToolCall:
     questions = [(index, turn.text) for index, turn in enumerate(request.turns) if isinstance(turn, UserTurn)]
     question_index, question = questions[-1]
     results = [json.loads(turn.result_json) for turn in request.turns[question_index:] if isinstance(turn, ToolTurn)]
-    first_line = question.partition("\n")[0].rstrip(".?! ")
+    first_line = translate_suggestion(question).partition("\n")[0].rstrip(".?! ")
     for pattern, script in SCRIPTS_BY_PATTERN.items():
         if match := re.search(pattern, first_line, re.IGNORECASE):
             steps = script(match, question)

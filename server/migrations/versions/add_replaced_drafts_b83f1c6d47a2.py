@@ -12,4 +12,6 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
+    # Earlier code cannot load this value.
+    op.execute("UPDATE chat_messages SET failure = 'interrupted' WHERE failure = 'access_changed'")
     op.drop_column("assistant_drafts", "is_replaced")

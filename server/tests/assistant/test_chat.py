@@ -193,6 +193,15 @@ def test_retry_replaces_the_failed_reply(member, model):
     assert reply["text"] == "Done."
 
 
+def test_retry_uses_the_language_of_its_request(member, model):
+    model.script([ModelError(ModelErrorKind.BUSY, "scripted")])
+    reply = ask_question(member, locale="fr")
+
+    member.client.post(f"/assistant/messages/{reply['id']}/retry", json={"locale": "de"})
+
+    assert "Reply in German." in model.requests[-1].instructions
+
+
 def test_complete_reply_cannot_be_retried(member):
     ask_question(member)
 

@@ -86,3 +86,30 @@ def test_access_that_ends_during_a_reply_ends_the_reply(member, model, campaign)
 
     assert len(model.requests) == 2
     assert list_texts(member) == []
+
+
+def test_access_that_grows_during_a_reply_is_named_as_the_failure(member, model, account_ids):
+    def add_account():
+        with db.engine.begin() as connection:
+            connection.execute(Membership.__table__.update().values(account_ids=account_ids))
+
+    update_row(member.membership, account_ids=account_ids[:1])
+    model.script([add_account, build_call("find_accounts")])
+
+    assert ask_question(member)["failure"] == "access_changed"
+
+
+def test_chat_reports_its_omitted_messages(member, account_ids):
+    ask_question(member)
+
+    update_row(member.membership, account_ids=account_ids)
+
+    assert list_messages(member)["hasHiddenMessages"] is True
+
+
+def test_chat_with_unchanged_access_reports_no_omitted_messages(member, account_ids):
+    update_row(member.membership, account_ids=account_ids)
+
+    ask_question(member)
+
+    assert list_messages(member)["hasHiddenMessages"] is False

@@ -15,7 +15,7 @@ export function AssistantScreen() {
   const orgId = useOrgId();
   const query = useAssistantStatusQuery();
 
-  // The key discards the unsent text and photo when the organization changes.
+  // The key keeps unsent input from moving to another organization's chat.
   if (query.data?.providerName) {
     return <ChatScreen key={orgId} providerName={query.data.providerName} hasConsent={query.data.hasConsent} />;
   }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Column } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { Screen } from "@/components/ui/Screen";
@@ -52,8 +53,9 @@ export function ChatSkeleton() {
 }
 
 export function ChatScreen({ providerName, hasConsent }: { providerName: string; hasConsent: boolean }) {
+  const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { query, messages, unfinishedReplyId } = useStreamedMessages();
+  const { query, messages, hasHiddenMessages, unfinishedReplyId } = useStreamedMessages();
   const form = useQuestionForm();
   const replyMutation = useReplyActionMutation();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
@@ -72,6 +74,7 @@ export function ChatScreen({ providerName, hasConsent }: { providerName: string;
     );
   }
 
+  const accessNotice = hasHiddenMessages && <Notice message={t("assistant.hiddenMessages")} />;
   const composer = messages && (
     <Composer
       form={form}
@@ -88,6 +91,7 @@ export function ChatScreen({ providerName, hasConsent }: { providerName: string;
         isScrollable={!hasMessages}
       >
         {!messages && <QueryFallback query={query} skeleton={<ChatSkeleton />} />}
+        {!hasMessages && accessNotice}
         {messages?.length === 0 && (
           <ChatStart
             isDisabled={isOffline || form.isSending}
@@ -98,6 +102,7 @@ export function ChatScreen({ providerName, hasConsent }: { providerName: string;
           <ChatThread
             messages={messages}
             query={query}
+            startNotice={accessNotice}
             isRetrying={replyMutation.isPending}
             onRetry={(replyId) => runWithConsent(() => sendReplyAction(replyId, "retry"))}
           />
@@ -107,7 +112,7 @@ export function ChatScreen({ providerName, hasConsent }: { providerName: string;
         <ChatOptions
           providerName={providerName}
           hasConsent={hasConsent}
-          hasMessages={hasMessages}
+          hasMessages={hasMessages || hasHiddenMessages}
           onClose={() => setAreOptionsOpen(false)}
         />
       )}

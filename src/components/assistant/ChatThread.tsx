@@ -1,5 +1,5 @@
-import { useEffect, useRef } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { type ReactNode, useEffect, useRef } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { NextPageFooter } from "@/components/ui/NextPageFooter";
 import { RefreshErrorNotice } from "@/components/ui/queryErrorNotices";
@@ -14,12 +14,14 @@ type ChatThreadProps = {
   /** The latest comes first. */
   messages: ChatMessage[];
   query: ReturnType<typeof useMessagesQuery>;
+  /** Shown above the oldest message. */
+  startNotice: ReactNode;
   isRetrying: boolean;
   onRetry: (replyId: string) => void;
 };
 
 /** The list is inverted, so that its end stays in view while a reply grows or the keyboard opens. */
-export function ChatThread({ messages, query, isRetrying, onRetry }: ChatThreadProps) {
+export function ChatThread({ messages, query, startNotice, isRetrying, onRetry }: ChatThreadProps) {
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const latestId = messages[0].id;
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [latestId]);
@@ -39,7 +41,12 @@ export function ChatThread({ messages, query, isRetrying, onRetry }: ChatThreadP
       }
       onEndReached={query.loadMore}
       ListHeaderComponent={query.isRefetchError ? <RefreshErrorNotice query={query} /> : null}
-      ListFooterComponent={<NextPageFooter query={query} />}
+      ListFooterComponent={
+        <View>
+          {!query.hasNextPage && startNotice}
+          <NextPageFooter query={query} />
+        </View>
+      }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -37,6 +37,7 @@ const FAILURE_KEYS = {
   step_limit: "assistant.failure.stepLimit",
   empty: "assistant.failure.empty",
   interrupted: "assistant.failure.interrupted",
+  access_changed: "assistant.failure.accessChanged",
 } as const;
 
 const NOTICE_KEYS = {
@@ -58,17 +59,19 @@ export function Reply({ reply, retry }: ReplyProps) {
   const [wasUnfinishedAtMount] = useState(isUnfinished(reply));
   useAnnouncement(wasUnfinishedAtMount && reply.state === "complete" ? t("assistant.reply.ready") : undefined);
 
+  // A failed reply has no drafts, although its text can announce one.
+  const text = reply.state === "failed" ? "" : reply.text;
   const isLookingUp = isUnfinished(reply) && (!reply.text || reply.activity !== null);
   const canRetry = retry && !retry.isPending && !isOffline;
   const retryAction = canRetry ? { label: t("common.retry"), onPress: () => retry.onRetry(reply.id) } : undefined;
 
   return (
     <Column>
-      {(isLookingUp || !!reply.text) && (
+      {(isLookingUp || !!text) && (
         <Row align="flex-start">
           <TintedIcon icon={Sparkles} size={32} shape="circle" />
           <View style={styles.bubble}>
-            {!!reply.text && <ReplyMarkdown text={reply.text} />}
+            {!!text && <ReplyMarkdown text={text} />}
             {isLookingUp && (
               <Row style={styles.activity}>
                 <ActivityIndicator size={16} />

@@ -10,6 +10,8 @@ import { MAX_MESSAGE_LENGTH, type Question } from "@/services/assistant";
 import { useOrgId } from "@/stores/sessionStore";
 import { formatNumber } from "@/utils/numbers";
 
+import { useUnsentText } from "./useUnsentText";
+
 export type QuestionForm = ReturnType<typeof useQuestionForm>;
 
 /** The composer's text and photo, which stay until the server has stored them. */
@@ -18,7 +20,7 @@ export function useQuestionForm() {
   const orgId = useOrgId();
   const mutation = useQuestionMutation();
   const upload = usePhotoUploadMutation();
-  const [text, setText] = useState("");
+  const [text, setText] = useUnsentText();
   const [imageId, setImageId] = useState<string | null>(null);
   // The server counts code points.
   const length = [...text.trim()].length;

@@ -32,5 +32,6 @@ export function useStreamedMessages() {
   }, [unfinishedReplyId, isOffline, refetch]);
 
   const messages = useMemo(() => items?.map((message) => applyProgress(message, progress)), [items, progress]);
-  return { query, messages, unfinishedReplyId };
+  const hasHiddenMessages = query.data?.pages[0].hasHiddenMessages ?? false;
+  return { query, messages, hasHiddenMessages, unfinishedReplyId };
 }

@@ -7,6 +7,7 @@ import { apiClient } from "@/services/apiClient";
 import { fetchPushableNotifications, type Notification } from "@/services/notifications";
 import { deletePersistedQueries } from "@/services/queryPersistence";
 import { restoreSession, SESSION_STORAGE_KEY } from "@/services/sessionPersistence";
+import { deleteUnsentTexts } from "@/services/unsentText";
 import { restoreLanguage } from "@/stores/languageStore";
 import { useSessionStore } from "@/stores/sessionStore";
 import { formatNumber } from "@/utils/numbers";
@@ -83,6 +84,7 @@ export async function pollNotifications(services: DeviceServices): Promise<void>
     if (user && !useSessionStore.getState().accessToken) {
       await services.secureStorage.removeItem(SESSION_STORAGE_KEY);
       await deletePersistedQueries(user.id);
+      await deleteUnsentTexts(user.id);
       await stopSystemNotifications(services.notifications);
     }
   }

@@ -12,6 +12,7 @@ export const assistantState = defineState(() => ({
   status: { providerName: "Example AI", hasConsent: true } as AssistantStatus,
   /** The latest comes first. */
   messages: [] as ChatMessage[],
+  hasHiddenMessages: false,
 }));
 
 export function addMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
@@ -54,24 +55,28 @@ function sendDraft(draftId: string, values: Partial<ProposalDetail>): ProposalDe
   return addProposal({ id: draftId, source: "assistant", proposedBy: CURRENT_USER, allowedActions: [], ...values });
 }
 
+function selectChatPage(cursor?: Parameters<typeof selectPage>[1]) {
+  return { ...selectPage(assistantState.messages, cursor), hasHiddenMessages: assistantState.hasHiddenMessages };
+}
+
 function setReplyState(replyId: string, state: ChatMessage["state"]) {
   Object.assign(findById(assistantState.messages, replyId), { state, failure: null });
-  return selectPage(assistantState.messages);
+  return selectChatPage();
 }
 
 export const routes = [
   defineRoute("get", "/assistant", () => assistantState.status),
   defineRoute("put", "/assistant/consent", () => Object.assign(assistantState.status, { hasConsent: true })),
   defineRoute("delete", "/assistant/consent", () => Object.assign(assistantState.status, { hasConsent: false })),
-  defineRoute("get", "/assistant/messages", ({ query }) => selectPage(assistantState.messages, query.cursor)),
+  defineRoute("get", "/assistant/messages", ({ query }) => selectChatPage(query.cursor)),
   defineRoute("post", "/assistant/messages", ({ body: { id, text, imageId } }) => {
     addMessage({ id, role: "user", text, imageId: imageId ?? null });
     addMessage({ state: "queued" });
-    return selectPage(assistantState.messages);
+    return selectChatPage();
   }),
   defineRoute("delete", "/assistant/messages", () => {
     assistantState.messages = [];
-    return selectPage(assistantState.messages);
+    return selectChatPage();
   }),
   defineRoute("post", "/assistant/messages/{message_id}/cancel", ({ pathParams }) =>
     setReplyState(pathParams.message_id, "cancelled"),

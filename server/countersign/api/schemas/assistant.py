@@ -32,16 +32,19 @@ class ChatQuerySchema(OrgQuerySchema, PageQuerySchema):
     pass
 
 
-class QuestionSchema(RequestSchema):
-    id = fields.UUID(required=True)
-    org_id = fields.UUID(required=True)
-    text = Text(min_length=0, max_length=MAX_MESSAGE_LENGTH, required=True)
-    image_id = fields.UUID(load_default=None)
+class ReplyRequestSchema(RequestSchema):
     locale = fields.String(
         load_default=None,
         validate=validate.OneOf(SUPPORTED_LOCALES),
         metadata={"description": "The language of the reply. Defaults to the user's."},
     )
+
+
+class QuestionSchema(ReplyRequestSchema):
+    id = fields.UUID(required=True)
+    org_id = fields.UUID(required=True)
+    text = Text(min_length=0, max_length=MAX_MESSAGE_LENGTH, required=True)
+    image_id = fields.UUID(load_default=None)
 
     @validates_schema
     def validate_not_empty(self, data: JsonObject, **_options: Any) -> None:
@@ -73,3 +76,6 @@ class ChatMessageSchema(ViewSchema):
 
 class ChatMessagePageSchema(PageSchema):
     items = fields.List(fields.Nested(ChatMessageSchema))
+    has_hidden_messages = fields.Boolean(
+        metadata={"description": "Messages are omitted because the user lost access to an account since."}
+    )

@@ -30,6 +30,10 @@ def build_failed_reply_request(_tenant, member):
     return {"message_id": ask_question(member)["id"]}
 
 
+def build_retry_request(tenant, member):
+    return build_failed_reply_request(tenant, member) | {"json": {"locale": "de"}}
+
+
 def build_draft_request(tenant, member):
     return {"draft_id": create_budget_draft(member, tenant.campaign)["id"]}
 
@@ -52,7 +56,7 @@ CASES = [
     RouteCase("POST /assistant/messages", Ownership.ORGANIZATION, build_question_request),
     RouteCase("DELETE /assistant/messages", Ownership.ORGANIZATION, build_chat_request),
     RouteCase("POST /assistant/messages/{message_id}/cancel", Ownership.ORGANIZATION, build_failed_reply_request),
-    RouteCase("POST /assistant/messages/{message_id}/retry", Ownership.ORGANIZATION, build_failed_reply_request),
+    RouteCase("POST /assistant/messages/{message_id}/retry", Ownership.ORGANIZATION, build_retry_request),
     RouteCase("GET /assistant/drafts/{draft_id}", Ownership.ACCOUNT, build_draft_request),
     RouteCase("POST /assistant/drafts/{draft_id}/send", Ownership.ACCOUNT, build_draft_request),
     RouteCase("POST /assistant/drafts/{draft_id}/send-edited", Ownership.ACCOUNT, build_edited_draft_request),
