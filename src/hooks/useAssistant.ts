@@ -4,6 +4,7 @@ import {
   type AssistantStatus,
   type ChatPage,
   deleteMessages,
+  type Draft,
   fetchAssistantStatus,
   fetchDraft,
   fetchMessages,
@@ -83,13 +84,13 @@ export function useClearChatMutation() {
   return useChatMutation(() => deleteMessages(orgId));
 }
 
-export function useSendDraftMutation(draftId: string) {
+export function useSendDraftMutation(draft: Draft) {
   const orgId = useOrgId();
   const queryClient = useQueryClient();
   const invalidateAssistant = useInvalidateAssistant();
   const invalidateProposals = useInvalidateProposals();
   return useMutation({
-    mutationFn: () => sendDraft(draftId),
+    mutationFn: () => sendDraft(draft),
     onSuccess: (proposal) => queryClient.setQueryData(buildProposalKey(orgId, proposal.id), proposal),
     // A lost response can hide a success, and a refusal can mean that the campaign changed.
     onSettled: () => void Promise.all([invalidateAssistant(), invalidateProposals()]),

@@ -62,8 +62,9 @@ export async function fetchDraft(draftId: string) {
   return (await apiClient.get<Draft>(`/assistant/drafts/${encodeURIComponent(draftId)}`)).data;
 }
 
-export async function sendDraft(draftId: string) {
-  return (await apiClient.post<ProposalDetail>(`/assistant/drafts/${draftId}/send`)).data;
+export async function sendDraft({ id, before }: Draft) {
+  const body = { shownBudgetMinor: before.dailyBudgetMinor };
+  return (await apiClient.post<ProposalDetail>(`/assistant/drafts/${id}/send`, body)).data;
 }
 
 export async function sendEditedDraft(draftId: string, request: ChangeRequest | PlanRequest) {

@@ -3,7 +3,8 @@ import { screen } from "expo-router/testing-library";
 import type { Draft } from "@/services/assistant";
 
 import { fakeServer } from "../fakeServer/fakeServer";
-import { addMessage, buildDraft } from "../fakeServer/resources/assistant";
+import { addMessage, assistantState, buildDraft } from "../fakeServer/resources/assistant";
+import { ACCOUNT, oversightState } from "../fakeServer/resources/oversight";
 import { addProposal, setProposalState } from "../fakeServer/resources/proposals";
 import { FakeApiError } from "../fakeServer/route";
 import { getSocket } from "../support/fakeSocket";
@@ -59,7 +60,36 @@ test("a stale draft shows the current budget", async () => {
 
   await pressButton("Send for approval");
 
-  expect(await screen.findByText(/\$900/)).toBeOnTheScreen();
+  expect(await screen.findByText(/is now \$900/)).toBeOnTheScreen();
+});
+
+test("a refused draft is sent again with the current budget", async () => {
+  fakeServer.failRoute("post", SEND_PATH, new FakeApiError(409, "campaign_changed", { dailyBudgetMinor: 90_000 }));
+  await renderDraft();
+  await screen.findByText("$1,000");
+  assistantState.messages[0].drafts = [buildDraft({ before: { dailyBudgetMinor: 90_000 } })];
+  await pressButton("Send for approval");
+  await screen.findByText("$900");
+
+  await pressButton("Send for approval");
+
+  const bodies = fakeServer.getRequests("post", SEND_PATH).map(({ body }) => body);
+  expect(bodies).toEqual([{ shownBudgetMinor: 100_000 }, { shownBudgetMinor: 90_000 }]);
+});
+
+test("the card warns of a monthly budget overrun", async () => {
+  const amounts = { amount: 30_000, before: 29_000, after: 32_500 };
+  oversightState.projections.push({
+    ...amounts,
+    adAccountId: "account-1",
+    account: ACCOUNT,
+    isOverrun: true,
+    approvedCount: 0,
+  });
+
+  await renderDraft();
+
+  expect(await screen.findByText(/\$2,500 over its monthly budget of \$30,000/)).toBeOnTheScreen();
 });
 
 describe("a draft that was edited before sending", () => {

@@ -17,6 +17,7 @@ from countersign.api.schemas.assistant import (
     ChatQuerySchema,
     ConsentRequestSchema,
     DraftSchema,
+    DraftSendRequestSchema,
     QuestionSchema,
     ReplyRequestSchema,
 )
@@ -124,10 +125,11 @@ def get_draft(draft_id: UUID) -> DraftView:
 
 
 @blueprint.post("/assistant/drafts/<uuid:draft_id>/send")
+@blueprint.arguments(DraftSendRequestSchema, as_kwargs=True, required=False)
 @blueprint.response(201, ProposalDetailSchema)
-def post_draft(draft_id: UUID) -> ProposalDetailView:
+def post_draft(draft_id: UUID, shown_budget_minor: int | None) -> ProposalDetailView:
     """Create a waiting proposal with the draft's id and values. A repeated request returns the same proposal."""
-    return respond_with_proposal(send_draft(get_request_user().id, draft_id))
+    return respond_with_proposal(send_draft(get_request_user().id, draft_id, shown_budget_minor))
 
 
 @blueprint.post("/assistant/drafts/<uuid:draft_id>/send-edited")

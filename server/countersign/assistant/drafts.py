@@ -11,13 +11,14 @@ from sqlalchemy.orm import joinedload
 from countersign.ad_accounts.scope import require_accessible_accounts
 from countersign.assistant.errors import DraftReplacedError, DraftTargetChangedError
 from countersign.assistant.models import ChatMessage, Draft, build_readable_filter
-from countersign.core.database import build_id_filter, db
+from countersign.core.database import JsonObject, build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.organizations.access import build_access_filter, get_accessible_resource
 from countersign.organizations.live_events import emit_to_user
 from countersign.organizations.models import Membership, Permission
 from countersign.proposals.changes.registry import get_change_definition
 from countersign.proposals.creation import ChangeRequest, create_proposal
+from countersign.proposals.errors import CampaignChangedError
 from countersign.proposals.expiry import commit_due_expiry
 from countersign.proposals.models import CHANGE_TYPES, Proposal, ProposalSource, ProposalType
 from countersign.proposals.plans.creation import PlanRequest, create_plan_proposal
@@ -87,22 +88,39 @@ def require_current_draft(draft: Draft) -> None:
         raise DraftReplacedError(f"A later draft replaced draft_id={draft.id}")
 
 
-def send_draft(user_id: UUID, draft_id: UUID) -> Proposal:
-    """Propose the stored values. A draft that was already sent returns its proposal."""
+def send_draft(user_id: UUID, draft_id: UUID, shown_budget_minor: int | None = None) -> Proposal:
+    """Propose the stored values. A draft that was already sent returns its proposal.
+
+    shown_budget_minor is the current budget on the user's card. A refusal on another device can have updated the draft.
+    """
     draft = get_draft_view(user_id, draft_id).row
     if draft.proposal:
         proposal, _ = get_accessible_resource(user_id, Proposal, draft.proposal.id)
         commit_due_expiry(proposal)
         return proposal
     require_current_draft(draft)
-    return commit_draft_proposal(user_id, build_request(draft))
+    if draft.type is ProposalType.SET_DAILY_BUDGET:
+        return commit_budget_proposal(user_id, draft, shown_budget_minor or draft.before["daily_budget_minor"])
+    return commit_draft_proposal(user_id, build_request(draft, draft.before))
 
 
-def build_request(draft: Draft) -> ChangeRequest | PlanRequest:
+def commit_budget_proposal(user_id: UUID, draft: Draft, before_minor: int) -> Proposal:
+    """If the budget in Meta differs from before_minor, refuse and store it, so that the draft can be sent again."""
+    try:
+        return commit_draft_proposal(user_id, build_request(draft, {"daily_budget_minor": before_minor}))
+    except CampaignChangedError as error:
+        if current_minor := error.details["daily_budget_minor"]:
+            draft.before = {"daily_budget_minor": current_minor}
+            emit_to_user("assistant.changed", user_id, draft.org_id)
+            db.session.commit()
+        raise
+
+
+def build_request(draft: Draft, before: JsonObject) -> ChangeRequest | PlanRequest:
     if draft.type is ProposalType.CAMPAIGN_PLAN:
         return PlanRequest(draft.id, draft.ad_account_id, parse_plan(draft.after), draft.reason)
     target_ids = get_target_ids(get_target(draft))
-    return ChangeRequest(draft.id, draft.type, target_ids, draft.before, draft.after, draft.reason)
+    return ChangeRequest(draft.id, draft.type, target_ids, before, draft.after, draft.reason)
 
 
 def send_edited_draft(user_id: UUID, draft_id: UUID, request: ChangeRequest | PlanRequest) -> Proposal:

@@ -134,6 +134,32 @@ def test_stale_draft_is_refused_with_the_current_value(member, graph, campaign, 
     assert response.json["details"]["dailyBudgetMinor"] == 9000
 
 
+@pytest.fixture
+def refused_draft(member, graph, campaign, draft):
+    """A draft from 5000 to 7000, whose sending was refused because Meta has 3000."""
+    graph.edit_object(campaign.external_id, daily_budget=3000)
+    post_draft(member, draft)
+    return member.client.get(f"/assistant/drafts/{draft['id']}").json
+
+
+def test_refused_draft_shows_the_current_budget(refused_draft):
+    assert refused_draft["before"] == {"dailyBudgetMinor": 3000}
+
+
+def test_refused_draft_needs_confirmation_by_the_current_budget(refused_draft):
+    assert refused_draft["needsConfirmation"] is True
+
+
+def test_refused_draft_can_be_sent_again(member, refused_draft):
+    assert post_draft(member, refused_draft).json["before"] == {"dailyBudgetMinor": 3000}
+
+
+def test_card_with_the_earlier_budget_is_still_refused(member, refused_draft):
+    response = member.client.post(f"/assistant/drafts/{refused_draft['id']}/send", json={"shownBudgetMinor": 5000})
+
+    assert get_refusal(response) == (409, "campaign_changed")
+
+
 def test_colleague_cannot_send_a_draft(owner, draft):
     assert post_draft(owner, draft).status_code == 404
 

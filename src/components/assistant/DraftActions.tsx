@@ -15,6 +15,8 @@ import { getErrorMessage } from "@/services/apiError";
 import { type Draft, sendEditedDraft } from "@/services/assistant";
 import { useIsOffline } from "@/stores/connectivityStore";
 
+import { MonthlyBudgetWarning } from "./MonthlyBudgetWarning";
+
 type DraftActionsProps = { draft: Draft; mutation: ReturnType<typeof useSendDraftMutation> };
 
 export function DraftActions({ draft, mutation }: DraftActionsProps) {
@@ -36,6 +38,7 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
   if (!draft.canSend) return <Notice tone="warning" message={t("assistant.draft.notAllowed")} />;
   return (
     <>
+      {prefill && <MonthlyBudgetWarning targetIds={prefill.targetIds} after={draft.after} />}
       {mutation.error && (
         <Notice
           tone="danger"

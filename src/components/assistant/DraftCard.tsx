@@ -12,7 +12,7 @@ import { SentDraftCard } from "./SentDraftCard";
 
 export function DraftCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
-  const mutation = useSendDraftMutation(draft.id);
+  const mutation = useSendDraftMutation(draft);
   const proposalId = draft.proposalId ?? mutation.data?.id;
 
   if (proposalId) return <SentDraftCard proposalId={proposalId} />;

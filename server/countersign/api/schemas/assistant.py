@@ -60,6 +60,15 @@ class DraftSchema(ProposedChangeSchema):
     needs_confirmation = fields.Boolean(metadata={"description": "The user confirms the change before it is sent."})
 
 
+class DraftSendRequestSchema(RequestSchema):
+    shown_budget_minor = fields.Integer(
+        strict=True,
+        load_default=None,
+        validate=validate.Range(min=1),
+        metadata={"description": "The current daily budget on the user's card. Defaults to the draft's."},
+    )
+
+
 class ChatMessageSchema(ViewSchema):
     id = fields.UUID()
     role = fields.Enum(MessageRole, by_value=True)

@@ -38,6 +38,10 @@ def build_draft_request(tenant, member):
     return {"draft_id": create_budget_draft(member, tenant.campaign)["id"]}
 
 
+def build_send_request(tenant, member):
+    return build_draft_request(tenant, member) | {"json": {"shownBudgetMinor": tenant.campaign.daily_budget_minor}}
+
+
 def build_edited_draft_request(tenant, member):
     return build_draft_request(tenant, member) | {"json": build_budget_body(tenant.campaign)}
 
@@ -58,7 +62,7 @@ CASES = [
     RouteCase("POST /assistant/messages/{message_id}/cancel", Ownership.ORGANIZATION, build_failed_reply_request),
     RouteCase("POST /assistant/messages/{message_id}/retry", Ownership.ORGANIZATION, build_retry_request),
     RouteCase("GET /assistant/drafts/{draft_id}", Ownership.ACCOUNT, build_draft_request),
-    RouteCase("POST /assistant/drafts/{draft_id}/send", Ownership.ACCOUNT, build_draft_request),
+    RouteCase("POST /assistant/drafts/{draft_id}/send", Ownership.ACCOUNT, build_send_request),
     RouteCase("POST /assistant/drafts/{draft_id}/send-edited", Ownership.ACCOUNT, build_edited_draft_request),
     RouteCase(
         "POST /proposals/{proposal_id}/allow-assistant-apply",
