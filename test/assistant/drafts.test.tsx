@@ -5,6 +5,7 @@ import type { Draft } from "@/services/assistant";
 import { fakeServer } from "../fakeServer/fakeServer";
 import { addMessage, assistantState, buildDraft } from "../fakeServer/resources/assistant";
 import { ACCOUNT, oversightState } from "../fakeServer/resources/oversight";
+import { PLAN } from "../fakeServer/resources/plans";
 import { addProposal, setProposalState } from "../fakeServer/resources/proposals";
 import { FakeApiError } from "../fakeServer/route";
 import { getSocket } from "../support/fakeSocket";
@@ -109,6 +110,25 @@ describe("a draft that was edited before sending", () => {
     await screen.findByText("Waiting");
 
     expect(fakeServer.getRequests("post", "/proposals")).toEqual([]);
+  });
+});
+
+describe("a plan's draft", () => {
+  beforeEach(async () => {
+    const plan = { ...PLAN, countries: ["AT"], dsaBeneficiary: "Alder GmbH", dsaPayor: "Agency Ltd" };
+    await renderDraft({ type: "campaign_plan", campaignId: null, before: {}, after: { dailyBudgetMinor: 5000 }, plan });
+    await screen.findByText("Down jackets");
+  });
+
+  test("cannot be sent from its card", () => {
+    expect(screen.queryByRole("button", { name: "Send for approval" })).toBeNull();
+  });
+
+  test("shows the values that its card omits before it is sent", async () => {
+    await pressButton("Review and send");
+
+    expect(await screen.findByDisplayValue("Alder GmbH")).toBeOnTheScreen();
+    expect(fakeServer.getRequests("post", SEND_PATH)).toEqual([]);
   });
 });
 

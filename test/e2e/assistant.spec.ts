@@ -46,7 +46,7 @@ test("a plan with an attached photo goes from the chat to a paused campaign in M
   await attachPhoto(page);
   await sendMessage(page, "Plan a campaign for Alder & Pine Outdoor");
   await waitForDraft(page);
-  await page.getByRole("button", { name: /^Edit draft/ }).click();
+  await clickButton(page, "Review and send");
   await getField(page, "Campaign name").fill("Rain Shells | Launch");
   await clickButton(page, "Send for approval");
   await expect(page.getByText("Waiting", { exact: true })).toBeVisible();

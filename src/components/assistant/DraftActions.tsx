@@ -1,53 +1,41 @@
-import { router } from "expo-router";
 import Send from "lucide-react-native/icons/send";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { buildChangePrefill, CHANGE_DEFINITIONS, describeProposeError } from "@/components/changes/changeDefinitions";
+import { CHANGE_DEFINITIONS, type ChangePrefill, describeProposeError } from "@/components/changes/changeDefinitions";
 import { ProposeSheet } from "@/components/proposalForm/ProposeSheet";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { useDeviceServices } from "@/device/DeviceServices";
 import { useInvalidateAssistant, type useSendDraftMutation } from "@/hooks/useAssistant";
-import { getErrorMessage } from "@/services/apiError";
 import { type Draft, sendEditedDraft } from "@/services/assistant";
 import { useIsOffline } from "@/stores/connectivityStore";
 
 import { MonthlyBudgetWarning } from "./MonthlyBudgetWarning";
 
-type DraftActionsProps = { draft: Draft; mutation: ReturnType<typeof useSendDraftMutation> };
+type DraftActionsProps = { draft: Draft; prefill: ChangePrefill; mutation: ReturnType<typeof useSendDraftMutation> };
 
-export function DraftActions({ draft, mutation }: DraftActionsProps) {
+export function DraftActions({ draft, prefill, mutation }: DraftActionsProps) {
   const { t } = useTranslation();
   const { playHaptic } = useDeviceServices();
   const isOffline = useIsOffline();
   const invalidateAssistant = useInvalidateAssistant();
   const [openOverlay, setOpenOverlay] = useState<"edit" | "confirmation" | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
-  // Null for a plan.
-  const prefill = buildChangePrefill(draft);
-  const confirmation = prefill && CHANGE_DEFINITIONS[prefill.type].confirmation;
+  const { confirmation } = CHANGE_DEFINITIONS[prefill.type];
 
   function sendDraft() {
     closeOverlay();
     mutation.mutate(undefined, { onSuccess: () => playHaptic("success") });
   }
 
-  if (!draft.canSend) return <Notice tone="warning" message={t("assistant.draft.notAllowed")} />;
   return (
     <>
-      {prefill && <MonthlyBudgetWarning targetIds={prefill.targetIds} after={draft.after} />}
+      <MonthlyBudgetWarning targetIds={prefill.targetIds} after={draft.after} />
       {mutation.error && (
-        <Notice
-          tone="danger"
-          message={
-            prefill
-              ? describeProposeError(mutation.error, prefill.type, draft.account)
-              : getErrorMessage(mutation.error)
-          }
-        />
+        <Notice tone="danger" message={describeProposeError(mutation.error, prefill.type, draft.account)} />
       )}
       <Row isWrapping>
         <Button
@@ -55,7 +43,7 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
           label={t("assistant.draft.edit")}
           accessibilityLabel={t("assistant.draft.editLabel", { name: draft.campaign.name })}
           isDisabled={isOffline || mutation.isPending}
-          onPress={() => (prefill ? setOpenOverlay("edit") : router.push(`/drafts/${draft.id}`))}
+          onPress={() => setOpenOverlay("edit")}
           style={styles.button}
         />
         <Button
@@ -70,7 +58,7 @@ export function DraftActions({ draft, mutation }: DraftActionsProps) {
       {confirmation && openOverlay === "confirmation" && (
         <confirmation.Dialog change={draft} unit={draft.account} onConfirm={sendDraft} onCancel={closeOverlay} />
       )}
-      {prefill && openOverlay === "edit" && (
+      {openOverlay === "edit" && (
         <ProposeSheet
           prefill={prefill}
           postRequest={(request) => sendEditedDraft(draft.id, request)}

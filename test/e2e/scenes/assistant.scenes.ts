@@ -82,7 +82,7 @@ defineScene("assistant-plan", openPlanDraft);
 
 defineScene("assistant-plan-form", async (openApp) => {
   const page = await openPlanDraft(openApp);
-  await page.getByRole("button", { name: /^Edit draft/ }).click();
+  await clickButton(page, "Review and send");
   await page.getByText("Identity and tracking").waitFor();
   return page;
 });

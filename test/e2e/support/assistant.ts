@@ -30,4 +30,4 @@ export async function attachPhoto(page: Page): Promise<void> {
 }
 
 export const waitForDraft = (page: Page) =>
-  page.getByRole("button", { name: "Send for approval" }).waitFor(REPLY_TIMEOUT);
+  page.getByRole("button", { name: /^(Send for approval|Review and send)$/ }).waitFor(REPLY_TIMEOUT);
