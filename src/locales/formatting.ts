@@ -10,9 +10,14 @@ export function isolateText(text: string, language: Language): string {
   return needsIsolation ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text;
 }
 
+/** Empty for a left-to-right language. */
+export function getDirectionMark(language: Language): string {
+  return LANGUAGES[language].direction === "rtl" ? RIGHT_TO_LEFT_MARK : "";
+}
+
 /** A paragraph takes the direction of its first letter. The mark overrides that for one that starts with "Meta". */
 export function markDirection(text: string, language: Language): string {
-  return LANGUAGES[language].direction === "rtl" && text !== "" ? `${RIGHT_TO_LEFT_MARK}${text}` : text;
+  return text === "" ? text : `${getDirectionMark(language)}${text}`;
 }
 
 // Constructing an Intl.NumberFormat costs far more than formatting with it, and lists format every row.

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "b83f1c6d47a2"
-down_revision = "5d7e90b3c218"
+down_revision = "5d2e9b7c41a8"
 
 
 def upgrade() -> None:

@@ -6,6 +6,8 @@ import { Column } from "@/components/ui/layout";
 import { StoredImage } from "@/components/ui/StoredImage";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
+import { getDirectionMark } from "@/locales/formatting";
+import { getLanguage } from "@/locales/i18n";
 import type { ChatMessage } from "@/services/assistant";
 
 export function QuestionBubble({ message }: { message: ChatMessage }) {
@@ -21,7 +23,7 @@ export function QuestionBubble({ message }: { message: ChatMessage }) {
       {!!message.text && (
         <View style={styles.bubble}>
           <AppText selectable color="onGradient">
-            {message.text}
+            {message.text.replace(/^/gm, getDirectionMark(getLanguage()))}
           </AppText>
         </View>
       )}

@@ -8,7 +8,9 @@ import Markdown, { type RenderRules } from "react-native-markdown-display";
 import { AppText } from "@/components/ui/AppText";
 import { ConfirmationDialog } from "@/components/ui/ConfirmationDialog";
 import { showToast } from "@/components/ui/toast";
+import { getLanguage } from "@/locales/i18n";
 
+import { buildLayoutRules } from "./markdownLayoutRules";
 import { useMarkdownStyles } from "./useMarkdownStyles";
 
 const APP_PATH = /^\/(campaigns|proposals)\/([\w-]+)$/;
@@ -32,6 +34,7 @@ export const ReplyMarkdown = memo(function ReplyMarkdown({ text }: { text: strin
   }
 
   const rules: RenderRules = {
+    ...buildLayoutRules(getLanguage()),
     image: () => null,
     // The library's name for a link around an image.
     blocklink: () => null,

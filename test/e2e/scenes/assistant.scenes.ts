@@ -108,6 +108,18 @@ defineScene("assistant-refusal-and-failure", async (openApp) => {
   return page;
 });
 
+defineScene("assistant-table-and-code", async (openApp) => {
+  const table =
+    "|Campaign|Spend|Purchases|\n|-|-|-|\n|Down Jackets Prospecting|$12,480.00|214|\n|Rain Shells|$980.50|9|";
+  const link = "https://shop.example.com/jackets?utm_source=facebook&utm_campaign=down_jackets_prospecting";
+  const page = await openStubbedChat(openApp, [
+    { role: "user", text: "Compare them, and write a tracking link" },
+    { text: `${table}\n\n~~~\n${link}\n~~~` },
+  ]);
+  await page.getByText("Rain Shells").waitFor();
+  return page;
+});
+
 defineScene("assistant-options", async (openApp) => {
   const page = await openBudgetDraft(openApp);
   await clickButton(page, "Assistant options");
