@@ -61,7 +61,7 @@ class Settings(BaseSettings):
     @field_validator("assistant_extra_body", mode="before")
     @classmethod
     def parse_extra_body(cls, value: object) -> object:
-        fields = json.loads(value) if isinstance(value, str) else value
+        fields = json.loads(value or "{}") if isinstance(value, str) else value
         if not isinstance(fields, dict) or fields.keys() & RESERVED_ASSISTANT_FIELDS:
             raise ValueError(f"must be a JSON object without the fields {', '.join(RESERVED_ASSISTANT_FIELDS)}")
         return fields

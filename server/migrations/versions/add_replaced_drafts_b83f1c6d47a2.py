@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "b83f1c6d47a2"
-down_revision = "5d2e9b7c41a8"
+down_revision = "7c41e8a2d5f9"
 
 
 def upgrade() -> None:

@@ -222,3 +222,7 @@ def test_starting_the_server_does_not_import_openai():
     script = "import sys, countersign.production; sys.exit('openai' in sys.modules)"
 
     assert subprocess.run([sys.executable, "-c", script], check=False).returncode == 0
+
+
+def test_empty_extra_body_adds_no_fields():
+    assert create_dev_settings(assistant_extra_body="").assistant_extra_body == {}
