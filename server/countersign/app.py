@@ -23,8 +23,9 @@ from countersign.web_console.registry import init_console
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_JSON_BODY_BYTES = 256 * 1024
 # Searching every join order of the seven tables of a proposal list takes 20 times as long as executing the query.
-# JIT compilation also costs more than any query here gains from it.
-CONNECTION_OPTIONS = "-c timezone=UTC -c join_collapse_limit=4 -c jit=off"
+# JIT compilation also costs more than any query here gains from it. The default random_page_cost assumes a
+# spinning disk, and makes a page of 200 index lookups scan every campaign.
+CONNECTION_OPTIONS = "-c timezone=UTC -c join_collapse_limit=4 -c jit=off -c random_page_cost=1.1"
 CONNECT_TIMEOUT_SECONDS = 10
 
 

@@ -9,13 +9,13 @@ from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import joinedload, load_only
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.delivery import DeliveryResolver
 from countersign.campaigns.models import AdSet, Campaign
-from countersign.core.database import build_id_filter, db
+from countersign.core.database import ANY_ID, build_id_filter, db
 from countersign.core.runtime import get_now
 from countersign.metrics.days import load_account_days
 from countersign.metrics.deliveries import IS_NOT_SWITCHED_OFF, load_delivery_resolver
@@ -28,6 +28,7 @@ AMOUNT_PRECISION = Decimal("0.01")
 SHARED_COLUMN_NAMES = ("status", "effective_status", "start_at", "daily_budget_minor", "lifetime_budget_minor")
 SELECT_BUDGETS = (
     select(Campaign)
+    .where(Campaign.ad_account_id == bindparam("ad_account_id"), IS_NOT_SWITCHED_OFF | (Campaign.id == ANY_ID))
     .options(
         load_only(
             *(getattr(Campaign, name) for name in SHARED_COLUMN_NAMES),
@@ -108,11 +109,8 @@ def load_forecast(account: AdAccount, month: DayRange, changed_ids: Collection[U
     latest_day = max(days, default=None)
     if (len(days) < latest_day.day) if latest_day else (account.last_synced_at is None):
         return None
-    statement = SELECT_BUDGETS.where(
-        Campaign.ad_account_id == account.id,
-        IS_NOT_SWITCHED_OFF | build_id_filter(Campaign.id, list(changed_ids)),
-    )
-    campaigns = db.session.scalars(statement).unique().all()
+    parameters = {"ad_account_id": account.id, "ids": list(changed_ids)}
+    campaigns = db.session.scalars(SELECT_BUDGETS, parameters).unique().all()
     read_at = min(days[latest_day].read_at, get_day_end(account.timezone_name, latest_day)) if latest_day else None
     spend = sum((day.totals.spend for day in days.values()), Decimal(0))
     resolver, lifetime_spend = load_delivery_resolver(campaigns), load_lifetime_spend(campaigns)

@@ -6,12 +6,12 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload, load_only
 
 from countersign.ad_accounts.models import AdAccount
 from countersign.campaigns.models import AdSet, Campaign
-from countersign.core.database import build_id_filter, db
+from countersign.core.database import ANY_ID, build_id_filter, db
 from countersign.core.errors import NotFoundError
 from countersign.core.runtime import get_now
 from countersign.monthly_budgets.active_budgets import SpendChange, SpendChanges
@@ -27,6 +27,17 @@ SELECT_CHANGES = select(Proposal).options(
     load_only(Proposal.ad_account_id, Proposal.type, Proposal.after, Proposal.state),
     joinedload(Proposal.campaign).load_only(Campaign.id),
     joinedload(Proposal.ad_set).load_only(AdSet.id),
+)
+SELECT_APPROVED_CHANGES = SELECT_CHANGES.where(
+    IS_OPEN,
+    Proposal.org_id == bindparam("org_id"),
+    Proposal.ad_account_id == bindparam("ad_account_id"),
+    Proposal.state == ProposalState.APPROVED,
+    Proposal.expires_at > bindparam("now"),
+    Proposal.campaign_id.is_not(None),
+).order_by(Proposal.decided_at)
+SELECT_MONTHLY_BUDGETS = (
+    select(MonthlyBudget).where(MonthlyBudget.ad_account_id == ANY_ID).options(joinedload(MonthlyBudget.account))
 )
 
 
@@ -73,23 +84,15 @@ def project_proposals(viewer: Membership, proposal_ids: Sequence[UUID]) -> list[
 
 def project_accounts(changes_by_account: dict[UUID, list[ProposedChange]]) -> list[ChangeProjection]:
     """An account without a monthly budget, or whose month is not imported, is omitted."""
-    statement = select(MonthlyBudget).where(build_id_filter(MonthlyBudget.ad_account_id, list(changes_by_account)))
-    budgets = db.session.scalars(statement.options(joinedload(MonthlyBudget.account))).all()
+    budgets = db.session.scalars(SELECT_MONTHLY_BUDGETS, {"ids": list(changes_by_account)}).all()
     projections = (project_account(budget, changes_by_account[budget.ad_account_id]) for budget in budgets)
     return sorted(filter(None, projections), key=lambda projection: projection.account.name)
 
 
 def project_account(budget: MonthlyBudget, changes: Sequence[ProposedChange]) -> ChangeProjection | None:
     account, own_ids = budget.account, {change.proposal_id for change in changes}
-    statement = SELECT_CHANGES.where(
-        IS_OPEN,
-        Proposal.org_id == account.org_id,
-        Proposal.ad_account_id == account.id,
-        Proposal.state == ProposalState.APPROVED,
-        Proposal.expires_at > get_now(),
-        Proposal.campaign_id.is_not(None),
-    )
-    proposals = db.session.scalars(statement.order_by(Proposal.decided_at))
+    parameters = {"org_id": account.org_id, "ad_account_id": account.id, "now": get_now()}
+    proposals = db.session.scalars(SELECT_APPROVED_CHANGES, parameters)
     approved = [get_proposed_change(proposal) for proposal in proposals if proposal.id not in own_ids]
     campaign_ids = {change.target.campaign.id for change in (*approved, *changes)}
     forecast = load_forecast(account, get_current_month(account), campaign_ids)
