@@ -5,11 +5,15 @@ from uuid import uuid4
 
 from sqlalchemy import func, select
 
-from countersign.ad_accounts.health import notify_admins_of_restriction, report_status_change, set_account_health
+from countersign.ad_accounts.health import (
+    notify_admins_of_restriction,
+    record_account_event,
+    report_status_change,
+    set_account_health,
+)
 from countersign.ad_accounts.models import UNKNOWN_CURRENCY, AccountStatus, AdAccount, BusinessManager, UnreadableReason
-from countersign.audit.events import record_audit_event
 from countersign.audit.names import rename_row
-from countersign.core.database import JsonObject, db
+from countersign.core.database import db
 from countersign.core.runtime import get_now
 from countersign.meta_api.accounts import IncompleteAdAccount, PlatformAdAccount
 from countersign.meta_api.currencies import UnlistedCurrencyError, get_currency_offset
@@ -48,7 +52,7 @@ def store_accounts(
             continue
         if account.bm_id != business_manager.id and should_reassign(account, platform_account):
             account.bm_id, account.next_sync_at = business_manager.id, get_now()
-            record_event(account, "reassigned", {"bm_id": str(business_manager.id)})
+            record_account_event(account, "reassigned", {"bm_id": str(business_manager.id)})
         update_account_details(account, platform_account)
 
 
@@ -76,7 +80,7 @@ def add_account(business_manager: BusinessManager, platform_account: PlatformAdA
     )
     update_account_details(account, platform_account)
     db.session.add(account)
-    record_event(account, "imported", {"external_id": account.external_id})
+    record_account_event(account, "imported", {"external_id": account.external_id})
     # A business manager also lists the accounts that its owner closed long ago.
     if account.is_restricted and account.account_status is not AccountStatus.CLOSED:
         notify_admins_of_restriction(account)
@@ -101,7 +105,7 @@ def add_incomplete_account(business_manager: BusinessManager, platform_account: 
         next_sync_at=get_now(),
     )
     db.session.add(account)
-    record_event(account, "imported", {"external_id": account.external_id})
+    record_account_event(account, "imported", {"external_id": account.external_id})
     set_account_health(account, UnreadableReason.PERMISSION_MISSING)
 
 
@@ -115,14 +119,3 @@ def find_currency_offset(currency: str) -> int | None:
         return get_currency_offset(currency)
     except UnlistedCurrencyError:
         return None
-
-
-def record_event(account: AdAccount, verb: str, details: JsonObject) -> None:
-    record_audit_event(
-        f"ad_account.{verb}",
-        subject_id=account.id,
-        actor_id=None,
-        org_id=account.org_id,
-        ad_account_id=account.id,
-        details=details,
-    )

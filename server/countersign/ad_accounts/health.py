@@ -102,6 +102,11 @@ def notify_admins(kind: NotificationKind, account: AdAccount, *, resolving_verbs
 
 def record_account_change(account: AdAccount, verb: str, details: JsonObject) -> None:
     """Add the audit event and the live event of a change of health."""
+    record_account_event(account, verb, details)
+    emit_to_account("account.changed", account.org_id, account.id, account.id)
+
+
+def record_account_event(account: AdAccount, verb: str, details: JsonObject) -> None:
     record_audit_event(
         f"ad_account.{verb}",
         subject_id=account.id,
@@ -110,7 +115,6 @@ def record_account_change(account: AdAccount, verb: str, details: JsonObject) ->
         ad_account_id=account.id,
         details=details,
     )
-    emit_to_account("account.changed", account.org_id, account.id, account.id)
 
 
 def set_business_manager_health(business_manager: BusinessManager, reason: UnreadableReason | None) -> None:

@@ -31,7 +31,9 @@ MIN_CAMPAIGNS_PER_ACCOUNT = 60
 
 
 def parse_arguments():
-    parser = argparse.ArgumentParser(prog="npm run test:faults --", description="Apply proposals under injected faults.")
+    parser = argparse.ArgumentParser(
+        prog="npm run test:faults --", description="Apply proposals under injected faults."
+    )
     parser.add_argument("--proposals", type=int, default=1000, help="minimum number of proposals (default: 1000)")
     parser.add_argument("--seed", type=int, default=1, help="selects the order of scenarios and faults (default: 1)")
     return parser.parse_args()
