@@ -2,9 +2,7 @@
 
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
-from io import BytesIO
-
-from PIL import Image
+from pathlib import Path
 
 from countersign.assistant.prompt import build_instructions
 from countersign.assistant.tools.registry import list_tool_definitions
@@ -21,6 +19,7 @@ from countersign.core.assistant_model import (
 )
 from countersign.core.settings import DEFAULT_LOCALE
 
+IMAGE_PATH = Path(__file__).with_suffix(".jpg")
 IMAGE_COLOR = "yellow"
 CONTEXT_ADVICE = "Raise the model's context length (OLLAMA_CONTEXT_LENGTH for Ollama), or change ASSISTANT_MODEL_NAME"
 IMAGE_ADVICE = "Set ASSISTANT_MODEL_NAME to a model with image input. Until then, replies cannot describe photos"
@@ -61,9 +60,7 @@ def check_tool_call(model: AssistantModel) -> str | None:
 
 
 def check_image(model: AssistantModel) -> str | None:
-    output = BytesIO()
-    Image.new("RGB", (256, 256), IMAGE_COLOR).save(output, "JPEG")
-    answer = fetch_turn(model, UserTurn("Name the color of this photo in one word.", output.getvalue()))
+    answer = fetch_turn(model, UserTurn("Name the color of this photo in one word.", IMAGE_PATH.read_bytes()))
     return None if IMAGE_COLOR in answer.text.lower() else f"The model did not see the image. {IMAGE_ADVICE}"
 
 
